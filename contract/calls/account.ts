@@ -1,0 +1,60 @@
+import * as z from 'zod';
+
+import type { Call } from '../call';
+import { displayNameSchema, emailSchema, typedCodeSchema } from '../fields';
+import { accountSchema, userSchema } from '../records';
+
+export const accountCalls = {
+  requestPasscode: {
+    summary: 'Mail a one-time passcode, in the language of Accept-Language',
+    method: 'post',
+    path: '/auth/otp',
+    access: 'anyone',
+    body: z.object({ email: emailSchema }),
+    status: 202,
+    errors: ['rate_limited', 'mail_unavailable'],
+  },
+  signIn: {
+    summary: 'Trade a passcode for a sign-in token',
+    method: 'post',
+    path: '/auth/verify',
+    access: 'anyone',
+    body: z.object({ email: emailSchema, passcode: typedCodeSchema }),
+    status: 200,
+    reply: z.object({ token: z.string(), user: userSchema }),
+    errors: ['invalid_passcode', 'rate_limited'],
+  },
+  signOut: {
+    summary: 'End this sign-in',
+    method: 'post',
+    path: '/auth/sign-out',
+    access: 'user',
+    status: 204,
+  },
+  readAccount: {
+    summary: 'The user and their household',
+    method: 'get',
+    path: '/account',
+    access: 'user',
+    status: 200,
+    reply: accountSchema,
+  },
+  renameUser: {
+    summary: 'Change the name that other members see',
+    method: 'patch',
+    path: '/account',
+    access: 'user',
+    body: z.object({ displayName: displayNameSchema }),
+    status: 200,
+    reply: userSchema,
+  },
+  deleteAccount: {
+    summary: 'Delete the user, and the household of an owner',
+    method: 'delete',
+    path: '/account',
+    access: 'user',
+    query: z.object({ deleteHousehold: z.stringbool().default(false) }),
+    status: 204,
+    errors: ['owner_has_members'],
+  },
+} as const satisfies Record<string, Call>;

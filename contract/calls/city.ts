@@ -1,0 +1,39 @@
+import * as z from 'zod';
+
+import { type Call, listOf } from '../call';
+import { binSchema, guideEntrySchema } from '../records';
+
+export const cityCalls = {
+  readHealth: {
+    summary: 'Whether the server can reach its database',
+    method: 'get',
+    path: '/health',
+    access: 'anyone',
+    status: 200,
+    reply: z.object({ status: z.literal('ok') }),
+  },
+  readCity: {
+    summary: "The city's centre and time zone",
+    method: 'get',
+    path: '/city',
+    access: 'user',
+    status: 200,
+    reply: z.object({ center: z.object({ lat: z.number(), lon: z.number() }), timeZone: z.string() }),
+  },
+  listBins: {
+    summary: 'Every bin in service. Answers 304 to a current If-None-Match',
+    method: 'get',
+    path: '/bins',
+    access: 'user',
+    status: 200,
+    reply: listOf(binSchema),
+  },
+  listGuide: {
+    summary: 'The sorting guide, in every language',
+    method: 'get',
+    path: '/guide',
+    access: 'user',
+    status: 200,
+    reply: listOf(guideEntrySchema),
+  },
+} as const satisfies Record<string, Call>;

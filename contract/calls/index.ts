@@ -1,0 +1,16 @@
+import { accountCalls } from './account';
+import { binCalls } from './bin';
+import { cityCalls } from './city';
+import { codeCalls } from './codes';
+import { householdCalls } from './households';
+import { progressCalls } from './progress';
+
+/** Every call of the phone app and the bins. */
+export const calls = {
+  ...accountCalls,
+  ...householdCalls,
+  ...codeCalls,
+  ...binCalls,
+  ...progressCalls,
+  ...cityCalls,
+} as const;

@@ -1,0 +1,32 @@
+import * as z from 'zod';
+
+import { type Call, listOf, pageQuerySchema } from '../call';
+import { achievementsSchema, bandSchema, pointEntrySchema } from '../records';
+
+export const progressCalls = {
+  listPoints: {
+    summary: "The household's point entries, newest first",
+    method: 'get',
+    path: '/points',
+    access: 'member',
+    query: pageQuerySchema,
+    status: 200,
+    reply: listOf(pointEntrySchema),
+  },
+  readBand: {
+    summary: "The household's band, and nothing of any other household",
+    method: 'get',
+    path: '/progress',
+    access: 'member',
+    status: 200,
+    reply: z.object({ band: bandSchema }),
+  },
+  readAchievements: {
+    summary: 'Disposals by week, and every badge',
+    method: 'get',
+    path: '/achievements',
+    access: 'member',
+    status: 200,
+    reply: achievementsSchema,
+  },
+} as const satisfies Record<string, Call>;

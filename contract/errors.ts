@@ -1,0 +1,32 @@
+import * as z from 'zod';
+
+/** Every stable error word, with the HTTP status that it travels under. */
+export const errorStatuses = {
+  bad_request: 400,
+  unauthorized: 401,
+  invalid_passcode: 401,
+  forbidden: 403,
+  no_household: 403,
+  owner_only: 403,
+  wrong_bin: 403,
+  codes_paused: 403,
+  not_found: 404,
+  unknown_token: 404,
+  already_in_household: 409,
+  household_full: 409,
+  owner_cannot_leave: 409,
+  owner_has_members: 409,
+  code_limit: 409,
+  code_used: 409,
+  code_expired: 409,
+  too_large: 413,
+  rate_limited: 429,
+  daily_code_limit: 429,
+  internal: 500,
+  mail_unavailable: 503,
+  unavailable: 503,
+} as const;
+export type ErrorWord = keyof typeof errorStatuses;
+
+// Any word passes, so that an installed app survives a server that has learnt a new one.
+export const errorSchema = z.object({ error: z.string(), message: z.string() }).meta({ id: 'Error' });

@@ -1,0 +1,62 @@
+import * as z from 'zod';
+
+export const categories = ['plastic', 'paper', 'glass', 'metal'] as const;
+export const categorySchema = z.enum(categories);
+export type Category = z.infer<typeof categorySchema>;
+
+export const languages = ['en', 'sr'] as const;
+export const languageSchema = z.enum(languages);
+export type Language = z.infer<typeof languageSchema>;
+
+/** Serbian, Bosnian and Croatian devices all get the one local text. */
+export function languageOf(tag: string | undefined): Language {
+  return /^(sr|bs|hr)\b/i.test(tag ?? '') ? 'sr' : 'en';
+}
+
+export const timeSchema = z.iso.datetime();
+
+/** One line that a person typed. Its length counts characters, so an emoji is one. */
+export function typedLine(shortest: number, longest: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .normalize()
+    .regex(/^\P{Cc}*$/u, 'must not hold control characters')
+    .refine((text) => {
+      const { length } = [...text];
+      return length >= shortest && length <= longest;
+    }, `must have ${shortest} to ${longest} characters`)
+    .meta({ minLength: shortest, maxLength: longest });
+}
+
+export const idSchema = z.string().regex(/^\P{Cc}{1,100}$/u, 'must be an id of 1 to 100 characters');
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email('must be an e-mail address'));
+export const householdNameSchema = typedLine(2, 40);
+export const displayNameSchema = typedLine(1, 64);
+
+/** A passcode, household code or voucher code, however it was typed or pasted. */
+export const typedCodeSchema = z
+  .string()
+  .max(100)
+  .overwrite((text) => text.replace(/[\s\p{Pd}\p{C}]/gu, '').toUpperCase())
+  .min(1, 'must not be empty');
+
+// An AIM prefix such as "]Q1", as it arrives through a US, local or German keyboard layout.
+const scannerPrefix = /^[\]đĐђЂ+]\p{L}[\dA-Za-z]/u;
+const isPadding = (character: string): boolean => /[\s\p{Cc}]/u.test(character);
+
+// A loop, because a pattern for trailing padding takes quadratic time on hostile input.
+function trimPadding(text: string): string {
+  let start = 0;
+  let end = text.length;
+  while (start < end && isPadding(text.charAt(start))) start += 1;
+  while (end > start && isPadding(text.charAt(end - 1))) end -= 1;
+  return text.slice(start, end);
+}
+
+/** What a scanner read, less what scanners add. It need not be a token. */
+export const scannedTextSchema = z
+  .string()
+  .overwrite((text) => trimPadding(trimPadding(text).replace(scannerPrefix, '')))
+  .min(1, 'must not be empty');

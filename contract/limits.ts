@@ -1,0 +1,15 @@
+/** The numbers that the server enforces and the app explains. */
+export const limits = {
+  activeCodes: 5,
+  codeLifetimeHours: 72,
+  codesPerDay: 20,
+  members: 10,
+  passcodeDigits: 6,
+  passcodeMinutes: 10,
+  tokenDigits: 32,
+  joinCodeLength: 8,
+  defaultPageSize: 50,
+  largestPageSize: 200,
+} as const;
+
+export const pointsPerDisposal = 10;

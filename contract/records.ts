@@ -1,0 +1,137 @@
+import * as z from 'zod';
+
+import { categorySchema, languageSchema, timeSchema } from './fields';
+
+const roleSchema = z.enum(['owner', 'member']);
+
+export const userSchema = z
+  .object({
+    id: z.string(),
+    email: z.string(),
+    displayName: z.string(),
+    householdId: z.string().nullable(),
+    role: roleSchema,
+    createdAt: timeSchema,
+  })
+  .meta({ id: 'User' });
+export type User = z.infer<typeof userSchema>;
+
+const memberSchema = userSchema.pick({ id: true, displayName: true, role: true });
+export type Member = z.infer<typeof memberSchema>;
+
+export const householdSchema = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    joinCode: z.string(),
+    ownerId: z.string(),
+    points: z.int(),
+    lifetimePoints: z.int(),
+    currentStreakWeeks: z.int(),
+    bestStreakWeeks: z.int(),
+    lastActiveWeek: z.string().nullable().describe('An ISO week such as 2027-W01; null before the first disposal.'),
+    createdAt: timeSchema,
+    members: z.array(memberSchema),
+  })
+  .meta({ id: 'Household' });
+export type Household = z.infer<typeof householdSchema>;
+
+export const accountSchema = z.object({ user: userSchema, household: householdSchema.nullable() });
+export type Account = z.infer<typeof accountSchema>;
+
+const badgeSchema = z
+  .object({ id: z.string(), name: z.string(), rule: z.string(), icon: z.string() })
+  .meta({ id: 'Badge' });
+export type Badge = z.infer<typeof badgeSchema>;
+
+export const receiptSchema = z
+  .object({
+    codeId: z.string(),
+    category: categorySchema,
+    binId: z.string(),
+    binName: z.string(),
+    usedAt: timeSchema,
+    weightGrams: z.int().nullable(),
+    pointsAwarded: z.int(),
+    streakBonus: z.int(),
+    badges: z.array(badgeSchema).describe('The badges that this disposal unlocked.'),
+  })
+  .meta({ id: 'Receipt' });
+export type Receipt = z.infer<typeof receiptSchema>;
+
+export const codeStatuses = ['active', 'used', 'expired', 'cancelled'] as const;
+export const codeStatusSchema = z.enum(codeStatuses);
+export type CodeStatus = z.infer<typeof codeStatusSchema>;
+
+export const disposalCodeSchema = z
+  .object({
+    id: z.string(),
+    householdId: z.string(),
+    createdBy: z.string().nullable().describe('Null once that account is deleted.'),
+    category: categorySchema,
+    token: z.string(),
+    status: codeStatusSchema,
+    createdAt: timeSchema,
+    expiresAt: timeSchema,
+    usedAt: timeSchema.nullable(),
+    binId: z.string().nullable(),
+    receipt: receiptSchema.optional(),
+  })
+  .meta({ id: 'DisposalCode' });
+export type DisposalCode = z.infer<typeof disposalCodeSchema>;
+
+export const binStatuses = ['online', 'full', 'offline'] as const;
+export const binStatusSchema = z.enum(binStatuses);
+export type BinStatus = z.infer<typeof binStatusSchema>;
+
+export const binSchema = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    address: z.string(),
+    lat: z.number(),
+    lon: z.number(),
+    categories: z.array(categorySchema),
+    status: binStatusSchema,
+    updatedAt: timeSchema,
+  })
+  .meta({ id: 'Bin' });
+export type Bin = z.infer<typeof binSchema>;
+
+export const refusalSchema = z.enum(['already_used', 'expired', 'category_mismatch']);
+export const scanResultSchema = z.enum(['ok', ...refusalSchema.options]);
+export type ScanResult = z.infer<typeof scanResultSchema>;
+
+export const pointEntrySchema = z
+  .object({
+    id: z.string(),
+    householdId: z.string(),
+    delta: z.int(),
+    reason: z.enum(['disposal', 'quiz', 'streak', 'redeem']),
+    refId: z.string().describe('The used code, the quiz attempt, the ISO week or the voucher.'),
+    at: timeSchema,
+  })
+  .meta({ id: 'PointEntry' });
+export type PointEntry = z.infer<typeof pointEntrySchema>;
+
+export const bandSchema = z.enum(['getting_started', 'on_par', 'leading']);
+export type Band = z.infer<typeof bandSchema>;
+
+export const achievementsSchema = z.object({
+  weeks: z
+    .array(z.object({ week: z.string(), disposals: z.int() }))
+    .describe('The last 12 ISO weeks, newest first, empty ones included.'),
+  badges: z.array(badgeSchema.extend({ earnedAt: timeSchema.nullable() })),
+});
+export type Achievements = z.infer<typeof achievementsSchema>;
+
+export const guideEntrySchema = z
+  .object({
+    item: z.string(),
+    aliases: z.array(z.string()),
+    category: categorySchema.nullable().describe('Null means "not for these bins".'),
+    note: z.string(),
+    language: languageSchema,
+  })
+  .meta({ id: 'GuideEntry' });
+export type GuideEntry = z.infer<typeof guideEntrySchema>;
