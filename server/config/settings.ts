@@ -1,0 +1,67 @@
+import { type Position, prijedor } from '@recycling/contract';
+import * as z from 'zod';
+
+export interface Settings {
+  host: string;
+  port: number;
+  databaseUrl: string;
+  smtpUrl: string | undefined;
+  mailFrom: string | undefined;
+  trustProxy: string | number | false;
+  cityCenter: Position;
+  cityTimeZone: string;
+  rateLimitFactor: number;
+}
+
+const positionSchema = z
+  .string()
+  .regex(/^-?\d+(\.\d+)?, *-?\d+(\.\d+)?$/, 'must be a latitude and a longitude, such as 44.9808,16.7133')
+  .transform((text) => {
+    const [lat, lon] = text.split(',').map(Number);
+    return { lat, lon };
+  })
+  .pipe(z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) }));
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+const trustProxySchema = z
+  .string()
+  .refine((text) => text !== 'true', "must name the proxy's addresses or count its hops: true would trust any caller")
+  .transform((text) => (/^\d+$/.test(text) ? Number(text) : text !== 'false' && text));
+
+const environmentSchema = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number('must be a number').int().min(0).max(65535).default(3001),
+  DATABASE_URL: z.string().default('data/recycling-rewards.sqlite'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must look like smtp://user:password@host:587' }).optional(),
+  MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
+  TRUST_PROXY: trustProxySchema.default('loopback'),
+  CITY_CENTER: positionSchema.default(prijedor),
+  CITY_TIME_ZONE: z.string().refine(isTimeZone, 'must be a zone such as Europe/Sarajevo').default('Europe/Sarajevo'),
+  RATE_LIMIT_FACTOR: z.coerce.number('must be a number').positive().default(1),
+});
+
+export function readSettings(environment: NodeJS.ProcessEnv = process.env): Settings {
+  const given = Object.entries(environment).filter(([, value]) => value);
+  const { data, error } = environmentSchema.safeParse(Object.fromEntries(given));
+  if (error) {
+    throw new Error(error.issues.map((issue) => `${issue.path.join(' ')}: ${issue.message}`).join('; '));
+  }
+  return {
+    host: data.HOST,
+    port: data.PORT,
+    databaseUrl: data.DATABASE_URL,
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    trustProxy: data.TRUST_PROXY,
+    cityCenter: data.CITY_CENTER,
+    cityTimeZone: data.CITY_TIME_ZONE,
+    rateLimitFactor: data.RATE_LIMIT_FACTOR,
+  };
+}

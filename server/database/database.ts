@@ -1,0 +1,49 @@
+import type { HubArgument, HubEventName } from '@recycling/contract';
+import type { Kysely } from 'kysely';
+
+import type { Tables } from './tables';
+
+export type Queries = Kysely<Tables>;
+
+export type HouseholdEvent = {
+  [Name in HubEventName]: { kind: 'event'; householdId: string; name: Name; argument: HubArgument<Name> };
+}[HubEventName];
+
+/** News for the hubs of all servers. */
+export type Signal =
+  | HouseholdEvent
+  | { kind: 'membership'; userId: string; householdId: string | null }
+  /** Without a `tokenHash`, all of the user's sign-ins have ended. */
+  | { kind: 'signedOut'; userId: string; tokenHash?: string };
+
+/** Queues a signal, which goes out once the transaction is durable and never if it is undone. */
+export type Announce = (signal: Signal) => void;
+
+export interface SignalListener {
+  onSignal(signal: Signal): void;
+  /** While it is not connected, signals are missed. */
+  onConnected(connected: boolean): void;
+}
+
+/** It must wait for nothing but `tx`: on SQLite any other wait stalls every writer. It may be run again. */
+export type Write<Result> = (tx: Queries, announce: Announce) => Promise<Result>;
+
+export interface Database {
+  /** For quick reads of committed data. */
+  read: Queries;
+  /** For long reads: they see one snapshot and hold up nobody. */
+  report<Result>(work: (snapshot: Queries) => Promise<Result>): Promise<Result>;
+  /** Runs `work` as one transaction, and settles once that is durable. */
+  write<Result>(work: Write<Result>): Promise<Result>;
+  /** Runs schema changes, all or nothing, one process at a time. */
+  changeSchema(work: (db: Queries) => Promise<void>): Promise<void>;
+  listen(listener: SignalListener): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** The database is full, locked or out of reach. The same call may succeed later. */
+export class DatabaseUnavailable extends Error {
+  constructor(cause: Error) {
+    super(`The database is unavailable: ${cause.message}`, { cause });
+  }
+}

@@ -1,0 +1,98 @@
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+
+import type Sqlite from 'better-sqlite3';
+
+import { DatabaseUnavailable, type Signal, type Write } from './database';
+import { queriesOver, statementRunner } from './sqliteQueries';
+
+/** Bounds how long one commit keeps the event loop. */
+const largestGroup = 64;
+const lockWaitMs = 10_000;
+const lockPollMs = 2;
+
+interface Job {
+  work: Write<unknown>;
+  resolve(result: unknown): void;
+  reject(error: unknown): void;
+}
+
+export interface GroupCommit {
+  write<Result>(work: Write<Result>): Promise<Result>;
+  idle(): Promise<void>;
+}
+
+/**
+ * The writes that arrive in one turn of the event loop share a commit, and so one flush to disk. Each has a savepoint of
+ * its own. No caller hears anything, not even a refusal, until the commit is durable.
+ */
+export function groupCommit(connection: Sqlite.Database, publish: (signal: Signal) => void): GroupCommit {
+  const run = statementRunner(connection);
+  const tx = queriesOver(run);
+  const waiting: Job[] = [];
+  let draining: Promise<void> | undefined;
+
+  // SQLite's own wait for another process's lock would block the event loop.
+  async function begin(): Promise<void> {
+    const deadline = performance.now() + lockWaitMs;
+    for (;;) {
+      try {
+        run('begin immediate');
+        return;
+      } catch (error) {
+        const isLocked = error instanceof DatabaseUnavailable && error.message.includes('locked');
+        if (!isLocked || performance.now() > deadline) throw error;
+        await sleep(lockPollMs);
+      }
+    }
+  }
+
+  /** Returns what to do once the commit is durable. */
+  async function attempt(job: Job): Promise<() => void> {
+    const signals: Signal[] = [];
+    run('savepoint job');
+    try {
+      const result = await job.work(tx, (signal) => signals.push(signal));
+      run('release job');
+      return () => {
+        signals.forEach(publish);
+        job.resolve(result);
+      };
+    } catch (error) {
+      // On a full disk SQLite may have undone the whole group already.
+      if (!connection.inTransaction) throw error;
+      run('rollback to job');
+      run('release job');
+      return () => job.reject(error);
+    }
+  }
+
+  async function commit(group: Job[]): Promise<(() => void)[]> {
+    try {
+      await begin();
+      const outcomes = [];
+      for (const job of group) outcomes.push(await attempt(job));
+      run('commit');
+      return outcomes;
+    } catch (error) {
+      if (connection.inTransaction) run('rollback');
+      return group.map((job) => () => job.reject(error));
+    }
+  }
+
+  async function drain(): Promise<void> {
+    while (waiting.length > 0) {
+      await nextTurn();
+      for (const settle of await commit(waiting.splice(0, largestGroup))) settle();
+    }
+    draining = undefined;
+  }
+
+  return {
+    write: (work) =>
+      new Promise((resolve, reject) => {
+        waiting.push({ work, resolve, reject });
+        draining ??= drain();
+      }),
+    idle: async () => draining,
+  };
+}

@@ -1,0 +1,50 @@
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+
+import { DatabaseUnavailable } from './database';
+import { statementName } from './prepared';
+
+/** Connection lost, resources exhausted, shutting down, a system fault, or a standby that takes no writes. */
+const passingFault = /^(08|53|57|58|25006|25P03)/;
+
+function postgresFailure(error: unknown): unknown {
+  const isOurs = error instanceof pg.DatabaseError && !passingFault.test(error.code ?? '');
+  return isOurs ? error : new DatabaseUnavailable(error as Error);
+}
+
+const types = new pg.TypeOverrides();
+// Times, counts and sums all fit a JavaScript number.
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export function connectionOptions(url: string): pg.ClientConfig {
+  return { connectionString: url, types, connectionTimeoutMillis: 5000, keepAlive: true };
+}
+
+/** A pool that keeps the plans of prepared queries, and tells an outage from a fault in a query. */
+export function postgresPool(url: string, options: pg.PoolConfig): PostgresPool {
+  const pool = new pg.Pool({ ...connectionOptions(url), ...options });
+  // A dropped connection also fails the query that meets it. Unheard, these events would end the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', () => undefined));
+
+  return {
+    async connect() {
+      const client = await pool.connect().catch((error: unknown) => Promise.reject(postgresFailure(error)));
+      let outage: DatabaseUnavailable | undefined;
+      const query = async (text: string, values: unknown[]): Promise<pg.QueryResult> => {
+        if (outage) throw outage;
+        try {
+          return await client.query({ name: statementName(text), text, values });
+        } catch (error) {
+          const failure = postgresFailure(error);
+          if (failure instanceof DatabaseUnavailable) outage = failure;
+          throw failure;
+        }
+      };
+      // Released with an error, a connection is closed, which undoes its transaction.
+      return { query, release: () => client.release(outage) } as unknown as PostgresPoolClient;
+    },
+    end: () => pool.end(),
+  };
+}

@@ -1,0 +1,55 @@
+import Sqlite from 'better-sqlite3';
+import { DummyDriver, Kysely, type QueryResult, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+import { DatabaseUnavailable, type Queries } from './database';
+
+export type RunSql = (
+  sql: string,
+  parameters: readonly unknown[],
+) => QueryResult<unknown> | Promise<QueryResult<unknown>>;
+
+/** Kysely over one function. Its own SQLite driver prepares each statement anew and queues callers behind a lock. */
+export function queriesOver(run: RunSql): Queries {
+  const driver = new DummyDriver();
+  const connection = {
+    executeQuery: async <Row>(query: { sql: string; parameters: readonly unknown[] }) =>
+      run(query.sql, query.parameters) as QueryResult<Row>,
+    streamQuery: (): never => {
+      throw new Error('Read long results page by page.');
+    },
+  };
+  driver.acquireConnection = async () => connection;
+  driver.beginTransaction = () => Promise.reject(new Error('Transactions are begun by Database.write.'));
+  return new Kysely({
+    dialect: {
+      createDriver: () => driver,
+      createAdapter: () => new SqliteAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (db) => new SqliteIntrospector(db),
+    },
+  });
+}
+
+const passingFault = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM|PROTOCOL)/;
+
+export function sqliteFailure(error: unknown): unknown {
+  return error instanceof Sqlite.SqliteError && passingFault.test(error.code) ? new DatabaseUnavailable(error) : error;
+}
+
+export function statementRunner(
+  connection: Sqlite.Database,
+): (sql: string, parameters?: readonly unknown[]) => QueryResult<unknown> {
+  const statements = new LRUCache<string, Sqlite.Statement>({ max: 500, memoMethod: (sql) => connection.prepare(sql) });
+
+  return (sql, parameters = []) => {
+    try {
+      const statement = statements.memo(sql);
+      return statement.reader
+        ? { rows: statement.all(parameters) }
+        : { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    } catch (error) {
+      throw sqliteFailure(error);
+    }
+  };
+}

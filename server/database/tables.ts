@@ -1,0 +1,130 @@
+import type { BinStatus, Category, CodeStatus, Language, PointEntry, ScanResult } from '@recycling/contract';
+
+// Times are milliseconds since 1970, and lists are text: the types that SQLite and PostgreSQL both return unchanged.
+
+export interface UserRow {
+  id: string;
+  email: string;
+  displayName: string;
+  householdId: string | null;
+  createdAt: number;
+}
+
+export interface HouseholdRow {
+  id: string;
+  name: string;
+  joinCode: string;
+  ownerId: string;
+  points: number;
+  lifetimePoints: number;
+  currentStreakWeeks: number;
+  bestStreakWeeks: number;
+  lastActiveWeek: string | null;
+  disposalCount: number;
+  /** The categories disposed of so far, joined by commas. */
+  categoriesSeen: string;
+  codesPausedAt: number | null;
+  createdAt: number;
+}
+
+export interface CodeRow {
+  id: string;
+  householdId: string;
+  createdBy: string | null;
+  category: Category;
+  token: string;
+  /** An overdue code may still say `active` here: read it through `codeStatusAt`. */
+  status: CodeStatus;
+  createdAt: number;
+  expiresAt: number;
+}
+
+export interface DisposalRow {
+  /** A disposal's id is that of its code, which is why a code cannot have two. */
+  codeId: string;
+  householdId: string;
+  binId: string;
+  category: Category;
+  weightGrams: number | null;
+  pointsAwarded: number;
+  streakBonus: number;
+  scanId: string | null;
+  /** The ISO week that it counted towards. */
+  week: string;
+  verifiedAt: number;
+}
+
+export interface PointEntryRow {
+  id: string;
+  householdId: string;
+  delta: number;
+  reason: PointEntry['reason'];
+  refId: string;
+  at: number;
+}
+
+export interface BinRow {
+  id: string;
+  sortOrder: number;
+  name: string;
+  address: string;
+  lat: number;
+  lon: number;
+  /** Joined by commas. */
+  categories: string;
+  status: BinStatus;
+  keyHash: string | null;
+  /** Null until the first heartbeat. */
+  lastSeenAt: number | null;
+  retiredAt: number | null;
+  updatedAt: number;
+}
+
+export interface ScanRow {
+  id: string;
+  at: number;
+  binId: string;
+  kind: 'check' | 'disposal';
+  result: ScanResult | 'unknown_token';
+  codeId: string | null;
+}
+
+export interface CityStatsRow {
+  week: string;
+  households: number;
+  avgDisposals: number;
+  p33: number;
+  p66: number;
+  computedAt: number;
+}
+
+export interface GuideRow {
+  id: string;
+  sortOrder: number;
+  item: string;
+  /** A JSON array. */
+  aliases: string;
+  category: Category | null;
+  note: string;
+  language: Language;
+}
+
+export interface Tables {
+  users: UserRow;
+  sign_ins: { tokenHash: string; userId: string; lastUsedAt: number };
+  passcodes: { id: string; emailHash: string; passcodeHash: string; expiresAt: number };
+  rate_windows: { key: string; hits: number; endsAt: number };
+  idempotency_keys: { keyHash: string; householdId: string; recordId: string; createdAt: number };
+  households: HouseholdRow;
+  codes: CodeRow;
+  disposals: DisposalRow;
+  point_entries: PointEntryRow;
+  badges: { id: string; sortOrder: number; name: string; rule: string; icon: string };
+  household_badges: { householdId: string; badgeId: string; codeId: string; earnedAt: number };
+  bins: BinRow;
+  scans: ScanRow;
+  city_stats: CityStatsRow;
+  guide_entries: GuideRow;
+  /** A value that changes whenever the named list does. */
+  revisions: { name: string; value: string };
+}

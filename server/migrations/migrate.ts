@@ -1,0 +1,50 @@
+import { type Kysely, PostgresAdapter, sql } from 'kysely';
+
+import type { Database, Queries } from '../database/database';
+import { createAccounts } from './accounts';
+import { createBins } from './bins';
+import type { Migration } from './statements';
+import { createLedger } from './ledger';
+
+/** A database's version is the number of these that it has had. A released one never changes: append another. */
+const migrations: Migration[] = [createAccounts, createBins, createLedger];
+
+type Versioned = Kysely<{ schema_versions: { version: number } }>;
+
+export async function schemaVersion(db: Queries): Promise<number> {
+  const lookUp =
+    db.getExecutor().adapter instanceof PostgresAdapter
+      ? sql`select 1 where to_regclass('schema_versions') is not null`
+      : sql`select 1 from sqlite_master where name = 'schema_versions'`;
+  if ((await lookUp.execute(db)).rows.length === 0) return 0;
+  const { version } = await (db as unknown as Versioned)
+    .selectFrom('schema_versions')
+    .select((eb) => eb.fn.max('version').as('version'))
+    .executeTakeFirstOrThrow();
+  return version;
+}
+
+export function pendingMigrations(version: number): Migration[] {
+  if (version > migrations.length) {
+    throw new Error('it was written by a newer version of recycling-rewards. Upgrade this installation.');
+  }
+  return migrations.slice(version);
+}
+
+export async function migrate(database: Database): Promise<'created' | 'migrated' | 'unchanged'> {
+  let before = 0;
+  await database.changeSchema(async (db) => {
+    before = await schemaVersion(db);
+    const pending = pendingMigrations(before);
+    if (pending.length === 0) return;
+    await db.schema
+      .createTable('schema_versions')
+      .ifNotExists()
+      .addColumn('version', 'integer', (column) => column.primaryKey())
+      .execute();
+    for (const migration of pending) await migration(db);
+    await (db as unknown as Versioned).insertInto('schema_versions').values({ version: migrations.length }).execute();
+  });
+  if (before === migrations.length) return 'unchanged';
+  return before === 0 ? 'created' : 'migrated';
+}

@@ -1,0 +1,70 @@
+import type { CodeStatus, Page, PageQuery } from '@recycling/contract';
+import type { SelectQueryBuilder } from 'kysely';
+
+import type { Queries } from '../database/database';
+import { prepared, preparedOne } from '../database/prepared';
+import type { CodeRow, DisposalRow, Tables } from '../database/tables';
+import { lifetimes } from '../rules/lifetimes';
+import { readPage } from './paging';
+
+type DisposalFacts = Pick<DisposalRow, 'binId' | 'weightGrams' | 'pointsAwarded' | 'streakBonus' | 'verifiedAt'> & {
+  binName: string;
+};
+
+/** A code beside its disposal, whose columns are null until it is used. */
+export type CodeWithDisposal = CodeRow & (DisposalFacts | Record<keyof DisposalFacts, null>);
+
+function codesOf(db: Queries, householdId: string): SelectQueryBuilder<Tables, 'codes', CodeWithDisposal> {
+  return db
+    .selectFrom('codes')
+    .leftJoin('disposals', 'disposals.codeId', 'codes.id')
+    .leftJoin('bins', 'bins.id', 'disposals.binId')
+    .selectAll('codes')
+    .select(['binId', 'bins.name as binName', 'weightGrams', 'pointsAwarded', 'streakBonus', 'verifiedAt'])
+    .where('codes.householdId', '=', householdId) as unknown as SelectQueryBuilder<Tables, 'codes', CodeWithDisposal>;
+}
+
+export const findCode = preparedOne((db, { householdId, id }: { householdId: string; id: string }) =>
+  codesOf(db, householdId).where('codes.id', '=', id),
+);
+
+export function pageOfCodes(
+  db: Queries,
+  householdId: string,
+  { status, ...page }: PageQuery & { status?: CodeStatus },
+  now: number,
+): Promise<Page<CodeWithDisposal>> {
+  let codes = codesOf(db, householdId);
+  // The condition is on createdAt, which the index holds.
+  const oldestLive = now - lifetimes.code;
+  if (status === 'active') {
+    codes = codes.where('codes.status', '=', 'active').where('codes.createdAt', '>=', oldestLive);
+  } else if (status === 'expired') {
+    codes = codes.where((eb) =>
+      eb('codes.status', '=', 'expired').or(eb('codes.status', '=', 'active').and('codes.createdAt', '<', oldestLive)),
+    );
+  } else if (status) {
+    codes = codes.where('codes.status', '=', status);
+  }
+  return readPage(codes, 'codes', 'createdAt', page);
+}
+
+export const findCodeByToken = preparedOne((db, { token }: { token: string }) =>
+  db.selectFrom('codes').select(['id', 'householdId', 'category', 'status', 'expiresAt']).where('token', '=', token),
+);
+
+export const recentCodes = prepared((db, { householdId, since }: { householdId: string; since: number }) =>
+  db
+    .selectFrom('codes')
+    .select(['status', 'createdAt', 'expiresAt'])
+    .where('householdId', '=', householdId)
+    .where('createdAt', '>=', since)
+    .orderBy('createdAt', 'desc'),
+);
+
+export const addCode = prepared((db, code: CodeRow) => db.insertInto('codes').values(code));
+
+/** No code leaves a status other than active. */
+export const closeCode = prepared((db, { id, status }: { id: string; status: Exclude<CodeStatus, 'active'> }) =>
+  db.updateTable('codes').set({ status }).where('id', '=', id).where('status', '=', 'active'),
+);

@@ -1,0 +1,60 @@
+import type { Expression, UpdateQueryBuilder } from 'kysely';
+
+import type { Queries } from '../database/database';
+import { prepared, preparedOne } from '../database/prepared';
+import type { HouseholdRow, Tables } from '../database/tables';
+
+/**
+ * Every write to a household's records takes this lock first, so they happen one after another on any number of
+ * servers. An update that changes nothing is the one row lock that both databases can express.
+ */
+function lock(
+  db: Queries,
+  id: string | Expression<string>,
+): UpdateQueryBuilder<Tables, 'households', 'households', HouseholdRow> {
+  return db
+    .updateTable('households')
+    .set((eb) => ({ points: eb.ref('points') }))
+    .where('id', '=', id)
+    .returningAll();
+}
+
+export const lockHousehold = preparedOne((db, { id }: { id: string }) => lock(db, id));
+
+export const lockHouseholdOfToken = preparedOne((db, { token }: { token: string }) =>
+  lock(db, db.selectFrom('codes').select('householdId').where('token', '=', token).$asScalar()),
+);
+
+export const findHousehold = preparedOne((db, { id }: { id: string }) =>
+  db.selectFrom('households').selectAll().where('id', '=', id),
+);
+
+export const findJoinCode = preparedOne((db, { joinCode }: { joinCode: string }) =>
+  db.selectFrom('households').select('id').where('joinCode', '=', joinCode),
+);
+
+export async function addHousehold(tx: Queries, household: HouseholdRow): Promise<void> {
+  await tx.insertInto('households').values(household).execute();
+}
+
+export function changeHousehold(
+  tx: Queries,
+  id: string,
+  change: Partial<Pick<HouseholdRow, 'joinCode' | 'ownerId' | 'codesPausedAt'>>,
+): Promise<HouseholdRow> {
+  return tx.updateTable('households').set(change).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+}
+
+type Standing = Pick<
+  HouseholdRow,
+  'id' | 'currentStreakWeeks' | 'bestStreakWeeks' | 'lastActiveWeek' | 'disposalCount' | 'categoriesSeen'
+>;
+
+export const saveStanding = prepared((db, { id, ...standing }: Standing) =>
+  db.updateTable('households').set(standing).where('id', '=', id),
+);
+
+/** The schema deletes its records and frees its members. */
+export async function eraseHousehold(tx: Queries, id: string): Promise<void> {
+  await tx.deleteFrom('households').where('id', '=', id).execute();
+}

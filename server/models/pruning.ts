@@ -1,0 +1,35 @@
+import { sql } from 'kysely';
+
+import type { Queries } from '../database/database';
+import type { Tables } from '../database/tables';
+import { lifetimes } from '../rules/lifetimes';
+
+export interface Perishable {
+  table: keyof Tables;
+  primaryKey: string[];
+  timeColumn: string;
+  keptMs: number;
+}
+
+export const perishables: Perishable[] = [
+  { table: 'passcodes', primaryKey: ['id'], timeColumn: 'expiresAt', keptMs: 0 },
+  { table: 'rate_windows', primaryKey: ['key'], timeColumn: 'endsAt', keptMs: 0 },
+  { table: 'sign_ins', primaryKey: ['tokenHash'], timeColumn: 'lastUsedAt', keptMs: lifetimes.signIn },
+  { table: 'idempotency_keys', primaryKey: ['keyHash'], timeColumn: 'createdAt', keptMs: lifetimes.idempotencyKey },
+  { table: 'scans', primaryKey: ['at', 'id'], timeColumn: 'at', keptMs: lifetimes.scanLogRow },
+];
+
+/** Small, so that bins never wait long behind it. */
+const rowsPerBatch = 200;
+
+/** Deletes one batch of old rows, and tells whether more may be left. */
+export async function pruneBatch(tx: Queries, perishable: Perishable, now: number): Promise<boolean> {
+  const table = sql.table(perishable.table);
+  const key = sql.join(perishable.primaryKey.map((column) => sql.ref(column)));
+  const isOld = sql`${sql.ref(perishable.timeColumn)} < ${now - perishable.keptMs}`;
+  // Asked twice, so that PostgreSQL spares a row that was renewed while this waited for it.
+  const { numAffectedRows } = await sql`
+    delete from ${table} where (${key}) in (select ${key} from ${table} where ${isOld} limit ${rowsPerBatch}) and ${isOld}
+  `.execute(tx);
+  return Number(numAffectedRows) === rowsPerBatch;
+}

@@ -1,0 +1,12 @@
+import { limits } from '@recycling/contract';
+
+import { dayMs, hourMs, minuteMs } from './time';
+
+export const lifetimes = {
+  passcode: limits.passcodeMinutes * minuteMs,
+  /** From its last use. */
+  signIn: 180 * dayMs,
+  code: limits.codeLifetimeHours * hourMs,
+  idempotencyKey: 7 * dayMs,
+  scanLogRow: 90 * dayMs,
+} as const;
