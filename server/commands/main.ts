@@ -1,0 +1,36 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+
+import { version } from '../../package.json';
+import { tell } from './terminal';
+
+// Each command loads its code when it runs, so that a small one starts quickly.
+const program = new Command('recycling-rewards')
+  .description('Household Recycling Rewards: the server, the city’s tools and the bin agent.')
+  .version(version);
+
+program
+  .command('demo')
+  .description('run a sample city, with a stand-in bin, a mailbox and a movable clock')
+  .option('--data <folder>', 'where the demo keeps its own database', 'data/demo')
+  .action(async (options: { data: string }) => (await import('./demo')).demo(options.data));
+
+program
+  .command('serve')
+  .description('run the real service')
+  .action(async () => (await import('./serve')).serve());
+
+program
+  .command('bins')
+  .description('manage bins')
+  .command('key')
+  .description('make a new key for a bin, end its old one, and print it')
+  .argument('<bin-id>')
+  .action(async (binId: string) => (await import('./binKey')).printNewBinKey(binId));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  tell((error as Error).message);
+  process.exitCode = 1;
+}

@@ -1,0 +1,26 @@
+import pino from 'pino';
+
+import { readSettings } from '../config/settings';
+import { openOrCreateDatabase } from '../database/open';
+import { smtpMailer } from '../mail/mailer';
+import { startService } from '../service';
+import { stopSignal, usingDatabase } from './terminal';
+
+export async function serve(): Promise<void> {
+  const settings = readSettings();
+  const { smtpUrl, mailFrom } = settings;
+  if (!smtpUrl || !mailFrom) {
+    throw new Error('Set SMTP_URL and MAIL_FROM: nobody can sign in without mail. To try it out, run "demo".');
+  }
+  const log = pino();
+  const stopped = stopSignal();
+  const opening = openOrCreateDatabase(settings.databaseUrl, (message) => log.info(message));
+
+  await usingDatabase(opening, async (database) => {
+    const mailer = smtpMailer(smtpUrl, mailFrom);
+    const service = await startService({ database, clock: () => Date.now(), settings, mailer, log });
+    log.info(`Listening at ${service.url}`);
+    await stopped;
+    await service.stop();
+  });
+}

@@ -1,0 +1,44 @@
+import type { Context } from '../context';
+import type { BinRow, UserRow } from '../database/tables';
+import { findBinByKey } from '../models/bins';
+import { findSignIn, touchSignIn } from '../models/signIns';
+import { Refusal } from '../refusal';
+import { lifetimes } from '../rules/lifetimes';
+import { hourMs } from '../rules/time';
+import { digest } from '../secrets';
+
+export interface Callers {
+  anyone: { networkAddress: string };
+  user: { user: UserRow; tokenHash: string };
+  member: { user: UserRow; householdId: string };
+  bin: Pick<BinRow, 'id' | 'name' | 'categories' | 'status' | 'lastSeenAt'>;
+}
+
+export const signInRequired = (): Refusal => new Refusal('unauthorized', 'Sign in, and send the token as a bearer.');
+export const householdRequired = (): Refusal => new Refusal('no_household', 'Create or join a household first.');
+
+export async function identifyUser({ database, clock, log }: Context, token: string): Promise<Callers['user']> {
+  const now = clock();
+  const tokenHash = digest(token);
+  const signIn = await findSignIn(database.read, { tokenHash, usedSince: now - lifetimes.signIn });
+  if (!signIn) throw signInRequired();
+
+  const { lastUsedAt, ...user } = signIn;
+  // Hourly and unawaited, so that a read neither waits for the disk nor fails when it is full.
+  if (now - lastUsedAt > hourMs) {
+    database.write((tx) => touchSignIn(tx, tokenHash, now)).catch((error: unknown) => log.warn(error));
+  }
+  return { user, tokenHash };
+}
+
+export async function identifyMember(context: Context, token: string): Promise<Callers['member']> {
+  const { user } = await identifyUser(context, token);
+  if (user.householdId === null) throw householdRequired();
+  return { user, householdId: user.householdId };
+}
+
+export async function identifyBin({ database }: Context, key: string): Promise<Callers['bin']> {
+  const bin = await findBinByKey(database.read, { keyHash: digest(key) });
+  if (!bin) throw new Refusal('unauthorized', "The bin's key is missing, wrong or has been replaced.");
+  return bin;
+}

@@ -1,0 +1,25 @@
+import { guideEntries } from '../models/guide';
+import { probeDatabase } from '../models/health';
+import type { Controller } from './controller';
+import { wholeList } from './views';
+
+export const readHealth: Controller<'readHealth'> = async ({ database }) => {
+  await probeDatabase(database.read);
+  return { status: 'ok' };
+};
+
+export const readCity: Controller<'readCity'> = async ({ settings }) => ({
+  center: settings.cityCenter,
+  timeZone: settings.cityTimeZone,
+});
+
+export const listGuide: Controller<'listGuide'> = async ({ database }) =>
+  wholeList(
+    (await guideEntries(database.read)).map(({ item, aliases, category, note, language }) => ({
+      item,
+      aliases: JSON.parse(aliases) as string[],
+      category,
+      note,
+      language,
+    })),
+  );

@@ -1,0 +1,67 @@
+import { type DisposalCode, limits } from '@recycling/contract';
+
+import type { Queries } from '../database/database';
+import { badgesOf } from '../models/badges';
+import { addCode, closeCode, findCode, pageOfCodes, recentCodes } from '../models/codes';
+import { found, Refusal } from '../refusal';
+import { requireRoomForCode } from '../rules/codeLimits';
+import { lifetimes } from '../rules/lifetimes';
+import { newId, randomDigits } from '../secrets';
+import type { Controller } from './controller';
+import { createOnce } from './idempotency';
+import { householdChanged, writeAsMember } from './membership';
+import { codeView, pageView } from './views';
+
+async function loadCode(db: Queries, householdId: string, id: string, now: number): Promise<DisposalCode> {
+  const row = found(await findCode(db, { householdId, id }), 'code');
+  return codeView(row, row.status === 'used' ? await badgesOf(db, { householdId }) : [], now);
+}
+
+export const issueCode: Controller<'issueCode'> = (context, request) =>
+  writeAsMember(context, request.caller, async (tx, { id: householdId, codesPausedAt }, announce) => {
+    const now = context.clock();
+    const codeId = await createOnce(tx, request, 'code', now, async () => {
+      if (codesPausedAt !== null) {
+        throw new Refusal('codes_paused', 'The city has paused new codes for this household.');
+      }
+      const recent = await recentCodes(tx, { householdId, since: now - lifetimes.code });
+      requireRoomForCode(recent, context.settings.rateLimitFactor, now);
+
+      const id = newId();
+      await addCode(tx, {
+        id,
+        householdId,
+        createdBy: request.caller.user.id,
+        category: request.body.category,
+        token: randomDigits(limits.tokenDigits),
+        status: 'active',
+        createdAt: now,
+        expiresAt: now + lifetimes.code,
+      });
+      announce(householdChanged(householdId));
+      return id;
+    });
+    return loadCode(tx, householdId, codeId, now);
+  });
+
+export const listCodes: Controller<'listCodes'> = async ({ database, clock }, { caller: { householdId }, query }) => {
+  const now = clock();
+  const page = await pageOfCodes(database.read, householdId, query, now);
+  const badges = await badgesOf(database.read, { householdId });
+  return pageView(page, (row) => codeView(row, badges, now));
+};
+
+export const readCode: Controller<'readCode'> = ({ database, clock }, { caller, params }) =>
+  loadCode(database.read, caller.householdId, params.id, clock());
+
+export const cancelCode: Controller<'cancelCode'> = (context, { caller, params }) =>
+  writeAsMember(context, caller, async (tx, household, announce) => {
+    const code = await loadCode(tx, household.id, params.id, context.clock());
+    if (code.status === 'used') throw new Refusal('code_used', 'A bin has confirmed this code already.');
+    if (code.status === 'expired') throw new Refusal('code_expired', 'This code has expired.');
+    if (code.status === 'active') {
+      await closeCode(tx, { id: code.id, status: 'cancelled' });
+      announce(householdChanged(household.id));
+    }
+    return { ...code, status: 'cancelled' };
+  });

@@ -1,0 +1,134 @@
+import { limits } from '@recycling/contract';
+
+import type { Context } from '../context';
+import type { Announce, Queries } from '../database/database';
+import type { HouseholdRow, UserRow } from '../database/tables';
+import { addHousehold, changeHousehold, findJoinCode, lockHousehold } from '../models/households';
+import { changeUser, membersOf } from '../models/users';
+import { found, Refusal } from '../refusal';
+import { wrongJoinCodeAllowances } from '../rules/allowances';
+import { noStreak } from '../rules/streak';
+import { newId, randomReadableCode } from '../secrets';
+import { refundAllowances, spendAllowances } from './allowances';
+import type { Callers } from './callers';
+import type { Controller } from './controller';
+import { dissolveHousehold, householdChanged, writeAsMember, writeAsUser } from './membership';
+import { householdView } from './views';
+
+async function unusedJoinCode(tx: Queries): Promise<string> {
+  const joinCode = randomReadableCode(limits.joinCodeLength);
+  return (await findJoinCode(tx, { joinCode })) ? unusedJoinCode(tx) : joinCode;
+}
+
+function requireNoHousehold(user: UserRow): void {
+  if (user.householdId !== null) throw new Refusal('already_in_household', 'Leave your household first.');
+}
+
+function requireOwner(household: HouseholdRow, caller: Callers['member']): void {
+  if (household.ownerId !== caller.user.id) throw new Refusal('owner_only', "Only the household's owner may do this.");
+}
+
+async function requireMember(tx: Queries, householdId: string, userId: string): Promise<void> {
+  const members = await membersOf(tx, { householdId });
+  found(
+    members.find(({ id }) => id === userId),
+    'member',
+  );
+}
+
+async function moveUser(tx: Queries, userId: string, householdId: string | null, announce: Announce): Promise<void> {
+  await changeUser(tx, userId, { householdId });
+  announce({ kind: 'membership', userId, householdId });
+}
+
+/** A transaction on the household that the path names, which must be the caller's. */
+function manage<Result>(
+  context: Context,
+  { caller, params }: { caller: Callers['member']; params: { id: string } },
+  work: (tx: Queries, household: HouseholdRow, announce: Announce) => Promise<Result>,
+): Promise<Result> {
+  return writeAsMember(context, caller, (tx, household, announce) => {
+    if (params.id !== household.id) throw new Refusal('not_found', 'No such household.');
+    return work(tx, household, announce);
+  });
+}
+
+export const createHousehold: Controller<'createHousehold'> = (context, { caller, body }) =>
+  writeAsUser(context, caller, async (tx, user, announce) => {
+    requireNoHousehold(user);
+    const household: HouseholdRow = {
+      id: newId(),
+      name: body.name,
+      joinCode: await unusedJoinCode(tx),
+      ownerId: user.id,
+      points: 0,
+      lifetimePoints: 0,
+      ...noStreak,
+      disposalCount: 0,
+      categoriesSeen: '',
+      codesPausedAt: null,
+      createdAt: context.clock(),
+    };
+    await addHousehold(tx, household);
+    await moveUser(tx, user.id, household.id, announce);
+    return householdView(context, tx, household);
+  });
+
+export const joinHousehold: Controller<'joinHousehold'> = async (context, { caller, body }) => {
+  const allowances = wrongJoinCodeAllowances(caller.user.id, context.settings.rateLimitFactor);
+  const joined = await writeAsUser(context, caller, async (tx, user, announce) => {
+    requireNoHousehold(user);
+    await spendAllowances(tx, allowances, context.clock());
+    const match = await findJoinCode(tx, { joinCode: body.code });
+    const household = match && (await lockHousehold(tx, match));
+    // Returned rather than thrown, so that the wrong try is stored. The code may have changed while we waited.
+    if (household?.joinCode !== body.code) return undefined;
+
+    await refundAllowances(tx, allowances);
+    if ((await membersOf(tx, { householdId: household.id })).length >= limits.members) {
+      throw new Refusal('household_full', `A household has at most ${limits.members} members.`);
+    }
+    await moveUser(tx, user.id, household.id, announce);
+    announce(householdChanged(household.id));
+    return householdView(context, tx, household);
+  });
+  if (!joined) throw new Refusal('not_found', 'No household with that code');
+  return joined;
+};
+
+export const regenerateJoinCode: Controller<'regenerateJoinCode'> = (context, request) =>
+  manage(context, request, async (tx, household, announce) => {
+    requireOwner(household, request.caller);
+    announce(householdChanged(household.id));
+    return householdView(context, tx, await changeHousehold(tx, household.id, { joinCode: await unusedJoinCode(tx) }));
+  });
+
+export const transferHousehold: Controller<'transferHousehold'> = (context, request) =>
+  manage(context, request, async (tx, household, announce) => {
+    requireOwner(household, request.caller);
+    await requireMember(tx, household.id, request.body.userId);
+    announce(householdChanged(household.id));
+    return householdView(context, tx, await changeHousehold(tx, household.id, { ownerId: request.body.userId }));
+  });
+
+export const removeMember: Controller<'removeMember'> = (context, request) =>
+  manage(context, request, async (tx, household, announce) => {
+    const { userId } = request.params;
+    if (userId !== request.caller.user.id) {
+      requireOwner(household, request.caller);
+      await requireMember(tx, household.id, userId);
+      // The person has seen the code.
+      await changeHousehold(tx, household.id, { joinCode: await unusedJoinCode(tx) });
+    } else if (userId === household.ownerId) {
+      throw new Refusal('owner_cannot_leave', 'Hand the household over, or delete it.');
+    }
+    // In this order, so that their app hears it and drops the household's data.
+    announce(householdChanged(household.id));
+    await moveUser(tx, userId, null, announce);
+  });
+
+export const deleteHousehold: Controller<'deleteHousehold'> = (context, request) =>
+  manage(context, request, (tx, household, announce) => {
+    requireOwner(household, request.caller);
+    return dissolveHousehold(tx, household.id, announce);
+  });

@@ -1,0 +1,49 @@
+import type { Context } from '../context';
+import type { Announce, HouseholdEvent, Queries } from '../database/database';
+import type { HouseholdRow, UserRow } from '../database/tables';
+import { eraseHousehold, lockHousehold } from '../models/households';
+import { findUser, lockUser, membersOf } from '../models/users';
+import { type Callers, householdRequired, signInRequired } from './callers';
+
+export function householdChanged(householdId: string): HouseholdEvent {
+  return { kind: 'event', householdId, name: 'householdChanged', argument: {} };
+}
+
+export function pointsChanged(householdId: string, points: number): HouseholdEvent {
+  return { kind: 'event', householdId, name: 'pointsChanged', argument: { points } };
+}
+
+/** One transaction that holds the caller's user row. */
+export function writeAsUser<Result>(
+  { database }: Context,
+  caller: Callers['user'],
+  work: (tx: Queries, user: UserRow, announce: Announce) => Promise<Result>,
+): Promise<Result> {
+  return database.write(async (tx, announce) => {
+    const user = await lockUser(tx, caller.user.id);
+    if (!user) throw signInRequired();
+    return work(tx, user, announce);
+  });
+}
+
+/** One transaction that holds the caller's household, and in which the caller is still a member of it. */
+export function writeAsMember<Result>(
+  { database }: Context,
+  caller: Callers['member'],
+  work: (tx: Queries, household: HouseholdRow, announce: Announce) => Promise<Result>,
+): Promise<Result> {
+  return database.write(async (tx, announce) => {
+    const household = await lockHousehold(tx, { id: caller.householdId });
+    const user = await findUser(tx, { id: caller.user.id });
+    if (!household || user?.householdId !== household.id) throw householdRequired();
+    return work(tx, household, announce);
+  });
+}
+
+export async function dissolveHousehold(tx: Queries, householdId: string, announce: Announce): Promise<void> {
+  announce(householdChanged(householdId));
+  for (const { id } of await membersOf(tx, { householdId })) {
+    announce({ kind: 'membership', userId: id, householdId: null });
+  }
+  await eraseHousehold(tx, householdId);
+}

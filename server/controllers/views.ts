@@ -1,0 +1,100 @@
+import {
+  type Badge,
+  type Bin,
+  codeStatusAt,
+  type DisposalCode,
+  type Household,
+  type Member,
+  type Page,
+  type User,
+} from '@recycling/contract';
+
+import type { Context } from '../context';
+import type { Queries } from '../database/database';
+import type { BinRow, HouseholdRow, UserRow } from '../database/tables';
+import type { HouseholdBadge } from '../models/badges';
+import type { CodeWithDisposal } from '../models/codes';
+import { membersOf } from '../models/users';
+import { binStatusAt } from '../rules/binStatus';
+import { splitCategories } from '../rules/categoryList';
+import { liveStreakWeeks } from '../rules/streak';
+import { isoTime, isoTimeOrNull } from '../rules/time';
+import { weekOf } from '../rules/weeks';
+
+// Rows as callers see them. Each view lists its fields, so that a new column cannot leak.
+
+const roleOf = (userId: string, household: HouseholdRow | undefined): Member['role'] =>
+  household?.ownerId === userId ? 'owner' : 'member';
+
+export function userView(user: UserRow, household: HouseholdRow | undefined): User {
+  const { id, email, displayName, householdId, createdAt } = user;
+  return { id, email, displayName, householdId, role: roleOf(id, household), createdAt: isoTime(createdAt) };
+}
+
+export async function householdView({ clock, settings }: Context, db: Queries, row: HouseholdRow): Promise<Household> {
+  const members = await membersOf(db, { householdId: row.id });
+  return {
+    id: row.id,
+    name: row.name,
+    joinCode: row.joinCode,
+    ownerId: row.ownerId,
+    points: row.points,
+    lifetimePoints: row.lifetimePoints,
+    currentStreakWeeks: liveStreakWeeks(row, weekOf(clock(), settings.cityTimeZone)),
+    bestStreakWeeks: row.bestStreakWeeks,
+    lastActiveWeek: row.lastActiveWeek,
+    createdAt: isoTime(row.createdAt),
+    members: members.map(({ id, displayName }) => ({ id, displayName, role: roleOf(id, row) })),
+  };
+}
+
+export const badgeView = ({ id, name, rule, icon }: HouseholdBadge): Badge => ({ id, name, rule, icon });
+
+export function codeView(row: CodeWithDisposal, badges: HouseholdBadge[], now: number): DisposalCode {
+  const code: DisposalCode = {
+    id: row.id,
+    householdId: row.householdId,
+    createdBy: row.createdBy,
+    category: row.category,
+    token: row.token,
+    status: codeStatusAt(row.status, row.expiresAt, now),
+    createdAt: isoTime(row.createdAt),
+    expiresAt: isoTime(row.expiresAt),
+    usedAt: isoTimeOrNull(row.verifiedAt),
+    binId: row.binId,
+  };
+  if (row.verifiedAt !== null) {
+    code.receipt = {
+      codeId: row.id,
+      category: row.category,
+      binId: row.binId,
+      binName: row.binName,
+      usedAt: isoTime(row.verifiedAt),
+      weightGrams: row.weightGrams,
+      pointsAwarded: row.pointsAwarded,
+      streakBonus: row.streakBonus,
+      badges: badges.filter(({ codeId }) => codeId === row.id).map(badgeView),
+    };
+  }
+  return code;
+}
+
+export function binView(row: BinRow, now: number): Bin {
+  const { id, name, address, lat, lon } = row;
+  return {
+    id,
+    name,
+    address,
+    lat,
+    lon,
+    categories: splitCategories(row.categories),
+    status: binStatusAt(row, now),
+    updatedAt: isoTime(row.updatedAt),
+  };
+}
+
+export function pageView<Row, Item>({ items, nextCursor }: Page<Row>, view: (row: Row) => Item): Page<Item> {
+  return { items: items.map(view), nextCursor };
+}
+
+export const wholeList = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });

@@ -1,0 +1,68 @@
+import { type IncomingMessage, type Server, STATUS_CODES } from 'node:http';
+import type { Duplex } from 'node:stream';
+
+import { hubPath } from '@recycling/contract';
+import { WebSocketServer } from 'ws';
+
+import type { Context } from '../context';
+import { identifyUser } from '../controllers/callers';
+import { bearerOf } from '../middleware/access';
+import { type ErrorReply, errorReply } from '../middleware/errors';
+import { Refusal } from '../refusal';
+import { hubConnectionsPerUser } from '../rules/allowances';
+import { Audience, type Listener } from './audience';
+import { HubConnection } from './connection';
+
+const largestMessageBytes = 4096;
+const retryAfterMs = 30_000;
+
+function refuseUpgrade(socket: Duplex, { status, headers, body }: ErrorReply): void {
+  const lines = Object.entries({ ...headers, 'Content-Type': 'application/json', Connection: 'close' });
+  const head = [`HTTP/1.1 ${status} ${STATUS_CODES[status]}`, ...lines.map((line) => line.join(': '))].join('\r\n');
+  socket.end(`${head}\r\n\r\n${JSON.stringify(body)}`, () => socket.destroy());
+}
+
+/** Serves the SignalR hub on `server`, and returns what closes it. */
+export async function attachHub(server: Server, context: Context): Promise<() => void> {
+  const sockets = new WebSocketServer({ noServer: true, clientTracking: false, maxPayload: largestMessageBytes });
+  const audience = new Audience();
+  const most = hubConnectionsPerUser(context.settings.rateLimitFactor);
+  let hearsSignals = false;
+
+  // A phone that stayed connected while signals were missed would never refetch, and might outlive its revocation.
+  function setHearing(connected: boolean): void {
+    hearsSignals = connected;
+    if (!connected) audience.dismissAll('The server is restarting.');
+  }
+
+  async function accept(request: IncomingMessage, socket: Duplex, head: Buffer): Promise<void> {
+    const [path, query] = (request.url ?? '').split('?');
+    if (path !== hubPath) throw new Refusal('not_found', `The hub is at ${hubPath}.`);
+    // A browser cannot give a WebSocket a header.
+    const token = bearerOf(request) || (new URLSearchParams(query).get('access_token') ?? '');
+    const { user, tokenHash } = await identifyUser(context, token);
+    if (!hearsSignals) throw new Refusal('unavailable', 'The hub is not ready. Try again.', retryAfterMs);
+    if (audience.connectionsOf(user.id) >= most) {
+      throw new Refusal('rate_limited', `The limit is ${most} hub connections for each user.`, retryAfterMs);
+    }
+
+    sockets.handleUpgrade(request, socket, head, (webSocket) => {
+      // Asked again now that signals reach this listener, so that a removal or sign-out in between is not missed.
+      const connection = new HubConnection(webSocket, async () => {
+        const { user: current } = await identifyUser(context, token);
+        if (listener.householdId === undefined) audience.move(listener, current.householdId);
+      });
+      const listener: Listener = { connection, userId: user.id, tokenHash };
+      audience.add(listener);
+      webSocket.on('close', () => audience.remove(listener));
+    });
+  }
+
+  server.on('upgrade', (request, socket, head) => {
+    socket.on('error', () => socket.destroy());
+    accept(request, socket, head).catch((error: unknown) => refuseUpgrade(socket, errorReply(error, context.log)));
+  });
+  await context.database.listen({ onSignal: (signal) => audience.deliver(signal), onConnected: setHearing });
+
+  return () => setHearing(false);
+}

@@ -1,0 +1,36 @@
+import type { IncomingMessage } from 'node:http';
+
+import type { Access } from '@recycling/contract';
+import type { Request } from 'express';
+import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
+
+import type { Context } from '../context';
+import { type Callers, identifyBin, identifyMember, identifyUser } from '../controllers/callers';
+import { Refusal } from '../refusal';
+import { binPostsPerMinute } from '../rules/allowances';
+
+/** For each kind of access, what finds the caller or refuses them. */
+export type Gates = { [Kind in Access]: (request: Request) => Promise<Callers[Kind]> };
+
+export function bearerOf({ headers }: IncomingMessage): string {
+  return /^bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
+}
+
+export function createGates(context: Context): Gates {
+  const most = binPostsPerMinute(context.settings.rateLimitFactor);
+  // In memory, since it guards this server's time. The limits that guard passcodes and points are in the database.
+  const binPosts = new RateLimiterMemory({ points: most, duration: 60 });
+
+  return {
+    anyone: async (request) => ({ networkAddress: request.ip ?? '' }),
+    user: (request) => identifyUser(context, bearerOf(request)),
+    member: (request) => identifyMember(context, bearerOf(request)),
+    async bin(request) {
+      const bin = await identifyBin(context, bearerOf(request));
+      await binPosts.consume(bin.id).catch(({ msBeforeNext }: RateLimiterRes) => {
+        throw new Refusal('rate_limited', `The limit is ${most} posts a minute for each bin.`, msBeforeNext);
+      });
+      return bin;
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import cors from 'cors';
+import type { RequestHandler } from 'express';
+import helmet from 'helmet';
+
+import type { Clock } from '../context';
+
+export const securityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      // A phone on the local network reaches the demo over plain HTTP.
+      upgradeInsecureRequests: null,
+      imgSrc: ["'self'", 'data:', 'blob:', 'https:'],
+    },
+  },
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+});
+
+/** Open to any origin, which is safe because no call trusts a cookie. */
+export const crossOrigin = cors({ exposedHeaders: ['Date', 'ETag', 'Retry-After'], maxAge: 7200 });
+
+/** The app counts down against this header, so it must come from the server's one clock. */
+export function dateHeader(clock: Clock): RequestHandler {
+  return (_request, response, next) => {
+    response.setHeader('Date', new Date(clock()).toUTCString());
+    next();
+  };
+}

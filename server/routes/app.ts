@@ -1,0 +1,46 @@
+import { calls, hubPath } from '@recycling/contract';
+import compression from 'compression';
+import express, { type Express, type Router } from 'express';
+
+import type { Context } from '../context';
+import { negotiation } from '../hub/protocol';
+import { createGates } from '../middleware/access';
+import { answerErrors } from '../middleware/errors';
+import { crossOrigin, dateHeader, securityHeaders } from '../middleware/headers';
+import { Refusal } from '../refusal';
+import { appRoutes } from './appRoutes';
+import { mountCalls } from './mount';
+import { openApiDocument } from './openApi';
+import { webBuild } from './webBuild';
+
+/** `demo` is mounted at /demo, and is not open to other origins. */
+export function createApp(context: Context, demo?: Router): Express {
+  const app = express();
+  const gates = createGates(context);
+  const compress = compression();
+  app.set('trust proxy', context.settings.trustProxy);
+  app.disable('x-powered-by');
+
+  app.use(securityHeaders, dateHeader(context.clock));
+  if (demo) app.use('/demo', demo);
+  app.use(crossOrigin);
+  // Only reads have replies that are worth compressing.
+  app.use((request, response, next) => (request.method === 'GET' ? compress(request, response, next) : next()));
+
+  mountCalls(app, context, gates, calls, appRoutes);
+  app.post(`${hubPath}/negotiate`, async (request, response) => {
+    await gates.user(request);
+    response.json(negotiation());
+  });
+
+  let description: unknown;
+  app.get('/openapi.json', (_request, response) => response.json((description ??= openApiDocument(calls))));
+  app.use('/app', webBuild('app', ['_expo', 'assets']));
+  app.get('/', (_request, response) => response.redirect('/app/'));
+
+  app.use(() => {
+    throw new Refusal('not_found', 'No such call. /openapi.json lists them all.');
+  });
+  app.use(answerErrors(context.log));
+  return app;
+}

@@ -1,0 +1,74 @@
+import { type Call, pathParameter } from '@recycling/contract';
+import type { IRouter, Request, Response } from 'express';
+
+import type { Context } from '../context';
+import type { ControllerOf } from '../controllers/controller';
+import type { Gates } from '../middleware/access';
+import { readInput } from '../middleware/input';
+
+/** A read that is the same for every caller and that `versionOf` can vouch for without doing it. */
+interface Versioned<C extends Call> {
+  versionOf(context: Context): Promise<string>;
+  controller: ControllerOf<C>;
+}
+
+/** The type demands a controller for every call. */
+export type Routes<Calls extends Record<string, Call>> = {
+  [Name in keyof Calls]: ControllerOf<Calls[Name]> | Versioned<Calls[Name]>;
+};
+
+type Reply = (request: Request, response: Response, run: () => Promise<unknown>) => Promise<void>;
+
+function sendJson(response: Response, status: number, json: string | Buffer): void {
+  response.statusCode = status;
+  response.setHeader('Content-Type', 'application/json; charset=utf-8');
+  response.end(json);
+}
+
+function plainReply({ status, reply }: Call): Reply {
+  return async (_request, response, run) => {
+    const answer = await run();
+    response.setHeader('Cache-Control', 'no-store');
+    if (reply) sendJson(response, status, JSON.stringify(answer));
+    else response.status(status).end();
+  };
+}
+
+function versionedReply(versionOf: () => Promise<string>): Reply {
+  let latest: { etag: string; json: Buffer } | undefined;
+  return async (request, response, run) => {
+    const etag = `W/"${await versionOf()}"`;
+    const isCurrent = request.headers['if-none-match']?.includes(etag);
+    const json = isCurrent ? undefined : latest?.etag === etag ? latest.json : Buffer.from(JSON.stringify(await run()));
+    response.set({ ETag: etag, 'Cache-Control': 'private, no-cache' });
+    if (json) {
+      latest = { etag, json };
+      sendJson(response, 200, json);
+    } else {
+      response.status(304).end();
+    }
+  };
+}
+
+/** Serves each call at its declared path, behind its declared access and schemas. */
+export function mountCalls<Calls extends Record<string, Call>>(
+  router: IRouter,
+  context: Context,
+  gates: Gates,
+  calls: Calls,
+  routes: Routes<Calls>,
+): void {
+  for (const [name, route] of Object.entries(routes as Routes<Record<string, Call>>)) {
+    const call = calls[name] as Call;
+    const isPlain = typeof route === 'function';
+    const controller = isPlain ? route : route.controller;
+    const reply = isPlain ? plainReply(call) : versionedReply(() => route.versionOf(context));
+
+    router[call.method](call.path.replace(pathParameter, ':$1'), async (request, response) => {
+      const caller = await gates[call.access](request);
+      const input = await readInput(call, request, response);
+      input.caller = caller;
+      await reply(request, response, () => controller(context, input as Parameters<typeof controller>[1]));
+    });
+  }
+}

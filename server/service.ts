@@ -1,0 +1,45 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { Router } from 'express';
+
+import type { Context } from './context';
+import { pruneOldRows, refreshCityStats } from './controllers/upkeep';
+import { drain, listen, serverFor } from './httpServer';
+import { attachHub } from './hub/hub';
+import { createApp } from './routes/app';
+import { hourMs } from './rules/time';
+
+export interface Service {
+  url: string;
+  /** Finishes the calls under way. The database stays open. */
+  stop(): Promise<void>;
+}
+
+async function keepUp(context: Context, stop: AbortSignal): Promise<void> {
+  const logFailure = (error: unknown): void => context.log.error(error, 'Hourly upkeep failed');
+  while (!stop.aborted) {
+    await pruneOldRows(context, stop).catch(logFailure);
+    await sleep(hourMs, undefined, { signal: stop }).catch(() => undefined);
+    if (!stop.aborted) await refreshCityStats(context).catch(logFailure);
+  }
+}
+
+/** The HTTP calls, the hub and the hourly upkeep. */
+export async function startService(context: Context, demo?: Router): Promise<Service> {
+  const server = serverFor(createApp(context, demo));
+  const closeHub = await attachHub(server, context);
+  // On a full disk the server still starts, and serves reads.
+  await refreshCityStats(context).catch((error: unknown) => context.log.error(error, 'City statistics are stale'));
+  const url = await listen(server, context.settings.host, context.settings.port);
+  const stopping = new AbortController();
+  const upkeep = keepUp(context, stopping.signal);
+
+  return {
+    url,
+    async stop() {
+      stopping.abort();
+      closeHub();
+      await Promise.all([drain(server), upkeep]);
+    },
+  };
+}

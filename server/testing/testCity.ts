@@ -1,0 +1,102 @@
+import { categories, type Category } from '@recycling/contract';
+import pino from 'pino';
+import { onTestFinished } from 'vitest';
+
+import { readSettings } from '../config/settings';
+import type { Context } from '../context';
+import { replaceBinKey } from '../controllers/bins';
+import type { Database } from '../database/database';
+import { openOrCreateDatabase } from '../database/open';
+import { type Mailbox, openMailbox } from '../demo/mailbox';
+import { smtpMailer } from '../mail/mailer';
+import { addBins } from '../models/bins';
+import { joinCategories } from '../rules/categoryList';
+import { startService } from '../service';
+import { StandInBin, Town } from './people';
+import { type ThrowAway, throwAwayDatabase } from './throwAwayDatabase';
+
+export interface Grounds {
+  storage: ThrowAway;
+  database: Database;
+  mailbox: Mailbox;
+  /** The settings with which a command or a server process reaches this database and mailbox. */
+  env: NodeJS.ProcessEnv;
+}
+
+/** A migrated throw-away database and an SMTP server, which last until the test ends. */
+export async function prepareGrounds(env: NodeJS.ProcessEnv = {}): Promise<Grounds> {
+  const storage = await throwAwayDatabase();
+  const database = await openOrCreateDatabase(storage.url, () => undefined);
+  const mailbox = await openMailbox();
+  onTestFinished(async () => {
+    await Promise.all([database.close(), mailbox.close()]);
+    await storage.drop();
+  });
+  const settings = { PORT: '0', DATABASE_URL: storage.url, SMTP_URL: mailbox.smtpUrl, MAIL_FROM: 'city@example.org' };
+  return { storage, database, mailbox, env: { ...settings, ...env } };
+}
+
+/** A town whose database the test can reach, to put up bins. */
+export abstract class TownOnGrounds extends Town {
+  private binCount = 0;
+
+  constructor(readonly grounds: Grounds) {
+    super();
+  }
+
+  async latestPasscode(email: string): Promise<string> {
+    const letter = this.grounds.mailbox.letters.find(({ to }) => to === email);
+    if (!letter) throw new Error(`No mail for ${email}`);
+    return letter.passcode;
+  }
+
+  /** Adds a bin, named "Bin 1" and so on, with a key. */
+  async bin(accepted: readonly Category[] = categories): Promise<StandInBin> {
+    const { database } = this.grounds;
+    const sortOrder = (this.binCount += 1);
+    const id = `b${sortOrder}`;
+    const place = { name: `Bin ${sortOrder}`, address: `Kozarska ${sortOrder}`, lat: 44.98, lon: 16.71 };
+    const state = { status: 'online', keyHash: null, lastSeenAt: null, retiredAt: null, updatedAt: 0 } as const;
+    await database.write((tx) =>
+      addBins(tx, [{ id, sortOrder, categories: joinCategories([...accepted]), ...place, ...state }]),
+    );
+    return new StandInBin(() => this.url, await replaceBinKey(database, id), id);
+  }
+}
+
+/** The real service inside the test's process, on a clock that stands still until the test moves it. */
+export class TestCity extends TownOnGrounds {
+  now = Date.parse('2027-01-06T10:00:00Z');
+  readonly logLines: string[] = [];
+  readonly context: Context;
+  private address = '';
+
+  private constructor(grounds: Grounds) {
+    super(grounds);
+    const settings = readSettings(grounds.env);
+    this.context = {
+      database: grounds.database,
+      clock: () => this.now,
+      settings,
+      mailer: smtpMailer(settings.smtpUrl ?? '', settings.mailFrom ?? ''),
+      log: pino({ level: 'trace' }, { write: (line) => this.logLines.push(line) }),
+    };
+  }
+
+  /** It runs until the test ends. */
+  static async start(env: NodeJS.ProcessEnv = {}): Promise<TestCity> {
+    const city = new TestCity(await prepareGrounds(env));
+    const service = await startService(city.context);
+    city.address = service.url;
+    onTestFinished(() => service.stop());
+    return city;
+  }
+
+  get url(): string {
+    return this.address;
+  }
+
+  setTime(iso: string): void {
+    this.now = Date.parse(iso);
+  }
+}
