@@ -1,0 +1,57 @@
+import {
+  type Call,
+  type CallReply,
+  type CallRequest,
+  checkedReply,
+  errorSchema,
+  httpRequestOf,
+} from '@recycling/contract';
+import { type AxiosResponse, create } from 'axios';
+
+import { useConnection } from '@/store/connection';
+import { usePreferences } from '@/store/preferences';
+import { followServerClock } from '@/store/serverClock';
+import { setSession, useSession } from '@/store/session';
+
+import { CallFailure } from './CallFailure';
+import { serverUrl } from './serverUrl';
+
+const http = create({ baseURL: serverUrl, timeout: 15_000, validateStatus: null });
+
+function failureOf({ status, data, headers }: AxiosResponse): CallFailure {
+  const word = errorSchema.safeParse(data).data?.error;
+  return new CallFailure(
+    word ?? 'internal',
+    word !== undefined && status < 500,
+    Number(headers['retry-after']) || undefined,
+  );
+}
+
+/** Makes a call of the contract and checks its reply. Throws only `CallFailure`. */
+export async function send<C extends Call>(call: C, request: CallRequest<C>): Promise<CallReply<C>> {
+  const { session } = useSession.getState();
+  const { headers, ...rest } = httpRequestOf(call, request);
+  headers['Accept-Language'] = usePreferences.getState().language;
+  if (session) headers.Authorization = `Bearer ${session.token}`;
+
+  const response = await http.request({ ...rest, headers }).catch(() => {
+    throw new CallFailure('unreachable');
+  });
+  // The phone's own idea of the network can lag behind.
+  useConnection.setState({ isOnline: true });
+  // A late reply must not reach the next person who signs in.
+  if (session !== useSession.getState().session) throw new CallFailure('unauthorized');
+
+  if (response.status >= 300) {
+    const failure = failureOf(response);
+    if (response.status === 401 && call.access !== 'anyone') setSession(null);
+    throw failure;
+  }
+  try {
+    const reply = checkedReply(call, response.data);
+    followServerClock(String(response.headers.date));
+    return reply;
+  } catch {
+    throw new CallFailure('internal');
+  }
+}

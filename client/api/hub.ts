@@ -1,0 +1,75 @@
+import { HttpTransportType, HubConnectionBuilder, HubConnectionState, LogLevel } from '@microsoft/signalr';
+import { type HubArgument, type HubEventName, hubEvents, hubPath } from '@recycling/contract';
+
+import { serverUrl } from './serverUrl';
+
+export type HubHandlers = { [Name in HubEventName]: (argument: HubArgument<Name>) => void };
+
+interface Hub {
+  /** Tries at once if the hub is down, without waiting out the backoff. */
+  wake: () => void;
+  close: () => void;
+}
+
+const firstWaitMs = 500;
+const longestWaitMs = 20_000;
+
+/** Stays connected until closed. The client's own reconnect gives up, and never retries the first start. */
+export function openHub(token: string, handlers: HubHandlers, onLiveChange: (isLive: boolean) => void): Hub {
+  const connection = new HubConnectionBuilder()
+    .withUrl(serverUrl + hubPath, {
+      accessTokenFactory: () => token,
+      transport: HttpTransportType.WebSockets,
+      skipNegotiation: true,
+    })
+    // Its log lines hold the address, and so the token.
+    .configureLogging(LogLevel.None)
+    .build();
+  let waitMs = firstWaitMs;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let liveSince = 0;
+  let isClosed = false;
+
+  function retryLater(): void {
+    if (isClosed) return;
+    // The jitter keeps a whole city from returning at once after a restart.
+    timer = setTimeout(connect, waitMs * (0.5 + Math.random() / 2));
+    waitMs = Math.min(waitMs * 2, longestWaitMs);
+  }
+
+  function connect(): void {
+    if (isClosed || connection.state !== HubConnectionState.Disconnected) return;
+    clearTimeout(timer);
+    connection.start().then(() => {
+      liveSince = Date.now();
+      if (!isClosed) onLiveChange(true);
+    }, retryLater);
+  }
+
+  for (const name of Object.keys(hubEvents) as HubEventName[]) {
+    connection.on(name, (argument: unknown) => {
+      const checked = hubEvents[name].safeParse(argument);
+      if (checked.success && !isClosed) handlers[name](checked.data as never);
+    });
+  }
+  connection.onclose(() => {
+    if (isClosed) return;
+    // A connection that is dropped as soon as it is made keeps backing off.
+    if (Date.now() - liveSince > longestWaitMs) waitMs = firstWaitMs;
+    onLiveChange(false);
+    retryLater();
+  });
+  connect();
+
+  return {
+    wake() {
+      waitMs = firstWaitMs;
+      connect();
+    },
+    close() {
+      isClosed = true;
+      clearTimeout(timer);
+      connection.stop();
+    },
+  };
+}

@@ -1,0 +1,83 @@
+import { palette } from '@recycling/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, space } from '@/constants/theme';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Notice } from './Notice';
+
+interface Props {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  dismissLabel: string;
+  onConfirm: () => void;
+  onDismiss: () => void;
+  isDestructive?: boolean;
+  /** The write that confirming starts, for its spinner and its failure. */
+  write?: { isPending: boolean; failure?: { text: string } };
+  children?: ReactNode;
+}
+
+/** A question at the foot of the screen, open for as long as it is rendered. `Alert` does nothing on the web. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  dismissLabel,
+  onConfirm,
+  onDismiss,
+  isDestructive,
+  write,
+  children,
+}: Props): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const animation = useReducedMotion() ? 'none' : 'fade';
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={animation}
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.shade}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.room, { paddingTop: top + space.gap, paddingBottom: bottom + space.gap }]}
+        >
+          <Card style={styles.dialog}>
+            <AppText variant="section" role="heading" aria-level={2}>
+              {title}
+            </AppText>
+            <AppText color={palette.hintOnWell} style={styles.message}>
+              {message}
+            </AppText>
+            {children}
+            {write?.failure && <Notice tone="danger" text={write.failure.text} />}
+            <Button
+              look={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              isBusy={write?.isPending}
+              onPress={onConfirm}
+            />
+            <Button look="secondary" label={dismissLabel} onPress={onDismiss} />
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  shade: { flex: 1, backgroundColor: `${palette.text}99` },
+  room: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: space.gap },
+  dialog: { width: '100%', maxWidth: 440, alignSelf: 'center', padding: space.gutter, borderRadius: radius.hero },
+  message: { marginBottom: space.small },
+});

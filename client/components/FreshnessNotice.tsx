@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { Read } from '@/hooks/useRead';
+
+import { Notice } from './Notice';
+
+/** Says so when what is shown comes from the cache because the server cannot be reached. */
+export function FreshnessNotice({ reads }: { reads: Read<unknown>[] }): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const shown = reads.filter(({ data }) => data !== undefined);
+  const failed = shown.filter(({ failure }) => failure);
+  if (!isOnline && shown.length > 0) return <Notice tone="warning" icon="cloud-offline" text={t('common.offline')} />;
+  return (
+    failed.length > 0 && (
+      <Notice tone="warning" text={t('common.stale')} onRetry={() => failed.forEach((read) => read.refresh())} />
+    )
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { pageColumn, space } from '@/constants/theme';
+import type { ListRead } from '@/hooks/useRead';
+
+import { FreshnessNotice } from './FreshnessNotice';
+import { Loaded } from './Loaded';
+import { PullToRefresh } from './PullToRefresh';
+import { type FrameProps, ScreenFrame } from './ScreenFrame';
+import { Spinner } from './Spinner';
+
+interface Props<Item> extends FrameProps {
+  read: ListRead<Item>;
+  renderItem: (item: Item) => ReactElement;
+  /** Above the items, scrolling with them: filters or a search. */
+  header?: ReactNode;
+  /** Shown only when the list is known to be empty. */
+  empty: ReactElement;
+}
+
+/** A list of any length, with its loading, empty, failed and offline states, and paging. */
+export function ListScreen<Item extends { id: string }>({
+  read,
+  renderItem,
+  header,
+  empty,
+  ...frame
+}: Props<Item>): ReactElement {
+  return (
+    <ScreenFrame {...frame}>
+      <FlatList
+        data={read.data}
+        renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <FreshnessNotice reads={[read]} />
+            {header}
+          </View>
+        }
+        ListEmptyComponent={<Loaded read={read}>{() => empty}</Loaded>}
+        ListFooterComponent={read.isLoadingMore ? <Spinner /> : null}
+        onEndReached={read.loadMore}
+        onEndReachedThreshold={2}
+        windowSize={7}
+        refreshControl={<PullToRefresh reads={[read]} />}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...pageColumn, flexGrow: 1, paddingBottom: space.small },
+  header: { gap: space.gap, paddingBottom: space.gap },
+  item: { paddingBottom: space.gap },
+});

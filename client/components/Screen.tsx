@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
+
+import { pageColumn, space } from '@/constants/theme';
+import type { Read } from '@/hooks/useRead';
+
+import { FreshnessNotice } from './FreshnessNotice';
+import { PullToRefresh } from './PullToRefresh';
+import { type FrameProps, ScreenFrame } from './ScreenFrame';
+
+interface Props extends FrameProps {
+  /** What the screen shows. A pull refreshes these, and a notice says when they are out of date. */
+  reads?: Read<unknown>[];
+  children: ReactNode;
+}
+
+/** A scrolling screen, whose children stand in a column. */
+export function Screen({ reads, children, ...frame }: Props): ReactElement {
+  return (
+    <ScreenFrame {...frame}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        // A keyboard can scroll only what it can focus.
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+        refreshControl={reads && <PullToRefresh reads={reads} />}
+        contentContainerStyle={[styles.content, frame.title === undefined && styles.untitled]}
+      >
+        {reads && <FreshnessNotice reads={reads} />}
+        {children}
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...pageColumn, flexGrow: 1, gap: space.gap, paddingTop: space.tiny, paddingBottom: space.gutter },
+  untitled: { paddingTop: space.gutter },
+});

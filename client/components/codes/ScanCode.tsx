@@ -1,0 +1,62 @@
+import type { DisposalCode } from '@recycling/contract';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { sizes, space } from '@/constants/theme';
+import { groupsOf } from '@/locales/formats';
+
+import { AppText } from '../AppText';
+
+// 32 digits at error correction H make 25 modules a side, and the standard asks for 4 white ones around them.
+const modules = 25;
+const borderModules = 4;
+const allModules = modules + 2 * borderModules;
+const largestSide = 400;
+
+/** The QR, black on white in whole pixels, over its digits. */
+export const ScanCode = memo(function ScanCode({ code: { token, category } }: { code: DisposalCode }): ReactElement {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const room = Math.min(
+    Math.min(width, sizes.widestPage) - 2 * space.gutter,
+    Math.max(height * 0.48, 200),
+    largestSide,
+  );
+  const side = Math.floor(room / allModules) * allModules;
+  const groups = groupsOf(token);
+
+  return (
+    <View style={styles.code}>
+      <View accessible role="img" aria-label={t('codes.qr', { object: t(`categories.${category}.object`) })}>
+        <QRCode
+          value={token}
+          size={side}
+          ecl="H"
+          quietZone={(side / modules) * borderModules}
+          color="#000000"
+          backgroundColor="#FFFFFF"
+        />
+      </View>
+      <AppText
+        variant="section"
+        centered
+        // A phone's screen reader would say each group as a number in the thousands.
+        aria-label={
+          Platform.OS === 'web'
+            ? undefined
+            : t('codes.digits', { digits: groups.map((group) => [...group].join(' ')).join(', ') })
+        }
+        style={styles.digits}
+      >
+        {`${groups.slice(0, 4).join(' ')}\n${groups.slice(4).join(' ')}`}
+      </AppText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  code: { alignItems: 'center' },
+  digits: { fontVariant: ['tabular-nums'], fontWeight: '600', letterSpacing: 1.5 },
+});

@@ -1,0 +1,17 @@
+import type { Position } from '@recycling/contract';
+import * as Location from 'expo-location';
+
+const freshMs = 120_000;
+
+/** Never prompts: null unless location is already allowed and switched on. */
+export async function readPositionIfAllowed(): Promise<Position | null> {
+  try {
+    if (!(await Location.getForegroundPermissionsAsync()).granted) return null;
+    const { coords } =
+      (await Location.getLastKnownPositionAsync({ maxAge: freshMs })) ??
+      (await Location.getCurrentPositionAsync({ mayShowUserSettingsDialog: false }));
+    return { lat: coords.latitude, lon: coords.longitude };
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,93 @@
+import { isRunningInExpoGo } from 'expo';
+import type * as ExpoNotifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { createTurns } from './inTurn';
+
+export interface CodeNotice {
+  codeId: string;
+  title: string;
+  body: string;
+}
+
+export interface Reminder extends CodeNotice {
+  inSeconds: number;
+}
+
+const channelId = 'codes';
+const inTurn = createTurns();
+
+// Importing the library throws in Expo Go on Android, where the app runs without notifications.
+async function load(): Promise<typeof ExpoNotifications | undefined> {
+  if (Platform.OS === 'android' && isRunningInExpoGo()) return undefined;
+  const library = await import('expo-notifications');
+  library.setNotificationHandler({
+    handleNotification: async ({ request }) => ({
+      shouldShowBanner: request.content.data?.isQuiet !== true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+  });
+  return library;
+}
+
+export const notifications = {
+  /** Whether they may be shown, asking the user if the system still lets us. */
+  async allow(channelName: string): Promise<boolean> {
+    const library = await load();
+    if (!library) return false;
+    // Android shows its prompt only once a channel exists.
+    if (Platform.OS === 'android') {
+      await library.setNotificationChannelAsync(channelId, {
+        name: channelName,
+        importance: library.AndroidImportance.DEFAULT,
+      });
+    }
+    const { granted, status } = await library.getPermissionsAsync();
+    return granted || (status !== 'denied' && (await library.requestPermissionsAsync()).granted);
+  },
+
+  /** A quiet one goes to the tray without covering the screen. */
+  show({ codeId, title, body }: CodeNotice, isQuiet: boolean): void {
+    inTurn(async () =>
+      (await load())?.scheduleNotificationAsync({
+        content: { title, body, data: { codeId, isQuiet } },
+        trigger: Platform.OS === 'android' ? { channelId } : null,
+      }),
+    );
+  },
+
+  /** Replaces every pending reminder. */
+  setReminders(reminders: Reminder[]): void {
+    inTurn(async () => {
+      const library = await load();
+      await library?.cancelAllScheduledNotificationsAsync();
+      for (const { codeId, title, body, inSeconds } of reminders) {
+        await library?.scheduleNotificationAsync({
+          content: { title, body, data: { codeId } },
+          trigger: { type: library.SchedulableTriggerInputTypes.TIME_INTERVAL, seconds: inSeconds, channelId },
+        });
+      }
+    });
+  },
+
+  clearTray(): void {
+    inTurn(async () => (await load())?.dismissAllNotificationsAsync());
+  },
+
+  /** Hears of taps on a notification, the one that launched the app included. */
+  onOpen(open: (codeId: string) => void): () => void {
+    const subscription = load().then((library) => {
+      const respond = (response?: ExpoNotifications.NotificationResponse | null): void => {
+        const codeId = response?.notification.request.content.data?.codeId;
+        if (typeof codeId !== 'string') return;
+        library?.clearLastNotificationResponse();
+        open(codeId);
+      };
+      respond(library?.getLastNotificationResponse());
+      return library?.addNotificationResponseReceivedListener(respond);
+    });
+    return () => void subscription.then((held) => held?.remove());
+  },
+};

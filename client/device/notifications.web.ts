@@ -1,0 +1,21 @@
+import type { notifications as phoneNotifications } from './notifications';
+
+const isAllowed = (): boolean => globalThis.Notification?.permission === 'granted';
+const worker = async (): Promise<ServiceWorkerRegistration | undefined> => navigator.serviceWorker?.getRegistration();
+
+export const notifications: typeof phoneNotifications = {
+  async allow() {
+    // Browsers hold it against a site that asks unprompted.
+    if (navigator.userActivation?.isActive) await globalThis.Notification?.requestPermission();
+    return isAllowed();
+  },
+  show({ codeId, title, body }, isQuiet) {
+    if (isAllowed()) worker().then((found) => found?.showNotification(title, { body, tag: codeId, silent: isQuiet }));
+  },
+  // A closed page cannot wake itself, so the web build has no reminders.
+  setReminders() {},
+  clearTray() {
+    worker().then(async (found) => (await found?.getNotifications())?.forEach((shown) => shown.close()));
+  },
+  onOpen: () => () => {},
+};

@@ -1,0 +1,20 @@
+import { openDatabaseSync } from 'expo-sqlite';
+
+const database = openDatabaseSync('cache.db');
+// Wiped codes must not linger in the file's free pages.
+database.execSync(
+  'pragma secure_delete = on; create table if not exists shelf (key text primary key, value text not null)',
+);
+
+/** Text that outlives the app. Reads are synchronous, so the first frame already has it. */
+export const shelf = {
+  read(key: string): string | null {
+    return database.getFirstSync<{ value: string }>('select value from shelf where key = ?', key)?.value ?? null;
+  },
+  write(key: string, value: string): void {
+    database.runSync('insert or replace into shelf (key, value) values (?, ?)', key, value);
+  },
+  removeUnder(prefix: string): void {
+    database.runSync('delete from shelf where instr(key, ?) = 1', prefix);
+  },
+};

@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+
+import { binsQuery, cityQuery, guideQuery } from '@/services/cityService';
+import { goLive } from '@/services/liveService';
+import { queryClient } from '@/services/queryClient';
+import { useConnection } from '@/store/connection';
+import { useSession } from '@/store/session';
+
+/** Runs while the user is in a household: listens to the hub, and stocks up on what is needed with no signal. */
+export function useHouseholdSync(): void {
+  const token = useSession((state) => state.session?.token);
+  useEffect(() => (token ? goLive(token) : undefined), [token]);
+
+  const isLive = useConnection((connection) => connection.isLive);
+  useEffect(() => {
+    if (!isLive) return;
+    queryClient.prefetchQuery(cityQuery);
+    queryClient.prefetchQuery(binsQuery);
+    queryClient.prefetchQuery(guideQuery);
+  }, [isLive]);
+}

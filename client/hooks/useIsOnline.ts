@@ -1,0 +1,3 @@
+import { useConnection } from '@/store/connection';
+
+export const useIsOnline = (): boolean => useConnection((connection) => connection.isOnline);

@@ -1,0 +1,7 @@
+import '@/device/prepare';
+
+import { registerRootComponent } from 'expo';
+
+import { App } from './App';
+
+registerRootComponent(App);

@@ -1,0 +1,19 @@
+export const errors = {
+  waitMinutes_one: 'Too many tries. Try again in {{count}} minute.',
+  waitMinutes_other: 'Too many tries. Try again in {{count}} minutes.',
+  waitHours_one: 'Too many tries. Try again in {{count}} hour.',
+  waitHours_other: 'Too many tries. Try again in {{count}} hours.',
+  words: {
+    unreachable: 'No answer from the server. Check your connection and try again.',
+    internal: 'Something went wrong. Please try again.',
+    invalid_passcode: 'Code invalid, resend?',
+    mail_unavailable: 'The passcode could not be mailed. Please try again.',
+    rate_limited: 'Too many tries. Try again later.',
+    not_found: 'This no longer exists.',
+    household_full: 'That household is full: it has {{members}} members.',
+    code_limit: 'Limit reached: your household already has {{activeCodes}} active codes. Use or cancel one first.',
+    daily_code_limit:
+      'Your household has made {{codesPerDay}} codes in one day, which is the limit. Try again tomorrow.',
+    codes_paused: "The city has paused new codes for your household. Contact the city's waste service.",
+  },
+};

@@ -1,0 +1,10 @@
+export const guide = {
+  label: 'Where does this go?',
+  example: 'Jar, pizza box, battery…',
+  notForBins: 'Not for these bins',
+  makeCode: 'Make a code for {{object}}',
+  nothing: 'Not in the guide',
+  nothingHint: 'Try another word, or what it is made of.',
+  found_one: '{{count}} result',
+  found_other: '{{count}} results',
+};

@@ -1,0 +1,17 @@
+export const signIn = {
+  tagline: 'Sort at home. Scan at the bin. Earn together.',
+  title: 'Welcome',
+  intro: 'No password needed. We will mail you a one-time code.',
+  email: 'E-mail',
+  emailExample: 'name@example.com',
+  emailInvalid: 'Enter an address such as name@example.com.',
+  send: 'Send passcode',
+  checkMail: 'Check your mail',
+  sentTo: 'We sent {{passcodeDigits}} digits to {{email}}. They work for {{passcodeMinutes}} minutes.',
+  passcode: 'Passcode',
+  passcodeMissing: 'Enter the digits from the mail.',
+  submit: 'Sign in',
+  resend: 'Resend',
+  resent: 'A new code is on its way.',
+  changeAddress: 'Change address',
+};

@@ -1,0 +1,15 @@
+export const band = {
+  title: 'U poređenju s gradom',
+  getting_started: {
+    name: 'Na početku',
+    hint: 'Još nekoliko vreća i stići ćete većinu domaćinstava.',
+  },
+  on_par: {
+    name: 'U prosjeku',
+    hint: 'Reciklirate otprilike kao većina domaćinstava.',
+  },
+  leading: {
+    name: 'Među vodećima',
+    hint: 'Reciklirate češće od većine domaćinstava.',
+  },
+};

@@ -1,0 +1,17 @@
+export const signIn = {
+  tagline: 'Razvrstajte kod kuće. Skenirajte na kontejneru. Skupljajte bodove zajedno.',
+  title: 'Dobro došli',
+  intro: 'Lozinka vam ne treba. Poslaćemo vam jednokratni kod.',
+  email: 'E-pošta',
+  emailExample: 'ime@example.com',
+  emailInvalid: 'Unesite adresu u obliku ime@example.com.',
+  send: 'Pošalji pristupni kod',
+  checkMail: 'Provjerite poštu',
+  sentTo: 'Poslali smo {{passcodeDigits}} cifara na {{email}}. Važe {{passcodeMinutes}} minuta.',
+  passcode: 'Pristupni kod',
+  passcodeMissing: 'Unesite cifre iz poruke.',
+  submit: 'Prijavi se',
+  resend: 'Pošalji ponovo',
+  resent: 'Novi kod je poslat.',
+  changeAddress: 'Promijeni adresu',
+};

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { useAccount } from '@/hooks/useAccount';
+import { AccountLoadingScreen } from '@/screens/AccountLoadingScreen';
+import { HouseholdSetupScreen } from '@/screens/HouseholdSetupScreen';
+import { SignInScreen } from '@/screens/SignInScreen';
+import { useSession } from '@/store/session';
+
+import { HouseholdNavigator } from './HouseholdNavigator';
+
+function SignedIn(): ReactElement {
+  const account = useAccount();
+  if (!account.data) return <AccountLoadingScreen account={account} />;
+  const { household } = account.data;
+  return household ? <HouseholdNavigator key={household.id} /> : <HouseholdSetupScreen />;
+}
+
+/** The keys start every screen afresh for another user or household. */
+export function RootNavigator(): ReactElement {
+  const { session } = useSession();
+  return session ? <SignedIn key={session.token} /> : <SignInScreen />;
+}

@@ -1,0 +1,27 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HomeScreen } from '@/screens/HomeScreen';
+
+import { lazyScreen } from './lazyScreen';
+import type { TabRoutes } from './routes';
+import { TabBar, tabOptions } from './TabBar';
+
+const SettingsScreen = lazyScreen(async () => (await import('@/screens/SettingsScreen')).SettingsScreen);
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Home" component={HomeScreen} options={tabOptions(t('home.tab'), 'home', 'home-outline')} />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={tabOptions(t('settings.title'), 'settings', 'settings-outline')}
+      />
+    </Tab.Navigator>
+  );
+}

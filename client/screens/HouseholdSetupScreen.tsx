@@ -1,0 +1,83 @@
+import { householdNameSchema, limits, palette, typedCodeSchema } from '@recycling/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Field } from '@/components/Field';
+import { NeedsConnection } from '@/components/NeedsConnection';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { useHouseholdCreation, useHouseholdJoining, useSignOut } from '@/hooks/useAccount';
+import { useField } from '@/hooks/useField';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+function CreateForm(): ReactElement {
+  const { t } = useTranslation();
+  const creation = useHouseholdCreation();
+  const name = useField(householdNameSchema, t('household.nameInvalid'));
+  const submit = (): void => name.submit(creation.run);
+  return (
+    <Card>
+      <Field
+        {...name.props}
+        label={t('household.name')}
+        icon="home-outline"
+        placeholder={t('household.nameExample')}
+        onSubmitEditing={submit}
+      />
+      {creation.failure && <Notice tone="danger" text={creation.failure.text} />}
+      <Button label={t('household.create')} isBusy={creation.isPending} disabled={!useIsOnline()} onPress={submit} />
+    </Card>
+  );
+}
+
+function JoinForm(): ReactElement {
+  const { t } = useTranslation();
+  const joining = useHouseholdJoining();
+  const code = useField(typedCodeSchema, t('household.codeMissing'));
+  const submit = (): void => code.submit(joining.run);
+  const isUnknown = joining.failure?.word === 'not_found';
+  return (
+    <Card>
+      <Field
+        {...code.props}
+        error={code.props.error ?? (isUnknown ? t('household.unknownCode') : undefined)}
+        label={t('household.code')}
+        icon="key-outline"
+        placeholder={t('household.codeExample', { ...limits })}
+        autoCapitalize="characters"
+        autoComplete="off"
+        onSubmitEditing={submit}
+      />
+      {joining.failure && !isUnknown && <Notice tone="danger" text={joining.failure.text} />}
+      <Button
+        look="secondary"
+        label={t('household.join')}
+        isBusy={joining.isPending}
+        disabled={!useIsOnline()}
+        onPress={submit}
+      />
+    </Card>
+  );
+}
+
+export function HouseholdSetupScreen(): ReactElement {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  return (
+    <Screen title={t('household.setupTitle')}>
+      <NeedsConnection />
+      <AppText color={palette.hint}>{t('household.setupIntro')}</AppText>
+      <Section title={t('household.createTitle')}>
+        <CreateForm />
+      </Section>
+      <Section title={t('household.joinTitle')}>
+        <JoinForm />
+      </Section>
+      <Button look="link" label={t('settings.signOut')} onPress={signOut} />
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { calls, type Category, type CodeStatus, type DisposalCode, disposalCodeSchema } from '@recycling/contract';
+
+import { failedWith } from '@/api/CallFailure';
+import { send } from '@/api/http';
+
+import { cachedQuery, type PagedQuery, pagedQuery, type Query } from './cachedQuery';
+import {
+  codeKey,
+  dropOpenCodes,
+  historyKey,
+  knownCode,
+  learnCode,
+  newestOf,
+  openCodes,
+  openCodesKey,
+} from './codeCache';
+import { queryClient } from './queryClient';
+
+async function readCode(id: string): Promise<DisposalCode> {
+  try {
+    return learnCode(await send(calls.readCode, { params: { id } }));
+  } catch (error) {
+    if (failedWith(error, 'not_found')) dropOpenCodes([id]);
+    throw error;
+  }
+}
+
+/** A code that has left the active list is asked after, which is how a missed confirmation is found. */
+async function readOpenCodes(): Promise<DisposalCode[]> {
+  const { items } = await send(calls.listCodes, { query: { status: 'active' } });
+  items.forEach(learnCode);
+  const gone = openCodes().filter((code) => code.status === 'active' && !items.some(({ id }) => id === code.id));
+  await Promise.all(
+    gone.map(({ id }) =>
+      readCode(id).catch((error: unknown) => {
+        if (!failedWith(error, 'not_found')) throw error;
+      }),
+    ),
+  );
+  return openCodes();
+}
+
+export const openCodesQuery = cachedQuery(openCodesKey, disposalCodeSchema.array(), readOpenCodes);
+
+export function codeQuery(id: string): Query<DisposalCode> {
+  return {
+    queryKey: codeKey(id),
+    queryFn: () => readCode(id),
+    initialData: () => knownCode(id),
+    initialDataUpdatedAt: 0,
+    staleTime: ({ state }) => (state.data && state.data.status !== 'active' ? 'static' : 2000),
+  };
+}
+
+export function historyQuery(status: CodeStatus | undefined): PagedQuery<DisposalCode> {
+  return pagedQuery([...historyKey, status ?? 'all'], calls.listCodes.reply, async (cursor) => {
+    const page = await send(calls.listCodes, { query: { status, cursor } });
+    return { ...page, items: page.items.map(newestOf) };
+  });
+}
+
+export async function issueCode(category: Category, idempotencyKey: string): Promise<DisposalCode> {
+  try {
+    return learnCode(await send(calls.issueCode, { body: { category }, idempotencyKey }));
+  } catch (error) {
+    if (failedWith(error, 'code_limit')) await queryClient.invalidateQueries({ queryKey: openCodesKey });
+    throw error;
+  }
+}
+
+/** Answers with the code as it ended, which is used or expired if that happened first. */
+export async function cancelCode(id: string): Promise<DisposalCode> {
+  try {
+    return learnCode(await send(calls.cancelCode, { params: { id } }));
+  } catch (error) {
+    if (failedWith(error, 'code_used') || failedWith(error, 'code_expired')) return await readCode(id);
+    throw error;
+  } finally {
+    queryClient.invalidateQueries({ queryKey: historyKey });
+  }
+}

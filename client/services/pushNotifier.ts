@@ -1,0 +1,32 @@
+import type { Receipt } from '@recycling/contract';
+import { t } from 'i18next';
+
+import { type CodeNotice, notifications } from '@/device/notifications';
+
+/** Where notifications come from. A push vendor would be another implementation of this. */
+export interface PushNotifier {
+  /** Answers whether the phone lets the app notify. */
+  register(): Promise<boolean>;
+  /** Returns a function that ends the subscription. */
+  onMessage(handler: (message: CodeNotice) => void): () => void;
+}
+
+const handlers = new Set<(message: CodeNotice) => void>();
+
+/** Fed by the hub's `codeUsed`, so it fires only while the app is connected. */
+export const localPushNotifier: PushNotifier & { deliver(message: CodeNotice): void } = {
+  register: () => notifications.allow(t('settings.notifications')).catch(() => false),
+  onMessage(handler) {
+    handlers.add(handler);
+    return () => handlers.delete(handler);
+  },
+  deliver: (message) => handlers.forEach((handler) => handler(message)),
+};
+
+export function receiptNotice({ codeId, category, binName, pointsAwarded }: Receipt): CodeNotice {
+  return {
+    codeId,
+    title: t('common.pointsGained', { count: pointsAwarded }),
+    body: t('receipt.summary', { category: t(`categories.${category}.name`), bin: binName }),
+  };
+}

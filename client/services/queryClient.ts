@@ -1,0 +1,82 @@
+import type { Account } from '@recycling/contract';
+import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import type * as z from 'zod';
+
+import { failedWith } from '@/api/CallFailure';
+import { keep, readKept } from '@/device/keptValue';
+import { notifications } from '@/device/notifications';
+import { shelf } from '@/device/shelf';
+import { useScans } from '@/store/scans';
+import { useSession } from '@/store/session';
+
+/** What a read belongs to. `household` reads are dropped when the user's household changes. */
+export type ScopedKey = readonly ['account' | 'household' | 'city', ...string[]];
+
+export const accountKey: ScopedKey = ['account'];
+
+const shelfKey = (key: QueryKey): string => `cache/${useSession.getState().session?.userId}/${key.join('/')}`;
+
+function noticeLostHousehold(error: unknown): void {
+  if (!failedWith(error, 'no_household')) return;
+  queryClient.setQueryData<Account>(accountKey, (account) => account && { ...account, household: null });
+}
+
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: noticeLostHousehold }),
+  mutationCache: new MutationCache({ onError: noticeLostHousehold }),
+  defaultOptions: {
+    // `connectionService` decides when to refetch, alike on a phone and the web.
+    queries: { networkMode: 'always', retry: false, staleTime: 10_000, refetchOnWindowFocus: false },
+    // A paused write would fire long after the user has walked away.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+export const readCached = <Data>(key: QueryKey, schema: z.ZodType<Data>): Data | undefined =>
+  readKept(shelf, shelfKey(key), schema);
+
+/** Fetches the account and everything of the household again. */
+export async function refreshHousehold(): Promise<void> {
+  await queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'city' });
+}
+
+function forgetScans(): void {
+  useScans.setState({ refusal: null });
+  notifications.setReminders([]);
+  notifications.clearTray();
+}
+
+let householdId: string | undefined;
+
+function followHousehold({ household }: Account): void {
+  if (householdId !== undefined && householdId !== household?.id) {
+    shelf.removeUnder(shelfKey(['household']));
+    queryClient.removeQueries({ queryKey: ['household'] });
+    forgetScans();
+  }
+  householdId = household?.id;
+}
+
+const lastKept = new WeakMap<object, unknown>();
+
+queryClient.getQueryCache().subscribe((event) => {
+  const { query } = event;
+  const { data } = query.state;
+  if (data === undefined || event.type === 'removed' || queryClient.getQueryCache().get(query.queryHash) !== query)
+    return;
+  if (query.queryKey[0] === accountKey[0] && query.queryKey.length === 1) followHousehold(data as Account);
+
+  const partToKeep = query.meta?.partToKeep as ((data: unknown) => unknown) | undefined;
+  // A refetch that changed nothing leaves the same object, and needs no write.
+  if (event.type === 'updated' && event.action.type === 'success' && partToKeep && lastKept.get(query) !== data) {
+    lastKept.set(query, data);
+    keep(shelf, shelfKey(query.queryKey), partToKeep(data));
+  }
+});
+
+useSession.subscribe(() => {
+  householdId = undefined;
+  queryClient.clear();
+  shelf.removeUnder('cache/');
+  forgetScans();
+});

@@ -1,0 +1,20 @@
+import * as z from 'zod';
+
+import { keep, readKept } from '@/device/keptValue';
+import { shelf } from '@/device/shelf';
+
+// A Date header has whole seconds and spends time on the way, so a smaller difference is noise.
+const noiseMs = 2000;
+
+let aheadMs = readKept(shelf, 'clock', z.number()) ?? 0;
+
+/** The server's time in milliseconds, however wrong the phone's clock is. */
+export const serverNow = (): number => Date.now() + aheadMs;
+
+export function followServerClock(dateHeader: string): void {
+  const measured = Date.parse(dateHeader) + 500 - Date.now();
+  if (Math.abs(measured - aheadMs) > noiseMs) {
+    aheadMs = measured;
+    keep(shelf, 'clock', aheadMs);
+  }
+}
