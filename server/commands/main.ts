@@ -1,8 +1,9 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 
+import type { AgentOptions } from '../../bin-agent/agent';
 import { version } from '../../package.json';
-import { tell } from './terminal';
+import { stopSignal, tell } from './terminal';
 
 // Each command loads its code when it runs, so that a small one starts quickly.
 const program = new Command('recycling-rewards')
@@ -27,6 +28,18 @@ program
   .description('make a new key for a bin, end its old one, and print it')
   .argument('<bin-id>')
   .action(async (binId: string) => (await import('./binKey')).printNewBinKey(binId));
+
+program
+  .command('bin-agent')
+  .description('run on a bin: check scans and confirm disposals, with the bin’s key in BIN_KEY')
+  .requiredOption('--server <url>', 'the address of the service')
+  .requiredOption('--bin <bin-id>', 'the id of this bin')
+  .requiredOption('--queue <folder>', 'where confirmations wait, on storage that outlives a power cut')
+  .option('--confirm-on-scan', 'confirm every scan, for a bin whose scanner works only once a bag is in')
+  .action(async (options: AgentOptions) => {
+    const stopped = stopSignal();
+    await (await import('../../bin-agent/agent')).runAgent(options, stopped, tell);
+  });
 
 try {
   await program.parseAsync();

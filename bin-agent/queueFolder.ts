@@ -1,0 +1,80 @@
+import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, join, resolve } from 'node:path';
+
+import { type BinStatus, binStatusSchema, idSchema } from '@recycling/contract';
+import { validate as isUuid } from 'uuid';
+import type * as z from 'zod';
+
+import { bagSchema, referenceSchema } from './inputLine';
+
+const confirmationSchema = bagSchema.extend({ ...referenceSchema.shape, scanId: idSchema, binId: idSchema });
+export type Confirmation = z.infer<typeof confirmationSchema>;
+
+const suffix = '.json';
+// The files hold live tokens.
+const flushed = { flush: true, mode: 0o600 };
+
+/** A flushed file can still vanish in a power cut until the folder that names it is flushed too. */
+async function flushFolder(path: string): Promise<void> {
+  const folder = await open(path);
+  await folder.sync().finally(() => folder.close());
+}
+
+/** What must outlive a power cut. Each confirmation has a file of its own, so no write can damage another. */
+export class QueueFolder {
+  private constructor(readonly path: string) {}
+
+  static async open(given: string): Promise<QueueFolder> {
+    const path = resolve(given);
+    try {
+      const topmostNew = await mkdir(path, { recursive: true, mode: 0o700 });
+      for (let made = path; topmostNew && made.startsWith(topmostNew); made = dirname(made)) {
+        await flushFolder(dirname(made));
+      }
+    } catch (error) {
+      throw new Error(`--queue: cannot use the folder ${path}: ${(error as Error).message}`, { cause: error });
+    }
+    return new QueueFolder(path);
+  }
+
+  async add(confirmation: Confirmation): Promise<void> {
+    await writeFile(this.fileOf(confirmation), JSON.stringify(confirmation), flushed);
+    await flushFolder(this.path);
+  }
+
+  remove(confirmation: Confirmation): Promise<void> {
+    return rm(this.fileOf(confirmation), { force: true });
+  }
+
+  /** Oldest first. A file that cannot be read stays where it is, since another agent may be writing it. */
+  async leftovers(onUnreadable: (file: string) => void): Promise<Confirmation[]> {
+    const names = (await readdir(this.path)).filter(
+      (name) => name.endsWith(suffix) && isUuid(name.slice(0, -suffix.length)),
+    );
+    const confirmations: Confirmation[] = [];
+    for (const file of names.sort().map((name) => join(this.path, name))) {
+      try {
+        confirmations.push(confirmationSchema.parse(JSON.parse(await readFile(file, 'utf8'))));
+      } catch (error) {
+        if ((error as NodeJS.ErrnoException).code !== 'ENOENT') onUnreadable(file);
+      }
+    }
+    return confirmations;
+  }
+
+  async saveStatus(status: BinStatus): Promise<void> {
+    const draft = join(this.path, `status.${process.pid}`);
+    await writeFile(draft, status, flushed);
+    await rename(draft, join(this.path, 'status'));
+    await flushFolder(this.path);
+  }
+
+  async status(): Promise<BinStatus> {
+    const saved = await readFile(join(this.path, 'status'), 'utf8').catch(() => undefined);
+    return binStatusSchema.catch('online').parse(saved);
+  }
+
+  private fileOf({ scanId }: Confirmation): string {
+    return join(this.path, scanId + suffix);
+  }
+}
