@@ -41,6 +41,11 @@ program
     await (await import('../../bin-agent/agent')).runAgent(options, stopped, tell);
   });
 
+program
+  .command('audit')
+  .description("check the ledger's invariants, and exit with 0 only if all hold")
+  .action(async () => (await import('./audit')).audit());
+
 try {
   await program.parseAsync();
 } catch (error) {

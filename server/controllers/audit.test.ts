@@ -1,0 +1,63 @@
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+
+import { dayMs } from '../rules/time';
+import { runCommand } from '../testing/commandLine';
+import { TestCity } from '../testing/testCity';
+import { auditLedger } from './audit';
+
+async function cityWithHistory() {
+  const city = await TestCity.start();
+  const [owner, bin] = await Promise.all([city.owner(), city.bin()]);
+  await owner.dispose(bin, 'glass');
+  city.now += 7 * dayMs;
+  await owner.dispose(bin, 'paper');
+  await owner.issue('metal');
+  const damage = (statement: string) => city.context.database.write((tx) => sql.raw(statement).execute(tx));
+  return { city, damage };
+}
+
+test('the command passes a sound ledger and fails a damaged one', async () => {
+  const { city, damage } = await cityWithHistory();
+  expect(await runCommand(['audit'], city.grounds.env)).toMatchObject({ code: 0, stderr: '' });
+
+  await damage('update households set points = points - 1');
+  const { code, stdout, stderr } = await runCommand(['audit'], city.grounds.env);
+  expect(code).toBe(1);
+  expect(stdout).toMatch(/^BROKEN {2}Each household's balance/);
+  expect(stderr).toMatch(/^The ledger breaks 1 of its \d+ invariants\.\n$/);
+});
+
+test.each([
+  ['update households set "lifetimePoints" = 99', /lifetime points/],
+  [`update codes set status = 'used' where category = 'metal'`, /used code has a disposal/],
+  [`update codes set status = 'active' where category = 'glass'`, /disposal has a used code/],
+  [`delete from point_entries where reason = 'disposal'`, /exactly one entry/],
+  [`update point_entries set delta = 11 where reason = 'disposal'`, /pays a disposal/],
+  [`update households set "ownerId" = 'nobody'`, /its owner/],
+  ['update households set "currentStreakWeeks" = 1', /streak and bonuses/],
+  [`update point_entries set "refId" = '2027-W01' where reason = 'streak'`, /streak and bonuses/],
+  ['delete from household_badges', /badges agree/],
+  [`update household_badges set "badgeId" = 'ten-disposals'`, /badges agree/],
+])('it finds: %s', async (statement, invariant) => {
+  const { city, damage } = await cityWithHistory();
+  await damage(statement);
+  const findings = await auditLedger(city.context.database);
+  expect(findings.find((finding) => invariant.test(finding.invariant))?.offenders.length).toBeGreaterThan(0);
+});
+
+const copyOfEntry = (reason: string) =>
+  `insert into point_entries select "householdId", at, id || 'x', delta, reason, "refId" from point_entries where reason = '${reason}'`;
+
+test('the schema itself refuses a negative balance, a second credit and a second bonus', async () => {
+  const { city, damage } = await cityWithHistory();
+  await expect(damage('update households set points = -1')).rejects.toThrow(/check constraint/i);
+  await expect(damage('insert into disposals select * from disposals')).rejects.toThrow(/unique constraint/i);
+  await expect(damage(copyOfEntry('disposal'))).rejects.toThrow(/unique constraint/i);
+  await expect(damage(copyOfEntry('streak'))).rejects.toThrow(/unique constraint/i);
+
+  await damage('drop index one_bonus_per_week');
+  await damage(copyOfEntry('streak'));
+  const findings = await auditLedger(city.context.database);
+  expect(findings.find(({ invariant }) => /two bonuses/.test(invariant))?.offenders).toHaveLength(1);
+});
