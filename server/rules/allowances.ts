@@ -12,7 +12,7 @@ export interface Allowance {
   windowMs: number;
 }
 
-export const scaled = (most: number, factor: number): number => Math.ceil(most * factor);
+const scaled = (most: number, factor: number): number => Math.ceil(most * factor);
 
 export function passcodeSendAllowances(email: string, address: string, factor: number): Allowance[] {
   const hourly = (what: string, subject: string[], most: number): Allowance => ({

@@ -1,0 +1,71 @@
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { get } from 'node:http';
+import { networkInterfaces } from 'node:os';
+import { join } from 'node:path';
+
+import { expect, onTestFinished, test } from 'vitest';
+
+import { readSettings } from '../config/settings';
+import { dayMs } from '../rules/time';
+import { Caller } from '../testing/caller';
+import { throwAwayDatabase } from '../testing/throwAwayDatabase';
+import { startDemo } from './demo';
+import { demoCalls } from './demoCalls';
+
+async function scratchFolder() {
+  const { folder, drop } = await throwAwayDatabase();
+  onTestFinished(drop);
+  return folder;
+}
+
+async function statusOf(url: string, headers = {}) {
+  const [response] = await once(get(url, { headers, agent: false }), 'response');
+  response.resume();
+  return response.statusCode;
+}
+
+test('the demo keeps its own database, made-up bins and its time across a restart', async () => {
+  const folder = await scratchFolder();
+  const settings = readSettings({ PORT: '0', DATABASE_URL: join(folder, 'real.sqlite') });
+  let demo = await startDemo(settings, folder, () => undefined);
+  const controls = new Caller(() => `${demo.url}/demo`);
+  await controls.call(demoCalls.advanceClock, { body: { hours: 48 } });
+  await demo.stop();
+
+  demo = await startDemo(settings, folder, () => undefined);
+  const { now, bins } = await controls.call(demoCalls.readDemo).finally(demo.stop);
+
+  expect(Math.round((now - Date.now()) / dayMs)).toBe(2);
+  expect(bins.filter(({ name }) => name.endsWith('(made up)'))).toHaveLength(12);
+  expect(existsSync(settings.databaseUrl)).toBe(false);
+});
+
+test('/demo refuses a proxy, another host name and another site', async () => {
+  const demo = await startDemo(readSettings({ PORT: '0' }), await scratchFolder(), () => undefined);
+  onTestFinished(demo.stop);
+  const state = `${demo.url}/demo/state`;
+  expect(await statusOf(state, { Origin: demo.url })).toBe(200);
+  for (const headers of [
+    { 'X-Forwarded-For': '203.0.113.7' },
+    { Host: 'example.org' },
+    { Origin: 'http://example.org' },
+  ]) {
+    expect(await statusOf(state, headers)).toBe(403);
+  }
+});
+
+const ownNetworkAddress = Object.values(networkInterfaces())
+  .flat()
+  .find((face) => face?.family === 'IPv4' && !face.internal)?.address;
+
+test.skipIf(!ownNetworkAddress)('opened to the local network, it serves the app there but not /demo', async () => {
+  const demo = await startDemo(
+    readSettings({ PORT: '0', HOST: ownNetworkAddress }),
+    await scratchFolder(),
+    () => undefined,
+  );
+  onTestFinished(demo.stop);
+  expect(await statusOf(`${demo.url}/health`)).toBe(200);
+  expect(await statusOf(`${demo.url}/demo/state`, { Host: 'localhost' })).toBe(403);
+});
