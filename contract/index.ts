@@ -1,6 +1,7 @@
 export * from './call';
 export * from './calls';
 export * from './codeStatus';
+export * from './content';
 export * from './errors';
 export * from './fields';
 export * from './fold';

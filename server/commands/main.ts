@@ -3,6 +3,7 @@ import { Command } from 'commander';
 
 import type { AgentOptions } from '../../bin-agent/agent';
 import { version } from '../../package.json';
+import { addImportCommands } from './importCommands';
 import { stopSignal, tell } from './terminal';
 
 // Each command loads its code when it runs, so that a small one starts quickly.
@@ -45,6 +46,8 @@ program
   .command('audit')
   .description("check the ledger's invariants, and exit with 0 only if all hold")
   .action(async () => (await import('./audit')).audit());
+
+addImportCommands(program);
 
 try {
   await program.parseAsync();

@@ -1,6 +1,7 @@
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 
+import { loadStarterContent } from '../imports/starterContent';
 import { migrate, pendingMigrations, schemaVersion } from '../migrations/migrate';
 import type { Database } from './database';
 import { openPostgres } from './postgres';
@@ -42,6 +43,7 @@ export function openOrCreateDatabase(url: string, tell: (message: string) => voi
   }
   return open(url, async (database) => {
     const done = await migrate(database);
+    await loadStarterContent(database);
     tell(`${{ created: 'Created', migrated: 'Migrated', unchanged: 'Using' }[done]} the database ${describe(url)}`);
   });
 }

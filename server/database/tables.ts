@@ -109,6 +109,16 @@ export interface GuideRow {
   language: Language;
 }
 
+/** A record as the last file that held it had it. It outlives the record, so that a deletion stays. */
+export interface ImportedRecordRow {
+  kind: string;
+  id: string;
+  /** What matches it to a row without an id. */
+  identity: string;
+  /** The fields that files have given, as JSON. */
+  stated: string;
+}
+
 export interface Tables {
   users: UserRow;
   sign_ins: { tokenHash: string; userId: string; lastUsedAt: number };
@@ -125,6 +135,8 @@ export interface Tables {
   scans: ScanRow;
   city_stats: CityStatsRow;
   guide_entries: GuideRow;
+  imports: { kind: string; revision: string };
+  imported_records: ImportedRecordRow;
   /** A value that changes whenever the named list does. */
   revisions: { name: string; value: string };
 }

@@ -3,11 +3,12 @@ import { type Kysely, PostgresAdapter, sql } from 'kysely';
 import type { Database, Queries } from '../database/database';
 import { createAccounts } from './accounts';
 import { createBins } from './bins';
+import { createImports } from './imports';
 import type { Migration } from './statements';
 import { createLedger } from './ledger';
 
 /** A database's version is the number of these that it has had. A released one never changes: append another. */
-const migrations: Migration[] = [createAccounts, createBins, createLedger];
+const migrations: Migration[] = [createAccounts, createBins, createLedger, createImports];
 
 type Versioned = Kysely<{ schema_versions: { version: number } }>;
 

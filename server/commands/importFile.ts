@@ -1,0 +1,65 @@
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
+
+import type { ImportOptions } from '@recycling/contract';
+
+import { readSettings } from '../config/settings';
+import { DatabaseMissing, openExistingDatabase, openOrCreateDatabase } from '../database/open';
+import type { ImportResult, ReadFile } from '../imports/engine';
+import { type ImporterName, importers } from '../imports/importers';
+import { largestFileBytes } from '../imports/limits';
+import { describeImport, progressBar } from './importOutput';
+import { tell, usingDatabase } from './terminal';
+
+export interface ImportFlags extends Omit<ImportOptions, 'columns'> {
+  column?: string[];
+  apply?: boolean;
+  json?: boolean;
+}
+
+function namedColumn(pair: string): [string, string] {
+  const [, field, header] = /^([^=]+)=(.+)$/.exec(pair) ?? [];
+  if (!field || !header) throw new Error(`--column takes FIELD=HEADER, such as lat=LATITUD, not "${pair}".`);
+  return [field.trim().toLowerCase(), header.trim()];
+}
+
+/** Stops one byte past the limit, which is enough for a refusal. */
+function readBytes(path: string): Promise<Buffer> {
+  return buffer(createReadStream(path, { end: largestFileBytes })).catch((error: NodeJS.ErrnoException) => {
+    throw new Error(`Cannot read ${path}: ${error.code === 'ENOENT' ? 'there is no such file.' : error.message}`);
+  });
+}
+
+async function preview(file: ReadFile, databaseUrl: string): Promise<ImportResult> {
+  try {
+    return await usingDatabase(openExistingDatabase(databaseUrl), file.preview);
+  } catch (error) {
+    if (error instanceof DatabaseMissing) return file.preview(undefined);
+    throw error;
+  }
+}
+
+export async function importFile(kind: ImporterName, path: string, flags: ImportFlags): Promise<void> {
+  const { column = [], apply, json, ...rest } = flags;
+  const options = { ...rest, columns: Object.fromEntries(column.map(namedColumn)) };
+  const settings = readSettings();
+  const bar = progressBar();
+  const say = (message: string): void => {
+    bar.clear();
+    tell(message);
+  };
+
+  try {
+    const file = await importers[kind]({ bytes: await readBytes(path), options, onProgress: bar.show }, settings);
+    const { report, items } = await (apply && !file.isStopped
+      ? usingDatabase(openOrCreateDatabase(settings.databaseUrl, say), (database) => file.apply(database, Date.now()))
+      : preview(file, settings.databaseUrl));
+    const description = describeImport(report, kind === 'bins');
+    if (report.outcome === 'stopped') throw new Error(description);
+    bar.clear();
+    (json ? tell : console.log)(description);
+    if (json) console.log(JSON.stringify({ items: items() }));
+  } finally {
+    bar.clear();
+  }
+}

@@ -1,0 +1,127 @@
+import type { ImportReport } from '@recycling/contract';
+
+import type { Database, Queries } from '../database/database';
+import { claimImport, importRevision, saveImportedRecords } from '../models/imports';
+import { Refusal } from '../refusal';
+import type { ImportKind, ImportRequest, OnProgress, Reading } from './kind';
+import { loadKnown } from './known';
+import { quoted, requireSmallFile } from './limits';
+import { longestReportList, type Plan, planImport } from './plan';
+import { eachInTurns, inBatches } from './turns';
+
+export interface ImportResult {
+  report: ImportReport;
+  /** The records as read. */
+  items(): object[];
+}
+
+/** A file that has been read and checked, with no database yet involved. */
+export interface ReadFile {
+  /** Its bad rows keep it from being applied. */
+  isStopped: boolean;
+  /** Without a database, everything is new. */
+  preview(database: Database | undefined): Promise<ImportResult>;
+  /** Writes all of it or nothing. */
+  apply(database: Database, now: number): Promise<ImportResult>;
+  /** Like `apply`, but does nothing if this kind has ever been imported. */
+  applyIfFirst(database: Database, now: number): Promise<void>;
+}
+
+async function withoutRepeatedIds<Fields>(reading: Reading<Fields>): Promise<Reading<Fields>> {
+  const lines = new Map<string, number>();
+  const { badRows } = reading;
+  const entries: Reading<Fields>['entries'] = [];
+  await eachInTurns(reading.entries, (entry) => {
+    const { id, line } = entry;
+    if (id !== undefined && lines.has(id)) {
+      badRows.push({ line, message: `id ${quoted(id)} is already on line ${lines.get(id)}` });
+      return;
+    }
+    if (id !== undefined) lines.set(id, line);
+    entries.push(entry);
+  });
+  return { ...reading, entries, badRows: badRows.sort((a, b) => a.line - b.line) };
+}
+
+async function write<Fields extends object>(
+  tx: Queries,
+  kind: ImportKind<Fields>,
+  { additions, patches, memories }: Plan<Fields>,
+  now: number,
+  onProgress: OnProgress,
+): Promise<void> {
+  let done = 0;
+  async function save<Item>(items: Item[], saveBatch: (batch: Item[]) => Promise<void>): Promise<void> {
+    for await (const batch of inBatches(items)) {
+      await saveBatch(batch);
+      onProgress('Writing', (done += batch.length), memories.length + additions.length + patches.length);
+    }
+  }
+  await save(memories, (batch) => saveImportedRecords(tx, batch));
+  await save(additions, (batch) => kind.add(tx, batch, now));
+  // Last, since on PostgreSQL these lock rows that a bin's own calls may want.
+  await save(patches, (batch) => kind.change(tx, batch, now));
+}
+
+/** Throws a `Refusal` if the file cannot be used at all. */
+export async function readImport<Fields extends object>(
+  kind: ImportKind<Fields>,
+  { bytes, options, onProgress = () => undefined }: ImportRequest,
+): Promise<ReadFile> {
+  requireSmallFile(bytes);
+  const { entries, badRows, notes } = await withoutRepeatedIds(await kind.read(bytes, onProgress));
+  if (entries.length + badRows.length === 0) throw new Refusal('bad_request', 'The file holds no records.');
+  const isStopped = badRows.length > 0 && (!options.skipBadRows || entries.length === 0);
+
+  const planFor = async (database: Database | undefined): Promise<Plan<Fields>> =>
+    planImport(kind, entries, database ? await loadKnown(database.read, kind) : new Map(), onProgress);
+
+  function result(plan: Plan<Fields>, outcome: ImportReport['outcome']): ImportResult {
+    const { changed, changes, ids } = plan;
+    const added = plan.additions.length;
+    const counts = { added, changed, unchanged: entries.length - added - changed, bad: badRows.length };
+    return {
+      report: {
+        outcome,
+        counts,
+        changes,
+        badRows: badRows.slice(0, longestReportList),
+        notes: [...notes, ...plan.notes],
+      },
+      items: () => entries.map(({ fields }, index) => (kind.showsIds ? { id: ids[index], ...fields } : fields)),
+    };
+  }
+
+  /** Plans outside the transaction, to keep that short. Gives undefined if another import got in between. */
+  async function applyAt(
+    database: Database,
+    revision: string | undefined,
+    now: number,
+  ): Promise<ImportResult | undefined> {
+    const plan = await planFor(database);
+    return database.write(async (tx) => {
+      if (!(await claimImport(tx, kind.name, revision))) return undefined;
+      await write(tx, kind, plan, now, onProgress);
+      return result(plan, 'applied');
+    });
+  }
+
+  const preview: ReadFile['preview'] = async (database) =>
+    result(await planFor(database), isStopped ? 'stopped' : 'previewed');
+
+  return {
+    isStopped,
+    preview,
+    async apply(database, now) {
+      if (isStopped) return preview(database);
+      for (;;) {
+        const applied = await applyAt(database, await importRevision(database.read, kind.name), now);
+        if (applied) return applied;
+      }
+    },
+    async applyIfFirst(database, now) {
+      if (isStopped) throw new Error(`Line ${badRows[0]?.line} of the ${kind.name} file: ${badRows[0]?.message}`);
+      await applyAt(database, undefined, now);
+    },
+  };
+}

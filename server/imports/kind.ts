@@ -1,0 +1,57 @@
+import type { ImportOptions, ImportReport } from '@recycling/contract';
+
+import type { Queries } from '../database/database';
+
+/** One record of a file. */
+export interface Entry<Fields> {
+  line: number;
+  id: string | undefined;
+  /** What a new record would hold, defaults included. */
+  fields: Fields;
+  /** The fields that the file is silent on. A stored record keeps its own. */
+  unstated: (keyof Fields)[];
+}
+
+export interface Reading<Fields> {
+  entries: Entry<Fields>[];
+  badRows: ImportReport['badRows'];
+  notes: string[];
+}
+
+export interface Stored<Fields> {
+  id: string;
+  sortOrder: number;
+  fields: Fields;
+}
+
+export interface Patch<Fields> {
+  id: string;
+  sortOrder: number | undefined;
+  fields: Partial<Fields>;
+}
+
+export type OnProgress = (stage: 'Reading' | 'Checking' | 'Comparing' | 'Writing', done: number, total: number) => void;
+
+/** All that is particular to one kind of record. `Fields` must survive JSON. */
+export interface ImportKind<Fields extends object> {
+  name: string;
+  /** Begins the ids that are made for records without one. */
+  idPrefix: string;
+  /** Whether people use the ids, so that they are worth showing. */
+  showsIds: boolean;
+  /** Throws a `Refusal` for a file that cannot be used at all. */
+  read(bytes: Uint8Array, onProgress: OnProgress): Promise<Reading<Fields>>;
+  /** What matches a record that has no id. Records that share it are told apart by their order. */
+  identity(fields: Fields): string;
+  label(fields: Fields): string;
+  /** The next page of stored records, by id. */
+  storedAfter(db: Queries, id: string): Promise<Stored<Fields>[]>;
+  add(tx: Queries, records: Stored<Fields>[], now: number): Promise<void>;
+  change(tx: Queries, patches: Patch<Fields>[], now: number): Promise<void>;
+}
+
+export interface ImportRequest {
+  bytes: Uint8Array;
+  options: ImportOptions;
+  onProgress?: OnProgress;
+}

@@ -1,0 +1,100 @@
+import { type Category, foldText, type GuideFields, guideFieldsSchema, type ImportOptions } from '@recycling/contract';
+
+import { addGuideEntries, guideEntriesAfter, patchGuideEntries } from '../../models/guide';
+import type { ImportKind } from '../kind';
+import { quoted } from '../limits';
+import { BadRow, checked, readOption, wordReader } from '../tables/cells';
+import { readTable, type TableShape } from '../tables/table';
+import { categoryHeaders, readCategories } from './categoryWords';
+
+const vocabulary = {
+  item: ['predmet', 'stavka', 'pojam', 'naziv', 'name', 'otpad'],
+  aliases: ['alias', 'synonyms', 'other names', 'sinonimi', 'drugi nazivi', 'ostali nazivi', 'alijasi'],
+  category: categoryHeaders,
+  note: ['notes', 'tip', 'napomena', 'savjet', 'savet', 'bilješka', 'uputstvo'],
+  language: ['lang', 'jezik'],
+};
+
+const language = wordReader({
+  en: ['English', 'engleski', 'en-GB', 'en-US'],
+  sr: ['bs', 'hr', 'sr-Latn', 'sr-Cyrl', 'srpski', 'bosanski', 'hrvatski', 'Serbian', 'Bosnian', 'Croatian'],
+});
+
+const nowhere = wordReader({ none: ['', '-', '–', '/', 'not for these bins', 'nije za ove kontejnere', 'nijedna'] });
+
+function readCategory(text: string): Category | null {
+  if (nowhere.find(text)) return null;
+  const [category, another] = new Set(readCategories('category', text));
+  if (!category || another) throw new BadRow(`category ${quoted(text)} must be one category, or empty`);
+  return category;
+}
+
+const identity = ({ item, language }: GuideFields): string => `${language} ${foldText(item) || item}`;
+
+function guideTable(options: ImportOptions): TableShape<keyof typeof vocabulary, GuideFields> {
+  const fallback = readOption(options.language, (text) => language.read('language', text));
+  const lines = new Map<string, number>();
+  return {
+    vocabulary,
+    lack(has) {
+      const column = (['item', 'category'] as const).find((name) => !has(name));
+      if (column) return `The file has no ${column} column: add one, or name it with --column ${column}=HEADER.`;
+      if (fallback || has('language')) return undefined;
+      return 'The file has no language column: add one, or give --language en or --language sr.';
+    },
+    readRow(cells, line) {
+      const fields = checked(guideFieldsSchema, {
+        item: cells.item,
+        aliases: [...new Set(cells.aliases?.split(/ ?[|;,] ?/))].filter(Boolean),
+        category: readCategory(cells.category ?? ''),
+        note: cells.note ?? '',
+        language: (!cells.language && fallback) || language.read('language', cells.language ?? ''),
+      });
+      const earlier = lines.get(identity(fields));
+      if (earlier) throw new BadRow(`item ${quoted(fields.item)} is already on line ${earlier}`);
+      lines.set(identity(fields), line);
+      return {
+        id: undefined,
+        fields,
+        unstated: (['aliases', 'note'] as const).filter((name) => cells[name] === undefined),
+      };
+    },
+  };
+}
+
+export function guideKind(options: ImportOptions): ImportKind<GuideFields> {
+  return {
+    name: 'guide',
+    idPrefix: 'g',
+    showsIds: false,
+    read: (bytes, onProgress) => readTable(bytes, options, guideTable(options), onProgress),
+    identity,
+    label: ({ item, language, category }) => `${item} · ${language} · ${category ?? 'not for these bins'}`,
+    storedAfter: async (db, after) =>
+      (await guideEntriesAfter(db, after)).map(({ id, sortOrder, ...row }) => ({
+        id,
+        sortOrder,
+        fields: { ...row, aliases: JSON.parse(row.aliases) as string[] },
+      })),
+    add: (tx, entries) =>
+      addGuideEntries(
+        tx,
+        entries.map(({ id, sortOrder, fields }) => ({
+          id,
+          sortOrder,
+          ...fields,
+          aliases: JSON.stringify(fields.aliases),
+        })),
+      ),
+    change: (tx, patches) =>
+      patchGuideEntries(
+        tx,
+        patches.map(({ id, sortOrder, fields }) => ({
+          id,
+          sortOrder,
+          ...fields,
+          aliases: fields.aliases && JSON.stringify(fields.aliases),
+        })),
+      ),
+  };
+}

@@ -1,0 +1,43 @@
+import { farthestBinKm, type Position } from '@recycling/contract';
+import { getDistance, isSexagesimal, sexagesimalToDecimal } from 'geolib';
+
+import { quoted } from '../limits';
+import { BadRow } from '../tables/cells';
+
+/** "44.98", "44,98", "44.98° N" or 44°58'51"N. Degrees never have thousands, so a comma is a decimal one. */
+function readDegrees(column: string, text: string): number {
+  if (!text) throw new BadRow(`${column} is missing`);
+  const plain = text
+    .slice(0, 60)
+    .replace(/^'|^="|(?<=^=".*)"$/g, '')
+    .replace(',', '.')
+    .replace(/[−–]/, '-')
+    .replace(/[′’]/g, "'")
+    .replace(/[″”]|''/, '"');
+  const [, number, side = ''] = /^([+-]?\d*\.?\d+(?:e[+-]?\d+)?) ?°? ?([NEW]?)$/i.exec(plain) ?? [];
+  if (number) return (/w/i.test(side) ? -Math.abs(Number(number)) : Number(number)) || 0;
+  if (plain.includes("'") && isSexagesimal(plain)) return sexagesimalToDecimal(plain);
+  throw new BadRow(`${column} ${quoted(text)} is not a number of degrees, such as 44.9808`);
+}
+
+/** From two cells, or from one such as a map's "44.98, 16.71". */
+export function readPosition(cells: { lat?: string; lon?: string; position?: string }): Position {
+  if (cells.lat || cells.lon || !cells.position) {
+    return { lat: readDegrees('latitude', cells.lat ?? ''), lon: readDegrees('longitude', cells.lon ?? '') };
+  }
+  const { position } = cells;
+  const pairs = [/ ?; ?/, ', ', ' ', ','].map((separator) => position.split(separator));
+  const [lat, lon] = pairs.find((parts) => parts.length === 2) ?? [];
+  if (!lat || !lon) throw new BadRow(`position ${quoted(position)} is not a pair such as "44.9808, 16.7133"`);
+  return readPosition({ lat, lon });
+}
+
+export function requireNearCity({ lat, lon }: Position, center: Position): void {
+  const kmAway = (position: Position): number => getDistance(position, center) / 1000;
+  const km = kmAway({ lat, lon });
+  if (km <= farthestBinKm) return;
+  const hint = kmAway({ lat: lon, lon: lat }) <= farthestBinKm ? '. Swapping latitude and longitude would mend it' : '';
+  throw new BadRow(
+    `position ${lat}, ${lon} is ${Math.ceil(km)} km from CITY_CENTER, and the limit is ${farthestBinKm} km${hint}`,
+  );
+}

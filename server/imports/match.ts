@@ -1,0 +1,89 @@
+import { hash } from 'node:crypto';
+
+import type { Entry, ImportKind } from './kind';
+import type { Known } from './known';
+import { eachInTurns } from './turns';
+
+export interface Match<Fields> {
+  entry: Entry<Fields>;
+  identity: string;
+  id: string;
+  known: Known<Fields> | undefined;
+}
+
+async function groupBy<Item>(items: Item[], keyOf: (item: Item) => string | undefined): Promise<Map<string, Item[]>> {
+  const groups = new Map<string, Item[]>();
+  await eachInTurns(items, (item) => {
+    const key = keyOf(item);
+    if (key !== undefined && !groups.get(key)?.push(item)) groups.set(key, [item]);
+  });
+  return groups;
+}
+
+const place = ({ stored }: Known<unknown>): number => stored?.sortOrder ?? Number.MAX_SAFE_INTEGER;
+
+/** Gives each entry its record: the one with its id, else the one with its identity, else a new one. */
+export async function matchEntries<Fields extends object>(
+  kind: ImportKind<Fields>,
+  entries: Entry<Fields>[],
+  known: Map<string, Known<Fields>>,
+): Promise<Match<Fields>[]> {
+  const matches: Match<Fields>[] = [];
+  const taken = new Set<string>();
+  const settle = (match: Match<Fields>, id: string): void => {
+    Object.assign(match, { id, known: known.get(id) });
+    taken.add(id);
+  };
+  await eachInTurns(entries, (entry) => {
+    const match = { entry, identity: kind.identity(entry.fields), id: '', known: undefined };
+    if (entry.id !== undefined) settle(match, entry.id);
+    matches.push(match);
+  });
+
+  /** Pairs the nth entry with the nth record among those that share a key. */
+  async function pairUp(
+    entryKey: (match: Match<Fields>) => string,
+    recordKey: (record: Known<Fields>) => string | undefined,
+    onlyEqualNumbers = false,
+  ): Promise<void> {
+    const open = matches.filter(({ id }) => !id);
+    if (open.length === 0 || known.size === 0) return;
+    const records = await groupBy([...known.values()], (record) =>
+      taken.has(record.id) ? undefined : recordKey(record),
+    );
+    await eachInTurns([...(await groupBy(open, entryKey))], ([key, group]) => {
+      const candidates = records.get(key) ?? [];
+      if (onlyEqualNumbers && candidates.length !== group.length) return;
+      candidates.sort((a, b) => place(a) - place(b));
+      candidates.forEach(({ id }, index) => group[index] && settle(group[index], id));
+    });
+  }
+
+  const byIdentity = ({ identity }: Match<Fields>): string => identity;
+  // The imported identity comes first, so that a record renamed in the admin is still found.
+  await pairUp(byIdentity, ({ imported }) => imported?.identity, true);
+  // Where one of several at a place has come or gone, the order has shifted: the unchanged ones keep their records.
+  await pairUp(
+    ({ entry, identity }) => identity + JSON.stringify(statedFields(entry)),
+    ({ imported }) => imported && imported.identity + imported.stated,
+  );
+  await pairUp(byIdentity, ({ imported }) => imported?.identity);
+  await pairUp(byIdentity, ({ stored }) => stored && kind.identity(stored.fields));
+
+  // A made id follows from the record, so that a preview shows the id that applying will give.
+  const tries = new Map<string, number>();
+  await eachInTurns(matches, (match) => {
+    while (!match.id) {
+      const attempt = (tries.get(match.identity) ?? 0) + 1;
+      tries.set(match.identity, attempt);
+      const id = `${kind.idPrefix}-${hash('sha256', `${match.identity}\n${attempt}`).slice(0, 8)}`;
+      if (!taken.has(id) && !known.has(id)) settle(match, id);
+    }
+  });
+  return matches;
+}
+
+export function statedFields<Fields extends object>({ fields, unstated }: Entry<Fields>): Partial<Fields> {
+  const stated = Object.entries(fields).filter(([name]) => !unstated.includes(name as keyof Fields));
+  return Object.fromEntries(stated) as Partial<Fields>;
+}

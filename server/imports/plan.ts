@@ -1,0 +1,97 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import type { ImportReport } from '@recycling/contract';
+
+import type { ImportedRecordRow } from '../database/tables';
+import type { Entry, ImportKind, OnProgress, Patch, Stored } from './kind';
+import type { Known } from './known';
+import { type Match, matchEntries, statedFields } from './match';
+import { eachInTurns } from './turns';
+
+export const longestReportList = 1000;
+
+export interface Plan<Fields> {
+  /** The id of each entry. */
+  ids: string[];
+  additions: Stored<Fields>[];
+  patches: Patch<Fields>[];
+  memories: ImportedRecordRow[];
+  changed: number;
+  changes: ImportReport['changes'];
+  notes: string[];
+}
+
+function differing<Fields extends object>(fields: Partial<Fields>, from: Partial<Fields>): Partial<Fields> {
+  const unequal = Object.entries(fields).filter(
+    ([name, value]) => !isDeepStrictEqual(value, from[name as keyof Fields]),
+  );
+  return Object.fromEntries(unequal) as Partial<Fields>;
+}
+
+/** The file's records share out the places that they already hold, in the file's order. Others do not move. */
+async function placesFor<Fields>(matches: Match<Fields>[], known: Map<string, Known<Fields>>): Promise<() => number> {
+  const held: number[] = [];
+  await eachInTurns(matches, (match) => match.known?.stored && held.push(match.known.stored.sortOrder));
+  const places = Float64Array.from(held).sort();
+  let last = -1;
+  for (const { stored } of known.values()) last = Math.max(last, stored?.sortOrder ?? last);
+  let used = 0;
+  return () => places[used++] ?? ++last;
+}
+
+/**
+ * A field is written only where the file differs from the last import. So a heartbeat's status, an edit in the admin
+ * and a deletion all outlast importing the same file again.
+ */
+export async function planImport<Fields extends object>(
+  kind: ImportKind<Fields>,
+  entries: Entry<Fields>[],
+  known: Map<string, Known<Fields>>,
+  onProgress: OnProgress,
+): Promise<Plan<Fields>> {
+  const plan: Plan<Fields> = { ids: [], additions: [], patches: [], memories: [], changed: 0, changes: [], notes: [] };
+  const matches = await matchEntries(kind, entries, known);
+  const nextPlace = await placesFor(matches, known);
+  let editedSince = 0;
+
+  await eachInTurns(matches, ({ entry, id, identity, known: { stored, imported } = {} }, index) => {
+    const stated = statedFields(entry);
+    const lastStated = JSON.parse(imported?.stated ?? '{}') as Partial<Fields>;
+    const news = differing(stated, lastStated);
+    const hasNews = Object.keys(news).length > 0;
+    const list = (action: 'add' | 'change', fields: Plan<Fields>['changes'][number]['fields']): void => {
+      if (plan.changes.length === longestReportList) return;
+      plan.changes.push({ line: entry.line, id, label: kind.label(entry.fields), action, fields });
+    };
+
+    plan.ids.push(id);
+    if (hasNews)
+      plan.memories.push({ kind: kind.name, id, identity, stated: JSON.stringify({ ...lastStated, ...stated }) });
+    if (stored) {
+      const fields = differing(news, stored.fields);
+      const names = Object.keys(fields) as (keyof Fields & string)[];
+      const place = nextPlace();
+      const sortOrder = place === stored.sortOrder ? undefined : place;
+      if (names.length > 0 || sortOrder !== undefined) plan.patches.push({ id, sortOrder, fields });
+      if (names.length > 0) {
+        plan.changed += 1;
+        list(
+          'change',
+          names.map((name) => ({ name, from: stored.fields[name], to: fields[name] })),
+        );
+      }
+      if (Object.keys(differing(stated, stored.fields)).length > names.length) editedSince += 1;
+    } else if (hasNews) {
+      plan.additions.push({ id, sortOrder: nextPlace(), fields: entry.fields });
+      list('add', []);
+    } else {
+      editedSince += 1;
+    }
+    onProgress('Comparing', index + 1, matches.length);
+  });
+
+  if (plan.patches.some(({ sortOrder }) => sortOrder !== undefined))
+    plan.notes.push('The order changes to that of the file.');
+  if (editedSince > 0) plan.notes.push(`Edited or deleted since the last import, and left so: ${editedSince}.`);
+  return plan;
+}

@@ -1,0 +1,93 @@
+import { importLimits, type ImportOptions } from '@recycling/contract';
+
+import { Refusal } from '../../refusal';
+import type { Entry, OnProgress, Reading } from '../kind';
+import { quoted, tooManyRows } from '../limits';
+import { eachInTurns } from '../turns';
+import { BadRow } from './cells';
+import { delimitedGrids } from './delimited';
+import type { Grid, GridRow } from './grid';
+import { findHeader, type Header, listHeaders, type Vocabulary } from './header';
+import { looksGarbled } from './spelling';
+import { workbookGrids } from './workbook';
+
+/** A column that the file lacks is undefined, and an empty cell is "". */
+export type Cells<Column extends string> = Partial<Record<Column, string>>;
+
+export interface TableShape<Column extends string, Fields> {
+  vocabulary: Vocabulary<Column>;
+  /** A message, if these columns are not enough. */
+  lack(has: (column: Column) => boolean): string | undefined;
+  /** Throws a `BadRow`. */
+  readRow(cells: Cells<Column>, line: number): Omit<Entry<Fields>, 'line'>;
+}
+
+function gridsOf(bytes: Uint8Array, options: ImportOptions): Promise<Grid[]> {
+  const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
+  if (signature === 'd0cf11e0') {
+    throw new Refusal('bad_request', 'This is an old XLS workbook, or one with a password. Save it as plain XLSX.');
+  }
+  return signature === '504b0304' ? workbookGrids(bytes) : delimitedGrids(bytes, options.encoding);
+}
+
+function cellsOf<Column extends string>(row: GridRow, header: Header<Column>, isVouchedFor: boolean): Cells<Column> {
+  if (row.fault) throw new BadRow(row.fault);
+  if (row.cells.findLastIndex(Boolean) >= header.row.cells.length) {
+    throw new BadRow('it has more cells than the header. Put quotation marks around a value that holds the delimiter');
+  }
+  const cells: Cells<Column> = {};
+  for (const [column, position] of header.positions) {
+    const text = (cells[column] = row.cells[position] ?? '');
+    if (looksGarbled(text, isVouchedFor)) {
+      const remedy = isVouchedFor
+        ? 'name the right --encoding'
+        : 'name the right --encoding (utf-8 if it is right as it stands)';
+      throw new BadRow(`${column} ${quoted(text)} looks garbled. Retype it, or ${remedy}`);
+    }
+  }
+  return cells;
+}
+
+/** Reads CSV or XLSX. */
+export async function readTable<Column extends string, Fields>(
+  bytes: Uint8Array,
+  options: ImportOptions,
+  shape: TableShape<Column, Fields>,
+  onProgress: OnProgress,
+): Promise<Reading<Fields>> {
+  onProgress('Reading', 0, 1);
+  const header = findHeader(await gridsOf(bytes, options), shape.vocabulary, options, shape.lack);
+  const used = [...header.positions.values()];
+  const unused = listHeaders({ ...header.row, cells: header.row.cells.filter((_, index) => !used.includes(index)) });
+  const notes = [`Read ${header.grid.description}, with the header on line ${header.row.line}.`];
+  if (unused) notes.push(`Columns not used: ${unused}. --column can name one.`);
+
+  // Only the used cells are kept, and none is checked until the file is known to be within the limit.
+  const isVouchedFor = /^utf/i.test(options.encoding ?? '');
+  const repeatsHeader = ({ cells }: GridRow): boolean =>
+    used.every((index) => cells[index] === header.row.cells[index]);
+  const reading: Reading<Fields> = { entries: [], badRows: [], notes };
+  const rows: { line: number; cells: Cells<Column> }[] = [];
+  function attempt(line: number, work: () => void): void {
+    try {
+      work();
+    } catch (error) {
+      if (!(error instanceof BadRow)) throw error;
+      reading.badRows.push({ line, message: error.message });
+    }
+  }
+
+  for await (const batch of header.grid.batches()) {
+    await eachInTurns(batch.rows, (row) => {
+      if (row.line <= header.row.line || repeatsHeader(row)) return;
+      if (rows.length + reading.badRows.length === importLimits.rows) throw tooManyRows();
+      attempt(row.line, () => rows.push({ line: row.line, cells: cellsOf(row, header, isVouchedFor) }));
+    });
+    onProgress('Reading', batch.share, 1);
+  }
+  await eachInTurns(rows, ({ line, cells }, index) => {
+    attempt(line, () => reading.entries.push({ line, ...shape.readRow(cells, line) }));
+    onProgress('Checking', index + 1, rows.length);
+  });
+  return reading;
+}

@@ -1,0 +1,43 @@
+import type { Queries } from '../database/database';
+import type { ImportedRecordRow } from '../database/tables';
+import { newId } from '../secrets';
+import { batchSize } from './batches';
+
+/** It changes with every import of that kind, and is undefined before the first. */
+export async function importRevision(db: Queries, kind: string): Promise<string | undefined> {
+  return (await db.selectFrom('imports').select('revision').where('kind', '=', kind).executeTakeFirst())?.revision;
+}
+
+/** Takes the turn to import. Returns false if another import has landed since `revision` was read. */
+export async function claimImport(tx: Queries, kind: string, revision: string | undefined): Promise<boolean> {
+  const next = { revision: newId() };
+  const claimed = await tx
+    .insertInto('imports')
+    .values({ kind, ...next })
+    .onConflict((conflict) =>
+      conflict
+        .column('kind')
+        .doUpdateSet(next)
+        .where('imports.revision', '=', revision ?? ''),
+    )
+    .returning('kind')
+    .execute();
+  return claimed.length > 0;
+}
+
+export function importedRecordsAfter(db: Queries, kind: string, id: string): Promise<ImportedRecordRow[]> {
+  const page = db.selectFrom('imported_records').selectAll().where('kind', '=', kind).where('id', '>', id);
+  return page.orderBy('id').limit(batchSize).execute();
+}
+
+export async function saveImportedRecords(tx: Queries, records: ImportedRecordRow[]): Promise<void> {
+  await tx
+    .insertInto('imported_records')
+    .values(records)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['kind', 'id'])
+        .doUpdateSet((eb) => ({ identity: eb.ref('excluded.identity'), stated: eb.ref('excluded.stated') })),
+    )
+    .execute();
+}
