@@ -24,7 +24,7 @@ async function open(url: string, prepare: (database: Database) => Promise<void>)
   }
   let database: Database | undefined;
   try {
-    database = isPostgresUrl(url) ? openPostgres(url) : openSqlite(resolve(url));
+    database = isPostgresUrl(url) ? openPostgres(url) : await openSqlite(resolve(url));
     await prepare(database);
     return database;
   } catch (error) {

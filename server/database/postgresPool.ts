@@ -21,12 +21,18 @@ export function connectionOptions(url: string): pg.ClientConfig {
   return { connectionString: url, types, connectionTimeoutMillis: 5000, keepAlive: true };
 }
 
+/** pg waits for the database to answer its goodbye, which behind a dead network would keep the process from ending. */
+export function hangUpAfterGoodbye({ connection: { stream } }: pg.Client): void {
+  stream.once('finish', () => stream.destroy());
+}
+
 /** A pool that keeps the plans of prepared queries, and tells an outage from a fault in a query. */
 export function postgresPool(url: string, options: pg.PoolConfig): PostgresPool {
   const pool = new pg.Pool({ ...connectionOptions(url), ...options });
   // A dropped connection also fails the query that meets it. Unheard, these events would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
+  pool.on('connect', hangUpAfterGoodbye);
 
   return {
     async connect() {

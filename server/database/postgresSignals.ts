@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import pg from 'pg';
 
 import type { Queries, Signal, SignalListener } from './database';
-import { connectionOptions } from './postgresPool';
+import { connectionOptions, hangUpAfterGoodbye } from './postgresPool';
 
 const channel = 'recycling_rewards';
 const probeEveryMs = 10_000;
@@ -27,6 +27,7 @@ async function listenOnce(url: string, listener: SignalListener, stop: AbortSign
   client.on('notification', ({ payload }) => listener.onSignal(JSON.parse(payload ?? '') as Signal));
   try {
     await client.connect();
+    hangUpAfterGoodbye(client);
     await client.query(`listen ${channel}`);
     listener.onConnected(true);
     // A cut cable raises no event, so ask.

@@ -1,13 +1,26 @@
 import Sqlite from 'better-sqlite3';
+import pRetry from 'p-retry';
 
 import type { Database, SignalListener } from './database';
 import { groupCommit } from './groupCommit';
 import { queriesOver, statementRunner } from './sqliteQueries';
 import { sqliteReport } from './sqliteReport';
 
-export function openSqlite(file: string): Database {
+/** SQLite does not wait for the lock when two processes switch a new file to WAL together. */
+async function switchToWal(writer: Sqlite.Database): Promise<void> {
+  const shouldRetry = ({ error }: { error: Error }): boolean =>
+    error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+  try {
+    await pRetry(() => writer.pragma('journal_mode = wal'), { minTimeout: 10, maxRetryTime: 10_000, shouldRetry });
+  } catch (error) {
+    writer.close();
+    throw error;
+  }
+}
+
+export async function openSqlite(file: string): Promise<Database> {
   const writer = new Sqlite(file);
-  writer.pragma('journal_mode = wal');
+  await switchToWal(writer);
   // A reopened WAL database falls back to NORMAL, which can lose commits in a power cut.
   writer.pragma('synchronous = full');
   writer.pragma('secure_delete = fast');
