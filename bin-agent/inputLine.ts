@@ -16,7 +16,6 @@ export const bagSchema = z.object({
   // A faulty scale costs no points.
   weightGrams: weightGrams.catch(null),
 });
-export type Bag = z.infer<typeof bagSchema>;
 
 const orderSchemas = {
   deposited: bagSchema,

@@ -33,7 +33,7 @@ export function queriesOver(run: RunSql): Queries {
 
 const passingFault = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM|PROTOCOL)/;
 
-export function sqliteFailure(error: unknown): unknown {
+function sqliteFailure(error: unknown): unknown {
   return error instanceof Sqlite.SqliteError && passingFault.test(error.code) ? new DatabaseUnavailable(error) : error;
 }
 
