@@ -43,13 +43,19 @@ export function Chips<Value>({ label, options, value, onChange }: Props<Value>):
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: space.tiny, borderRadius: radius.round },
+  target: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    maxWidth: '100%',
+    paddingVertical: space.tiny,
+    borderRadius: radius.round,
+  },
   chip: {
     ...cardSurface,
     alignItems: 'center',
     borderRadius: radius.round,
-    paddingHorizontal: space.gap,
-    paddingVertical: space.small,
+    paddingHorizontal: 10,
+    paddingVertical: 9,
   },
   chosen: { backgroundColor: palette.green, borderColor: palette.green },
 });

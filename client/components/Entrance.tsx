@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, type StyleProp, View, type ViewStyle } from 'react-native';
-import * as Animatable from 'react-native-animatable';
+import { View as AnimatedView } from 'react-native-animatable';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
@@ -23,7 +23,7 @@ interface Props {
 export function Entrance({ motion, ...rest }: Props): ReactElement {
   if (useReducedMotion() || !motion) return <View {...rest} />;
   return (
-    <Animatable.View
+    <AnimatedView
       animation={motions[motion]}
       duration={450}
       easing="ease-out"

@@ -3,6 +3,7 @@ import { Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { pageColumn, space } from '@/constants/theme';
 import type { Read } from '@/hooks/useRead';
+import { useRoom } from '@/hooks/useRoom';
 
 import { FreshnessNotice } from './FreshnessNotice';
 import { PullToRefresh } from './PullToRefresh';
@@ -15,9 +16,10 @@ interface Props extends FrameProps {
 }
 
 /** A scrolling screen, whose children stand in a column. */
-export function Screen({ reads, children, ...frame }: Props): ReactElement {
+export function Screen({ reads, footer, children, ...frame }: Props): ReactElement {
+  const isTight = useRoom() === 'tight';
   return (
-    <ScreenFrame {...frame}>
+    <ScreenFrame {...frame} footer={!isTight && footer}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         // A keyboard can scroll only what it can focus.
@@ -27,6 +29,7 @@ export function Screen({ reads, children, ...frame }: Props): ReactElement {
       >
         {reads && <FreshnessNotice reads={reads} />}
         {children}
+        {isTight && footer}
       </ScrollView>
     </ScreenFrame>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { pageColumn, sizes, space, textRoom } from '@/constants/theme';
+import { pageColumn, sizes, space } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -18,7 +18,7 @@ export interface FrameProps {
   emblem?: ReactNode;
   /** At the far end of the title's line. */
   aside?: ReactNode;
-  /** Stays at the foot, under the thumb, while the rest scrolls. */
+  /** Stays at the foot, under the thumb, while the rest scrolls. On a `Screen` with very large text it scrolls too. */
   footer?: ReactNode;
   ground?: string;
 }
@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
   barWithBack: { paddingLeft: space.small },
   emblem: { marginRight: space.small },
   titleLine: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.small },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(100) },
+  title: { flexGrow: 1, flexShrink: 1 },
   footer: { ...pageColumn, gap: space.small, paddingVertical: space.gap },
 });

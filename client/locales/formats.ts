@@ -1,15 +1,24 @@
 import type { Badge } from '@recycling/contract';
-import { format } from 'date-fns/format';
-import { bs } from 'date-fns/locale/bs';
-import { enUS } from 'date-fns/locale/en-US';
+import { isSameYear } from 'date-fns/isSameYear';
+import { lightFormat } from 'date-fns/lightFormat';
 import i18next, { t } from 'i18next';
+
+import { serverNow } from '@/store/serverClock';
 
 import { badges } from './en/badges';
 
-/** Such as "Sat 9 Jan, 14:05", in the phone's time zone. Bosnian has the ijekavian names of the days. */
-export function formatMoment(time: string): string {
-  return format(time, t('common.momentPattern'), { locale: i18next.language === 'sr' ? bs : enUS });
+/** Such as "Sat 9 Jan", in the phone's time zone. The names are our own, since date-fns has no ijekavian ones that fit. */
+function formatDay(time: string): string {
+  const date = new Date(time);
+  return t(isSameYear(date, serverNow()) ? 'common.day' : 'common.dayOfOtherYear', {
+    weekday: t('common.weekdays').split(' ')[date.getDay()],
+    day: date.getDate(),
+    month: t('common.months').split(' ')[date.getMonth()],
+    year: date.getFullYear(),
+  });
 }
+
+export const formatMoment = (time: string): string => `${formatDay(time)}, ${lightFormat(time, 'HH:mm')}`;
 
 export function formatMinutes(total: number): string {
   const hours = Math.floor(total / 60);

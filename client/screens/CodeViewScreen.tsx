@@ -2,10 +2,10 @@ import { palette } from '@recycling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { CodePager } from '@/components/codes/CodePager';
 import { EndedCode } from '@/components/codes/EndedCode';
 import { StatusPill } from '@/components/codes/StatusPill';
+import { WayOn } from '@/components/codes/WayOn';
 import { IconSquare } from '@/components/IconSquare';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
@@ -24,25 +24,20 @@ export function CodeViewScreen({ navigation, route }: StackProps<'CodeView'>): R
   const next = codes.find(({ id }) => id !== codeId);
   const category = read.data?.category;
 
+  const show = (id: string): void => navigation.setParams({ codeId: id });
+
   function step(by: 1 | -1): void {
     const neighbour = codes.at((index + by) % codes.length);
-    if (neighbour) navigation.setParams({ codeId: neighbour.id });
+    if (neighbour) show(neighbour.id);
   }
   const onStep = index >= 0 && next ? step : undefined;
 
   const footer =
     status === 'active'
       ? onStep && <CodePager codes={codes} index={index} onStep={onStep} />
-      : status &&
-        (next ? (
-          <Button
-            icon="qr-code"
-            label={t('codes.nextIs', { category: t(`categories.${next.category}.name`) })}
-            onPress={() => navigation.setParams({ codeId: next.id })}
-          />
-        ) : (
-          <Button icon="add" label={t('codes.new')} onPress={() => navigation.replace('NewCode')} />
-        ));
+      : status && (
+          <WayOn next={next} onNext={show} onNew={() => navigation.replace('NewCode')} onDone={navigation.goBack} />
+        );
 
   return (
     <Screen
@@ -58,10 +53,7 @@ export function CodeViewScreen({ navigation, route }: StackProps<'CodeView'>): R
           status === 'active' ? (
             <ActiveCode code={code} refusal={refusal} isCutOff={read.failure !== undefined} onStep={onStep} />
           ) : (
-            <>
-              <EndedCode code={code} refusal={refusal} isNews={isNews} />
-              <Button look="link" label={t('codes.done')} onPress={navigation.goBack} />
-            </>
+            <EndedCode code={code} refusal={refusal} isNews={isNews} />
           )
         }
       </Loaded>

@@ -112,6 +112,6 @@ export function SignInScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  languages: { marginTop: 'auto', alignSelf: 'center', maxWidth: '100%' },
+  languages: { marginTop: 'auto' },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-around' },
 });

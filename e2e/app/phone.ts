@@ -74,7 +74,7 @@ export class Phone {
   }
 
   /** Stands between the app and the hub, since taking a browser offline leaves its sockets open. Call before launch. */
-  async tapHub(): Promise<{ cut: () => Promise<void>; mend: () => void }> {
+  async controlHub(): Promise<{ cut: () => Promise<void>; mend: () => void }> {
     let isCut = false;
     const sockets: WebSocketRoute[] = [];
     await this.page.routeWebSocket(/\/hub/, (socket) => {
@@ -95,7 +95,9 @@ export class Phone {
   /** Waits until the app has kept its own files and the city's lists, then takes the network away. */
   async loseSignal(): Promise<void> {
     await this.page.waitForFunction(
-      () => navigator.serviceWorker.controller && ['/bins', '/guide'].every((list) => Object.keys(localStorage).some((key) => key.endsWith(list))),
+      () =>
+        navigator.serviceWorker.controller &&
+        ['/bins', '/guide'].every((list) => Object.keys(localStorage).some((key) => key.endsWith(list))),
     );
     await this.page.context().setOffline(true);
   }
@@ -105,7 +107,9 @@ export class Phone {
   }
 
   async accessibilityViolations(): Promise<string[]> {
-    const { violations } = await new AxeBuilder({ page: this.page }).withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']).analyze();
+    const { violations } = await new AxeBuilder({ page: this.page })
+      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+      .analyze();
     return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
   }
 }

@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { pageColumn, space } from '@/constants/theme';
+import { useRoom } from '@/hooks/useRoom';
 
 import { AppText } from '../AppText';
 import { Logo } from '../Logo';
@@ -13,19 +14,22 @@ import { Logo } from '../Logo';
 /** The logo on green, over a sheet that holds a form. */
 export function WelcomeFrame({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const isTall = useRoom() === 'tall';
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={[styles.frame, { paddingTop: top }]}>
       <StatusBar style="light" />
       <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View style={styles.header}>
-          <Logo size={72} />
+          <Logo size={isTall ? 80 : 48} />
           <AppText variant="title" role="heading" aria-level={1} color={palette.onGreen} centered>
             {t('common.appName')}
           </AppText>
-          <AppText color={palette.onGreen} centered>
-            {t('signIn.tagline')}
-          </AppText>
+          {isTall && (
+            <AppText color={palette.onGreen} centered>
+              {t('signIn.tagline')}
+            </AppText>
+          )}
         </View>
         <View style={[styles.sheet, { paddingBottom: bottom + space.gutter }]}>
           <View style={styles.form}>{children}</View>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { radius, space } from '@/constants/theme';
+import { useRoom } from '@/hooks/useRoom';
 
 import { AppText } from '../AppText';
 import { CategoryGlyph } from '../CategoryGlyph';
@@ -16,19 +17,24 @@ interface Props {
   disabled: boolean;
 }
 
-const glyphSize = 64;
-
 export function CategoryTile({ category, onPress, isBusy, disabled }: Props): ReactElement {
   const { t } = useTranslation();
+  const isTall = useRoom() === 'tall';
+  const glyphSize = isTall ? 88 : 48;
   const { ink, tint } = categoryTones[category];
   return (
     <Tappable
       onPress={onPress}
       disabled={disabled}
       aria-busy={isBusy}
-      style={[styles.tile, { backgroundColor: tint, borderColor: `${ink}26` }, disabled && !isBusy && styles.idle]}
+      style={[
+        styles.tile,
+        isTall && styles.tall,
+        { backgroundColor: tint, borderColor: `${ink}26` },
+        disabled && !isBusy && styles.idle,
+      ]}
     >
-      <View style={styles.glyph}>
+      <View style={[styles.glyph, { height: glyphSize }]}>
         {isBusy ? (
           <ActivityIndicator aria-hidden size="large" color={ink} />
         ) : (
@@ -49,11 +55,12 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    paddingVertical: space.section,
+    paddingVertical: space.inset,
     paddingHorizontal: space.small,
     borderRadius: radius.hero,
     borderWidth: 1,
   },
+  tall: { paddingVertical: 32 },
   idle: { opacity: 0.5 },
-  glyph: { height: glyphSize, justifyContent: 'center', marginBottom: space.gap },
+  glyph: { justifyContent: 'center', marginBottom: space.small },
 });

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { greenGlow, radius, space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useRoom } from '@/hooks/useRoom';
 import { badgeName, formatMoment, formatWeight } from '@/locales/formats';
 
 import { AppText } from '../AppText';
@@ -28,6 +29,7 @@ function Line({ name, value, color }: { name: string; value: string; color?: str
 /** What the bin confirmed. The points are there in the first frame; only the rest moves, and only when it is news. */
 export function ReceiptView({ receipt, isNews }: { receipt: Receipt; isNews: boolean }): ReactElement {
   const { t } = useTranslation();
+  const isTall = useRoom() === 'tall';
   const points = t('common.pointsGained', { count: receipt.pointsAwarded });
   useAnnouncement(isNews ? `${points}. ${t('receipt.thanks')}` : undefined);
 
@@ -35,7 +37,7 @@ export function ReceiptView({ receipt, isNews }: { receipt: Receipt; isNews: boo
     <View style={styles.receipt}>
       <Entrance motion={isNews ? 'spring' : undefined} style={styles.halo}>
         <View style={styles.disc}>
-          <Icon name="checkmark" color={palette.onGreen} size={52} />
+          <Icon name="checkmark" color={palette.onGreen} size={isTall ? 56 : 28} />
         </View>
       </Entrance>
       <View role="alert" style={styles.headline}>
@@ -73,8 +75,8 @@ export function ReceiptView({ receipt, isNews }: { receipt: Receipt; isNews: boo
 
 const styles = StyleSheet.create({
   receipt: { flexGrow: 1, justifyContent: 'center', gap: space.inset },
-  halo: { alignSelf: 'center', padding: space.inset, borderRadius: radius.round, backgroundColor: tones.good.tint },
-  disc: { padding: space.gutter, borderRadius: radius.round, backgroundColor: palette.green, boxShadow: greenGlow },
+  halo: { alignSelf: 'center', padding: space.gap, borderRadius: radius.round, backgroundColor: tones.good.tint },
+  disc: { padding: space.gutter, borderRadius: radius.round, backgroundColor: palette.green },
   headline: { marginBottom: space.small },
   details: { gap: space.gap },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.inset },

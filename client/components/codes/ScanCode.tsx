@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-import { sizes, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { groupsOf } from '@/locales/formats';
 
 import { AppText } from '../AppText';
@@ -19,11 +19,8 @@ const largestSide = 400;
 export const ScanCode = memo(function ScanCode({ code: { token, category } }: { code: DisposalCode }): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const room = Math.min(
-    Math.min(width, sizes.widestPage) - 2 * space.gutter,
-    Math.max(height * 0.48, 200),
-    largestSide,
-  );
+  // The white border may reach into the gutters of the white page.
+  const room = Math.min(width - 2 * space.small, Math.max(height * 0.48, 200), largestSide);
   const side = Math.floor(room / allModules) * allModules;
   const groups = groupsOf(token);
 
@@ -58,5 +55,5 @@ export const ScanCode = memo(function ScanCode({ code: { token, category } }: { 
 
 const styles = StyleSheet.create({
   code: { alignItems: 'center' },
-  digits: { fontVariant: ['tabular-nums'], fontWeight: '600', letterSpacing: 1.5 },
+  digits: { paddingHorizontal: space.gutter, fontVariant: ['tabular-nums'], fontWeight: '600', letterSpacing: 1.5 },
 });

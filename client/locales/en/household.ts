@@ -4,7 +4,7 @@ export const household = {
   setupIntro: 'Everyone at home shares one pot of points.',
   createTitle: 'Start a new one',
   name: 'Household name',
-  nameExample: 'Kovač home',
+  nameExample: 'Such as Kovač home',
   nameInvalid: 'Use 2 to 40 characters.',
   create: 'Create household',
   joinTitle: 'Join your family',

@@ -19,7 +19,7 @@ export const codes = {
   position: 'Kod {{position}} od {{total}}',
   previous: 'Prethodni kod',
   next: 'Sljedeći kod',
-  nextIs: 'Sljedeći kod: {{category}}',
+  nextIs: 'Sljedeći: {{category}}',
   done: 'Gotovo',
   cancel: 'Otkaži kod',
   cancelNamed: 'Otkaži kod: {{category}}',

@@ -4,7 +4,7 @@ export const household = {
   setupIntro: 'Svi ukućani skupljaju bodove zajedno.',
   createTitle: 'Napravite novo',
   name: 'Naziv domaćinstva',
-  nameExample: 'Porodica Kovač',
+  nameExample: 'Npr. Porodica Kovač',
   nameInvalid: 'Unesite od 2 do 40 znakova.',
   create: 'Napravi domaćinstvo',
   joinTitle: 'Pridružite se porodici',

@@ -15,6 +15,7 @@ import { space } from '@/constants/theme';
 import { useCodeCancel } from '@/hooks/useCodes';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNearestBin } from '@/hooks/useNearestBin';
+import { useRoom } from '@/hooks/useRoom';
 import type { Refusal } from '@/store/scans';
 
 interface Props {
@@ -30,6 +31,7 @@ export function ActiveCode({ code, refusal, isCutOff, onStep }: Props): ReactEle
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const advice = useNearestBin(code.category, refusal?.binId);
+  const isTight = useRoom() === 'tight';
   const cancel = useCodeCancel();
   const [isAsking, setIsAsking] = useState(false);
 
@@ -38,8 +40,8 @@ export function ActiveCode({ code, refusal, isCutOff, onStep }: Props): ReactEle
       {refusal && <RefusalNotice refusal={refusal} category={code.category} advice={advice} />}
       <View style={styles.stage}>
         <Swipeable onSwipe={onStep}>
-          {!refusal && (
-            <AppText variant="hint" centered>
+          {!refusal && !isTight && (
+            <AppText variant="hint" centered style={styles.instruction}>
               {t('codes.showIt')}
             </AppText>
           )}
@@ -55,5 +57,12 @@ export function ActiveCode({ code, refusal, isCutOff, onStep }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  stage: { flexGrow: 1, justifyContent: 'center', paddingBottom: space.small, overflow: 'hidden' },
+  instruction: { paddingHorizontal: space.gutter },
+  stage: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    marginHorizontal: -space.gutter,
+    paddingBottom: space.small,
+    overflow: 'hidden',
+  },
 });

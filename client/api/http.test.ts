@@ -1,0 +1,24 @@
+import { calls } from '@recycling/contract';
+
+import { setSession, useSession } from '@/store/session';
+import { answer, refuse } from '@/testing/fakeServer';
+import { account } from '@/testing/samples';
+
+import { send } from './http';
+
+test('a reply that arrives after a change of account is thrown away, and cannot sign the new user out', async () => {
+  for (const reply of [() => answer(calls.readAccount, () => account), () => refuse(calls.readAccount, 'unauthorized')]) {
+    reply();
+    setSession({ token: 'first', userId: 'u1' });
+    const reading = send(calls.readAccount, {});
+    setSession({ token: 'second', userId: 'u2' });
+
+    await expect(reading).rejects.toMatchObject({ word: 'unauthorized' });
+    expect(useSession.getState().session.token).toBe('second');
+  }
+});
+
+test('a reply of the wrong shape, such as a Wi-Fi portal, is a failure that may be retried', async () => {
+  answer(calls.readAccount, () => '<html>Log in to continue</html>');
+  await expect(send(calls.readAccount, {})).rejects.toMatchObject({ word: 'internal', isRefusal: false });
+});

@@ -1,0 +1,11 @@
+// Dates are shown in the phone's zone.
+process.env.TZ = 'Europe/Sarajevo';
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/build'],
+});
+
+module.exports = { projects: [project('ios'), project('android')], maxWorkers: 2, testTimeout: 120_000 };

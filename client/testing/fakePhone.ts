@@ -1,0 +1,82 @@
+// Stand-ins for the native modules, written from their types. The cache's SQL runs on a real SQLite.
+import Database from 'better-sqlite3';
+import type { NotificationRequestInput } from 'expo-notifications';
+
+const systemBrightness = 0.3;
+
+const freshPhone = () => ({
+  brightnessLevels: [] as number[],
+  isKeptAwake: false,
+  secrets: new Map<string, string>(),
+  tray: [] as NotificationRequestInput[],
+  scheduled: [] as NotificationRequestInput[],
+  tapNotification: (_response: unknown): void => {},
+  changeNetwork: (_state: { isConnected: boolean }): void => {},
+});
+
+export const phone = freshPhone();
+export const resetPhone = (): unknown => Object.assign(phone, freshPhone());
+
+const database = new Database(':memory:');
+export const everythingCached = (): string => JSON.stringify(database.prepare('select * from shelf').all());
+
+export const sqlite = {
+  openDatabaseSync: (): object => ({
+    execSync: (sql: string) => database.exec(sql),
+    runSync: (sql: string, ...values: string[]) => database.prepare(sql).run(...values),
+    getFirstSync: (sql: string, ...values: string[]) => database.prepare(sql).get(...values) ?? null,
+  }),
+};
+
+export const secureStore = {
+  getItem: (key: string): string | null => phone.secrets.get(key) ?? null,
+  setItem: (key: string, value: string): unknown => phone.secrets.set(key, value),
+};
+
+export const brightness = {
+  getBrightnessAsync: jest.fn(async () => phone.brightnessLevels.at(-1) ?? systemBrightness),
+  setBrightnessAsync: jest.fn(async (level: number) => phone.brightnessLevels.push(level)),
+  restoreSystemBrightnessAsync: jest.fn(async () => phone.brightnessLevels.push(systemBrightness)),
+};
+
+export const keepAwake = {
+  activateKeepAwakeAsync: jest.fn(async () => (phone.isKeptAwake = true)),
+  deactivateKeepAwake: jest.fn(async () => (phone.isKeptAwake = false)),
+};
+
+export const haptics = {
+  NotificationFeedbackType: { Success: 'success', Error: 'error' },
+  notificationAsync: jest.fn(async () => {}),
+};
+
+export const location = {
+  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  requestForegroundPermissionsAsync: jest.fn(),
+};
+
+export const network = {
+  getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),
+  addNetworkStateListener: jest.fn((listener: typeof phone.changeNetwork) => {
+    phone.changeNetwork = listener;
+    return { remove() {} };
+  }),
+};
+
+export const notifications = {
+  AndroidImportance: { DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(async () => null),
+  getPermissionsAsync: jest.fn(async () => ({ granted: true, status: 'granted' })),
+  scheduleNotificationAsync: jest.fn(async (request: NotificationRequestInput) =>
+    (request.trigger && 'seconds' in request.trigger ? phone.scheduled : phone.tray).push(request),
+  ),
+  cancelAllScheduledNotificationsAsync: jest.fn(async () => (phone.scheduled = [])),
+  dismissAllNotificationsAsync: jest.fn(async () => (phone.tray = [])),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn((listener: typeof phone.tapNotification) => {
+    phone.tapNotification = listener;
+    return { remove() {} };
+  }),
+};

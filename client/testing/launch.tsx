@@ -1,0 +1,37 @@
+import { calls, type DisposalCode } from '@recycling/contract';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import { App } from '@/App';
+import { setSession } from '@/store/session';
+
+import { answer } from './fakeServer';
+import { account } from './samples';
+
+export const launch = (): unknown => render(<App />);
+
+/** Has the server answer for a household that has these codes. Changing the array changes later answers. */
+export function serveHousehold(codes: DisposalCode[]): void {
+  answer(calls.readAccount, () => account);
+  answer(calls.readBand, () => ({ band: 'on_par' as const }));
+  answer(calls.listCodes, ({ params }) => ({
+    items: codes.filter(({ status }) => status === (params?.status ?? status)),
+    nextCursor: null,
+  }));
+  answer(calls.readCode, ({ url }) => codes.find(({ id }) => url.endsWith(id))!);
+}
+
+export async function launchAtHome(codes: DisposalCode[] = []): Promise<void> {
+  serveHousehold(codes);
+  setSession({ token: 'secret-token', userId: account.user.id });
+  launch();
+  await screen.findByText('On par');
+}
+
+export async function tap(name: string | RegExp, role = 'button'): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function moveAppTo(state: AppStateStatus): void {
+  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([event, listener]) => event === 'change' && listener(state)));
+}

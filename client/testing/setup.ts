@@ -1,0 +1,41 @@
+import 'react-native-gesture-handler/jestSetup';
+import '@/locales/translator';
+
+import { act, cleanup, configure } from '@testing-library/react-native';
+
+import { useConnection } from '@/store/connection';
+import { choosePreference } from '@/store/preferences';
+import { setSession } from '@/store/session';
+
+import { resetPhone } from './fakePhone';
+import { resetServer } from './fakeServer';
+
+/* eslint-disable @typescript-eslint/no-require-imports -- Jest's factories must load their modules themselves. */
+jest.mock('expo-sqlite', () => require('./fakePhone').sqlite);
+jest.mock('expo-secure-store', () => require('./fakePhone').secureStore);
+jest.mock('expo-brightness', () => require('./fakePhone').brightness);
+jest.mock('expo-keep-awake', () => require('./fakePhone').keepAwake);
+jest.mock('expo-notifications', () => require('./fakePhone').notifications);
+jest.mock('expo-network', () => require('./fakePhone').network);
+jest.mock('expo-location', () => require('./fakePhone').location);
+jest.mock('expo-haptics', () => require('./fakePhone').haptics);
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB' }] }));
+jest.mock('expo-font', () => ({ isLoaded: () => true }));
+jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn(() => false) }));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('axios', () => require('./fakeServer').axios);
+jest.mock('@/api/hub', () => require('./fakeServer').hub);
+
+configure({ asyncUtilTimeout: 30_000 });
+
+afterEach(async () => {
+  cleanup();
+  setSession(null);
+  choosePreference({ language: 'en', wantsNotifications: true });
+  useConnection.setState(useConnection.getInitialState());
+  // Lets the device's queued calls finish before their record is wiped.
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
+  resetPhone();
+  resetServer();
+  jest.clearAllMocks();
+});
