@@ -7,7 +7,10 @@ import { account } from '@/testing/samples';
 import { send } from './http';
 
 test('a reply that arrives after a change of account is thrown away, and cannot sign the new user out', async () => {
-  for (const reply of [() => answer(calls.readAccount, () => account), () => refuse(calls.readAccount, 'unauthorized')]) {
+  for (const reply of [
+    () => answer(calls.readAccount, () => account),
+    () => refuse(calls.readAccount, 'unauthorized'),
+  ]) {
     reply();
     setSession({ token: 'first', userId: 'u1' });
     const reading = send(calls.readAccount, {});

@@ -16,6 +16,7 @@ export interface Reminder extends CodeNotice {
 
 const channelId = 'codes';
 const inTurn = createTurns();
+let hasAsked = false;
 
 // Importing the library throws in Expo Go on Android, where the app runs without notifications.
 async function load(): Promise<typeof ExpoNotifications | undefined> {
@@ -33,7 +34,7 @@ async function load(): Promise<typeof ExpoNotifications | undefined> {
 }
 
 export const notifications = {
-  /** Whether they may be shown, asking the user if the system still lets us. */
+  /** Whether they may be shown, asking the user at most once a launch. */
   async allow(channelName: string): Promise<boolean> {
     const library = await load();
     if (!library) return false;
@@ -44,8 +45,10 @@ export const notifications = {
         importance: library.AndroidImportance.DEFAULT,
       });
     }
-    const { granted, status } = await library.getPermissionsAsync();
-    return granted || (status !== 'denied' && (await library.requestPermissionsAsync()).granted);
+    const { granted, canAskAgain } = await library.getPermissionsAsync();
+    if (granted || !canAskAgain || hasAsked) return granted;
+    hasAsked = true;
+    return (await library.requestPermissionsAsync()).granted;
   },
 
   /** A quiet one goes to the tray without covering the screen. */

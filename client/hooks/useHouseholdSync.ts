@@ -11,11 +11,11 @@ export function useHouseholdSync(): void {
   const token = useSession((state) => state.session?.token);
   useEffect(() => (token ? goLive(token) : undefined), [token]);
 
-  const isLive = useConnection((connection) => connection.isLive);
+  const { isOnline, isLive } = useConnection();
   useEffect(() => {
-    if (!isLive) return;
+    if (!isOnline) return;
     queryClient.prefetchQuery(cityQuery);
     queryClient.prefetchQuery(binsQuery);
     queryClient.prefetchQuery(guideQuery);
-  }, [isLive]);
+  }, [isOnline, isLive]);
 }

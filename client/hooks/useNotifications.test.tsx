@@ -3,7 +3,7 @@ import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
 
 import { localPushNotifier } from '@/services/pushNotifier';
-import { phone } from '@/testing/fakePhone';
+import { notifications, phone } from '@/testing/fakePhone';
 import { server } from '@/testing/fakeServer';
 import { launchAtHome, tap } from '@/testing/launch';
 import { activeCode, receiptFor } from '@/testing/samples';
@@ -11,7 +11,9 @@ import { activeCode, receiptFor } from '@/testing/samples';
 test('a code gets a reminder a day before it expires, which its confirmation replaces', async () => {
   const code = activeCode('glass');
   await launchAtHome([code]);
-  await waitFor(() => expect(phone.scheduled).toMatchObject([{ content: { title: 'Glass: your code expires tomorrow' } }]));
+  await waitFor(() =>
+    expect(phone.scheduled).toMatchObject([{ content: { title: 'Glass: your code expires tomorrow' } }]),
+  );
   expect(phone.scheduled[0].trigger.seconds / 3600).toBeCloseTo(48, 1);
 
   act(() => server.hub.codeUsed(receiptFor(code)));
@@ -36,6 +38,14 @@ test('the toggle withdraws the reminders and silences confirmations', async () =
 
   await waitFor(() => expect(phone.scheduled).toMatchObject([{ content: { data: { codeId: paper.id } } }]));
   expect(phone.tray).toEqual([]);
+});
+
+test('someone who says no is not asked again on each return to the app', async () => {
+  notifications.getPermissionsAsync
+    .mockResolvedValueOnce({ granted: false, canAskAgain: true })
+    .mockResolvedValueOnce({ granted: false, canAskAgain: true });
+  expect([await localPushNotifier.register(), await localPushNotifier.register()]).toEqual([false, false]);
+  expect(notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
 test('Expo Go has notifications on iOS alone', async () => {

@@ -7,7 +7,9 @@ import { formatDistance, formatMinutes, formatMoment, formatWeight } from './for
 import { sr } from './sr';
 
 const linesOf = (texts, path = []) =>
-  Object.entries(texts).flatMap(([key, text]) => (typeof text === 'string' ? [[[...path, key].join('.'), text]] : linesOf(text, [...path, key])));
+  Object.entries(texts).flatMap(([key, text]) =>
+    typeof text === 'string' ? [[[...path, key].join('.'), text]] : linesOf(text, [...path, key]),
+  );
 
 const blanksOf = (text) => (text.match(/{{\w+}}/g) ?? []).sort().join();
 
@@ -21,7 +23,13 @@ test('the local language has every English line, with the same blanks and all th
 
 test('local plurals, dates and numbers', () => {
   choosePreference({ language: 'sr' });
-  expect([1, 2, 5, 11, 21].map((count) => t('common.pointsUnit', { count }))).toEqual(['bod', 'boda', 'bodova', 'bodova', 'bod']);
+  expect([1, 2, 5, 11, 21].map((count) => t('common.pointsUnit', { count }))).toEqual([
+    'bod',
+    'boda',
+    'bodova',
+    'bodova',
+    'bod',
+  ]);
   expect(formatMoment('2020-08-05T22:30:00Z')).toBe('6. avg 2020., 00:30');
   expect(formatWeight(1240)).toBe('1,2 kg');
 });

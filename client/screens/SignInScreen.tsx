@@ -1,7 +1,7 @@
 import { emailSchema, limits, typedCodeSchema } from '@recycling/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { WelcomeFrame } from '@/components/account/WelcomeFrame';
 import { Button } from '@/components/Button';
@@ -74,7 +74,7 @@ function PasscodeStep({ email, onChangeAddress }: { email: string; onChangeAddre
         label={t('signIn.passcode')}
         icon="keypad-outline"
         inputMode="numeric"
-        autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
+        autoComplete="one-time-code"
         autoFocus
         onSubmitEditing={isOnline ? submit : undefined}
       />

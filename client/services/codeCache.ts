@@ -1,9 +1,9 @@
-import type { DisposalCode, Receipt } from '@recycling/contract';
+import type { Account, DisposalCode, Receipt } from '@recycling/contract';
 
 import { useScans } from '@/store/scans';
 
 import type { Pages } from './cachedQuery';
-import { queryClient, type ScopedKey } from './queryClient';
+import { accountKey, queryClient, type ScopedKey } from './queryClient';
 
 /** The open codes: those that are active, and those whose receipt this user has yet to see. Oldest first. */
 export const openCodesKey: ScopedKey = ['household', 'openCodes'];
@@ -40,9 +40,13 @@ function withCode(codes: DisposalCode[], code: DisposalCode): DisposalCode[] {
 
 /** Puts what the server said of a code on every screen that shows it. */
 export function learnCode(told: DisposalCode): DisposalCode {
+  // A late reply must not follow the user out of a household.
+  if (told.householdId !== queryClient.getQueryData<Account>(accountKey)?.household?.id) return told;
   const code = newestOf(told);
   queryClient.setQueryData(codeKey(code.id), code);
-  queryClient.setQueryData<DisposalCode[]>(openCodesKey, (codes) => withCode(codes ?? [], code));
+  queryClient.setQueryData<DisposalCode[]>(openCodesKey, (codes) =>
+    codes || code.status === 'active' ? withCode(codes ?? [], code) : undefined,
+  );
   return code;
 }
 
@@ -52,5 +56,6 @@ export function learnReceipt(receipt: Receipt): void {
 }
 
 export function dropOpenCodes(ids: string[]): void {
+  if (ids.length === 0) return;
   queryClient.setQueryData<DisposalCode[]>(openCodesKey, (codes) => codes?.filter(({ id }) => !ids.includes(id)));
 }

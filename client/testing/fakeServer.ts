@@ -1,5 +1,12 @@
 // Canned replies for the native paths. The browser tests run the same screens against the real server.
-import { type Call, type CallReply, errorStatuses, type ErrorWord, type HttpRequest, pathParameter } from '@recycling/contract';
+import {
+  type Call,
+  type CallReply,
+  errorStatuses,
+  type ErrorWord,
+  type HttpRequest,
+  pathParameter,
+} from '@recycling/contract';
 
 import type { HubHandlers } from '@/api/hub';
 
@@ -13,7 +20,10 @@ export function resetServer(): void {
   delete server.hub;
 }
 
-export function answer<C extends Call>(call: C, reply: (request: HttpRequest) => CallReply<C> | Promise<CallReply<C>>): void {
+export function answer<C extends Call>(
+  call: C,
+  reply: (request: HttpRequest) => CallReply<C> | Promise<CallReply<C>>,
+): void {
   replies.set(call, async (request) => ({ status: call.status, data: await reply(request) }));
 }
 

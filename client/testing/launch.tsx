@@ -33,5 +33,9 @@ export async function tap(name: string | RegExp, role = 'button'): Promise<void>
 }
 
 export function moveAppTo(state: AppStateStatus): void {
-  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([event, listener]) => event === 'change' && listener(state)));
+  act(() =>
+    jest
+      .mocked(AppState.addEventListener)
+      .mock.calls.forEach(([event, listener]) => event === 'change' && listener(state)),
+  );
 }

@@ -3,7 +3,9 @@ import { expect, test } from './phone';
 /** Whatever sticks out of the screen sideways, or is too small for a thumb. */
 const layoutFaults = () =>
   [...document.querySelectorAll('[dir=auto], input, [role=button], [role=tab], [role=radio], [role=switch]')]
-    .filter((element) => element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden=true]'))
+    .filter(
+      (element) => element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden=true]'),
+    )
     .filter((element) => {
       const { left, right, width, height } = element.getBoundingClientRect();
       const isTarget = element.matches('input, [role=button], [role=tab], [role=radio], [role=switch]');

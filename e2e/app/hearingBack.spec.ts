@@ -44,7 +44,9 @@ test('Code view outlives a restart of the server', async ({ city, phone }) => {
   await city.stop('SIGKILL');
   await expect(phone.text(/^No connection/)).toBeVisible();
   expect(await phone.scan()).toBe(token);
-  const reconnected = phone.page.waitForEvent('websocket', (socket) => socket.waitForEvent('framereceived').then(Boolean, () => false));
+  const reconnected = phone.page.waitForEvent('websocket', (socket) =>
+    socket.waitForEvent('framereceived').then(Boolean, () => false),
+  );
   await city.startAgain();
   await reconnected;
   await (await city.bin()).confirm(token);

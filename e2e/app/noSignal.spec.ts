@@ -21,14 +21,14 @@ test('a confirmation that was missed offline shows once the signal is back', asy
   const ana = await city.owner();
   const code = await ana.issue('glass');
   const hub = await phone.controlHub();
-    await phone.openAs(ana);
-    await phone.loseSignal();
-    await hub.cut();
-    await phone.launch();
-    await (await city.bin()).confirm(code.token);
-    await expect(phone.text('0 points')).toBeVisible();
-    
-hub.mend();
+  await phone.openAs(ana);
+  await phone.loseSignal();
+  await hub.cut();
+  await phone.launch();
+  await (await city.bin()).confirm(code.token);
+  await expect(phone.text('0 points')).toBeVisible();
+
+  hub.mend();
 
   await phone.regainSignal();
 
@@ -61,16 +61,19 @@ test('a code turns expired on time while offline', async ({ city, phone }) => {
   await phone.loseSignal();
   await phone.tap(/^Paper/);
 
-  await phone.page.clock.fastForward('71:50:00');
+  await phone.page.clock.fastForward((72 * 60 - 10) * 60_000);
   await expect(phone.text(/^Expires in (9|10|11) min$/)).toBeVisible();
-  await phone.page.clock.fastForward('11:00');
+  await phone.page.clock.fastForward(11 * 60_000);
 
   await expect(phone.text('Expired')).toBeVisible();
   await expect(phone.qr).toHaveCount(0);
 });
 
 for (const days of [-4, 4]) {
-  test(`a phone clock that is ${days} days off changes nothing, even after an offline start`, async ({ city, phone }) => {
+  test(`a phone clock that is ${days} days off changes nothing, even after an offline start`, async ({
+    city,
+    phone,
+  }) => {
     await phone.page.clock.install({ time: Date.now() + days * 86_400_000 });
     await phone.openAs(await city.owner());
     await phone.tap('New code', /^Glass/);

@@ -19,10 +19,14 @@ for (const width of [320, 390, 800]) {
     await expect(phone.text(token.match(/.{4}/g).join(' '))).toBeVisible();
 
     const picture = await phone.qr.screenshot();
-    const border = await sharp(picture).extract({ left: 1, top: 1, width: box.width - 2, height: (box.width * 4) / 33 - 2 }).toBuffer();
+    const border = await sharp(picture)
+      .extract({ left: 1, top: 1, width: box.width - 2, height: (box.width * 4) / 33 - 2 })
+      .toBuffer();
     expect((await sharp(border).stats()).channels.map(({ min }) => min).slice(0, 3)).toEqual([255, 255, 255]);
 
-    const shrunk = await sharp(picture).resize(box.width / 3).toBuffer();
+    const shrunk = await sharp(picture)
+      .resize(box.width / 3)
+      .toBuffer();
     const poor = await sharp(shrunk).blur(0.6).rotate(30, { background: 'white' }).toBuffer();
     expect(await decodeQr(picture)).toBe(token);
     expect(await decodeQr(poor)).toBe(token);
@@ -52,7 +56,10 @@ test.describe('with a touch screen', () => {
 
     const touch = await phone.page.context().newCDPSession(phone.page);
     for (const x of [300, 270, 220, 160, 100]) {
-      await touch.send('Input.dispatchTouchEvent', { type: x === 300 ? 'touchStart' : 'touchMove', touchPoints: [{ x, y: 300 }] });
+      await touch.send('Input.dispatchTouchEvent', {
+        type: x === 300 ? 'touchStart' : 'touchMove',
+        touchPoints: [{ x, y: 300 }],
+      });
     }
     await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     await expect(phone.text('Code 2 of 3')).toBeVisible();
@@ -72,7 +79,10 @@ test.describe('with a touch screen', () => {
 test.describe('with location allowed', () => {
   test.use({ permissions: ['geolocation'], geolocation: { latitude: 44.9824, longitude: 16.6948 } });
 
-  test('the nearest working bin is named with its distance, and the full one next door is not', async ({ city, phone }) => {
+  test('the nearest working bin is named with its distance, and the full one next door is not', async ({
+    city,
+    phone,
+  }) => {
     await phone.openAs(await city.owner());
     await phone.tap('New code', /^Paper/);
     await expect(phone.text('Pećani (made up) · 660 m')).toBeVisible();
