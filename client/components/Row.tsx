@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type PressableProps, StyleSheet, View } from 'react-native';
 
 import { cardSurface, radius, space, textRoom } from '@/constants/theme';
+import { useRoom } from '@/hooks/useRoom';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -35,9 +36,11 @@ export function Row({
   isCard,
   ...access
 }: Props): ReactElement {
+  // Very large text needs the icon's room, or its words would break.
+  const isTight = useRoom() === 'tight';
   const content = (
     <>
-      {leading}
+      {!isTight && leading}
       <View style={styles.middle}>
         <View style={styles.words}>
           <AppText variant="strong" color={titleColor}>

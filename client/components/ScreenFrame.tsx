@@ -2,7 +2,7 @@ import { palette } from '@recycling/contract';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { pageColumn, sizes, space } from '@/constants/theme';
@@ -14,7 +14,7 @@ export interface FrameProps {
   title?: string;
   /** Given on a stacked screen. A tab has none, and its bar keeps it clear of the home bar. */
   onBack?: () => void;
-  /** A small picture before the title. */
+  /** A small picture before the title, where there is room. */
   emblem?: ReactNode;
   /** At the far end of the title's line. */
   aside?: ReactNode;
@@ -34,6 +34,7 @@ export function ScreenFrame({
   children,
 }: FrameProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
+  const isWide = useWindowDimensions().width >= 360;
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={[styles.fill, { backgroundColor: ground }]}>
@@ -42,7 +43,7 @@ export function ScreenFrame({
         {title !== undefined && (
           <View style={[styles.bar, onBack && styles.barWithBack]}>
             {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
-            {emblem && <View style={styles.emblem}>{emblem}</View>}
+            {emblem && isWide && <View style={styles.emblem}>{emblem}</View>}
             <View style={styles.titleLine}>
               <AppText variant="title" role="heading" aria-level={1} style={styles.title}>
                 {title}

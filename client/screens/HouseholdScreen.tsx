@@ -13,11 +13,13 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { space } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
+import { useRoom } from '@/hooks/useRoom';
 import type { StackProps } from '@/navigation/routes';
 
 export function HouseholdScreen({ navigation }: StackProps<'Household'>): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
+  const isTight = useRoom() === 'tight';
   if (!account.data?.household) return null;
 
   const { user, household } = account.data;
@@ -26,7 +28,7 @@ export function HouseholdScreen({ navigation }: StackProps<'Household'>): ReactN
     <Screen title={household.name} onBack={navigation.goBack} reads={[account]}>
       <Card style={styles.invitation}>
         <AppText variant="label">{t('household.code')}</AppText>
-        <AppText variant="title" color={palette.green} selectable style={styles.code}>
+        <AppText variant={isTight ? 'section' : 'title'} color={palette.green} selectable style={styles.code}>
           {household.joinCode}
         </AppText>
         <AppText variant="hint" centered>

@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import '@/locales/translator';
 
+import { notifyManager } from '@tanstack/react-query';
 import { act, cleanup, configure } from '@testing-library/react-native';
 
 import { useConnection } from '@/store/connection';
@@ -26,6 +27,7 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 jest.mock('axios', () => require('./fakeServer').axios);
 jest.mock('@/api/hub', () => require('./fakeServer').hub);
 
+notifyManager.setNotifyFunction((notify) => act(notify));
 configure({ asyncUtilTimeout: 30_000 });
 
 afterEach(async () => {
