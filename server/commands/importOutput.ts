@@ -31,7 +31,7 @@ export function describeImport({ outcome, counts, changes, badRows, notes }: Imp
     const good = added + changed + unchanged;
     const remedy = good > 0 ? ` Mend the file, or add --skip-bad-rows to import the other ${count(good)}.` : '';
     const verdict = `${count(bad)} ${bad === 1 ? 'row' : 'rows'} cannot be used, so nothing was written.${remedy}`;
-    return [...notes, ...faults, verdict].join('\n');
+    return [...notes, verdict, ...faults].join('\n');
   }
   const totals = `${count(added)} new, ${count(changed)} changed, ${count(unchanged)} unchanged`;
   const summary = bad > 0 ? `${totals}, ${count(bad)} skipped.` : `${totals}.`;

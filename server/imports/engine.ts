@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import type { ImportReport } from '@recycling/contract';
 
 import type { Database, Queries } from '../database/database';
@@ -99,6 +101,11 @@ export async function readImport<Fields extends object>(
     now: number,
   ): Promise<ImportResult | undefined> {
     const plan = await planFor(database);
+    // In the order of their keys, each page of a table is written once, and SQLite's undo log stays small.
+    for (const rows of [plan.memories, plan.additions, plan.patches]) {
+      rows.sort((a, b) => (a.id < b.id ? -1 : 1));
+      await nextTurn();
+    }
     return database.write(async (tx) => {
       if (!(await claimImport(tx, kind.name, revision))) return undefined;
       await write(tx, kind, plan, now, onProgress);

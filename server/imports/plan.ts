@@ -39,6 +39,25 @@ async function placesFor<Fields>(matches: Match<Fields>[], known: Map<string, Kn
   return () => places[used++] ?? ++last;
 }
 
+/** Giving ids to a list that had none would double it. Several records may share an identity, so it only warns. */
+async function twinWarnings<Fields extends object>(
+  kind: ImportKind<Fields>,
+  matches: Match<Fields>[],
+  known: Map<string, Known<Fields>>,
+): Promise<string[]> {
+  const newcomers = matches.filter(({ entry, known }) => entry.id !== undefined && !known);
+  if (newcomers.length === 0) return [];
+  const inFile = new Set(matches.map(({ id }) => id));
+  const omitted = new Map<string, string>();
+  await eachInTurns([...known.values()], ({ id, stored }) => {
+    if (stored && !inFile.has(id)) omitted.set(kind.identity(stored.fields), id);
+  });
+  const [first, ...others] = newcomers.filter(({ identity }) => omitted.has(identity));
+  if (!first) return [];
+  const twin = `Line ${first.entry.line} adds "${first.id}" beside "${omitted.get(first.identity)}", which looks the same`;
+  return [`${twin}${others.length > 0 ? `; so do ${others.length} more` : ''}. To change a record, use its stored id.`];
+}
+
 /**
  * A field is written only where the file differs from the last import. So a heartbeat's status, an edit in the admin
  * and a deletion all outlast importing the same file again.
@@ -93,5 +112,6 @@ export async function planImport<Fields extends object>(
   if (plan.patches.some(({ sortOrder }) => sortOrder !== undefined))
     plan.notes.push('The order changes to that of the file.');
   if (editedSince > 0) plan.notes.push(`Edited or deleted since the last import, and left so: ${editedSince}.`);
+  plan.notes.push(...(await twinWarnings(kind, matches, known)));
   return plan;
 }

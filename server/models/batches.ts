@@ -1,39 +1,59 @@
-import { sql } from 'kysely';
+import { CompiledQuery, PostgresAdapter } from 'kysely';
 
 import type { Queries } from '../database/database';
 import type { Tables } from '../database/tables';
+
+// These statements are written as text: the query builder takes longer over many values than the database does.
 
 /** Rows in one statement or page: few enough that the event loop is held for a few milliseconds. */
 export const batchSize = 250;
 
 export type RowPatch<Row> = Partial<Row> & { id: string };
 
-/** Sets the columns that each patch names, with one statement for all patches that name the same ones. */
-export async function patchRows<Table extends keyof Tables>(
+/** Runs one statement for all rows that give the same columns. `statement` gets their quoted names and placeholders. */
+async function runForRows(
+  tx: Queries,
+  rows: object[],
+  statement: (columns: string[], values: string) => string,
+): Promise<void> {
+  const groups = new Map<string, unknown[][]>();
+  for (const row of rows) {
+    const given = Object.entries(row).filter(([, value]) => value !== undefined);
+    const columns = given.map(([name]) => `"${name}"`).join();
+    const group = groups.get(columns) ?? [];
+    groups.set(columns, group);
+    group.push(given.map(([, value]) => value));
+  }
+  const isPostgres = tx.getExecutor().adapter instanceof PostgresAdapter;
+  for (const [columns, group] of groups) {
+    let number = 0;
+    const values = group.map((row) => `(${row.map(() => (isPostgres ? `$${++number}` : '?')).join()})`).join();
+    await tx.executeQuery(CompiledQuery.raw(statement(columns.split(','), values), group.flat()));
+  }
+}
+
+export function insertRows<Table extends keyof Tables>(
+  tx: Queries,
+  table: Table,
+  rows: Tables[Table][],
+  onConflict = '',
+): Promise<void> {
+  return runForRows(tx, rows, (columns, values) => `insert into ${table} (${columns}) values ${values} ${onConflict}`);
+}
+
+/** Sets the columns that each patch names. */
+export function patchRows<Table extends keyof Tables>(
   tx: Queries,
   table: Table,
   patches: RowPatch<Tables[Table]>[],
 ): Promise<void> {
-  const groups = new Map<string, unknown[][]>();
-  for (const patch of patches) {
-    const given = Object.entries(patch).filter(([, value]) => value !== undefined);
-    const names = given.map(([name]) => name).join();
-    const rows = groups.get(names) ?? [];
-    groups.set(names, rows);
-    rows.push(given.map(([, value]) => value));
-  }
-  const target = sql.table(table);
-  for (const [names, rows] of groups) {
-    const columns = names.split(',').map((name) => sql.id(name));
-    const settings = names
-      .split(',')
-      .flatMap((name) => (name === 'id' ? [] : sql`${sql.id(name)} = ${sql.id('patch', name)}`));
+  return runForRows(tx, patches, (columns, values) => {
+    const settings = columns.filter((column) => column !== '"id"').map((column) => `${column} = patch.${column}`);
     // PostgreSQL takes parameters for text, unless a row of nulls tells it each column's type.
-    const types = columns.map((column) => sql`(select ${column} from ${target} where false)`);
-    const values = [types, ...rows].map((row) => sql`(${sql.join(row)})`);
-    await sql`
-      with patch (${sql.join(columns)}) as (values ${sql.join(values)})
-      update ${target} set ${sql.join(settings)} from patch where ${target}.id = patch.id
-    `.execute(tx);
-  }
+    const types = columns.map((column) => `(select ${column} from ${table} where false)`);
+    // Without the "in", SQLite reads the whole table for every batch.
+    return `
+      with patch (${columns}) as (values (${types}), ${values})
+      update ${table} set ${settings} from patch where ${table}.id in (select id from patch) and ${table}.id = patch.id`;
+  });
 }

@@ -2,6 +2,7 @@ import type { Queries } from '../database/database';
 import { prepared, preparedOne } from '../database/prepared';
 import type { BinRow } from '../database/tables';
 import { newId } from '../secrets';
+import { insertRows } from './batches';
 
 export const findBinByKey = preparedOne((db, { keyHash }: { keyHash: string }) =>
   db.selectFrom('bins').select(['id', 'name', 'categories', 'status', 'lastSeenAt']).where('keyHash', '=', keyHash),
@@ -12,7 +13,7 @@ export function binsInService(db: Queries): Promise<BinRow[]> {
 }
 
 export async function addBins(tx: Queries, bins: BinRow[]): Promise<void> {
-  await tx.insertInto('bins').values(bins).execute();
+  await insertRows(tx, 'bins', bins);
   await reviseBinList(tx);
 }
 

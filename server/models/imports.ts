@@ -1,7 +1,7 @@
 import type { Queries } from '../database/database';
 import type { ImportedRecordRow } from '../database/tables';
 import { newId } from '../secrets';
-import { batchSize } from './batches';
+import { batchSize, insertRows } from './batches';
 
 /** It changes with every import of that kind, and is undefined before the first. */
 export async function importRevision(db: Queries, kind: string): Promise<string | undefined> {
@@ -30,14 +30,7 @@ export function importedRecordsAfter(db: Queries, kind: string, id: string): Pro
   return page.orderBy('id').limit(batchSize).execute();
 }
 
-export async function saveImportedRecords(tx: Queries, records: ImportedRecordRow[]): Promise<void> {
-  await tx
-    .insertInto('imported_records')
-    .values(records)
-    .onConflict((conflict) =>
-      conflict
-        .columns(['kind', 'id'])
-        .doUpdateSet((eb) => ({ identity: eb.ref('excluded.identity'), stated: eb.ref('excluded.stated') })),
-    )
-    .execute();
+export function saveImportedRecords(tx: Queries, records: ImportedRecordRow[]): Promise<void> {
+  const replace = 'on conflict (kind, id) do update set identity = excluded.identity, stated = excluded.stated';
+  return insertRows(tx, 'imported_records', records, replace);
 }

@@ -78,6 +78,7 @@ function binTable(options: ImportOptions, cityCenter: Position): TableShape<Colu
   const fallback = readOption(options.categories, (text) => readCategories('categories', text));
   return {
     vocabulary,
+    prose: [],
     lack(has) {
       if (!(has('lat') && has('lon')) && !has('position')) {
         return 'The file has no position: it needs a latitude and a longitude column, which --column lat=HEADER --column lon=HEADER can name.';

@@ -36,6 +36,7 @@ function guideTable(options: ImportOptions): TableShape<keyof typeof vocabulary,
   const lines = new Map<string, number>();
   return {
     vocabulary,
+    prose: ['note'],
     lack(has) {
       const column = (['item', 'category'] as const).find((name) => !has(name));
       if (column) return `The file has no ${column} column: add one, or name it with --column ${column}=HEADER.`;

@@ -9,11 +9,13 @@ function readDegrees(column: string, text: string): number {
   if (!text) throw new BadRow(`${column} is missing`);
   const plain = text
     .slice(0, 60)
+    .replace('º', '°')
+    .normalize('NFKC')
     .replace(/^'|^="|(?<=^=".*)"$/g, '')
     .replace(',', '.')
     .replace(/[−–]/, '-')
     .replace(/[′’]/g, "'")
-    .replace(/[″”]|''/, '"');
+    .replace(/”|''/, '"');
   const [, number, side = ''] = /^([+-]?\d*\.?\d+(?:e[+-]?\d+)?) ?°? ?([NEW]?)$/i.exec(plain) ?? [];
   if (number) return (/w/i.test(side) ? -Math.abs(Number(number)) : Number(number)) || 0;
   if (plain.includes("'") && isSexagesimal(plain)) return sexagesimalToDecimal(plain);

@@ -1,10 +1,10 @@
 // Nothing in a file tells one Windows code page from another. What does is whether its words come out as local ones.
 
-const latinWord = /^[A-Za-zčćđšžČĆĐŠŽáäéíóöúüßÄÉÖÜ]+$/;
+const latinWord = /^[A-Za-zčćđšžČĆĐŠŽéíóöúüÉÖÜ]+$/;
 const cyrillicWord = /^[а-ик-шђјљњћџА-ИК-ШЂЈЉЊЋЏ]+$/;
 const capitalInside = /\p{Ll}(?![A-Z])\p{Lu}/u;
 /** Letters, and all that is neither ASCII nor everyday punctuation. */
-const words = /(?:[A-Za-z]|[^\0-\x7f\s„“”‘’–—…°€№])+/g;
+const words = /(?:[A-Za-z]|[^\0-\x7f\s„“”‘’–—…°€])+/g;
 
 /** The first word that neither local alphabet spells. */
 export function foreignWord(text: string): string | undefined {
@@ -17,9 +17,13 @@ export function foreignWord(text: string): string | undefined {
 /** A lost character, or UTF-8 that was once read as a Windows code page: "PeÄ‡ani", "ÐŸÐµÑ›", "РџРµС›". */
 const surelyGarbled =
   /[\ufffd\x80-\x9f]|[ÃÄÅĂĹ][†‡ŒŚŤ¡ˇ½¾˝ľ©¼¶¤]|Ä[‘¨]|(?:[ÐÑ][^\0-\x7f]){2}|(?:[РС][µ°ѕё»Ѕґї‚ѓЂ›є]){2}/;
-/** Local letters that were saved in a Western code page or read in one: "Pe?ani", "Peæani", "Kozaraèka". */
-const probablyGarbled = /\p{L}\?\p{L}|(?:^|\s)\?\p{L}|\?{3}|[æÆð]|[èÈ]\p{L}/u;
+/** Local letters that were saved in a Western code page or read in one: "Pe?ani", "Peæani", "Kovaè". */
+const probablyGarbled = /\?\p{L}|\?{3}|[æÆðèÈ]/u;
+/** "Popovi?" as a name has lost a letter, where in a sentence it might be a question. */
+const lostLastLetter = /\p{L}\?/u;
 
-export function looksGarbled(text: string, isVouchedFor: boolean): boolean {
-  return surelyGarbled.test(text) || (!isVouchedFor && probablyGarbled.test(text));
+/** An operator vouches for a file by naming a Unicode encoding, and then only what is surely garbled counts. */
+export function looksGarbled(text: string, isProse: boolean, isVouchedFor: boolean): boolean {
+  if (surelyGarbled.test(text)) return true;
+  return !isVouchedFor && (probablyGarbled.test(text) || (!isProse && lostLastLetter.test(text)));
 }

@@ -16,11 +16,15 @@ export type Cells<Column extends string> = Partial<Record<Column, string>>;
 
 export interface TableShape<Column extends string, Fields> {
   vocabulary: Vocabulary<Column>;
+  /** The columns that hold sentences. */
+  prose: Column[];
   /** A message, if these columns are not enough. */
   lack(has: (column: Column) => boolean): string | undefined;
   /** Throws a `BadRow`. */
   readRow(cells: Cells<Column>, line: number): Omit<Entry<Fields>, 'line'>;
 }
+
+const failedFormula = /^#(N\/A|[A-Z/0]{3,12}[!?]|#+)$/;
 
 function gridsOf(bytes: Uint8Array, options: ImportOptions): Promise<Grid[]> {
   const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
@@ -30,7 +34,12 @@ function gridsOf(bytes: Uint8Array, options: ImportOptions): Promise<Grid[]> {
   return signature === '504b0304' ? workbookGrids(bytes) : delimitedGrids(bytes, options.encoding);
 }
 
-function cellsOf<Column extends string>(row: GridRow, header: Header<Column>, isVouchedFor: boolean): Cells<Column> {
+function cellsOf<Column extends string>(
+  row: GridRow,
+  header: Header<Column>,
+  prose: Column[],
+  isVouchedFor: boolean,
+): Cells<Column> {
   if (row.fault) throw new BadRow(row.fault);
   if (row.cells.findLastIndex(Boolean) >= header.row.cells.length) {
     throw new BadRow('it has more cells than the header. Put quotation marks around a value that holds the delimiter');
@@ -38,7 +47,8 @@ function cellsOf<Column extends string>(row: GridRow, header: Header<Column>, is
   const cells: Cells<Column> = {};
   for (const [column, position] of header.positions) {
     const text = (cells[column] = row.cells[position] ?? '');
-    if (looksGarbled(text, isVouchedFor)) {
+    if (failedFormula.test(text)) throw new BadRow(`${column} holds the spreadsheet error ${text}`);
+    if (looksGarbled(text, prose.includes(column), isVouchedFor)) {
       const remedy = isVouchedFor
         ? 'name the right --encoding'
         : 'name the right --encoding (utf-8 if it is right as it stands)';
@@ -81,7 +91,7 @@ export async function readTable<Column extends string, Fields>(
     await eachInTurns(batch.rows, (row) => {
       if (row.line <= header.row.line || repeatsHeader(row)) return;
       if (rows.length + reading.badRows.length === importLimits.rows) throw tooManyRows();
-      attempt(row.line, () => rows.push({ line: row.line, cells: cellsOf(row, header, isVouchedFor) }));
+      attempt(row.line, () => rows.push({ line: row.line, cells: cellsOf(row, header, shape.prose, isVouchedFor) }));
     });
     onProgress('Reading', batch.share, 1);
   }

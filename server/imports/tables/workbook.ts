@@ -26,7 +26,7 @@ async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
     workerData: { bytes, largestUnpacked: largestUnpackedMb * 2 ** 20, widestRow, batchSize },
     resourceLimits: { maxOldGenerationSizeMb: largestHeapMb },
   });
-  let sheets: Sheet[] | null;
+  let sheets: Sheet[] | undefined;
   try {
     [sheets] = await once(thread, 'message', { signal: AbortSignal.timeout(longestReadMs) });
   } catch (error) {

@@ -1,22 +1,29 @@
 // JavaScript, because Node starts a thread from a file as it stands, in the tests too.
+import { Buffer } from 'node:buffer';
 import { parentPort, workerData } from 'node:worker_threads';
 
-import { unzipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
 
 /** @type {{ bytes: Uint8Array, largestUnpacked: number, widestRow: number, batchSize: number }} */
 const { bytes, largestUnpacked, widestRow, batchSize } = workerData;
 
-/** No part is unpacked beyond the size that the archive declares for it. */
-function unpackedSize() {
+/** The reader would take a failed formula for an empty cell. As text, its "#N/A" is refused by name. */
+function withErrorsAsText(/** @type {Uint8Array} */ part) {
+  const xml = Buffer.from(part.buffer, part.byteOffset, part.length);
+  return xml.includes(' t="e"') ? Buffer.from(xml.toString().replace(/(<c [^<>]*t=)"e"/g, '$1"str"')) : part;
+}
+
+/** The workbook's XML alone and uncompressed, or undefined if that is too large. No part outgrows its declared size. */
+function plainWorkbook() {
   let total = 0;
-  unzipSync(bytes, {
-    filter({ size, originalSize }) {
-      total += Math.max(size, originalSize);
-      return false;
-    },
+  const parts = unzipSync(bytes, {
+    filter: ({ name, size, originalSize }) =>
+      /\.(xml|rels)$/.test(name) && (total += Math.max(size, originalSize)) <= largestUnpacked,
   });
-  return total;
+  if (total > largestUnpacked) return undefined;
+  const mended = Object.entries(parts).map(([name, part]) => [name, withErrorsAsText(part)]);
+  return zipSync(Object.fromEntries(mended), { level: 0 });
 }
 
 /** @param {unknown} cell */
@@ -36,9 +43,6 @@ function batchesOf(data) {
   return batches;
 }
 
-if (unpackedSize() > largestUnpacked) {
-  parentPort?.postMessage(null);
-} else {
-  const sheets = await readWorkbook(bytes);
-  parentPort?.postMessage(sheets.map(({ sheet, data }) => ({ sheet, batches: batchesOf(data) })));
-}
+const workbook = plainWorkbook();
+const sheets = workbook && (await readWorkbook(workbook));
+parentPort?.postMessage(sheets?.map(({ sheet, data }) => ({ sheet, batches: batchesOf(data) })));

@@ -1,0 +1,39 @@
+import { calls } from '@recycling/contract';
+import { expect, test } from 'vitest';
+
+import { openOrCreateDatabase } from '../database/open';
+import { guideEntries } from '../models/guide';
+import { prepareGrounds, TestCity } from '../testing/testCity';
+
+async function entriesAfterStart(url) {
+  const database = await openOrCreateDatabase(url, () => undefined);
+  return guideEntries(database.read).finally(() => database.close());
+}
+
+test('a new city serves the starter guide, each item in both languages and with a tip', async () => {
+  const resident = await (await TestCity.start()).owner();
+  const { items } = await resident.call(calls.listGuide);
+  const categoriesIn = (wanted) => items.filter(({ language }) => language === wanted).map(({ category }) => category);
+  const entry = (name) => items.find(({ item }) => item === name);
+  expect(categoriesIn('en').length).toBeGreaterThanOrEqual(100);
+  expect(categoriesIn('sr')).toEqual(categoriesIn('en'));
+  expect(items.filter(({ note, aliases }) => !note || aliases.length === 0)).toEqual([]);
+  expect(entry('Jar')).toMatchObject({ category: 'glass', note: expect.stringContaining('Lid off') });
+  expect(entry('Tegla')).toMatchObject({ category: 'glass', language: 'sr' });
+  expect(entry('Battery')).toMatchObject({ category: null, note: expect.stringContaining('fire') });
+});
+
+test('what the operator deleted stays deleted at the next start', async () => {
+  const { database, storage } = await prepareGrounds();
+  await database.write((tx) => tx.deleteFrom('guide_entries').execute());
+  expect(await entriesAfterStart(storage.url)).toEqual([]);
+});
+
+test('after a crash that left only the schema, two servers starting together load it once', async () => {
+  const { database, storage } = await prepareGrounds();
+  const whole = await guideEntries(database.read);
+  for (const table of ['guide_entries', 'imported_records', 'imports']) {
+    await database.write((tx) => tx.deleteFrom(table).execute());
+  }
+  expect(await Promise.all([entriesAfterStart(storage.url), entriesAfterStart(storage.url)])).toEqual([whole, whole]);
+});
