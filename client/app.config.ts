@@ -28,7 +28,8 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/icon.png' },
-  experiments: { baseUrl: '/app' },
+  // Set by the web export alone, since it would also move a native build's assets.
+  experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: './assets/mark.png', color: '#15803D' }],

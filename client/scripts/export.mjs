@@ -23,6 +23,7 @@ function listShell(folder) {
 
 if (process.argv[2] === 'web') {
   runExport('build/web', ['--platform', 'web'], {
+    WEB_BASE_URL: '/app',
     EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
     EXPO_UNSTABLE_TREE_SHAKING: '1',
   });

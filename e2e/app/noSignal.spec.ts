@@ -93,17 +93,15 @@ for (const days of [-4, 4]) {
 test('a reply that is lost while issuing makes one code', async ({ city, phone }) => {
   const ana = await city.owner();
   await phone.openAs(ana);
-  await phone.page.route(
-    '**/codes',
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await phone.page.route('**/codes', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
 
   await phone.tap('New code', /^Metal/);
   await expect(phone.page.getByRole('alert')).toContainText('try again');
+  expect((await ana.call(calls.listCodes)).items).toHaveLength(1);
+  await phone.page.unrouteAll();
   await phone.tap('Try again');
 
   const token = await phone.scan();
