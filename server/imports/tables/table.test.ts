@@ -33,6 +33,10 @@ describe('the same bins come from', () => {
     ['Unicode text', iconv.encode(`\ufeff${joined('\t')}`, 'utf-16le')],
     ['a sep line', `sep=|\n${joined('|')}`],
     ['a title, empty rows and padding', `Kontejneri, 2027, spisak\n\n${joined(' ;\u00a0', '\n;;;;\n')}\n\n`],
+    [
+      'numbered rows that were never filled in',
+      `Br;${rows[0].join(';')}\n1;${rows[1].join(';')}\n2;${rows[2].join(';')}\n3;;;;;`,
+    ],
     ['decomposed letters', joined().normalize('NFD')],
     ['a header repeated on each page', [rows[0], rows[1], rows[0], rows[2]].map((row) => row.join(';')).join('\n')],
   ])('%s', async (_, file) => {
@@ -121,6 +125,11 @@ describe('faults name their line', () => {
     );
     expect(items).toMatchObject([{ name: 'A "1"', address: 'Dva reda' }]);
     expect(badRows).toEqual([{ line: 6, message: 'latitude is missing' }]);
+  });
+
+  test('a row typed with another delimiter, which lands in an unused column', async () => {
+    const { badRows } = await tryFile('bins', 'Br;name;lat;lon;categories\n1,A,44.9,16.7,glass');
+    expect(badRows).toEqual([{ line: 2, message: 'latitude is missing' }]);
   });
 
   test('an unquoted list, which would lose a category', async () => {

@@ -58,6 +58,13 @@ function cellsOf<Column extends string>(
   return cells;
 }
 
+/** An empty row but for a running number or a remark in an unused column. Two used columns are too few to tell. */
+function isOnlyMargin({ cells }: GridRow, used: number[]): boolean {
+  if (used.length < 3 || used.some((index) => cells[index])) return false;
+  const [text = '', another] = cells.filter(Boolean);
+  return another === undefined && !/[,;|]/.test(text);
+}
+
 /** Reads CSV or XLSX. */
 export async function readTable<Column extends string, Fields>(
   bytes: Uint8Array,
@@ -78,6 +85,7 @@ export async function readTable<Column extends string, Fields>(
     used.every((index) => cells[index] === header.row.cells[index]);
   const reading: Reading<Fields> = { entries: [], badRows: [], notes };
   const rows: { line: number; cells: Cells<Column> }[] = [];
+  const marginLines: number[] = [];
   function attempt(line: number, work: () => void): void {
     try {
       work();
@@ -90,10 +98,16 @@ export async function readTable<Column extends string, Fields>(
   for await (const batch of header.grid.batches()) {
     await eachInTurns(batch.rows, (row) => {
       if (row.line <= header.row.line || repeatsHeader(row)) return;
+      if (isOnlyMargin(row, used)) return void marginLines.push(row.line);
       if (rows.length + reading.badRows.length === importLimits.rows) throw tooManyRows();
       attempt(row.line, () => rows.push({ line: row.line, cells: cellsOf(row, header, shape.prose, isVouchedFor) }));
     });
     onProgress('Reading', batch.share, 1);
+  }
+  if (marginLines.length > 0) {
+    notes.push(
+      `Rows empty in every used column, and passed over: ${marginLines.length}, from line ${marginLines[0]} on.`,
+    );
   }
   await eachInTurns(rows, ({ line, cells }, index) => {
     attempt(line, () => reading.entries.push({ line, ...shape.readRow(cells, line) }));
