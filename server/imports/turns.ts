@@ -10,9 +10,17 @@ export async function* inBatches<Item>(items: Item[]): AsyncGenerator<Item[]> {
   }
 }
 
+/** A call on PostgreSQL takes a turn for each of its queries, so it waits for many of these. */
+const turnMs = 2;
+
 export async function eachInTurns<Item>(items: Item[], visit: (item: Item, index: number) => void): Promise<void> {
-  let index = 0;
-  for await (const batch of inBatches(items)) for (const item of batch) visit(item, index++);
+  let turnEnds = performance.now() + turnMs;
+  for (const [index, item] of items.entries()) {
+    visit(item, index);
+    if (performance.now() < turnEnds) continue;
+    await nextTurn();
+    turnEnds = performance.now() + turnMs;
+  }
 }
 
 /** Visits the rows of a whole table, which `pageAfter` reads in the order of their ids. */
