@@ -87,7 +87,7 @@ export function listOf<Item extends z.ZodType>(
 export const pageQuerySchema = z.object({
   cursor: z
     .string()
-    .regex(/^\d{1,15}_[\w-]{1,64}$/, 'must be the nextCursor of an earlier page')
+    .regex(/^\d{1,15}_[\w-]{1,600}$/, 'must be the nextCursor of an earlier page')
     .optional(),
   limit: z.coerce.number().int().min(1).max(limits.largestPageSize).default(limits.defaultPageSize),
 });

@@ -3,7 +3,9 @@ import { binCalls } from './bin';
 import { cityCalls } from './city';
 import { codeCalls } from './codes';
 import { householdCalls } from './households';
+import { learningCalls } from './learning';
 import { progressCalls } from './progress';
+import { rewardCalls } from './rewards';
 
 /** Every call of the phone app and the bins. */
 export const calls = {
@@ -13,4 +15,6 @@ export const calls = {
   ...binCalls,
   ...progressCalls,
   ...cityCalls,
+  ...learningCalls,
+  ...rewardCalls,
 } as const;

@@ -2,6 +2,7 @@ import type { Queries } from '../database/database';
 import type { HouseholdRow, UserRow } from '../database/tables';
 import { findHousehold, lockHousehold } from '../models/households';
 import { erasePasscodes } from '../models/passcodes';
+import { eraseOrphanedAttempts } from '../models/quizAttempts';
 import { addSignIn, endSignIn } from '../models/signIns';
 import { changeUser, eraseUser, findOrAddUser, membersOf } from '../models/users';
 import { Refusal } from '../refusal';
@@ -62,4 +63,5 @@ export const deleteAccount: Controller<'deleteAccount'> = (context, { caller, qu
     }
     await erasePasscodes(tx, digest(user.email));
     await eraseUser(tx, user.id);
+    await eraseOrphanedAttempts(tx);
   });

@@ -1,8 +1,10 @@
+import { calls } from '@recycling/contract';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 import { dayMs } from '../rules/time';
 import { runCommand } from '../testing/commandLine';
+import { addEpisode, addReward, rightAnswers } from '../testing/offers';
 import { TestCity } from '../testing/testCity';
 import { auditLedger } from './audit';
 
@@ -13,6 +15,8 @@ async function cityWithHistory() {
   city.now += 7 * dayMs;
   await owner.dispose(bin, 'paper');
   await owner.issue('metal');
+  await owner.call(calls.redeemReward, { params: { id: await addReward(city, { cost: 20 }) } });
+  await owner.call(calls.attemptQuiz, { params: { id: await addEpisode(city) }, body: { answers: rightAnswers } });
   const damage = (statement: string) => city.context.database.write((tx) => sql.raw(statement).execute(tx));
   return { city, damage };
 }
@@ -32,8 +36,12 @@ test.each([
   ['update households set "lifetimePoints" = 99', /lifetime points/],
   [`update codes set status = 'used' where category = 'metal'`, /used code has a disposal/],
   [`update codes set status = 'active' where category = 'glass'`, /disposal has a used code/],
-  [`delete from point_entries where reason = 'disposal'`, /exactly one entry/],
-  [`update point_entries set delta = 11 where reason = 'disposal'`, /pays a disposal/],
+  [`delete from point_entries where reason = 'disposal'`, /disposal entries/],
+  [`update point_entries set delta = 11 where reason = 'disposal'`, /disposal entries/],
+  ['delete from vouchers', /redeem entries/],
+  ['update vouchers set cost = 1', /redeem entries/],
+  [`delete from point_entries where reason = 'quiz'`, /quiz entries/],
+  ['update quiz_attempts set score = 3', /only for a pass/],
   [`update households set "ownerId" = 'nobody'`, /its owner/],
   ['update households set "currentStreakWeeks" = 1', /streak and bonuses/],
   [`update point_entries set "refId" = '2027-W01' where reason = 'streak'`, /streak and bonuses/],

@@ -14,6 +14,7 @@ import type { Callers } from './callers';
 import type { Controller } from './controller';
 import { dissolveHousehold, householdChanged, writeAsMember, writeAsUser } from './membership';
 import { householdView } from './views';
+import { replaceVoucherCodes } from './voucherCodes';
 
 async function unusedJoinCode(tx: Queries): Promise<string> {
   const joinCode = randomReadableCode(limits.joinCodeLength);
@@ -117,7 +118,8 @@ export const removeMember: Controller<'removeMember'> = (context, request) =>
     if (userId !== request.caller.user.id) {
       requireOwner(household, request.caller);
       await requireMember(tx, household.id, userId);
-      // The person has seen the code.
+      // The person has seen these codes.
+      await replaceVoucherCodes(tx, household.id);
       await changeHousehold(tx, household.id, { joinCode: await unusedJoinCode(tx) });
     } else if (userId === household.ownerId) {
       throw new Refusal('owner_cannot_leave', 'Hand the household over, or delete it.');

@@ -2,6 +2,7 @@ import type { Context } from '../context';
 import type { Announce, HouseholdEvent, Queries } from '../database/database';
 import type { HouseholdRow, UserRow } from '../database/tables';
 import { eraseHousehold, lockHousehold } from '../models/households';
+import { eraseOrphanedAttempts } from '../models/quizAttempts';
 import { findUser, lockUser, membersOf } from '../models/users';
 import { type Callers, householdRequired, signInRequired } from './callers';
 
@@ -46,4 +47,5 @@ export async function dissolveHousehold(tx: Queries, householdId: string, announ
     announce({ kind: 'membership', userId: id, householdId: null });
   }
   await eraseHousehold(tx, householdId);
+  await eraseOrphanedAttempts(tx);
 }

@@ -119,6 +119,56 @@ export interface ImportedRecordRow {
   stated: string;
 }
 
+export interface EpisodeRow {
+  id: string;
+  sortOrder: number;
+  /** JSON, as are `slides` and `questions`. Each text in them is a `Translated`. */
+  title: string;
+  durationMin: number;
+  slides: string;
+  quizId: string;
+  questions: string;
+  retiredAt: number | null;
+}
+
+export interface QuizAttemptRow {
+  id: string;
+  userId: string | null;
+  householdId: string | null;
+  quizId: string;
+  score: number;
+  total: number;
+  pointsAwarded: number;
+  at: number;
+}
+
+export interface RewardRow {
+  id: string;
+  partnerId: string;
+  title: string;
+  cost: number;
+  stock: number;
+  validDays: number;
+  retiredAt: number | null;
+  createdAt: number;
+}
+
+export interface VoucherRow {
+  id: string;
+  rewardId: string;
+  partnerId: string;
+  householdId: string;
+  redeemedBy: string | null;
+  code: string;
+  /** As it was at the purchase, like `partner` and `cost`. */
+  title: string;
+  partner: string;
+  cost: number;
+  issuedAt: number;
+  expiresAt: number;
+  usedAt: number | null;
+}
+
 export interface Tables {
   users: UserRow;
   sign_ins: { tokenHash: string; userId: string; lastUsedAt: number };
@@ -135,6 +185,12 @@ export interface Tables {
   scans: ScanRow;
   city_stats: CityStatsRow;
   guide_entries: GuideRow;
+  episodes: EpisodeRow;
+  episode_views: { userId: string; episodeId: string; completedAt: number };
+  quiz_attempts: QuizAttemptRow;
+  partners: { id: string; name: string; category: string; retiredAt: number | null };
+  rewards: RewardRow;
+  vouchers: VoucherRow;
   imports: { kind: string; revision: string };
   imported_records: ImportedRecordRow;
   /** A value that changes whenever the named list does. */

@@ -4,11 +4,20 @@ import type { Database, Queries } from '../database/database';
 import { createAccounts } from './accounts';
 import { createBins } from './bins';
 import { createImports } from './imports';
-import type { Migration } from './statements';
+import { createLearning } from './learning';
 import { createLedger } from './ledger';
+import { createRewards } from './rewards';
+import type { Migration } from './statements';
 
 /** A database's version is the number of these that it has had. A released one never changes: append another. */
-const migrations: Migration[] = [createAccounts, createBins, createLedger, createImports];
+const migrations: Migration[] = [
+  createAccounts,
+  createBins,
+  createLedger,
+  createImports,
+  createLearning,
+  createRewards,
+];
 
 type Versioned = Kysely<{ schema_versions: { version: number } }>;
 

@@ -1,4 +1,4 @@
-import { limits, pointsPerDisposal } from '@recycling/contract';
+import { limits, pointsPerDisposal, quizRules } from '@recycling/contract';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Queries } from '../database/database';
@@ -7,6 +7,16 @@ export interface LedgerCheck {
   invariant: string;
   /** Selects, as `id`, the records that break it. */
   offenders: RawBuilder<unknown>;
+}
+
+/** Pairs each of the `causes` (id, householdId, delta) with an entry, and selects what is left over on either side. */
+function oneToOne(reason: string, causes: RawBuilder<unknown>): RawBuilder<unknown> {
+  return sql`
+    select id from (
+      select causes.*, 1 as side from (${causes}) causes
+      union all
+      select "refId", "householdId", delta, -1 from point_entries where reason = ${sql.lit(reason)}
+    ) both_sides group by id, "householdId", delta having sum(side) <> 0`;
 }
 
 export const ledgerChecks: LedgerCheck[] = [
@@ -34,24 +44,41 @@ export const ledgerChecks: LedgerCheck[] = [
           and c.category = d.category and d."verifiedAt" <= c."expiresAt")`,
   },
   {
-    invariant: 'Each disposal has exactly one entry',
-    offenders: sql`
-      select d."codeId" as id from disposals d
-      where (select count(*) from point_entries e where e."refId" = d."codeId" and e.reason <> 'streak') <> 1`,
-  },
-  {
-    invariant: 'Each disposal entry pays a disposal of its household',
-    offenders: sql`
-      select e.id from point_entries e where e.reason = 'disposal' and not exists (
-        select 1 from disposals d
-        where d."codeId" = e."refId" and d."householdId" = e."householdId"
-          and d."pointsAwarded" = e.delta and e.delta = ${sql.lit(pointsPerDisposal)})`,
+    invariant: `Disposals and disposal entries of ${pointsPerDisposal} points match one to one`,
+    offenders: oneToOne(
+      'disposal',
+      sql`select "codeId" as id, "householdId", ${sql.lit(pointsPerDisposal)} as delta from disposals`,
+    ),
   },
   {
     invariant: 'No household has two bonuses for one week',
     offenders: sql`
       select "householdId" as id from point_entries where reason = 'streak'
       group by "refId", "householdId" having count(*) > 1`,
+  },
+  {
+    invariant: 'Vouchers and redeem entries match one to one',
+    offenders: oneToOne('redeem', sql`select id, "householdId", -cost as delta from vouchers`),
+  },
+  {
+    invariant: 'Paid quiz attempts and quiz entries match one to one',
+    offenders: oneToOne(
+      'quiz',
+      sql`select id, "householdId", "pointsAwarded" as delta from quiz_attempts
+        where "pointsAwarded" > 0 and "householdId" is not null`,
+    ),
+  },
+  {
+    invariant: `A quiz pays only for a pass, once for a user and ${quizRules.paidPassesPerHousehold} times for a household`,
+    offenders: sql`
+      with paid as (select * from quiz_attempts where "pointsAwarded" > 0)
+      select id from paid
+      where "pointsAwarded" <> ${sql.lit(quizRules.points)} or score * 100 < total * ${sql.lit(quizRules.passPercent)}
+      union all
+      select min(id) from paid where "userId" is not null group by "userId", "quizId" having count(*) > 1
+      union all
+      select min(id) from paid where "householdId" is not null
+      group by "householdId", "quizId" having count(*) > ${sql.lit(quizRules.paidPassesPerHousehold)}`,
   },
   {
     invariant: `Each household has its owner among at most ${limits.members} members`,

@@ -1,5 +1,17 @@
-import type { Page, PageQuery } from '@recycling/contract';
+import { idSchema, type Page, type PageQuery } from '@recycling/contract';
 import { type SelectQueryBuilder, sql } from 'kysely';
+
+import { Refusal } from '../refusal';
+
+// Encoded, because an imported record's id may hold characters that a URL does not.
+const cursorAfter = (time: unknown, id: string): string => `${String(time)}_${Buffer.from(id).toString('base64url')}`;
+
+function positionOf(cursor: string): { time: number; id: string } {
+  const [, time, encodedId = ''] = /^(\d+)_(.+)$/.exec(cursor) ?? [];
+  const { data: id } = idSchema.safeParse(Buffer.from(encodedId, 'base64url').toString());
+  if (id === undefined) throw new Refusal('bad_request', 'cursor: must be the nextCursor of an earlier page');
+  return { time: Number(time), id };
+}
 
 /** One page, newest first. The cursor is the last row's time and id, so a page costs the same at any depth. */
 export async function readPage<Schema, From extends keyof Schema, Row extends { id: string }>(
@@ -10,14 +22,14 @@ export async function readPage<Schema, From extends keyof Schema, Row extends { 
 ): Promise<Page<Row>> {
   const time = sql.ref(`${table}.${timeColumn}`);
   const id = sql.ref(`${table}.id`);
-  const [, lastTime, lastId] = /^(\d+)_(.+)$/.exec(cursor ?? '') ?? [];
+  const after = cursor === undefined ? undefined : positionOf(cursor);
 
-  const rows = (await (lastId ? query.where(sql<boolean>`(${time}, ${id}) < (${Number(lastTime)}, ${lastId})`) : query)
+  const rows = (await (after ? query.where(sql<boolean>`(${time}, ${id}) < (${after.time}, ${after.id})`) : query)
     .orderBy(time, 'desc')
     .orderBy(id, 'desc')
     .limit(limit + 1)
     .execute()) as Row[];
 
   const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return { items: rows.slice(0, limit), nextCursor: last ? `${String(last[timeColumn])}_${last.id}` : null };
+  return { items: rows.slice(0, limit), nextCursor: last ? cursorAfter(last[timeColumn], last.id) : null };
 }

@@ -40,11 +40,12 @@ test("every call with an id answers 404 for another household's, and changes not
   const [victim, intruder] = [await city.owner(), await city.owner()];
   const victimsMember = await city.memberWith(victim);
   const code = await victim.issue();
-  /** By the first part of a path. A new kind of path fails this test until it is listed. */
+  // By the first part of a path. A new kind of path fails this test until it is listed.
   const theirs: Record<string, string> = { codes: code.id, households: code.householdId };
+  const belongsToNobody = /^\/(episodes|quizzes|rewards)\//;
   const before = await everyRow(city.context.database);
 
-  for (const [name, call] of everyCall.filter(([, { path }]) => path.includes('{'))) {
+  for (const [name, call] of everyCall.filter(([, { path }]) => path.includes('{') && !belongsToNobody.test(path))) {
     const id = theirs[call.path.split('/')[1]];
     expect([name, id]).toEqual([name, expect.any(String)]);
     const userId = victimsMember.user.id;

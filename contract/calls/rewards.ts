@@ -1,0 +1,33 @@
+import { type Call, listOf, pageQuerySchema } from '../call';
+import { rewardSchema, voucherSchema } from '../rewards';
+
+export const rewardCalls = {
+  listRewards: {
+    summary: 'The rewards on offer, newest first',
+    method: 'get',
+    path: '/rewards',
+    access: 'user',
+    query: pageQuerySchema,
+    status: 200,
+    reply: listOf(rewardSchema),
+  },
+  redeemReward: {
+    summary: 'Spend points on a reward',
+    method: 'post',
+    path: '/rewards/{id}/redeem',
+    access: 'member',
+    idempotent: true,
+    status: 201,
+    reply: voucherSchema,
+    errors: ['out_of_stock', 'insufficient_points'],
+  },
+  listVouchers: {
+    summary: "The household's vouchers, newest first",
+    method: 'get',
+    path: '/vouchers',
+    access: 'member',
+    query: pageQuerySchema,
+    status: 200,
+    reply: listOf(voucherSchema),
+  },
+} as const satisfies Record<string, Call>;

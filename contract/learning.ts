@@ -1,0 +1,42 @@
+import * as z from 'zod';
+
+import { timeSchema } from './fields';
+
+export const quizRules = { points: 5, passPercent: 80, paidPassesPerHousehold: 10, mostQuestions: 50 } as const;
+
+export const episodeSchema = z
+  .object({
+    id: z.string(),
+    title: z.string(),
+    durationMin: z.int(),
+    slides: z.array(
+      z.object({
+        text: z.string(),
+        imageUrl: z.string().describe('A whole address, a path on this server, or empty for no picture.'),
+      }),
+    ),
+    quizId: z.string(),
+    watched: z.boolean().describe('By this user.'),
+  })
+  .meta({ id: 'Episode' });
+export type Episode = z.infer<typeof episodeSchema>;
+
+export const quizSchema = z
+  .object({ id: z.string(), questions: z.array(z.object({ prompt: z.string(), options: z.array(z.string()) })) })
+  .meta({ id: 'Quiz' });
+export type Quiz = z.infer<typeof quizSchema>;
+
+export const quizAttemptSchema = z
+  .object({
+    id: z.string(),
+    userId: z.string(),
+    quizId: z.string(),
+    score: z.int(),
+    total: z.int(),
+    passed: z.boolean(),
+    pointsAwarded: z.int(),
+    at: timeSchema,
+    correctIndexes: z.array(z.int()),
+  })
+  .meta({ id: 'QuizAttempt' });
+export type QuizAttempt = z.infer<typeof quizAttemptSchema>;

@@ -1,0 +1,44 @@
+import * as z from 'zod';
+
+import { timeSchema } from './fields';
+
+export const rewardSchema = z
+  .object({
+    id: z.string(),
+    partnerId: z.string(),
+    partner: z.string().describe("The partner's name."),
+    title: z.string(),
+    cost: z.int(),
+    stock: z.int(),
+    validDays: z.int(),
+    active: z.boolean(),
+  })
+  .meta({ id: 'Reward' });
+export type Reward = z.infer<typeof rewardSchema>;
+
+export const voucherCodeLength = 10;
+
+export const voucherStatusSchema = z.enum(['issued', 'used', 'expired']);
+export type VoucherStatus = z.infer<typeof voucherStatusSchema>;
+
+export const voucherSchema = z
+  .object({
+    id: z.string(),
+    rewardId: z.string(),
+    householdId: z.string(),
+    redeemedBy: z.string().nullable().describe('Null once that account is deleted.'),
+    code: z.string(),
+    status: voucherStatusSchema,
+    issuedAt: timeSchema,
+    expiresAt: timeSchema,
+    usedAt: timeSchema.nullable(),
+    ...rewardSchema.pick({ title: true, partner: true, cost: true }).shape,
+  })
+  .meta({ id: 'Voucher', description: 'It keeps the title, partner and cost that it was bought at.' });
+export type Voucher = z.infer<typeof voucherSchema>;
+
+/** A voucher is good up to and including its expiry. Times are milliseconds on the server's clock. */
+export function voucherStatusAt(isUsed: boolean, expiresAt: number, now: number): VoucherStatus {
+  if (isUsed) return 'used';
+  return now > expiresAt ? 'expired' : 'issued';
+}

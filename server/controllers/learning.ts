@@ -1,0 +1,85 @@
+import { inLanguage, type Translated } from '@recycling/contract';
+
+import type { Queries } from '../database/database';
+import { addEpisodeView, episodesFor, findOfferedEpisode, findOfferedQuiz } from '../models/episodes';
+import { postEntry } from '../models/pointEntries';
+import { addAttempt, paidPasses, storedAttempt } from '../models/quizAttempts';
+import { found } from '../refusal';
+import { isPass, pointsForPass, type Question, scoreAnswers } from '../rules/quiz';
+import { isoTime } from '../rules/time';
+import { newId } from '../secrets';
+import type { Controller } from './controller';
+import { createOnce } from './idempotency';
+import { pointsChanged, writeAsMember, writeAsUser } from './membership';
+import { wholeList } from './views';
+
+async function questionsOf(db: Queries, quizId: string): Promise<Question[]> {
+  return JSON.parse(found(await findOfferedQuiz(db, { quizId }), 'quiz').questions) as Question[];
+}
+
+export const listEpisodes: Controller<'listEpisodes'> = async ({ database }, { caller, language }) =>
+  wholeList(
+    (await episodesFor(database.read, { userId: caller.user.id })).map((row) => ({
+      id: row.id,
+      title: inLanguage(JSON.parse(row.title) as Translated, language),
+      durationMin: row.durationMin,
+      slides: (JSON.parse(row.slides) as { text: Translated; imageUrl: Translated }[]).map(({ text, imageUrl }) => ({
+        text: inLanguage(text, language),
+        imageUrl: inLanguage(imageUrl, language),
+      })),
+      quizId: row.quizId,
+      watched: row.completedAt !== null,
+    })),
+  );
+
+export const markWatched: Controller<'markWatched'> = (context, { caller, params }) =>
+  writeAsUser(context, caller, async (tx, user) => {
+    const episode = found(await findOfferedEpisode(tx, { id: params.id }), 'episode');
+    await addEpisodeView(tx, { userId: user.id, episodeId: episode.id, completedAt: context.clock() });
+  });
+
+export const readQuiz: Controller<'readQuiz'> = async ({ database }, { params: { id }, language }) => ({
+  id,
+  questions: (await questionsOf(database.read, id)).map(({ prompt, options }) => ({
+    prompt: inLanguage(prompt, language),
+    options: options.map((option) => inLanguage(option, language)),
+  })),
+});
+
+export const attemptQuiz: Controller<'attemptQuiz'> = (context, request) =>
+  writeAsMember(context, request.caller, async (tx, { id: householdId, points }, announce) => {
+    const userId = request.caller.user.id;
+    const quizId = request.params.id;
+    const now = context.clock();
+    const questions = await questionsOf(tx, quizId);
+
+    const attemptId = await createOnce(tx, request, `quiz ${quizId}`, now, async () => {
+      const id = newId();
+      const score = scoreAnswers(questions, request.body.answers);
+      const paid = await paidPasses(tx, { quizId, userId, householdId });
+      const paidToUser = paid.filter((pass) => pass.userId === userId).length;
+      const paidToHousehold = paid.filter((pass) => pass.householdId === householdId).length;
+      const pointsAwarded = isPass(score, questions.length) ? pointsForPass(paidToUser, paidToHousehold) : 0;
+
+      await addAttempt(tx, { id, userId, householdId, quizId, score, total: questions.length, pointsAwarded, at: now });
+      if (pointsAwarded > 0) {
+        await postEntry(tx, { id: newId(), householdId, delta: pointsAwarded, reason: 'quiz', refId: id, at: now });
+        announce(pointsChanged(householdId, points + pointsAwarded));
+      }
+      return id;
+    });
+
+    const { id, score, total, pointsAwarded, at } = await storedAttempt(tx, attemptId);
+    const correctIndexes = questions.map(({ correctIndex }) => correctIndex);
+    return {
+      id,
+      userId,
+      quizId,
+      score,
+      total,
+      passed: isPass(score, total),
+      pointsAwarded,
+      at: isoTime(at),
+      correctIndexes,
+    };
+  });

@@ -1,0 +1,16 @@
+import { voucherCodeLength } from '@recycling/contract';
+
+import type { Queries } from '../database/database';
+import { changeVoucher, findVoucherByCode, unusedVouchersOf } from '../models/vouchers';
+import { randomReadableCode } from '../secrets';
+
+export async function unusedVoucherCode(tx: Queries): Promise<string> {
+  const code = randomReadableCode(voucherCodeLength);
+  return (await findVoucherByCode(tx, { code })) ? unusedVoucherCode(tx) : code;
+}
+
+export async function replaceVoucherCodes(tx: Queries, householdId: string): Promise<void> {
+  for (const { id } of await unusedVouchersOf(tx, householdId)) {
+    await changeVoucher(tx, id, { code: await unusedVoucherCode(tx) });
+  }
+}

@@ -1,0 +1,24 @@
+import type { Queries } from '../database/database';
+import { prepared } from '../database/prepared';
+import type { QuizAttemptRow } from '../database/tables';
+
+/** The passes of a quiz that have paid this user, in any household, or this household, through any user. */
+export const paidPasses = prepared((db, who: { quizId: string; userId: string; householdId: string }) =>
+  db
+    .selectFrom('quiz_attempts')
+    .select(['userId', 'householdId'])
+    .where('quizId', '=', who.quizId)
+    .where('pointsAwarded', '>', 0)
+    .where((eb) => eb('userId', '=', who.userId).or('householdId', '=', who.householdId)),
+);
+
+export const addAttempt = prepared((db, attempt: QuizAttemptRow) => db.insertInto('quiz_attempts').values(attempt));
+
+export function storedAttempt(db: Queries, id: string): Promise<QuizAttemptRow> {
+  return db.selectFrom('quiz_attempts').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+}
+
+/** An attempt outlives its household for its user's sake, and its user for its household's, but not both. */
+export async function eraseOrphanedAttempts(tx: Queries): Promise<void> {
+  await tx.deleteFrom('quiz_attempts').where('userId', 'is', null).where('householdId', 'is', null).execute();
+}

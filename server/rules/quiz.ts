@@ -1,0 +1,24 @@
+import { quizRules, type Translated } from '@recycling/contract';
+
+import { Refusal } from '../refusal';
+
+export interface Question {
+  prompt: Translated;
+  options: Translated[];
+  correctIndex: number;
+}
+
+export function scoreAnswers(questions: Question[], answers: number[]): number {
+  const fits = ({ options }: Question, index: number): boolean => (answers[index] ?? Infinity) < options.length;
+  if (answers.length !== questions.length || !questions.every(fits)) {
+    throw new Refusal('bad_request', `answers: must choose one option for each of the ${questions.length} questions`);
+  }
+  return questions.filter(({ correctIndex }, index) => answers[index] === correctIndex).length;
+}
+
+export const isPass = (score: number, total: number): boolean => score * 100 >= total * quizRules.passPercent;
+
+/** Once for a user, and only so often for a household, so that rotating accounts earn nothing. */
+export function pointsForPass(paidToUser: number, paidToHousehold: number): number {
+  return paidToUser === 0 && paidToHousehold < quizRules.paidPassesPerHousehold ? quizRules.points : 0;
+}
