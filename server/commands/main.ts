@@ -49,6 +49,19 @@ program
 
 addImportCommands(program);
 
+program
+  .command('backup')
+  .description('write a consistent copy of the SQLite database, also while it is served')
+  .argument('<file>')
+  .action(async (file: string) => (await import('./backup')).backup(file));
+
+program
+  .command('restore')
+  .description('put a backup in the place of the SQLite database, with the server stopped')
+  .argument('<file>')
+  .option('--force', 'set an existing database aside')
+  .action(async (file: string, options: { force?: boolean }) => (await import('./backup')).restore(file, options));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,0 +1,103 @@
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import Sqlite from 'better-sqlite3';
+import { describe, expect, test } from 'vitest';
+
+import { runCommand } from '../testing/commandLine';
+import { prepareGrounds, TestCity } from '../testing/testCity';
+import { postgresUrl } from '../testing/throwAwayDatabase';
+
+function disposalsIn(file: string) {
+  const connection = new Sqlite(file, { readonly: true });
+  const count = connection.prepare('select count(*) from disposals').pluck().get() as number;
+  connection.close();
+  return count;
+}
+
+async function backedUpCity() {
+  const city = await TestCity.start({ RATE_LIMIT_FACTOR: '1000' });
+  const [owner, bin] = [await city.owner(), await city.bin()];
+  await owner.dispose(bin);
+  const at = (name: string) => join(city.grounds.storage.folder, name);
+  const backup = at('backups/first.sqlite');
+  expect((await runCommand(['backup', backup], city.grounds.env)).code).toBe(0);
+  return { city, owner, bin, at, backup };
+}
+
+describe.skipIf(postgresUrl)('on SQLite', () => {
+  test('a backup taken under load restores elsewhere and passes the audit', async () => {
+    const { city, owner, bin, at } = await backedUpCity();
+    let finished = false;
+    let confirmed = 1;
+    const backingUp = runCommand(['backup', at('backups/live.sqlite')], city.grounds.env).finally(
+      () => (finished = true),
+    );
+    for (; !finished; confirmed += 1) await owner.dispose(bin);
+
+    const env = { DATABASE_URL: at('elsewhere/city.sqlite') };
+    expect((await backingUp).code).toBe(0);
+    expect((await runCommand(['restore', at('backups/live.sqlite')], env)).code).toBe(0);
+    expect((await runCommand(['audit'], env)).code).toBe(0);
+    expect(disposalsIn(env.DATABASE_URL)).toBeGreaterThan(1);
+    expect(disposalsIn(env.DATABASE_URL)).toBeLessThanOrEqual(confirmed);
+    expect(readdirSync(at('backups'))).toEqual(['first.sqlite', 'live.sqlite']);
+    expect(statSync(at('backups/live.sqlite')).mode & 0o077).toBe(0);
+  });
+
+  test('backup refuses a missing database and a name that is taken', async () => {
+    const { city, at, backup } = await backedUpCity();
+    const missing = await runCommand(['backup', at('none.sqlite')], { DATABASE_URL: at('wrong.sqlite') });
+    expect([missing.code, missing.stderr]).toEqual([1, expect.stringContaining('There is no database')]);
+    expect([existsSync(at('none.sqlite')), existsSync(at('wrong.sqlite'))]).toEqual([false, false]);
+    expect((await runCommand(['backup', backup], city.grounds.env)).stderr).toContain('exists already');
+  });
+
+  test('restore refuses beside a running server, even when forced', async () => {
+    const { city, owner, bin, backup } = await backedUpCity();
+    await owner.dispose(bin);
+    const { code, stderr } = await runCommand(['restore', backup, '--force'], city.grounds.env);
+    expect([code, stderr]).toEqual([1, expect.stringContaining('Stop the server')]);
+    expect((await owner.household()).points).toBe(20);
+  });
+
+  test('restore replaces a database only when forced, and keeps the one that it replaced', async () => {
+    const { at, backup } = await backedUpCity();
+    const env = { DATABASE_URL: at('stopped.sqlite') };
+    const wreck = 'a database damaged beyond opening';
+    writeFileSync(env.DATABASE_URL, wreck);
+
+    expect(await runCommand(['restore', backup], env)).toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('--force'),
+    });
+    const { stderr } = await runCommand(['restore', backup, '--force'], env);
+    expect(disposalsIn(env.DATABASE_URL)).toBe(1);
+    expect(readFileSync(/kept as (.+)/.exec(stderr)![1], 'utf8')).toBe(wreck);
+  });
+
+  test('restore refuses what is no whole backup, and creates nothing', async () => {
+    const { at, backup } = await backedUpCity();
+    const whole = readFileSync(backup);
+    const files = {
+      empty: '',
+      text: 'id,name\n',
+      cut: whole.subarray(0, whole.length / 2),
+      holed: whole.fill(7, whole.length - 20_000),
+    };
+    for (const [name, content] of Object.entries(files)) {
+      writeFileSync(at(name), content);
+      const { code, stderr } = await runCommand(['restore', at(name)], { DATABASE_URL: at('backups/new.sqlite') });
+      expect([name, code, stderr]).toEqual([name, 1, expect.stringContaining(at(name))]);
+    }
+    expect(readdirSync(at('backups'))).toEqual(['first.sqlite']);
+  });
+});
+
+test.runIf(postgresUrl)('on PostgreSQL, backup points to pg_dump', async () => {
+  const { env, storage } = await prepareGrounds();
+  expect(await runCommand(['backup', join(storage.folder, 'copy')], env)).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('pg_dump'),
+  });
+});

@@ -1,0 +1,44 @@
+import { existsSync, renameSync } from 'node:fs';
+import { resolve } from 'node:path';
+
+import { readSettings } from '../config/settings';
+import { isPostgresUrl } from '../database/open';
+import { isInUse, isSound, moveDatabase, withCopy } from '../database/sqliteCopies';
+import { tell } from './terminal';
+
+function databaseFile(postgresTool: string): string {
+  const { databaseUrl } = readSettings();
+  if (isPostgresUrl(databaseUrl)) throw new Error(`This command is for SQLite. With PostgreSQL, use ${postgresTool}.`);
+  return resolve(databaseUrl);
+}
+
+export async function backup(file: string): Promise<void> {
+  const database = databaseFile('pg_dump');
+  const target = resolve(file);
+  if (existsSync(target)) throw new Error(`${target} exists already. Give the backup a new name.`);
+  await withCopy(database, target, (copy) => renameSync(copy, target));
+  tell(`Backed up ${database} to ${target}`);
+}
+
+export async function restore(file: string, { force }: { force?: boolean }): Promise<void> {
+  const database = databaseFile('pg_restore');
+  const source = resolve(file);
+
+  function requireFreePlace(): void {
+    if (!existsSync(database)) return;
+    if (isInUse(database)) throw new Error(`${database} is in use. Stop the server, then restore.`);
+    if (!force) throw new Error(`${database} exists already. Add --force to set it aside and restore in its place.`);
+  }
+
+  requireFreePlace();
+  await withCopy(source, database, (copy) => {
+    if (!isSound(copy)) throw new Error(`${source} is damaged. Nothing was changed.`);
+    // Again, since a server may have started during the copy.
+    requireFreePlace();
+    const aside = `${database}.replaced-${Date.now()}`;
+    if (existsSync(database)) tell(`The earlier database is kept as ${aside}`);
+    moveDatabase(database, aside);
+    renameSync(copy, database);
+  });
+  tell(`Restored ${source} to ${database}`);
+}
