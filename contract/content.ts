@@ -1,7 +1,9 @@
 import * as z from 'zod';
 
-import { categories, categorySchema, languageSchema, typedLine } from './fields';
+import { categories, categorySchema, idSchema, languageSchema, typedLine } from './fields';
+import { quizRules } from './learning';
 import { binStatusSchema } from './records';
+import type { Translated } from './translations';
 
 // What an operator may enter, in a form or in an imported file.
 
@@ -35,6 +37,79 @@ export const guideFieldsSchema = z.object({
   language: languageSchema,
 });
 export type GuideFields = z.infer<typeof guideFieldsSchema>;
+
+function wholeNumber(least: number, most: number): z.ZodNumber {
+  const error = `must be a whole number from ${least} to ${most.toLocaleString('en')}`;
+  return z.int({ error, abort: true }).min(least, error).max(most, error);
+}
+
+export const partnerFieldsSchema = z.object({ name: typedLine(1, 100), category: typedLine(0, 100) });
+export type PartnerFields = z.infer<typeof partnerFieldsSchema>;
+
+export const rewardFieldsSchema = z.object({
+  partnerId: idSchema,
+  title: typedLine(1, 200),
+  cost: wholeNumber(1, 1_000_000),
+  stock: wholeNumber(0, 1_000_000_000),
+  validDays: wholeNumber(1, 3650),
+});
+export type RewardFields = z.infer<typeof rewardFieldsSchema>;
+
+/** A language that is empty or left out shows the other's text. */
+function translated(text: z.ZodString, mayBeEmpty = false): z.ZodType<Translated, Translated> {
+  const pair = z.strictObject({ en: text.optional(), sr: text.optional() }, 'must have no language but en and sr');
+  const isFilled = (given: Translated): boolean => Boolean(typeof given === 'string' ? given : given.en || given.sr);
+  return z
+    .union([text, pair], 'must be a text, or {"en": …, "sr": …} with a text for each language')
+    .refine((given) => mayBeEmpty || isFilled(given), 'must not be empty');
+}
+
+const shortText = (longest: number): z.ZodString =>
+  z
+    .string()
+    .trim()
+    .normalize()
+    .regex(/^[\P{Cc}\t\r\n]*$/u, 'must not hold control characters')
+    .max(longest, `must have at most ${longest} characters`);
+
+const pictureAddress = shortText(2000).refine(
+  (text) => /^(\/(?![/\\]).+)?$/.test(text) || (/^https?:\/\//i.test(text) && z.url().safeParse(text).success),
+  'must be empty, a path such as /pictures/jar.png, or an http(s) address',
+);
+
+function listOf<Item extends z.ZodType>(item: Item, least: number, most: number): z.ZodArray<Item> {
+  const error = `must be a list of ${least} to ${most}`;
+  return z.array(item, error).min(least, error).max(most, error);
+}
+
+export const episodeLimits = { slides: 50, questions: quizRules.mostQuestions, options: 10 } as const;
+
+const slideFieldsSchema = z.object(
+  { text: translated(shortText(2000)), imageUrl: translated(pictureAddress, true) },
+  'must have a text and an imageUrl',
+);
+
+const questionFieldsSchema = z
+  .object(
+    {
+      prompt: translated(shortText(500)),
+      options: listOf(translated(shortText(200)), 2, episodeLimits.options),
+      correctIndex: wholeNumber(0, episodeLimits.options - 1),
+    },
+    'must have a prompt, options and a correctIndex',
+  )
+  .refine(({ options, correctIndex }) => correctIndex < options.length, {
+    path: ['correctIndex'],
+    error: 'must point to one of the options, counting from 0',
+  });
+
+export const episodeFieldsSchema = z.object({
+  title: translated(shortText(200)),
+  durationMin: wholeNumber(1, 600),
+  slides: listOf(slideFieldsSchema, 1, episodeLimits.slides),
+  quiz: z.object({ questions: listOf(questionFieldsSchema, 1, episodeLimits.questions) }, 'must hold the questions'),
+});
+export type EpisodeFields = z.infer<typeof episodeFieldsSchema>;
 
 export const importLimits = { megabytes: 20, rows: 100_000 } as const;
 
