@@ -1,11 +1,14 @@
 import type { Badge } from '@recycling/contract';
 import { isSameYear } from 'date-fns/isSameYear';
 import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import i18next, { t } from 'i18next';
 
 import { serverNow } from '@/store/serverClock';
 
 import { badges } from './en/badges';
+
+const monthName = (date: Date): string | undefined => t('common.months').split(' ')[date.getMonth()];
 
 /** Such as "Sat 9 Jan", in the phone's time zone. The names are our own, since date-fns has no ijekavian ones that fit. */
 function formatDay(time: string): string {
@@ -13,12 +16,18 @@ function formatDay(time: string): string {
   return t(isSameYear(date, serverNow()) ? 'common.day' : 'common.dayOfOtherYear', {
     weekday: t('common.weekdays').split(' ')[date.getDay()],
     day: date.getDate(),
-    month: t('common.months').split(' ')[date.getMonth()],
+    month: monthName(date),
     year: date.getFullYear(),
   });
 }
 
 export const formatMoment = (time: string): string => `${formatDay(time)}, ${lightFormat(time, 'HH:mm')}`;
+
+/** The Monday of an ISO week: "28 Dec" for 2026-W53. */
+export function formatWeekStart(week: string): string {
+  const monday = parseISO(week);
+  return t('progress.weekStart', { day: monday.getDate(), month: monthName(monday) });
+}
 
 export function formatMinutes(total: number): string {
   const hours = Math.floor(total / 60);

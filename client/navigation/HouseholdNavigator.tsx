@@ -20,6 +20,8 @@ import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
 const CodesHistoryScreen = lazyScreen(async () => (await import('@/screens/CodesHistoryScreen')).CodesHistoryScreen);
+const ProgressScreen = lazyScreen(async () => (await import('@/screens/ProgressScreen')).ProgressScreen);
+const PointsHistoryScreen = lazyScreen(async () => (await import('@/screens/PointsHistoryScreen')).PointsHistoryScreen);
 const HouseholdScreen = lazyScreen(async () => (await import('@/screens/HouseholdScreen')).HouseholdScreen);
 
 const Stack = createStackNavigator<StackRoutes>();
@@ -62,6 +64,8 @@ export function HouseholdNavigator(): ReactElement {
         {/* A swipe here moves between codes, and must not close the screen. */}
         <Stack.Screen name="CodeView" component={CodeViewScreen} options={{ gestureResponseDistance: 16 }} />
         <Stack.Screen name="CodesHistory" component={CodesHistoryScreen} />
+        <Stack.Screen name="Progress" component={ProgressScreen} />
+        <Stack.Screen name="PointsHistory" component={PointsHistoryScreen} />
         <Stack.Screen name="Household" component={HouseholdScreen} />
       </Stack.Navigator>
       {isReady && <BackgroundWork />}

@@ -12,6 +12,8 @@ export type StackRoutes = {
   NewCode: undefined;
   CodeView: { codeId: string };
   CodesHistory: undefined;
+  Progress: undefined;
+  PointsHistory: undefined;
   Household: undefined;
 };
 

@@ -1,7 +1,23 @@
-import { calls } from '@recycling/contract';
+import { calls, type Page, type PointEntry } from '@recycling/contract';
 
 import { send } from '@/api/http';
 
-import { cachedQuery } from './cachedQuery';
+import { cachedQuery, type PagedQuery, pagedQuery } from './cachedQuery';
 
 export const bandQuery = cachedQuery(['household', 'band'], calls.readBand.reply, () => send(calls.readBand, {}));
+
+export const achievementsQuery = cachedQuery(['household', 'achievements'], calls.readAchievements.reply, () =>
+  send(calls.readAchievements, {}),
+);
+
+export type LedgerSide = 'earned' | 'spent';
+
+/** The server mixes both sides, so this reads on until a page has an entry of this one. */
+async function readLedgerSide(side: LedgerSide, cursor: string | undefined): Promise<Page<PointEntry>> {
+  const { items: both, nextCursor } = await send(calls.listPoints, { query: { cursor } });
+  const items = both.filter(({ reason }) => (reason === 'redeem') === (side === 'spent'));
+  return items.length === 0 && nextCursor !== null ? readLedgerSide(side, nextCursor) : { items, nextCursor };
+}
+
+export const pointsQuery = (side: LedgerSide): PagedQuery<PointEntry> =>
+  pagedQuery(['household', 'points', side], calls.listPoints.reply, (cursor) => readLedgerSide(side, cursor));

@@ -10,6 +10,8 @@ export const errors = {
     mail_unavailable: 'The passcode could not be mailed. Please try again.',
     rate_limited: 'Too many tries. Try again later.',
     not_found: 'This no longer exists.',
+    out_of_stock: 'Out of stock: the last one has just gone. No points were spent.',
+    insufficient_points: 'Your household no longer has enough points for this.',
     household_full: 'That household is full: it has {{members}} members.',
     code_limit: 'Limit reached: your household already has {{activeCodes}} active codes. Use or cancel one first.',
     daily_code_limit:

@@ -12,6 +12,8 @@ export const errors = {
     mail_unavailable: 'Slanje pristupnog koda nije uspjelo. Pokušajte ponovo.',
     rate_limited: 'Previše pokušaja. Pokušajte kasnije.',
     not_found: 'Ovo više ne postoji.',
+    out_of_stock: 'Nema na stanju: posljednji primjerak je upravo preuzet. Bodovi nisu potrošeni.',
+    insufficient_points: 'Domaćinstvo više nema dovoljno bodova za ovo.',
     household_full: 'To domaćinstvo je popunjeno: ima {{members}} članova.',
     code_limit:
       'Dostignut je limit: domaćinstvo već ima {{activeCodes}} aktivnih kodova. Prvo iskoristite ili otkažite jedan.',

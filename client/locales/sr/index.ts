@@ -7,9 +7,13 @@ import { errors } from './errors';
 import { guide } from './guide';
 import { home } from './home';
 import { household } from './household';
+import { learning } from './learning';
+import { progress } from './progress';
 import { receipt } from './receipt';
+import { rewards } from './rewards';
 import { settings } from './settings';
 import { signIn } from './signIn';
+import { vouchers } from './vouchers';
 
 export const sr = {
   badges,
@@ -21,7 +25,11 @@ export const sr = {
   guide,
   home,
   household,
+  learning,
+  progress,
   receipt,
+  rewards,
   settings,
   signIn,
+  vouchers,
 };

@@ -1,0 +1,23 @@
+export const vouchers = {
+  title: 'My vouchers',
+  ready: '{{ready}} ready to use',
+  one: 'Voucher',
+  code: 'Voucher code',
+  status: {
+    issued: 'Issued',
+    used: 'Used',
+    expired: 'Expired',
+  },
+  moment: {
+    issued: 'Valid until {{moment}}',
+    used: 'Used on {{moment}}',
+    expired: 'Expired on {{moment}}',
+  },
+  advice: {
+    issued: 'Show this code at {{partner}}. It works once, and stays in My vouchers, with or without a signal.',
+    used: '{{partner}} has taken this voucher.',
+    expired: '{{partner}} no longer takes this voucher.',
+  },
+  none: 'No vouchers yet',
+  noneHint: 'Redeem a reward, and its voucher will be here for the whole household.',
+};

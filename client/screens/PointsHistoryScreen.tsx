@@ -1,0 +1,46 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Chips } from '@/components/Chips';
+import { EmptyState } from '@/components/EmptyState';
+import { BalanceCard } from '@/components/home/BalanceCard';
+import { ListScreen } from '@/components/ListScreen';
+import { PointRow } from '@/components/progress/PointRow';
+import { useAccount } from '@/hooks/useAccount';
+import { usePointEntries } from '@/hooks/useProgress';
+import type { StackProps } from '@/navigation/routes';
+import type { LedgerSide } from '@/services/progressService';
+
+const sides: LedgerSide[] = ['earned', 'spent'];
+
+export function PointsHistoryScreen({ navigation }: StackProps<'PointsHistory'>): ReactNode {
+  const { t } = useTranslation();
+  const [side, setSide] = useState<LedgerSide>('earned');
+  const entries = usePointEntries(side);
+  const household = useAccount().data?.household;
+  if (!household) return null;
+
+  const { points, lifetimePoints, currentStreakWeeks } = household;
+  const options = sides.map((value) => ({ value, label: t(`progress.${value}.name`) }));
+  return (
+    <ListScreen
+      title={t('progress.history')}
+      onBack={navigation.goBack}
+      read={entries}
+      header={
+        <>
+          <BalanceCard points={points} streakWeeks={currentStreakWeeks} />
+          <Chips label={t('progress.filter')} options={options} value={side} onChange={setSide} />
+          <AppText variant="hint">
+            {t(`progress.${side}.total`, { count: side === 'earned' ? lifetimePoints : lifetimePoints - points })}
+          </AppText>
+        </>
+      }
+      renderItem={(entry) => <PointRow entry={entry} />}
+      empty={
+        <EmptyState icon="receipt-outline" title={t(`progress.${side}.none`)} hint={t(`progress.${side}.noneHint`)} />
+      }
+    />
+  );
+}

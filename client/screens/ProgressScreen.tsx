@@ -1,0 +1,79 @@
+import { tones } from '@recycling/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { BandCard } from '@/components/home/BandCard';
+import { IconSquare } from '@/components/IconSquare';
+import { Loaded } from '@/components/Loaded';
+import { Pill } from '@/components/Pill';
+import { BadgeTile } from '@/components/progress/BadgeTile';
+import { StreakCalendar } from '@/components/progress/StreakCalendar';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { TileGrid } from '@/components/TileGrid';
+import { useAccount } from '@/hooks/useAccount';
+import { useBand } from '@/hooks/useBand';
+import { useAchievements } from '@/hooks/useProgress';
+import type { StackProps } from '@/navigation/routes';
+
+export function ProgressScreen({ navigation }: StackProps<'Progress'>): ReactNode {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const achievements = useAchievements();
+  const band = useBand();
+  if (!account.data?.household) return null;
+
+  const { points, currentStreakWeeks, bestStreakWeeks } = account.data.household;
+  return (
+    <Screen title={t('progress.title')} onBack={navigation.goBack} reads={[account, achievements, band]}>
+      <Row
+        isCard
+        title={t('progress.history')}
+        hint={t('rewards.toSpend', { count: points })}
+        leading={<IconSquare icon="receipt" tone={tones.good} />}
+        onPress={() => navigation.navigate('PointsHistory')}
+      />
+      <Section title={t('band.title')}>
+        <Loaded read={band}>{(data) => <BandCard band={data.band} />}</Loaded>
+        <AppText variant="hint">{t('progress.bandExplained')}</AppText>
+      </Section>
+      <Loaded read={achievements}>
+        {({ weeks, badges }) => (
+          <>
+            <Section
+              title={t('progress.streak')}
+              aside={
+                <Pill icon="flame" tone={tones.warning} label={t('progress.weeks', { count: currentStreakWeeks })} />
+              }
+            >
+              <Card>
+                <StreakCalendar weeks={weeks} />
+                <AppText variant="label">
+                  {bestStreakWeeks > 0 ? t('progress.best', { count: bestStreakWeeks }) : t('progress.noStreak')}
+                </AppText>
+                <AppText variant="hint">{t('progress.streakExplained')}</AppText>
+              </Card>
+            </Section>
+            <Section
+              title={t('progress.badges')}
+              aside={
+                <AppText variant="hint">
+                  {t('common.outOf', { used: badges.filter(({ earnedAt }) => earnedAt).length, most: badges.length })}
+                </AppText>
+              }
+            >
+              <TileGrid>
+                {badges.map((badge) => (
+                  <BadgeTile key={badge.id} badge={badge} />
+                ))}
+              </TileGrid>
+            </Section>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
