@@ -5,6 +5,7 @@ import {
   checkedReply,
   errorSchema,
   httpRequestOf,
+  type Language,
 } from '@recycling/contract';
 import { type AxiosResponse, create } from 'axios';
 
@@ -28,10 +29,14 @@ function failureOf({ status, data, headers }: AxiosResponse): CallFailure {
 }
 
 /** Makes a call of the contract and checks its reply. Throws only `CallFailure`. */
-export async function send<C extends Call>(call: C, request: CallRequest<C>): Promise<CallReply<C>> {
+export async function send<C extends Call>(
+  call: C,
+  request: CallRequest<C>,
+  language: Language = usePreferences.getState().language,
+): Promise<CallReply<C>> {
   const { session } = useSession.getState();
   const { headers, ...rest } = httpRequestOf(call, request);
-  headers['Accept-Language'] = usePreferences.getState().language;
+  headers['Accept-Language'] = language;
   if (session) headers.Authorization = `Bearer ${session.token}`;
 
   const response = await http.request({ ...rest, headers }).catch(() => {

@@ -22,6 +22,10 @@ import { Tabs } from './Tabs';
 const CodesHistoryScreen = lazyScreen(async () => (await import('@/screens/CodesHistoryScreen')).CodesHistoryScreen);
 const ProgressScreen = lazyScreen(async () => (await import('@/screens/ProgressScreen')).ProgressScreen);
 const PointsHistoryScreen = lazyScreen(async () => (await import('@/screens/PointsHistoryScreen')).PointsHistoryScreen);
+const EpisodeScreen = lazyScreen(async () => (await import('@/screens/EpisodeScreen')).EpisodeScreen);
+const QuizScreen = lazyScreen(async () => (await import('@/screens/QuizScreen')).QuizScreen);
+const VouchersScreen = lazyScreen(async () => (await import('@/screens/VouchersScreen')).VouchersScreen);
+const VoucherScreen = lazyScreen(async () => (await import('@/screens/VoucherScreen')).VoucherScreen);
 const HouseholdScreen = lazyScreen(async () => (await import('@/screens/HouseholdScreen')).HouseholdScreen);
 
 const Stack = createStackNavigator<StackRoutes>();
@@ -66,6 +70,10 @@ export function HouseholdNavigator(): ReactElement {
         <Stack.Screen name="CodesHistory" component={CodesHistoryScreen} />
         <Stack.Screen name="Progress" component={ProgressScreen} />
         <Stack.Screen name="PointsHistory" component={PointsHistoryScreen} />
+        <Stack.Screen name="Episode" component={EpisodeScreen} />
+        <Stack.Screen name="Quiz" component={QuizScreen} />
+        <Stack.Screen name="Vouchers" component={VouchersScreen} />
+        <Stack.Screen name="Voucher" component={VoucherScreen} />
         <Stack.Screen name="Household" component={HouseholdScreen} />
       </Stack.Navigator>
       {isReady && <BackgroundWork />}

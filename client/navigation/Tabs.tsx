@@ -8,6 +8,8 @@ import { lazyScreen } from './lazyScreen';
 import type { TabRoutes } from './routes';
 import { TabBar, tabOptions } from './TabBar';
 
+const LearnScreen = lazyScreen(async () => (await import('@/screens/LearnScreen')).LearnScreen);
+const RewardsScreen = lazyScreen(async () => (await import('@/screens/RewardsScreen')).RewardsScreen);
 const SettingsScreen = lazyScreen(async () => (await import('@/screens/SettingsScreen')).SettingsScreen);
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -17,6 +19,16 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} options={tabOptions(t('home.tab'), 'home', 'home-outline')} />
+      <Tab.Screen
+        name="Learn"
+        component={LearnScreen}
+        options={tabOptions(t('learning.title'), 'school', 'school-outline')}
+      />
+      <Tab.Screen
+        name="Rewards"
+        component={RewardsScreen}
+        options={tabOptions(t('rewards.title'), 'gift', 'gift-outline')}
+      />
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}

@@ -1,9 +1,12 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { Voucher } from '@recycling/contract';
 
 export type TabRoutes = {
   Home: undefined;
+  Learn: undefined;
+  Rewards: undefined;
   Settings: undefined;
 };
 
@@ -14,6 +17,10 @@ export type StackRoutes = {
   CodesHistory: undefined;
   Progress: undefined;
   PointsHistory: undefined;
+  Episode: { episodeId: string };
+  Quiz: { quizId: string };
+  Vouchers: undefined;
+  Voucher: { voucher: Voucher };
   Household: undefined;
 };
 

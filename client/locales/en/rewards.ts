@@ -1,6 +1,5 @@
 export const rewards = {
   title: 'Rewards',
-  offers: 'From local partners',
   toSpend_one: '{{count}} point to spend',
   toSpend_other: '{{count}} points to spend',
   cost_one: '{{count}} point',

@@ -1,6 +1,5 @@
 export const rewards = {
   title: 'Nagrade',
-  offers: 'Od lokalnih partnera',
   toSpend_one: '{{count}} bod na raspolaganju',
   toSpend_few: '{{count}} boda na raspolaganju',
   toSpend_other: '{{count}} bodova na raspolaganju',

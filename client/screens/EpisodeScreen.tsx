@@ -1,0 +1,55 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Slide } from '@/components/learning/Slide';
+import { StepButtons } from '@/components/learning/StepButtons';
+import { StepMeter } from '@/components/learning/StepMeter';
+import { Loaded } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import { useEpisodes, useWatchedMark } from '@/hooks/useLearning';
+import type { StackProps } from '@/navigation/routes';
+
+export function EpisodeScreen({ navigation, route }: StackProps<'Episode'>): ReactElement {
+  const { t } = useTranslation();
+  const { episodeId } = route.params;
+  const episodes = useEpisodes();
+  const episode = episodes.data?.find(({ id }) => id === episodeId);
+  const total = episode?.slides.length ?? 0;
+  const [wanted, setWanted] = useState(1);
+  // A refetch can bring fewer slides.
+  const position = Math.min(wanted, total);
+  const slide = episode?.slides[position - 1];
+  const isLast = position === total;
+  const retryMark = useWatchedMark(episodeId, isLast && episode?.watched === false);
+
+  if (!episode || !slide) {
+    return (
+      <Screen title={t('learning.episode')} onBack={navigation.goBack}>
+        <Loaded read={episodes}>
+          {() => <EmptyState icon="school-outline" title={t('learning.gone')} hint={t('learning.goneHint')} />}
+        </Loaded>
+      </Screen>
+    );
+  }
+
+  const buttons = (
+    <StepButtons onPrevious={position > 1 ? () => setWanted(position - 1) : undefined}>
+      <Button
+        label={t(isLast ? 'learning.takeQuiz' : 'learning.next')}
+        onPress={() => (isLast ? navigation.navigate('Quiz', { quizId: episode.quizId }) : setWanted(position + 1))}
+      />
+    </StepButtons>
+  );
+
+  // The key starts each slide at its top.
+  return (
+    <Screen key={position} title={episode.title} onBack={navigation.goBack} reads={[episodes]} footer={buttons}>
+      <StepMeter unit="slide" position={position} total={total} />
+      <Slide slide={slide} />
+      {retryMark && <Notice tone="warning" text={t('learning.notMarked')} onRetry={retryMark} />}
+    </Screen>
+  );
+}

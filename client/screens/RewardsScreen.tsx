@@ -1,0 +1,63 @@
+import { type Reward, tones, type Voucher } from '@recycling/contract';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { IconSquare } from '@/components/IconSquare';
+import { ListScreen } from '@/components/ListScreen';
+import { RedeemDialog } from '@/components/rewards/RedeemDialog';
+import { RewardCard } from '@/components/rewards/RewardCard';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { useAccount } from '@/hooks/useAccount';
+import { useReadyVoucherCount, useRedemption, useRewards } from '@/hooks/useRewards';
+import type { TabProps } from '@/navigation/routes';
+
+export function RewardsScreen({ navigation }: TabProps<'Rewards'>): ReactNode {
+  const { t } = useTranslation();
+  const points = useAccount().data?.household?.points;
+  const rewards = useRewards();
+  const ready = useReadyVoucherCount();
+  const redeem = useRedemption();
+  const [chosen, setChosen] = useState<Reward>();
+  if (points === undefined) return null;
+
+  function closeDialog(voucher?: Voucher): void {
+    setChosen(undefined);
+    if (voucher) navigation.navigate('Voucher', { voucher });
+  }
+
+  return (
+    <>
+      <ListScreen
+        title={t('rewards.title')}
+        read={rewards}
+        header={
+          <RowGroup>
+            <Row
+              title={t('rewards.toSpend', { count: points })}
+              hint={t('progress.history')}
+              leading={<IconSquare icon="leaf" tone={tones.good} />}
+              onPress={() => navigation.navigate('PointsHistory')}
+            />
+            <Row
+              title={t('vouchers.title')}
+              hint={ready > 0 ? t('vouchers.ready', { ready }) : undefined}
+              leading={<IconSquare icon="ticket" tone={tones.warning} />}
+              onPress={() => navigation.navigate('Vouchers')}
+            />
+          </RowGroup>
+        }
+        renderItem={(reward) => <RewardCard reward={reward} points={points} onRedeem={() => setChosen(reward)} />}
+        empty={<EmptyState icon="gift-outline" title={t('rewards.none')} hint={t('rewards.noneHint')} />}
+      />
+      {chosen && (
+        <RedeemDialog
+          reward={rewards.data?.find(({ id }) => id === chosen.id) ?? chosen}
+          redeem={redeem}
+          onClose={closeDialog}
+        />
+      )}
+    </>
+  );
+}

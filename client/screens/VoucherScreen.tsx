@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { VoucherTicket } from '@/components/rewards/VoucherTicket';
+import { Screen } from '@/components/Screen';
+import { useVouchers } from '@/hooks/useRewards';
+import type { StackProps } from '@/navigation/routes';
+
+export function VoucherScreen({ navigation, route }: StackProps<'Voucher'>): ReactElement {
+  const { t } = useTranslation();
+  const vouchers = useVouchers();
+  const opened = route.params.voucher;
+  // The list follows the hub: the partner may take the voucher, or its code may change, while it shows.
+  const voucher = vouchers.data?.find(({ id }) => id === opened.id) ?? opened;
+  return (
+    <Screen title={t('vouchers.one')} onBack={navigation.goBack} reads={[vouchers]}>
+      <VoucherTicket voucher={voucher} />
+    </Screen>
+  );
+}

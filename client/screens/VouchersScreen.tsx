@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+import { ListScreen } from '@/components/ListScreen';
+import { VoucherRow } from '@/components/rewards/VoucherRow';
+import { useVouchers } from '@/hooks/useRewards';
+import type { StackProps } from '@/navigation/routes';
+
+export function VouchersScreen({ navigation }: StackProps<'Vouchers'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListScreen
+      title={t('vouchers.title')}
+      onBack={navigation.goBack}
+      read={useVouchers()}
+      renderItem={(voucher) => (
+        <VoucherRow voucher={voucher} onPress={() => navigation.navigate('Voucher', { voucher })} />
+      )}
+      empty={<EmptyState icon="ticket-outline" title={t('vouchers.none')} hint={t('vouchers.noneHint')} />}
+    />
+  );
+}
