@@ -1,38 +1,14 @@
 import { expect, test } from './phone';
+import { phoneSizes, screenCheck } from './screenCheck';
 
-/** Whatever sticks out of the screen sideways, or is too small for a thumb. */
-const layoutFaults = () =>
-  [...document.querySelectorAll('[dir=auto], input, [role=button], [role=tab], [role=radio], [role=switch]')]
-    .filter(
-      (element) => element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden=true]'),
-    )
-    .filter((element) => {
-      const { left, right, width, height } = element.getBoundingClientRect();
-      const isTarget = element.matches('input, [role=button], [role=tab], [role=radio], [role=switch]');
-      return left < 0 || right > innerWidth + 0.5 || (isTarget && Math.min(width, height) < 48);
-    })
-    .map((element) => element.getAttribute('aria-label') ?? element.textContent);
-
-const phones = [
-  { name: 'an ordinary phone', viewport: { width: 390, height: 844 }, textSize: 16 },
-  { name: 'a small phone at 200% text', viewport: { width: 320, height: 640 }, textSize: 32 },
-];
-
-for (const { name, viewport, textSize } of phones) {
-  test(`the core screens meet WCAG 2.2 AA and fit ${name}`, async ({ city, phone }) => {
+for (const size of phoneSizes) {
+  test(`the core screens meet WCAG 2.2 AA and fit ${size.name}`, async ({ city, phone }) => {
     test.slow();
     const { page } = phone;
-    await page.setViewportSize(viewport);
-    await page.emulateMedia({ reducedMotion: 'reduce' });
-    await (await page.context().newCDPSession(page)).send('Page.setFontSizes', { fontSizes: { standard: textSize } });
-    async function check(shown) {
-      await expect(shown).toBeVisible();
-      expect.soft(await phone.accessibilityViolations(), String(shown)).toEqual([]);
-      expect.soft(await page.evaluate(layoutFaults), String(shown)).toEqual([]);
-    }
+    const check = await screenCheck(phone, size);
 
     await phone.launch();
-    await expect(phone.field('E-mail')).toHaveCSS('font-size', `${textSize}px`);
+    await expect(phone.field('E-mail')).toHaveCSS('font-size', `${size.textSize}px`);
     await check(phone.field('E-mail'));
     const passcode = await phone.askForPasscode('ana@example.org');
     await phone.tap('Sign in');
