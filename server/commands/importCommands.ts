@@ -6,23 +6,28 @@ import type { ImportFlags } from './importFile';
 export function addImportCommands(program: Command): void {
   const imports = program.command('import').description('preview a file of the city’s records, or write it');
 
-  const tableImport = (kind: ImporterName, description: string): Command =>
+  const fileImport = (kind: ImporterName, description: string, format: string): Command =>
     imports
       .command(kind)
       .description(description)
-      .argument('<file>', 'CSV or XLSX')
+      .argument('<file>', format)
       .option('--apply', 'write all of it or nothing; without this it is a preview')
       .option('--json', 'print the records as read')
       .option('--skip-bad-rows', 'import the other rows when some cannot be used')
-      .option('--column <field=header>', 'name a column (repeatable)', (pair, pairs: string[] = []) => [...pairs, pair])
       .option('--encoding <name>', 'the encoding of a text file, such as windows-1250')
-      .option('--sheet <name>', 'the sheet of a workbook')
       .action(async (file: string, flags: ImportFlags) => (await import('./importFile')).importFile(kind, file, flags));
+
+  const tableImport = (kind: ImporterName, description: string): Command =>
+    fileImport(kind, description, 'CSV or XLSX')
+      .option('--column <field=header>', 'name a column (repeatable)', (pair, pairs: string[] = []) => [...pairs, pair])
+      .option('--sheet <name>', 'the sheet of a workbook');
 
   tableImport('bins', 'bins: id, name, address, lat, lon, categories, status').option(
     '--categories <list>',
     'for rows that name none, such as glass,paper',
   );
+  tableImport('rewards', 'rewards: id, partner, title, cost, stock, validDays');
+  fileImport('episodes', 'episodes, each with its slides and quiz', 'JSON');
   tableImport('guide', 'the sorting guide: item, aliases, category, note, language').option(
     '--language <en|sr>',
     'for rows that name none',

@@ -21,7 +21,7 @@ export interface ImportFlags extends Omit<ImportOptions, 'columns'> {
 function namedColumn(pair: string): [string, string] {
   const [, field, header] = /^([^=]+)=(.+)$/.exec(pair) ?? [];
   if (!field || !header) throw new Error(`--column takes FIELD=HEADER, such as lat=LATITUD, not "${pair}".`);
-  return [field.trim().toLowerCase(), header.trim()];
+  return [field.trim(), header.trim()];
 }
 
 /** Stops one byte past the limit, which is enough for a refusal. */
@@ -57,7 +57,7 @@ export async function importFile(kind: ImporterName, path: string, flags: Import
     const { report, items } = await (apply && !file.isStopped
       ? usingDatabase(openOrCreateDatabase(settings.databaseUrl, say), (database) => file.apply(database, Date.now()))
       : preview(file, settings.databaseUrl));
-    const description = describeImport(report, kind === 'bins');
+    const description = describeImport(report, kind !== 'guide');
     if (report.outcome === 'stopped') throw new Error(description);
     bar.clear();
     (json ? tell : console.log)(description);

@@ -5,7 +5,7 @@ import type { ImportReport } from '@recycling/contract';
 import type { Database, Queries } from '../database/database';
 import { claimImport, importRevision, saveImportedRecords } from '../models/imports';
 import { Refusal } from '../refusal';
-import type { ImportKind, ImportRequest, OnProgress, Reading } from './kind';
+import type { ImportKind, ImportRequest, OnProgress, Reading, Writer } from './kind';
 import { loadKnown } from './known';
 import { quoted, requireSmallFile } from './limits';
 import { longestReportList, type Plan, planImport } from './plan';
@@ -45,10 +45,11 @@ async function withoutRepeatedIds<Fields>(reading: Reading<Fields>): Promise<Rea
   return { ...reading, entries, badRows: badRows.sort((a, b) => a.line - b.line) };
 }
 
+type Prepared<Fields> = Plan<Fields> & { writer: Writer<Fields> };
+
 async function write<Fields extends object>(
   tx: Queries,
-  kind: ImportKind<Fields>,
-  { additions, patches, memories }: Plan<Fields>,
+  { additions, patches, memories, writer }: Prepared<Fields>,
   now: number,
   onProgress: OnProgress,
 ): Promise<void> {
@@ -60,9 +61,9 @@ async function write<Fields extends object>(
     }
   }
   await save(memories, (batch) => saveImportedRecords(tx, batch));
-  await save(additions, (batch) => kind.add(tx, batch, now));
+  await save(additions, (batch) => writer.add(tx, batch, now));
   // Last, since on PostgreSQL these lock rows that a bin's own calls may want.
-  await save(patches, (batch) => kind.change(tx, batch, now));
+  await save(patches, (batch) => writer.change(tx, batch, now));
 }
 
 /** Throws a `Refusal` if the file cannot be used at all. */
@@ -75,10 +76,17 @@ export async function readImport<Fields extends object>(
   if (entries.length + badRows.length === 0) throw new Refusal('bad_request', 'The file holds no records.');
   const isStopped = badRows.length > 0 && (!options.skipBadRows || entries.length === 0);
 
-  const planFor = async (database: Database | undefined): Promise<Plan<Fields>> =>
-    planImport(kind, entries, database ? await loadKnown(database.read, kind) : new Map(), onProgress);
+  async function planFor(database: Database | undefined): Promise<Prepared<Fields>> {
+    const plan = await planImport(
+      kind,
+      entries,
+      database ? await loadKnown(database.read, kind) : new Map(),
+      onProgress,
+    );
+    return { ...plan, writer: await kind.writerFor(database?.read, plan) };
+  }
 
-  function result(plan: Plan<Fields>, outcome: ImportReport['outcome']): ImportResult {
+  function result(plan: Prepared<Fields>, outcome: ImportReport['outcome']): ImportResult {
     const { changed, changes, ids } = plan;
     const added = plan.additions.length;
     const counts = { added, changed, unchanged: entries.length - added - changed, bad: badRows.length };
@@ -88,7 +96,7 @@ export async function readImport<Fields extends object>(
         counts,
         changes,
         badRows: badRows.slice(0, longestReportList),
-        notes: [...notes, ...plan.notes],
+        notes: [...notes, ...plan.notes, ...(plan.writer.notes ?? [])],
       },
       items: () => entries.map(({ fields }, index) => (kind.showsIds ? { id: ids[index], ...fields } : fields)),
     };
@@ -108,7 +116,7 @@ export async function readImport<Fields extends object>(
     }
     return database.write(async (tx) => {
       if (!(await claimImport(tx, kind.name, revision))) return undefined;
-      await write(tx, kind, plan, now, onProgress);
+      await write(tx, plan, now, onProgress);
       return result(plan, 'applied');
     });
   }

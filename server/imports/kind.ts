@@ -28,6 +28,20 @@ export interface Patch<Fields> {
   id: string;
   sortOrder: number | undefined;
   fields: Partial<Fields>;
+  /** What `settle` took for the stored fields, which may have moved on by the time of writing. */
+  settledOn?: Fields;
+}
+
+export interface Writes<Fields> {
+  additions: Stored<Fields>[];
+  patches: Patch<Fields>[];
+}
+
+/** Stores the records of one plan, a batch at a time. */
+export interface Writer<Fields> {
+  notes?: string[];
+  add(tx: Queries, records: Stored<Fields>[], now: number): Promise<void>;
+  change(tx: Queries, patches: Patch<Fields>[], now: number): Promise<void>;
 }
 
 export type OnProgress = (stage: 'Reading' | 'Checking' | 'Comparing' | 'Writing', done: number, total: number) => void;
@@ -39,6 +53,8 @@ export interface ImportKind<Fields extends object> {
   idPrefix: string;
   /** Whether people use the ids, so that they are worth showing. */
   showsIds: boolean;
+  /** Whether stored records have an order. If not, a new one's `sortOrder` is its place in the file. */
+  isOrdered: boolean;
   /** Throws a `Refusal` for a file that cannot be used at all. */
   read(bytes: Uint8Array, onProgress: OnProgress): Promise<Reading<Fields>>;
   /** What matches a record that has no id. Records that share it are told apart by their order. */
@@ -46,8 +62,10 @@ export interface ImportKind<Fields extends object> {
   label(fields: Fields): string;
   /** The next page of stored records, by id. */
   storedAfter(db: Queries, id: string): Promise<Stored<Fields>[]>;
-  add(tx: Queries, records: Stored<Fields>[], now: number): Promise<void>;
-  change(tx: Queries, patches: Patch<Fields>[], now: number): Promise<void>;
+  /** What to store for the fields that differ from the last import, where that is not simply what the file says. */
+  settle?(news: Partial<Fields>, lastStated: Partial<Fields>, stored: Fields): Partial<Fields>;
+  /** Called for a preview too, which may have no database. Throws a `Refusal` for writes that cannot be made. */
+  writerFor(db: Queries | undefined, writes: Writes<Fields>): Promise<Writer<Fields>>;
 }
 
 export interface ImportRequest {

@@ -1,5 +1,7 @@
 import { hash } from 'node:crypto';
 
+import { foldText } from '@recycling/contract';
+
 import type { Entry, ImportKind } from './kind';
 import type { Known } from './known';
 import { eachInTurns } from './turns';
@@ -10,6 +12,9 @@ export interface Match<Fields> {
   id: string;
   known: Known<Fields> | undefined;
 }
+
+/** A name as matching compares it. */
+export const nameKey = (name: string): string => foldText(name) || name;
 
 async function groupBy<Item>(items: Item[], keyOf: (item: Item) => string | undefined): Promise<Map<string, Item[]>> {
   const groups = new Map<string, Item[]>();

@@ -3,18 +3,16 @@ import { isDeepStrictEqual } from 'node:util';
 import type { ImportReport } from '@recycling/contract';
 
 import type { ImportedRecordRow } from '../database/tables';
-import type { Entry, ImportKind, OnProgress, Patch, Stored } from './kind';
+import type { Entry, ImportKind, OnProgress, Writes } from './kind';
 import type { Known } from './known';
 import { type Match, matchEntries, statedFields } from './match';
 import { eachInTurns } from './turns';
 
 export const longestReportList = 1000;
 
-export interface Plan<Fields> {
+export interface Plan<Fields> extends Writes<Fields> {
   /** The id of each entry. */
   ids: string[];
-  additions: Stored<Fields>[];
-  patches: Patch<Fields>[];
   memories: ImportedRecordRow[];
   changed: number;
   changes: ImportReport['changes'];
@@ -87,11 +85,12 @@ export async function planImport<Fields extends object>(
     if (hasNews)
       plan.memories.push({ kind: kind.name, id, identity, stated: JSON.stringify({ ...lastStated, ...stated }) });
     if (stored) {
-      const fields = differing(news, stored.fields);
+      const fields = differing(kind.settle?.(news, lastStated, stored.fields) ?? news, stored.fields);
       const names = Object.keys(fields) as (keyof Fields & string)[];
       const place = nextPlace();
-      const sortOrder = place === stored.sortOrder ? undefined : place;
-      if (names.length > 0 || sortOrder !== undefined) plan.patches.push({ id, sortOrder, fields });
+      const sortOrder = kind.isOrdered && place !== stored.sortOrder ? place : undefined;
+      if (names.length > 0 || sortOrder !== undefined)
+        plan.patches.push({ id, sortOrder, fields, settledOn: kind.settle && stored.fields });
       if (names.length > 0) {
         plan.changed += 1;
         list(
@@ -99,9 +98,9 @@ export async function planImport<Fields extends object>(
           names.map((name) => ({ name, from: stored.fields[name], to: fields[name] })),
         );
       }
-      if (Object.keys(differing(stated, stored.fields)).length > names.length) editedSince += 1;
+      if (Object.keys(differing(stated, stored.fields)).some((name) => !(name in news))) editedSince += 1;
     } else if (hasNews) {
-      plan.additions.push({ id, sortOrder: nextPlace(), fields: entry.fields });
+      plan.additions.push({ id, sortOrder: kind.isOrdered ? nextPlace() : index, fields: entry.fields });
       list('add', []);
     } else {
       editedSince += 1;
@@ -111,7 +110,7 @@ export async function planImport<Fields extends object>(
 
   if (plan.patches.some(({ sortOrder }) => sortOrder !== undefined))
     plan.notes.push('The order changes to that of the file.');
-  if (editedSince > 0) plan.notes.push(`Edited or deleted since the last import, and left so: ${editedSince}.`);
+  if (editedSince > 0) plan.notes.push(`Changed or deleted since the last import, and left so: ${editedSince}.`);
   plan.notes.push(...(await twinWarnings(kind, matches, known)));
   return plan;
 }

@@ -41,14 +41,17 @@ export function insertRows<Table extends keyof Tables>(
   return runForRows(tx, rows, (columns, values) => `insert into ${table} (${columns}) values ${values} ${onConflict}`);
 }
 
-/** Sets the columns that each patch names. */
+/** Sets the columns that each patch names: to its value, or to the SQL that `formulas` has for that column. */
 export function patchRows<Table extends keyof Tables>(
   tx: Queries,
   table: Table,
   patches: RowPatch<Tables[Table]>[],
+  formulas: Record<string, string> = {},
 ): Promise<void> {
   return runForRows(tx, patches, (columns, values) => {
-    const settings = columns.filter((column) => column !== '"id"').map((column) => `${column} = patch.${column}`);
+    const settings = columns
+      .filter((column) => column !== '"id"')
+      .map((column) => `${column} = ${formulas[column.slice(1, -1)] ?? `patch.${column}`}`);
     // PostgreSQL takes parameters for text, unless a row of nulls tells it each column's type.
     const types = columns.map((column) => `(select ${column} from ${table} where false)`);
     // Without the "in", SQLite reads the whole table for every batch.

@@ -12,7 +12,7 @@ import {
 import { binsAfter, patchBins } from '../../models/binImports';
 import { addBins } from '../../models/bins';
 import { joinCategories, splitCategories } from '../../rules/categoryList';
-import type { ImportKind } from '../kind';
+import type { ImportKind, Writer } from '../kind';
 import { checked, readOption, wordReader, yesOrNo } from '../tables/cells';
 import { type Cells, readTable, type TableShape } from '../tables/table';
 import { categoryHeaders, categoryWords, readCategories } from './categoryWords';
@@ -104,11 +104,40 @@ function binTable(options: ImportOptions, cityCenter: Position): TableShape<Colu
   };
 }
 
+const writer: Writer<BinFields> = {
+  add: (tx, bins, now) =>
+    addBins(
+      tx,
+      bins.map(({ id, sortOrder, fields }) => ({
+        id,
+        sortOrder,
+        ...fields,
+        categories: joinCategories(fields.categories),
+        keyHash: null,
+        lastSeenAt: null,
+        retiredAt: null,
+        updatedAt: now,
+      })),
+    ),
+  change: (tx, patches, now) =>
+    patchBins(
+      tx,
+      patches.map(({ id, sortOrder, fields }) => ({
+        id,
+        sortOrder,
+        ...fields,
+        categories: fields.categories && joinCategories(fields.categories),
+        updatedAt: Object.keys(fields).length > 0 ? now : undefined,
+      })),
+    ),
+};
+
 export function binsKind(options: ImportOptions, cityCenter: Position): ImportKind<BinFields> {
   return {
     name: 'bins',
     idPrefix: 'b',
     showsIds: true,
+    isOrdered: true,
     read: (bytes, onProgress) => readTable(bytes, options, binTable(options, cityCenter), onProgress),
     // To about a metre, since a spreadsheet drops the last digits of a long number.
     identity: ({ name, lat, lon }) => `${foldText(name)}@${lat.toFixed(5)},${lon.toFixed(5)}`,
@@ -120,30 +149,6 @@ export function binsKind(options: ImportOptions, cityCenter: Position): ImportKi
         sortOrder,
         fields: { name, address, lat, lon, categories: splitCategories(categories), status },
       })),
-    add: (tx, bins, now) =>
-      addBins(
-        tx,
-        bins.map(({ id, sortOrder, fields }) => ({
-          id,
-          sortOrder,
-          ...fields,
-          categories: joinCategories(fields.categories),
-          keyHash: null,
-          lastSeenAt: null,
-          retiredAt: null,
-          updatedAt: now,
-        })),
-      ),
-    change: (tx, patches, now) =>
-      patchBins(
-        tx,
-        patches.map(({ id, sortOrder, fields }) => ({
-          id,
-          sortOrder,
-          ...fields,
-          categories: fields.categories && joinCategories(fields.categories),
-          updatedAt: Object.keys(fields).length > 0 ? now : undefined,
-        })),
-      ),
+    writerFor: async () => writer,
   };
 }

@@ -1,8 +1,9 @@
-import { type Category, foldText, type GuideFields, guideFieldsSchema, type ImportOptions } from '@recycling/contract';
+import { type Category, type GuideFields, guideFieldsSchema, type ImportOptions } from '@recycling/contract';
 
 import { addGuideEntries, guideEntriesAfter, patchGuideEntries } from '../../models/guide';
-import type { ImportKind } from '../kind';
+import type { ImportKind, Writer } from '../kind';
 import { quoted } from '../limits';
+import { nameKey } from '../match';
 import { BadRow, checked, readOption, wordReader } from '../tables/cells';
 import { readTable, type TableShape } from '../tables/table';
 import { categoryHeaders, readCategories } from './categoryWords';
@@ -29,7 +30,7 @@ function readCategory(text: string): Category | null {
   return category;
 }
 
-const identity = ({ item, language }: GuideFields): string => `${language} ${foldText(item) || item}`;
+const identity = ({ item, language }: GuideFields): string => `${language} ${nameKey(item)}`;
 
 function guideTable(options: ImportOptions): TableShape<keyof typeof vocabulary, GuideFields> {
   const fallback = readOption(options.language, (text) => language.read('language', text));
@@ -63,11 +64,35 @@ function guideTable(options: ImportOptions): TableShape<keyof typeof vocabulary,
   };
 }
 
+const writer: Writer<GuideFields> = {
+  add: (tx, entries) =>
+    addGuideEntries(
+      tx,
+      entries.map(({ id, sortOrder, fields }) => ({
+        id,
+        sortOrder,
+        ...fields,
+        aliases: JSON.stringify(fields.aliases),
+      })),
+    ),
+  change: (tx, patches) =>
+    patchGuideEntries(
+      tx,
+      patches.map(({ id, sortOrder, fields }) => ({
+        id,
+        sortOrder,
+        ...fields,
+        aliases: fields.aliases && JSON.stringify(fields.aliases),
+      })),
+    ),
+};
+
 export function guideKind(options: ImportOptions): ImportKind<GuideFields> {
   return {
     name: 'guide',
     idPrefix: 'g',
     showsIds: false,
+    isOrdered: true,
     read: (bytes, onProgress) => readTable(bytes, options, guideTable(options), onProgress),
     identity,
     label: ({ item, language, category }) => `${item} · ${language} · ${category ?? 'not for these bins'}`,
@@ -77,25 +102,6 @@ export function guideKind(options: ImportOptions): ImportKind<GuideFields> {
         sortOrder,
         fields: { ...row, aliases: JSON.parse(row.aliases) as string[] },
       })),
-    add: (tx, entries) =>
-      addGuideEntries(
-        tx,
-        entries.map(({ id, sortOrder, fields }) => ({
-          id,
-          sortOrder,
-          ...fields,
-          aliases: JSON.stringify(fields.aliases),
-        })),
-      ),
-    change: (tx, patches) =>
-      patchGuideEntries(
-        tx,
-        patches.map(({ id, sortOrder, fields }) => ({
-          id,
-          sortOrder,
-          ...fields,
-          aliases: fields.aliases && JSON.stringify(fields.aliases),
-        })),
-      ),
+    writerFor: async () => writer,
   };
 }

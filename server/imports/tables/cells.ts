@@ -1,10 +1,21 @@
 import type * as z from 'zod';
 
 import { Refusal } from '../../refusal';
+import type { Reading } from '../kind';
 import { quoted } from '../limits';
 import { wordKey } from './header';
 
 export class BadRow extends Error {}
+
+/** Lists a `BadRow` that `work` throws. */
+export function attempt({ badRows }: Pick<Reading<unknown>, 'badRows'>, line: number, work: () => void): void {
+  try {
+    work();
+  } catch (error) {
+    if (!(error instanceof BadRow)) throw error;
+    badRows.push({ line, message: error.message });
+  }
+}
 
 /** Returns the reader of a cell that holds one of a few words. Each meaning is also a word for itself. */
 export function wordReader<Meaning extends string>(words: Record<Meaning, string[]>): WordReader<Meaning> {

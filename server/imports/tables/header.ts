@@ -50,11 +50,14 @@ function readHeader<Column extends string>(
 export function findHeader<Column extends string>(
   allGrids: Grid[],
   vocabulary: Vocabulary<Column>,
-  { columns: named = {}, sheet }: ImportOptions,
+  { columns = {}, sheet }: ImportOptions,
   lack: (has: (column: Column) => boolean) => string | undefined,
 ): Header<Column> {
   const refuse = (message: string): Refusal => new Refusal('bad_request', message);
   const sheetNames = (grids: Grid[]): string => grids.map((grid) => quoted(grid.sheet ?? '')).join(', ');
+  const columnCalled = (name: string): string =>
+    Object.keys(vocabulary).find((column) => wordKey(column) === wordKey(name)) ?? name;
+  const named = Object.fromEntries(Object.entries(columns).map(([name, header]) => [columnCalled(name), header]));
   const stranger = Object.keys(named).find((column) => !Object.hasOwn(vocabulary, column));
   if (stranger !== undefined) {
     throw refuse(`--column cannot name ${quoted(stranger)}. It takes ${Object.keys(vocabulary).join(', ')}.`);

@@ -1,3 +1,6 @@
+import { quoted } from '../limits';
+import { BadRow } from './cells';
+
 // Nothing in a file tells one Windows code page from another. What does is whether its words come out as local ones.
 
 const latinWord = /^[A-Za-zčćđšžČĆĐŠŽéíóöúüÉÖÜ]+$/;
@@ -23,7 +26,10 @@ const probablyGarbled = /\?\p{L}|\?{3}|[æÆðèÈ]/u;
 const lostLastLetter = /\p{L}\?/u;
 
 /** An operator vouches for a file by naming a Unicode encoding, and then only what is surely garbled counts. */
-export function looksGarbled(text: string, isProse: boolean, isVouchedFor: boolean): boolean {
-  if (surelyGarbled.test(text)) return true;
-  return !isVouchedFor && (probablyGarbled.test(text) || (!isProse && lostLastLetter.test(text)));
+export function requireLegible(field: string, text: string, isProse: boolean, encoding: string | undefined): void {
+  const isVouchedFor = /^utf/i.test(encoding ?? '');
+  const isDoubtful = !isVouchedFor && (probablyGarbled.test(text) || (!isProse && lostLastLetter.test(text)));
+  if (!isDoubtful && !surelyGarbled.test(text)) return;
+  const hint = isVouchedFor ? '' : ' (utf-8 if it is right as it stands)';
+  throw new BadRow(`${field} ${quoted(text)} looks garbled. Retype it, or name the right --encoding${hint}`);
 }

@@ -2,13 +2,13 @@ import { importLimits, type ImportOptions } from '@recycling/contract';
 
 import { Refusal } from '../../refusal';
 import type { Entry, OnProgress, Reading } from '../kind';
-import { quoted, tooManyRows } from '../limits';
+import { tooManyRows } from '../limits';
 import { eachInTurns } from '../turns';
-import { BadRow } from './cells';
+import { attempt, BadRow } from './cells';
 import { delimitedGrids } from './delimited';
 import type { Grid, GridRow } from './grid';
 import { findHeader, type Header, listHeaders, type Vocabulary } from './header';
-import { looksGarbled } from './spelling';
+import { requireLegible } from './spelling';
 import { workbookGrids } from './workbook';
 
 /** A column that the file lacks is undefined, and an empty cell is "". */
@@ -38,7 +38,7 @@ function cellsOf<Column extends string>(
   row: GridRow,
   header: Header<Column>,
   prose: Column[],
-  isVouchedFor: boolean,
+  encoding: string | undefined,
 ): Cells<Column> {
   if (row.fault) throw new BadRow(row.fault);
   if (row.cells.findLastIndex(Boolean) >= header.row.cells.length) {
@@ -48,12 +48,7 @@ function cellsOf<Column extends string>(
   for (const [column, position] of header.positions) {
     const text = (cells[column] = row.cells[position] ?? '');
     if (failedFormula.test(text)) throw new BadRow(`${column} holds the spreadsheet error ${text}`);
-    if (looksGarbled(text, prose.includes(column), isVouchedFor)) {
-      const remedy = isVouchedFor
-        ? 'name the right --encoding'
-        : 'name the right --encoding (utf-8 if it is right as it stands)';
-      throw new BadRow(`${column} ${quoted(text)} looks garbled. Retype it, or ${remedy}`);
-    }
+    requireLegible(column, text, prose.includes(column), encoding);
   }
   return cells;
 }
@@ -80,27 +75,20 @@ export async function readTable<Column extends string, Fields>(
   if (unused) notes.push(`Columns not used: ${unused}. --column can name one.`);
 
   // Only the used cells are kept, and none is checked until the file is known to be within the limit.
-  const isVouchedFor = /^utf/i.test(options.encoding ?? '');
   const repeatsHeader = ({ cells }: GridRow): boolean =>
     used.every((index) => cells[index] === header.row.cells[index]);
   const reading: Reading<Fields> = { entries: [], badRows: [], notes };
   const rows: { line: number; cells: Cells<Column> }[] = [];
   const marginLines: number[] = [];
-  function attempt(line: number, work: () => void): void {
-    try {
-      work();
-    } catch (error) {
-      if (!(error instanceof BadRow)) throw error;
-      reading.badRows.push({ line, message: error.message });
-    }
-  }
 
   for await (const batch of header.grid.batches()) {
     await eachInTurns(batch.rows, (row) => {
       if (row.line <= header.row.line || repeatsHeader(row)) return;
       if (isOnlyMargin(row, used)) return void marginLines.push(row.line);
       if (rows.length + reading.badRows.length === importLimits.rows) throw tooManyRows();
-      attempt(row.line, () => rows.push({ line: row.line, cells: cellsOf(row, header, shape.prose, isVouchedFor) }));
+      attempt(reading, row.line, () =>
+        rows.push({ line: row.line, cells: cellsOf(row, header, shape.prose, options.encoding) }),
+      );
     });
     onProgress('Reading', batch.share, 1);
   }
@@ -110,7 +98,7 @@ export async function readTable<Column extends string, Fields>(
     );
   }
   await eachInTurns(rows, ({ line, cells }, index) => {
-    attempt(line, () => reading.entries.push({ line, ...shape.readRow(cells, line) }));
+    attempt(reading, line, () => reading.entries.push({ line, ...shape.readRow(cells, line) }));
     onProgress('Checking', index + 1, rows.length);
   });
   return reading;
