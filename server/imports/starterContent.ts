@@ -4,7 +4,10 @@ import { packagePath } from '../config/paths';
 import type { Database } from '../database/database';
 import { importRevision } from '../models/imports';
 
-const starterFiles = [['guide', 'content/guide.csv']] as const;
+const starterFiles = [
+  ['guide', 'content/guide.csv'],
+  ['episodes', 'content/episodes.json'],
+] as const;
 
 /**
  * Each file is the first import of its kind. The transaction that writes it also records that, so it is loaded whole

@@ -2,6 +2,7 @@ import { calls, hubPath } from '@recycling/contract';
 import compression from 'compression';
 import express, { type Express, type Router } from 'express';
 
+import { packagePath } from '../config/paths';
 import type { Context } from '../context';
 import { negotiation } from '../hub/protocol';
 import { createGates } from '../middleware/access';
@@ -36,6 +37,7 @@ export function createApp(context: Context, demo?: Router): Express {
   let description: unknown;
   app.get('/openapi.json', (_request, response) => response.json((description ??= openApiDocument(calls))));
   app.use('/app', webBuild('app', ['_expo', 'assets']));
+  app.use('/pictures', express.static(packagePath('content/pictures'), { maxAge: '1d' }));
   app.get('/', (_request, response) => response.redirect('/app/'));
 
   app.use(() => {
