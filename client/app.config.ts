@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const appId = process.env.APP_ID ?? 'ba.prijedor.recycling';
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
 
 const config: ExpoConfig = {
   name: 'Recycling Rewards',
@@ -31,6 +32,7 @@ const config: ExpoConfig = {
   // Set by the web export alone, since it would also move a native build's assets.
   experiments: { baseUrl: process.env.WEB_BASE_URL },
   plugins: [
+    ['react-native-maps', { androidGoogleMapsApiKey }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     ['expo-notifications', { icon: './assets/mark.png', color: '#15803D' }],
     [
@@ -43,7 +45,11 @@ const config: ExpoConfig = {
       },
     ],
   ],
-  extra: { serverUrl: process.env.SERVER_URL },
+  extra: {
+    serverUrl: process.env.SERVER_URL,
+    hasMapsKey: Boolean(androidGoogleMapsApiKey),
+    sentryDsn: process.env.SENTRY_DSN,
+  },
 };
 
 export default config;

@@ -4,6 +4,10 @@ process.env.TZ = 'Europe/Sarajevo';
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
+  transformIgnorePatterns: require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns.map((pattern) =>
+    // These come as ES modules alone.
+    pattern.replace('(?!(', '(?!(supercluster|kdbush|'),
+  ),
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/build'],
 });

@@ -9,7 +9,15 @@ const unused = [
   [/\/react-native-qrcode-svg\//, /\/LogoSVG$/],
   // This one import would bring in every component of react-native-web.
   [/\/stack\/.*\/InteractionManager\.js$/, /^react-native$/, 'web'],
+  [/\/@sentry\//, /^@sentry-internal\/(replay|replay-canvas|feedback)$/],
+  [
+    /\/@sentry\/core\/.*\/index\.js$/,
+    /\/(mcp-server|openai|anthropic-ai|google-genai|langchain|langgraph|vercel-ai)\//,
+  ],
 ];
+
+// A build with no DSN never starts Sentry, and carries none of it.
+if (!process.env.SENTRY_DSN) unused.push([/\/crashReports\.ts$/, /^@sentry\/react-native$/]);
 
 // These single-file builds minify far better than the same code in modules.
 const webBuilds = {

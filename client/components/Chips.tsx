@@ -23,7 +23,7 @@ export function Chips<Value>({ label, options, value, onChange }: Props<Value>):
         const isChosen = option.value === value;
         return (
           <Tappable
-            key={option.label}
+            key={String(option.value)}
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}

@@ -2,6 +2,8 @@ import { t } from 'i18next';
 import { Component, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { reportCrash } from '@/device/crashReports';
+
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
@@ -12,6 +14,10 @@ export class CrashGuard extends Component<{ children: ReactNode }, { hasCrashed:
 
   static getDerivedStateFromError(): { hasCrashed: boolean } {
     return { hasCrashed: true };
+  }
+
+  override componentDidCatch(error: unknown): void {
+    reportCrash(error);
   }
 
   // Only a reload makes a browser fetch a screen's code again.

@@ -1,2 +1,6 @@
 // Hermes has no plural rules of its own.
 import 'intl-pluralrules';
+
+import { startCrashReports } from './crashReports';
+
+startCrashReports();

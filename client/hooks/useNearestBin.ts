@@ -1,11 +1,10 @@
 import type { Bin, Category } from '@recycling/contract';
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { readPositionIfAllowed } from '@/device/location';
 import { nearestWorkingBin } from '@/rules/nearestBin';
 import { binsQuery, cityQuery } from '@/services/cityService';
 
+import { usePosition } from './usePosition';
 import { useRead } from './useRead';
 
 export interface BinAdvice {
@@ -21,7 +20,7 @@ export interface BinAdvice {
 export function useNearestBin(category: Category, refusingBinId?: string): BinAdvice | undefined {
   const bins = useRead(binsQuery).data?.items;
   const centre = useRead(cityQuery).data?.center;
-  const { data: position } = useQuery({ queryKey: ['position'], queryFn: readPositionIfAllowed });
+  const { position } = usePosition();
 
   return useMemo(() => {
     const refusingBin = bins?.find(({ id }) => id === refusingBinId);

@@ -8,6 +8,7 @@ import { lazyScreen } from './lazyScreen';
 import type { TabRoutes } from './routes';
 import { TabBar, tabOptions } from './TabBar';
 
+const BinMapScreen = lazyScreen(async () => (await import('@/screens/BinMapScreen')).BinMapScreen);
 const LearnScreen = lazyScreen(async () => (await import('@/screens/LearnScreen')).LearnScreen);
 const RewardsScreen = lazyScreen(async () => (await import('@/screens/RewardsScreen')).RewardsScreen);
 const SettingsScreen = lazyScreen(async () => (await import('@/screens/SettingsScreen')).SettingsScreen);
@@ -19,6 +20,7 @@ export function Tabs(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Home" component={HomeScreen} options={tabOptions(t('home.tab'), 'home', 'home-outline')} />
+      <Tab.Screen name="BinMap" component={BinMapScreen} options={tabOptions(t('map.tab'), 'map', 'map-outline')} />
       <Tab.Screen
         name="Learn"
         component={LearnScreen}

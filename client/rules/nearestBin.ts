@@ -3,7 +3,7 @@ import type { Bin, Category, Position } from '@recycling/contract';
 const metresPerDegree = 111_195;
 
 /** As the crow flies. Treating the earth as flat is exact enough within one city. */
-function metresBetween(a: Position, b: Position): number {
+export function metresBetween(a: Position, b: Position): number {
   const eastward = (a.lon - b.lon) * Math.cos(((a.lat + b.lat) / 2) * (Math.PI / 180));
   return Math.hypot(a.lat - b.lat, eastward) * metresPerDegree;
 }

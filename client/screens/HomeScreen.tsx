@@ -11,7 +11,9 @@ import { BalanceCard } from '@/components/home/BalanceCard';
 import { BandCard } from '@/components/home/BandCard';
 import { Greeting } from '@/components/home/Greeting';
 import { ReceiptRow } from '@/components/home/ReceiptRow';
+import { IconSquare } from '@/components/IconSquare';
 import { Loaded } from '@/components/Loaded';
+import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { TileGrid } from '@/components/TileGrid';
@@ -32,6 +34,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
 
   const { user, household } = account.data;
   const openCode = (codeId: string): void => navigation.navigate('CodeView', { codeId });
+  const openProgress = (): void => navigation.navigate('Progress');
   const count = codes.data?.length ?? 0;
   const empty =
     household.lastActiveWeek === null ? (
@@ -47,7 +50,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
   return (
     <Screen reads={[account, codes, band]}>
       <Greeting userName={user.displayName} householdName={household.name} />
-      <BalanceCard points={household.points} streakWeeks={household.currentStreakWeeks} />
+      <BalanceCard points={household.points} streakWeeks={household.currentStreakWeeks} onPress={openProgress} />
       <TileGrid>
         <ActionTile
           label={t('codes.new')}
@@ -55,12 +58,7 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
           tone={solidGreen}
           onPress={() => navigation.navigate('NewCode')}
         />
-        <ActionTile
-          label={t('codes.history')}
-          icon="time"
-          tone={tones.info}
-          onPress={() => navigation.navigate('CodesHistory')}
-        />
+        <ActionTile label={t('map.title')} icon="map" tone={tones.info} onPress={() => navigation.navigate('BinMap')} />
       </TileGrid>
       {receipts.map((receipt) => (
         <ReceiptRow key={receipt.codeId} receipt={receipt} onPress={() => openCode(receipt.codeId)} />
@@ -80,9 +78,15 @@ export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
             )
           }
         </Loaded>
+        <Row
+          isCard
+          title={t('codes.history')}
+          leading={<IconSquare icon="time" tone={tones.neutral} />}
+          onPress={() => navigation.navigate('CodesHistory')}
+        />
       </Section>
       <Section title={t('band.title')}>
-        <Loaded read={band}>{(data) => <BandCard band={data.band} />}</Loaded>
+        <Loaded read={band}>{(data) => <BandCard band={data.band} onPress={openProgress} />}</Loaded>
       </Section>
     </Screen>
   );

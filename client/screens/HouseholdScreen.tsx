@@ -1,10 +1,12 @@
 import { limits, palette, tones } from '@recycling/contract';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
 import { IconSquare } from '@/components/IconSquare';
 import { Pill } from '@/components/Pill';
 import { Row } from '@/components/Row';
@@ -13,16 +15,32 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { space } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
+import { useJoinCodeSharing } from '@/hooks/useHandOff';
 import { useRoom } from '@/hooks/useRoom';
 import type { StackProps } from '@/navigation/routes';
+
+import {
+  DeleteDialog,
+  HandOverDialog,
+  LeaveDialog,
+  type Member,
+  RegenerateDialog,
+  RemoveDialog,
+} from './household/HouseholdDialogs';
 
 export function HouseholdScreen({ navigation }: StackProps<'Household'>): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const isTight = useRoom() === 'tight';
+  const share = useJoinCodeSharing();
+  const [asking, setAsking] = useState<'regenerate' | 'handOver' | 'leave' | 'delete' | Member>();
   if (!account.data?.household) return null;
 
   const { user, household } = account.data;
+  const isOwner = household.ownerId === user.id;
+  const others = household.members.filter(({ id }) => id !== user.id);
+  const wayOut = isOwner ? 'delete' : 'leave';
+  const dialog = { household, onClose: () => setAsking(undefined) };
   const count = t('common.outOf', { used: household.members.length, most: limits.members });
   return (
     <Screen title={household.name} onBack={navigation.goBack} reads={[account]}>
@@ -34,25 +52,62 @@ export function HouseholdScreen({ navigation }: StackProps<'Household'>): ReactN
         <AppText variant="hint" centered>
           {t('household.codeHint')}
         </AppText>
+        <View style={styles.actions}>
+          <Button icon="share-social" label={t('household.share')} onPress={() => share(household)} />
+          {isOwner && <Button look="link" label={t('household.regenerate')} onPress={() => setAsking('regenerate')} />}
+        </View>
       </Card>
       <Section title={t('household.members')} aside={<AppText variant="hint">{count}</AppText>}>
         <RowGroup>
-          {household.members.map(({ id, displayName, role }) => (
+          {household.members.map((member) => (
             <Row
-              key={id}
-              title={displayName}
-              hint={id === user.id ? t('household.you') : undefined}
+              key={member.id}
+              title={member.displayName}
+              hint={member.id === user.id ? t('household.you') : undefined}
               leading={<IconSquare icon="person" tone={tones.neutral} />}
-              trailing={role === 'owner' && <Pill label={t('household.owner')} tone={tones.good} />}
+              trailing={member.role === 'owner' && <Pill label={t('household.owner')} tone={tones.good} />}
+              action={
+                isOwner &&
+                member.id !== user.id && (
+                  <IconButton
+                    icon="person-remove-outline"
+                    color={tones.danger.ink}
+                    label={t('household.removeNamed', { name: member.displayName })}
+                    onPress={() => setAsking(member)}
+                  />
+                )
+              }
             />
           ))}
         </RowGroup>
       </Section>
+      <RowGroup>
+        {isOwner && others.length > 0 && (
+          <Row
+            title={t('household.handOver')}
+            hint={t('household.handOverHint')}
+            leading={<IconSquare icon="swap-horizontal" tone={tones.info} />}
+            onPress={() => setAsking('handOver')}
+          />
+        )}
+        <Row
+          title={t(`household.${wayOut}`)}
+          titleColor={tones.danger.ink}
+          leading={<IconSquare icon={isOwner ? 'trash' : 'exit'} tone={tones.danger} />}
+          onPress={() => setAsking(wayOut)}
+        />
+      </RowGroup>
+      {asking === 'regenerate' && <RegenerateDialog {...dialog} />}
+      {asking === 'handOver' && <HandOverDialog {...dialog} others={others} />}
+      {asking === 'leave' && <LeaveDialog {...dialog} userId={user.id} />}
+      {asking === 'delete' && <DeleteDialog {...dialog} />}
+      {typeof asking === 'object' && <RemoveDialog {...dialog} member={asking} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  invitation: { alignItems: 'center', gap: space.small, paddingVertical: space.section },
+  invitation: { alignItems: 'center', gap: space.small, paddingTop: space.section },
+  actions: { alignSelf: 'stretch', gap: space.tiny, marginTop: space.small },
   code: { letterSpacing: 3 },
 });

@@ -1,5 +1,5 @@
 import { householdNameSchema, limits, palette, typedCodeSchema } from '@recycling/contract';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
@@ -10,9 +10,11 @@ import { NeedsConnection } from '@/components/NeedsConnection';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { useHouseholdCreation, useHouseholdJoining, useSignOut } from '@/hooks/useAccount';
+import { useAccount, useHouseholdCreation, useHouseholdJoining, useSignOut } from '@/hooks/useAccount';
 import { useField } from '@/hooks/useField';
 import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { DeleteAccountDialog } from './settings/DeleteAccountDialog';
 
 function CreateForm(): ReactElement {
   const { t } = useTranslation();
@@ -67,6 +69,8 @@ function JoinForm(): ReactElement {
 export function HouseholdSetupScreen(): ReactElement {
   const { t } = useTranslation();
   const signOut = useSignOut();
+  const { data: account } = useAccount();
+  const [isDeleting, setIsDeleting] = useState(false);
   return (
     <Screen title={t('household.setupTitle')}>
       <NeedsConnection />
@@ -78,6 +82,8 @@ export function HouseholdSetupScreen(): ReactElement {
         <JoinForm />
       </Section>
       <Button look="link" label={t('settings.signOut')} onPress={signOut} />
+      <Button look="dangerLink" label={t('settings.delete')} onPress={() => setIsDeleting(true)} />
+      {isDeleting && account && <DeleteAccountDialog account={account} onClose={() => setIsDeleting(false)} />}
     </Screen>
   );
 }

@@ -1,8 +1,11 @@
-import { tones } from '@recycling/contract';
+import { palette, tones } from '@recycling/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { Icon } from '@/components/Icon';
 import { IconSquare } from '@/components/IconSquare';
 import { LanguageChips } from '@/components/LanguageChips';
 import { Row } from '@/components/Row';
@@ -15,16 +18,21 @@ import { useNotificationSetting } from '@/hooks/useNotifications';
 import type { TabProps } from '@/navigation/routes';
 import { choosePreference } from '@/store/preferences';
 
+import { DeleteAccountDialog } from './settings/DeleteAccountDialog';
+import { RenameDialog } from './settings/RenameDialog';
+
 export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
-  const { data: account } = useAccount();
+  const read = useAccount();
+  const account = read.data;
   const notifications = useNotificationSetting();
   const signOut = useSignOut();
-  const [isAsking, setIsAsking] = useState(false);
+  const [asking, setAsking] = useState<'name' | 'signOut' | 'delete'>();
+  const close = (): void => setAsking(undefined);
   if (!account?.household) return null;
 
   return (
-    <Screen title={t('settings.title')}>
+    <Screen title={t('settings.title')} reads={[read]}>
       <RowGroup>
         <Row
           title={t('household.title')}
@@ -49,22 +57,39 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode 
             title={account.user.displayName}
             hint={account.user.email}
             leading={<IconSquare icon="person" tone={tones.info} />}
+            trailing={<Icon name="pencil" color={palette.hint} size={18} />}
+            aria-label={`${t('settings.rename')}: ${account.user.displayName}, ${account.user.email}`}
+            onPress={() => setAsking('name')}
           />
           <Row
             title={t('settings.signOut')}
             leading={<IconSquare icon="log-out" tone={tones.neutral} />}
-            onPress={() => setIsAsking(true)}
+            onPress={() => setAsking('signOut')}
+          />
+          <Row
+            title={t('settings.delete')}
+            titleColor={tones.danger.ink}
+            leading={<IconSquare icon="trash" tone={tones.danger} />}
+            onPress={() => setAsking('delete')}
           />
         </RowGroup>
       </Section>
-      {isAsking && (
+      <Section title={t('settings.data')}>
+        <Card>
+          <AppText variant="hint">{t('settings.dataKept')}</AppText>
+          <AppText variant="hint">{t('settings.dataLocation')}</AppText>
+        </Card>
+      </Section>
+      {asking === 'name' && <RenameDialog current={account.user.displayName} onClose={close} />}
+      {asking === 'delete' && <DeleteAccountDialog account={account} onClose={close} />}
+      {asking === 'signOut' && (
         <ConfirmDialog
           title={t('settings.signOutQuestion')}
           message={t('settings.signOutWarning')}
           confirmLabel={t('settings.signOut')}
           dismissLabel={t('settings.stay')}
           onConfirm={signOut}
-          onDismiss={() => setIsAsking(false)}
+          onDismiss={close}
         />
       )}
     </Screen>

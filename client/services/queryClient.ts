@@ -5,6 +5,7 @@ import type * as z from 'zod';
 import { failedWith } from '@/api/CallFailure';
 import { keep, readKept } from '@/device/keptValue';
 import { notifications } from '@/device/notifications';
+import { shareSheet } from '@/device/shareSheet';
 import { shelf } from '@/device/shelf';
 import { useScans } from '@/store/scans';
 import { useSession } from '@/store/session';
@@ -40,10 +41,11 @@ export async function refreshHousehold(): Promise<void> {
   await queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'city' });
 }
 
-function forgetScans(): void {
+function forgetHousehold(): void {
   useScans.setState({ refusal: null });
   notifications.setReminders([]);
   notifications.clearTray();
+  shareSheet.forget();
 }
 
 let householdId: string | undefined;
@@ -52,7 +54,7 @@ function followHousehold({ household }: Account): void {
   if (householdId !== undefined && householdId !== household?.id) {
     shelf.removeUnder(shelfKey(['household']));
     queryClient.removeQueries({ queryKey: ['household'] });
-    forgetScans();
+    forgetHousehold();
   }
   householdId = household?.id;
 }
@@ -78,5 +80,5 @@ useSession.subscribe(() => {
   householdId = undefined;
   queryClient.clear();
   shelf.removeUnder('cache/');
-  forgetScans();
+  forgetHousehold();
 });

@@ -10,6 +10,9 @@ const freshPhone = () => ({
   secrets: new Map<string, string>(),
   tray: [] as NotificationRequestInput[],
   scheduled: [] as NotificationRequestInput[],
+  files: new Map<string, string>(),
+  clipboard: '',
+  position: null as { latitude: number; longitude: number } | null,
   tapNotification: (_response: unknown): void => {},
   changeNetwork: (_state: { isConnected: boolean }): void => {},
 });
@@ -50,9 +53,36 @@ export const haptics = {
 };
 
 export const location = {
-  getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
+  getForegroundPermissionsAsync: jest.fn(async () => ({
+    granted: phone.position !== null,
+    status: phone.position ? 'granted' : 'denied',
+  })),
   requestForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(async () => ({ coords: phone.position })),
 };
+
+export const fileSystem = {
+  Paths: { cache: 'file:///cache' },
+  File: class {
+    readonly uri: string;
+    constructor(...parts: string[]) {
+      this.uri = parts.join('/');
+    }
+    get exists(): boolean {
+      return phone.files.has(this.uri);
+    }
+    write(text: string): void {
+      phone.files.set(this.uri, text);
+    }
+    delete(): void {
+      phone.files.delete(this.uri);
+    }
+  },
+};
+
+export const sharing = { isAvailableAsync: jest.fn(async () => true), shareAsync: jest.fn(async () => {}) };
+
+export const clipboard = { setStringAsync: jest.fn(async (text: string) => Boolean((phone.clipboard = text))) };
 
 export const network = {
   getNetworkStateAsync: jest.fn(async () => ({ isConnected: true })),

@@ -8,19 +8,29 @@ import { greenGlow, radius, space } from '@/constants/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Pill } from '../Pill';
+import { Tappable } from '../Tappable';
 
 const onDeepGreen = { ink: palette.onGreen, tint: tones.good.ink };
 
-export function BalanceCard({ points, streakWeeks }: { points: number; streakWeeks: number }): ReactElement {
+interface Props {
+  points: number;
+  streakWeeks: number;
+  onPress: () => void;
+}
+
+export function BalanceCard({ points, streakWeeks, onPress }: Props): ReactElement {
   const { t, i18n } = useTranslation();
   return (
-    <View style={styles.card}>
+    <Tappable onPress={onPress} style={styles.card}>
       <View style={styles.watermark}>
         <Icon name="leaf" color={palette.brightGreen} size={112} />
       </View>
-      <AppText variant="label" color={palette.onGreen}>
-        {t('home.balance')}
-      </AppText>
+      <View style={styles.heading}>
+        <AppText variant="label" color={palette.onGreen} style={styles.name}>
+          {t('home.balance')}
+        </AppText>
+        <Icon name="chevron-forward" color={palette.onGreen} size={18} />
+      </View>
       <AppText variant="figure" color={palette.onGreen} style={styles.figure}>
         {points.toLocaleString(i18n.language)}
         <AppText variant="section" color={palette.onGreen}>
@@ -32,7 +42,7 @@ export function BalanceCard({ points, streakWeeks }: { points: number; streakWee
         tone={onDeepGreen}
         label={t('home.streak', { count: streakWeeks })}
       />
-    </View>
+    </Tappable>
   );
 }
 
@@ -46,5 +56,7 @@ const styles = StyleSheet.create({
     boxShadow: greenGlow,
   },
   watermark: { position: 'absolute', right: space.inset, bottom: space.inset, opacity: 0.18 },
+  heading: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1 },
   figure: { marginBottom: space.small },
 });

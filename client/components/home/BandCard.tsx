@@ -7,11 +7,13 @@ import { radius, space } from '@/constants/theme';
 
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
 
-export function BandCard({ band }: { band: Band }): ReactElement {
+export function BandCard({ band, onPress }: { band: Band; onPress?: () => void }): ReactElement {
   const { t } = useTranslation();
   const reached = bandSchema.options.indexOf(band);
-  return (
+  const card = (
     <Card style={styles.card}>
       <View aria-hidden style={styles.steps}>
         {bandSchema.options.map((step, index) => (
@@ -22,8 +24,10 @@ export function BandCard({ band }: { band: Band }): ReactElement {
         <AppText variant="strong">{t(`band.${band}.name`)}</AppText>
         <AppText variant="hint">{t(`band.${band}.hint`)}</AppText>
       </View>
+      {onPress && <Icon name="chevron-forward" color={palette.hint} size={18} />}
     </Card>
   );
+  return onPress ? <Tappable onPress={onPress}>{card}</Tappable> : card;
 }
 
 const styles = StyleSheet.create({

@@ -12,6 +12,9 @@ export const errors = {
     not_found: 'This no longer exists.',
     out_of_stock: 'Out of stock: the last one has just gone. No points were spent.',
     insufficient_points: 'Your household no longer has enough points for this.',
+    owner_only: "Only the household's owner can do this.",
+    owner_cannot_leave: 'You now own this household. Hand it over before you leave.',
+    owner_has_members: 'Your household has other members. Choose what becomes of it.',
     household_full: 'That household is full: it has {{members}} members.',
     code_limit: 'Limit reached: your household already has {{activeCodes}} active codes. Use or cancel one first.',
     daily_code_limit:

@@ -8,6 +8,7 @@ import { guide } from './guide';
 import { home } from './home';
 import { household } from './household';
 import { learning } from './learning';
+import { map } from './map';
 import { progress } from './progress';
 import { receipt } from './receipt';
 import { rewards } from './rewards';
@@ -26,6 +27,7 @@ export const en = {
   home,
   household,
   learning,
+  map,
   progress,
   receipt,
   rewards,

@@ -9,4 +9,25 @@ export const settings = {
   signOutQuestion: 'Sign out of this phone?',
   signOutWarning: 'Codes saved on this phone are removed. Your household keeps its codes and points.',
   stay: 'Stay',
+  cancel: 'Cancel',
+  save: 'Save',
+  name: 'Display name',
+  nameInvalid: 'Use 1 to 64 characters.',
+  rename: 'Change your name',
+  renameHint: 'Your household sees this name, and never your e-mail address.',
+  delete: 'Delete account',
+  deleteQuestion: 'Delete your account?',
+  deleteWarning: {
+    none: 'Your e-mail address, name and quiz results are erased for good.',
+    member:
+      'Your e-mail address, name and quiz results are erased for good. The household keeps its points and history.',
+    alone: 'Your account is erased for good, and so is your household with its points, codes and vouchers.',
+    owner: 'Your account is erased for good. Others are in your household, so choose what becomes of it.',
+  },
+  deleteForEveryone: 'Delete it for everyone',
+  deleted: 'Your account has been deleted.',
+  data: 'Your data',
+  dataKept:
+    "The city's server keeps your e-mail address, display name, household, codes, disposals, points, watched episodes, quiz results and vouchers.",
+  dataLocation: 'Your location never leaves this phone. Other households see nothing of yours.',
 };

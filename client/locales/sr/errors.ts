@@ -14,6 +14,9 @@ export const errors = {
     not_found: 'Ovo više ne postoji.',
     out_of_stock: 'Nema na stanju: posljednji primjerak je upravo preuzet. Bodovi nisu potrošeni.',
     insufficient_points: 'Domaćinstvo više nema dovoljno bodova za ovo.',
+    owner_only: 'Ovo može samo vlasnik domaćinstva.',
+    owner_cannot_leave: 'Sada ste vlasnik ovog domaćinstva. Predajte ga prije nego što ga napustite.',
+    owner_has_members: 'Domaćinstvo ima još članova. Izaberite šta će biti s njim.',
     household_full: 'To domaćinstvo je popunjeno: ima {{members}} članova.',
     code_limit:
       'Dostignut je limit: domaćinstvo već ima {{activeCodes}} aktivnih kodova. Prvo iskoristite ili otkažite jedan.',

@@ -1,0 +1,71 @@
+import { type Bin, type Position, prijedor } from '@recycling/contract';
+import { useEffect, useMemo, useState } from 'react';
+
+import { type Area, areaAround, areaOf, isOnePlace, nearestFirst, openingArea } from '@/rules/binMap';
+import { createBinSearch } from '@/rules/binSearch';
+import { binsQuery, cityQuery } from '@/services/cityService';
+
+import { usePosition } from './usePosition';
+import { type Read, useRead } from './useRead';
+
+/** A bin's status changes with no hub event, so the list is fetched again while it is watched. */
+export function useBins(isWatched: boolean): Read<Bin[]> {
+  const read = useRead({ ...binsQuery, enabled: isWatched, refetchInterval: binsQuery.staleTime });
+  return { ...read, data: read.data?.items };
+}
+
+export function useBinSearch(bins: Bin[], query: string, position: Position | null | undefined): Bin[] {
+  const ordered = useMemo(() => (position ? nearestFirst(bins, position) : bins), [bins, position]);
+  const isSearching = query !== '';
+  const search = useMemo(() => (isSearching ? createBinSearch(ordered) : undefined), [ordered, isSearching]);
+  return useMemo(() => search?.(query) ?? ordered, [search, query, ordered]);
+}
+
+export interface MapState {
+  centre: Position;
+  position: Position | null | undefined;
+  area: Area;
+  /** Counts requests for an area, so that asking for the same one moves the map back to it. */
+  move: number;
+  chosen: Bin[];
+  /** Opens the bins of a marker, or zooms in on them if they are spread out. */
+  open: (bins: Bin[]) => void;
+  goTo: (bin: Bin) => void;
+  close: () => void;
+  locate: () => void;
+}
+
+export function useMapState(bins: Bin[]): MapState {
+  const centre = useRead(cityQuery).data?.center ?? prijedor;
+  const { position, ask } = usePosition();
+  const [view, setView] = useState<{ area?: Area; move: number }>({ move: 0 });
+  const [chosenIds, setChosenIds] = useState(new Set<string>());
+  useEffect(() => void ask(false), [ask]);
+
+  // Kept stable, since a new `open` makes the phone's map cluster every bin again.
+  const actions = useMemo(() => {
+    const show = (area?: Area): void => setView(({ move }) => ({ area, move: move + 1 }));
+    const choose = (some: Bin[]): void => setChosenIds(new Set(some.map(({ id }) => id)));
+    return {
+      open(some: Bin[]): void {
+        if (isOnePlace(some)) return choose(some);
+        choose([]);
+        show(areaOf(some));
+      },
+      goTo(bin: Bin): void {
+        choose([bin]);
+        show(areaAround(bin));
+      },
+      close: (): void => choose([]),
+      locate(): void {
+        choose([]);
+        show();
+        ask(true);
+      },
+    };
+  }, [ask]);
+
+  const opening = useMemo(() => openingArea(bins, centre, position), [bins, centre, position]);
+  const chosen = useMemo(() => bins.filter(({ id }) => chosenIds.has(id)), [bins, chosenIds]);
+  return { centre, position, area: view.area ?? opening, move: view.move, chosen, ...actions };
+}

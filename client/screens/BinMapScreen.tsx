@@ -1,0 +1,129 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { Bin } from '@recycling/contract';
+import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Field } from '@/components/Field';
+import { FreshnessNotice } from '@/components/FreshnessNotice';
+import { Loaded } from '@/components/Loaded';
+import { BinList } from '@/components/map/BinList';
+import { BinMap } from '@/components/map/BinMap';
+import { ChosenBins } from '@/components/map/ChosenBins';
+import { MapLegend } from '@/components/map/MapLegend';
+import { Notice } from '@/components/Notice';
+import { PullToRefresh } from '@/components/PullToRefresh';
+import { Screen } from '@/components/Screen';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { cardSurface, pageColumn, space } from '@/constants/theme';
+import { canDrawMap } from '@/device/maps';
+import { type MapState, useBins, useBinSearch, useMapState } from '@/hooks/useBins';
+import { useDirections } from '@/hooks/useHandOff';
+import type { Read } from '@/hooks/useRead';
+
+function MapPane({ bins, map, notice }: { bins: Bin[]; map: MapState; notice: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const showDirections = useDirections();
+  const isOpen = map.chosen.length > 0;
+  return (
+    <>
+      <ScrollView contentContainerStyle={styles.pane} style={styles.fill}>
+        {notice}
+        {!isOpen && map.position === null && <Notice tone="info" icon="location" text={t('map.noLocation')} />}
+        <View style={[styles.map, !isOpen && styles.roomy]}>
+          <BinMap bins={bins} {...map} />
+        </View>
+        {!isOpen && (
+          <View style={styles.spaced}>
+            <MapLegend />
+          </View>
+        )}
+      </ScrollView>
+      {isOpen && <ChosenBins bins={map.chosen} from={map.position} onDirections={showDirections} onClose={map.close} />}
+    </>
+  );
+}
+
+function BinFinder({ bins, read }: { bins: Bin[]; read: Read<Bin[]> }): ReactElement {
+  const { t } = useTranslation();
+  const map = useMapState(bins);
+  const showDirections = useDirections();
+  const [typed, setTyped] = useState('');
+  const [wantsList, setWantsList] = useState(false);
+  const query = useDeferredValue(typed.trim());
+  const found = useBinSearch(bins, query, map.position);
+  const hasMap = canDrawMap();
+  const isList = !hasMap || wantsList || query !== '';
+
+  const { goTo } = map;
+  const showMap = useCallback(
+    (bin?: Bin) => {
+      Keyboard.dismiss();
+      setTyped('');
+      setWantsList(false);
+      if (bin) goTo(bin);
+    },
+    [goTo],
+  );
+
+  const notice = <FreshnessNotice reads={[read]} />;
+  const otherView = isList ? (
+    <Button look="link" icon="map-outline" label={t('map.asMap')} onPress={() => showMap()} />
+  ) : (
+    <Button look="link" icon="list" label={t('map.asList')} onPress={() => setWantsList(true)} />
+  );
+  return (
+    <ScreenFrame title={t('map.title')} aside={hasMap && otherView}>
+      <View style={[styles.search, styles.spaced]}>
+        <Field
+          label={t('map.search')}
+          icon="search"
+          placeholder={t('map.searchExample')}
+          value={typed}
+          onChangeText={setTyped}
+          enterKeyHint="search"
+          isClearable
+        />
+      </View>
+      {isList ? (
+        <BinList
+          key={query}
+          bins={found}
+          from={map.position}
+          onDirections={showDirections}
+          onShow={hasMap ? showMap : undefined}
+          refreshControl={<PullToRefresh reads={[read]} />}
+          ListHeaderComponent={<View style={styles.listHeader}>{notice}</View>}
+          ListEmptyComponent={<EmptyState icon="search" title={t('map.noMatch')} hint={t('map.noMatchHint')} />}
+        />
+      ) : (
+        <MapPane bins={bins} map={map} notice={notice} />
+      )}
+    </ScreenFrame>
+  );
+}
+
+export function BinMapScreen(): ReactElement {
+  const { t } = useTranslation();
+  const read = useBins(useIsFocused());
+  if (read.data?.length) return <BinFinder bins={read.data} read={read} />;
+  return (
+    <Screen title={t('map.title')} reads={[read]}>
+      <Loaded read={read}>
+        {() => <EmptyState icon="map-outline" title={t('map.noBins')} hint={t('map.noBinsHint')} />}
+      </Loaded>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  search: pageColumn,
+  spaced: { paddingBottom: space.small },
+  listHeader: { paddingBottom: space.tiny },
+  pane: { ...pageColumn, flexGrow: 1, gap: space.small },
+  map: { ...cardSurface, flexGrow: 1, minHeight: 100, overflow: 'hidden' },
+  roomy: { minHeight: 240 },
+});

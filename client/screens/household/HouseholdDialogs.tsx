@@ -1,0 +1,109 @@
+import type { Household } from '@recycling/contract';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chips } from '@/components/Chips';
+import { WriteDialog } from '@/components/WriteDialog';
+import {
+  useCodeRegeneration,
+  useHandOver,
+  useHouseholdDeletion,
+  useLeaving,
+  useMemberRemoval,
+} from '@/hooks/useHousehold';
+
+export type Member = Household['members'][number];
+
+interface Props {
+  household: Household;
+  onClose: () => void;
+}
+
+export function RegenerateDialog({ household, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const regeneration = useCodeRegeneration();
+  return (
+    <WriteDialog
+      title={t('household.regenerateQuestion')}
+      message={t('household.regenerateWarning', { code: household.joinCode })}
+      confirmLabel={t('household.regenerate')}
+      write={regeneration}
+      onConfirm={() => regeneration.run(household.id, onClose)}
+      onDismiss={onClose}
+    />
+  );
+}
+
+export function RemoveDialog({ household, member, onClose }: Props & { member: Member }): ReactElement {
+  const { t } = useTranslation();
+  const removal = useMemberRemoval();
+  return (
+    <WriteDialog
+      isDestructive
+      title={t('household.removeQuestion', { name: member.displayName })}
+      message={t('household.removeWarning')}
+      confirmLabel={t('household.remove')}
+      write={removal}
+      onConfirm={() => removal.run({ id: household.id, userId: member.id }, onClose)}
+      onDismiss={onClose}
+    />
+  );
+}
+
+export function HandOverDialog({ household, others, onClose }: Props & { others: Member[] }): ReactNode {
+  const { t } = useTranslation();
+  const handOver = useHandOver();
+  const [chosenId, setChosenId] = useState<string>();
+  const heir = others.find(({ id }) => id === chosenId) ?? others[0];
+  return (
+    heir && (
+      <WriteDialog
+        title={t('household.handOverQuestion')}
+        message={t('household.handOverWarning')}
+        confirmLabel={t('household.handOverTo', { name: heir.displayName })}
+        write={handOver}
+        onConfirm={() => handOver.run({ id: household.id, userId: heir.id }, onClose)}
+        onDismiss={onClose}
+      >
+        <Chips
+          label={t('household.newOwner')}
+          options={others.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+          value={heir.id}
+          onChange={setChosenId}
+        />
+      </WriteDialog>
+    )
+  );
+}
+
+export function LeaveDialog({ household, userId, onClose }: Props & { userId: string }): ReactElement {
+  const { t } = useTranslation();
+  const leaving = useLeaving();
+  return (
+    <WriteDialog
+      isDestructive
+      title={t('household.leaveQuestion', { name: household.name })}
+      message={t('household.leaveWarning')}
+      confirmLabel={t('household.leave')}
+      write={leaving}
+      onConfirm={() => leaving.run({ id: household.id, userId })}
+      onDismiss={onClose}
+    />
+  );
+}
+
+export function DeleteDialog({ household, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const deletion = useHouseholdDeletion();
+  return (
+    <WriteDialog
+      isDestructive
+      title={t('household.deleteQuestion', { name: household.name })}
+      message={t('household.deleteWarning')}
+      confirmLabel={t('household.delete')}
+      write={deletion}
+      onConfirm={() => deletion.run(household.id)}
+      onDismiss={onClose}
+    />
+  );
+}
