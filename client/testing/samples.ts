@@ -1,4 +1,4 @@
-import type { Account, Category, DisposalCode, Receipt } from '@recycling/contract';
+import type { Account, Category, DisposalCode, Page, Receipt } from '@recycling/contract';
 
 const createdAt = '2027-01-04T10:00:00.000Z';
 
@@ -49,3 +49,5 @@ export function receiptFor({ id, category }: DisposalCode): Receipt {
     badges: [{ id: 'night-owl', name: 'Night owl', rule: 'disposals>=3', icon: 'no-such-icon' }],
   };
 }
+
+export const pageOf = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });

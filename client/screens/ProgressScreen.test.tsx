@@ -1,0 +1,59 @@
+import { calls } from '@recycling/contract';
+import { screen } from '@testing-library/react-native';
+
+import { answer } from '@/testing/fakeServer';
+import { launchAtHome, tap } from '@/testing/launch';
+import { pageOf } from '@/testing/samples';
+
+const at = '2027-01-04T10:00:00.000Z';
+const badge = (id, earnedAt) => ({ id, name: id, rule: 'disposals>=1', icon: 'sprout', earnedAt });
+const entry = (id, reason, delta) => ({ id, householdId: 'h1', delta, reason, refId: id, at });
+
+async function openProgress() {
+  await launchAtHome();
+  await tap(/^On par/);
+}
+
+test('Progress draws the weeks across a new year, and which badges are unlocked', async () => {
+  await openProgress();
+  await screen.findByText('Could not load this');
+  answer(calls.readAchievements, () => ({
+    weeks: ['2027-W02', '2027-W01', '2026-W53'].map((week, disposals) => ({ week, disposals })),
+    badges: [badge('first-disposal', at), badge('ten-disposals', null), badge('Night owl', null)],
+  }));
+  await tap('Try again');
+
+  expect((await screen.findAllByRole('img')).map(({ props }) => props['aria-label'])).toEqual([
+    'Week of 28 Dec: 2 disposals',
+    'Week of 4 Jan: 1 disposal',
+    'This week: 0 disposals',
+  ]);
+  expect(screen.getAllByText(/^(Unl|L)ocked$/).map(({ children }) => children[0])).toEqual([
+    'Unlocked',
+    'Locked',
+    'Locked',
+  ]);
+});
+
+test('the points history finds what was spent behind a page of earnings', async () => {
+  await openProgress();
+  await tap(/^Points history/);
+  await screen.findByText('Could not load this');
+  answer(calls.listPoints, ({ params }) =>
+    params.cursor ? pageOf([entry('b', 'redeem', -20)]) : { items: [entry('a', 'quiz', 5)], nextCursor: '1_a' },
+  );
+  await tap('Try again');
+  await screen.findByText('+5');
+
+  await tap('Spent', 'radio');
+
+  expect(await screen.findByText('−20')).toBeOnTheScreen();
+  expect(screen.queryByText('+5')).toBeNull();
+});
+
+test('an empty points history says how to earn', async () => {
+  answer(calls.listPoints, () => pageOf([]));
+  await openProgress();
+  await tap(/^Points history/);
+  expect(await screen.findByText('No points earned yet')).toBeOnTheScreen();
+});

@@ -1,0 +1,75 @@
+import { calls } from '@recycling/contract';
+import { act, screen } from '@testing-library/react-native';
+
+import { choosePreference } from '@/store/preferences';
+import { everythingCached, phone } from '@/testing/fakePhone';
+import { answer, refuse, server } from '@/testing/fakeServer';
+import { launchAtHome, tap } from '@/testing/launch';
+import { pageOf } from '@/testing/samples';
+
+const terms = { title: 'A bun', partner: 'Test bakery', cost: 20 };
+const bun = { ...terms, id: 'bun', partnerId: 'p1', stock: 3, validDays: 30, active: true };
+const voucher = {
+  ...terms,
+  id: 'v1',
+  rewardId: 'bun',
+  householdId: 'h1',
+  redeemedBy: 'u1',
+  code: 'K7MP2XQ9WD',
+  status: 'issued',
+  issuedAt: new Date().toISOString(),
+  expiresAt: new Date(Date.now() + 86_400_000).toISOString(),
+  usedAt: null,
+};
+
+test('Rewards and My vouchers offer a retry when they fail, and then say that they are empty', async () => {
+  await launchAtHome();
+  await tap('Rewards', 'tab');
+  await screen.findByText('Could not load this');
+  answer(calls.listRewards, () => pageOf([]));
+  await tap('Try again');
+  await screen.findByText('No rewards right now');
+
+  await tap('My vouchers');
+  await screen.findByText('Could not load this');
+  answer(calls.listVouchers, () => pageOf([]));
+  await tap('Try again');
+  expect(await screen.findByText('No vouchers yet')).toBeOnTheScreen();
+});
+
+test('a button that cannot redeem says why, in both languages', async () => {
+  answer(calls.listRewards, () =>
+    pageOf([bun, { ...bun, id: 'a', cost: 22 }, { ...bun, id: 'b', cost: 99, stock: 0 }]),
+  );
+  await launchAtHome();
+  await tap('Rewards', 'tab');
+  expect(await screen.findByRole('button', { name: 'Redeem' })).toBeEnabled();
+
+  act(() => phone.changeNetwork({ isConnected: false }));
+
+  for (const name of ['Connect to redeem', '1 more point', 'Out of stock']) {
+    expect(screen.getByRole('button', { name })).toBeDisabled();
+  }
+  act(() => choosePreference({ language: 'sr' }));
+  expect(await screen.findByRole('button', { name: 'Još 1 bod' })).toBeDisabled();
+});
+
+test('a new voucher is kept though the list cannot be read, and turns used when the partner takes it', async () => {
+  answer(calls.listRewards, () => pageOf([bun]));
+  answer(calls.redeemReward, () => voucher);
+  refuse(calls.listVouchers, 'internal');
+  await launchAtHome();
+  await tap('Rewards', 'tab');
+  await tap('Redeem');
+  await tap('Yes, redeem');
+  await screen.findByText(voucher.code);
+  expect(everythingCached()).toContain(voucher.code);
+
+  answer(calls.listVouchers, () => pageOf([{ ...voucher, status: 'used', usedAt: voucher.issuedAt }]));
+  await act(() => server.hub.householdChanged({}));
+
+  await screen.findByText('Test bakery has taken this voucher.');
+  await tap('Back');
+  await tap('My vouchers');
+  expect(await screen.findByRole('button', { name: /^A bun/ })).toHaveTextContent(/Used$/);
+});
