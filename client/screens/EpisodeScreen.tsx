@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Slide } from '@/components/learning/Slide';
@@ -24,10 +25,11 @@ export function EpisodeScreen({ navigation, route }: StackProps<'Episode'>): Rea
   const slide = episode?.slides[position - 1];
   const isLast = position === total;
   const retryMark = useWatchedMark(episodeId, isLast && episode?.watched === false);
+  const frame = { title: t('learning.episode'), onBack: navigation.goBack };
 
   if (!episode || !slide) {
     return (
-      <Screen title={t('learning.episode')} onBack={navigation.goBack}>
+      <Screen {...frame}>
         <Loaded read={episodes}>
           {() => <EmptyState icon="school-outline" title={t('learning.gone')} hint={t('learning.goneHint')} />}
         </Loaded>
@@ -46,7 +48,10 @@ export function EpisodeScreen({ navigation, route }: StackProps<'Episode'>): Rea
 
   // The key starts each slide at its top.
   return (
-    <Screen key={position} title={episode.title} onBack={navigation.goBack} reads={[episodes]} footer={buttons}>
+    <Screen key={position} {...frame} reads={[episodes]} footer={buttons}>
+      <AppText variant="section" role="heading" aria-level={2}>
+        {episode.title}
+      </AppText>
       <StepMeter unit="slide" position={position} total={total} />
       <Slide slide={slide} />
       {retryMark && <Notice tone="warning" text={t('learning.notMarked')} onRetry={retryMark} />}

@@ -31,10 +31,10 @@ export function PointsHistoryScreen({ navigation }: StackProps<'PointsHistory'>)
       header={
         <>
           <BalanceCard points={points} streakWeeks={currentStreakWeeks} />
-          <Chips label={t('progress.filter')} options={options} value={side} onChange={setSide} />
-          <AppText variant="hint">
-            {t(`progress.${side}.total`, { count: side === 'earned' ? lifetimePoints : lifetimePoints - points })}
+          <AppText variant="hint" centered>
+            {t('progress.lifetime', { count: lifetimePoints })}
           </AppText>
+          <Chips label={t('progress.filter')} options={options} value={side} onChange={setSide} />
         </>
       }
       renderItem={(entry) => <PointRow entry={entry} />}

@@ -1,7 +1,7 @@
 import { palette, type Voucher } from '@recycling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { radius, space } from '@/constants/theme';
 import { useVoucherStatus } from '@/hooks/useRewards';
@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   // Large already, and fixed so that all ten characters keep to one line on a narrow phone.
-  code: { fontSize: 28, lineHeight: 36, letterSpacing: 1.5 },
+  code: { fontSize: 28, lineHeight: 36, letterSpacing: 3, fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace' },
   void: { color: palette.hintOnWell, textDecorationLine: 'line-through' },
 });

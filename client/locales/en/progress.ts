@@ -1,7 +1,7 @@
 export const progress = {
   title: 'Progress',
   bandExplained:
-    'Your disposals in the last 4 weeks put you in the lower, middle or upper third of the households that recycle. While these are few, fixed marks are used. There is no ranking, and no household sees another.',
+    'Your disposals in the last 4 weeks put you in the lower, middle or upper third of the households that recycle. Until enough take part, fixed thresholds are used. There is no ranking, and no household sees another.',
   streak: 'Weekly streak',
   weeks_one: '{{count}} week',
   weeks_other: '{{count}} weeks',
@@ -20,18 +20,16 @@ export const progress = {
   unlocked: 'Unlocked',
   locked: 'Locked',
   history: 'Points history',
+  lifetime_one: '{{count}} point earned in all',
+  lifetime_other: '{{count}} points earned in all',
   filter: 'Earned or spent',
   earned: {
     name: 'Earned',
-    total_one: '{{count}} point earned in all',
-    total_other: '{{count}} points earned in all',
     none: 'No points earned yet',
     noneHint: 'Take a bag to a smart bin, or pass a quiz.',
   },
   spent: {
     name: 'Spent',
-    total_one: '{{count}} point spent in all',
-    total_other: '{{count}} points spent in all',
     none: 'No points spent yet',
     noneHint: 'See what they can get you under Rewards.',
   },

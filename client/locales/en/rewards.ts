@@ -14,7 +14,8 @@ export const rewards = {
   offline: 'Connect to redeem',
   question_one: 'Spend {{count}} point?',
   question_other: 'Spend {{count}} points?',
-  terms: '{{title}}, from {{partner}}. {{validity}} from now. The points are not given back, even if it goes unused.',
+  terms:
+    '{{title}}, from {{partner}}. {{validity}} from now. The points are not given back, even if the voucher goes unused.',
   retryIsSafe: 'Trying again is safe: you will not pay twice.',
   yes: 'Yes, redeem',
   no: 'Not now',
