@@ -3,8 +3,8 @@ import * as z from 'zod';
 import type { ErrorWord } from './errors';
 import { limits } from './limits';
 
-/** Who may make a call. A `member` is a `user` who has a household. */
-export type Access = 'anyone' | 'user' | 'member' | 'bin';
+/** Who may make a call. A `member` is a `user` who has a household. `staff` is an operator or a partner. */
+export type Access = 'anyone' | 'user' | 'member' | 'bin' | 'staff' | 'operator';
 
 export interface Call {
   summary: string;
@@ -14,10 +14,16 @@ export interface Call {
   access: Access;
   query?: z.ZodObject;
   body?: z.ZodObject;
+  /** For a body that may pass the usual limit. */
+  largestBodyKb?: number;
+  /** The body is a file of at most this size. */
+  uploadMb?: number;
   /** Honours an `Idempotency-Key` header. */
   idempotent?: true;
   status: 200 | 201 | 202 | 204;
   reply?: z.ZodType;
+  /** The reply is a file of one of these media types. */
+  download?: readonly string[];
   /** The errors that are particular to this call. */
   errors?: readonly ErrorWord[];
 }
@@ -30,12 +36,14 @@ type Keyed<C extends Call> = C extends { idempotent: true } ? { idempotencyKey?:
 /** What a caller gives. */
 export type CallRequest<C extends Call> = Params<C> &
   Keyed<C> &
+  (C extends { uploadMb: number } ? { body: Blob } : unknown) &
   (C extends { body: infer Body } ? { body: z.input<Body> } : unknown) &
   (C extends { query: infer Query } ? { query?: Partial<z.output<Query>> } : unknown);
 
 /** What the server works with after validation. */
 export type CallInput<C extends Call> = Params<C> &
   Keyed<C> &
+  (C extends { uploadMb: number } ? { body: Uint8Array } : unknown) &
   (C extends { body: infer Body } ? { body: z.output<Body> } : unknown) &
   (C extends { query: infer Query } ? { query: z.output<Query> } : unknown);
 

@@ -30,6 +30,22 @@ program
   .argument('<bin-id>')
   .action(async (binId: string) => (await import('./binKey')).printNewBinKey(binId));
 
+const operators = program.command('operators').description('manage who may sign in to the web admin');
+operators
+  .command('add')
+  .description('let an address sign in to the web admin')
+  .argument('<email>')
+  .action(async (email: string) => (await import('./operators')).addOperator(email));
+operators
+  .command('remove')
+  .description('take that right away, and end the address’s sign-ins')
+  .argument('<email>')
+  .action(async (email: string) => (await import('./operators')).removeOperator(email));
+operators
+  .command('list')
+  .description('print the operators’ addresses')
+  .action(async () => (await import('./operators')).listOperators());
+
 program
   .command('bin-agent')
   .description('run on a bin: check scans and confirm disposals, with the bin’s key in BIN_KEY')

@@ -1,5 +1,6 @@
 import type { Context } from '../context';
 import type { BinRow, UserRow } from '../database/tables';
+import { findStaffSignIn, rolesOf, type StaffRoles } from '../models/admin/staff';
 import { findBinByKey } from '../models/bins';
 import { findSignIn, touchSignIn } from '../models/signIns';
 import { Refusal } from '../refusal';
@@ -12,6 +13,8 @@ export interface Callers {
   user: { user: UserRow; tokenHash: string };
   member: { user: UserRow; householdId: string };
   bin: Pick<BinRow, 'id' | 'name' | 'categories' | 'status' | 'lastSeenAt'>;
+  staff: StaffRoles & { tokenHash: string };
+  operator: Callers['staff'];
 }
 
 export const signInRequired = (): Refusal => new Refusal('unauthorized', 'Sign in, and send the token as a bearer.');
@@ -41,4 +44,18 @@ export async function identifyBin({ database }: Context, key: string): Promise<C
   const bin = await findBinByKey(database.read, { keyHash: digest(key) });
   if (!bin) throw new Refusal('unauthorized', "The bin's key is missing, wrong or has been replaced.");
   return bin;
+}
+
+export async function identifyStaff({ database, clock }: Context, token: string): Promise<Callers['staff']> {
+  const tokenHash = digest(token);
+  const signIn = await findStaffSignIn(database.read, tokenHash, clock() - lifetimes.staffSignIn);
+  const roles = signIn && (await rolesOf(database.read, signIn.email));
+  if (!roles) throw signInRequired();
+  return { ...roles, tokenHash };
+}
+
+export async function identifyOperator(context: Context, token: string): Promise<Callers['operator']> {
+  const staff = await identifyStaff(context, token);
+  if (!staff.isOperator) throw new Refusal('forbidden', "Only the city's operators may do this.");
+  return staff;
 }

@@ -1,7 +1,7 @@
 import { guideEntries } from '../models/guide';
 import { probeDatabase } from '../models/health';
 import type { Controller } from './controller';
-import { wholeList } from './views';
+import { guideEntryView, wholeList } from './views';
 
 export const readHealth: Controller<'readHealth'> = async ({ database }) => {
   await probeDatabase(database.read);
@@ -14,12 +14,4 @@ export const readCity: Controller<'readCity'> = async ({ settings }) => ({
 });
 
 export const listGuide: Controller<'listGuide'> = async ({ database }) =>
-  wholeList(
-    (await guideEntries(database.read)).map(({ item, aliases, category, note, language }) => ({
-      item,
-      aliases: JSON.parse(aliases) as string[],
-      category,
-      note,
-      language,
-    })),
-  );
+  wholeList((await guideEntries(database.read)).map(guideEntryView));

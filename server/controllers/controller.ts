@@ -1,12 +1,21 @@
 import type { Call, CallInput, CallReply, calls, Language } from '@recycling/contract';
+import type { adminCalls } from '@recycling/contract/admin';
 
 import type { Context } from '../context';
 import type { Callers } from './callers';
 
+export interface Download {
+  type: string;
+  /** Its address will never give anything else. */
+  isPermanent?: true;
+  content: Iterable<Uint8Array> | AsyncIterable<string>;
+}
+
 export type ControllerOf<C extends Call> = (
   context: Context,
   request: CallInput<C> & { caller: Callers[C['access']]; language: Language },
-) => Promise<CallReply<C>>;
+) => Promise<C extends { download: unknown } ? Download : CallReply<C>>;
 
 /** The use case behind one call of the contract. */
 export type Controller<Name extends keyof typeof calls> = ControllerOf<(typeof calls)[Name]>;
+export type AdminController<Name extends keyof typeof adminCalls> = ControllerOf<(typeof adminCalls)[Name]>;

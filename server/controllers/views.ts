@@ -3,6 +3,7 @@ import {
   type Bin,
   codeStatusAt,
   type DisposalCode,
+  type GuideEntry,
   type Household,
   type Member,
   type Page,
@@ -11,7 +12,7 @@ import {
 
 import type { Context } from '../context';
 import type { Queries } from '../database/database';
-import type { BinRow, HouseholdRow, UserRow } from '../database/tables';
+import type { BinRow, GuideRow, HouseholdRow, UserRow } from '../database/tables';
 import type { HouseholdBadge } from '../models/badges';
 import type { CodeWithDisposal } from '../models/codes';
 import { membersOf } from '../models/users';
@@ -91,6 +92,10 @@ export function binView(row: BinRow, now: number): Bin {
     status: binStatusAt(row, now),
     updatedAt: isoTime(row.updatedAt),
   };
+}
+
+export function guideEntryView({ item, aliases, category, note, language }: GuideRow): GuideEntry {
+  return { item, aliases: JSON.parse(aliases) as string[], category, note, language };
 }
 
 export function pageView<Row, Item>({ items, nextCursor }: Page<Row>, view: (row: Row) => Item): Page<Item> {

@@ -191,6 +191,11 @@ export interface Tables {
   partners: { id: string; name: string; category: string; retiredAt: number | null };
   rewards: RewardRow;
   vouchers: VoucherRow;
+  operators: { email: string };
+  partner_addresses: { email: string; partnerId: string };
+  staff_sign_ins: { tokenHash: string; email: string; createdAt: number };
+  /** A picture's id is the hash of its bytes. */
+  pictures: { id: string; type: string; bytes: Uint8Array };
   imports: { kind: string; revision: string };
   imported_records: ImportedRecordRow;
   /** A value that changes whenever the named list does. */

@@ -5,7 +5,14 @@ import type { Request } from 'express';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 
 import type { Context } from '../context';
-import { type Callers, identifyBin, identifyMember, identifyUser } from '../controllers/callers';
+import {
+  type Callers,
+  identifyBin,
+  identifyMember,
+  identifyOperator,
+  identifyStaff,
+  identifyUser,
+} from '../controllers/callers';
 import { Refusal } from '../refusal';
 import { binPostsPerMinute } from '../rules/allowances';
 
@@ -25,6 +32,8 @@ export function createGates(context: Context): Gates {
     anyone: async (request) => ({ networkAddress: request.ip ?? '' }),
     user: (request) => identifyUser(context, bearerOf(request)),
     member: (request) => identifyMember(context, bearerOf(request)),
+    staff: (request) => identifyStaff(context, bearerOf(request)),
+    operator: (request) => identifyOperator(context, bearerOf(request)),
     async bin(request) {
       const bin = await identifyBin(context, bearerOf(request));
       await binPosts.consume(bin.id).catch(({ msBeforeNext }: RateLimiterRes) => {

@@ -4,19 +4,22 @@ import * as z from 'zod';
 
 import { Refusal } from '../refusal';
 
-const largestBodyKb = 16;
+const usualBodyKb = 16;
 
-// Whatever the Content-Type: small firmware often sends none, and no call takes anything but JSON.
-const parseJson = express.json({ limit: largestBodyKb * 1024, type: () => true });
+type BodyReader = (request: Request, response: Response) => Promise<unknown>;
 
-function readBody(request: Request, response: Response): Promise<unknown> {
-  return new Promise((resolve, reject) => {
-    parseJson(request, response, (error?: { status?: number }) => {
-      if (!error) resolve(request.body ?? {});
-      else if (error.status === 413) reject(new Refusal('too_large', `The limit for a body is ${largestBodyKb} KB.`));
-      else reject(new Refusal('bad_request', 'body: must be a JSON object'));
+function bodyReader({ uploadMb, largestBodyKb = usualBodyKb }: Call): BodyReader {
+  const limit = uploadMb ? `${uploadMb} MB` : `${largestBodyKb} KB`;
+  // Whatever the Content-Type: small firmware often sends none, and each call takes one kind of body.
+  const parse = (uploadMb ? express.raw : express.json)({ limit, type: () => true });
+  return (request, response) =>
+    new Promise((resolve, reject) => {
+      parse(request, response, (error?: { status?: number }) => {
+        if (!error) resolve(request.body ?? (uploadMb ? Buffer.alloc(0) : {}));
+        else if (error.status === 413) reject(new Refusal('too_large', `The limit for a body is ${limit}.`));
+        else reject(new Refusal('bad_request', `body: must be ${uploadMb ? 'a file' : 'a JSON object'}`));
+      });
     });
-  });
 }
 
 function validated<Output>(schema: z.ZodType<Output>, given: unknown, part: string): Output {
@@ -34,14 +37,17 @@ function languageAskedFor(request: Request): Language {
   return languageOf(request.acceptsLanguages('en', 'sr', 'bs', 'hr') || undefined);
 }
 
-/** The parts of a request that `call` declares, checked against its schemas. */
-export async function readInput(call: Call, request: Request, response: Response): Promise<Record<string, unknown>> {
-  return {
+/** Reads the parts of a request that `call` declares, checked against its schemas. */
+export function inputReader(call: Call): (request: Request, response: Response) => Promise<Record<string, unknown>> {
+  const readBody = bodyReader(call);
+  return async (request, response) => ({
     params: call.path.includes('{') && validated(paramsSchema, request.params, 'path'),
     query: call.query && validated(call.query, request.query, 'query'),
-    body: call.body && validated(call.body, await readBody(request, response), 'body'),
+    body: call.body
+      ? validated(call.body, await readBody(request, response), 'body')
+      : call.uploadMb && (await readBody(request, response)),
     idempotencyKey:
       call.idempotent && validated(idempotencyKeySchema, request.get('Idempotency-Key'), 'Idempotency-Key'),
     language: languageAskedFor(request),
-  };
+  });
 }

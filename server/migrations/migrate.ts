@@ -2,6 +2,7 @@ import { type Kysely, PostgresAdapter, sql } from 'kysely';
 
 import type { Database, Queries } from '../database/database';
 import { createAccounts } from './accounts';
+import { createAdmin } from './admin';
 import { createBins } from './bins';
 import { createImports } from './imports';
 import { createLearning } from './learning';
@@ -17,6 +18,7 @@ const migrations: Migration[] = [
   createImports,
   createLearning,
   createRewards,
+  createAdmin,
 ];
 
 type Versioned = Kysely<{ schema_versions: { version: number } }>;

@@ -15,6 +15,7 @@ export const perishables: Perishable[] = [
   { table: 'passcodes', primaryKey: ['id'], timeColumn: 'expiresAt', keptMs: 0 },
   { table: 'rate_windows', primaryKey: ['key'], timeColumn: 'endsAt', keptMs: 0 },
   { table: 'sign_ins', primaryKey: ['tokenHash'], timeColumn: 'lastUsedAt', keptMs: lifetimes.signIn },
+  { table: 'staff_sign_ins', primaryKey: ['tokenHash'], timeColumn: 'createdAt', keptMs: lifetimes.staffSignIn },
   { table: 'idempotency_keys', primaryKey: ['keyHash'], timeColumn: 'createdAt', keptMs: lifetimes.idempotencyKey },
   { table: 'scans', primaryKey: ['at', 'id'], timeColumn: 'at', keptMs: lifetimes.scanLogRow },
 ];

@@ -1,11 +1,13 @@
 import { type Access, type Call, calls, pathParameter } from '@recycling/contract';
+import { adminCalls } from '@recycling/contract/admin';
 import { expect, test } from 'vitest';
 
 import { Caller } from '../testing/caller';
 import { everyRow } from '../testing/everyRow';
+import { signInOperator, signInPartner } from '../testing/staff';
 import { TestCity } from '../testing/testCity';
 
-const everyCall: [string, Call][] = Object.entries(calls);
+const everyCall: [string, Call][] = Object.entries({ ...calls, ...adminCalls });
 
 function send(caller: Caller, call: Call, idOf: (name: string) => string, body: unknown = {}) {
   const path = call.path.replace(pathParameter, (_match, name) => idOf(name));
@@ -15,15 +17,22 @@ function send(caller: Caller, call: Call, idOf: (name: string) => string, body: 
 test('every call refuses no token, a made-up one and the wrong kind', async () => {
   const city = await TestCity.start();
   const [homeless, member, bin] = [await city.signIn(), await city.owner(), await city.bin()];
+  const [operator, partner] = [await signInOperator(city), await signInPartner(city)];
+  const staff: [Caller, number][] = [
+    [operator, 401],
+    [partner, 401],
+  ];
   const strangers: [Caller, number][] = [
     [city.visitor, 401],
     [new Caller(() => city.url, 'user_made-up'), 401],
   ];
   const refused: Record<Access, [Caller, number][]> = {
     anyone: [],
-    user: [...strangers, [bin, 401]],
-    member: [...strangers, [bin, 401], [homeless, 403]],
-    bin: [...strangers, [member, 401]],
+    user: [...strangers, ...staff, [bin, 401]],
+    member: [...strangers, ...staff, [bin, 401], [homeless, 403]],
+    bin: [...strangers, ...staff, [member, 401]],
+    staff: [...strangers, [bin, 401], [member, 401]],
+    operator: [...strangers, [bin, 401], [member, 401], [partner, 403]],
   };
 
   for (const [name, call] of everyCall) {
@@ -31,8 +40,18 @@ test('every call refuses no token, a made-up one and the wrong kind', async () =
       expect([name, (await send(caller, call, () => 'x')).status]).toEqual([name, status]);
     }
   }
-  const open = everyCall.filter(([, { access }]) => access === 'anyone').map(([, { path }]) => path);
-  expect(open).toEqual(['/auth/otp', '/auth/verify', '/health']);
+  const pathsFor = (kind: Access) => everyCall.filter(([, { access }]) => access === kind).map(([, { path }]) => path);
+  expect(pathsFor('anyone')).toEqual([
+    '/auth/otp',
+    '/auth/verify',
+    '/health',
+    '/admin/api/sign-in',
+    '/pictures/uploaded/{id}',
+  ]);
+  expect(pathsFor('staff')).toEqual(
+    ['sign-out', 'staff', 'desk/look-ups', 'desk/uses'].map((path) => `/admin/api/${path}`),
+  );
+  expect([...pathsFor('user'), ...pathsFor('member')].filter((path) => path.startsWith('/admin'))).toEqual([]);
 });
 
 test("every call with an id answers 404 for another household's, and changes nothing", async () => {
@@ -42,7 +61,7 @@ test("every call with an id answers 404 for another household's, and changes not
   const code = await victim.issue();
   // By the first part of a path. A new kind of path fails this test until it is listed.
   const theirs: Record<string, string> = { codes: code.id, households: code.householdId };
-  const belongsToNobody = /^\/(episodes|quizzes|rewards)\//;
+  const belongsToNobody = /^\/(episodes|quizzes|rewards|admin|pictures)\//;
   const before = await everyRow(city.context.database);
 
   for (const [name, call] of everyCall.filter(([, { path }]) => path.includes('{') && !belongsToNobody.test(path))) {
@@ -59,10 +78,11 @@ test("every call with an id answers 404 for another household's, and changes not
 test('every call meets malformed input with a 4xx', async () => {
   const city = await TestCity.start({ RATE_LIMIT_FACTOR: '10' });
   const [member, bin] = [await city.owner(), await city.bin()];
+  const operator = await signInOperator(city);
   const deep = '['.repeat(7000) + ']'.repeat(7000);
 
   for (const [name, call] of everyCall) {
-    const caller = call.access === 'bin' ? bin : member;
+    const caller = { bin, operator, staff: operator }[call.access] ?? member;
     const path = call.path.replace(pathParameter, 'x');
     const method = call.method.toUpperCase();
     const answerTo = async (target: string, init: RequestInit = {}) => {
@@ -81,13 +101,17 @@ test('every call meets malformed input with a 4xx', async () => {
         400,
         'bad_request',
       ]);
-      expect(await answerTo(path, { body: filled('x'.repeat(17_000)) })).toEqual([name, 413, 'too_large']);
+      expect(await answerTo(path, { body: filled('x'.repeat((call.largestBodyKb ?? 16) * 1024)) })).toEqual([
+        name,
+        413,
+        'too_large',
+      ]);
     }
     for (const id of call.path.includes('{') ? ['%00', '%E0%A4%A', 'x'.repeat(300)] : []) {
       expect(await answerTo(call.path.replace(pathParameter, id))).toEqual([name, 400, 'bad_request']);
     }
     for (const field of Object.keys(call.query?.shape ?? {})) {
-      for (const query of [`${field}=%00`, `${field}=1&${field}=2`, `${field}=${'9'.repeat(30)}`]) {
+      for (const query of [`${field}=%00`, `${field}=1&${field}=2`, `${field}=${'9'.repeat(300)}`]) {
         expect(await answerTo(`${path}?${query}`)).toEqual([name, 400, 'bad_request']);
       }
     }

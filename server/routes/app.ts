@@ -1,4 +1,5 @@
 import { calls, hubPath } from '@recycling/contract';
+import { adminCalls } from '@recycling/contract/admin';
 import compression from 'compression';
 import express, { type Express, type Router } from 'express';
 
@@ -9,10 +10,15 @@ import { createGates } from '../middleware/access';
 import { answerErrors } from '../middleware/errors';
 import { crossOrigin, dateHeader, securityHeaders } from '../middleware/headers';
 import { Refusal } from '../refusal';
+import { adminRoutes } from './adminRoutes';
 import { appRoutes } from './appRoutes';
 import { mountCalls } from './mount';
 import { openApiDocument } from './openApi';
 import { webBuild } from './webBuild';
+
+function noSuchCall(): never {
+  throw new Refusal('not_found', 'No such call. /openapi.json lists them all.');
+}
 
 /** `demo` is mounted at /demo, and is not open to other origins. */
 export function createApp(context: Context, demo?: Router): Express {
@@ -34,15 +40,19 @@ export function createApp(context: Context, demo?: Router): Express {
     response.json(negotiation());
   });
 
+  mountCalls(app, context, gates, adminCalls, adminRoutes);
+
   let description: unknown;
-  app.get('/openapi.json', (_request, response) => response.json((description ??= openApiDocument(calls))));
+  app.get('/openapi.json', (_request, response) =>
+    response.json((description ??= openApiDocument({ ...calls, ...adminCalls }))),
+  );
   app.use('/app', webBuild('app', ['_expo', 'assets']));
   app.use('/pictures', express.static(packagePath('content/pictures'), { maxAge: '1d' }));
+  app.use('/admin/api', noSuchCall);
+  app.use('/admin', webBuild('admin', ['assets']));
   app.get('/', (_request, response) => response.redirect('/app/'));
 
-  app.use(() => {
-    throw new Refusal('not_found', 'No such call. /openapi.json lists them all.');
-  });
+  app.use(noSuchCall);
   app.use(answerErrors(context.log));
   return app;
 }

@@ -1,10 +1,13 @@
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+
 import { type Call, pathParameter } from '@recycling/contract';
 import type { IRouter, Request, Response } from 'express';
 
 import type { Context } from '../context';
-import type { ControllerOf } from '../controllers/controller';
+import type { ControllerOf, Download } from '../controllers/controller';
 import type { Gates } from '../middleware/access';
-import { readInput } from '../middleware/input';
+import { inputReader } from '../middleware/input';
 
 /** A read that is the same for every caller and that `versionOf` can vouch for without doing it. */
 interface Versioned<C extends Call> {
@@ -25,7 +28,17 @@ function sendJson(response: Response, status: number, json: string | Buffer): vo
   response.end(json);
 }
 
-function plainReply({ status, reply }: Call): Reply {
+const downloadReply: Reply = async (_request, response, run) => {
+  const { type, isPermanent, content } = (await run()) as Download;
+  response.type(type).set('Cache-Control', isPermanent ? 'public, max-age=31536000, immutable' : 'no-store');
+  await pipeline(Readable.from(content), response).catch((error: NodeJS.ErrnoException) => {
+    // The caller has cancelled the download.
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
+  });
+};
+
+function plainReply({ status, reply, download }: Call): Reply {
+  if (download) return downloadReply;
   return async (_request, response, run) => {
     const answer = await run();
     response.setHeader('Cache-Control', 'no-store');
@@ -63,10 +76,11 @@ export function mountCalls<Calls extends Record<string, Call>>(
     const isPlain = typeof route === 'function';
     const controller = isPlain ? route : route.controller;
     const reply = isPlain ? plainReply(call) : versionedReply(() => route.versionOf(context));
+    const readInput = inputReader(call);
 
     router[call.method](call.path.replace(pathParameter, ':$1'), async (request, response) => {
       const caller = await gates[call.access](request);
-      const input = await readInput(call, request, response);
+      const input = await readInput(request, response);
       input.caller = caller;
       await reply(request, response, () => controller(context, input as Parameters<typeof controller>[1]));
     });

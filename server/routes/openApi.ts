@@ -18,6 +18,8 @@ const access: Record<Access, { scheme?: string; errors: ErrorWord[] }> = {
   user: { scheme: 'signInToken', errors: ['unauthorized'] },
   member: { scheme: 'signInToken', errors: ['unauthorized', 'no_household'] },
   bin: { scheme: 'binKey', errors: ['unauthorized', 'wrong_bin', 'rate_limited'] },
+  staff: { scheme: 'staffToken', errors: ['unauthorized'] },
+  operator: { scheme: 'staffToken', errors: ['unauthorized', 'forbidden'] },
 };
 
 /** Converts a schema, and moves the named records that it holds into `records`. */
@@ -56,15 +58,18 @@ function operationOf(name: string, call: Call, records: Json): Json {
   const content = (schema: z.ZodType, io: 'input' | 'output'): Json => ({
     'application/json': { schema: jsonSchema(schema, io, records) },
   });
+  const file = (types: readonly string[]): Json => Object.fromEntries(types.map((type) => [type, {}]));
+  const body = call.uploadMb ? file(['application/octet-stream']) : call.body && content(call.body, 'input');
+  const reply = call.download ? file(call.download) : call.reply && content(call.reply, 'output');
   const parameters = parametersOf(call, records);
   const { scheme, errors: accessErrors } = access[call.access];
   const errors = new Set<ErrorWord>([...accessErrors, ...(call.errors ?? []), 'unavailable']);
-  if (call.body || parameters.length > 0) errors.add('bad_request');
-  if (call.body) errors.add('too_large');
+  if (body || parameters.length > 0) errors.add('bad_request');
+  if (body) errors.add('too_large');
   if (call.path.includes('{')) errors.add('not_found');
 
   const responses: Json = {
-    [call.status]: { description: 'Done', content: call.reply && content(call.reply, 'output') },
+    [call.status]: { description: 'Done', content: reply },
   };
   for (const word of errors) {
     const sharingStatus = [...errors].filter((other) => errorStatuses[other] === errorStatuses[word]);
@@ -75,7 +80,7 @@ function operationOf(name: string, call: Call, records: Json): Json {
     summary: call.summary,
     security: scheme ? [{ [scheme]: [] }] : [],
     parameters,
-    requestBody: call.body && { required: true, content: content(call.body, 'input') },
+    requestBody: body && { required: true, content: body },
     responses,
   };
 }

@@ -6,6 +6,8 @@ export const lifetimes = {
   passcode: limits.passcodeMinutes * minuteMs,
   /** From its last use. */
   signIn: 180 * dayMs,
+  /** From the sign-in. */
+  staffSignIn: 7 * dayMs,
   code: limits.codeLifetimeHours * hourMs,
   idempotencyKey: 7 * dayMs,
   scanLogRow: 90 * dayMs,

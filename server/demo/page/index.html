@@ -19,6 +19,10 @@
             Sign in on the phone with any e-mail address, create a household, make a code and show it to the bin. The
             bins are made up, and no mail leaves this computer.
           </p>
+          <p>
+            To see the city's side, sign in to the <a href="/admin/" target="_blank">web admin</a> as
+            operator@example.org. Its passcode arrives in the mailbox below.
+          </p>
           <p id="trouble" role="alert" hidden></p>
         </header>
 

@@ -104,7 +104,7 @@ function binTable(options: ImportOptions, cityCenter: Position): TableShape<Colu
   };
 }
 
-const writer: Writer<BinFields> = {
+export const binWriter: Writer<BinFields> = {
   add: (tx, bins, now) =>
     addBins(
       tx,
@@ -149,6 +149,6 @@ export function binsKind(options: ImportOptions, cityCenter: Position): ImportKi
         sortOrder,
         fields: { name, address, lat, lon, categories: splitCategories(categories), status },
       })),
-    writerFor: async () => writer,
+    writerFor: async () => binWriter,
   };
 }

@@ -1,6 +1,7 @@
 import { type ImportOptions, inLanguage } from '@recycling/contract';
 
 import type { Queries } from '../../database/database';
+import type { EpisodeRow } from '../../database/tables';
 import { addEpisodes, episodesAfter, patchEpisodes } from '../../models/episodeImports';
 import { Refusal } from '../../refusal';
 import type { ImportKind, Writer, Writes } from '../kind';
@@ -28,7 +29,12 @@ async function requireOwnQuizzes(db: Queries | undefined, { additions, patches }
   for (const { id, fields } of patches) if (fields.quizId) claim(id, fields.quizId);
 }
 
-const writer: Writer<FileEpisode> = {
+export function episodeOf({ title, durationMin, slides, quizId, questions }: EpisodeRow): FileEpisode {
+  const quiz = { questions: JSON.parse(questions) };
+  return { title: JSON.parse(title), durationMin, slides: JSON.parse(slides), quizId, quiz };
+}
+
+export const episodeWriter: Writer<FileEpisode> = {
   add: (tx, episodes) =>
     addEpisodes(
       tx,
@@ -68,20 +74,10 @@ export function episodesKind({ encoding }: ImportOptions): ImportKind<FileEpisod
     label: ({ title, slides, quiz }) =>
       `${inLanguage(title, 'en')} · slides ${slides.length} · questions ${quiz.questions.length}`,
     storedAfter: async (db, after) =>
-      (await episodesAfter(db, after)).map(({ id, sortOrder, title, durationMin, slides, quizId, questions }) => ({
-        id,
-        sortOrder,
-        fields: {
-          title: JSON.parse(title),
-          durationMin,
-          slides: JSON.parse(slides),
-          quizId,
-          quiz: { questions: JSON.parse(questions) },
-        },
-      })),
+      (await episodesAfter(db, after)).map((row) => ({ id: row.id, sortOrder: row.sortOrder, fields: episodeOf(row) })),
     async writerFor(db, writes) {
       await requireOwnQuizzes(db, writes);
-      return writer;
+      return episodeWriter;
     },
   };
 }

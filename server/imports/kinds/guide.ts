@@ -30,7 +30,7 @@ function readCategory(text: string): Category | null {
   return category;
 }
 
-const identity = ({ item, language }: GuideFields): string => `${language} ${nameKey(item)}`;
+export const guideIdentity = ({ item, language }: GuideFields): string => `${language} ${nameKey(item)}`;
 
 function guideTable(options: ImportOptions): TableShape<keyof typeof vocabulary, GuideFields> {
   const fallback = readOption(options.language, (text) => language.read('language', text));
@@ -52,9 +52,9 @@ function guideTable(options: ImportOptions): TableShape<keyof typeof vocabulary,
         note: cells.note ?? '',
         language: (!cells.language && fallback) || language.read('language', cells.language ?? ''),
       });
-      const earlier = lines.get(identity(fields));
+      const earlier = lines.get(guideIdentity(fields));
       if (earlier) throw new BadRow(`item ${quoted(fields.item)} is already on line ${earlier}`);
-      lines.set(identity(fields), line);
+      lines.set(guideIdentity(fields), line);
       return {
         id: undefined,
         fields,
@@ -64,7 +64,7 @@ function guideTable(options: ImportOptions): TableShape<keyof typeof vocabulary,
   };
 }
 
-const writer: Writer<GuideFields> = {
+export const guideWriter: Writer<GuideFields> = {
   add: (tx, entries) =>
     addGuideEntries(
       tx,
@@ -94,7 +94,7 @@ export function guideKind(options: ImportOptions): ImportKind<GuideFields> {
     showsIds: false,
     isOrdered: true,
     read: (bytes, onProgress) => readTable(bytes, options, guideTable(options), onProgress),
-    identity,
+    identity: guideIdentity,
     label: ({ item, language, category }) => `${item} · ${language} · ${category ?? 'not for these bins'}`,
     storedAfter: async (db, after) =>
       (await guideEntriesAfter(db, after)).map(({ id, sortOrder, ...row }) => ({
@@ -102,6 +102,6 @@ export function guideKind(options: ImportOptions): ImportKind<GuideFields> {
         sortOrder,
         fields: { ...row, aliases: JSON.parse(row.aliases) as string[] },
       })),
-    writerFor: async () => writer,
+    writerFor: async () => guideWriter,
   };
 }

@@ -1,0 +1,65 @@
+import * as z from 'zod';
+
+import type { Call } from '../call';
+import { importLimits, importReportSchema } from '../content';
+import { typedLine } from '../fields';
+
+export const pictureTypes = ['image/png', 'image/jpeg', 'image/webp'] as const;
+
+const importQuerySchema = z.object({
+  kind: z.enum(['bins', 'rewards', 'episodes', 'guide']),
+  apply: z.stringbool().default(false).describe('Without it, nothing is written.'),
+  skipBadRows: z.stringbool().default(false),
+  encoding: typedLine(1, 40).optional(),
+  sheet: typedLine(1, 100).optional(),
+  categories: typedLine(1, 100).optional(),
+  language: typedLine(1, 40).optional(),
+  columns: z
+    .string()
+    .max(1000)
+    .refine((text) => text.includes('='), 'must have a FIELD=HEADER on each line, such as lat=LATITUD')
+    .optional(),
+});
+export type ImportQuery = z.infer<typeof importQuerySchema>;
+
+const daySchema = z.iso.date('must be a date such as 2027-01-31').optional().describe("A day in the city's time zone.");
+const asCsv = {
+  method: 'get',
+  access: 'operator',
+  query: z.object({ from: daySchema, to: daySchema }),
+  status: 200,
+  download: ['text/csv'],
+} as const;
+
+export const fileCalls = {
+  importFile: {
+    summary: 'Preview or apply an import',
+    method: 'post',
+    path: '/admin/api/imports',
+    access: 'operator',
+    query: importQuerySchema,
+    uploadMb: importLimits.megabytes,
+    status: 200,
+    reply: importReportSchema,
+  },
+  exportDisposals: { ...asCsv, summary: 'Disposals, with no personal data', path: '/admin/api/exports/disposals' },
+  exportVouchers: { ...asCsv, summary: 'Vouchers, with no code or personal data', path: '/admin/api/exports/vouchers' },
+  uploadPicture: {
+    summary: 'Store a PNG, JPEG or WebP picture for a slide',
+    method: 'post',
+    path: '/admin/api/pictures',
+    access: 'operator',
+    uploadMb: 2,
+    status: 201,
+    reply: z.object({ imageUrl: z.string() }),
+  },
+  readPicture: {
+    summary: 'An uploaded picture',
+    method: 'get',
+    // Outside /admin/, which a city may keep to its own network.
+    path: '/pictures/uploaded/{id}',
+    access: 'anyone',
+    status: 200,
+    download: pictureTypes,
+  },
+} as const satisfies Record<string, Call>;

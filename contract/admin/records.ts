@@ -1,0 +1,135 @@
+import * as z from 'zod';
+
+import { type Call, listOf } from '../call';
+import {
+  binFieldsSchema,
+  episodeFieldsSchema,
+  givenIdSchema,
+  guideFieldsSchema,
+  partnerFieldsSchema,
+  rewardFieldsSchema,
+} from '../content';
+import { emailSchema, timeSchema } from '../fields';
+import { binSchema, guideEntrySchema } from '../records';
+import { rewardSchema } from '../rewards';
+
+// The records that operators keep. Their lists come whole, retired ones included.
+
+const managed = { id: z.string(), retired: z.boolean() };
+
+export const managedBinSchema = binSchema
+  .extend({ ...managed, hasKey: z.boolean(), isSilent: z.boolean(), lastSeenAt: timeSchema.nullable() })
+  .meta({ id: 'ManagedBin' });
+export type ManagedBin = z.infer<typeof managedBinSchema>;
+
+const partnerFormSchema = partnerFieldsSchema.extend({
+  emails: z.array(emailSchema).max(50, 'must be at most 50').describe('Who may sign in at the voucher desk.'),
+});
+const managedPartnerSchema = partnerFormSchema.extend(managed);
+export type ManagedPartner = z.infer<typeof managedPartnerSchema>;
+
+const managedRewardSchema = rewardSchema.omit({ active: true }).extend({ ...managed, partnerRetired: z.boolean() });
+export type ManagedReward = z.infer<typeof managedRewardSchema>;
+
+const managedEpisodeSchema = episodeFieldsSchema.extend(managed);
+export type ManagedEpisode = z.infer<typeof managedEpisodeSchema>;
+
+const managedGuideEntrySchema = guideEntrySchema.extend({ id: z.string() });
+export type ManagedGuideEntry = z.infer<typeof managedGuideEntrySchema>;
+
+const listing = { method: 'get', access: 'operator', status: 200 } as const;
+const adding = { method: 'post', access: 'operator', status: 201, reply: z.object({ id: z.string() }) } as const;
+const changing = { method: 'put', access: 'operator', status: 204 } as const;
+const retiring = { ...changing, body: z.object({ retired: z.boolean() }) } as const;
+const wholeEpisode = { body: episodeFieldsSchema, largestBodyKb: 1024 } as const;
+
+export const recordCalls = {
+  listAllBins: { ...listing, summary: 'All bins', path: '/admin/api/bins', reply: listOf(managedBinSchema) },
+  addBin: {
+    ...adding,
+    summary: 'Add a bin',
+    path: '/admin/api/bins',
+    body: binFieldsSchema.extend({ id: givenIdSchema.optional() }),
+    errors: ['id_taken'],
+  },
+  changeBin: {
+    ...changing,
+    summary: 'Change a bin. Without a status, it keeps the one that it has',
+    path: '/admin/api/bins/{id}',
+    body: binFieldsSchema.partial({ status: true }),
+  },
+  retireBin: {
+    ...retiring,
+    summary: 'Retire a bin and end its key, or bring it back',
+    path: '/admin/api/bins/{id}/retired',
+  },
+  makeBinKey: {
+    ...adding,
+    summary: "Make a bin's key, and end its old one",
+    path: '/admin/api/bins/{id}/keys',
+    reply: z.object({ key: z.string() }),
+  },
+
+  listPartners: {
+    ...listing,
+    summary: 'All partners',
+    path: '/admin/api/partners',
+    reply: listOf(managedPartnerSchema),
+  },
+  addPartner: { ...adding, summary: 'Add a partner', path: '/admin/api/partners', body: partnerFormSchema },
+  changePartner: {
+    ...changing,
+    summary: 'Change a partner',
+    path: '/admin/api/partners/{id}',
+    body: partnerFormSchema,
+  },
+  retirePartner: {
+    ...retiring,
+    summary: 'Retire a partner, or bring it back',
+    path: '/admin/api/partners/{id}/retired',
+  },
+
+  listAllRewards: {
+    ...listing,
+    summary: 'All rewards',
+    path: '/admin/api/rewards',
+    reply: listOf(managedRewardSchema),
+  },
+  addReward: { ...adding, summary: 'Add a reward', path: '/admin/api/rewards', body: rewardFieldsSchema },
+  changeReward: {
+    ...changing,
+    summary: 'Change a reward. Its stock moves by the difference between stock and stockShown',
+    path: '/admin/api/rewards/{id}',
+    body: rewardFieldsSchema.extend({ stockShown: rewardFieldsSchema.shape.stock }),
+  },
+  retireReward: { ...retiring, summary: 'Retire a reward, or bring it back', path: '/admin/api/rewards/{id}/retired' },
+
+  listAllEpisodes: {
+    ...listing,
+    summary: 'All episodes, with their quizzes and answers',
+    path: '/admin/api/episodes',
+    reply: listOf(managedEpisodeSchema),
+  },
+  addEpisode: { ...adding, ...wholeEpisode, summary: 'Add an episode', path: '/admin/api/episodes' },
+  changeEpisode: { ...changing, ...wholeEpisode, summary: 'Change an episode', path: '/admin/api/episodes/{id}' },
+  retireEpisode: {
+    ...retiring,
+    summary: 'Retire an episode, or bring it back',
+    path: '/admin/api/episodes/{id}/retired',
+  },
+
+  listGuideEntries: {
+    ...listing,
+    summary: 'The guide',
+    path: '/admin/api/guide',
+    reply: listOf(managedGuideEntrySchema),
+  },
+  addGuideEntry: { ...adding, summary: 'Add a guide entry', path: '/admin/api/guide', body: guideFieldsSchema },
+  changeGuideEntry: {
+    ...changing,
+    summary: 'Change a guide entry',
+    path: '/admin/api/guide/{id}',
+    body: guideFieldsSchema,
+  },
+  deleteGuideEntry: { ...changing, summary: 'Delete a guide entry', method: 'delete', path: '/admin/api/guide/{id}' },
+} as const satisfies Record<string, Call>;

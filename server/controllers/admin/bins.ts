@@ -1,0 +1,49 @@
+import type { Position } from '@recycling/contract';
+
+import type { Context } from '../../context';
+import { binWriter } from '../../imports/kinds/bins';
+import { requireNearCity } from '../../imports/kinds/position';
+import { allInOrder, findRecord, nextSortOrder } from '../../models/admin/records';
+import { reviseBinList } from '../../models/bins';
+import { found, Refusal } from '../../refusal';
+import { randomReadableCode } from '../../secrets';
+import { replaceBinKey } from '../bins';
+import type { AdminController } from '../controller';
+import { wholeList } from '../views';
+import { retiring } from './records';
+import { managedBinView } from './views';
+
+function requireSoundPosition({ settings }: Context, { lat, lon }: Position): void {
+  try {
+    requireNearCity({ lat, lon }, settings.cityCenter);
+  } catch (error) {
+    throw new Refusal('bad_request', `lat: ${(error as Error).message}`);
+  }
+}
+
+export const listAllBins: AdminController<'listAllBins'> = async ({ database, clock }) =>
+  wholeList((await allInOrder(database.read, 'bins')).map((bin) => managedBinView(bin, clock())));
+
+export const addBin: AdminController<'addBin'> = (context, { body }) =>
+  context.database.write(async (tx) => {
+    const { id = `b-${randomReadableCode(8).toLowerCase()}`, ...fields } = body;
+    if (await findRecord(tx, 'bins', id))
+      throw new Refusal('id_taken', 'id: another bin has it, perhaps a retired one');
+    const bin = { id, sortOrder: await nextSortOrder(tx, 'bins'), fields };
+    requireSoundPosition(context, fields);
+    await binWriter.add(tx, [bin], context.clock());
+    return { id };
+  });
+
+export const changeBin: AdminController<'changeBin'> = (context, { params, body: fields }) =>
+  context.database.write(async (tx) => {
+    const { id } = found(await findRecord(tx, 'bins', params.id), 'bin');
+    requireSoundPosition(context, fields);
+    await binWriter.change(tx, [{ id, sortOrder: undefined, fields }], context.clock());
+  });
+
+export const retireBin: AdminController<'retireBin'> = retiring('bins', reviseBinList);
+
+export const makeBinKey: AdminController<'makeBinKey'> = async ({ database }, { params }) => ({
+  key: await replaceBinKey(database, params.id),
+});

@@ -1,0 +1,42 @@
+import { voucherStatusAt } from '@recycling/contract';
+import type { DeskVoucher } from '@recycling/contract/admin';
+
+import type { Queries } from '../../database/database';
+import type { VoucherRow } from '../../database/tables';
+import { lockHousehold } from '../../models/households';
+import { changeVoucher, findVoucherByCode } from '../../models/vouchers';
+import { found, Refusal } from '../../refusal';
+import { isoTime, isoTimeOrNull } from '../../rules/time';
+import type { Callers } from '../callers';
+import type { AdminController } from '../controller';
+import { householdChanged } from '../membership';
+
+/** Another partner's voucher is answered like one that does not exist. */
+async function voucherAtDesk(db: Queries, caller: Callers['staff'], code: string): Promise<VoucherRow> {
+  const voucher = await findVoucherByCode(db, { code });
+  const isTheirs = caller.isOperator || caller.partners.some(({ id }) => id === voucher?.partnerId);
+  return found(isTheirs ? voucher : undefined, 'voucher');
+}
+
+function deskView({ code, title, partner, expiresAt, usedAt }: VoucherRow, now: number): DeskVoucher {
+  const status = voucherStatusAt(usedAt !== null, expiresAt, now);
+  return { code, title, partner, status, expiresAt: isoTime(expiresAt), usedAt: isoTimeOrNull(usedAt) };
+}
+
+export const lookUpVoucher: AdminController<'lookUpVoucher'> = async ({ database, clock }, { caller, body }) =>
+  deskView(await voucherAtDesk(database.read, caller, body.code), clock());
+
+export const markVoucherUsed: AdminController<'markVoucherUsed'> = ({ database, clock }, { caller, body }) =>
+  database.write(async (tx, announce) => {
+    await lockHousehold(tx, { id: (await voucherAtDesk(tx, caller, body.code)).householdId });
+    // Read again under the lock, so that a use or a change of code that came first shows.
+    const voucher = await voucherAtDesk(tx, caller, body.code);
+    const now = clock();
+    const { status } = deskView(voucher, now);
+    if (status === 'used') throw new Refusal('voucher_used', 'This voucher has been used already.');
+    if (status === 'expired') throw new Refusal('voucher_expired', 'This voucher has expired.');
+
+    await changeVoucher(tx, voucher.id, { usedAt: now });
+    announce(householdChanged(voucher.householdId));
+    return deskView({ ...voucher, usedAt: now }, now);
+  });

@@ -1,0 +1,24 @@
+import { hash } from 'node:crypto';
+
+import { httpRequestOf } from '@recycling/contract';
+import { adminCalls, pictureTypes } from '@recycling/contract/admin';
+
+import { findPicture, savePicture } from '../../models/admin/pictures';
+import { found, Refusal } from '../../refusal';
+import type { AdminController } from '../controller';
+
+export const uploadPicture: AdminController<'uploadPicture'> = async ({ database }, { body: bytes }) => {
+  const { fileTypeFromBuffer } = await import('file-type');
+  const detected = await fileTypeFromBuffer(bytes);
+  const type = pictureTypes.find((allowed) => allowed === detected?.mime);
+  if (!type) throw new Refusal('bad_request', 'The file is not a PNG, JPEG or WebP picture.');
+
+  const id = hash('sha256', bytes, 'base64url');
+  await database.write((tx) => savePicture(tx, { id, type, bytes }));
+  return { imageUrl: httpRequestOf(adminCalls.readPicture, { params: { id } }).url };
+};
+
+export const readPicture: AdminController<'readPicture'> = async ({ database }, { params }) => {
+  const { type, bytes } = found(await findPicture(database.read, params.id), 'picture');
+  return { type, isPermanent: true, content: [bytes] };
+};

@@ -1,0 +1,65 @@
+import { allPartners, allRewards, changePartnerFields, findRecord } from '../../models/admin/records';
+import { allPartnerAddresses, savePartnerAddresses } from '../../models/admin/staff';
+import { addMissingPartners, addRewards, shiftRewards } from '../../models/rewardImports';
+import { found } from '../../refusal';
+import { newId } from '../../secrets';
+import type { AdminController } from '../controller';
+import { wholeList } from '../views';
+import { retiring } from './records';
+
+export const listPartners: AdminController<'listPartners'> = async ({ database: { read } }) => {
+  const emails = new Map<string, string[]>();
+  for (const { partnerId, email } of await allPartnerAddresses(read)) {
+    emails.set(partnerId, [...(emails.get(partnerId) ?? []), email]);
+  }
+  return wholeList(
+    (await allPartners(read)).map(({ id, name, category, retiredAt }) => {
+      return { id, name, category, emails: emails.get(id) ?? [], retired: retiredAt !== null };
+    }),
+  );
+};
+
+export const addPartner: AdminController<'addPartner'> = ({ database }, { body: { emails, ...fields } }) =>
+  database.write(async (tx) => {
+    const id = newId();
+    await addMissingPartners(tx, [{ id, ...fields, retiredAt: null }]);
+    await savePartnerAddresses(tx, id, emails);
+    return { id };
+  });
+
+export const changePartner: AdminController<'changePartner'> = ({ database }, { params, body }) =>
+  database.write(async (tx) => {
+    const { emails, ...fields } = body;
+    const { id } = found(await changePartnerFields(tx, params.id, fields), 'partner');
+    await savePartnerAddresses(tx, id, emails);
+  });
+
+export const retirePartner: AdminController<'retirePartner'> = retiring('partners');
+
+export const listAllRewards: AdminController<'listAllRewards'> = async ({ database }) =>
+  wholeList(
+    (await allRewards(database.read)).map(({ retiredAt, partnerRetiredAt, createdAt, ...terms }) => ({
+      ...terms,
+      retired: retiredAt !== null,
+      partnerRetired: partnerRetiredAt !== null,
+    })),
+  );
+
+export const addReward: AdminController<'addReward'> = ({ database, clock }, { body }) =>
+  database.write(async (tx) => {
+    const id = newId();
+    found(await findRecord(tx, 'partners', body.partnerId), 'partner');
+    await addRewards(tx, [{ id, ...body, retiredAt: null, createdAt: clock() }]);
+    return { id };
+  });
+
+export const changeReward: AdminController<'changeReward'> = ({ database }, { params, body }) =>
+  database.write(async (tx) => {
+    const { stock, stockShown, ...terms } = body;
+    const { id } = found(await findRecord(tx, 'rewards', params.id), 'reward');
+    found(await findRecord(tx, 'partners', terms.partnerId), 'partner');
+    // By the difference, so that what was redeemed while the form was open stays gone.
+    await shiftRewards(tx, [{ id, ...terms, stock: stock - stockShown }]);
+  });
+
+export const retireReward: AdminController<'retireReward'> = retiring('rewards');

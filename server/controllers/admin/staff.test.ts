@@ -1,0 +1,62 @@
+import { adminCalls } from '@recycling/contract/admin';
+import { expect, test } from 'vitest';
+
+import { dayMs } from '../../rules/time';
+import { runCommand } from '../../testing/commandLine';
+import { everyRow } from '../../testing/everyRow';
+import { signInOperator, signInPartner, signInStaff } from '../../testing/staff';
+import { TestCity } from '../../testing/testCity';
+import { pruneOldRows } from '../upkeep';
+
+const statusOf = async (caller) => (await caller.attempt(adminCalls.readStaff)).status;
+
+test('the commands name and remove an operator beside a running server', async () => {
+  const city = await TestCity.start();
+  const run = (...args) => runCommand(['operators', ...args], city.grounds.env);
+  expect(await run('add', 'nobody')).toMatchObject({ code: 1, stderr: '"nobody" is not an e-mail address.\n' });
+  expect((await run('add', ' Ana@Example.org')).code).toBe(0);
+  expect((await run('list')).stdout).toBe('ana@example.org\n');
+  const ana = await signInStaff(city, 'ana@example.org');
+  expect(await ana.call(adminCalls.readStaff)).toMatchObject({ isOperator: true, partners: [] });
+  expect(await everyRow(city.context.database)).not.toContain(ana.token);
+
+  expect((await run('remove', 'ana@example.org')).code).toBe(0);
+  expect((await run('remove', 'ana@example.org')).code).toBe(1);
+  await run('add', 'ana@example.org');
+  expect(await statusOf(ana)).toBe(401);
+});
+
+test('only the right passcode learns that an address is not staff', async () => {
+  const city = await TestCity.start();
+  const email = 'stranger@example.org';
+  const passcode = await city.mailPasscode(email);
+  const attempt = (passcode) => city.visitor.attempt(adminCalls.signInStaff, { body: { email, passcode } });
+  expect((await attempt('wrong')).body.error).toBe('invalid_passcode');
+  expect((await attempt(passcode)).body.error).toBe('forbidden');
+});
+
+test('a sign-in ends on request, or after seven days, and is then pruned', async () => {
+  const city = await TestCity.start();
+  const [leaving, staying] = [await signInOperator(city), await signInOperator(city)];
+  await leaving.call(adminCalls.signOutStaff);
+  city.now += 7 * dayMs;
+  expect([await statusOf(leaving), await statusOf(staying)]).toEqual([401, 200]);
+  city.now += 1;
+  expect(await statusOf(staying)).toBe(401);
+  await pruneOldRows(city.context, new AbortController().signal);
+  expect(await city.context.database.read.selectFrom('staff_sign_ins').selectAll().execute()).toEqual([]);
+});
+
+test("removing a partner's address ends its sign-ins for good, and no one else's", async () => {
+  const city = await TestCity.start();
+  const [operator, cashier] = [await signInOperator(city), await signInPartner(city, 'a@example.org')];
+  const allow = (...emails) =>
+    operator.call(adminCalls.changePartner, { params: cashier, body: { name: 'Bakery', category: '', emails } });
+  await allow('a@example.org', 'b@example.org', 'B@example.org');
+  const colleague = await signInStaff(city, 'b@example.org');
+  expect(await cashier.call(adminCalls.readStaff)).toMatchObject({ isOperator: false, partners: ['Bakery'] });
+
+  await allow('b@example.org');
+  await allow('a@example.org', 'b@example.org');
+  expect([await statusOf(cashier), await statusOf(colleague)]).toEqual([401, 200]);
+});

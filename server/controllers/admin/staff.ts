@@ -1,0 +1,27 @@
+import type { Staff } from '@recycling/contract/admin';
+
+import type { Context } from '../../context';
+import { addStaffSignIn, endStaffSignIns, rolesOf, type StaffRoles } from '../../models/admin/staff';
+import { Refusal } from '../../refusal';
+import { digest, randomSecret } from '../../secrets';
+import type { AdminController } from '../controller';
+import { withPasscode } from '../passcodes';
+
+function staffView({ settings }: Context, { email, isOperator, partners }: StaffRoles): Staff {
+  return { email, isOperator, partners: partners.map(({ name }) => name), timeZone: settings.cityTimeZone };
+}
+
+export const signInStaff: AdminController<'signInStaff'> = (context, { body, caller }) =>
+  withPasscode(context, { ...body, ...caller }, async (tx) => {
+    // Asked only once the passcode is right, so that nobody but an address's owner learns whether it is staff.
+    const roles = await rolesOf(tx, body.email);
+    if (!roles) throw new Refusal('forbidden', "This address is neither an operator's nor a partner's.");
+    const token = randomSecret('staff');
+    await addStaffSignIn(tx, { tokenHash: digest(token), email: body.email, createdAt: context.clock() });
+    return { token, staff: staffView(context, roles) };
+  });
+
+export const signOutStaff: AdminController<'signOutStaff'> = ({ database }, { caller }) =>
+  database.write((tx) => endStaffSignIns(tx, 'tokenHash', caller.tokenHash));
+
+export const readStaff: AdminController<'readStaff'> = async (context, { caller }) => staffView(context, caller);

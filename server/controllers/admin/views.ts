@@ -1,0 +1,16 @@
+import type { ManagedBin } from '@recycling/contract/admin';
+
+import type { BinRow } from '../../database/tables';
+import { isSilent } from '../../rules/binStatus';
+import { isoTimeOrNull } from '../../rules/time';
+import { binView } from '../views';
+
+export function managedBinView(row: BinRow, now: number): ManagedBin {
+  return {
+    ...binView(row, now),
+    retired: row.retiredAt !== null,
+    hasKey: row.keyHash !== null,
+    isSilent: isSilent(row.lastSeenAt, now),
+    lastSeenAt: isoTimeOrNull(row.lastSeenAt),
+  };
+}

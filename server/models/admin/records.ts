@@ -1,0 +1,60 @@
+import type { PartnerFields } from '@recycling/contract';
+
+import type { Queries } from '../../database/database';
+import type { RewardRow, Tables } from '../../database/tables';
+
+type Ordered = 'bins' | 'episodes' | 'guide_entries';
+type Retirable = 'bins' | 'episodes' | 'partners' | 'rewards';
+
+/** Retired rows too, in the operator's order. */
+export async function allInOrder<Table extends Ordered>(db: Queries, table: Table): Promise<Tables[Table][]> {
+  const rows = db.selectFrom<Ordered>(table).selectAll().orderBy('sortOrder').orderBy('id');
+  return (await rows.execute()) as unknown as Tables[Table][];
+}
+
+export async function nextSortOrder(db: Queries, table: Ordered): Promise<number> {
+  const rows = db.selectFrom(table).select((eb) => eb.fn.max<number | null>('sortOrder').as('last'));
+  return ((await rows.executeTakeFirstOrThrow()).last ?? -1) + 1;
+}
+
+export function findRecord(db: Queries, table: Ordered | Retirable, id: string): Promise<{ id: string } | undefined> {
+  return db.selectFrom(table).select('id').where('id', '=', id).executeTakeFirst();
+}
+
+/** Null brings the record back. Returns undefined if there is none. */
+export function saveRetirement(
+  tx: Queries,
+  table: Retirable,
+  id: string,
+  retiredAt: number | null,
+): Promise<{ id: string } | undefined> {
+  const change = table === 'bins' && retiredAt !== null ? { retiredAt, keyHash: null } : { retiredAt };
+  return tx.updateTable(table).set(change).where('id', '=', id).returning('id').executeTakeFirst();
+}
+
+export function eraseGuideEntry(tx: Queries, id: string): Promise<{ id: string } | undefined> {
+  return tx.deleteFrom('guide_entries').where('id', '=', id).returning('id').executeTakeFirst();
+}
+
+export function allPartners(db: Queries): Promise<Tables['partners'][]> {
+  return db.selectFrom('partners').selectAll().orderBy('name').orderBy('id').execute();
+}
+
+export function changePartnerFields(
+  tx: Queries,
+  id: string,
+  fields: PartnerFields,
+): Promise<{ id: string } | undefined> {
+  return tx.updateTable('partners').set(fields).where('id', '=', id).returning('id').executeTakeFirst();
+}
+
+export function allRewards(db: Queries): Promise<(RewardRow & { partner: string; partnerRetiredAt: number | null })[]> {
+  return db
+    .selectFrom('rewards')
+    .innerJoin('partners', 'partners.id', 'partnerId')
+    .selectAll('rewards')
+    .select(['partners.name as partner', 'partners.retiredAt as partnerRetiredAt'])
+    .orderBy('createdAt', 'desc')
+    .orderBy('rewards.id', 'desc')
+    .execute();
+}

@@ -1,0 +1,43 @@
+import { limits, type Page, type PageQuery } from '@recycling/contract';
+import { sql } from 'kysely';
+
+import type { Queries } from '../../database/database';
+import type { CodeRow, ScanRow } from '../../database/tables';
+import { readPage } from '../paging';
+
+export type FoundCode = Pick<CodeRow, 'id' | 'category' | 'status' | 'createdAt' | 'expiresAt'> & { household: string };
+
+export function codesBeginningWith(db: Queries, digits: string): Promise<FoundCode[]> {
+  return db
+    .selectFrom('codes')
+    .innerJoin('households', 'households.id', 'codes.householdId')
+    .select(['codes.id', 'category', 'status', 'codes.createdAt', 'expiresAt', 'households.name as household'])
+    .where('token', '>=', digits.padEnd(limits.tokenDigits, '0'))
+    .where('token', '<=', digits.padEnd(limits.tokenDigits, '9'))
+    .orderBy('token')
+    .limit(10)
+    .execute();
+}
+
+type LoggedScan = ScanRow & { binName: string; category: CodeRow['category'] | null; household: string | null };
+
+export function pageOfScans(
+  db: Queries,
+  { binId, result, codeIds }: { binId: string | null; result: ScanRow['result'] | null; codeIds?: string[] },
+  page: PageQuery,
+): Promise<Page<LoggedScan>> {
+  // Left joins all, so that the log's own order drives the query.
+  let scans = db
+    .selectFrom('scans')
+    .leftJoin('bins', 'bins.id', 'scans.binId')
+    .leftJoin('codes', 'codes.id', 'scans.codeId')
+    .leftJoin('households', 'households.id', 'codes.householdId')
+    .selectAll('scans')
+    .select((eb) => [eb.ref('bins.name').$notNull().as('binName'), 'codes.category', 'households.name as household']);
+  if (codeIds) scans = scans.where('scans.codeId', 'in', codeIds);
+  if (binId) scans = scans.where('scans.binId', '=', binId);
+  if (result) scans = scans.where('result', '=', result);
+  // Spelt as the index of refused scans spells it, or SQLite would not use that.
+  if (result && result !== 'ok') scans = scans.where('result', '<>', sql.lit('ok'));
+  return readPage(scans, 'scans', 'at', page);
+}

@@ -1,0 +1,67 @@
+import type { Queries } from '../../database/database';
+import type { Tables } from '../../database/tables';
+
+export interface StaffRoles {
+  email: string;
+  isOperator: boolean;
+  /** Retired ones too, since the vouchers that they have sold stay good. */
+  partners: { id: string; name: string }[];
+}
+
+/** Undefined for an address that has no role. */
+export async function rolesOf(db: Queries, email: string): Promise<StaffRoles | undefined> {
+  const operator = await db.selectFrom('operators').select('email').where('email', '=', email).executeTakeFirst();
+  const partners = await db
+    .selectFrom('partner_addresses')
+    .innerJoin('partners', 'partners.id', 'partnerId')
+    .select(['id', 'name'])
+    .where('email', '=', email)
+    .orderBy('name')
+    .execute();
+  return operator || partners.length > 0 ? { email, isOperator: operator !== undefined, partners } : undefined;
+}
+
+export async function addStaffSignIn(tx: Queries, signIn: Tables['staff_sign_ins']): Promise<void> {
+  await tx.insertInto('staff_sign_ins').values(signIn).execute();
+}
+
+export function findStaffSignIn(db: Queries, tokenHash: string, since: number): Promise<{ email: string } | undefined> {
+  const signIn = db.selectFrom('staff_sign_ins').select('email').where('tokenHash', '=', tokenHash);
+  return signIn.where('createdAt', '>=', since).executeTakeFirst();
+}
+
+export async function endStaffSignIns(tx: Queries, by: 'tokenHash' | 'email', value: string): Promise<void> {
+  await tx.deleteFrom('staff_sign_ins').where(by, '=', value).execute();
+}
+
+export function allOperators(db: Queries): Promise<Tables['operators'][]> {
+  return db.selectFrom('operators').selectAll().orderBy('email').execute();
+}
+
+export async function saveOperator(tx: Queries, email: string): Promise<void> {
+  await tx
+    .insertInto('operators')
+    .values({ email })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Returns false if the address was no operator's. */
+export async function eraseOperator(tx: Queries, email: string): Promise<boolean> {
+  const erased = await tx.deleteFrom('operators').where('email', '=', email).returningAll().executeTakeFirst();
+  if (erased) await endStaffSignIns(tx, 'email', email);
+  return erased !== undefined;
+}
+
+export function allPartnerAddresses(db: Queries): Promise<Tables['partner_addresses'][]> {
+  return db.selectFrom('partner_addresses').selectAll().orderBy('email').execute();
+}
+
+/** An address that is left out is signed out, unless it is an operator's. */
+export async function savePartnerAddresses(tx: Queries, partnerId: string, emails: string[]): Promise<void> {
+  const before = await tx.deleteFrom('partner_addresses').where('partnerId', '=', partnerId).returningAll().execute();
+  for (const email of new Set(emails)) await tx.insertInto('partner_addresses').values({ email, partnerId }).execute();
+  for (const { email } of before.filter((address) => !emails.includes(address.email))) {
+    if (!(await rolesOf(tx, email))?.isOperator) await endStaffSignIns(tx, 'email', email);
+  }
+}

@@ -1,0 +1,28 @@
+import type { adminCalls } from '@recycling/contract/admin';
+
+import * as bins from '../controllers/admin/bins';
+import * as dashboard from '../controllers/admin/dashboard';
+import * as desk from '../controllers/admin/desk';
+import * as episodes from '../controllers/admin/episodes';
+import * as csvExports from '../controllers/admin/exports';
+import * as guide from '../controllers/admin/guide';
+import { importFile } from '../controllers/admin/imports';
+import * as pictures from '../controllers/admin/pictures';
+import * as rewards from '../controllers/admin/rewards';
+import { searchScans } from '../controllers/admin/scanLog';
+import * as staff from '../controllers/admin/staff';
+import type { Routes } from './mount';
+
+export const adminRoutes: Routes<typeof adminCalls> = {
+  ...pictures,
+  ...desk,
+  ...staff,
+  ...dashboard,
+  searchScans,
+  ...bins,
+  ...rewards,
+  ...episodes,
+  ...guide,
+  importFile,
+  ...csvExports,
+};

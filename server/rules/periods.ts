@@ -1,0 +1,17 @@
+import { tz } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { parseISO } from 'date-fns/parseISO';
+
+/** From `start` up to, but not including, `end`. */
+export interface Period {
+  start: number;
+  end: number;
+}
+
+function daysFrom(first: string, days: number, timeZone: string): Period {
+  const start = parseISO(first, { in: tz(timeZone) });
+  return { start: start.getTime(), end: addDays(start, days).getTime() };
+}
+
+export const periodOfDay = (day: string, timeZone: string): Period => daysFrom(day, 1, timeZone);
+export const periodOfWeek = (week: string, timeZone: string): Period => daysFrom(week, 7, timeZone);

@@ -1,0 +1,42 @@
+import { adminCalls } from '@recycling/contract/admin';
+import { lazy, type ReactElement } from 'react';
+import { Navigate, Route, Routes } from 'react-router';
+
+import { useSession } from './api/session';
+import { Loaded } from './components/Loaded';
+import { PhoneFrame } from './components/PhoneFrame';
+import { useRead } from './hooks/useCalls';
+import { StaffContext } from './hooks/useStaff';
+import { DeskPage } from './pages/DeskPage';
+import { SignInPage } from './pages/SignInPage';
+
+// A cashier's phone never loads the operators' pages.
+const OperatorPages = lazy(async () => ({ default: (await import('./OperatorPages')).OperatorPages }));
+
+function SignedIn(): ReactElement {
+  const desk = (
+    <PhoneFrame>
+      <DeskPage />
+    </PhoneFrame>
+  );
+  return (
+    <Loaded read={useRead(adminCalls.readStaff, {})}>
+      {(staff) => (
+        <StaffContext value={staff}>
+          {staff.isOperator ? (
+            <OperatorPages />
+          ) : (
+            <Routes>
+              <Route path="desk" element={desk} />
+              <Route path="*" element={<Navigate to="/desk" replace />} />
+            </Routes>
+          )}
+        </StaffContext>
+      )}
+    </Loaded>
+  );
+}
+
+export function App(): ReactElement {
+  return useSession(({ token }) => token) ? <SignedIn /> : <SignInPage />;
+}

@@ -1,0 +1,24 @@
+import { type Language, languageOf } from '@recycling/contract';
+import { QueryClient } from '@tanstack/react-query';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+interface Session {
+  token: string | null;
+  language: Language;
+}
+
+// Never paused while offline: a save must fail where the user sees it, not fire later.
+export const queryClient = new QueryClient({
+  defaultOptions: { queries: { retry: false, networkMode: 'always' }, mutations: { networkMode: 'always' } },
+});
+
+const key = 'recycling-admin';
+
+export const useSession = create<Session>()(
+  persist((): Session => ({ token: null, language: languageOf(navigator.language) }), { name: key }),
+);
+
+useSession.subscribe((session, before) => session.token !== before.token && queryClient.clear());
+// Signing in or out in one tab does so in the others.
+addEventListener('storage', (event) => event.key === key && void useSession.persist.rehydrate());

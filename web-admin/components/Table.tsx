@@ -1,0 +1,59 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+/** Each heading, with what its column shows. */
+export type Columns<Row> = Record<string, (row: Row) => ReactNode>;
+
+interface Props<Row> {
+  label: string;
+  rows: Row[];
+  columns: Columns<Row>;
+  /** What to do when there are no rows. */
+  empty: string;
+  rowsAtATime?: number;
+}
+
+export function Table<Row extends { id: string }>(props: Props<Row>): ReactElement {
+  const { label, rows, columns, empty, rowsAtATime = 50 } = props;
+  const [shown, setShown] = useState(rowsAtATime);
+  if (rows.length === 0) return <p className="card empty">{empty}</p>;
+
+  return (
+    <>
+      {/* It takes the focus, so that a keyboard can scroll it sideways. */}
+      <div className="card table" role="group" aria-label={label} tabIndex={0}>
+        <table aria-label={label}>
+          <thead>
+            <tr>
+              {Object.keys(columns).map((heading) => (
+                <th key={heading}>{heading}</th>
+              ))}
+            </tr>
+          </thead>
+          <tbody>
+            {rows.slice(0, shown).map((row) => (
+              <tr key={row.id}>
+                {Object.entries(columns).map(([heading, cell]) => (
+                  <td key={heading}>{cell(row)}</td>
+                ))}
+              </tr>
+            ))}
+          </tbody>
+        </table>
+      </div>
+      {rows.length > shown && (
+        <button type="button" className="more" onClick={() => setShown(shown + rowsAtATime)}>
+          Show more ({(rows.length - shown).toLocaleString('en')} left)
+        </button>
+      )}
+    </>
+  );
+}
+
+export function Named({ name, detail }: { name: string; detail: string }): ReactElement {
+  return (
+    <>
+      <strong>{name}</strong>
+      <small>{detail}</small>
+    </>
+  );
+}

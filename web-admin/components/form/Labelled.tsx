@@ -1,0 +1,36 @@
+import { type ReactElement, type ReactNode, useId } from 'react';
+import { type FieldError, get, useFormState } from 'react-hook-form';
+
+interface ControlProps {
+  id: string;
+  'aria-describedby': string;
+  'aria-invalid': boolean;
+}
+
+interface Props {
+  label: string;
+  hint?: string;
+  fault?: string;
+  children: (control: ControlProps) => ReactNode;
+}
+
+export function Fault({ message }: { message?: string }): ReactElement | null {
+  return message ? <small className="fault">{message}</small> : null;
+}
+
+export function Labelled({ label, hint, fault, children }: Props): ReactElement {
+  const id = useId();
+  return (
+    <div className="field">
+      <label htmlFor={id}>{label}</label>
+      {children({ id, 'aria-describedby': `${id}-note`, 'aria-invalid': Boolean(fault) })}
+      <div id={`${id}-note`}>{fault ? <Fault message={fault} /> : hint && <small>{hint}</small>}</div>
+    </div>
+  );
+}
+
+/** What is wrong with the form's field of that name. */
+export function useFault(name: string): string | undefined {
+  const fault = get(useFormState().errors, name) as FieldError | undefined;
+  return fault?.message ?? fault?.root?.message;
+}

@@ -1,0 +1,36 @@
+import type { ComponentProps, ReactElement } from 'react';
+
+import { useDeskWords } from '../../locales/deskWords';
+import { Trouble } from '../Trouble';
+import { Labelled } from './Labelled';
+
+interface Props {
+  label: string;
+  hint: string;
+  button: string;
+  input: ComponentProps<'input'>;
+  onType: (text: string) => void;
+  write: { mutate(): void; isPending: boolean; error: Error | null };
+}
+
+export function OneFieldForm({ label, hint, button, input, onType, write }: Props): ReactElement {
+  const { explain } = useDeskWords();
+  return (
+    <form
+      className="card stack"
+      noValidate
+      onSubmit={(event) => {
+        event.preventDefault();
+        write.mutate();
+      }}
+    >
+      <Labelled label={label} hint={hint}>
+        {(control) => <input autoFocus {...control} {...input} onChange={({ target }) => onType(target.value)} />}
+      </Labelled>
+      <Trouble message={explain(write.error)} />
+      <button className="primary" disabled={write.isPending}>
+        {button}
+      </button>
+    </form>
+  );
+}

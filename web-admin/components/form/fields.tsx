@@ -1,0 +1,98 @@
+import { type ReactElement, useState } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+
+import { Fault, Labelled, useFault } from './Labelled';
+
+interface FieldProps {
+  name: string;
+  label: string;
+  hint?: string;
+}
+
+export function TextField({ name, rows, ...words }: FieldProps & { rows?: number }): ReactElement {
+  const field = useFormContext().register(name);
+  return (
+    <Labelled {...words} fault={useFault(name)}>
+      {(control) =>
+        rows ? <textarea rows={rows} {...control} {...field} /> : <input autoComplete="off" {...control} {...field} />
+      }
+    </Labelled>
+  );
+}
+
+// "1.000" is a thousand to a local clerk and one to JavaScript, so a whole number is digits alone.
+const wholeNumberOf = (typed: unknown): number => (/^\s*\d+\s*$/.test(String(typed)) ? Number(typed) : NaN);
+const decimalOf = (typed: unknown): number => Number(String(typed).trim().replace(',', '.') || NaN);
+
+export function NumberField({ name, isDecimal, ...words }: FieldProps & { isDecimal?: boolean }): ReactElement {
+  const field = useFormContext().register(name, { setValueAs: isDecimal ? decimalOf : wholeNumberOf });
+  return (
+    <Labelled {...words} fault={useFault(name)}>
+      {(control) => <input inputMode={isDecimal ? 'decimal' : 'numeric'} autoComplete="off" {...control} {...field} />}
+    </Labelled>
+  );
+}
+
+export function Options({ names }: { names: Record<string, string> }): ReactElement[] {
+  return Object.entries(names).map(([value, name]) => (
+    <option key={value} value={value}>
+      {name}
+    </option>
+  ));
+}
+
+/** The choice whose key is empty stands for null. */
+export function SelectField({ name, names, ...words }: FieldProps & { names: Record<string, string> }): ReactElement {
+  const { field } = useController({ name });
+  return (
+    <Labelled {...words} fault={useFault(name)}>
+      {(control) => (
+        <select
+          {...control}
+          {...field}
+          value={field.value ?? ''}
+          onChange={({ target }) => field.onChange(target.value || null)}
+        >
+          <Options names={names} />
+        </select>
+      )}
+    </Labelled>
+  );
+}
+
+export function ChoicesField({ name, label, names }: FieldProps & { names: Record<string, string> }): ReactElement {
+  const { register } = useFormContext();
+  return (
+    <fieldset>
+      <legend>{label}</legend>
+      <div className="actions">
+        {Object.entries(names).map(([value, text]) => (
+          <label key={value} className="choice">
+            <input type="checkbox" value={value} {...register(name)} /> {text}
+          </label>
+        ))}
+      </div>
+      <Fault message={useFault(name)} />
+    </fieldset>
+  );
+}
+
+/** A list of texts, typed one to a line. */
+export function LinesField({ name, ...words }: FieldProps): ReactElement {
+  const { field, fieldState } = useController({ name });
+  const lines = field.value as string[];
+  const [text, setText] = useState(lines.join('\n'));
+  const faults: ({ message?: string } | undefined)[] = Array.isArray(fieldState.error) ? fieldState.error : [];
+  const faulty = faults.findIndex(Boolean);
+  const listFault = useFault(name);
+
+  function change(typed: string): void {
+    setText(typed);
+    field.onChange(typed.split('\n').filter((line) => line.trim()));
+  }
+  return (
+    <Labelled {...words} fault={faulty < 0 ? listFault : `“${lines[faulty]}” ${faults[faulty]?.message}`}>
+      {(control) => <textarea rows={3} {...control} {...field} value={text} onChange={(e) => change(e.target.value)} />}
+    </Labelled>
+  );
+}
