@@ -15,13 +15,13 @@ const onDeepGreen = { ink: palette.onGreen, tint: tones.good.ink };
 interface Props {
   points: number;
   streakWeeks: number;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
 export function BalanceCard({ points, streakWeeks, onPress }: Props): ReactElement {
   const { t, i18n } = useTranslation();
-  return (
-    <Tappable onPress={onPress} style={styles.card}>
+  const card = (
+    <View style={styles.card}>
       <View style={styles.watermark}>
         <Icon name="leaf" color={palette.brightGreen} size={112} />
       </View>
@@ -29,7 +29,7 @@ export function BalanceCard({ points, streakWeeks, onPress }: Props): ReactEleme
         <AppText variant="label" color={palette.onGreen} style={styles.name}>
           {t('home.balance')}
         </AppText>
-        <Icon name="chevron-forward" color={palette.onGreen} size={18} />
+        {onPress && <Icon name="chevron-forward" color={palette.onGreen} size={18} />}
       </View>
       <AppText variant="figure" color={palette.onGreen} style={styles.figure}>
         {points.toLocaleString(i18n.language)}
@@ -42,8 +42,9 @@ export function BalanceCard({ points, streakWeeks, onPress }: Props): ReactEleme
         tone={onDeepGreen}
         label={t('home.streak', { count: streakWeeks })}
       />
-    </Tappable>
+    </View>
   );
+  return onPress ? <Tappable onPress={onPress}>{card}</Tappable> : card;
 }
 
 const styles = StyleSheet.create({
