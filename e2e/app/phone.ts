@@ -1,8 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { BrowserContext, Locator, Page, WebSocketRoute } from '@playwright/test';
 
-import type { Resident } from '../../server/testing/people';
-import type { DemoCity } from '../testing/demoCity';
+import type { Resident, Town } from '../../server/testing/people';
 import { expect, test as base } from '../testing/fixtures';
 import { decodeQr } from '../testing/qr';
 
@@ -12,7 +11,7 @@ export { expect };
 export class Phone {
   constructor(
     readonly page: Page,
-    private readonly city: DemoCity,
+    private readonly city: Town,
   ) {}
 
   button(name: string | RegExp): Locator {
@@ -115,7 +114,7 @@ export class Phone {
 }
 
 /** Runs `use` with a phone, and fails if the app threw or broke the page's security policy meanwhile. */
-async function usePhone(context: BrowserContext, city: DemoCity, use: (phone: Phone) => Promise<void>): Promise<void> {
+export async function usePhone(context: BrowserContext, city: Town, use: (phone: Phone) => Promise<void>): Promise<void> {
   const faults: string[] = [];
   context.on('weberror', (error) => faults.push(String(error.error().stack)));
   context.on('console', (message) => /Content Security Policy/.test(message.text()) && faults.push(message.text()));
