@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   chip: {
     ...cardSurface,
     alignItems: 'center',
-    borderRadius: radius.round,
+    borderRadius: radius.card,
     paddingHorizontal: 10,
     paddingVertical: 9,
   },

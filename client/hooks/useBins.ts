@@ -58,7 +58,6 @@ export function useMapState(bins: Bin[]): MapState {
       },
       close: (): void => choose([]),
       locate(): void {
-        choose([]);
         show();
         ask(true);
       },

@@ -54,7 +54,13 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: palette.card, borderTopWidth: 1, borderTopColor: palette.border },
-  tabs: { flexDirection: 'row', width: '100%', maxWidth: sizes.widestPage, alignSelf: 'center' },
+  tabs: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: sizes.widestPage,
+    alignSelf: 'center',
+    paddingHorizontal: space.small,
+  },
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: space.small },
   icon: { paddingHorizontal: space.inset, paddingVertical: space.tiny, borderRadius: radius.round },
   chosen: { backgroundColor: tones.good.tint },

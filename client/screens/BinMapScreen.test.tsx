@@ -53,7 +53,7 @@ async function openMap(bins, { hasMapsKey = true } = {}) {
 test('check 11: Map without permission', async () => {
   await openMap(town);
 
-  expect(await screen.findByText(/Allow location/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Location is off/)).toBeOnTheScreen();
   const region = screen.getByTestId('bin-map').props.initialRegion;
   expect(region).toMatchObject({ latitude: 44.9808, longitude: 16.7133 });
   const markers = screen.getAllByTestId('marker').map(({ props }) => props);
@@ -79,7 +79,7 @@ test('once location is allowed, the map moves to the user and the hint goes', as
   await tap('Find my location');
 
   await waitFor(() => expect(mockMap.animateToRegion.mock.lastCall[0]).toMatchObject(phone.position));
-  expect(screen.queryByText(/Allow location/)).toBeNull();
+  expect(screen.queryByText(/^Location is off/)).toBeNull();
 });
 
 test('a cluster zooms in, and three bins at one position each open with directions', async () => {
@@ -102,7 +102,7 @@ test('a cluster zooms in, and three bins at one position each open with directio
 
 test('Android with no map key gets the list, which searches and speaks both languages', async () => {
   await openMap(town, { hasMapsKey: false });
-  const search = await screen.findByLabelText('Search by address or name');
+  const search = await screen.findByLabelText('Search address');
   expect(screen.queryByTestId('bin-map') === null).toBe(Platform.OS === 'android');
 
   fireEvent.changeText(search, 'djakovici');

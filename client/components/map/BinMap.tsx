@@ -98,7 +98,7 @@ export function BinMap({ bins, area, move, chosen, position, open, locate }: Bin
       >
         {pins}
       </ClusteredMap>
-      <MapButtons onLocate={locate} />
+      {!first && <MapButtons onLocate={locate} />}
     </>
   );
 }

@@ -1,52 +1,18 @@
 import 'leaflet/dist/leaflet.css';
 
-import { type Bin, palette, type Position } from '@recycling/contract';
-import * as L from 'leaflet';
-import { type ReactElement, useCallback, useEffect, useMemo, useState } from 'react';
+import { palette, type Position } from '@recycling/contract';
+import type * as L from 'leaflet';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Supercluster from 'supercluster';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 import { IconButton } from '../IconButton';
 import type { BinMapProps } from './BinMap';
-import { markerSize } from './BinMarker';
+import { clusterBins, type Pin } from './leafletClusters';
 import { createMap, drawHalo, drawRings, drawUser, pointOf } from './leafletGround';
 import { LeafletPin } from './LeafletPin';
 import { MapButtons } from './MapButtons';
-
-interface Pin extends Position {
-  key: string;
-  bins: Bin[];
-}
-
-/** The markers that a view of the map holds. One that stays in view keeps its object, and is not drawn again. */
-function clusterBins(bins: Bin[]): (map: L.Map) => Pin[] {
-  const index = new Supercluster<{ bin: Bin }>({ radius: markerSize, extent: 256, minZoom: 7, maxZoom: 20 }).load(
-    bins.map((bin) => ({
-      type: 'Feature',
-      properties: { bin },
-      geometry: { type: 'Point', coordinates: [bin.lon, bin.lat] },
-    })),
-  );
-  let shown = new Map<string, Pin>();
-  return (map) => {
-    const box = map.getBounds().pad(0.05);
-    const features = index.getClusters([box.getWest(), box.getSouth(), box.getEast(), box.getNorth()], map.getZoom());
-    const pins = features.map(({ properties, geometry }): Pin => {
-      const [lon = 0, lat = 0] = geometry.coordinates;
-      const isCluster = 'cluster_id' in properties;
-      const key = isCluster ? `cluster/${properties.cluster_id}` : `bin/${properties.bin.id}`;
-      const held = (): Bin[] =>
-        isCluster
-          ? index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties.bin)
-          : [properties.bin];
-      return shown.get(key) ?? { key, lat, lon, bins: held() };
-    });
-    shown = new Map(pins.map((pin) => [pin.key, pin]));
-    return pins;
-  };
-}
 
 function useDrawing(map: L.Map | undefined, draw: (at: Position) => L.Layer, at: Position | null | undefined): void {
   useEffect(() => {
@@ -96,10 +62,9 @@ export function BinMap({ bins, area, move, chosen, centre, position, open, locat
   useDrawing(map, drawUser, position);
   useDrawing(map, drawHalo, first);
 
-  // Waits for the map, so that clustering has a task of its own.
-  const pinsIn = useMemo(() => map && clusterBins(bins), [map, bins]);
   useEffect(() => {
-    if (!map || !pinsIn) return;
+    if (!map) return;
+    const pinsIn = clusterBins(bins);
     let frame = 0;
     const follow = (): void => {
       cancelAnimationFrame(frame);
@@ -111,16 +76,18 @@ export function BinMap({ bins, area, move, chosen, centre, position, open, locat
       cancelAnimationFrame(frame);
       map.off('moveend', follow);
     };
-  }, [map, pinsIn]);
+  }, [map, bins]);
 
   return (
     <>
       <div ref={mount} role="group" aria-label={t('map.title')} style={ground} />
       {map && pins.map(({ key, ...pin }) => <LeafletPin key={key} map={map} onOpen={open} {...pin} />)}
-      <MapButtons onLocate={locate}>
-        <IconButton icon="remove" label={t('map.zoomOut')} onPress={() => map?.zoomOut()} />
-        <IconButton icon="add" label={t('map.zoomIn')} onPress={() => map?.zoomIn()} />
-      </MapButtons>
+      {!first && (
+        <MapButtons onLocate={locate}>
+          <IconButton icon="remove" label={t('map.zoomOut')} onPress={() => map?.zoomOut()} />
+          <IconButton icon="add" label={t('map.zoomIn')} onPress={() => map?.zoomIn()} />
+        </MapButtons>
+      )}
     </>
   );
 }
