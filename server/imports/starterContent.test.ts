@@ -1,4 +1,5 @@
 import { calls } from '@recycling/contract';
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
 import { openOrCreateDatabase } from '../database/open';
@@ -21,6 +22,27 @@ test('a new city serves the starter guide, each item in both languages and with 
   expect(entry('Jar')).toMatchObject({ category: 'glass', note: expect.stringContaining('Lid off') });
   expect(entry('Tegla')).toMatchObject({ category: 'glass', language: 'sr' });
   expect(entry('Battery')).toMatchObject({ category: null, note: expect.stringContaining('fire') });
+});
+
+test('a new city has an episode for each category, in both languages, with pictures that it serves', async () => {
+  const city = await TestCity.start();
+  const { items } = await (await city.owner()).call(calls.listEpisodes);
+  expect(items.map(({ title }) => title.split(':')[0])).toEqual(['Plastic', 'Paper', 'Glass', 'Metal']);
+  for (const { imageUrl } of items.flatMap(({ slides }) => slides)) {
+    const { format, width, height } = await sharp(await (await fetch(city.url + imageUrl)).arrayBuffer()).metadata();
+    expect([format, width / height]).toEqual(['png', 4 / 3]);
+  }
+  for (const row of await city.grounds.database.read.selectFrom('episodes').selectAll().execute()) {
+    const [title, slides, questions] = [row.title, row.slides, row.questions].map((text) => JSON.parse(text));
+    const texts = [
+      title,
+      ...slides.map(({ text }) => text),
+      ...questions.flatMap((one) => [one.prompt, ...one.options]),
+    ];
+    expect(texts.filter(({ en, sr }) => !en || !sr || en === sr)).toEqual([]);
+    expect(questions).toHaveLength(5);
+    expect(new Set(questions.map(({ correctIndex }) => correctIndex)).size).toBe(3);
+  }
 });
 
 test('what the operator deleted stays deleted at the next start', async () => {
