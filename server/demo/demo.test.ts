@@ -7,6 +7,8 @@ import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { readSettings } from '../config/settings';
+import { openExistingDatabase } from '../database/open';
+import { pageOfOffers, takeFromStock } from '../models/rewards';
 import { dayMs } from '../rules/time';
 import { Caller } from '../testing/caller';
 import { throwAwayDatabase } from '../testing/throwAwayDatabase';
@@ -39,6 +41,20 @@ test('the demo keeps its own database, made-up bins and its time across a restar
   expect(Math.round((now - Date.now()) / dayMs)).toBe(2);
   expect(bins.filter(({ name }) => name.endsWith('(made up)'))).toHaveLength(12);
   expect(existsSync(settings.databaseUrl)).toBe(false);
+});
+
+test('the demo offers made-up rewards, and a restart brings back no stock', async () => {
+  const folder = await scratchFolder();
+  const startAndStop = async () => (await startDemo(readSettings({ PORT: '0' }), folder, () => undefined)).stop();
+  await startAndStop();
+  const database = await openExistingDatabase(join(folder, 'demo.sqlite'));
+  onTestFinished(() => database.close());
+  await database.write((tx) => takeFromStock(tx, 'r1'));
+  await startAndStop();
+
+  const { items } = await pageOfOffers(database.read, { limit: 50 });
+  expect(items.filter(({ partner }) => partner.endsWith('(made up)'))).toHaveLength(6);
+  expect([items[0], items[5]]).toMatchObject([{ cost: 20, stock: 49 }, { stock: 0 }]);
 });
 
 test('/demo refuses a proxy, another host name and another site', async () => {

@@ -60,6 +60,7 @@ async function write<Fields extends object>(
       onProgress('Writing', (done += batch.length), memories.length + additions.length + patches.length);
     }
   }
+  await writer.begin?.(tx);
   await save(memories, (batch) => saveImportedRecords(tx, batch));
   await save(additions, (batch) => writer.add(tx, batch, now));
   // Last, since on PostgreSQL these lock rows that a bin's own calls may want.

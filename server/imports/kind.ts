@@ -1,6 +1,7 @@
 import type { ImportOptions, ImportReport } from '@recycling/contract';
 
 import type { Queries } from '../database/database';
+import type { Fingerprints } from './fingerprints';
 
 /** One record of a file. */
 export interface Entry<Fields> {
@@ -24,7 +25,7 @@ export interface Stored<Fields> {
   fields: Fields;
 }
 
-export interface Patch<Fields> {
+interface Patch<Fields> {
   id: string;
   sortOrder: number | undefined;
   fields: Partial<Fields>;
@@ -40,6 +41,8 @@ export interface Writes<Fields> {
 /** Stores the records of one plan, a batch at a time. */
 export interface Writer<Fields> {
   notes?: string[];
+  /** Stores what the records refer to. */
+  begin?(tx: Queries): Promise<void>;
   add(tx: Queries, records: Stored<Fields>[], now: number): Promise<void>;
   change(tx: Queries, patches: Patch<Fields>[], now: number): Promise<void>;
 }
@@ -63,7 +66,7 @@ export interface ImportKind<Fields extends object> {
   /** The next page of stored records, by id. */
   storedAfter(db: Queries, id: string): Promise<Stored<Fields>[]>;
   /** What to store for the fields that differ from the last import, where that is not simply what the file says. */
-  settle?(news: Partial<Fields>, lastStated: Partial<Fields>, stored: Fields): Partial<Fields>;
+  settle?(news: Partial<Fields>, lastStated: Fingerprints<Fields>, stored: Fields): Partial<Fields>;
   /** Called for a preview too, which may have no database. Throws a `Refusal` for writes that cannot be made. */
   writerFor(db: Queries | undefined, writes: Writes<Fields>): Promise<Writer<Fields>>;
 }

@@ -7,7 +7,7 @@ import { eachStored } from './turns';
 export interface Known<Fields> {
   id: string;
   stored?: Stored<Fields>;
-  /** As the last file that held it had it: the identity, and the stated fields as JSON. */
+  /** As the last file that held it had it: its identity's digest, and its stated fields' fingerprints as JSON. */
   imported?: { identity: string; stated: string };
 }
 

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 
 import { foldText } from '@recycling/contract';
 
+import { digest, fingerprints, statedFields } from './fingerprints';
 import type { Entry, ImportKind } from './kind';
 import type { Known } from './known';
 import { eachInTurns } from './turns';
@@ -40,7 +41,7 @@ export async function matchEntries<Fields extends object>(
     taken.add(id);
   };
   await eachInTurns(entries, (entry) => {
-    const match = { entry, identity: kind.identity(entry.fields), id: '', known: undefined };
+    const match = { entry, identity: digest(kind.identity(entry.fields)), id: '', known: undefined };
     if (entry.id !== undefined) settle(match, entry.id);
     matches.push(match);
   });
@@ -69,11 +70,11 @@ export async function matchEntries<Fields extends object>(
   await pairUp(byIdentity, ({ imported }) => imported?.identity, true);
   // Where one of several at a place has come or gone, the order has shifted: the unchanged ones keep their records.
   await pairUp(
-    ({ entry, identity }) => identity + JSON.stringify(statedFields(entry)),
+    ({ entry, identity }) => identity + JSON.stringify(fingerprints(statedFields(entry))),
     ({ imported }) => imported && imported.identity + imported.stated,
   );
   await pairUp(byIdentity, ({ imported }) => imported?.identity);
-  await pairUp(byIdentity, ({ stored }) => stored && kind.identity(stored.fields));
+  await pairUp(byIdentity, ({ stored }) => stored && digest(kind.identity(stored.fields)));
 
   // A made id follows from the record, so that a preview shows the id that applying will give.
   const tries = new Map<string, number>();
@@ -86,9 +87,4 @@ export async function matchEntries<Fields extends object>(
     }
   });
   return matches;
-}
-
-export function statedFields<Fields extends object>({ fields, unstated }: Entry<Fields>): Partial<Fields> {
-  const stated = Object.entries(fields).filter(([name]) => !unstated.includes(name as keyof Fields));
-  return Object.fromEntries(stated) as Partial<Fields>;
 }

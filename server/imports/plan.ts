@@ -3,9 +3,10 @@ import { isDeepStrictEqual } from 'node:util';
 import type { ImportReport } from '@recycling/contract';
 
 import type { ImportedRecordRow } from '../database/tables';
+import { digest, type Fingerprints, fingerprints, statedFields } from './fingerprints';
 import type { Entry, ImportKind, OnProgress, Writes } from './kind';
 import type { Known } from './known';
-import { type Match, matchEntries, statedFields } from './match';
+import { type Match, matchEntries } from './match';
 import { eachInTurns } from './turns';
 
 export const longestReportList = 1000;
@@ -19,12 +20,17 @@ export interface Plan<Fields> extends Writes<Fields> {
   notes: string[];
 }
 
-function differing<Fields extends object>(fields: Partial<Fields>, from: Partial<Fields>): Partial<Fields> {
-  const unequal = Object.entries(fields).filter(
-    ([name, value]) => !isDeepStrictEqual(value, from[name as keyof Fields]),
-  );
-  return Object.fromEntries(unequal) as Partial<Fields>;
+function pick<Fields extends object>(
+  fields: Partial<Fields>,
+  isWanted: (name: keyof Fields) => boolean,
+): Partial<Fields> {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([name]) => isWanted(name as keyof Fields)),
+  ) as Partial<Fields>;
 }
+
+const differing = <Fields extends object>(fields: Partial<Fields>, from: Fields): Partial<Fields> =>
+  pick(fields, (name) => !isDeepStrictEqual(fields[name], from[name]));
 
 /** The file's records share out the places that they already hold, in the file's order. Others do not move. */
 async function placesFor<Fields>(matches: Match<Fields>[], known: Map<string, Known<Fields>>): Promise<() => number> {
@@ -48,7 +54,7 @@ async function twinWarnings<Fields extends object>(
   const inFile = new Set(matches.map(({ id }) => id));
   const omitted = new Map<string, string>();
   await eachInTurns([...known.values()], ({ id, stored }) => {
-    if (stored && !inFile.has(id)) omitted.set(kind.identity(stored.fields), id);
+    if (stored && !inFile.has(id)) omitted.set(digest(kind.identity(stored.fields)), id);
   });
   const [first, ...others] = newcomers.filter(({ identity }) => omitted.has(identity));
   if (!first) return [];
@@ -73,8 +79,9 @@ export async function planImport<Fields extends object>(
 
   await eachInTurns(matches, ({ entry, id, identity, known: { stored, imported } = {} }, index) => {
     const stated = statedFields(entry);
-    const lastStated = JSON.parse(imported?.stated ?? '{}') as Partial<Fields>;
-    const news = differing(stated, lastStated);
+    const lastStated = JSON.parse(imported?.stated ?? '{}') as Fingerprints<Fields>;
+    const prints = fingerprints(stated);
+    const news = pick(stated, (name) => prints[name] !== lastStated[name]);
     const hasNews = Object.keys(news).length > 0;
     const list = (action: 'add' | 'change', fields: Plan<Fields>['changes'][number]['fields']): void => {
       if (plan.changes.length === longestReportList) return;
@@ -83,7 +90,7 @@ export async function planImport<Fields extends object>(
 
     plan.ids.push(id);
     if (hasNews)
-      plan.memories.push({ kind: kind.name, id, identity, stated: JSON.stringify({ ...lastStated, ...stated }) });
+      plan.memories.push({ kind: kind.name, id, identity, stated: JSON.stringify({ ...lastStated, ...prints }) });
     if (stored) {
       const fields = differing(kind.settle?.(news, lastStated, stored.fields) ?? news, stored.fields);
       const names = Object.keys(fields) as (keyof Fields & string)[];

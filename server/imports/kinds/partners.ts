@@ -4,7 +4,7 @@ import { addMissingPartners, partnersAfter } from '../../models/rewardImports';
 import { newId } from '../../secrets';
 import { quoted } from '../limits';
 import { nameKey } from '../match';
-import { eachInTurns, eachStored } from '../turns';
+import { eachInTurns, eachStored, inBatches } from '../turns';
 
 type Partner = Tables['partners'];
 type Naming = { fields: { partner?: string } };
@@ -12,8 +12,7 @@ type Naming = { fields: { partner?: string } };
 interface Partners {
   notes: string[];
   idOf(name: string): string;
-  /** Stores those that these rewards name, unless they are stored already. */
-  create(tx: Queries, rewards: Naming[]): Promise<void>;
+  addNew(tx: Queries): Promise<void>;
 }
 
 function noteOn(heading: string, partners: Set<Partner>): string[] {
@@ -35,27 +34,25 @@ export async function findPartners(db: Queries | undefined, rewards: Naming[]): 
 
   const added = new Set<Partner>();
   const retired = new Set<Partner>();
-  function partnerCalled(name: string): Partner {
-    const key = nameKey(name);
-    const known = byName.get(key);
+  const idsAsSpelt = new Map<string, string>();
+  function idOf(name: string): string {
+    const known = idsAsSpelt.get(name);
     if (known) return known;
-    const partner = { id: newId(), name, category: '', retiredAt: null };
+    const key = nameKey(name);
+    const partner = byName.get(key) ?? { id: newId(), name, category: '', retiredAt: null };
+    if (!byName.has(key)) added.add(partner);
+    if (partner.retiredAt !== null) retired.add(partner);
     byName.set(key, partner);
-    added.add(partner);
-    return partner;
+    idsAsSpelt.set(name, partner.id);
+    return partner.id;
   }
-  const namedBy = ({ fields }: Naming): Partner[] => (fields.partner ? [partnerCalled(fields.partner)] : []);
-  await eachInTurns(rewards, (reward) => {
-    for (const partner of namedBy(reward)) if (partner.retiredAt !== null) retired.add(partner);
-  });
+  await eachInTurns(rewards, ({ fields }) => fields.partner && idOf(fields.partner));
 
   return {
     notes: [...noteOn('New partners', added), ...noteOn('Retired partners, whose rewards the app hides', retired)],
-    idOf: (name) => partnerCalled(name).id,
-    create: (tx, batch) =>
-      addMissingPartners(
-        tx,
-        [...new Set(batch.flatMap(namedBy))].filter((partner) => added.has(partner)),
-      ),
+    idOf,
+    async addNew(tx) {
+      for await (const batch of inBatches([...added])) await addMissingPartners(tx, batch);
+    },
   };
 }

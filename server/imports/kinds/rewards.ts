@@ -59,7 +59,7 @@ function rewardTable(): TableShape<keyof typeof vocabulary, Fields> {
 /** The stock moves by as much as the file's figure has, so what was redeemed stays gone. */
 function settle(
   { partner, stock, ...others }: Partial<Fields>,
-  last: Partial<Fields>,
+  last: { stock?: number },
   stored: Fields,
 ): Partial<Fields> {
   const settled: Partial<Fields> = others;
@@ -92,8 +92,8 @@ export function rewardsKind(options: ImportOptions): ImportKind<Fields> {
       const partners = await findPartners(db, [...additions, ...patches]);
       return {
         notes: partners.notes,
+        begin: partners.addNew,
         async add(tx, rewards, now) {
-          await partners.create(tx, rewards);
           // The app lists the newest first, which this makes the file's order.
           const rows = rewards.map(({ id, sortOrder, fields: { partner, ...terms } }) => ({
             id,
@@ -105,7 +105,6 @@ export function rewardsKind(options: ImportOptions): ImportKind<Fields> {
           await addRewards(tx, rows);
         },
         async change(tx, changes) {
-          await partners.create(tx, changes);
           const rows = changes.map(({ id, settledOn, fields: { partner, stock, ...terms } }) => ({
             id,
             partnerId: partner && partners.idOf(partner),
