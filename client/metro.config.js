@@ -1,5 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const unusedSentry = require('./unusedSentry');
+
 const config = getDefaultConfig(__dirname);
 
 // Large parts of libraries that the app never calls: [the importing file, what it imports, on which platform].
@@ -9,11 +11,7 @@ const unused = [
   [/\/react-native-qrcode-svg\//, /\/LogoSVG$/],
   // This one import would bring in every component of react-native-web.
   [/\/stack\/.*\/InteractionManager\.js$/, /^react-native$/, 'web'],
-  [/\/@sentry\//, /^@sentry-internal\/(replay|replay-canvas|feedback)$/],
-  [
-    /\/@sentry\/core\/.*\/index\.js$/,
-    /\/(mcp-server|openai|anthropic-ai|google-genai|langchain|langgraph|vercel-ai)\//,
-  ],
+  ...unusedSentry,
 ];
 
 // A build with no DSN never starts Sentry, and carries none of it.

@@ -1,0 +1,2 @@
+// What Metro puts in place of an import that it leaves out.
+module.exports = {};
