@@ -7,6 +7,6 @@ export default defineConfig({
   base: '/admin/',
   plugins: [react()],
   logLevel: 'warn',
-  build: { outDir: '../dist/admin', emptyOutDir: true },
+  build: { outDir: '../dist/admin', emptyOutDir: true, chunkSizeWarningLimit: 600 },
   server: { proxy: { '/admin/api': server, '/auth': server, '/pictures': server } },
 });

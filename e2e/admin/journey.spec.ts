@@ -29,7 +29,11 @@ const test = base.extend({
   city: async ({ browserName: _ }, use, { outputDir }) => {
     await mkdir(outputDir, { recursive: true });
     const mailbox = await openMailbox();
-    const env = { DATABASE_URL: join(outputDir, 'city.sqlite'), SMTP_URL: mailbox.smtpUrl, MAIL_FROM: 'city@example.org' };
+    const env = {
+      DATABASE_URL: join(outputDir, 'city.sqlite'),
+      SMTP_URL: mailbox.smtpUrl,
+      MAIL_FROM: 'city@example.org',
+    };
     const server = await startServerProcess(['serve'], env);
     await use(new NewCity(server.url, env, mailbox));
     await server.stop('SIGKILL');
@@ -40,7 +44,8 @@ const test = base.extend({
   phone: ({ browser, city }, use) => inOwnBrowser(browser, city, use),
 });
 
-const binList = 'Šifra;Naziv;Adresa;Širina;Dužina;Vrsta otpada\r\nk1;Pećani;Pećani 12;44,9851;16,7023;staklo, papir\r\n';
+const binList =
+  'Šifra;Naziv;Adresa;Širina;Dužina;Vrsta otpada\r\nk1;Pećani;Pećani 12;44,9851;16,7023;staklo, papir\r\n';
 
 test('from an empty database to a used voucher', async ({ city, office, till, phone }) => {
   test.slow();
@@ -66,7 +71,8 @@ test('from an empty database to a used voucher', async ({ city, office, till, ph
   await office.submit('Save', { Name: 'Pekara', 'Voucher desk addresses': 'till@example.org' });
   await office.open('Rewards');
   await screen.tap('Add reward');
-  await office.submit('Save', { Title: 'A bun', 'Cost in points': '10', Stock: '3' });
+  await office.submit('Save', { Title: 'A bun', 'Cost in points': '10', Stock: '1.000' });
+  await expect(office.row('A bun')).toContainText('1000');
 
   const ana = await city.owner('Kovač home');
   await phone.openAs(ana);
@@ -92,7 +98,7 @@ test('from an empty database to a used voucher', async ({ city, office, till, ph
   await till.fill({ 'Voucher code': code });
   await till.screen.tap('Look up');
   await expect(till.screen.text('Already used')).toBeVisible();
-  await expect(till.screen.button('Mark as used')).toBeHidden();
+  await expect(till.screen.button('Mark as used')).toBeDisabled();
 
   await till.screen.page.goto(`${city.url}/admin/bins`);
   await expect(till.screen.page).toHaveURL(/\/admin\/desk$/);
@@ -103,6 +109,9 @@ test('from an empty database to a used voucher', async ({ city, office, till, ph
   await expect(screen.page.getByRole('table', { name: 'Codes' })).toContainText('Kovač home');
   await expect(office.row('Counted')).toContainText('Pećani');
   await office.open('Dashboard');
-  await expect(screen.page.getByRole('group', { name: 'In 12 weeks' })).toContainText('1 disposals');
+  await expect(screen.page.getByRole('group', { name: 'In 12 weeks' }).getByRole('strong')).toHaveText('1');
+  const [signedOut] = await Promise.all([screen.page.waitForResponse(/sign-out$/), screen.tap('Sign out')]);
+  expect(signedOut.status()).toBe(204);
+  await expect(screen.field('E-mail')).toBeVisible();
   expect((await runCommand(['audit'], city.env)).code).toBe(0);
 });

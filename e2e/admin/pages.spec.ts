@@ -21,7 +21,6 @@ const test = base.extend({
 async function check({ screen }, name) {
   expect.soft(await screen.accessibilityViolations(), name).toEqual([]);
   expect.soft(await screen.page.evaluate(() => document.body.scrollWidth - innerWidth), name).toBeLessThanOrEqual(0);
-  if (process.env.SHOTS) await screen.page.screenshot({ path: `${process.env.SHOTS}/${name}.png`, fullPage: name === 'Dashboard' }); // SHOT
 }
 
 test('every page and form meets WCAG 2.2 AA, with a busy household paused on the way', async ({ city, office }) => {
@@ -81,11 +80,27 @@ test("a bin's form keeps what was typed through a refusal, an outage and a stray
   await expect(office.row('Kozarska 2')).toContainText('Retired');
 });
 
+test('a starter episode saved unchanged reads the same in the app', async ({ city, office }) => {
+  const ana = await city.owner();
+  const inBoth = () =>
+    Promise.all(['en', 'sr'].map((tag) => ana.withHeaders({ 'Accept-Language': tag }).call(calls.listEpisodes)));
+  const before = await inBoth();
+  await office.open('Episodes');
+  await office.screen.tap(`Edit ${before[0].items[0].title}`);
+  await check(office, 'Starter episode');
+  await office.submit('Save');
+  expect(await inBoth()).toEqual(before);
+});
+
 test('an import shows its bad rows, and applies only what was previewed', async ({ office }) => {
   const { screen } = office;
   await office.open('Rewards');
   await screen.tap('Import');
-  await office.chooseFile('File', 'r.csv', Buffer.from('partner,title,cost,stock,validDays\nKino,Film,50,5,30\nKino,Kokice,x,5,30'));
+  await office.chooseFile(
+    'File',
+    'r.csv',
+    Buffer.from('partner,title,cost,stock,validDays\nKino,Film,50,5,30\nKino,Kokice,x,5,30'),
+  );
   await screen.tap('Preview');
   await expect(office.dialog).toContainText('Bad rows stop this import');
   await check(office, 'Import');
@@ -95,19 +110,28 @@ test('an import shows its bad rows, and applies only what was previewed', async 
   await expect(office.row('Kino')).toContainText('Film');
 });
 
-test('an episode is written with a picture, and its right answer follows when answers move', async ({ city, office }) => {
+test('an episode is written with a picture, and its right answer follows when answers move', async ({
+  city,
+  office,
+}) => {
   const { screen } = office;
   const part = (name) => office.dialog.getByRole('group', { name, exact: true });
   await office.open('Episodes');
   await screen.tap('Add episode', 'Add answer');
-  await office.fill({ 'Title in English': 'Jars', 'Text in the local language': 'Tegle', 'Question in English': 'Where?' });
+  await office.fill({
+    'Title in English': 'Jars',
+    'Text in the local language': 'Tegle',
+    'Question in English': 'Where?',
+  });
   await office.chooseFile('Picture', 'a.png', Buffer.from('no picture'));
   await expect(office.dialog).toContainText('The file is not a PNG, JPEG or WebP picture.');
   const picture = sharp({ create: { width: 40, height: 30, channels: 3, background: 'teal' } });
   await office.chooseFile('Picture', 'b.png', await picture.png().toBuffer());
   await expect(office.dialog.getByRole('img', { name: 'Picture' })).toHaveJSProperty('naturalWidth', 40);
   for (const [index, answer] of ['Paper', 'Metal', 'Glass'].entries()) {
-    await part(`answer ${index + 1}`).getByLabel('Answer in English').fill(answer);
+    await part(`answer ${index + 1}`)
+      .getByLabel('Answer in English')
+      .fill(answer);
   }
   await part('answer 3').getByRole('radio').check();
   await screen.tap('Move up answer 3', 'Remove answer 1');
@@ -128,13 +152,18 @@ test('an episode is written with a picture, and its right answer follows when an
 test.describe('on a small phone in the local language', () => {
   test.use({ locale: 'bs-BA', viewport: { width: 320, height: 640 } });
 
-  test('a cashier who is second to a voucher is told so, and one who is removed is signed out', async ({ city, phone }) => {
+  test('a cashier who is second to a voucher is told so, and one who is removed is signed out', async ({
+    city,
+    phone,
+  }) => {
     const [admin, ana, till] = [await signInStaff(city, operator), await city.owner(), new Office(phone, city)];
     const body = { name: 'Pekara Klas', category: '', emails: ['till@example.org'] };
     const partner = await admin.call(adminCalls.addPartner, { body });
     const terms = { partnerId: partner.id, title: 'Svježa kifla', cost: 10, stock: 1, validDays: 7 };
     await ana.dispose(await city.bin());
-    const { code } = await ana.call(calls.redeemReward, { params: await admin.call(adminCalls.addReward, { body: terms }) });
+    const { code } = await ana.call(calls.redeemReward, {
+      params: await admin.call(adminCalls.addReward, { body: terms }),
+    });
 
     await phone.page.goto('/admin/');
     await till.fill({ 'E-pošta': 'till@example.org' });

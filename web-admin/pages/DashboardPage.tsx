@@ -46,7 +46,7 @@ function Figures({ weeks, households, binsInService, binsInTrouble }: Dashboard)
       <Figure
         label={`In ${weeks.length} weeks`}
         value={totalOf(weeks)}
-        note="disposals"
+        note="this one included"
         tone={tones.good}
         Icon={MdShowChart}
       />

@@ -30,6 +30,7 @@ function FoundVoucher({ found, onNext }: { found: DeskVoucher; onNext: () => voi
     onError: () => ask(adminCalls.lookUpVoucher, request).then(setVoucher, () => undefined),
   });
   const verdict = marking.isSuccess ? 'accepted' : voucher.status;
+  const isOpen = verdict === 'issued';
   const { tone, Icon } = looks[verdict];
 
   return (
@@ -45,14 +46,16 @@ function FoundVoucher({ found, onNext }: { found: DeskVoucher; onNext: () => voi
           {voucher.usedAt ? words.usedAt : words.validUntil} {cityTime(voucher.usedAt ?? voucher.expiresAt)}
         </p>
       </div>
-      {verdict === 'issued' && (
-        <>
-          <Trouble message={explain(marking.error)} />
-          <button type="button" className="primary" disabled={marking.isPending} onClick={() => marking.mutate()}>
-            {words.markUsed}
-          </button>
-        </>
-      )}
+      {isOpen && <Trouble message={explain(marking.error)} />}
+      {/* It stays in place, so that a double tap cannot dismiss the verdict. */}
+      <button
+        type="button"
+        className="primary"
+        disabled={!isOpen || marking.isPending}
+        onClick={() => marking.mutate()}
+      >
+        {words.markUsed}
+      </button>
       <button type="button" disabled={marking.isPending} onClick={onNext}>
         {words.nextVoucher}
       </button>

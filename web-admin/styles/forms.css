@@ -35,6 +35,11 @@ button:disabled {
   background: var(--green);
   color: var(--onGreen);
 }
+.primary:disabled {
+  border-color: var(--border);
+  background: var(--border);
+  color: var(--hintOnWell);
+}
 .more {
   align-self: center;
 }

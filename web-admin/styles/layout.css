@@ -76,6 +76,9 @@
 .heading {
   justify-content: space-between;
 }
+.heading > :first-child {
+  flex: 1 1 10rem;
+}
 .narrow {
   max-width: 36rem;
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsMutating } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useId, useRef } from 'react';
 import { type DefaultValues, type FieldValues, FormProvider, get, type Path, useForm } from 'react-hook-form';
 import type * as z from 'zod';
@@ -24,6 +25,8 @@ export function FormDialog<Values extends FieldValues>(props: Props<Values>): Re
   const form = useForm<Values>({ defaultValues: initial, resolver: schema && zodResolver(schema) });
   const { isDirty, isSubmitting, errors } = form.formState;
   const write = useWrite(async (values: Values) => action?.run(values));
+  // Such as a picture on its way, which a save now would leave out.
+  const isBusy = useIsMutating() > 0 || isSubmitting;
   useEffect(() => dialog.current?.showModal(), []);
 
   async function submit(values: Values): Promise<void> {
@@ -59,7 +62,12 @@ export function FormDialog<Values extends FieldValues>(props: Props<Values>): Re
                 {action ? 'Cancel' : 'Close'}
               </button>
               {action && (
-                <button className="primary" disabled={isSubmitting || action.disabled}>
+                <button
+                  className="primary"
+                  disabled={isBusy || action.disabled}
+                  // The second half of a double click would apply a preview unseen.
+                  onClick={(event) => event.detail > 1 && event.preventDefault()}
+                >
                   {action.label}
                 </button>
               )}

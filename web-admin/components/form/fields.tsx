@@ -20,8 +20,9 @@ export function TextField({ name, rows, ...words }: FieldProps & { rows?: number
   );
 }
 
-// "1.000" is a thousand to a local clerk and one to JavaScript, so a whole number is digits alone.
-const wholeNumberOf = (typed: unknown): number => (/^\s*\d+\s*$/.test(String(typed)) ? Number(typed) : NaN);
+// "1.000" is a thousand to a local clerk, and would be one to JavaScript.
+const wholeNumberOf = (typed: unknown): number =>
+  /^(\d+|\d{1,3}([ .,]\d{3})+)$/.test(String(typed).trim()) ? Number(String(typed).replace(/\D/g, '')) : NaN;
 const decimalOf = (typed: unknown): number => Number(String(typed).trim().replace(',', '.') || NaN);
 
 export function NumberField({ name, isDecimal, ...words }: FieldProps & { isDecimal?: boolean }): ReactElement {
