@@ -19,6 +19,7 @@ interface Props {
   onConfirm: () => void;
   onDismiss: () => void;
   isDestructive?: boolean;
+  ignoresTaps?: boolean;
   /** The write that confirming starts, for its spinner and its failure. */
   write?: { isPending: boolean; failure?: { text: string } };
   children?: ReactNode;
@@ -33,6 +34,7 @@ export function ConfirmDialog({
   onConfirm,
   onDismiss,
   isDestructive,
+  ignoresTaps,
   write,
   children,
 }: Props): ReactElement {
@@ -52,7 +54,7 @@ export function ConfirmDialog({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.room, { paddingTop: top + space.gap, paddingBottom: bottom + space.gap }]}
         >
-          <Card style={styles.dialog}>
+          <Card style={[styles.dialog, ignoresTaps && styles.untouchable]}>
             <AppText variant="section" role="heading" aria-level={2}>
               {title}
             </AppText>
@@ -79,5 +81,6 @@ const styles = StyleSheet.create({
   shade: { flex: 1, backgroundColor: `${palette.text}99` },
   room: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: space.gap },
   dialog: { width: '100%', maxWidth: 440, alignSelf: 'center', padding: space.gutter, borderRadius: radius.hero },
+  untouchable: { pointerEvents: 'none' },
   message: { marginBottom: space.small },
 });

@@ -1,5 +1,5 @@
 import { calls } from '@recycling/contract';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { choosePreference } from '@/store/preferences';
 import { everythingCached, phone } from '@/testing/fakePhone';
@@ -56,12 +56,16 @@ test('a button that cannot redeem says why, in both languages', async () => {
 
 test('a new voucher is kept though the list cannot be read, and turns used when the partner takes it', async () => {
   answer(calls.listRewards, () => pageOf([bun]));
-  answer(calls.redeemReward, () => voucher);
+  const redeem = jest.fn(() => voucher);
+  answer(calls.redeemReward, redeem);
   refuse(calls.listVouchers, 'internal');
   await launchAtHome();
   await tap('Rewards', 'tab');
   await tap('Redeem');
-  await tap('Yes, redeem');
+  await waitFor(() => {
+    if (redeem.mock.calls.length === 0) fireEvent.press(screen.getByText('Yes, redeem'));
+    expect(redeem).toHaveBeenCalledTimes(1);
+  });
   await screen.findByText(voucher.code);
   expect(everythingCached()).toContain(voucher.code);
 

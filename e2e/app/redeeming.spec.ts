@@ -26,6 +26,24 @@ test('a double tap on the confirmation gives one voucher', async ({ city, phone 
   await expectOneVoucher(ana, { points: 30, stock: 6 });
 });
 
+test('a tap that lands on the confirmation as it opens spends nothing', async ({ city, phone }) => {
+  await offerBun(city, 7);
+  const ana = await ownerWith(city, 50);
+  await phone.page.emulateMedia({ reducedMotion: 'reduce' });
+  await phone.page.clock.install();
+  await openRewards(phone, ana);
+  await expect(phone.text('A bun')).toBeVisible();
+  await phone.page.clock.pauseAt((await phone.page.evaluate(() => Date.now())) + 10_000);
+  await askForBun(phone);
+
+  await phone.button('Yes, redeem').click({ force: true });
+
+  await phone.page.clock.resume();
+  await phone.tap('Not now');
+  await expect(phone.text('50 points to spend')).toBeVisible();
+  expect((await ana.call(calls.listVouchers)).items).toEqual([]);
+});
+
 for (const { name, points, retry } of [
   { name: 'at once, with no points left', points: 20, retry: (phone) => phone.tap('Try again') },
   {
