@@ -2,10 +2,16 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium, quietChromium } from './e2e/testing/chromium';
 
+const installed = 'installed.spec.ts';
+
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
-  fullyParallel: true,
+  projects: [
+    { name: 'checkout', testIgnore: installed, fullyParallel: true },
+    // Apart from `npm test`, since it installs the package anew.
+    { name: 'installed', testMatch: installed },
+  ],
   forbidOnly: Boolean(process.env.CI),
   workers: 2,
   timeout: 90_000,

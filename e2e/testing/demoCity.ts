@@ -18,9 +18,9 @@ export class DemoCity extends Town {
     super();
   }
 
-  static async start(): Promise<DemoCity> {
+  static async start(command?: string): Promise<DemoCity> {
     const folder = await mkdtemp(join(tmpdir(), 'recycling-e2e-'));
-    return new DemoCity(folder, await startServerProcess(['demo', '--data', folder], {}));
+    return new DemoCity(folder, await startServerProcess(['demo', '--data', folder], {}, command));
   }
 
   get url(): string {
