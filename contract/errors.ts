@@ -21,6 +21,7 @@ export const errorStatuses = {
   code_used: 409,
   code_expired: 409,
   out_of_stock: 409,
+  cost_changed: 409,
   voucher_used: 409,
   voucher_expired: 409,
   id_taken: 409,

@@ -1,5 +1,5 @@
 import { palette } from '@recycling/contract';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,8 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { Notice } from './Notice';
 
+const doubleTapMs = 400;
+
 interface Props {
   title: string;
   message: string;
@@ -19,7 +21,6 @@ interface Props {
   onConfirm: () => void;
   onDismiss: () => void;
   isDestructive?: boolean;
-  ignoresTaps?: boolean;
   /** The write that confirming starts, for its spinner and its failure. */
   write?: { isPending: boolean; failure?: { text: string } };
   children?: ReactNode;
@@ -34,12 +35,19 @@ export function ConfirmDialog({
   onConfirm,
   onDismiss,
   isDestructive,
-  ignoresTaps,
   write,
   children,
 }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const animation = useReducedMotion() ? 'none' : 'fade';
+
+  // It can open under the finger, and a double tap must not answer a question that nobody has read.
+  const [isOpening, setIsOpening] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsOpening(false), doubleTapMs);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Modal
       transparent
@@ -54,7 +62,7 @@ export function ConfirmDialog({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.room, { paddingTop: top + space.gap, paddingBottom: bottom + space.gap }]}
         >
-          <Card style={[styles.dialog, ignoresTaps && styles.untouchable]}>
+          <Card style={[styles.dialog, isOpening && styles.untouchable]}>
             <AppText variant="section" role="heading" aria-level={2}>
               {title}
             </AppText>

@@ -12,7 +12,7 @@ export function useRewards(): ListRead<Reward> {
   return usePagedRead(rewardsQuery);
 }
 
-export const useRedemption = (): Write<string, Voucher> => useWrite(redeemReward);
+export const useRedemption = (): Write<Reward, Voucher> => useWrite(redeemReward, ({ id }) => id);
 export const useVouchers = (): ListRead<Voucher> => usePagedRead(vouchersQuery);
 
 const statusOf = ({ status, expiresAt }: Voucher, now: number): VoucherStatus =>

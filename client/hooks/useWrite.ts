@@ -16,16 +16,19 @@ export interface Write<Input, Result> {
 const newKey = (): string =>
   [Date.now(), Math.random(), Math.random()].map((part) => part.toString(36).replace('0.', '')).join('-');
 
-/** A change on the server. An input keeps its idempotency key until the server has answered, so a retry is safe. */
+/**
+ * A change on the server. Inputs of one name keep their idempotency key until the server has answered, so a retry is safe.
+ */
 export function useWrite<Input, Result>(
   action: (input: Input, idempotencyKey: string) => Promise<Result>,
+  nameOf = (input: Input): string => JSON.stringify([input]),
 ): Write<Input, Result> {
   const unansweredKeys = useRef(new Map<string, string>());
   const isRunning = useRef(false);
 
   const { mutate, isPending, variables, error, reset } = useMutation({
     async mutationFn(input: Input) {
-      const name = JSON.stringify([input]);
+      const name = nameOf(input);
       const key = unansweredKeys.current.get(name) ?? newKey();
       unansweredKeys.current.delete(name);
       try {

@@ -1,5 +1,5 @@
 import { calls } from '@recycling/contract';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { choosePreference } from '@/store/preferences';
 import { everythingCached, phone } from '@/testing/fakePhone';
@@ -62,11 +62,9 @@ test('a new voucher is kept though the list cannot be read, and turns used when 
   await launchAtHome();
   await tap('Rewards', 'tab');
   await tap('Redeem');
-  await waitFor(() => {
-    if (redeem.mock.calls.length === 0) fireEvent.press(screen.getByText('Yes, redeem'));
-    expect(redeem).toHaveBeenCalledTimes(1);
-  });
+  await tap('Yes, redeem');
   await screen.findByText(voucher.code);
+  expect(redeem.mock.calls).toMatchObject([[{ params: { cost: bun.cost } }]]);
   expect(everythingCached()).toContain(voucher.code);
 
   answer(calls.listVouchers, () => pageOf([{ ...voucher, status: 'used', usedAt: voucher.issuedAt }]));

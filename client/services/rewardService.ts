@@ -1,4 +1,4 @@
-import { type Account, calls, type Voucher } from '@recycling/contract';
+import { type Account, calls, type Reward, type Voucher } from '@recycling/contract';
 
 import { send } from '@/api/http';
 
@@ -27,9 +27,9 @@ function learnVoucher(voucher: Voucher): void {
   });
 }
 
-export async function redeemReward(id: string, idempotencyKey: string): Promise<Voucher> {
+export async function redeemReward({ id, cost }: Reward, idempotencyKey: string): Promise<Voucher> {
   try {
-    const voucher = await send(calls.redeemReward, { params: { id }, idempotencyKey });
+    const voucher = await send(calls.redeemReward, { params: { id }, query: { cost }, idempotencyKey });
     learnVoucher(voucher);
     return voucher;
   } finally {

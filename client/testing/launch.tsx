@@ -1,6 +1,6 @@
 import { calls, type DisposalCode } from '@recycling/contract';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState, type AppStateStatus, StyleSheet } from 'react-native';
 
 import { App } from '@/App';
 import { setSession } from '@/store/session';
@@ -28,8 +28,15 @@ export async function launchAtHome(codes: DisposalCode[] = []): Promise<void> {
   await screen.findByText('On par');
 }
 
+type Element = ReturnType<typeof screen.getByRole>;
+
+const takesTaps = (element: Element | null): boolean =>
+  !element || (StyleSheet.flatten(element.props.style)?.pointerEvents !== 'none' && takesTaps(element.parent));
+
+/** Waits, as a person would, for a dialog to finish opening. */
 export async function tap(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await waitFor(() => expect(takesTaps(screen.getByRole(role, { name }))).toBe(true));
+  fireEvent.press(screen.getByRole(role, { name }));
 }
 
 export function moveAppTo(state: AppStateStatus): void {

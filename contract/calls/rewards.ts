@@ -1,3 +1,5 @@
+import * as z from 'zod';
+
 import { type Call, listOf, pageQuerySchema } from '../call';
 import { rewardSchema, voucherSchema } from '../rewards';
 
@@ -16,10 +18,11 @@ export const rewardCalls = {
     method: 'post',
     path: '/rewards/{id}/redeem',
     access: 'member',
+    query: z.object({ cost: z.coerce.number().int().optional().describe('The cost that the user agreed to.') }),
     idempotent: true,
     status: 201,
     reply: voucherSchema,
-    errors: ['out_of_stock', 'insufficient_points'],
+    errors: ['out_of_stock', 'cost_changed', 'insufficient_points'],
   },
   listVouchers: {
     summary: "The household's vouchers, newest first",

@@ -60,7 +60,7 @@ for (const { name, points, retry } of [
     await offerBun(city, 7);
     const ana = await ownerWith(city, points);
     await openRewards(phone, ana);
-    await phone.page.route('**/redeem', async (route) => {
+    await phone.page.route('**/redeem?*', async (route) => {
       await route.fetch();
       await route.abort();
     });

@@ -75,6 +75,14 @@ test('a voucher keeps its terms when the reward changes and retires, and expires
   expect((await owner.household()).points).toBe(20);
 });
 
+test('a cost other than the one agreed to is refused, and takes nothing', async () => {
+  const { owner, id, stock } = await shop(30, { cost: 30 });
+  const redeemAt = (cost: number) => owner.attempt(calls.redeemReward, { params: { id }, query: { cost } });
+  expect(outcomes([await redeemAt(20)])).toEqual(['409 cost_changed']);
+  expect([(await owner.household()).points, await stock()]).toEqual([30, 100]);
+  expect((await redeemAt(30)).status).toBe(201);
+});
+
 test('removing a member replaces the codes of unused vouchers', async () => {
   const { city, owner, redeem } = await shop(20);
   const member = await city.memberWith(owner);

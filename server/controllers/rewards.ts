@@ -47,6 +47,7 @@ export const redeemReward: Controller<'redeemReward'> = (context, request) =>
       const wasInStock = await takeFromStock(tx, rewardId);
       const { partnerId, partner, title, cost, validDays } = found(await findOffer(tx, rewardId), 'reward');
       if (!wasInStock) throw new Refusal('out_of_stock', 'Out of stock');
+      if (cost !== (request.query.cost ?? cost)) throw new Refusal('cost_changed', `This now costs ${cost} points.`);
       if (points < cost)
         throw new Refusal('insufficient_points', `This costs ${cost} points, and the household has ${points}.`);
 

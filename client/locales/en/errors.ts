@@ -11,6 +11,7 @@ export const errors = {
     rate_limited: 'Too many tries. Try again later.',
     not_found: 'This no longer exists.',
     out_of_stock: 'Out of stock: the last one has just gone. No points were spent.',
+    cost_changed: 'The cost has just changed. No points were spent. Check it before you confirm again.',
     insufficient_points: 'Your household no longer has enough points for this.',
     owner_only: "Only the household's owner can do this.",
     owner_cannot_leave: 'You now own this household. Hand it over before you leave.',

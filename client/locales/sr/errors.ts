@@ -13,6 +13,7 @@ export const errors = {
     rate_limited: 'Previše pokušaja. Pokušajte kasnije.',
     not_found: 'Ovo više ne postoji.',
     out_of_stock: 'Nema na stanju: posljednji primjerak je upravo preuzet. Bodovi nisu potrošeni.',
+    cost_changed: 'Cijena je upravo promijenjena. Bodovi nisu potrošeni. Provjerite je prije ponovne potvrde.',
     insufficient_points: 'Domaćinstvo više nema dovoljno bodova za ovo.',
     owner_only: 'Ovo može samo vlasnik domaćinstva.',
     owner_cannot_leave: 'Sada ste vlasnik ovog domaćinstva. Predajte ga prije nego što ga napustite.',
