@@ -7,6 +7,8 @@ export const limits = {
   passcodeDigits: 6,
   passcodeMinutes: 10,
   tokenDigits: 32,
+  /** The first digits of a token, by which the city finds a code in its scan log. */
+  referenceDigits: 8,
   joinCodeLength: 8,
   defaultPageSize: 50,
   largestPageSize: 200,

@@ -1,5 +1,5 @@
 import { calls } from '@recycling/contract';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { everythingCached, phone, sharing } from '@/testing/fakePhone';
 import { answer } from '@/testing/fakeServer';
@@ -26,7 +26,7 @@ test('the code is shared as a file, which goes when the account is deleted', asy
   await tap('Back');
   await tap('Delete account');
   expect(screen.getByText(/and so is your household/)).toBeOnTheScreen();
-  fireEvent.press(screen.getAllByRole('button', { name: 'Delete account' }).at(-1));
+  await tap('Delete account');
 
   expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
   // Someone who joined meanwhile must not lose the household unasked.

@@ -35,8 +35,9 @@ const takesTaps = (element: Element | null): boolean =>
 
 /** Waits, as a person would, for a dialog to finish opening. */
 export async function tap(name: string | RegExp, role = 'button'): Promise<void> {
-  await waitFor(() => expect(takesTaps(screen.getByRole(role, { name }))).toBe(true));
-  fireEvent.press(screen.getByRole(role, { name }));
+  const topmost = (): Element => screen.getAllByRole(role, { name }).at(-1)!;
+  await waitFor(() => expect(takesTaps(topmost())).toBe(true));
+  fireEvent.press(topmost());
 }
 
 export function moveAppTo(state: AppStateStatus): void {

@@ -21,7 +21,7 @@ const dashboardSchema = z.object({
 });
 export type Dashboard = z.infer<typeof dashboardSchema>;
 
-export const fewestSearchDigits = 8;
+export const fewestSearchDigits = limits.referenceDigits;
 const loggedResultSchema = z.enum([...scanResultSchema.options, 'unknown_token']);
 
 const scanSearchSchema = z.object({

@@ -1,12 +1,13 @@
-import type { DisposalCode } from '@recycling/contract';
+import { type DisposalCode, limits } from '@recycling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { formatMoment } from '@/locales/formats';
+import { formatMoment, groupsOf } from '@/locales/formats';
 import type { Refusal } from '@/store/scans';
 
+import { AppText } from '../AppText';
 import { EmptyState } from '../EmptyState';
 import { ReceiptView } from './ReceiptView';
 import { RefusalNotice } from './RefusalNotice';
@@ -37,6 +38,9 @@ export function EndedCode({ code, refusal, isNews }: Props): ReactElement {
             title={title}
             hint={t(`codes.ended.${end}.hint`, { moment: formatMoment(code.expiresAt) })}
           />
+          <AppText variant="hint" centered>
+            {t('codes.reference', { digits: groupsOf(code.token.slice(0, limits.referenceDigits)).join(' ') })}
+          </AppText>
         </View>
       )}
     </>

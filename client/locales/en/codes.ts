@@ -14,6 +14,7 @@ export const codes = {
   expiresIn: 'Expires in {{time}}',
   validUntil: 'Valid until {{moment}}',
   qr: 'QR code for {{object}}',
+  reference: 'Did a bag not count? Give the city this number: {{digits}}',
   digits: 'Digits for a bin with a keypad: {{digits}}',
   showIt: "Hold this up to the bin's scanner",
   worksOffline: 'No connection, but this code works. Your points will show later.',

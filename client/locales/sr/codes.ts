@@ -13,6 +13,7 @@ export const codes = {
   expiresIn: 'Ističe za {{time}}',
   validUntil: 'Važi do: {{moment}}',
   qr: 'QR kod za {{object}}',
+  reference: 'Vreća nije uračunata? Javite gradu ovaj broj: {{digits}}',
   digits: 'Cifre za kontejner s tastaturom: {{digits}}',
   showIt: 'Prinesite kod skeneru na kontejneru',
   worksOffline: 'Nema veze, ali kod važi. Bodovi će se prikazati kasnije.',
