@@ -2,7 +2,7 @@ import type { Bin, Position } from '@recycling/contract';
 import type * as L from 'leaflet';
 import Supercluster, { type PointFeature } from 'supercluster';
 
-import { sizes } from '@/constants/theme';
+import { markerSize } from './BinMarker';
 
 export interface Pin extends Position {
   key: string;
@@ -13,7 +13,7 @@ type Point = PointFeature<{ bin: Bin }>;
 
 // Supercluster knows whole zoom levels alone, so the zoom goes into the size of its one level's world.
 const indexAt = (points: Point[], zoom: number): Supercluster<{ bin: Bin }> =>
-  new Supercluster<{ bin: Bin }>({ radius: sizes.target, extent: 256 * 2 ** zoom, maxZoom: 0 }).load(points);
+  new Supercluster<{ bin: Bin }>({ radius: markerSize + 4, extent: 256 * 2 ** zoom, maxZoom: 0 }).load(points);
 
 /** Gives the markers that a view of the map holds. Panning keeps their objects, so that they are not drawn again. */
 export function clusterBins(bins: Bin[]): (map: L.Map) => Pin[] {
