@@ -1,5 +1,6 @@
 import { calls } from '@recycling/contract';
 
+import { useConnection } from '@/store/connection';
 import { setSession, useSession } from '@/store/session';
 import { answer, refuse } from '@/testing/fakeServer';
 import { account } from '@/testing/samples';
@@ -24,4 +25,16 @@ test('a reply that arrives after a change of account is thrown away, and cannot 
 test('a reply of the wrong shape, such as a Wi-Fi portal, is a failure that may be retried', async () => {
   answer(calls.readAccount, () => '<html>Log in to continue</html>');
   await expect(send(calls.readAccount, {})).rejects.toMatchObject({ word: 'internal', isRefusal: false });
+});
+
+test('only a call made while the phone says offline can overrule it', async () => {
+  answer(calls.readAccount, () => account);
+  useConnection.setState({ isOnline: true });
+  const late = send(calls.readAccount, {});
+  useConnection.setState({ isOnline: false });
+  await late;
+  expect(useConnection.getState().isOnline).toBe(false);
+
+  await send(calls.readAccount, {});
+  expect(useConnection.getState().isOnline).toBe(true);
 });

@@ -39,11 +39,12 @@ export async function send<C extends Call>(
   headers['Accept-Language'] = language;
   if (session) headers.Authorization = `Bearer ${session.token}`;
 
+  const wasOffline = !useConnection.getState().isOnline;
   const response = await http.request({ ...rest, headers }).catch(() => {
     throw new CallFailure('unreachable');
   });
-  // The phone's own idea of the network can lag behind.
-  useConnection.setState({ isOnline: true });
+  // The phone's own idea of the network can lag behind. A reply from before the signal went proves nothing.
+  if (wasOffline) useConnection.setState({ isOnline: true });
   // A late reply must not reach the next person who signs in.
   if (session !== useSession.getState().session) throw new CallFailure('unauthorized');
 
