@@ -1,6 +1,16 @@
 import { hash, randomBytes, randomInt } from 'node:crypto';
 
-export { v7 as newId } from 'uuid';
+import { random as pooledRandomBytes } from 'nanoid';
+import { v7 } from 'uuid';
+
+let latestId = { msecs: 0, seq: 0 };
+
+/** Ids always rise, so that new rows lie together. Their bytes come from a pool, since uuid's own source is slow. */
+export function newId(): string {
+  const now = Date.now();
+  latestId = now > latestId.msecs ? { msecs: now, seq: 0 } : { msecs: latestId.msecs, seq: latestId.seq + 1 };
+  return v7({ random: pooledRandomBytes(16), msecs: latestId.msecs, seq: latestId.seq });
+}
 
 function randomText(alphabet: string, length: number): string {
   return Array.from({ length }, () => alphabet.charAt(randomInt(alphabet.length))).join('');

@@ -13,31 +13,32 @@ export interface Finding {
 
 const mostOffenders = 5;
 
-function streakAgrees({ household, weeks, bonuses }: History): boolean {
-  const unexplained = new Map(bonuses.map(({ week, delta }) => [week, delta]));
+function streakAgrees({ household, disposals, bonuses }: History): boolean {
+  const due = [];
   let streak = noStreak;
-  for (const { week, streakBonus } of weeks) {
+  for (const { week } of disposals) {
     const next = extendStreak(streak, week);
-    if (next.bonus !== streakBonus || next.bonus !== (unexplained.get(week) ?? 0)) return false;
-    unexplained.delete(week);
+    if (next.bonus > 0) due.push(`${week} ${next.bonus}`);
     streak = next.streak;
   }
+  const onReceipts = disposals
+    .filter(({ streakBonus }) => streakBonus > 0)
+    .map(({ week, streakBonus }) => `${week} ${streakBonus}`);
+  const inLedger = bonuses.map(({ week, delta }) => `${week} ${delta}`).sort();
   return (
-    unexplained.size === 0 &&
+    due.join() === onReceipts.join() &&
+    due.join() === inLedger.join() &&
     streak.currentStreakWeeks === household.currentStreakWeeks &&
     streak.bestStreakWeeks === household.bestStreakWeeks &&
     streak.lastActiveWeek === household.lastActiveWeek
   );
 }
 
-function badgesAgree(
-  { household, weeks, categories, badgeIds }: History,
-  badges: { id: string; rule: string }[],
-): boolean {
-  const disposals = weeks.reduce((sum, week) => sum + week.disposals, 0);
-  const tally = { disposals, categories, streak: household.bestStreakWeeks };
+function badgesAgree({ household, disposals, badgeIds }: History, badges: { id: string; rule: string }[]): boolean {
+  const categories = new Set(disposals.map(({ category }) => category)).size;
+  const tally = { disposals: disposals.length, categories, streak: household.bestStreakWeeks };
   return (
-    disposals === household.disposalCount &&
+    disposals.length === household.disposalCount &&
     categories === splitCategories(household.categoriesSeen).length &&
     badges.every(({ id, rule }) => meetsBadgeRule(rule, tally) === badgeIds.includes(id))
   );

@@ -22,7 +22,7 @@ export interface GroupCommit {
 }
 
 /**
- * The writes that arrive in one turn of the event loop share a commit, and so one flush to disk. Each has a savepoint of
+ * The writes that arrive together share a commit, and so one flush to disk. Each has a savepoint of
  * its own. No caller hears anything, not even a refusal, until the commit is durable.
  */
 export function groupCommit(connection: Sqlite.Database, publish: (signal: Signal) => void): GroupCommit {
@@ -79,9 +79,14 @@ export function groupCommit(connection: Sqlite.Database, publish: (signal: Signa
     }
   }
 
+  /** Waits for as long as each turn of the event loop brings more writes. A lone write waits one turn. */
+  async function gather(): Promise<void> {
+    for (let seen = 0; seen < waiting.length && seen < largestGroup; await nextTurn()) seen = waiting.length;
+  }
+
   async function drain(): Promise<void> {
     while (waiting.length > 0) {
-      await nextTurn();
+      await gather();
       for (const settle of await commit(waiting.splice(0, largestGroup))) settle();
     }
     draining = undefined;

@@ -1,6 +1,7 @@
 import type { Compilable, CompiledQuery } from 'kysely';
 
 import type { Queries } from './database';
+import { runnerBehind } from './sqliteQueries';
 
 class Placeholder<Args> {
   constructor(readonly name: keyof Args) {}
@@ -34,7 +35,8 @@ export function prepared<Args extends object, Row>(
     const parameters = query.parameters.map((value) =>
       value instanceof Placeholder ? args[value.name as keyof Args] : value,
     );
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    const run = runnerBehind(db);
+    return (await (run ? run(query.sql, parameters) : db.executeQuery({ ...query, parameters }))).rows as Row[];
   };
 }
 

@@ -1,10 +1,11 @@
 import Sqlite from 'better-sqlite3';
 import pRetry from 'p-retry';
 
+import { backgroundCheckpoints } from './checkpoints';
 import type { Database, SignalListener } from './database';
 import { groupCommit } from './groupCommit';
 import { queriesOver, statementRunner } from './sqliteQueries';
-import { sqliteReport } from './sqliteReport';
+import { openSqliteThread } from './sqliteThread';
 
 /** SQLite does not wait for the lock when two processes switch a new file to WAL together. */
 async function switchToWal(writer: Sqlite.Database): Promise<void> {
@@ -25,18 +26,31 @@ export async function openSqlite(file: string): Promise<Database> {
   writer.pragma('synchronous = full');
   writer.pragma('secure_delete = fast');
   writer.pragma('temp_store = memory');
-  writer.pragma(`journal_size_limit = ${64 * 1024 * 1024}`);
+  writer.pragma(`journal_size_limit = ${256 * 1024 * 1024}`);
   writer.pragma('busy_timeout = 0');
-  // A connection of their own keeps reads from seeing a group that is not yet durable.
   const reader = new Sqlite(file, { readonly: true });
+  const [onWriter, onReader] = [statementRunner(writer), statementRunner(reader)];
 
   const listeners: SignalListener[] = [];
+  const checkpoints = backgroundCheckpoints(writer, file);
   const commits = groupCommit(writer, (signal) => listeners.forEach((listener) => listener.onSignal(signal)));
 
   return {
-    read: queriesOver(statementRunner(reader)),
-    report: (work) => sqliteReport(file, work),
-    write: commits.write,
+    // The writer's cache outlasts commits, but a read must never see a group that is not yet durable.
+    read: queriesOver((sql, parameters) => (writer.inTransaction ? onReader : onWriter)(sql, parameters)),
+    async report(work) {
+      const thread = openSqliteThread(file, true);
+      try {
+        await thread.run('begin');
+        return await work(queriesOver(thread.run));
+      } finally {
+        await thread.close();
+      }
+    },
+    write(work) {
+      checkpoints.countWrite();
+      return commits.write(work);
+    },
     changeSchema: commits.write,
     async listen(listener) {
       listeners.push(listener);
@@ -44,6 +58,7 @@ export async function openSqlite(file: string): Promise<Database> {
     },
     async close() {
       await commits.idle();
+      await checkpoints.close();
       reader.close();
       writer.close();
     },

@@ -4,10 +4,12 @@ import { LRUCache } from 'lru-cache';
 
 import { DatabaseUnavailable, type Queries } from './database';
 
-export type RunSql = (
-  sql: string,
-  parameters: readonly unknown[],
-) => QueryResult<unknown> | Promise<QueryResult<unknown>>;
+type RunSql = (sql: string, parameters: readonly unknown[]) => QueryResult<unknown> | Promise<QueryResult<unknown>>;
+
+const runners = new WeakMap<Queries, RunSql>();
+
+/** Lets a compiled query skip Kysely's chain of promises, which takes as long as SQLite does. */
+export const runnerBehind = (db: Queries): RunSql | undefined => runners.get(db);
 
 /** Kysely over one function. Its own SQLite driver prepares each statement anew and queues callers behind a lock. */
 export function queriesOver(run: RunSql): Queries {
@@ -21,7 +23,7 @@ export function queriesOver(run: RunSql): Queries {
   };
   driver.acquireConnection = async () => connection;
   driver.beginTransaction = () => Promise.reject(new Error('Transactions are begun by Database.write.'));
-  return new Kysely({
+  const db: Queries = new Kysely({
     dialect: {
       createDriver: () => driver,
       createAdapter: () => new SqliteAdapter(),
@@ -29,11 +31,13 @@ export function queriesOver(run: RunSql): Queries {
       createIntrospector: (db) => new SqliteIntrospector(db),
     },
   });
+  runners.set(db, run);
+  return db;
 }
 
 const passingFault = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM|PROTOCOL)/;
 
-function sqliteFailure(error: unknown): unknown {
+export function sqliteFailure(error: unknown): unknown {
   return error instanceof Sqlite.SqliteError && passingFault.test(error.code) ? new DatabaseUnavailable(error) : error;
 }
 

@@ -1,5 +1,7 @@
 import { type Migration, runStatements } from './statements';
 
+// Each index that a confirmation touches at random costs it a page on disk. So there is none of disposals by household
+// or of scans by bin: the first are counted from point entries, and the second are found by walking the log.
 export const createLedger: Migration = (db) =>
   runStatements(
     db,
@@ -9,11 +11,12 @@ export const createLedger: Migration = (db) =>
       "householdId" text not null references households on delete cascade,
       "createdBy" text references users on delete set null,
       category text not null check (category in ('plastic', 'paper', 'glass', 'metal')),
-      token text not null unique,
+      token text not null,
       status text not null check (status in ('active', 'used', 'expired', 'cancelled')),
       "createdAt" bigint not null,
       "expiresAt" bigint not null
     ) [clustered];
+    create unique index codes_by_token on codes (token);
     create index codes_by_household on codes ("householdId", "createdAt", id);
     create index codes_by_creator on codes ("createdBy");
 
@@ -29,7 +32,6 @@ export const createLedger: Migration = (db) =>
       week text not null,
       "verifiedAt" bigint not null
     ) [clustered];
-    create index disposals_by_household on disposals ("householdId", "verifiedAt", week);
     create index disposals_by_time on disposals ("verifiedAt", "codeId", "householdId", week, category);
 
     create table point_entries (
@@ -75,7 +77,6 @@ export const createLedger: Migration = (db) =>
       "codeId" text references codes on delete set null,
       primary key (at, id)
     ) [clustered];
-    create index scans_by_bin on scans ("binId", at, id);
     create index scans_by_code on scans ("codeId");
     create index refused_scans on scans (result, at, id) where result <> 'ok';
 

@@ -1,23 +1,31 @@
+import type { SelectQueryBuilder } from 'kysely';
+
+import type { Queries } from '../database/database';
 import { prepared } from '../database/prepared';
 import type { Tables } from '../database/tables';
 
-/** Every badge, with the code that unlocked it for this household, if one has. */
-export const badgesOf = prepared((db, { householdId }: { householdId: string }) =>
-  db
+type Badge = Omit<Tables['badges'], 'sortOrder'>;
+
+/** A badge, with the code that unlocked it for a household, if one has. */
+export type HouseholdBadge = Badge & { codeId: string | null; earnedAt: number | null };
+
+function besideAwards(
+  db: Queries,
+  householdId: string,
+): SelectQueryBuilder<Tables, 'badges' | 'household_badges', Badge> {
+  return db
     .selectFrom('badges')
     .leftJoin('household_badges', (join) => join.onRef('badgeId', '=', 'badges.id').on('householdId', '=', householdId))
-    .select(['id', 'name', 'rule', 'icon', 'codeId', 'earnedAt'])
-    .orderBy('sortOrder'),
+    .select(['id', 'name', 'rule', 'icon'])
+    .orderBy('sortOrder') as unknown as SelectQueryBuilder<Tables, 'badges' | 'household_badges', Badge>;
+}
+
+export const badgesOf = prepared<{ householdId: string }, HouseholdBadge>((db, { householdId }) =>
+  besideAwards(db, householdId).select(['codeId', 'earnedAt']),
 );
 
-export type HouseholdBadge = Awaited<ReturnType<typeof badgesOf>>[number];
-
 export const lockedBadgesOf = prepared((db, { householdId }: { householdId: string }) =>
-  db
-    .selectFrom('badges')
-    .select(['id', 'name', 'rule', 'icon'])
-    .where('id', 'not in', db.selectFrom('household_badges').select('badgeId').where('householdId', '=', householdId))
-    .orderBy('sortOrder'),
+  besideAwards(db, householdId).where('earnedAt', 'is', null),
 );
 
 export const awardBadge = prepared((db, award: Tables['household_badges']) =>

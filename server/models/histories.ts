@@ -1,11 +1,10 @@
 import type { Queries } from '../database/database';
-import type { HouseholdRow } from '../database/tables';
+import type { DisposalRow, HouseholdRow } from '../database/tables';
 
 export interface History {
   household: HouseholdRow;
-  /** Oldest first. */
-  weeks: { week: string; disposals: number; streakBonus: number }[];
-  categories: number;
+  /** By week, oldest first. */
+  disposals: Pick<DisposalRow, 'week' | 'category' | 'streakBonus'>[];
   bonuses: { week: string; delta: number }[];
   badgeIds: string[];
 }
@@ -24,24 +23,15 @@ function byHousehold<Row extends { householdId: string }>(rows: Row[]): (househo
 
 async function historiesOf(db: Queries, households: HouseholdRow[]): Promise<History[]> {
   const ids = households.map(({ id }) => id);
-  const disposals = db
-    .selectFrom('disposals')
-    .select('householdId')
-    .where('householdId', 'in', ids)
-    .groupBy('householdId');
-
-  const weeksOf = byHousehold(
-    await disposals
-      .select(({ fn }) => [
-        'week',
-        fn.countAll<number>().as('disposals'),
-        fn.sum<number>('streakBonus').as('streakBonus'),
-      ])
-      .groupBy('week')
+  const disposalsOf = byHousehold(
+    await db
+      .selectFrom('codes')
+      .innerJoin('disposals', 'disposals.codeId', 'codes.id')
+      .select(['codes.householdId', 'week', 'disposals.category', 'streakBonus'])
+      .where('codes.householdId', 'in', ids)
       .orderBy('week')
       .execute(),
   );
-  const categoriesOf = byHousehold(await disposals.select('category').groupBy('category').execute());
   const bonusesOf = byHousehold(
     await db
       .selectFrom('point_entries')
@@ -60,8 +50,7 @@ async function historiesOf(db: Queries, households: HouseholdRow[]): Promise<His
 
   return households.map((household) => ({
     household,
-    weeks: weeksOf(household.id),
-    categories: categoriesOf(household.id).length,
+    disposals: disposalsOf(household.id),
     bonuses: bonusesOf(household.id),
     badgeIds: badgesOf(household.id).map(({ badgeId }) => badgeId),
   }));

@@ -20,6 +20,16 @@ export async function postEntry(tx: Queries, entry: PointEntryRow): Promise<void
   await moveBalance(tx, { id: entry.householdId, delta: entry.delta, earned: Math.max(entry.delta, 0) });
 }
 
+/** From the entries, which lie together by household. An index of disposals would cost each confirmation a page. */
+export const disposalTimes = prepared((db, { householdId, after }: { householdId: string; after: number }) =>
+  db
+    .selectFrom('point_entries')
+    .select('at')
+    .where('householdId', '=', householdId)
+    .where('at', '>', after)
+    .where('reason', '=', 'disposal'),
+);
+
 export function pageOfEntries(db: Queries, householdId: string, page: PageQuery): Promise<Page<PointEntryRow>> {
   const entries = db.selectFrom('point_entries').selectAll().where('householdId', '=', householdId);
   return readPage(entries, 'point_entries', 'at', page);

@@ -9,14 +9,15 @@ import { minuteMs } from './time';
 const weekFormat = "RRRR-'W'II";
 const utc = { in: tz('UTC') };
 
-// Working out a week in a zone costs as much as the rest of a confirmation, and no week begins in mid-minute.
-let latest = { minute: NaN, timeZone: '', week: '' };
+// Working out a week in a zone costs as much as the rest of a confirmation, and every zone's weeks begin on a
+// quarter of an hour.
+let latest = { quarter: NaN, timeZone: '', week: '' };
 
 /** The ISO week, such as 2026-W53. These sort as text. */
 export function weekOf(time: number, timeZone: string): string {
-  const minute = Math.floor(time / minuteMs);
-  if (minute !== latest.minute || timeZone !== latest.timeZone) {
-    latest = { minute, timeZone, week: format(time, weekFormat, { in: tz(timeZone) }) };
+  const quarter = Math.floor(time / (15 * minuteMs));
+  if (quarter !== latest.quarter || timeZone !== latest.timeZone) {
+    latest = { quarter, timeZone, week: format(time, weekFormat, { in: tz(timeZone) }) };
   }
   return latest.week;
 }

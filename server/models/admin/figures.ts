@@ -42,9 +42,12 @@ export async function householdsToWatch(
     .orderBy((eb) => eb.fn.countAll(), 'desc')
     .limit(most);
   const paused = db.selectFrom('households').select('id').where('codesPausedAt', 'is not', null);
-  const disposals = recent
+  const disposals = db
+    .selectFrom('point_entries')
     .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where('householdId', '=', sql.ref<string>('households.id'));
+    .where('householdId', '=', sql.ref<string>('households.id'))
+    .where('at', '>', after)
+    .where('reason', '=', 'disposal');
 
   return db
     .selectFrom('households')

@@ -1,0 +1,67 @@
+import type Sqlite from 'better-sqlite3';
+
+import { openSqliteThread, type SqliteThread } from './sqliteThread';
+
+const checkpoint = 'pragma wal_checkpoint(passive)';
+/** Many, so that a page that is written again and again is copied once. */
+const writesPerCheckpoint = 3000;
+const longestGapMs = 60_000;
+const mostPasses = 8;
+const fewPages = 300;
+
+export interface Checkpoints {
+  countWrite(): void;
+  close(): Promise<void>;
+}
+
+/**
+ * Copies the write-ahead log into the database on another thread. Left to SQLite, that copying keeps the event loop as
+ * long as all the commits together.
+ */
+export function backgroundCheckpoints(writer: Sqlite.Database, file: string): Checkpoints {
+  writer.pragma('wal_autocheckpoint = 0');
+  let thread: SqliteThread | undefined;
+  let running: Promise<void> | undefined;
+  let writes = 0;
+  let lastEndedAt = performance.now();
+
+  /** Each pass copies what was written during the one before. */
+  async function catchUp(): Promise<void> {
+    thread ??= openSqliteThread(file, false);
+    let copied = 0;
+    for (let pass = 1; pass <= mostPasses; pass += 1) {
+      const [{ log, checkpointed }] = (await thread.run(checkpoint)).rows as [{ log: number; checkpointed: number }];
+      // A long read still needs the rest of the log, or another process is copying it.
+      if (log < 0 || log - checkpointed > fewPages) return;
+      if (checkpointed - copied < fewPages) break;
+      copied = checkpointed;
+    }
+    // The log starts over only once all of it is copied, which under steady writes only the writer can bring about.
+    if (!writer.inTransaction) writer.exec(checkpoint);
+  }
+
+  async function closeThread(): Promise<void> {
+    await thread?.close();
+    thread = undefined;
+  }
+
+  return {
+    countWrite() {
+      writes += 1;
+      const isDue = writes >= writesPerCheckpoint || performance.now() - lastEndedAt > longestGapMs;
+      if (!isDue || running) return;
+      // A failure loses nothing, and the next try starts afresh. A full disk is reported by the writes that meet it.
+      running = catchUp()
+        .catch(closeThread)
+        .finally(() => {
+          running = undefined;
+          writes = 0;
+          lastEndedAt = performance.now();
+        });
+    },
+    async close() {
+      await running;
+      await closeThread();
+    },
+  };
+}
