@@ -114,7 +114,11 @@ export class Phone {
 }
 
 /** Runs `use` with a phone, and fails if the app threw or broke the page's security policy meanwhile. */
-export async function usePhone(context: BrowserContext, city: Town, use: (phone: Phone) => Promise<void>): Promise<void> {
+export async function usePhone(
+  context: BrowserContext,
+  city: Town,
+  use: (phone: Phone) => Promise<void>,
+): Promise<void> {
   const faults: string[] = [];
   context.on('weberror', (error) => faults.push(String(error.error().stack)));
   context.on('console', (message) => /Content Security Policy/.test(message.text()) && faults.push(message.text()));
