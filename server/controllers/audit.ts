@@ -13,7 +13,18 @@ export interface Finding {
 
 const mostOffenders = 5;
 
-function streakAgrees({ household, disposals, bonuses }: History): boolean {
+const entriesFor = ({ entries }: History, reason: string): string[] =>
+  entries.filter((entry) => entry.reason === reason).map(({ refId, delta }) => `${refId} ${delta}`);
+
+const areSame = (first: string[], second: string[]): boolean => first.toSorted().join() === second.toSorted().join();
+
+function entriesAgree(history: History): boolean {
+  const due = history.disposals.map(({ codeId, pointsAwarded }) => `${codeId} ${pointsAwarded}`);
+  return areSame(due, entriesFor(history, 'disposal'));
+}
+
+function streakAgrees(history: History): boolean {
+  const { household, disposals } = history;
   const due = [];
   let streak = noStreak;
   for (const { week } of disposals) {
@@ -24,10 +35,9 @@ function streakAgrees({ household, disposals, bonuses }: History): boolean {
   const onReceipts = disposals
     .filter(({ streakBonus }) => streakBonus > 0)
     .map(({ week, streakBonus }) => `${week} ${streakBonus}`);
-  const inLedger = bonuses.map(({ week, delta }) => `${week} ${delta}`).sort();
   return (
-    due.join() === onReceipts.join() &&
-    due.join() === inLedger.join() &&
+    areSame(due, onReceipts) &&
+    areSame(due, entriesFor(history, 'streak')) &&
     streak.currentStreakWeeks === household.currentStreakWeeks &&
     streak.bestStreakWeeks === household.bestStreakWeeks &&
     streak.lastActiveWeek === household.lastActiveWeek
@@ -52,17 +62,18 @@ export function auditLedger(database: Database): Promise<Finding[]> {
       findings.push({ invariant: check.invariant, offenders: await findOffenders(db, check, mostOffenders) });
     }
 
-    const streaks: Finding = {
-      invariant: "Each household's streak and bonuses agree with its disposals",
-      offenders: [],
-    };
-    const badges: Finding = { invariant: "Each household's badges agree with its disposals", offenders: [] };
+    // Household by household, since sorting a whole city's entries would write gigabytes to the server's disk.
     const rules = await badgeRules(db);
+    const historyChecks = Object.entries({
+      'Disposals and disposal entries match one to one': entriesAgree,
+      "Each household's streak and bonuses agree with its disposals": streakAgrees,
+      "Each household's badges agree with its disposals": (history: History) => badgesAgree(history, rules),
+    }).map(([invariant, holds]) => ({ invariant, holds, offenders: [] as string[] }));
     for await (const history of allHistories(db)) {
-      const { id } = history.household;
-      if (streaks.offenders.length < mostOffenders && !streakAgrees(history)) streaks.offenders.push(id);
-      if (badges.offenders.length < mostOffenders && !badgesAgree(history, rules)) badges.offenders.push(id);
+      for (const { holds, offenders } of historyChecks) {
+        if (offenders.length < mostOffenders && !holds(history)) offenders.push(history.household.id);
+      }
     }
-    return [...findings, streaks, badges];
+    return [...findings, ...historyChecks];
   });
 }

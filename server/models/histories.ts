@@ -1,11 +1,11 @@
 import type { Queries } from '../database/database';
-import type { DisposalRow, HouseholdRow } from '../database/tables';
+import type { DisposalRow, HouseholdRow, PointEntryRow } from '../database/tables';
 
 export interface History {
   household: HouseholdRow;
   /** By week, oldest first. */
-  disposals: Pick<DisposalRow, 'week' | 'category' | 'streakBonus'>[];
-  bonuses: { week: string; delta: number }[];
+  disposals: Pick<DisposalRow, 'codeId' | 'week' | 'category' | 'pointsAwarded' | 'streakBonus'>[];
+  entries: Pick<PointEntryRow, 'reason' | 'refId' | 'delta'>[];
   badgeIds: string[];
 }
 
@@ -27,17 +27,16 @@ async function historiesOf(db: Queries, households: HouseholdRow[]): Promise<His
     await db
       .selectFrom('codes')
       .innerJoin('disposals', 'disposals.codeId', 'codes.id')
-      .select(['codes.householdId', 'week', 'disposals.category', 'streakBonus'])
+      .select(['codes.householdId', 'codeId', 'week', 'disposals.category', 'pointsAwarded', 'streakBonus'])
       .where('codes.householdId', 'in', ids)
       .orderBy('week')
       .execute(),
   );
-  const bonusesOf = byHousehold(
+  const entriesOf = byHousehold(
     await db
       .selectFrom('point_entries')
-      .select(['householdId', 'refId as week', 'delta'])
+      .select(['householdId', 'reason', 'refId', 'delta'])
       .where('householdId', 'in', ids)
-      .where('reason', '=', 'streak')
       .execute(),
   );
   const badgesOf = byHousehold(
@@ -51,7 +50,7 @@ async function historiesOf(db: Queries, households: HouseholdRow[]): Promise<His
   return households.map((household) => ({
     household,
     disposals: disposalsOf(household.id),
-    bonuses: bonusesOf(household.id),
+    entries: entriesOf(household.id),
     badgeIds: badgesOf(household.id).map(({ badgeId }) => badgeId),
   }));
 }

@@ -1,4 +1,4 @@
-import { limits, pointsPerDisposal, quizRules } from '@recycling/contract';
+import { limits, quizRules } from '@recycling/contract';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Queries } from '../database/database';
@@ -42,13 +42,6 @@ export const ledgerChecks: LedgerCheck[] = [
         select 1 from codes c
         where c.id = d."codeId" and c.status = 'used' and c."householdId" = d."householdId"
           and c.category = d.category and d."verifiedAt" <= c."expiresAt")`,
-  },
-  {
-    invariant: `Disposals and disposal entries of ${pointsPerDisposal} points match one to one`,
-    offenders: oneToOne(
-      'disposal',
-      sql`select "codeId" as id, "householdId", ${sql.lit(pointsPerDisposal)} as delta from disposals`,
-    ),
   },
   {
     invariant: 'No household has two bonuses for one week',
