@@ -90,7 +90,7 @@
   gap: 16px;
 }
 .figures {
-  --least: 14rem;
+  --least: 12.5rem;
 }
 .halves {
   --least: 27rem;
