@@ -1,6 +1,7 @@
 import type { Queries } from '../database/database';
 import type { RewardRow, Tables } from '../database/tables';
 import { batchSize, insertRows, patchRows, type RowPatch } from './batches';
+import { rewardsWithPartner } from './rewards';
 
 /** One page of all partners, retired ones included. */
 export function partnersAfter(db: Queries, id: string): Promise<Tables['partners'][]> {
@@ -9,15 +10,7 @@ export function partnersAfter(db: Queries, id: string): Promise<Tables['partners
 
 /** One page of all rewards, retired ones included. */
 export function rewardsAfter(db: Queries, id: string): Promise<(RewardRow & { partner: string })[]> {
-  return db
-    .selectFrom('rewards')
-    .innerJoin('partners', 'partners.id', 'rewards.partnerId')
-    .selectAll('rewards')
-    .select('partners.name as partner')
-    .where('rewards.id', '>', id)
-    .orderBy('rewards.id')
-    .limit(batchSize)
-    .execute();
+  return rewardsWithPartner(db).where('rewards.id', '>', id).orderBy('rewards.id').limit(batchSize).execute();
 }
 
 export function addMissingPartners(tx: Queries, partners: Tables['partners'][]): Promise<void> {

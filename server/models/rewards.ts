@@ -7,14 +7,16 @@ import { readPage } from './paging';
 
 export type OfferedReward = RewardRow & { partner: string };
 
-function onOffer(db: Queries): SelectQueryBuilder<Tables, 'rewards' | 'partners', OfferedReward> {
+export function rewardsWithPartner(db: Queries): SelectQueryBuilder<Tables, 'rewards' | 'partners', OfferedReward> {
   return db
     .selectFrom('rewards')
     .innerJoin('partners', 'partners.id', 'rewards.partnerId')
     .selectAll('rewards')
-    .select('partners.name as partner')
-    .where('rewards.retiredAt', 'is', null)
-    .where('partners.retiredAt', 'is', null);
+    .select('partners.name as partner');
+}
+
+function onOffer(db: Queries): SelectQueryBuilder<Tables, 'rewards' | 'partners', OfferedReward> {
+  return rewardsWithPartner(db).where('rewards.retiredAt', 'is', null).where('partners.retiredAt', 'is', null);
 }
 
 export function pageOfOffers(db: Queries, page: PageQuery): Promise<Page<OfferedReward>> {
