@@ -7,10 +7,10 @@ import { addSignIn, endSignIn } from '../models/signIns';
 import { changeUser, eraseUser, findOrAddUser, membersOf } from '../models/users';
 import { Refusal } from '../refusal';
 import { digest, newId, randomSecret } from '../secrets';
-import type { Controller } from './controller';
-import { dissolveHousehold, householdChanged, writeAsUser } from './membership';
+import type { Controller } from './shared/controller';
+import { dissolveHousehold, householdChanged, writeAsUser } from './shared/membership';
 import { withPasscode } from './passcodes';
-import { householdView, userView } from './views';
+import { householdView, userView } from './shared/views';
 
 const householdOf = async (db: Queries, { householdId }: UserRow): Promise<HouseholdRow | undefined> =>
   householdId === null ? undefined : findHousehold(db, { id: householdId });

@@ -7,9 +7,9 @@ import { Refusal } from '../refusal';
 import { isSilent, silenceCutoff } from '../rules/binStatus';
 import { minuteMs } from '../rules/time';
 import { digest, randomSecret } from '../secrets';
-import type { Callers } from './callers';
-import type { Controller } from './controller';
-import { binView, wholeList } from './views';
+import type { Callers } from './shared/callers';
+import type { Controller } from './shared/controller';
+import { binView, wholeList } from './shared/views';
 
 export function requireOwnBin(bin: Callers['bin'], binId: string): void {
   if (binId !== bin.id) throw new Refusal('wrong_bin', 'This key belongs to another bin than binId names.');

@@ -1,7 +1,7 @@
 import { guideEntries } from '../models/guide';
 import { probeDatabase } from '../models/health';
-import type { Controller } from './controller';
-import { guideEntryView, wholeList } from './views';
+import type { Controller } from './shared/controller';
+import { guideEntryView, wholeList } from './shared/views';
 
 export const readHealth: Controller<'readHealth'> = async ({ database }) => {
   await probeDatabase(database.read);

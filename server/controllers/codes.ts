@@ -7,10 +7,10 @@ import { found, Refusal } from '../refusal';
 import { requireRoomForCode } from '../rules/codeLimits';
 import { lifetimes } from '../rules/lifetimes';
 import { newId, randomDigits } from '../secrets';
-import type { Controller } from './controller';
-import { createOnce } from './idempotency';
-import { householdChanged, writeAsMember } from './membership';
-import { codeView, pageView } from './views';
+import type { Controller } from './shared/controller';
+import { createOnce } from './shared/idempotency';
+import { householdChanged, writeAsMember } from './shared/membership';
+import { codeView, pageView } from './shared/views';
 
 async function loadCode(db: Queries, householdId: string, id: string, now: number): Promise<DisposalCode> {
   const row = found(await findCode(db, { householdId, id }), 'code');

@@ -9,12 +9,12 @@ import { found, Refusal } from '../refusal';
 import { wrongJoinCodeAllowances } from '../rules/allowances';
 import { noStreak } from '../rules/streak';
 import { newId, randomReadableCode } from '../secrets';
-import { refundAllowances, spendAllowances } from './allowances';
-import type { Callers } from './callers';
-import type { Controller } from './controller';
-import { dissolveHousehold, householdChanged, writeAsMember, writeAsUser } from './membership';
-import { householdView } from './views';
-import { replaceVoucherCodes } from './voucherCodes';
+import { refundAllowances, spendAllowances } from './shared/allowances';
+import type { Callers } from './shared/callers';
+import type { Controller } from './shared/controller';
+import { dissolveHousehold, householdChanged, writeAsMember, writeAsUser } from './shared/membership';
+import { householdView } from './shared/views';
+import { replaceVoucherCodes } from './shared/voucherCodes';
 
 async function unusedJoinCode(tx: Queries): Promise<string> {
   const joinCode = randomReadableCode(limits.joinCodeLength);

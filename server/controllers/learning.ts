@@ -8,10 +8,10 @@ import { found } from '../refusal';
 import { isPass, pointsForPass, type Question, scoreAnswers } from '../rules/quiz';
 import { isoTime } from '../rules/time';
 import { newId } from '../secrets';
-import type { Controller } from './controller';
-import { createOnce } from './idempotency';
-import { pointsChanged, writeAsMember, writeAsUser } from './membership';
-import { wholeList } from './views';
+import type { Controller } from './shared/controller';
+import { createOnce } from './shared/idempotency';
+import { pointsChanged, writeAsMember, writeAsUser } from './shared/membership';
+import { wholeList } from './shared/views';
 
 async function questionsOf(db: Queries, quizId: string): Promise<Question[]> {
   return JSON.parse(found(await findOfferedQuiz(db, { quizId }), 'quiz').questions) as Question[];

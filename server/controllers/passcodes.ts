@@ -8,8 +8,8 @@ import { Refusal } from '../refusal';
 import { passcodeSendAllowances, wrongPasscodeAllowances } from '../rules/allowances';
 import { lifetimes } from '../rules/lifetimes';
 import { digest, newId, randomDigits } from '../secrets';
-import { refundAllowances, spendAllowances } from './allowances';
-import type { Controller } from './controller';
+import { refundAllowances, spendAllowances } from './shared/allowances';
+import type { Controller } from './shared/controller';
 
 export const requestPasscode: Controller<'requestPasscode'> = async (
   context,

@@ -5,8 +5,8 @@ import { bandOf, bandWindowMs } from '../rules/band';
 import { periodOfWeek } from '../rules/periods';
 import { isoTime, isoTimeOrNull } from '../rules/time';
 import { weekOf, weeksUpTo } from '../rules/weeks';
-import type { Controller } from './controller';
-import { badgeView, pageView } from './views';
+import type { Controller } from './shared/controller';
+import { badgeView, pageView } from './shared/views';
 
 const calendarWeeks = 12;
 

@@ -7,11 +7,11 @@ import { addVoucher, pageOfVouchers, storedVoucher } from '../models/vouchers';
 import { found, Refusal } from '../refusal';
 import { dayMs, isoTime, isoTimeOrNull } from '../rules/time';
 import { newId } from '../secrets';
-import type { Controller } from './controller';
-import { createOnce } from './idempotency';
-import { pointsChanged, writeAsMember } from './membership';
-import { pageView } from './views';
-import { unusedVoucherCode } from './voucherCodes';
+import type { Controller } from './shared/controller';
+import { createOnce } from './shared/idempotency';
+import { pointsChanged, writeAsMember } from './shared/membership';
+import { pageView } from './shared/views';
+import { unusedVoucherCode } from './shared/voucherCodes';
 
 function voucherView(row: VoucherRow, now: number): Voucher {
   const { id, rewardId, householdId, redeemedBy, code, title, partner, cost } = row;

@@ -13,9 +13,9 @@ import { believableWeight, isToken, judgeScan } from '../rules/scan';
 import { weekOf } from '../rules/weeks';
 import { newId } from '../secrets';
 import { noteScanFrom, requireOwnBin } from './bins';
-import type { Callers } from './callers';
-import type { Controller } from './controller';
-import { creditDisposal } from './credit';
+import type { Callers } from './shared/callers';
+import type { Controller } from './shared/controller';
+import { creditDisposal } from './shared/credit';
 
 interface ScanRequest {
   caller: Callers['bin'];

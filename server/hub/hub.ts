@@ -5,7 +5,7 @@ import { hubPath } from '@recycling/contract';
 import { WebSocketServer } from 'ws';
 
 import type { Context } from '../context';
-import { identifyUser } from '../controllers/callers';
+import { identifyUser } from '../controllers/shared/callers';
 import { bearerOf } from '../middleware/access';
 import { type ErrorReply, errorReply } from '../middleware/errors';
 import { Refusal } from '../refusal';

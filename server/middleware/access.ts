@@ -12,7 +12,7 @@ import {
   identifyOperator,
   identifyStaff,
   identifyUser,
-} from '../controllers/callers';
+} from '../controllers/shared/callers';
 import { Refusal } from '../refusal';
 import { binPostsPerMinute } from '../rules/allowances';
 

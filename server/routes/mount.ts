@@ -5,7 +5,7 @@ import { type Call, pathParameter } from '@recycling/contract';
 import type { IRouter, Request, Response } from 'express';
 
 import type { Context } from '../context';
-import type { ControllerOf, Download } from '../controllers/controller';
+import type { ControllerOf, Download } from '../controllers/shared/controller';
 import type { Gates } from '../middleware/access';
 import { inputReader } from '../middleware/input';
 

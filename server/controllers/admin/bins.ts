@@ -8,8 +8,8 @@ import { reviseBinList } from '../../models/bins';
 import { found, Refusal } from '../../refusal';
 import { randomReadableCode } from '../../secrets';
 import { replaceBinKey } from '../bins';
-import type { AdminController } from '../controller';
-import { wholeList } from '../views';
+import type { AdminController } from '../shared/controller';
+import { wholeList } from '../shared/views';
 import { retiring } from './records';
 import { managedBinView } from './views';
 

@@ -13,7 +13,7 @@ import { silenceCutoff } from '../../rules/binStatus';
 import { periodOfWeek } from '../../rules/periods';
 import { dayMs, isoTimeOrNull } from '../../rules/time';
 import { weekOf, weeksUpTo } from '../../rules/weeks';
-import type { AdminController } from '../controller';
+import type { AdminController } from '../shared/controller';
 import { managedBinView } from './views';
 
 export const readDashboard: AdminController<'readDashboard'> = ({ database, clock, settings }) =>

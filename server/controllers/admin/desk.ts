@@ -7,9 +7,9 @@ import { lockHousehold } from '../../models/households';
 import { changeVoucher, findVoucherByCode } from '../../models/vouchers';
 import { found, Refusal } from '../../refusal';
 import { isoTime, isoTimeOrNull } from '../../rules/time';
-import type { Callers } from '../callers';
-import type { AdminController } from '../controller';
-import { householdChanged } from '../membership';
+import type { Callers } from '../shared/callers';
+import type { AdminController } from '../shared/controller';
+import { householdChanged } from '../shared/membership';
 
 /** Another partner's voucher is answered like one that does not exist. */
 async function voucherAtDesk(db: Queries, caller: Callers['staff'], code: string): Promise<VoucherRow> {

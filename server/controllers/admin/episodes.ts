@@ -2,8 +2,8 @@ import { episodeOf, episodeWriter } from '../../imports/kinds/episodes';
 import { allInOrder, findRecord, nextSortOrder } from '../../models/admin/records';
 import { found } from '../../refusal';
 import { newId } from '../../secrets';
-import type { AdminController } from '../controller';
-import { wholeList } from '../views';
+import type { AdminController } from '../shared/controller';
+import { wholeList } from '../shared/views';
 import { retiring } from './records';
 
 export const listAllEpisodes: AdminController<'listAllEpisodes'> = async ({ database }) =>

@@ -9,7 +9,7 @@ import { disposalsAfter, type Place, type RowsAfter, vouchersAfter } from '../..
 import { Refusal } from '../../refusal';
 import { type Period, periodOfDay } from '../../rules/periods';
 import { isoTime, isoTimeOrNull } from '../../rules/time';
-import type { AdminController, Download } from '../controller';
+import type { AdminController, Download } from '../shared/controller';
 
 const rowsPerPage = 500;
 const pagesPerSnapshot = 40;

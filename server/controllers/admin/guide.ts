@@ -6,8 +6,8 @@ import { eraseGuideEntry, findRecord, nextSortOrder } from '../../models/admin/r
 import { guideEntries } from '../../models/guide';
 import { found, Refusal } from '../../refusal';
 import { newId } from '../../secrets';
-import type { AdminController } from '../controller';
-import { guideEntryView, wholeList } from '../views';
+import type { AdminController } from '../shared/controller';
+import { guideEntryView, wholeList } from '../shared/views';
 
 /** Two entries for one item could send it to two bins. */
 async function requireNoTwin(db: Queries, id: string, fields: GuideFields): Promise<void> {

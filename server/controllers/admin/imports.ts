@@ -1,6 +1,6 @@
 import { importers } from '../../imports/importers';
 import { namedColumns } from '../../imports/namedColumns';
-import type { AdminController } from '../controller';
+import type { AdminController } from '../shared/controller';
 
 export const importFile: AdminController<'importFile'> = async ({ database, clock, settings }, { query, body }) => {
   const { kind, apply, columns = '', ...rest } = query;

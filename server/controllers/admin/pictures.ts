@@ -5,7 +5,7 @@ import { adminCalls, pictureTypes } from '@recycling/contract/admin';
 
 import { findPicture, savePicture } from '../../models/admin/pictures';
 import { found, Refusal } from '../../refusal';
-import type { AdminController } from '../controller';
+import type { AdminController } from '../shared/controller';
 
 export const uploadPicture: AdminController<'uploadPicture'> = async ({ database }, { body: bytes }) => {
   const { fileTypeFromBuffer } = await import('file-type');

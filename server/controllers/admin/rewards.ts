@@ -3,8 +3,8 @@ import { allPartnerAddresses, savePartnerAddresses } from '../../models/admin/st
 import { addMissingPartners, addRewards, shiftRewards } from '../../models/rewardImports';
 import { found } from '../../refusal';
 import { newId } from '../../secrets';
-import type { AdminController } from '../controller';
-import { wholeList } from '../views';
+import type { AdminController } from '../shared/controller';
+import { wholeList } from '../shared/views';
 import { retiring } from './records';
 
 export const listPartners: AdminController<'listPartners'> = async ({ database: { read } }) => {

@@ -2,8 +2,8 @@ import { codeStatusAt, limits } from '@recycling/contract';
 
 import { codesBeginningWith, pageOfScans } from '../../models/admin/scanLog';
 import { isoTime } from '../../rules/time';
-import type { AdminController } from '../controller';
-import { pageView, wholeList } from '../views';
+import type { AdminController } from '../shared/controller';
+import { pageView, wholeList } from '../shared/views';
 
 export const searchScans: AdminController<'searchScans'> = ({ database, clock }, { body }) =>
   database.report(async (db) => {

@@ -4,7 +4,7 @@ import type { Context } from '../../context';
 import { addStaffSignIn, endStaffSignIns, rolesOf, type StaffRoles } from '../../models/admin/staff';
 import { Refusal } from '../../refusal';
 import { digest, randomSecret } from '../../secrets';
-import type { AdminController } from '../controller';
+import type { AdminController } from '../shared/controller';
 import { withPasscode } from '../passcodes';
 
 function staffView({ settings }: Context, { email, isOperator, partners }: StaffRoles): Staff {

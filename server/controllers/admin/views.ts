@@ -3,7 +3,7 @@ import type { ManagedBin } from '@recycling/contract/admin';
 import type { BinRow } from '../../database/tables';
 import { isSilent } from '../../rules/binStatus';
 import { isoTimeOrNull } from '../../rules/time';
-import { binView } from '../views';
+import { binView } from '../shared/views';
 
 export function managedBinView(row: BinRow, now: number): ManagedBin {
   return {

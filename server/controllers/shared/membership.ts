@@ -1,9 +1,9 @@
-import type { Context } from '../context';
-import type { Announce, HouseholdEvent, Queries } from '../database/database';
-import type { HouseholdRow, UserRow } from '../database/tables';
-import { eraseHousehold, lockHousehold } from '../models/households';
-import { eraseOrphanedAttempts } from '../models/quizAttempts';
-import { findUser, lockUser, membersOf } from '../models/users';
+import type { Context } from '../../context';
+import type { Announce, HouseholdEvent, Queries } from '../../database/database';
+import type { HouseholdRow, UserRow } from '../../database/tables';
+import { eraseHousehold, lockHousehold } from '../../models/households';
+import { eraseOrphanedAttempts } from '../../models/quizAttempts';
+import { findUser, lockUser, membersOf } from '../../models/users';
 import { type Callers, householdRequired, signInRequired } from './callers';
 
 export function householdChanged(householdId: string): HouseholdEvent {

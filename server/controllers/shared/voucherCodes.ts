@@ -1,8 +1,8 @@
 import { voucherCodeLength } from '@recycling/contract';
 
-import type { Queries } from '../database/database';
-import { changeVoucher, findVoucherByCode, unusedVouchersOf } from '../models/vouchers';
-import { randomReadableCode } from '../secrets';
+import type { Queries } from '../../database/database';
+import { changeVoucher, findVoucherByCode, unusedVouchersOf } from '../../models/vouchers';
+import { randomReadableCode } from '../../secrets';
 
 export async function unusedVoucherCode(tx: Queries): Promise<string> {
   const code = randomReadableCode(voucherCodeLength);

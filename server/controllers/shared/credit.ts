@@ -1,17 +1,17 @@
 import { type Category, pointsPerDisposal } from '@recycling/contract';
 
-import type { Announce, Queries } from '../database/database';
-import type { HouseholdRow } from '../database/tables';
-import { awardBadge, lockedBadgesOf } from '../models/badges';
-import { closeCode } from '../models/codes';
-import { addDisposal } from '../models/disposals';
-import { saveStanding } from '../models/households';
-import { postEntry } from '../models/pointEntries';
-import { meetsBadgeRule } from '../rules/badges';
-import { joinCategories, splitCategories } from '../rules/categoryList';
-import { extendStreak } from '../rules/streak';
-import { isoTime } from '../rules/time';
-import { newId } from '../secrets';
+import type { Announce, Queries } from '../../database/database';
+import type { HouseholdRow } from '../../database/tables';
+import { awardBadge, lockedBadgesOf } from '../../models/badges';
+import { closeCode } from '../../models/codes';
+import { addDisposal } from '../../models/disposals';
+import { saveStanding } from '../../models/households';
+import { postEntry } from '../../models/pointEntries';
+import { meetsBadgeRule } from '../../rules/badges';
+import { joinCategories, splitCategories } from '../../rules/categoryList';
+import { extendStreak } from '../../rules/streak';
+import { isoTime } from '../../rules/time';
+import { newId } from '../../secrets';
 import { pointsChanged } from './membership';
 
 interface Confirmation {

@@ -1,8 +1,8 @@
-import type { Queries } from '../database/database';
-import { addHit, takeHitBack } from '../models/rateWindows';
-import { Refusal } from '../refusal';
-import type { Allowance } from '../rules/allowances';
-import { digest } from '../secrets';
+import type { Queries } from '../../database/database';
+import { addHit, takeHitBack } from '../../models/rateWindows';
+import { Refusal } from '../../refusal';
+import type { Allowance } from '../../rules/allowances';
+import { digest } from '../../secrets';
 
 // Hashed, because a subject may be an e-mail or network address.
 const keyOf = ({ what, subject }: Allowance): string => digest(what, ...subject);

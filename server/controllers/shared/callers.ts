@@ -1,12 +1,12 @@
-import type { Context } from '../context';
-import type { BinRow, UserRow } from '../database/tables';
-import { findStaffSignIn, rolesOf, type StaffRoles } from '../models/admin/staff';
-import { findBinByKey } from '../models/bins';
-import { findSignIn, touchSignIn } from '../models/signIns';
-import { Refusal } from '../refusal';
-import { lifetimes } from '../rules/lifetimes';
-import { hourMs } from '../rules/time';
-import { digest } from '../secrets';
+import type { Context } from '../../context';
+import type { BinRow, UserRow } from '../../database/tables';
+import { findStaffSignIn, rolesOf, type StaffRoles } from '../../models/admin/staff';
+import { findBinByKey } from '../../models/bins';
+import { findSignIn, touchSignIn } from '../../models/signIns';
+import { Refusal } from '../../refusal';
+import { lifetimes } from '../../rules/lifetimes';
+import { hourMs } from '../../rules/time';
+import { digest } from '../../secrets';
 
 export interface Callers {
   anyone: { networkAddress: string };

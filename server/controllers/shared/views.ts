@@ -10,17 +10,17 @@ import {
   type User,
 } from '@recycling/contract';
 
-import type { Context } from '../context';
-import type { Queries } from '../database/database';
-import type { BinRow, GuideRow, HouseholdRow, UserRow } from '../database/tables';
-import type { HouseholdBadge } from '../models/badges';
-import type { CodeWithDisposal } from '../models/codes';
-import { membersOf } from '../models/users';
-import { binStatusAt } from '../rules/binStatus';
-import { splitCategories } from '../rules/categoryList';
-import { liveStreakWeeks } from '../rules/streak';
-import { isoTime, isoTimeOrNull } from '../rules/time';
-import { weekOf } from '../rules/weeks';
+import type { Context } from '../../context';
+import type { Queries } from '../../database/database';
+import type { BinRow, GuideRow, HouseholdRow, UserRow } from '../../database/tables';
+import type { HouseholdBadge } from '../../models/badges';
+import type { CodeWithDisposal } from '../../models/codes';
+import { membersOf } from '../../models/users';
+import { binStatusAt } from '../../rules/binStatus';
+import { splitCategories } from '../../rules/categoryList';
+import { liveStreakWeeks } from '../../rules/streak';
+import { isoTime, isoTimeOrNull } from '../../rules/time';
+import { weekOf } from '../../rules/weeks';
 
 // Rows as callers see them. Each view lists its fields, so that a new column cannot leak.
 

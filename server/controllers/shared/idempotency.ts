@@ -1,6 +1,6 @@
-import type { Queries } from '../database/database';
-import { addIdempotencyKey, findIdempotencyKey } from '../models/idempotencyKeys';
-import { digest } from '../secrets';
+import type { Queries } from '../../database/database';
+import { addIdempotencyKey, findIdempotencyKey } from '../../models/idempotencyKeys';
+import { digest } from '../../secrets';
 import type { Callers } from './callers';
 
 /**

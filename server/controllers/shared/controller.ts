@@ -1,7 +1,7 @@
 import type { Call, CallInput, CallReply, calls, Language } from '@recycling/contract';
 import type { adminCalls } from '@recycling/contract/admin';
 
-import type { Context } from '../context';
+import type { Context } from '../../context';
 import type { Callers } from './callers';
 
 export interface Download {
