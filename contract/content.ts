@@ -1,9 +1,10 @@
 import * as z from 'zod';
 
 import { categories, categorySchema, idSchema, languageSchema, typedLine } from './fields';
+import { byLanguage, languages } from './languages';
 import { quizRules } from './learning';
 import { binStatusSchema } from './records';
-import type { Translated } from './translations';
+import { inLanguage, type Translated } from './translations';
 
 // What an operator may enter, in a form or in an imported file.
 
@@ -55,13 +56,16 @@ export const rewardFieldsSchema = z.object({
 });
 export type RewardFields = z.infer<typeof rewardFieldsSchema>;
 
-/** A language that is empty or left out shows the other's text. */
+/** A language that is empty or left out shows another's text. */
 function translated(text: z.ZodString, mayBeEmpty = false): z.ZodType<Translated, Translated> {
-  const pair = z.strictObject({ en: text.optional(), sr: text.optional() }, 'must have no language but en and sr');
-  const isFilled = (given: Translated): boolean => Boolean(typeof given === 'string' ? given : given.en || given.sr);
+  const inEach = z.strictObject(
+    byLanguage(() => text.optional()),
+    `must have no language but ${languages.join(' and ')}`,
+  );
+  const shape = languages.map((language) => `"${language}": …`).join(', ');
   return z
-    .union([text, pair], 'must be a text, or {"en": …, "sr": …} with a text for each language')
-    .refine((given) => mayBeEmpty || isFilled(given), 'must not be empty');
+    .union([text, inEach], `must be a text, or {${shape}} with a text for each language`)
+    .refine((given) => mayBeEmpty || inLanguage(given, languages[0]) !== '', 'must not be empty');
 }
 
 const shortText = (longest: number): z.ZodString =>

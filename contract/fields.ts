@@ -1,17 +1,12 @@
 import * as z from 'zod';
 
+import { languages } from './languages';
+
 export const categories = ['plastic', 'paper', 'glass', 'metal'] as const;
 export const categorySchema = z.enum(categories);
 export type Category = z.infer<typeof categorySchema>;
 
-export const languages = ['en', 'sr'] as const;
 export const languageSchema = z.enum(languages);
-export type Language = z.infer<typeof languageSchema>;
-
-/** Serbian, Bosnian and Croatian devices all get the one local text. */
-export function languageOf(tag: string | undefined): Language {
-  return /^(sr|bs|hr)\b/i.test(tag ?? '') ? 'sr' : 'en';
-}
 
 export const timeSchema = z.iso.datetime();
 

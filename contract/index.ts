@@ -6,6 +6,7 @@ export * from './errors';
 export * from './fields';
 export * from './fold';
 export * from './hub';
+export * from './languages';
 export * from './learning';
 export * from './limits';
 export * from './palette';

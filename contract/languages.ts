@@ -1,0 +1,47 @@
+interface LanguageFacts {
+  /** In the language itself, so that it can be found from any other. */
+  name: string;
+  /** For tight places. */
+  shortName: string;
+  /** As a page's `lang`. */
+  tag: string;
+  /** What `Intl` is asked for. */
+  formats: string;
+  /** The languages of the devices and browsers that get this one. */
+  serves: readonly string[];
+  /** What else a spreadsheet may call it. */
+  alsoCalled: readonly string[];
+}
+
+/** Every language that the texts are written in. The first is for those whose own is not here. */
+export const languageFacts = {
+  en: {
+    name: 'English',
+    shortName: 'English',
+    tag: 'en',
+    formats: 'en-GB',
+    serves: ['en'],
+    alsoCalled: ['engleski', 'en-US'],
+  },
+  sr: {
+    name: 'Srpski / bosanski / hrvatski',
+    shortName: 'Srpski',
+    tag: 'sr-Latn',
+    formats: 'sr-Latn-BA',
+    serves: ['sr', 'bs', 'hr'],
+    alsoCalled: ['sr-Cyrl', 'bosanski', 'hrvatski', 'Serbian', 'Bosnian', 'Croatian'],
+  },
+} as const satisfies Record<string, LanguageFacts>;
+
+export type Language = keyof typeof languageFacts;
+export const languages = Object.keys(languageFacts) as [Language, ...Language[]];
+
+/** A record with one value for each language. */
+export const byLanguage = <Value>(valueOf: (language: Language) => Value): Record<Language, Value> =>
+  Object.fromEntries(languages.map((language) => [language, valueOf(language)])) as Record<Language, Value>;
+
+/** The language for a device's tag, such as `bs-BA`. */
+export function languageOf(tag: string | undefined): Language {
+  const spoken = tag?.toLowerCase().split(/[-_]/)[0];
+  return languages.find((language) => languageFacts[language].serves.some((own) => own === spoken)) ?? languages[0];
+}
