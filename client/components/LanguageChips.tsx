@@ -1,14 +1,10 @@
-import type { Language } from '@recycling/contract';
+import { type Language, languageFacts, languages } from '@recycling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chips } from './Chips';
 
-// Each in its own language, so that it can be found from the other.
-const options: { value: Language; label: string }[] = [
-  { value: 'en', label: 'English' },
-  { value: 'sr', label: 'Srpski / bosanski / hrvatski' },
-];
+const options = languages.map((value) => ({ value, label: languageFacts[value].name }));
 
 export function LanguageChips({ onChange }: { onChange: (language: Language) => void }): ReactElement {
   const { t, i18n } = useTranslation();

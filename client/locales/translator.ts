@@ -1,4 +1,4 @@
-import type { Language } from '@recycling/contract';
+import { byLanguage, type Language, languageFacts } from '@recycling/contract';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
@@ -13,15 +13,17 @@ declare module 'i18next' {
   }
 }
 
+const texts = { en, sr } satisfies Record<Language, unknown>;
+
 function tellBrowser(language: Language): void {
-  globalThis.document?.documentElement.setAttribute('lang', language === 'sr' ? 'sr-Latn' : language);
+  globalThis.document?.documentElement.setAttribute('lang', languageFacts[language].tag);
 }
 
 const { language } = usePreferences.getState();
 tellBrowser(language);
 i18next.use(initReactI18next).init({
   lng: language,
-  resources: { en: { translation: en }, sr: { translation: sr } },
+  resources: byLanguage((each) => ({ translation: texts[each] })),
   initAsync: false,
   // React Native draws text as text, and a name such as "{{x}}" is not filled in again.
   interpolation: { escapeValue: false, skipOnVariables: true },

@@ -1,3 +1,4 @@
+import { languages } from '@recycling/contract';
 import type { Command } from 'commander';
 
 import type { ImporterName } from '../imports/importers';
@@ -29,7 +30,7 @@ export function addImportCommands(program: Command): void {
   tableImport('rewards', 'rewards: id, partner, title, cost, stock, validDays');
   fileImport('episodes', 'episodes, each with its slides and quiz', 'JSON');
   tableImport('guide', 'the sorting guide: item, aliases, category, note, language').option(
-    '--language <en|sr>',
+    `--language <${languages.join('|')}>`,
     'for rows that name none',
   );
 }

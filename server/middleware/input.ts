@@ -1,4 +1,4 @@
-import { type Call, idSchema, type Language, languageOf } from '@recycling/contract';
+import { type Call, idSchema, type Language, languageFacts, languageOf, languages } from '@recycling/contract';
 import express, { type Request, type Response } from 'express';
 import * as z from 'zod';
 
@@ -32,9 +32,11 @@ function validated<Output>(schema: z.ZodType<Output>, given: unknown, part: stri
 const paramsSchema = z.record(z.string(), idSchema);
 const idempotencyKeySchema = z.string().min(1).max(255).optional();
 
+const servedTags = languages.flatMap((language) => languageFacts[language].serves);
+
 function languageAskedFor(request: Request): Language {
-  if (!request.headers['accept-language']) return 'en';
-  return languageOf(request.acceptsLanguages('en', 'sr', 'bs', 'hr') || undefined);
+  if (!request.headers['accept-language']) return languages[0];
+  return languageOf(request.acceptsLanguages(servedTags) || undefined);
 }
 
 /** Reads the parts of a request that `call` declares, checked against its schemas. */

@@ -1,4 +1,12 @@
-import { type Category, type GuideFields, guideFieldsSchema, type ImportOptions } from '@recycling/contract';
+import {
+  byLanguage,
+  languageFacts,
+  languages,
+  type Category,
+  type GuideFields,
+  guideFieldsSchema,
+  type ImportOptions,
+} from '@recycling/contract';
 
 import { addGuideEntries, guideEntriesAfter, patchGuideEntries } from '../../models/guide';
 import type { ImportKind, Writer } from '../kind';
@@ -16,10 +24,12 @@ const vocabulary = {
   language: ['lang', 'jezik'],
 };
 
-const language = wordReader({
-  en: ['English', 'engleski', 'en-GB', 'en-US'],
-  sr: ['bs', 'hr', 'sr-Latn', 'sr-Cyrl', 'srpski', 'bosanski', 'hrvatski', 'Serbian', 'Bosnian', 'Croatian'],
-});
+const language = wordReader(
+  byLanguage((each) => {
+    const { shortName, tag, formats, serves, alsoCalled } = languageFacts[each];
+    return [shortName, tag, formats, ...serves, ...alsoCalled];
+  }),
+);
 
 const nowhere = wordReader({ none: ['', '-', '–', '/', 'not for these bins', 'nije za ove kontejnere', 'nijedna'] });
 
@@ -42,7 +52,7 @@ function guideTable(options: ImportOptions): TableShape<keyof typeof vocabulary,
       const column = (['item', 'category'] as const).find((name) => !has(name));
       if (column) return `The file has no ${column} column: add one, or name it with --column ${column}=HEADER.`;
       if (fallback || has('language')) return undefined;
-      return 'The file has no language column: add one, or give --language en or --language sr.';
+      return `The file has no language column: add one, or give --language ${languages.join(' or --language ')}.`;
     },
     readRow(cells, line) {
       const fields = checked(guideFieldsSchema, {
