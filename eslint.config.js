@@ -57,7 +57,7 @@ export default defineConfig([
   },
 
   ...rooms.map((room) => importsOf(room)),
-  importsOf('client/screens', ['services', 'api'], ['axios']),
+  importsOf('client/screens', ['api'], ['axios']),
   importsOf('client/components', ['screens', 'services', 'api', 'store'], ['axios', '@tanstack/react-query']),
   importsOf('client/hooks', ['screens', 'components', 'api'], ['axios']),
   importsOf('client/services', ['screens', 'components', 'hooks'], ['axios']),

@@ -9,13 +9,13 @@ import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 
 const looks = {
-  primary: { ground: palette.green, edge: palette.green, ink: palette.onGreen },
-  secondary: { ground: palette.card, edge: palette.border, ink: palette.text },
-  danger: { ground: tones.danger.ink, edge: tones.danger.ink, ink: palette.card },
-  link: { ground: 'transparent', edge: 'transparent', ink: palette.green },
-  dangerLink: { ground: 'transparent', edge: 'transparent', ink: tones.danger.ink },
+  primary: { background: palette.green, edge: palette.green, ink: palette.onGreen },
+  secondary: { background: palette.card, edge: palette.border, ink: palette.text },
+  danger: { background: tones.danger.ink, edge: tones.danger.ink, ink: palette.card },
+  link: { background: 'transparent', edge: 'transparent', ink: palette.green },
+  dangerLink: { background: 'transparent', edge: 'transparent', ink: tones.danger.ink },
 };
-const disabledLook = { ground: palette.well, edge: palette.border, ink: palette.hintOnWell };
+const disabledLook = { background: palette.well, edge: palette.border, ink: palette.hintOnWell };
 
 interface Props {
   label: string;
@@ -36,13 +36,13 @@ export function Button({
   disabled = false,
 }: Props): ReactElement {
   const isLink = look === 'link' || look === 'dangerLink';
-  const { ground, edge, ink } = disabled ? disabledLook : looks[look];
+  const { background, edge, ink } = disabled ? disabledLook : looks[look];
   return (
     <Tappable
       onPress={onPress}
       disabled={disabled || isBusy}
       aria-busy={isBusy}
-      style={[styles.button, !isLink && [styles.filled, { backgroundColor: ground, borderColor: edge }]]}
+      style={[styles.button, !isLink && [styles.filled, { backgroundColor: background, borderColor: edge }]]}
     >
       {isBusy ? <ActivityIndicator aria-hidden color={ink} /> : icon && <Icon name={icon} color={ink} size={20} />}
       <AppText variant="strong" color={ink} centered style={styles.label}>

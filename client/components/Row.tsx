@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type PressableProps, StyleSheet, View } from 'react-native';
 
 import { cardSurface, radius, space, textRoom } from '@/constants/theme';
-import { useRoom } from '@/hooks/useRoom';
+import { useScreenHeight } from '@/hooks/useScreenHeight';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -37,7 +37,7 @@ export function Row({
   ...access
 }: Props): ReactElement {
   // Very large text needs the icon's room, or its words would break.
-  const isTight = useRoom() === 'tight';
+  const isTight = useScreenHeight() === 'tight';
   const content = (
     <>
       {!isTight && leading}

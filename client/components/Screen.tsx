@@ -3,7 +3,7 @@ import { Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { pageColumn, space } from '@/constants/theme';
 import type { Read } from '@/hooks/useRead';
-import { useRoom } from '@/hooks/useRoom';
+import { useScreenHeight } from '@/hooks/useScreenHeight';
 
 import { FreshnessNotice } from './FreshnessNotice';
 import { PullToRefresh } from './PullToRefresh';
@@ -17,7 +17,7 @@ interface Props extends FrameProps {
 
 /** A scrolling screen, whose children stand in a column. */
 export function Screen({ reads, footer, children, ...frame }: Props): ReactElement {
-  const isTight = useRoom() === 'tight';
+  const isTight = useScreenHeight() === 'tight';
   return (
     <ScreenFrame {...frame} footer={!isTight && footer}>
       <ScrollView

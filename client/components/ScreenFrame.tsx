@@ -20,7 +20,7 @@ export interface FrameProps {
   aside?: ReactNode;
   /** Stays at the foot, under the thumb, while the rest scrolls. On a `Screen` with very large text it scrolls too. */
   footer?: ReactNode;
-  ground?: string;
+  background?: string;
 }
 
 /** The title bar and safe areas of a screen. Use `Screen` or `ListScreen`, unless the content must not scroll. */
@@ -30,14 +30,14 @@ export function ScreenFrame({
   emblem,
   aside,
   footer,
-  ground = palette.page,
+  background = palette.page,
   children,
 }: FrameProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const isWide = useWindowDimensions().width >= 360;
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.fill, { backgroundColor: ground }]}>
+    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.fill, { backgroundColor: background }]}>
       <StatusBar style="dark" />
       <View style={[styles.fill, { paddingTop: top, paddingBottom: onBack ? bottom : 0 }]}>
         {title !== undefined && (

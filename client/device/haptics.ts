@@ -1,6 +1,6 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
-export function tapFor(outcome: 'success' | 'refusal'): void {
+export function vibrateFor(outcome: 'success' | 'refusal'): void {
   const { Success, Error } = NotificationFeedbackType;
   notificationAsync(outcome === 'success' ? Success : Error).catch(console.warn);
 }

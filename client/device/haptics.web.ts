@@ -1,3 +1,3 @@
-export function tapFor(outcome: 'success' | 'refusal'): void {
+export function vibrateFor(outcome: 'success' | 'refusal'): void {
   if (navigator.userActivation?.hasBeenActive) navigator.vibrate?.(outcome === 'success' ? 40 : [60, 60, 60]);
 }

@@ -2,7 +2,7 @@ import { isRunningInExpoGo } from 'expo';
 import type * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { createTurns } from './inTurn';
+import { createSerialQueue } from './serialQueue';
 
 export interface CodeNotice {
   codeId: string;
@@ -15,7 +15,7 @@ export interface Reminder extends CodeNotice {
 }
 
 const channelId = 'codes';
-const inTurn = createTurns();
+const enqueue = createSerialQueue();
 let hasAsked = false;
 
 // Importing the library throws in Expo Go on Android, where the app runs without notifications.
@@ -53,7 +53,7 @@ export const notifications = {
 
   /** A quiet one goes to the tray without covering the screen. */
   show({ codeId, title, body }: CodeNotice, isQuiet: boolean): void {
-    inTurn(async () =>
+    enqueue(async () =>
       (await load())?.scheduleNotificationAsync({
         content: { title, body, data: { codeId, isQuiet } },
         trigger: Platform.OS === 'android' ? { channelId } : null,
@@ -63,7 +63,7 @@ export const notifications = {
 
   /** Replaces every pending reminder. */
   setReminders(reminders: Reminder[]): void {
-    inTurn(async () => {
+    enqueue(async () => {
       const library = await load();
       await library?.cancelAllScheduledNotificationsAsync();
       for (const { codeId, title, body, inSeconds } of reminders) {
@@ -76,7 +76,7 @@ export const notifications = {
   },
 
   clearTray(): void {
-    inTurn(async () => (await load())?.dismissAllNotificationsAsync());
+    enqueue(async () => (await load())?.dismissAllNotificationsAsync());
   },
 
   /** Hears of taps on a notification, the one that launched the app included. */

@@ -2,26 +2,26 @@ import * as Brightness from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 
-import { createTurns } from './inTurn';
+import { createSerialQueue } from './serialQueue';
 
-const inTurn = createTurns();
+const enqueue = createSerialQueue();
 const tag = 'scan';
 
 /** Makes the screen bright and keeps it awake, until the returned function is called. */
 export function holdScanLight(): () => void {
   let before: number | undefined;
-  inTurn(async () => {
+  enqueue(async () => {
     before = await Brightness.getBrightnessAsync();
     await Brightness.setBrightnessAsync(1);
   });
-  inTurn(() => activateKeepAwakeAsync(tag));
+  enqueue(() => activateKeepAwakeAsync(tag));
 
   return () => {
-    inTurn(async () => {
+    enqueue(async () => {
       // Setting a level on Android would pin it, and switch automatic brightness off for this app.
       if (Platform.OS === 'android') await Brightness.restoreSystemBrightnessAsync();
       else if (before !== undefined) await Brightness.setBrightnessAsync(before);
     });
-    inTurn(() => deactivateKeepAwake(tag));
+    enqueue(() => deactivateKeepAwake(tag));
   };
 }

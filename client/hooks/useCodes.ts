@@ -1,14 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
-import type { Category, CodeStatus, DisposalCode, Receipt } from '@recycling/contract';
+import type { DisposalCode, Receipt } from '@recycling/contract';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 
 import { statusOf } from '@/rules/countdown';
 import { dropOpenCodes } from '@/services/codeCache';
-import { cancelCode, historyQuery, issueCode, openCodesQuery } from '@/services/codeService';
+import { openCodesQuery } from '@/services/codeService';
 
-import { type ListRead, type Read, usePagedRead, useRead } from './useRead';
+import { type Read, useRead } from './useRead';
 import { useServerClock } from './useServerClock';
-import { useWrite, type Write } from './useWrite';
 
 /** Oldest first. A code leaves the list when its time is up, with or without a signal. */
 export function useActiveCodes(): Read<DisposalCode[]> {
@@ -33,9 +32,3 @@ export function useUnseenReceipts(): Receipt[] {
   useFocusEffect(useCallback(() => () => dropOpenCodes(shown.current.map(({ codeId }) => codeId)), []));
   return receipts;
 }
-
-export const useCodeHistory = (status: CodeStatus | undefined): ListRead<DisposalCode> =>
-  usePagedRead(historyQuery(status));
-
-export const useCodeIssue = (): Write<Category, DisposalCode> => useWrite(issueCode);
-export const useCodeCancel = (): Write<string, DisposalCode> => useWrite(cancelCode);

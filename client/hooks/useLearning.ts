@@ -1,22 +1,13 @@
-import type { Episode, Quiz, QuizAttempt } from '@recycling/contract';
+import type { Episode, Quiz } from '@recycling/contract';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
-import {
-  attemptQuiz,
-  episodesKey,
-  episodesQuery,
-  markWatched,
-  pictureAddress,
-  type QuizAnswers,
-  quizQuery,
-} from '@/services/learningService';
+import { episodesKey, episodesQuery, markWatched, pictureAddress, quizQuery } from '@/services/learningService';
 import { usePreferences } from '@/store/preferences';
 
 import { useFreshOnFocus } from './useFreshOnFocus';
 import { useIsOnline } from './useIsOnline';
 import { type Read, useRead } from './useRead';
-import { useWrite, type Write } from './useWrite';
 
 /** Each `imageUrl` is a whole address, or empty. */
 export function useEpisodes(): Read<Episode[]> {
@@ -44,4 +35,3 @@ export function useWatchedMark(episodeId: string, isDue: boolean): (() => void) 
 }
 
 export const useQuiz = (id: string): Read<Quiz> => useRead(quizQuery(id, usePreferences().language));
-export const useQuizAttempt = (): Write<QuizAnswers, QuizAttempt> => useWrite(attemptQuiz);

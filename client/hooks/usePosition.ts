@@ -4,13 +4,13 @@ import { useCallback } from 'react';
 
 import { askForLocation, readPositionIfAllowed } from '@/device/location';
 
-interface Whereabouts {
+interface PositionState {
   /** Null when location is not allowed or is off, and undefined until that is known. */
   position: Position | null | undefined;
   ask: (isWished: boolean) => Promise<void>;
 }
 
-export function usePosition(): Whereabouts {
+export function usePosition(): PositionState {
   const { data: position, refetch } = useQuery({ queryKey: ['position'], queryFn: readPositionIfAllowed });
   const ask = useCallback(
     async (isWished: boolean) => {

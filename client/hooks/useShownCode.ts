@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { CodeStatus, DisposalCode } from '@recycling/contract';
 import { useEffect, useState } from 'react';
 
-import { tapFor } from '@/device/haptics';
+import { vibrateFor } from '@/device/haptics';
 import { holdScanLight } from '@/device/scanLight';
 import { statusOf } from '@/rules/countdown';
 import { dropOpenCodes, openCodes } from '@/services/codeCache';
@@ -54,7 +54,7 @@ export function useShownCode(id: string): ShownCode {
 
   useEffect(() => {
     if (!isNews) return;
-    tapFor('success');
+    vibrateFor('success');
     dropOpenCodes([id]);
     // Found by polling, so no event has brought the new balance.
     if (!useConnection.getState().isLive) refreshHousehold();

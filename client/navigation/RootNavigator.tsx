@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { useAccount } from '@/hooks/useAccount';
+import { useRead } from '@/hooks/useRead';
 import { AccountLoadingScreen } from '@/screens/AccountLoadingScreen';
 import { HouseholdSetupScreen } from '@/screens/HouseholdSetupScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
+import { accountQuery } from '@/services/accountService';
 import { useSession } from '@/store/session';
 
 import { HouseholdNavigator } from './HouseholdNavigator';
 
 function SignedIn(): ReactElement {
-  const account = useAccount();
+  const account = useRead(accountQuery);
   if (!account.data) return <AccountLoadingScreen account={account} />;
   const { household } = account.data;
   return household ? <HouseholdNavigator key={household.id} /> : <HouseholdSetupScreen />;

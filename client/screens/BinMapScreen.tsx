@@ -20,12 +20,11 @@ import { ScreenFrame } from '@/components/ScreenFrame';
 import { cardSurface, pageColumn, space } from '@/constants/theme';
 import { canDrawMap } from '@/device/maps';
 import { type MapState, useBins, useBinSearch, useMapState } from '@/hooks/useBins';
-import { useDirections } from '@/hooks/useHandOff';
 import type { Read } from '@/hooks/useRead';
+import { showDirections } from '@/services/otherApps';
 
 function MapPane({ bins, map, notice }: { bins: Bin[]; map: MapState; notice: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const showDirections = useDirections();
   const isOpen = map.chosen.length > 0;
   return (
     <>
@@ -49,7 +48,6 @@ function MapPane({ bins, map, notice }: { bins: Bin[]; map: MapState; notice: Re
 function BinFinder({ bins, read }: { bins: Bin[]; read: Read<Bin[]> }): ReactElement {
   const { t } = useTranslation();
   const map = useMapState(bins);
-  const showDirections = useDirections();
   const [typed, setTyped] = useState('');
   const [wantsList, setWantsList] = useState(false);
   const query = useDeferredValue(typed.trim());

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CodePager } from '@/components/codes/CodePager';
 import { EndedCode } from '@/components/codes/EndedCode';
 import { StatusPill } from '@/components/codes/StatusPill';
-import { WayOn } from '@/components/codes/WayOn';
+import { NextStepButtons } from '@/components/codes/NextStepButtons';
 import { IconSquare } from '@/components/IconSquare';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
@@ -36,7 +36,12 @@ export function CodeViewScreen({ navigation, route }: StackProps<'CodeView'>): R
     status === 'active'
       ? onStep && <CodePager codes={codes} index={index} onStep={onStep} />
       : status && (
-          <WayOn next={next} onNext={show} onNew={() => navigation.replace('NewCode')} onDone={navigation.goBack} />
+          <NextStepButtons
+            next={next}
+            onNext={show}
+            onNew={() => navigation.replace('NewCode')}
+            onDone={navigation.goBack}
+          />
         );
 
   return (
@@ -45,7 +50,7 @@ export function CodeViewScreen({ navigation, route }: StackProps<'CodeView'>): R
       emblem={category && <IconSquare category={category} size={40} />}
       aside={status && <StatusPill status={status} />}
       onBack={navigation.goBack}
-      ground={palette.card}
+      background={palette.card}
       footer={footer}
     >
       <Loaded read={read}>

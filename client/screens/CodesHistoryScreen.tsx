@@ -6,8 +6,9 @@ import { Chips } from '@/components/Chips';
 import { CodeRow } from '@/components/codes/CodeRow';
 import { EmptyState } from '@/components/EmptyState';
 import { ListScreen } from '@/components/ListScreen';
-import { useCodeHistory } from '@/hooks/useCodes';
+import { usePagedRead } from '@/hooks/useRead';
 import type { StackProps } from '@/navigation/routes';
+import { historyQuery } from '@/services/codeService';
 
 export function CodesHistoryScreen({ navigation }: StackProps<'CodesHistory'>): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +23,7 @@ export function CodesHistoryScreen({ navigation }: StackProps<'CodesHistory'>): 
     <ListScreen
       title={t('codes.history')}
       onBack={navigation.goBack}
-      read={useCodeHistory(status)}
+      read={usePagedRead(historyQuery(status))}
       header={<Chips label={t('codes.filter')} options={filters} value={status} onChange={setStatus} />}
       renderItem={(code) => <CodeRow code={code} onOpen={openCode} showsStatus />}
       empty={

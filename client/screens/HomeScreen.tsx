@@ -17,19 +17,20 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { TileGrid } from '@/components/TileGrid';
-import { useAccount } from '@/hooks/useAccount';
-import { useBand } from '@/hooks/useBand';
 import { useActiveCodes, useUnseenReceipts } from '@/hooks/useCodes';
+import { useRead } from '@/hooks/useRead';
 import type { TabProps } from '@/navigation/routes';
+import { accountQuery } from '@/services/accountService';
+import { bandQuery } from '@/services/progressService';
 
 const solidGreen = { ink: palette.onGreen, tint: palette.green };
 
 export function HomeScreen({ navigation }: TabProps<'Home'>): ReactNode {
   const { t } = useTranslation();
-  const account = useAccount();
+  const account = useRead(accountQuery);
   const codes = useActiveCodes();
   const receipts = useUnseenReceipts();
-  const band = useBand();
+  const band = useRead(bandQuery);
   if (!account.data?.household) return null;
 
   const { user, household } = account.data;

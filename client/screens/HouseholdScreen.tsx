@@ -14,10 +14,11 @@ import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { space } from '@/constants/theme';
-import { useAccount } from '@/hooks/useAccount';
-import { useJoinCodeSharing } from '@/hooks/useHandOff';
-import { useRoom } from '@/hooks/useRoom';
+import { useRead } from '@/hooks/useRead';
+import { useScreenHeight } from '@/hooks/useScreenHeight';
 import type { StackProps } from '@/navigation/routes';
+import { accountQuery } from '@/services/accountService';
+import { shareJoinCode } from '@/services/otherApps';
 
 import {
   DeleteDialog,
@@ -30,9 +31,8 @@ import {
 
 export function HouseholdScreen({ navigation }: StackProps<'Household'>): ReactNode {
   const { t } = useTranslation();
-  const account = useAccount();
-  const isTight = useRoom() === 'tight';
-  const share = useJoinCodeSharing();
+  const account = useRead(accountQuery);
+  const isTight = useScreenHeight() === 'tight';
   const [asking, setAsking] = useState<'regenerate' | 'handOver' | 'leave' | 'delete' | Member>();
   if (!account.data?.household) return null;
 
@@ -53,7 +53,7 @@ export function HouseholdScreen({ navigation }: StackProps<'Household'>): ReactN
           {t('household.codeHint')}
         </AppText>
         <View style={styles.actions}>
-          <Button icon="share-social" label={t('household.share')} onPress={() => share(household)} />
+          <Button icon="share-social" label={t('household.share')} onPress={() => shareJoinCode(household)} />
           {isOwner && <Button look="link" label={t('household.regenerate')} onPress={() => setAsking('regenerate')} />}
         </View>
       </Card>

@@ -10,15 +10,17 @@ import { NeedsConnection } from '@/components/NeedsConnection';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { useAccount, useHouseholdCreation, useHouseholdJoining, useSignOut } from '@/hooks/useAccount';
 import { useField } from '@/hooks/useField';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useRead } from '@/hooks/useRead';
+import { useWrite } from '@/hooks/useWrite';
+import { accountQuery, createHousehold, joinHousehold, signOut } from '@/services/accountService';
 
 import { DeleteAccountDialog } from './settings/DeleteAccountDialog';
 
 function CreateForm(): ReactElement {
   const { t } = useTranslation();
-  const creation = useHouseholdCreation();
+  const creation = useWrite(createHousehold);
   const name = useField(householdNameSchema, t('household.nameInvalid'));
   const submit = (): void => name.submit(creation.run);
   return (
@@ -38,7 +40,7 @@ function CreateForm(): ReactElement {
 
 function JoinForm(): ReactElement {
   const { t } = useTranslation();
-  const joining = useHouseholdJoining();
+  const joining = useWrite(joinHousehold);
   const code = useField(typedCodeSchema, t('household.codeMissing'));
   const submit = (): void => code.submit(joining.run);
   const isUnknown = joining.failure?.word === 'not_found';
@@ -68,8 +70,7 @@ function JoinForm(): ReactElement {
 
 export function HouseholdSetupScreen(): ReactElement {
   const { t } = useTranslation();
-  const signOut = useSignOut();
-  const { data: account } = useAccount();
+  const { data: account } = useRead(accountQuery);
   const [isDeleting, setIsDeleting] = useState(false);
   return (
     <Screen title={t('household.setupTitle')}>

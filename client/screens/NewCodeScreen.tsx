@@ -14,17 +14,19 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { TileGrid } from '@/components/TileGrid';
-import { useActiveCodes, useCodeCancel, useCodeIssue } from '@/hooks/useCodes';
+import { useActiveCodes } from '@/hooks/useCodes';
 import { useGuideSearch } from '@/hooks/useGuideSearch';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useWrite } from '@/hooks/useWrite';
 import type { StackProps } from '@/navigation/routes';
+import { cancelCode, issueCode } from '@/services/codeService';
 
 export function NewCodeScreen({ navigation }: StackProps<'NewCode'>): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const codes = useActiveCodes().data ?? [];
-  const issue = useCodeIssue();
-  const cancel = useCodeCancel();
+  const issue = useWrite(issueCode);
+  const cancel = useWrite(cancelCode);
   const [query, setQuery] = useState('');
   const [toCancel, setToCancel] = useState<DisposalCode>();
   const [isLeaving, setIsLeaving] = useState(false);

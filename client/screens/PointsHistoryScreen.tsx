@@ -7,18 +7,18 @@ import { EmptyState } from '@/components/EmptyState';
 import { BalanceCard } from '@/components/home/BalanceCard';
 import { ListScreen } from '@/components/ListScreen';
 import { PointRow } from '@/components/progress/PointRow';
-import { useAccount } from '@/hooks/useAccount';
-import { usePointEntries } from '@/hooks/useProgress';
+import { usePagedRead, useRead } from '@/hooks/useRead';
 import type { StackProps } from '@/navigation/routes';
-import type { LedgerSide } from '@/services/progressService';
+import { accountQuery } from '@/services/accountService';
+import { type LedgerSide, pointsQuery } from '@/services/progressService';
 
 const sides: LedgerSide[] = ['earned', 'spent'];
 
 export function PointsHistoryScreen({ navigation }: StackProps<'PointsHistory'>): ReactNode {
   const { t } = useTranslation();
   const [side, setSide] = useState<LedgerSide>('earned');
-  const entries = usePointEntries(side);
-  const household = useAccount().data?.household;
+  const entries = usePagedRead(pointsQuery(side));
+  const household = useRead(accountQuery).data?.household;
   if (!household) return null;
 
   const { points, lifetimePoints, currentStreakWeeks } = household;

@@ -14,16 +14,16 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { TileGrid } from '@/components/TileGrid';
-import { useAccount } from '@/hooks/useAccount';
-import { useBand } from '@/hooks/useBand';
-import { useAchievements } from '@/hooks/useProgress';
+import { useRead } from '@/hooks/useRead';
 import type { StackProps } from '@/navigation/routes';
+import { accountQuery } from '@/services/accountService';
+import { achievementsQuery, bandQuery } from '@/services/progressService';
 
 export function ProgressScreen({ navigation }: StackProps<'Progress'>): ReactNode {
   const { t } = useTranslation();
-  const account = useAccount();
-  const achievements = useAchievements();
-  const band = useBand();
+  const account = useRead(accountQuery);
+  const achievements = useRead(achievementsQuery);
+  const band = useRead(bandQuery);
   if (!account.data?.household) return null;
 
   const { points, currentStreakWeeks, bestStreakWeeks } = account.data.household;

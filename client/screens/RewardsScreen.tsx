@@ -9,16 +9,19 @@ import { RedeemDialog } from '@/components/rewards/RedeemDialog';
 import { RewardCard } from '@/components/rewards/RewardCard';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
-import { useAccount } from '@/hooks/useAccount';
-import { useReadyVoucherCount, useRedemption, useRewards } from '@/hooks/useRewards';
+import { useRead } from '@/hooks/useRead';
+import { useReadyVoucherCount, useRewards } from '@/hooks/useRewards';
+import { useWrite } from '@/hooks/useWrite';
 import type { TabProps } from '@/navigation/routes';
+import { accountQuery } from '@/services/accountService';
+import { redeemReward } from '@/services/rewardService';
 
 export function RewardsScreen({ navigation }: TabProps<'Rewards'>): ReactNode {
   const { t } = useTranslation();
-  const points = useAccount().data?.household?.points;
+  const points = useRead(accountQuery).data?.household?.points;
   const rewards = useRewards();
   const ready = useReadyVoucherCount();
-  const redeem = useRedemption();
+  const redeem = useWrite(redeemReward, ({ id }) => id);
   const [chosen, setChosen] = useState<Reward>();
   if (points === undefined) return null;
 

@@ -13,9 +13,10 @@ import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
-import { useAccount, useSignOut } from '@/hooks/useAccount';
 import { useNotificationSetting } from '@/hooks/useNotifications';
+import { useRead } from '@/hooks/useRead';
 import type { TabProps } from '@/navigation/routes';
+import { accountQuery, signOut } from '@/services/accountService';
 import { choosePreference } from '@/store/preferences';
 
 import { DeleteAccountDialog } from './settings/DeleteAccountDialog';
@@ -23,10 +24,9 @@ import { RenameDialog } from './settings/RenameDialog';
 
 export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
-  const read = useAccount();
+  const read = useRead(accountQuery);
   const account = read.data;
   const notifications = useNotificationSetting();
-  const signOut = useSignOut();
   const [asking, setAsking] = useState<'name' | 'signOut' | 'delete'>();
   const close = (): void => setAsking(undefined);
   if (!account?.household) return null;

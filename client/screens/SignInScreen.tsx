@@ -10,15 +10,16 @@ import { Intro } from '@/components/Intro';
 import { LanguageChips } from '@/components/LanguageChips';
 import { NeedsConnection } from '@/components/NeedsConnection';
 import { Notice } from '@/components/Notice';
-import { usePasscodeRequest, useSignIn } from '@/hooks/useAccount';
 import { type FieldState, useField } from '@/hooks/useField';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useWrite } from '@/hooks/useWrite';
+import { requestPasscode, signIn } from '@/services/accountService';
 import { choosePreference } from '@/store/preferences';
 
 function AddressStep({ address, onSent }: { address: FieldState; onSent: (email: string) => void }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const request = usePasscodeRequest();
+  const request = useWrite(requestPasscode);
   const send = (): void => address.submit((email) => request.run(email, () => onSent(email)));
   return (
     <>
@@ -46,22 +47,22 @@ function AddressStep({ address, onSent }: { address: FieldState; onSent: (email:
 function PasscodeStep({ email, onChangeAddress }: { email: string; onChangeAddress: () => void }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const signIn = useSignIn();
-  const request = usePasscodeRequest();
+  const signingIn = useWrite(signIn);
+  const request = useWrite(requestPasscode);
   const [wasResent, setWasResent] = useState(false);
   const field = useField(typedCodeSchema, t('signIn.passcodeMissing'));
-  const isWrong = signIn.failure?.word === 'invalid_passcode';
-  const failure = request.failure ?? (isWrong ? undefined : signIn.failure);
+  const isWrong = signingIn.failure?.word === 'invalid_passcode';
+  const failure = request.failure ?? (isWrong ? undefined : signingIn.failure);
 
   function submit(): void {
     setWasResent(false);
     request.reset();
-    field.submit((passcode) => signIn.run({ email, passcode }));
+    field.submit((passcode) => signingIn.run({ email, passcode }));
   }
 
   function resend(): void {
     setWasResent(false);
-    signIn.reset();
+    signingIn.reset();
     request.run(email, () => setWasResent(true));
   }
 
@@ -70,7 +71,7 @@ function PasscodeStep({ email, onChangeAddress }: { email: string; onChangeAddre
       <Intro title={t('signIn.checkMail')} text={t('signIn.sentTo', { ...limits, email })} />
       <Field
         {...field.props}
-        error={field.props.error ?? (isWrong ? signIn.failure?.text : undefined)}
+        error={field.props.error ?? (isWrong ? signingIn.failure?.text : undefined)}
         label={t('signIn.passcode')}
         icon="keypad-outline"
         inputMode="numeric"
@@ -80,7 +81,7 @@ function PasscodeStep({ email, onChangeAddress }: { email: string; onChangeAddre
       />
       {failure && <Notice tone="danger" text={failure.text} />}
       {wasResent && <Notice tone="good" text={t('signIn.resent')} />}
-      <Button label={t('signIn.submit')} isBusy={signIn.isPending} disabled={!isOnline} onPress={submit} />
+      <Button label={t('signIn.submit')} isBusy={signingIn.isPending} disabled={!isOnline} onPress={submit} />
       <View style={styles.links}>
         <Button
           look="link"

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { VoucherTicket } from '@/components/rewards/VoucherTicket';
 import { Screen } from '@/components/Screen';
-import { useVouchers } from '@/hooks/useRewards';
+import { usePagedRead } from '@/hooks/useRead';
 import type { StackProps } from '@/navigation/routes';
+import { vouchersQuery } from '@/services/rewardService';
 
 export function VoucherScreen({ navigation, route }: StackProps<'Voucher'>): ReactElement {
   const { t } = useTranslation();
-  const vouchers = useVouchers();
+  const vouchers = usePagedRead(vouchersQuery);
   const opened = route.params.voucher;
   // The list follows the hub: the partner may take the voucher, or its code may change, while it shows.
   const voucher = vouchers.data?.find(({ id }) => id === opened.id) ?? opened;

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { ListScreen } from '@/components/ListScreen';
 import { VoucherRow } from '@/components/rewards/VoucherRow';
-import { useVouchers } from '@/hooks/useRewards';
+import { usePagedRead } from '@/hooks/useRead';
 import type { StackProps } from '@/navigation/routes';
+import { vouchersQuery } from '@/services/rewardService';
 
 export function VouchersScreen({ navigation }: StackProps<'Vouchers'>): ReactElement {
   const { t } = useTranslation();
@@ -13,7 +14,7 @@ export function VouchersScreen({ navigation }: StackProps<'Vouchers'>): ReactEle
     <ListScreen
       title={t('vouchers.title')}
       onBack={navigation.goBack}
-      read={useVouchers()}
+      read={usePagedRead(vouchersQuery)}
       renderItem={(voucher) => (
         <VoucherRow voucher={voucher} onPress={() => navigation.navigate('Voucher', { voucher })} />
       )}

@@ -17,7 +17,7 @@ export function cachedQuery<Data>(key: ScopedKey, schema: z.ZodType<Data>, fetch
     queryFn: fetch,
     initialData: () => readCached(key, schema),
     initialDataUpdatedAt: 0,
-    meta: { partToKeep: (data: Data) => data },
+    meta: { partToStore: (data: Data) => data },
   };
 }
 
@@ -39,6 +39,6 @@ export function pagedQuery<Item>(
     initialDataUpdatedAt: 0,
     // Coming back to a long list should not fetch all of its pages again.
     gcTime: 0,
-    meta: { partToKeep: (data: Pages<Item>) => data.pages[0] },
+    meta: { partToStore: (data: Pages<Item>) => data.pages[0] },
   };
 }

@@ -39,7 +39,7 @@ function withCode(codes: DisposalCode[], code: DisposalCode): DisposalCode[] {
 }
 
 /** Puts what the server said of a code on every screen that shows it. */
-export function learnCode(told: DisposalCode): DisposalCode {
+export function cacheCode(told: DisposalCode): DisposalCode {
   // A late reply must not follow the user out of a household.
   if (told.householdId !== queryClient.getQueryData<Account>(accountKey)?.household?.id) return told;
   const code = newestOf(told);
@@ -50,9 +50,9 @@ export function learnCode(told: DisposalCode): DisposalCode {
   return code;
 }
 
-export function learnReceipt(receipt: Receipt): void {
+export function cacheReceipt(receipt: Receipt): void {
   const code = knownCode(receipt.codeId);
-  if (code) learnCode({ ...code, status: 'used', usedAt: receipt.usedAt, binId: receipt.binId, receipt });
+  if (code) cacheCode({ ...code, status: 'used', usedAt: receipt.usedAt, binId: receipt.binId, receipt });
 }
 
 export function dropOpenCodes(ids: string[]): void {

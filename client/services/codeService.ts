@@ -9,7 +9,7 @@ import {
   dropOpenCodes,
   historyKey,
   knownCode,
-  learnCode,
+  cacheCode,
   newestOf,
   openCodes,
   openCodesKey,
@@ -18,7 +18,7 @@ import { queryClient } from './queryClient';
 
 async function readCode(id: string): Promise<DisposalCode> {
   try {
-    return learnCode(await send(calls.readCode, { params: { id } }));
+    return cacheCode(await send(calls.readCode, { params: { id } }));
   } catch (error) {
     if (failedWith(error, 'not_found')) dropOpenCodes([id]);
     throw error;
@@ -28,7 +28,7 @@ async function readCode(id: string): Promise<DisposalCode> {
 /** A code that has left the active list is asked after, which is how a missed confirmation is found. */
 async function readOpenCodes(): Promise<DisposalCode[]> {
   const { items } = await send(calls.listCodes, { query: { status: 'active' } });
-  items.forEach(learnCode);
+  items.forEach(cacheCode);
   const gone = openCodes().filter((code) => code.status === 'active' && !items.some(({ id }) => id === code.id));
   await Promise.all(
     gone.map(({ id }) =>
@@ -61,7 +61,7 @@ export function historyQuery(status: CodeStatus | undefined): PagedQuery<Disposa
 
 export async function issueCode(category: Category, idempotencyKey: string): Promise<DisposalCode> {
   try {
-    return learnCode(await send(calls.issueCode, { body: { category }, idempotencyKey }));
+    return cacheCode(await send(calls.issueCode, { body: { category }, idempotencyKey }));
   } catch (error) {
     if (failedWith(error, 'code_limit')) await queryClient.invalidateQueries({ queryKey: openCodesKey });
     throw error;
@@ -71,7 +71,7 @@ export async function issueCode(category: Category, idempotencyKey: string): Pro
 /** Answers with the code as it ended, which is used or expired if that happened first. */
 export async function cancelCode(id: string): Promise<DisposalCode> {
   try {
-    return learnCode(await send(calls.cancelCode, { params: { id } }));
+    return cacheCode(await send(calls.cancelCode, { params: { id } }));
   } catch (error) {
     if (failedWith(error, 'code_used') || failedWith(error, 'code_expired')) return await readCode(id);
     throw error;

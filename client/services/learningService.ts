@@ -26,7 +26,7 @@ export async function markWatched(id: string): Promise<void> {
   queryClient.invalidateQueries({ queryKey: episodesKey });
 }
 
-export interface QuizAnswers {
+interface QuizAnswers {
   id: string;
   answers: number[];
 }

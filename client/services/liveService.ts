@@ -1,13 +1,13 @@
 import { t } from 'i18next';
 
 import { type HubHandlers, openHub } from '@/api/hub';
-import { tapFor } from '@/device/haptics';
+import { vibrateFor } from '@/device/haptics';
 import { showToast } from '@/device/toast';
 import { useConnection } from '@/store/connection';
 import { useScans } from '@/store/scans';
 
 import { changeHousehold } from './accountService';
-import { learnReceipt } from './codeCache';
+import { cacheReceipt } from './codeCache';
 import { catchUp, onReturn } from './connectionService';
 import { localPushNotifier, receiptNotice } from './pushNotifier';
 import { accountKey, queryClient, refreshHousehold } from './queryClient';
@@ -15,7 +15,7 @@ import { accountKey, queryClient, refreshHousehold } from './queryClient';
 // Each event goes straight into the cache, so the screen changes before any refetch.
 const handlers: HubHandlers = {
   codeUsed(receipt) {
-    learnReceipt(receipt);
+    cacheReceipt(receipt);
     const notice = receiptNotice(receipt);
     const { shownCodeId } = useScans.getState();
     // The user has already swiped on to the next bag.
@@ -29,7 +29,7 @@ const handlers: HubHandlers = {
   },
   codeRejected(refusal) {
     useScans.setState({ refusal });
-    if (useScans.getState().shownCodeId === refusal.codeId) tapFor('refusal');
+    if (useScans.getState().shownCodeId === refusal.codeId) vibrateFor('refusal');
     else showToast(t(`codes.refusedElsewhere.${refusal.result}`, { bin: refusal.binName }), 'warning');
     if (refusal.result !== 'category_mismatch') refreshHousehold();
   },
@@ -44,7 +44,7 @@ function followLive(isLive: boolean): void {
 }
 
 /** Keeps the household's screens current, until the returned function is called. */
-export function goLive(token: string): () => void {
+export function followHub(token: string): () => void {
   const hub = openHub(token, handlers, followLive);
   const stopWaking = onReturn(hub.wake);
   return () => {

@@ -15,12 +15,12 @@ export async function renameUser(displayName: string): Promise<void> {
 }
 
 /** What becomes of a household whose owner goes while others are in it. */
-export interface Parting {
+interface AccountDeletion {
   heir?: Membership;
   deleteHousehold: boolean;
 }
 
-export async function deleteAccount({ heir, deleteHousehold }: Parting): Promise<void> {
+export async function deleteAccount({ heir, deleteHousehold }: AccountDeletion): Promise<void> {
   if (heir) await handOverHousehold(heir);
   await send(calls.deleteAccount, { query: { deleteHousehold } });
   setSession(null);

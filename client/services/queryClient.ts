@@ -3,10 +3,10 @@ import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack
 import type * as z from 'zod';
 
 import { failedWith } from '@/api/CallFailure';
-import { keep, readKept } from '@/device/keptValue';
+import { readStored, writeStored } from '@/device/storedJson';
 import { notifications } from '@/device/notifications';
 import { shareSheet } from '@/device/shareSheet';
-import { shelf } from '@/device/shelf';
+import { cacheStorage } from '@/device/cacheStorage';
 import { useScans } from '@/store/scans';
 import { useSession } from '@/store/session';
 
@@ -15,7 +15,7 @@ export type ScopedKey = readonly ['account' | 'household' | 'city', ...string[]]
 
 export const accountKey: ScopedKey = ['account'];
 
-const shelfKey = (key: QueryKey): string => `cache/${useSession.getState().session?.userId}/${key.join('/')}`;
+const storageKey = (key: QueryKey): string => `cache/${useSession.getState().session?.userId}/${key.join('/')}`;
 
 function noticeLostHousehold(error: unknown): void {
   if (!failedWith(error, 'no_household')) return;
@@ -34,7 +34,7 @@ export const queryClient = new QueryClient({
 });
 
 export const readCached = <Data>(key: QueryKey, schema: z.ZodType<Data>): Data | undefined =>
-  readKept(shelf, shelfKey(key), schema);
+  readStored(cacheStorage, storageKey(key), schema);
 
 /** Fetches the account and everything of the household again. */
 export async function refreshHousehold(): Promise<void> {
@@ -52,14 +52,14 @@ let householdId: string | undefined;
 
 function followHousehold({ household }: Account): void {
   if (householdId !== undefined && householdId !== household?.id) {
-    shelf.removeUnder(shelfKey(['household']));
+    cacheStorage.removeUnder(storageKey(['household']));
     queryClient.removeQueries({ queryKey: ['household'] });
     forgetHousehold();
   }
   householdId = household?.id;
 }
 
-const lastKept = new WeakMap<object, unknown>();
+const lastStored = new WeakMap<object, unknown>();
 
 queryClient.getQueryCache().subscribe((event) => {
   const { query } = event;
@@ -68,17 +68,17 @@ queryClient.getQueryCache().subscribe((event) => {
     return;
   if (query.queryKey[0] === accountKey[0] && query.queryKey.length === 1) followHousehold(data as Account);
 
-  const partToKeep = query.meta?.partToKeep as ((data: unknown) => unknown) | undefined;
+  const partToStore = query.meta?.partToStore as ((data: unknown) => unknown) | undefined;
   // A refetch that changed nothing leaves the same object, and needs no write.
-  if (event.type === 'updated' && event.action.type === 'success' && partToKeep && lastKept.get(query) !== data) {
-    lastKept.set(query, data);
-    keep(shelf, shelfKey(query.queryKey), partToKeep(data));
+  if (event.type === 'updated' && event.action.type === 'success' && partToStore && lastStored.get(query) !== data) {
+    lastStored.set(query, data);
+    writeStored(cacheStorage, storageKey(query.queryKey), partToStore(data));
   }
 });
 
 useSession.subscribe(() => {
   householdId = undefined;
   queryClient.clear();
-  shelf.removeUnder('cache/');
+  cacheStorage.removeUnder('cache/');
   forgetHousehold();
 });

@@ -14,7 +14,7 @@ export const vouchersQuery = pagedQuery(['household', 'vouchers'], calls.listVou
 );
 
 /** Keeps a new voucher on the phone, even if the signal goes before the list is read again. */
-function learnVoucher(voucher: Voucher): void {
+function cacheVoucher(voucher: Voucher): void {
   // A late reply must not follow the user out of a household.
   if (voucher.householdId !== queryClient.getQueryData<Account>(accountKey)?.household?.id) return;
   queryClient.setQueryData<Pages<Voucher>>(vouchersQuery.queryKey, (list) => {
@@ -30,7 +30,7 @@ function learnVoucher(voucher: Voucher): void {
 export async function redeemReward({ id, cost }: Reward, idempotencyKey: string): Promise<Voucher> {
   try {
     const voucher = await send(calls.redeemReward, { params: { id }, query: { cost }, idempotencyKey });
-    learnVoucher(voucher);
+    cacheVoucher(voucher);
     return voucher;
   } finally {
     // After a refusal or a lost reply too, the stock and balance on the screen are out of date.

@@ -3,14 +3,15 @@ import { getLocales } from 'expo-localization';
 import * as z from 'zod';
 import { create } from 'zustand';
 
-import { keep, readKept } from '@/device/keptValue';
-import { shelf } from '@/device/shelf';
+import { readStored, writeStored } from '@/device/storedJson';
+import { cacheStorage } from '@/device/cacheStorage';
 
 const preferencesSchema = z.object({ language: languageSchema, wantsNotifications: z.boolean() });
 type Preferences = z.infer<typeof preferencesSchema>;
 
 // Only what the user chose is kept, so the rest goes on following the phone.
-const readChoices = (): Partial<Preferences> | undefined => readKept(shelf, 'preferences', preferencesSchema.partial());
+const readChoices = (): Partial<Preferences> | undefined =>
+  readStored(cacheStorage, 'preferences', preferencesSchema.partial());
 
 /** These belong to the phone, and outlast a sign-out. */
 export const usePreferences = create<Preferences>(() => ({
@@ -20,6 +21,6 @@ export const usePreferences = create<Preferences>(() => ({
 }));
 
 export function choosePreference(choice: Partial<Preferences>): void {
-  keep(shelf, 'preferences', { ...readChoices(), ...choice });
+  writeStored(cacheStorage, 'preferences', { ...readChoices(), ...choice });
   usePreferences.setState(choice);
 }

@@ -1,12 +1,12 @@
 import * as z from 'zod';
 
-import { keep, readKept } from '@/device/keptValue';
-import { shelf } from '@/device/shelf';
+import { readStored, writeStored } from '@/device/storedJson';
+import { cacheStorage } from '@/device/cacheStorage';
 
 // A Date header has whole seconds and spends time on the way, so a smaller difference is noise.
 const noiseMs = 2000;
 
-let aheadMs = readKept(shelf, 'clock', z.number()) ?? 0;
+let aheadMs = readStored(cacheStorage, 'clock', z.number()) ?? 0;
 
 /** The server's time in milliseconds, however wrong the phone's clock is. */
 export const serverNow = (): number => Date.now() + aheadMs;
@@ -15,6 +15,6 @@ export function followServerClock(dateHeader: string): void {
   const measured = Date.parse(dateHeader) + 500 - Date.now();
   if (Math.abs(measured - aheadMs) > noiseMs) {
     aheadMs = measured;
-    keep(shelf, 'clock', aheadMs);
+    writeStored(cacheStorage, 'clock', aheadMs);
   }
 }

@@ -1,17 +1,17 @@
 import * as z from 'zod';
 import { create } from 'zustand';
 
-import { keep, readKept } from '@/device/keptValue';
-import { vault } from '@/device/vault';
+import { readStored, writeStored } from '@/device/storedJson';
+import { secureStorage } from '@/device/secureStorage';
 
 const sessionSchema = z.object({ token: z.string(), userId: z.string() }).nullable();
 type Session = z.infer<typeof sessionSchema>;
 
 export const useSession = create<{ session: Session }>(() => ({
-  session: readKept(vault, 'session', sessionSchema) ?? null,
+  session: readStored(secureStorage, 'session', sessionSchema) ?? null,
 }));
 
 export function setSession(session: Session): void {
-  keep(vault, 'session', session);
+  writeStored(secureStorage, 'session', session);
   useSession.setState({ session });
 }

@@ -6,7 +6,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { pageColumn, space } from '@/constants/theme';
-import { useRoom } from '@/hooks/useRoom';
+import { useScreenHeight } from '@/hooks/useScreenHeight';
 
 import { AppText } from '../AppText';
 import { Logo } from '../Logo';
@@ -14,7 +14,7 @@ import { Logo } from '../Logo';
 /** The logo on green, over a sheet that holds a form. */
 export function WelcomeFrame({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const isTall = useRoom() === 'tall';
+  const isTall = useScreenHeight() === 'tall';
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={[styles.frame, { paddingTop: top }]}>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { radius, space } from '@/constants/theme';
-import { useRoom } from '@/hooks/useRoom';
+import { useScreenHeight } from '@/hooks/useScreenHeight';
 
 import { AppText } from '../AppText';
 import { CategoryGlyph } from '../CategoryGlyph';
@@ -19,7 +19,7 @@ interface Props {
 
 export function CategoryTile({ category, onPress, isBusy, disabled }: Props): ReactElement {
   const { t } = useTranslation();
-  const isTall = useRoom() === 'tall';
+  const isTall = useScreenHeight() === 'tall';
   const glyphSize = isTall ? 88 : 48;
   const { ink, tint } = categoryTones[category];
   return (

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useRoom } from '@/hooks/useRoom';
+import { useScreenHeight } from '@/hooks/useScreenHeight';
 import { badgeName, formatMoment, formatWeight } from '@/locales/formats';
 
 import { AppText } from '../AppText';
@@ -29,7 +29,7 @@ function Line({ name, value, color }: { name: string; value: string; color?: str
 /** What the bin confirmed. The points are there in the first frame; only the rest moves, and only when it is news. */
 export function ReceiptView({ receipt, isNews }: { receipt: Receipt; isNews: boolean }): ReactElement {
   const { t } = useTranslation();
-  const isTall = useRoom() === 'tall';
+  const isTall = useScreenHeight() === 'tall';
   const points = t('common.pointsGained', { count: receipt.pointsAwarded });
   useAnnouncement(isNews ? `${points}. ${t('receipt.thanks')}` : undefined);
 

@@ -10,7 +10,7 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { IconButton } from '../IconButton';
 import type { BinMapProps } from './BinMap';
 import { clusterBins, type Pin } from './leafletClusters';
-import { createMap, drawHalo, drawRings, drawUser, pointOf } from './leafletGround';
+import { createMap, drawHalo, drawRings, drawUser, pointOf } from './leafletLayers';
 import { LeafletPin } from './LeafletPin';
 import { MapButtons } from './MapButtons';
 
@@ -80,7 +80,7 @@ export function BinMap({ bins, area, move, chosen, centre, position, open, locat
 
   return (
     <>
-      <div ref={mount} role="group" aria-label={t('map.title')} style={ground} />
+      <div ref={mount} role="group" aria-label={t('map.title')} style={mapStyle} />
       {map && pins.map(({ key, ...pin }) => <LeafletPin key={key} map={map} onOpen={open} {...pin} />)}
       {!first && (
         <MapButtons onLocate={locate}>
@@ -92,4 +92,4 @@ export function BinMap({ bins, area, move, chosen, centre, position, open, locat
   );
 }
 
-const ground = { position: 'absolute', inset: 0, zIndex: 0, background: palette.well, outlineOffset: -2 } as const;
+const mapStyle = { position: 'absolute', inset: 0, zIndex: 0, background: palette.well, outlineOffset: -2 } as const;

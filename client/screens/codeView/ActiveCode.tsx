@@ -12,10 +12,11 @@ import { ScanCode } from '@/components/codes/ScanCode';
 import { Swipeable } from '@/components/codes/Swipeable';
 import { Notice } from '@/components/Notice';
 import { space } from '@/constants/theme';
-import { useCodeCancel } from '@/hooks/useCodes';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNearestBin } from '@/hooks/useNearestBin';
-import { useRoom } from '@/hooks/useRoom';
+import { useScreenHeight } from '@/hooks/useScreenHeight';
+import { useWrite } from '@/hooks/useWrite';
+import { cancelCode } from '@/services/codeService';
 import type { Refusal } from '@/store/scans';
 
 interface Props {
@@ -31,8 +32,8 @@ export function ActiveCode({ code, refusal, isCutOff, onStep }: Props): ReactEle
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const advice = useNearestBin(code.category, refusal?.binId);
-  const isTight = useRoom() === 'tight';
-  const cancel = useCodeCancel();
+  const isTight = useScreenHeight() === 'tight';
+  const cancel = useWrite(cancelCode);
   const [isAsking, setIsAsking] = useState(false);
 
   return (

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { Chips } from '@/components/Chips';
 import { WriteDialog } from '@/components/WriteDialog';
+import { useWrite } from '@/hooks/useWrite';
 import {
-  useCodeRegeneration,
-  useHandOver,
-  useHouseholdDeletion,
-  useLeaving,
-  useMemberRemoval,
-} from '@/hooks/useHousehold';
+  deleteHousehold,
+  handOverHousehold,
+  leaveHousehold,
+  regenerateJoinCode,
+  removeMember,
+} from '@/services/householdService';
 
 export type Member = Household['members'][number];
 
@@ -21,7 +22,7 @@ interface Props {
 
 export function RegenerateDialog({ household, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const regeneration = useCodeRegeneration();
+  const regeneration = useWrite(regenerateJoinCode);
   return (
     <WriteDialog
       title={t('household.regenerateQuestion')}
@@ -36,7 +37,7 @@ export function RegenerateDialog({ household, onClose }: Props): ReactElement {
 
 export function RemoveDialog({ household, member, onClose }: Props & { member: Member }): ReactElement {
   const { t } = useTranslation();
-  const removal = useMemberRemoval();
+  const removal = useWrite(removeMember);
   return (
     <WriteDialog
       isDestructive
@@ -52,7 +53,7 @@ export function RemoveDialog({ household, member, onClose }: Props & { member: M
 
 export function HandOverDialog({ household, others, onClose }: Props & { others: Member[] }): ReactNode {
   const { t } = useTranslation();
-  const handOver = useHandOver();
+  const handOver = useWrite(handOverHousehold);
   const [chosenId, setChosenId] = useState<string>();
   const heir = others.find(({ id }) => id === chosenId) ?? others[0];
   return (
@@ -78,7 +79,7 @@ export function HandOverDialog({ household, others, onClose }: Props & { others:
 
 export function LeaveDialog({ household, userId, onClose }: Props & { userId: string }): ReactElement {
   const { t } = useTranslation();
-  const leaving = useLeaving();
+  const leaving = useWrite(leaveHousehold);
   return (
     <WriteDialog
       isDestructive
@@ -94,7 +95,7 @@ export function LeaveDialog({ household, userId, onClose }: Props & { userId: st
 
 export function DeleteDialog({ household, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const deletion = useHouseholdDeletion();
+  const deletion = useWrite(deleteHousehold);
   return (
     <WriteDialog
       isDestructive

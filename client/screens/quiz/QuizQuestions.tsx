@@ -11,7 +11,8 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import type { FrameProps } from '@/components/ScreenFrame';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useQuizAttempt } from '@/hooks/useLearning';
+import { useWrite } from '@/hooks/useWrite';
+import { attemptQuiz } from '@/services/learningService';
 
 export interface QuizOutcome {
   attempt: QuizAttempt;
@@ -29,7 +30,7 @@ interface Props {
 export function QuizQuestions({ frame, quiz: { id, questions }, onScored }: Props): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const scoring = useQuizAttempt();
+  const scoring = useWrite(attemptQuiz);
   const [answers, setAnswers] = useState<number[]>([]);
   const [index, setIndex] = useState(0);
   const question = questions[index];

@@ -5,13 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Chips } from '@/components/Chips';
 import { Notice } from '@/components/Notice';
 import { WriteDialog } from '@/components/WriteDialog';
-import { useAccountDeletion } from '@/hooks/useProfile';
+import { useWrite } from '@/hooks/useWrite';
+import { deleteAccount } from '@/services/profileService';
 
 const forEveryone = 'everyone';
 
 export function DeleteAccountDialog({ account, onClose }: { account: Account; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const deletion = useAccountDeletion();
+  const deletion = useWrite(deleteAccount);
   const [choice, setChoice] = useState<string>();
   const { user, household } = account;
   const isOwner = household?.ownerId === user.id;

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/Field';
 import { WriteDialog } from '@/components/WriteDialog';
 import { useField } from '@/hooks/useField';
-import { useRenaming } from '@/hooks/useProfile';
+import { useWrite } from '@/hooks/useWrite';
+import { renameUser } from '@/services/profileService';
 
 export function RenameDialog({ current, onClose }: { current: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const renaming = useRenaming();
+  const renaming = useWrite(renameUser);
   const name = useField(displayNameSchema, t('settings.nameInvalid'), current);
   const save = (): void => name.submit((value) => renaming.run(value, onClose));
   return (

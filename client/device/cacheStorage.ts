@@ -1,13 +1,14 @@
 import { openDatabaseSync } from 'expo-sqlite';
 
 const database = openDatabaseSync('cache.db');
+// The table keeps its name, since installed apps have their data in it.
 // Wiped codes must not linger in the file's free pages.
 database.execSync(
   'pragma secure_delete = on; create table if not exists shelf (key text primary key, value text not null)',
 );
 
 /** Text that outlives the app. Reads are synchronous, so the first frame already has it. */
-export const shelf = {
+export const cacheStorage = {
   read(key: string): string | null {
     return database.getFirstSync<{ value: string }>('select value from shelf where key = ?', key)?.value ?? null;
   },

@@ -1,9 +1,9 @@
-import type { shelf as phoneShelf } from './shelf';
+import type { cacheStorage as phoneCacheStorage } from './cacheStorage';
 
 // The web admin shares this origin's storage.
 const ours = (key: string): string => `app/${key}`;
 
-export const shelf: typeof phoneShelf = {
+export const cacheStorage: typeof phoneCacheStorage = {
   read: (key) => localStorage.getItem(ours(key)),
   write: (key, value) => localStorage.setItem(ours(key), value),
   removeUnder(prefix) {

@@ -16,10 +16,10 @@ interface Props {
 }
 
 /** Where to go from a code that has ended: to the next bag, or home. */
-export function WayOn({ next, onNext, onNew, onDone }: Props): ReactElement {
+export function NextStepButtons({ next, onNext, onNew, onDone }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.ways}>
+    <View style={styles.buttons}>
       <View style={styles.minor}>
         <Button look="secondary" label={t('codes.done')} onPress={onDone} />
       </View>
@@ -38,7 +38,7 @@ export function WayOn({ next, onNext, onNew, onDone }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  ways: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.small },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: space.small },
   minor: { flexGrow: 1 },
   major: { flexGrow: 3, flexShrink: 1, flexBasis: textRoom(170) },
 });

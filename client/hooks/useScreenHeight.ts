@@ -5,8 +5,8 @@ const browserTextScale =
   Platform.OS === 'web' ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16 : undefined;
 
 /** How many lines the screen holds. A small phone is `short`, and any phone at twice the text size is `tight`. */
-export function useRoom(): 'tall' | 'short' | 'tight' {
+export function useScreenHeight(): 'tall' | 'short' | 'tight' {
   const { height, fontScale } = useWindowDimensions();
-  const room = height / (browserTextScale ?? fontScale);
-  return room < 500 ? 'tight' : room < 760 ? 'short' : 'tall';
+  const textHeight = height / (browserTextScale ?? fontScale);
+  return textHeight < 500 ? 'tight' : textHeight < 760 ? 'short' : 'tall';
 }

@@ -1,0 +1,2 @@
+// A browser has no safer place than its local storage.
+export { cacheStorage as secureStorage } from './cacheStorage';
