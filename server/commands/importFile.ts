@@ -4,8 +4,9 @@ import { setFlagsFromString } from 'node:v8';
 
 import type { ImportOptions } from '@recycling/contract';
 
+import { openCityDatabase } from '../cityDatabase';
 import { readSettings } from '../config/settings';
-import { DatabaseMissing, openExistingDatabase, openOrCreateDatabase } from '../database/open';
+import { DatabaseMissing, openExistingDatabase } from '../database/open';
 import type { ImportResult, ReadFile } from '../imports/engine';
 import { type ImporterName, importers } from '../imports/importers';
 import { largestFileBytes } from '../imports/limits';
@@ -50,7 +51,7 @@ export async function importFile(kind: ImporterName, path: string, flags: Import
   try {
     const file = await importers[kind]({ bytes: await readBytes(path), options, onProgress: bar.show }, settings);
     const { report, items } = await (apply && !file.isStopped
-      ? usingDatabase(openOrCreateDatabase(settings.databaseUrl, say), (database) => file.apply(database, Date.now()))
+      ? usingDatabase(openCityDatabase(settings.databaseUrl, say), (database) => file.apply(database, Date.now()))
       : preview(file, settings.databaseUrl));
     const description = describeImport(report, kind !== 'guide');
     if (report.outcome === 'stopped') throw new Error(description);

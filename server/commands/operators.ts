@@ -1,7 +1,8 @@
 import { emailSchema } from '@recycling/contract';
 
+import { openCityDatabase } from '../cityDatabase';
 import { readSettings } from '../config/settings';
-import { openExistingDatabase, openOrCreateDatabase } from '../database/open';
+import { openExistingDatabase } from '../database/open';
 import { allOperators, eraseOperator, saveOperator } from '../models/admin/staff';
 import { tell, usingDatabase } from './terminal';
 
@@ -13,7 +14,7 @@ function addressOf(typed: string): string {
 
 export async function addOperator(typed: string): Promise<void> {
   const email = addressOf(typed);
-  await usingDatabase(openOrCreateDatabase(readSettings().databaseUrl, tell), (database) =>
+  await usingDatabase(openCityDatabase(readSettings().databaseUrl, tell), (database) =>
     database.write((tx) => saveOperator(tx, email)),
   );
   console.log(`${email} can sign in at /admin/.`);

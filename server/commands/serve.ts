@@ -1,7 +1,7 @@
 import pino from 'pino';
 
+import { openCityDatabase } from '../cityDatabase';
 import { readSettings } from '../config/settings';
-import { openOrCreateDatabase } from '../database/open';
 import { smtpMailer } from '../mail/mailer';
 import { startService } from '../service';
 import { stopSignal, usingDatabase } from './terminal';
@@ -14,7 +14,7 @@ export async function serve(): Promise<void> {
   }
   const log = pino();
   const stopped = stopSignal();
-  const opening = openOrCreateDatabase(settings.databaseUrl, (message) => log.info(message));
+  const opening = openCityDatabase(settings.databaseUrl, (message) => log.info(message));
 
   await usingDatabase(opening, async (database) => {
     const mailer = smtpMailer(smtpUrl, mailFrom);

@@ -1,7 +1,6 @@
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 
-import { loadStarterContent } from '../imports/starterContent';
 import { migrate, pendingMigrations, schemaVersion } from '../migrations/migrate';
 import type { Database } from './database';
 import { openPostgres } from './postgres';
@@ -34,8 +33,12 @@ async function open(url: string, prepare: (database: Database) => Promise<void>)
   }
 }
 
-/** Creates or migrates the database as needed, and says which through `tell`. */
-export function openOrCreateDatabase(url: string, tell: (message: string) => void): Promise<Database> {
+/** Creates or migrates the database as needed, lets `fill` write to it, and says what it did through `tell`. */
+export function openOrCreateDatabase(
+  url: string,
+  tell: (message: string) => void,
+  fill?: (database: Database) => Promise<void>,
+): Promise<Database> {
   if (!/^\w+:\/\//.test(url) && !existsSync(url)) {
     mkdirSync(dirname(url), { recursive: true });
     // It holds addresses and live tokens, so other accounts on this machine may not read it.
@@ -43,7 +46,7 @@ export function openOrCreateDatabase(url: string, tell: (message: string) => voi
   }
   return open(url, async (database) => {
     const done = await migrate(database);
-    await loadStarterContent(database);
+    await fill?.(database);
     tell(`${{ created: 'Created', migrated: 'Migrated', unchanged: 'Using' }[done]} the database ${describe(url)}`);
   });
 }

@@ -6,8 +6,8 @@ import type { Database, Queries } from '../database/database';
 import { claimImport, importRevision, saveImportedRecords } from '../models/imports';
 import { Refusal } from '../refusal';
 import type { ImportKind, ImportRequest, OnProgress, Reading, Writer } from './kind';
-import { loadKnown } from './known';
 import { quoted, requireSmallFile } from './limits';
+import { loadKnown } from './match';
 import { longestReportList, type Plan, planImport } from './plan';
 import { eachInTurns, inBatches } from './turns';
 
@@ -49,7 +49,7 @@ type Prepared<Fields> = Plan<Fields> & { writer: Writer<Fields> };
 
 async function write<Fields extends object>(
   tx: Queries,
-  { additions, patches, memories, writer }: Prepared<Fields>,
+  { additions, patches, importedRecords, writer }: Prepared<Fields>,
   now: number,
   onProgress: OnProgress,
 ): Promise<void> {
@@ -57,11 +57,11 @@ async function write<Fields extends object>(
   async function save<Item>(items: Item[], saveBatch: (batch: Item[]) => Promise<void>): Promise<void> {
     for await (const batch of inBatches(items)) {
       await saveBatch(batch);
-      onProgress('Writing', (done += batch.length), memories.length + additions.length + patches.length);
+      onProgress('Writing', (done += batch.length), importedRecords.length + additions.length + patches.length);
     }
   }
   await writer.begin?.(tx);
-  await save(memories, (batch) => saveImportedRecords(tx, batch));
+  await save(importedRecords, (batch) => saveImportedRecords(tx, batch));
   await save(additions, (batch) => writer.add(tx, batch, now));
   // Last, since on PostgreSQL these lock rows that a bin's own calls may want.
   await save(patches, (batch) => writer.change(tx, batch, now));
@@ -111,7 +111,7 @@ export async function readImport<Fields extends object>(
   ): Promise<ImportResult | undefined> {
     const plan = await planFor(database);
     // In the order of their keys, each page of a table is written once, and SQLite's undo log stays small.
-    for (const rows of [plan.memories, plan.additions, plan.patches]) {
+    for (const rows of [plan.importedRecords, plan.additions, plan.patches]) {
       rows.sort((a, b) => (a.id < b.id ? -1 : 1));
       await nextTurn();
     }

@@ -1,17 +1,10 @@
 import { hash } from 'node:crypto';
 
-import type { Entry } from './kind';
-
 // An import remembers the last file only to tell what differs. Digests do that in less memory, and write faster.
 
 export type Fingerprints<Fields> = { [Name in keyof Fields]?: Fields[Name] extends number ? number : string };
 
 export const digest = (text: string): string => hash('sha256', text, 'buffer').toString('base64url', 0, 9);
-
-export function statedFields<Fields extends object>({ fields, unstated }: Entry<Fields>): Partial<Fields> {
-  const stated = Object.entries(fields).filter(([name]) => !unstated.includes(name as keyof Fields));
-  return Object.fromEntries(stated) as Partial<Fields>;
-}
 
 /** A number stands for itself. */
 export function fingerprints<Fields extends object>(fields: Partial<Fields>): Fingerprints<Fields> {

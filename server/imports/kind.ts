@@ -1,6 +1,7 @@
 import type { ImportOptions, ImportReport } from '@recycling/contract';
 
 import type { Queries } from '../database/database';
+import type { CityRecord, RecordChange } from '../models/batches';
 import type { Fingerprints } from './fingerprints';
 
 /** One record of a file. */
@@ -19,22 +20,13 @@ export interface Reading<Fields> {
   notes: string[];
 }
 
-export interface Stored<Fields> {
-  id: string;
-  sortOrder: number;
-  fields: Fields;
-}
-
-interface Patch<Fields> {
-  id: string;
-  sortOrder: number | undefined;
-  fields: Partial<Fields>;
+interface Patch<Fields> extends RecordChange<Fields> {
   /** What `settle` took for the stored fields, which may have moved on by the time of writing. */
   settledOn?: Fields;
 }
 
 export interface Writes<Fields> {
-  additions: Stored<Fields>[];
+  additions: CityRecord<Fields>[];
   patches: Patch<Fields>[];
 }
 
@@ -43,7 +35,7 @@ export interface Writer<Fields> {
   notes?: string[];
   /** Stores what the records refer to. */
   begin?(tx: Queries): Promise<void>;
-  add(tx: Queries, records: Stored<Fields>[], now: number): Promise<void>;
+  add(tx: Queries, records: CityRecord<Fields>[], now: number): Promise<void>;
   change(tx: Queries, patches: Patch<Fields>[], now: number): Promise<void>;
 }
 
@@ -64,7 +56,7 @@ export interface ImportKind<Fields extends object> {
   identity(fields: Fields): string;
   label(fields: Fields): string;
   /** The next page of stored records, by id. */
-  storedAfter(db: Queries, id: string): Promise<Stored<Fields>[]>;
+  storedAfter(db: Queries, id: string): Promise<CityRecord<Fields>[]>;
   /** What to store for the fields that differ from the last import, where that is not simply what the file says. */
   settle?(news: Partial<Fields>, lastStated: Fingerprints<Fields>, stored: Fields): Partial<Fields>;
   /** Called for a preview too, which may have no database. Throws a `Refusal` for writes that cannot be made. */

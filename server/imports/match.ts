@@ -1,11 +1,35 @@
 import { hash } from 'node:crypto';
 
-import { foldText } from '@recycling/contract';
-
-import { digest, fingerprints, statedFields } from './fingerprints';
+import type { Queries } from '../database/database';
+import type { CityRecord } from '../models/batches';
+import { importedRecordsAfter } from '../models/imports';
+import { digest, fingerprints } from './fingerprints';
 import type { Entry, ImportKind } from './kind';
-import type { Known } from './known';
-import { eachInTurns } from './turns';
+import { eachInTurns, eachStored } from './turns';
+
+/** A record that is stored now, or that an import once wrote, or both. */
+export interface Known<Fields> {
+  id: string;
+  stored?: CityRecord<Fields>;
+  /** As the last file that held it had it: its identity's digest, and its stated fields' fingerprints as JSON. */
+  imported?: { identity: string; stated: string };
+}
+
+export async function loadKnown<Fields extends object>(
+  db: Queries,
+  kind: ImportKind<Fields>,
+): Promise<Map<string, Known<Fields>>> {
+  const known = new Map<string, Known<Fields>>();
+  await eachStored(
+    (after) => kind.storedAfter(db, after),
+    (stored) => known.set(stored.id, { id: stored.id, stored }),
+  );
+  await eachStored(
+    (after) => importedRecordsAfter(db, kind.name, after),
+    ({ id, identity, stated }) => known.set(id, { id, stored: known.get(id)?.stored, imported: { identity, stated } }),
+  );
+  return known;
+}
 
 export interface Match<Fields> {
   entry: Entry<Fields>;
@@ -14,8 +38,10 @@ export interface Match<Fields> {
   known: Known<Fields> | undefined;
 }
 
-/** A name as matching compares it. */
-export const nameKey = (name: string): string => foldText(name) || name;
+export function statedFields<Fields extends object>({ fields, unstated }: Entry<Fields>): Partial<Fields> {
+  const stated = Object.entries(fields).filter(([name]) => !unstated.includes(name as keyof Fields));
+  return Object.fromEntries(stated) as Partial<Fields>;
+}
 
 async function groupBy<Item>(items: Item[], keyOf: (item: Item) => string | undefined): Promise<Map<string, Item[]>> {
   const groups = new Map<string, Item[]>();

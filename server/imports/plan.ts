@@ -3,10 +3,9 @@ import { isDeepStrictEqual } from 'node:util';
 import type { ImportReport } from '@recycling/contract';
 
 import type { ImportedRecordRow } from '../database/tables';
-import { digest, type Fingerprints, fingerprints, statedFields } from './fingerprints';
+import { digest, type Fingerprints, fingerprints } from './fingerprints';
 import type { Entry, ImportKind, OnProgress, Writes } from './kind';
-import type { Known } from './known';
-import { type Match, matchEntries } from './match';
+import { type Known, type Match, matchEntries, statedFields } from './match';
 import { eachInTurns } from './turns';
 
 export const longestReportList = 1000;
@@ -14,7 +13,8 @@ export const longestReportList = 1000;
 export interface Plan<Fields> extends Writes<Fields> {
   /** The id of each entry. */
   ids: string[];
-  memories: ImportedRecordRow[];
+  /** What this file says of each record that has news, for the next import to compare with. */
+  importedRecords: ImportedRecordRow[];
   changed: number;
   changes: ImportReport['changes'];
   notes: string[];
@@ -72,7 +72,15 @@ export async function planImport<Fields extends object>(
   known: Map<string, Known<Fields>>,
   onProgress: OnProgress,
 ): Promise<Plan<Fields>> {
-  const plan: Plan<Fields> = { ids: [], additions: [], patches: [], memories: [], changed: 0, changes: [], notes: [] };
+  const plan: Plan<Fields> = {
+    ids: [],
+    additions: [],
+    patches: [],
+    importedRecords: [],
+    changed: 0,
+    changes: [],
+    notes: [],
+  };
   const matches = await matchEntries(kind, entries, known);
   const nextPlace = await placesFor(matches, known);
   let editedSince = 0;
@@ -90,7 +98,12 @@ export async function planImport<Fields extends object>(
 
     plan.ids.push(id);
     if (hasNews)
-      plan.memories.push({ kind: kind.name, id, identity, stated: JSON.stringify({ ...lastStated, ...prints }) });
+      plan.importedRecords.push({
+        kind: kind.name,
+        id,
+        identity,
+        stated: JSON.stringify({ ...lastStated, ...prints }),
+      });
     if (stored) {
       const fields = differing(kind.settle?.(news, lastStated, stored.fields) ?? news, stored.fields);
       const names = Object.keys(fields) as (keyof Fields & string)[];

@@ -2,12 +2,12 @@ import { calls } from '@recycling/contract';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
-import { openOrCreateDatabase } from '../database/open';
+import { openCityDatabase } from '../cityDatabase';
 import { guideEntries } from '../models/guide';
 import { prepareGrounds, TestCity } from '../testing/testCity';
 
 async function entriesAfterStart(url) {
-  const database = await openOrCreateDatabase(url, () => undefined);
+  const database = await openCityDatabase(url, () => undefined);
   return guideEntries(database.read).finally(() => database.close());
 }
 

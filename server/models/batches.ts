@@ -10,6 +10,20 @@ export const batchSize = 250;
 
 export type RowPatch<Row> = Partial<Row> & { id: string };
 
+/** A bin, reward, episode or guide entry, as a form or a file gives it. */
+export interface CityRecord<Fields> {
+  id: string;
+  sortOrder: number;
+  fields: Fields;
+}
+
+/** What is left out stays as it is. */
+export interface RecordChange<Fields> {
+  id: string;
+  sortOrder?: number;
+  fields: Partial<Fields>;
+}
+
 /** Runs one statement for all rows that give the same columns. `statement` gets their quoted names and placeholders. */
 async function runForRows(
   tx: Queries,

@@ -1,19 +1,38 @@
+import type { GuideFields } from '@recycling/contract';
+
 import type { Queries } from '../database/database';
 import type { GuideRow } from '../database/tables';
-import { batchSize, insertRows, patchRows, type RowPatch } from './batches';
+import { batchSize, type CityRecord, insertRows, patchRows, type RecordChange } from './batches';
 
 export function guideEntries(db: Queries): Promise<GuideRow[]> {
   return db.selectFrom('guide_entries').selectAll().orderBy('sortOrder').orderBy('id').execute();
 }
 
-export function guideEntriesAfter(db: Queries, id: string): Promise<GuideRow[]> {
-  return db.selectFrom('guide_entries').selectAll().where('id', '>', id).orderBy('id').limit(batchSize).execute();
+export async function guideRecordsAfter(db: Queries, after: string): Promise<CityRecord<GuideFields>[]> {
+  const page = db.selectFrom('guide_entries').selectAll().where('id', '>', after).orderBy('id').limit(batchSize);
+  return (await page.execute()).map(({ id, sortOrder, ...row }) => ({
+    id,
+    sortOrder,
+    fields: { ...row, aliases: JSON.parse(row.aliases) as string[] },
+  }));
 }
 
-export function addGuideEntries(tx: Queries, entries: GuideRow[]): Promise<void> {
-  return insertRows(tx, 'guide_entries', entries);
+export function addGuideEntries(tx: Queries, entries: CityRecord<GuideFields>[]): Promise<void> {
+  const rows = entries.map(({ id, sortOrder, fields }) => ({
+    id,
+    sortOrder,
+    ...fields,
+    aliases: JSON.stringify(fields.aliases),
+  }));
+  return insertRows(tx, 'guide_entries', rows);
 }
 
-export function patchGuideEntries(tx: Queries, patches: RowPatch<GuideRow>[]): Promise<void> {
+export function changeGuideEntries(tx: Queries, changes: RecordChange<GuideFields>[]): Promise<void> {
+  const patches = changes.map(({ id, sortOrder, fields }) => ({
+    id,
+    sortOrder,
+    ...fields,
+    aliases: fields.aliases && JSON.stringify(fields.aliases),
+  }));
   return patchRows(tx, 'guide_entries', patches);
 }

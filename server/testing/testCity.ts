@@ -2,11 +2,11 @@ import { categories, type Category } from '@recycling/contract';
 import pino from 'pino';
 import { onTestFinished } from 'vitest';
 
+import { openCityDatabase } from '../cityDatabase';
 import { readSettings } from '../config/settings';
 import type { Context } from '../context';
 import { replaceBinKey } from '../controllers/bins';
 import type { Database } from '../database/database';
-import { openOrCreateDatabase } from '../database/open';
 import { type Mailbox, openMailbox } from '../demo/mailbox';
 import { smtpMailer } from '../mail/mailer';
 import { addBins } from '../models/bins';
@@ -26,7 +26,7 @@ export interface Grounds {
 /** A migrated throw-away database and an SMTP server, which last until the test ends. */
 export async function prepareGrounds(env: NodeJS.ProcessEnv = {}): Promise<Grounds> {
   const storage = await throwAwayDatabase();
-  const database = await openOrCreateDatabase(storage.url, () => undefined);
+  const database = await openCityDatabase(storage.url, () => undefined);
   const mailbox = await openMailbox();
   onTestFinished(async () => {
     await Promise.all([database.close(), mailbox.close()]);

@@ -1,11 +1,11 @@
 import type { Position } from '@recycling/contract';
 
 import type { Context } from '../../context';
-import { binWriter } from '../../imports/kinds/bins';
-import { requireNearCity } from '../../imports/kinds/position';
+import { addBinRecords, changeBinRecords } from '../../models/admin/bins';
 import { allInOrder, findRecord, nextSortOrder } from '../../models/admin/records';
 import { reviseBinList } from '../../models/bins';
 import { found, Refusal } from '../../refusal';
+import { positionFault } from '../../rules/binPosition';
 import { randomReadableCode } from '../../secrets';
 import { replaceBinKey } from '../bins';
 import type { AdminController } from '../shared/controller';
@@ -14,11 +14,8 @@ import { retiring } from './records';
 import { managedBinView } from './views';
 
 function requireSoundPosition({ settings }: Context, { lat, lon }: Position): void {
-  try {
-    requireNearCity({ lat, lon }, settings.cityCenter);
-  } catch (error) {
-    throw new Refusal('bad_request', `lat: ${(error as Error).message}`);
-  }
+  const fault = positionFault({ lat, lon }, settings.cityCenter);
+  if (fault) throw new Refusal('bad_request', `lat: ${fault}`);
 }
 
 export const listAllBins: AdminController<'listAllBins'> = async ({ database, clock }) =>
@@ -31,7 +28,7 @@ export const addBin: AdminController<'addBin'> = (context, { body }) =>
       throw new Refusal('id_taken', 'id: another bin has it, perhaps a retired one');
     const bin = { id, sortOrder: await nextSortOrder(tx, 'bins'), fields };
     requireSoundPosition(context, fields);
-    await binWriter.add(tx, [bin], context.clock());
+    await addBinRecords(tx, [bin], context.clock());
     return { id };
   });
 
@@ -39,7 +36,7 @@ export const changeBin: AdminController<'changeBin'> = (context, { params, body:
   context.database.write(async (tx) => {
     const { id } = found(await findRecord(tx, 'bins', params.id), 'bin');
     requireSoundPosition(context, fields);
-    await binWriter.change(tx, [{ id, sortOrder: undefined, fields }], context.clock());
+    await changeBinRecords(tx, [{ id, fields }], context.clock());
   });
 
 export const retireBin: AdminController<'retireBin'> = retiring('bins', reviseBinList);

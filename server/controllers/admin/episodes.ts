@@ -1,4 +1,4 @@
-import { episodeOf, episodeWriter } from '../../imports/kinds/episodes';
+import { addEpisodes, changeEpisodes, episodeOf } from '../../models/admin/episodes';
 import { allInOrder, findRecord, nextSortOrder } from '../../models/admin/records';
 import { found } from '../../refusal';
 import { newId } from '../../secrets';
@@ -14,18 +14,18 @@ export const listAllEpisodes: AdminController<'listAllEpisodes'> = async ({ data
     }),
   );
 
-export const addEpisode: AdminController<'addEpisode'> = ({ database, clock }, { body: fields }) =>
+export const addEpisode: AdminController<'addEpisode'> = ({ database }, { body: fields }) =>
   database.write(async (tx) => {
     const id = newId();
-    await episodeWriter.add(tx, [{ id, sortOrder: await nextSortOrder(tx, 'episodes'), fields }], clock());
+    await addEpisodes(tx, [{ id, sortOrder: await nextSortOrder(tx, 'episodes'), fields }]);
     return { id };
   });
 
 /** The quiz keeps its id, so that an edit does not make it pay a second time. */
-export const changeEpisode: AdminController<'changeEpisode'> = ({ database, clock }, { params, body: fields }) =>
+export const changeEpisode: AdminController<'changeEpisode'> = ({ database }, { params, body: fields }) =>
   database.write(async (tx) => {
     const { id } = found(await findRecord(tx, 'episodes', params.id), 'episode');
-    await episodeWriter.change(tx, [{ id, sortOrder: undefined, fields }], clock());
+    await changeEpisodes(tx, [{ id, fields }]);
   });
 
 export const retireEpisode: AdminController<'retireEpisode'> = retiring('episodes');

@@ -1,10 +1,10 @@
 import type { GuideFields } from '@recycling/contract';
 
 import type { Queries } from '../../database/database';
-import { guideIdentity, guideWriter } from '../../imports/kinds/guide';
 import { eraseGuideEntry, findRecord, nextSortOrder } from '../../models/admin/records';
-import { guideEntries } from '../../models/guide';
+import { addGuideEntries, changeGuideEntries, guideEntries } from '../../models/guide';
 import { found, Refusal } from '../../refusal';
+import { guideIdentity } from '../../rules/names';
 import { newId } from '../../secrets';
 import type { AdminController } from '../shared/controller';
 import { guideEntryView, wholeList } from '../shared/views';
@@ -20,19 +20,19 @@ async function requireNoTwin(db: Queries, id: string, fields: GuideFields): Prom
 export const listGuideEntries: AdminController<'listGuideEntries'> = async ({ database }) =>
   wholeList((await guideEntries(database.read)).map((row) => ({ id: row.id, ...guideEntryView(row) })));
 
-export const addGuideEntry: AdminController<'addGuideEntry'> = async ({ database, clock }, { body: fields }) => {
+export const addGuideEntry: AdminController<'addGuideEntry'> = async ({ database }, { body: fields }) => {
   const id = newId();
   await requireNoTwin(database.read, id, fields);
   await database.write(async (tx) =>
-    guideWriter.add(tx, [{ id, sortOrder: await nextSortOrder(tx, 'guide_entries'), fields }], clock()),
+    addGuideEntries(tx, [{ id, sortOrder: await nextSortOrder(tx, 'guide_entries'), fields }]),
   );
   return { id };
 };
 
-export const changeGuideEntry: AdminController<'changeGuideEntry'> = async ({ database, clock }, { params, body }) => {
+export const changeGuideEntry: AdminController<'changeGuideEntry'> = async ({ database }, { params, body }) => {
   const { id } = found(await findRecord(database.read, 'guide_entries', params.id), 'guide entry');
   await requireNoTwin(database.read, id, body);
-  await database.write((tx) => guideWriter.change(tx, [{ id, sortOrder: undefined, fields: body }], clock()));
+  await database.write((tx) => changeGuideEntries(tx, [{ id, fields: body }]));
 };
 
 export const deleteGuideEntry: AdminController<'deleteGuideEntry'> = async ({ database }, { params }) => {

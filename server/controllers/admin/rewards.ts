@@ -1,6 +1,6 @@
 import { allPartners, allRewards, changePartnerFields, findRecord } from '../../models/admin/records';
+import { addMissingPartners, addRewards, shiftRewards } from '../../models/admin/rewards';
 import { allPartnerAddresses, savePartnerAddresses } from '../../models/admin/staff';
-import { addMissingPartners, addRewards, shiftRewards } from '../../models/rewardImports';
 import { found } from '../../refusal';
 import { newId } from '../../secrets';
 import type { AdminController } from '../shared/controller';

@@ -9,14 +9,13 @@ import {
   type Position,
 } from '@recycling/contract';
 
-import { binsAfter, patchBins } from '../../models/binImports';
-import { addBins } from '../../models/bins';
-import { joinCategories, splitCategories } from '../../rules/categoryList';
-import type { ImportKind, Writer } from '../kind';
-import { checked, readOption, wordReader, yesOrNo } from '../tables/cells';
+import { addBinRecords, binRecordsAfter, changeBinRecords } from '../../models/admin/bins';
+import { positionFault } from '../../rules/binPosition';
+import type { ImportKind } from '../kind';
+import { BadRow, checked, readOption, wordReader, yesOrNo } from '../tables/cells';
 import { type Cells, readTable, type TableShape } from '../tables/table';
 import { categoryHeaders, categoryWords, readCategories } from './categoryWords';
-import { readPosition, requireNearCity } from './position';
+import { readPosition } from './position';
 
 const vocabulary = {
   id: ['bin id', 'šifra', 'oznaka', 'id kontejnera', 'šifra kontejnera', 'oznaka kontejnera'],
@@ -95,7 +94,8 @@ function binTable(options: ImportOptions, cityCenter: Position): TableShape<Colu
         categories: categoriesOf(cells, fallback),
         status: cells.status ? status.read('status', cells.status) : 'online',
       });
-      requireNearCity(position, cityCenter);
+      const fault = positionFault(position, cityCenter);
+      if (fault) throw new BadRow(fault);
       const unstated = (['name', 'address', 'status'] as const).filter((column) =>
         column === 'address' ? cells.address === undefined : !cells[column],
       );
@@ -103,34 +103,6 @@ function binTable(options: ImportOptions, cityCenter: Position): TableShape<Colu
     },
   };
 }
-
-export const binWriter: Writer<BinFields> = {
-  add: (tx, bins, now) =>
-    addBins(
-      tx,
-      bins.map(({ id, sortOrder, fields }) => ({
-        id,
-        sortOrder,
-        ...fields,
-        categories: joinCategories(fields.categories),
-        keyHash: null,
-        lastSeenAt: null,
-        retiredAt: null,
-        updatedAt: now,
-      })),
-    ),
-  change: (tx, patches, now) =>
-    patchBins(
-      tx,
-      patches.map(({ id, sortOrder, fields }) => ({
-        id,
-        sortOrder,
-        ...fields,
-        categories: fields.categories && joinCategories(fields.categories),
-        updatedAt: Object.keys(fields).length > 0 ? now : undefined,
-      })),
-    ),
-};
 
 export function binsKind(options: ImportOptions, cityCenter: Position): ImportKind<BinFields> {
   return {
@@ -143,12 +115,7 @@ export function binsKind(options: ImportOptions, cityCenter: Position): ImportKi
     identity: ({ name, lat, lon }) => `${foldText(name)}@${lat.toFixed(5)},${lon.toFixed(5)}`,
     label: ({ name, address, lat, lon, categories }) =>
       [name, address, `${lat}, ${lon}`, categories.join(', ')].filter(Boolean).join(' · '),
-    storedAfter: async (db, after) =>
-      (await binsAfter(db, after)).map(({ id, sortOrder, name, address, lat, lon, categories, status }) => ({
-        id,
-        sortOrder,
-        fields: { name, address, lat, lon, categories: splitCategories(categories), status },
-      })),
-    writerFor: async () => binWriter,
+    storedAfter: binRecordsAfter,
+    writerFor: async () => ({ add: addBinRecords, change: changeBinRecords }),
   };
 }

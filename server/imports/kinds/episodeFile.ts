@@ -1,14 +1,13 @@
 import { type EpisodeFields, episodeFieldsSchema, givenIdSchema, type Translated } from '@recycling/contract';
 import * as z from 'zod';
 
+import type { EpisodeWithQuizId } from '../../models/admin/episodes';
 import { readJsonList } from '../jsonList';
 import type { Entry, OnProgress, Reading } from '../kind';
 import { quoted } from '../limits';
 import { attempt, BadRow } from '../tables/cells';
 import { requireLegible } from '../tables/spelling';
 import { eachInTurns } from '../turns';
-
-export type FileEpisode = EpisodeFields & { quizId?: string };
 
 const optionalId = z
   .union([givenIdSchema, z.int().transform(String), z.literal('')], 'must be a text of 1 to 100 characters')
@@ -51,7 +50,7 @@ function requireLegibleTexts({ title, slides, quiz }: EpisodeFields, encoding: s
   quiz.questions.forEach(({ prompt, options }, index) => check(`question ${index + 1}`, prompt, ...options));
 }
 
-function readEpisode(given: unknown, encoding: string | undefined): Omit<Entry<FileEpisode>, 'line'> {
+function readEpisode(given: unknown, encoding: string | undefined): Omit<Entry<EpisodeWithQuizId>, 'line'> {
   const { data, error } = episodeSchema.safeParse(given);
   if (error) {
     const faults = error.issues.slice(0, 5).map(({ path, message }) => `${fieldAt(path)} ${message}`);
@@ -68,8 +67,8 @@ export async function readEpisodes(
   bytes: Uint8Array,
   encoding: string | undefined,
   onProgress: OnProgress,
-): Promise<Reading<FileEpisode>> {
-  const reading: Reading<FileEpisode> = { entries: [], badRows: [], notes: [] };
+): Promise<Reading<EpisodeWithQuizId>> {
+  const reading: Reading<EpisodeWithQuizId> = { entries: [], badRows: [], notes: [] };
   const objects = await readJsonList(bytes, encoding);
   await eachInTurns(objects, ({ line, read }, index) => {
     const given = read();

@@ -8,10 +8,10 @@ import {
   type ImportOptions,
 } from '@recycling/contract';
 
-import { addGuideEntries, guideEntriesAfter, patchGuideEntries } from '../../models/guide';
-import type { ImportKind, Writer } from '../kind';
+import { addGuideEntries, changeGuideEntries, guideRecordsAfter } from '../../models/guide';
+import { guideIdentity } from '../../rules/names';
+import type { ImportKind } from '../kind';
 import { quoted } from '../limits';
-import { nameKey } from '../match';
 import { BadRow, checked, readOption, wordReader } from '../tables/cells';
 import { readTable, type TableShape } from '../tables/table';
 import { categoryHeaders, readCategories } from './categoryWords';
@@ -39,8 +39,6 @@ function readCategory(text: string): Category | null {
   if (!category || another) throw new BadRow(`category ${quoted(text)} must be one category, or empty`);
   return category;
 }
-
-export const guideIdentity = ({ item, language }: GuideFields): string => `${language} ${nameKey(item)}`;
 
 function guideTable(options: ImportOptions): TableShape<keyof typeof vocabulary, GuideFields> {
   const fallback = readOption(options.language, (text) => language.read('language', text));
@@ -74,29 +72,6 @@ function guideTable(options: ImportOptions): TableShape<keyof typeof vocabulary,
   };
 }
 
-export const guideWriter: Writer<GuideFields> = {
-  add: (tx, entries) =>
-    addGuideEntries(
-      tx,
-      entries.map(({ id, sortOrder, fields }) => ({
-        id,
-        sortOrder,
-        ...fields,
-        aliases: JSON.stringify(fields.aliases),
-      })),
-    ),
-  change: (tx, patches) =>
-    patchGuideEntries(
-      tx,
-      patches.map(({ id, sortOrder, fields }) => ({
-        id,
-        sortOrder,
-        ...fields,
-        aliases: fields.aliases && JSON.stringify(fields.aliases),
-      })),
-    ),
-};
-
 export function guideKind(options: ImportOptions): ImportKind<GuideFields> {
   return {
     name: 'guide',
@@ -106,12 +81,7 @@ export function guideKind(options: ImportOptions): ImportKind<GuideFields> {
     read: (bytes, onProgress) => readTable(bytes, options, guideTable(options), onProgress),
     identity: guideIdentity,
     label: ({ item, language, category }) => `${item} · ${language} · ${category ?? 'not for these bins'}`,
-    storedAfter: async (db, after) =>
-      (await guideEntriesAfter(db, after)).map(({ id, sortOrder, ...row }) => ({
-        id,
-        sortOrder,
-        fields: { ...row, aliases: JSON.parse(row.aliases) as string[] },
-      })),
-    writerFor: async () => guideWriter,
+    storedAfter: guideRecordsAfter,
+    writerFor: async () => ({ add: addGuideEntries, change: changeGuideEntries }),
   };
 }

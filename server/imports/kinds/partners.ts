@@ -1,9 +1,9 @@
 import type { Queries } from '../../database/database';
 import type { Tables } from '../../database/tables';
-import { addMissingPartners, partnersAfter } from '../../models/rewardImports';
+import { addMissingPartners, partnersAfter } from '../../models/admin/rewards';
+import { nameKey } from '../../rules/names';
 import { newId } from '../../secrets';
 import { quoted } from '../limits';
-import { nameKey } from '../match';
 import { eachInTurns, eachStored, inBatches } from '../turns';
 
 type Partner = Tables['partners'];

@@ -1,5 +1,5 @@
-import { farthestBinKm, type Position } from '@recycling/contract';
-import { getDistance, isSexagesimal, sexagesimalToDecimal } from 'geolib';
+import type { Position } from '@recycling/contract';
+import { isSexagesimal, sexagesimalToDecimal } from 'geolib';
 
 import { quoted } from '../limits';
 import { BadRow } from '../tables/cells';
@@ -32,14 +32,4 @@ export function readPosition(cells: { lat?: string; lon?: string; position?: str
   const [lat, lon] = pairs.find((parts) => parts.length === 2) ?? [];
   if (!lat || !lon) throw new BadRow(`position ${quoted(position)} is not a pair such as "44.9808, 16.7133"`);
   return readPosition({ lat, lon });
-}
-
-export function requireNearCity({ lat, lon }: Position, center: Position): void {
-  const kmAway = (position: Position): number => getDistance(position, center) / 1000;
-  const km = kmAway({ lat, lon });
-  if (km <= farthestBinKm) return;
-  const hint = kmAway({ lat: lon, lon: lat }) <= farthestBinKm ? '. Swapping latitude and longitude would mend it' : '';
-  throw new BadRow(
-    `position ${lat}, ${lon} is ${Math.ceil(km)} km from CITY_CENTER, and the limit is ${farthestBinKm} km${hint}`,
-  );
 }

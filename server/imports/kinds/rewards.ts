@@ -1,10 +1,10 @@
 import { givenIdSchema, type ImportOptions, partnerFieldsSchema, rewardFieldsSchema } from '@recycling/contract';
 import * as z from 'zod';
 
-import { addRewards, rewardsAfter, shiftRewards } from '../../models/rewardImports';
+import { addRewards, rewardsAfter, shiftRewards } from '../../models/admin/rewards';
+import { nameKey } from '../../rules/names';
 import type { ImportKind } from '../kind';
 import { quoted } from '../limits';
-import { nameKey } from '../match';
 import { BadRow, checked } from '../tables/cells';
 import { readTable, type TableShape } from '../tables/table';
 import { readWholeNumber } from '../tables/wholeNumber';

@@ -1,7 +1,7 @@
-import type { Queries } from '../database/database';
-import type { RewardRow, Tables } from '../database/tables';
-import { batchSize, insertRows, patchRows, type RowPatch } from './batches';
-import { rewardsWithPartner } from './rewards';
+import type { Queries } from '../../database/database';
+import type { RewardRow, Tables } from '../../database/tables';
+import { batchSize, insertRows, patchRows, type RowPatch } from '../batches';
+import { rewardsWithPartner } from '../rewards';
 
 /** One page of all partners, retired ones included. */
 export function partnersAfter(db: Queries, id: string): Promise<Tables['partners'][]> {
