@@ -1,4 +1,4 @@
-import './validation';
+import './zodWithoutEval';
 import './styles/base.css';
 import './styles/layout.css';
 import './styles/forms.css';

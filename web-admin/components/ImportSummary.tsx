@@ -2,7 +2,7 @@ import { type ImportReport, tones } from '@recycling/contract';
 import type { ReactElement } from 'react';
 
 import { Pill } from './Pill';
-import { Named, Table } from './Table';
+import { NameAndDetail, Table } from './Table';
 
 const headlines = {
   previewed: 'Preview. Nothing is written until you apply it.',
@@ -43,7 +43,7 @@ export function ImportSummary({ report }: { report: ImportReport }): ReactElemen
         columns={{
           Line: ({ line }) => line,
           Result: ({ mark }) => mark,
-          Row: ({ name, detail }) => <Named name={name} detail={detail} />,
+          Row: ({ name, detail }) => <NameAndDetail name={name} detail={detail} />,
         }}
         empty="This file changes nothing."
       />

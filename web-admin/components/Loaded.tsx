@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Trouble } from './Trouble';
+import { ErrorNotice } from './ErrorNotice';
 
 interface Props<Data> {
   read: { data: Data | undefined; error: Error | null; refetch(): unknown };
@@ -11,7 +11,7 @@ interface Props<Data> {
 export function Loaded<Data>({ read: { data, error, refetch }, children }: Props<Data>): ReactElement {
   return (
     <>
-      <Trouble message={error?.message} onRetry={() => refetch()} />
+      <ErrorNotice message={error?.message} onRetry={() => refetch()} />
       {data === undefined ? !error && <progress aria-label="Loading" /> : children(data)}
     </>
   );

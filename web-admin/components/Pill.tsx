@@ -2,12 +2,8 @@ import { type Category, categoryTones, type Tone, tones } from '@recycling/contr
 import type { ManagedBin } from '@recycling/contract/admin';
 import type { ReactElement } from 'react';
 
-export const categoryNames: Record<Category, string> = {
-  plastic: 'Plastic',
-  paper: 'Paper',
-  glass: 'Glass',
-  metal: 'Metal',
-};
+import { categoryNames } from '../locales/names';
+
 export const binStatusNames = { online: 'Online', full: 'Full', offline: 'Offline' };
 
 export function Pill({ tone, children }: { tone: Tone; children: string }): ReactElement {

@@ -49,7 +49,7 @@ export function Table<Row extends { id: string }>(props: Props<Row>): ReactEleme
   );
 }
 
-export function Named({ name, detail }: { name: string; detail: string }): ReactElement {
+export function NameAndDetail({ name, detail }: { name: string; detail: string }): ReactElement {
   return (
     <>
       <strong>{name}</strong>

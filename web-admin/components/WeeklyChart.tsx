@@ -3,7 +3,7 @@ import type { Dashboard } from '@recycling/contract/admin';
 import type { ReactElement } from 'react';
 import { Bar, BarChart, CartesianGrid, Legend, Tooltip, XAxis, YAxis } from 'recharts';
 
-import { categoryNames } from './Pill';
+import { categoryNames } from '../locales/names';
 
 const title = 'Disposals by week and category';
 const axis = { tick: { fill: palette.hint, fontSize: 13 }, tickLine: false, axisLine: false };

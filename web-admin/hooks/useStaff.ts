@@ -1,4 +1,4 @@
-import type { Language } from '@recycling/contract';
+import { type Language, languageFacts } from '@recycling/contract';
 import type { Staff } from '@recycling/contract/admin';
 import { createContext, use } from 'react';
 
@@ -8,7 +8,7 @@ export const useStaff = (): Staff | undefined => use(StaffContext);
 
 /** Writes a time as the city's clocks show it. */
 export function useCityTime(language: Language = 'en'): (time: string) => string {
-  const format = new Intl.DateTimeFormat(language === 'sr' ? 'sr-Latn-BA' : 'en-GB', {
+  const format = new Intl.DateTimeFormat(languageFacts[language].formats, {
     dateStyle: 'medium',
     timeStyle: 'short',
     timeZone: useStaff()?.timeZone,

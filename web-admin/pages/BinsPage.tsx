@@ -8,10 +8,11 @@ import { ask } from '../api/http';
 import { ChoicesField, NumberField, SelectField, TextField } from '../components/form/fields';
 import { FormDialog } from '../components/form/FormDialog';
 import { Labelled } from '../components/form/Labelled';
-import { binStatusNames, BinStatusPill, categoryNames, CategoryPill } from '../components/Pill';
+import { binStatusNames, BinStatusPill, CategoryPill } from '../components/Pill';
 import { type EditorProps, RecordsPage } from '../components/RecordsPage';
-import { Named } from '../components/Table';
+import { NameAndDetail } from '../components/Table';
 import { useRead } from '../hooks/useCalls';
+import { categoryNames } from '../locales/names';
 
 const formSchema = binFieldsSchema.extend({ id: givenIdSchema.or(z.literal('')) });
 
@@ -81,7 +82,7 @@ export function BinsPage(): ReactElement {
         nameOf={({ name }) => name}
         detailsOf={({ id, address }) => [id, address]}
         columns={{
-          Bin: ({ name, address }) => <Named name={name} detail={address} />,
+          Bin: ({ name, address }) => <NameAndDetail name={name} detail={address} />,
           Id: ({ id }) => id,
           Takes: ({ categories }) => categories.map((category) => <CategoryPill key={category} category={category} />),
           Status: (bin) => <BinStatusPill bin={bin} />,

@@ -8,8 +8,8 @@ import { ask } from '../api/http';
 import { Loaded } from '../components/Loaded';
 import { Page } from '../components/Page';
 import { BinStatusPill, Pill } from '../components/Pill';
-import { Named, Table } from '../components/Table';
-import { Trouble } from '../components/Trouble';
+import { NameAndDetail, Table } from '../components/Table';
+import { ErrorNotice } from '../components/ErrorNotice';
 import { WeeklyChart } from '../components/WeeklyChart';
 import { useRead, useWrite } from '../hooks/useCalls';
 import { useCityTime } from '../hooks/useStaff';
@@ -70,7 +70,7 @@ function Watched({ households }: { households: Dashboard['watched'] }): ReactEle
   return (
     <section className="stack">
       <h2>Unusually many disposals</h2>
-      <Trouble message={pausing.error?.message} />
+      <ErrorNotice message={pausing.error?.message} />
       <Table
         label="Unusually many disposals"
         rows={households}
@@ -113,7 +113,7 @@ export function DashboardPage(): ReactElement {
                   rows={dashboard.binsInTrouble}
                   rowsAtATime={10}
                   columns={{
-                    Bin: ({ name, address }) => <Named name={name} detail={address} />,
+                    Bin: ({ name, address }) => <NameAndDetail name={name} detail={address} />,
                     Status: (bin) => <BinStatusPill bin={bin} />,
                     'Last heard': ({ lastSeenAt }) => (lastSeenAt ? cityTime(lastSeenAt) : 'Never'),
                   }}

@@ -5,9 +5,9 @@ import { type ReactElement, useState } from 'react';
 import { MdBlock, MdCheckCircle, MdConfirmationNumber } from 'react-icons/md';
 
 import { ask } from '../api/http';
-import { Counter } from '../components/Counter';
+import { NarrowPage } from '../components/NarrowPage';
 import { OneFieldForm } from '../components/form/OneFieldForm';
-import { Trouble } from '../components/Trouble';
+import { ErrorNotice } from '../components/ErrorNotice';
 import { useCityTime, useStaff } from '../hooks/useStaff';
 import { useDeskWords } from '../locales/deskWords';
 
@@ -46,7 +46,7 @@ function FoundVoucher({ found, onNext }: { found: DeskVoucher; onNext: () => voi
           {voucher.usedAt ? words.usedAt : words.validUntil} {cityTime(voucher.usedAt ?? voucher.expiresAt)}
         </p>
       </div>
-      {isOpen && <Trouble message={explain(marking.error)} />}
+      {isOpen && <ErrorNotice message={explain(marking.error)} />}
       {/* It stays in place, so that a double tap cannot dismiss the verdict. */}
       <button
         type="button"
@@ -73,7 +73,7 @@ export function DeskPage(): ReactElement {
   });
 
   return (
-    <Counter title={words.desk}>
+    <NarrowPage title={words.desk}>
       {partners && <p className="hint">{partners}</p>}
       {lookUp.data ? (
         <FoundVoucher found={lookUp.data} onNext={lookUp.reset} />
@@ -93,6 +93,6 @@ export function DeskPage(): ReactElement {
           write={lookUp}
         />
       )}
-    </Counter>
+    </NarrowPage>
   );
 }

@@ -1,13 +1,17 @@
-import { inLanguage, tones } from '@recycling/contract';
+import { inLanguage, languages, tones } from '@recycling/contract';
 import { adminCalls, type ManagedEpisode } from '@recycling/contract/admin';
 import type { ReactElement } from 'react';
 
 import { ask } from '../api/http';
 import { Pill, RetiredPill } from '../components/Pill';
 import { RecordsPage } from '../components/RecordsPage';
-import { Named } from '../components/Table';
+import { NameAndDetail } from '../components/Table';
 import { useRead } from '../hooks/useCalls';
 import { EpisodeEditor } from './episodes/EpisodeEditor';
+
+const [firstLanguage, ...otherLanguages] = languages;
+const otherTitles = ({ title }: ManagedEpisode): string[] =>
+  otherLanguages.map((language) => inLanguage(title, language));
 
 export function EpisodesPage(): ReactElement {
   return (
@@ -16,10 +20,12 @@ export function EpisodesPage(): ReactElement {
       hint="Short lessons in the app, each with its pictures and its quiz."
       noun="episode"
       read={useRead(adminCalls.listAllEpisodes, {})}
-      nameOf={({ title }) => inLanguage(title, 'en')}
-      detailsOf={({ title }) => [inLanguage(title, 'sr')]}
+      nameOf={({ title }) => inLanguage(title, firstLanguage)}
+      detailsOf={otherTitles}
       columns={{
-        Episode: ({ title }) => <Named name={inLanguage(title, 'en')} detail={inLanguage(title, 'sr')} />,
+        Episode: (episode) => (
+          <NameAndDetail name={inLanguage(episode.title, firstLanguage)} detail={otherTitles(episode).join(', ')} />
+        ),
         Minutes: ({ durationMin }) => durationMin,
         Slides: ({ slides }) => slides.length,
         Questions: ({ quiz }) => quiz.questions.length,

@@ -6,7 +6,7 @@ import { MdDownload } from 'react-icons/md';
 import { download } from '../api/http';
 import { Labelled } from '../components/form/Labelled';
 import { Page } from '../components/Page';
-import { Trouble } from '../components/Trouble';
+import { ErrorNotice } from '../components/ErrorNotice';
 
 const exportCalls = { disposals: adminCalls.exportDisposals, vouchers: adminCalls.exportVouchers };
 type Kind = keyof typeof exportCalls;
@@ -48,7 +48,7 @@ export function ExportsPage(): ReactElement {
           ))}
         </div>
         {fetching.isPending && <progress aria-label="Downloading" />}
-        <Trouble message={fetching.error?.message} />
+        <ErrorNotice message={fetching.error?.message} />
       </div>
     </Page>
   );

@@ -1,16 +1,17 @@
-import { tones } from '@recycling/contract';
+import { byLanguage, languageFacts, tones } from '@recycling/contract';
 import { adminCalls, type ManagedGuideEntry } from '@recycling/contract/admin';
 import type { ReactElement } from 'react';
 
 import { ask } from '../api/http';
-import { languageNames } from '../components/Counter';
 import { LinesField, SelectField, TextField } from '../components/form/fields';
 import { RecordForm } from '../components/form/RecordForm';
-import { categoryNames, CategoryPill, Pill } from '../components/Pill';
+import { CategoryPill, Pill } from '../components/Pill';
 import { type EditorProps, RecordsPage } from '../components/RecordsPage';
-import { Named } from '../components/Table';
+import { NameAndDetail } from '../components/Table';
 import { useRead } from '../hooks/useCalls';
+import { categoryNames } from '../locales/names';
 
+const languageNames = byLanguage((language) => languageFacts[language].shortName);
 const nowhere = 'Not for these bins';
 
 function GuideEditor(props: EditorProps<ManagedGuideEntry>): ReactElement {
@@ -43,7 +44,7 @@ export function GuidePage(): ReactElement {
       nameOf={({ item }) => item}
       detailsOf={({ aliases }) => aliases}
       columns={{
-        Item: ({ item, aliases }) => <Named name={item} detail={aliases.join(', ')} />,
+        Item: ({ item, aliases }) => <NameAndDetail name={item} detail={aliases.join(', ')} />,
         'Goes in': ({ category }) =>
           category ? <CategoryPill category={category} /> : <Pill tone={tones.neutral}>{nowhere}</Pill>,
         Note: ({ note }) => note,

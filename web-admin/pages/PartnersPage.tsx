@@ -7,7 +7,7 @@ import { LinesField, TextField } from '../components/form/fields';
 import { Pill, RetiredPill } from '../components/Pill';
 import { RecordForm } from '../components/form/RecordForm';
 import { type EditorProps, RecordsPage } from '../components/RecordsPage';
-import { Named } from '../components/Table';
+import { NameAndDetail } from '../components/Table';
 import { useRead } from '../hooks/useCalls';
 
 function PartnerEditor(props: EditorProps<ManagedPartner>): ReactElement {
@@ -40,7 +40,7 @@ export function PartnersPage(): ReactElement {
       nameOf={({ name }) => name}
       detailsOf={({ category, emails }) => [category, ...emails]}
       columns={{
-        Partner: ({ name, category }) => <Named name={name} detail={category} />,
+        Partner: ({ name, category }) => <NameAndDetail name={name} detail={category} />,
         'Voucher desk': ({ emails }) => emails.join(', ') || 'Nobody yet',
         Status: ({ retired }) => (retired ? <RetiredPill /> : <Pill tone={tones.good}>Active</Pill>),
       }}

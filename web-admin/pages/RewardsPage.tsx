@@ -10,7 +10,7 @@ import { RecordForm } from '../components/form/RecordForm';
 import { Loaded } from '../components/Loaded';
 import { Pill, RetiredPill } from '../components/Pill';
 import { type EditorProps, RecordsPage } from '../components/RecordsPage';
-import { Named } from '../components/Table';
+import { NameAndDetail } from '../components/Table';
 import { useRead } from '../hooks/useCalls';
 
 function RewardEditor({ record, onClose }: EditorProps<ManagedReward>): ReactElement {
@@ -69,7 +69,7 @@ export function RewardsPage(): ReactElement {
       nameOf={({ title }) => title}
       detailsOf={({ partner }) => [partner]}
       columns={{
-        Reward: ({ title, partner }) => <Named name={title} detail={partner} />,
+        Reward: ({ title, partner }) => <NameAndDetail name={title} detail={partner} />,
         Points: ({ cost }) => cost,
         Stock: ({ stock }) => stock,
         'Days valid': ({ validDays }) => validDays,

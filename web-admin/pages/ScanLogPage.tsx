@@ -10,7 +10,7 @@ import { Labelled } from '../components/form/Labelled';
 import { Loaded } from '../components/Loaded';
 import { Page } from '../components/Page';
 import { CategoryPill, Pill } from '../components/Pill';
-import { Named, Table } from '../components/Table';
+import { NameAndDetail, Table } from '../components/Table';
 import { useRead } from '../hooks/useCalls';
 import { useCityTime } from '../hooks/useStaff';
 
@@ -60,7 +60,7 @@ function Results({ search }: { search: ScanSearch }): ReactElement {
             rowsAtATime={Infinity}
             columns={{
               Time: ({ at }) => cityTime(at),
-              Bin: ({ binName, binId }) => <Named name={binName} detail={binId} />,
+              Bin: ({ binName, binId }) => <NameAndDetail name={binName} detail={binId} />,
               Step: ({ kind }) => (kind === 'check' ? 'Code shown' : 'Bag in'),
               Result: outcomeOf,
               Category: ({ category }) => category && <CategoryPill category={category} />,

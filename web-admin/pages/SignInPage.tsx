@@ -5,7 +5,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ask } from '../api/http';
 import { useSession } from '../api/session';
-import { Counter } from '../components/Counter';
+import { NarrowPage } from '../components/NarrowPage';
 import { OneFieldForm } from '../components/form/OneFieldForm';
 import { PhoneFrame } from '../components/PhoneFrame';
 import { useDeskWords } from '../locales/deskWords';
@@ -28,7 +28,7 @@ export function SignInPage(): ReactElement {
 
   return (
     <PhoneFrame>
-      <Counter title={words.signIn}>
+      <NarrowPage title={words.signIn}>
         {mailing.isSuccess ? (
           <>
             <OneFieldForm
@@ -53,7 +53,7 @@ export function SignInPage(): ReactElement {
             write={mailing}
           />
         )}
-      </Counter>
+      </NarrowPage>
     </PhoneFrame>
   );
 }

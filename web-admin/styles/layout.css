@@ -142,18 +142,18 @@
   margin-top: 32px;
   overflow-wrap: anywhere;
 }
-.counter {
+.narrow-page {
   max-width: 30rem;
 }
-.counter .card :is(input, button) {
+.narrow-page .card :is(input, button) {
   min-height: 56px;
   border-radius: 16px;
   font-size: 1.125rem;
 }
-.counter h2 {
+.narrow-page h2 {
   font-size: 1.5rem;
 }
-.counter .card .code {
+.narrow-page .card .code {
   font-family: ui-monospace, monospace;
   font-size: 1.375rem;
   letter-spacing: 0.12em;

@@ -5,7 +5,7 @@ import { type DefaultValues, type FieldValues, FormProvider, get, type Path, use
 import type * as z from 'zod';
 
 import { useWrite } from '../../hooks/useCalls';
-import { Trouble } from '../Trouble';
+import { ErrorNotice } from '../ErrorNotice';
 
 interface Props<Values extends FieldValues> {
   title: string;
@@ -56,7 +56,9 @@ export function FormDialog<Values extends FieldValues>(props: Props<Values>): Re
           <h2 id={titleId}>{title}</h2>
           <div className="stack">{children}</div>
           <footer>
-            <Trouble message={errors.root?.message ?? (hasMarks ? 'Not saved. Mend the marked fields.' : undefined)} />
+            <ErrorNotice
+              message={errors.root?.message ?? (hasMarks ? 'Not saved. Mend the marked fields.' : undefined)}
+            />
             <div className="actions">
               <button type="button" onClick={() => mayClose() && dialog.current?.close()}>
                 {action ? 'Cancel' : 'Close'}

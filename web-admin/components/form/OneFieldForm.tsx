@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { useDeskWords } from '../../locales/deskWords';
-import { Trouble } from '../Trouble';
+import { ErrorNotice } from '../ErrorNotice';
 import { Labelled } from './Labelled';
 
 interface Props {
@@ -27,7 +27,7 @@ export function OneFieldForm({ label, hint, button, input, onType, write }: Prop
       <Labelled label={label} hint={hint}>
         {(control) => <input autoFocus {...control} {...input} onChange={({ target }) => onType(target.value)} />}
       </Labelled>
-      <Trouble message={explain(write.error)} />
+      <ErrorNotice message={explain(write.error)} />
       <button className="primary" disabled={write.isPending}>
         {button}
       </button>

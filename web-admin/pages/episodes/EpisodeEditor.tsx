@@ -1,4 +1,4 @@
-import { episodeLimits, type Language, type Translated } from '@recycling/contract';
+import { byLanguage, episodeLimits, type Language, languages, type Translated } from '@recycling/contract';
 import { adminCalls, type ManagedEpisode } from '@recycling/contract/admin';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
@@ -8,30 +8,40 @@ import { NumberField, TextField } from '../../components/form/fields';
 import { Fault, useFault } from '../../components/form/Labelled';
 import { RecordForm } from '../../components/form/RecordForm';
 import type { EditorProps } from '../../components/RecordsPage';
+import { languageLabels } from '../../locales/names';
 import { PartList } from './PartList';
 import { PictureField } from './PictureField';
 
-/** A text for everybody becomes the English one, which the app shows where the local one is empty. */
-const asPair = (text: Translated): Record<Language, string> =>
-  typeof text === 'string' ? { en: text, sr: '' } : { en: text.en ?? '', sr: text.sr ?? '' };
+/** A text for everybody becomes the first language's, which the app shows where another is empty. */
+const perLanguage = (text: Translated): Record<Language, string> =>
+  byLanguage((language) => (typeof text === 'string' ? { [languages[0]]: text } : text)[language] ?? '');
 
-function inPairs({ title, slides, quiz, ...rest }: ManagedEpisode): ManagedEpisode {
+function withEachLanguage({ title, slides, quiz, ...rest }: ManagedEpisode): ManagedEpisode {
   const questions = quiz.questions.map(({ prompt, options, correctIndex }) => {
-    return { prompt: asPair(prompt), options: options.map(asPair), correctIndex };
+    return { prompt: perLanguage(prompt), options: options.map(perLanguage), correctIndex };
   });
-  const pairedSlides = slides.map(({ text, imageUrl }) => ({ text: asPair(text), imageUrl: asPair(imageUrl) }));
-  return { ...rest, title: asPair(title), slides: pairedSlides, quiz: { questions } };
+  const editableSlides = slides.map(({ text, imageUrl }) => ({
+    text: perLanguage(text),
+    imageUrl: perLanguage(imageUrl),
+  }));
+  return { ...rest, title: perLanguage(title), slides: editableSlides, quiz: { questions } };
 }
 
-const blankSlide = { text: asPair(''), imageUrl: asPair('') };
-const blankQuestion = { prompt: asPair(''), options: [asPair(''), asPair('')], correctIndex: 0 };
+const blankSlide = { text: perLanguage(''), imageUrl: perLanguage('') };
+const blankQuestion = { prompt: perLanguage(''), options: [perLanguage(''), perLanguage('')], correctIndex: 0 };
 
-function TextPair({ name, label, rows }: { name: string; label: string; rows?: number }): ReactElement {
+function TranslatedField({ name, label, rows }: { name: string; label: string; rows?: number }): ReactElement {
   return (
     <div>
       <div className="pair">
-        <TextField name={`${name}.en`} label={`${label} in English`} rows={rows} />
-        <TextField name={`${name}.sr`} label={`${label} in the local language`} rows={rows} />
+        {languages.map((language) => (
+          <TextField
+            key={language}
+            name={`${name}.${language}`}
+            label={`${label} ${languageLabels[language].text}`}
+            rows={rows}
+          />
+        ))}
       </div>
       <Fault message={useFault(name)} />
     </div>
@@ -48,18 +58,18 @@ function Question({ name }: { name: string }): ReactElement {
 
   return (
     <>
-      <TextPair name={`${name}.prompt`} label="Question" />
+      <TranslatedField name={`${name}.prompt`} label="Question" />
       <PartList
         name={`${name}.options`}
         noun="answer"
-        blank={asPair('')}
+        blank={perLanguage('')}
         most={episodeLimits.options}
         onRemove={followRemoval}
         onSwap={followSwap}
       >
         {(option, index) => (
           <>
-            <TextPair name={option} label="Answer" />
+            <TranslatedField name={option} label="Answer" />
             <label className="choice">
               <input type="radio" name={name} checked={right.value === index} onChange={() => right.onChange(index)} />
               This one is right
@@ -76,24 +86,29 @@ export function EpisodeEditor({ record, onClose }: EditorProps<ManagedEpisode>):
   return (
     <RecordForm
       noun="episode"
-      record={record && inPairs(record)}
-      blank={{ title: asPair(''), durationMin: 2, slides: [blankSlide], quiz: { questions: [blankQuestion] } }}
+      record={record && withEachLanguage(record)}
+      blank={{ title: perLanguage(''), durationMin: 2, slides: [blankSlide], quiz: { questions: [blankQuestion] } }}
       add={adminCalls.addEpisode}
       change={(params, body) => ask(adminCalls.changeEpisode, { params, body })}
       isWide
       onClose={onClose}
     >
       <p className="hint">Where one language is left empty, the app shows the other.</p>
-      <TextPair name="title" label="Title" />
+      <TranslatedField name="title" label="Title" />
       <NumberField name="durationMin" label="Minutes" />
       <h3>Slides</h3>
       <PartList name="slides" noun="slide" blank={blankSlide} most={episodeLimits.slides}>
         {(slide) => (
           <>
-            <TextPair name={`${slide}.text`} label="Text" rows={3} />
+            <TranslatedField name={`${slide}.text`} label="Text" rows={3} />
             <div className="pair">
-              <PictureField name={`${slide}.imageUrl.en`} label="Picture" />
-              <PictureField name={`${slide}.imageUrl.sr`} label="Local picture, if it differs" />
+              {languages.map((language) => (
+                <PictureField
+                  key={language}
+                  name={`${slide}.imageUrl.${language}`}
+                  label={languageLabels[language].picture}
+                />
+              ))}
             </div>
           </>
         )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { MdErrorOutline } from 'react-icons/md';
 
-export function Trouble({ message, onRetry }: { message?: string; onRetry?: () => void }): ReactElement | null {
+export function ErrorNotice({ message, onRetry }: { message?: string; onRetry?: () => void }): ReactElement | null {
   if (!message) return null;
   return (
     <div className="trouble" role="alert">
