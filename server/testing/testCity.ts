@@ -23,9 +23,13 @@ export interface Grounds {
   env: NodeJS.ProcessEnv;
 }
 
+/** Puts an earlier release's data into the empty database. */
+type Fill = (storage: ThrowAway) => Promise<unknown>;
+
 /** A migrated throw-away database and an SMTP server, which last until the test ends. */
-export async function prepareGrounds(env: NodeJS.ProcessEnv = {}): Promise<Grounds> {
+export async function prepareGrounds(env: NodeJS.ProcessEnv = {}, fill?: Fill): Promise<Grounds> {
   const storage = await throwAwayDatabase();
+  await fill?.(storage);
   const database = await openCityDatabase(storage.url, () => undefined);
   const mailbox = await openMailbox();
   onTestFinished(async () => {
@@ -84,8 +88,9 @@ export class TestCity extends TownOnGrounds {
   }
 
   /** It runs until the test ends. */
-  static async start(env: NodeJS.ProcessEnv = {}): Promise<TestCity> {
-    const city = new TestCity(await prepareGrounds(env));
+  static async start(env: NodeJS.ProcessEnv = {}, past?: { fill: Fill; now: number }): Promise<TestCity> {
+    const city = new TestCity(await prepareGrounds(env, past?.fill));
+    city.now = past?.now ?? city.now;
     const service = await startService(city.context);
     city.address = service.url;
     onTestFinished(() => service.stop());

@@ -1,0 +1,109 @@
+import { cp, readdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { calls } from '@recycling/contract';
+import { describe, expect, test } from 'vitest';
+
+import { AgentProcess } from '../testing/agentProcess';
+import { Caller } from '../testing/caller';
+import { runCommand } from '../testing/commandLine';
+import { StandInBin } from '../testing/people';
+import { placeReleasedCity, readRecording, releasedFile, releasedPath } from '../testing/releasedCity';
+import { TestCity } from '../testing/testCity';
+import { postgresUrl, type ThrowAway } from '../testing/throwAwayDatabase';
+
+const recording = await readRecording(postgresUrl ? 'postgres' : 'sqlite');
+const { now, tokens, binKeys } = recording;
+
+const openCity = (fill = ({ url }: ThrowAway) => placeReleasedCity(url)) => TestCity.start({}, { fill, now });
+
+const as = (city: TestCity, who: keyof typeof tokens) => new Caller(() => city.url, tokens[who]);
+
+/** New fields may appear. Every list must keep its length and order. */
+async function expectSameAnswers(city: TestCity, answers = recording.answers) {
+  for (const { who, path, request, status, body } of answers) {
+    const answer = await as(city, who).fetch(path, request);
+    expect.soft({ status: answer.status, body: answer.body }, `${who}: ${path}`).toMatchObject({ status, body });
+  }
+}
+
+async function expectAuditToPass(city: TestCity) {
+  const { code, stdout } = await runCommand(['audit'], city.grounds.env);
+  expect(code, stdout).toBe(0);
+}
+
+test('the city of 0.1.0 answers as it did, and passes the audit', async () => {
+  const city = await openCity();
+
+  await expectSameAnswers(city);
+
+  const picture = await fetch(city.url + recording.picture.path);
+  expect(Buffer.from(await picture.arrayBuffer()).toString('base64')).toBe(recording.picture.base64);
+  await expectAuditToPass(city);
+});
+
+test('its guide keeps what the city changed', async () => {
+  const { items } = await as(await openCity(), 'ana').call(calls.listGuide);
+
+  expect(items.map(({ item }) => item)).not.toContain(recording.deletedGuideItem);
+  expect(items.filter(({ item }) => item === 'Plastic bottle')).toMatchObject([
+    { note: 'Leave the cap off in this city.' },
+  ]);
+  expect(items.filter(({ item }) => item === 'Ajvar jar')).toMatchObject([{ category: 'glass' }]);
+});
+
+test('its codes, keys and passcodes go on working, and what was closed stays closed', async () => {
+  const city = await openCity();
+  const ana = as(city, 'ana');
+  const bin = (id: keyof typeof binKeys) => new StandInBin(() => city.url, binKeys[id], id);
+  const newest = async (status: 'active' | 'used' | 'expired') =>
+    (await ana.call(calls.listCodes, { query: { status } })).items[0]!.token;
+  const token = await newest('active');
+
+  expect((await bin('b1').confirm(await newest('used'))).body).toEqual({ result: 'already_used' });
+  expect((await bin('b1').confirm(await newest('expired'))).body).toEqual({ result: 'expired' });
+  expect((await bin('b4').confirm(token)).status).toBe(401);
+  expect((await bin('b1').confirm(token)).body).toEqual({ result: 'ok' });
+
+  expect((await ana.call(calls.readAccount)).household).toMatchObject({ points: 185, currentStreakWeeks: 4 });
+  expect((await city.visitor.call(calls.signIn, { body: recording.mailed })).user.email).toBe('marko@example.org');
+  await expectAuditToPass(city);
+});
+
+describe.skipIf(postgresUrl)('on SQLite', () => {
+  test('a backup of 0.1.0 restores, and answers its residents as the city did', async () => {
+    const city = await openCity(async ({ url, folder }) => {
+      const backup = join(folder, 'backup.sqlite');
+      await writeFile(backup, await releasedFile('backup.sqlite'));
+      const { code, stderr } = await runCommand(['restore', backup], { DATABASE_URL: url });
+      expect(code, stderr).toBe(0);
+    });
+
+    await expectSameAnswers(
+      city,
+      recording.answers.filter(({ path }) => !path.startsWith('/admin/')),
+    );
+    await expectAuditToPass(city);
+  });
+
+  test("the agent sends the bags and the status that 0.1.0's agent left", async () => {
+    const city = await openCity();
+    const boris = as(city, 'boris');
+    const queue = join(city.grounds.storage.folder, 'queue');
+    await cp(releasedPath('queue'), queue, { recursive: true });
+    const queued = (await readdir(queue)).filter((name) => name.endsWith('.json'));
+    const waiting = (await boris.call(calls.listCodes, { query: { status: 'active' } })).items;
+
+    const agent = new AgentProcess({ server: city.url, bin: { id: 'b1', key: binKeys.b1 }, queue });
+
+    const firstBin = async () => (await boris.call(calls.listBins)).items[0];
+    await expect.poll(firstBin, { timeout: 30_000 }).toMatchObject({ id: 'b1', status: 'full' });
+    expect(await agent.endInput()).toBe(0);
+    expect(await Promise.all(waiting.map(({ id }) => boris.call(calls.readCode, { params: { id } })))).toMatchObject([
+      { status: 'used', receipt: { category: 'metal', weightGrams: null, pointsAwarded: 10 } },
+      { status: 'used', receipt: { category: 'plastic', weightGrams: 1250, pointsAwarded: 10 } },
+    ]);
+    expect((await readdir(queue)).filter((name) => queued.includes(name))).toEqual([]);
+    await expectAuditToPass(city);
+  });
+});
