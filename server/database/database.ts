@@ -35,7 +35,7 @@ export interface Database {
   report<Result>(work: (snapshot: Queries) => Promise<Result>): Promise<Result>;
   /** Runs `work` as one transaction, and settles once that is durable. */
   write<Result>(work: Write<Result>): Promise<Result>;
-  /** Runs schema changes, all or nothing, one process at a time. */
+  /** Runs schema changes, all or nothing, one process at a time. On SQLite a delete does not cascade in them. */
   changeSchema(work: (db: Queries) => Promise<void>): Promise<void>;
   listen(listener: SignalListener): Promise<void>;
   close(): Promise<void>;

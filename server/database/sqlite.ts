@@ -5,6 +5,7 @@ import { backgroundCheckpoints } from './checkpoints';
 import type { Database, SignalListener } from './database';
 import { groupCommit } from './groupCommit';
 import { queriesOver, statementRunner } from './sqliteQueries';
+import { changeSqliteSchema } from './sqliteSchemaChange';
 import { openSqliteThread } from './sqliteThread';
 
 /** SQLite does not wait for the lock when two processes switch a new file to WAL together. */
@@ -51,7 +52,7 @@ export async function openSqlite(file: string): Promise<Database> {
       checkpoints.countWrite();
       return commits.write(work);
     },
-    changeSchema: commits.write,
+    changeSchema: (work) => changeSqliteSchema(file, work),
     async listen(listener) {
       listeners.push(listener);
       listener.onConnected(true);

@@ -1,4 +1,4 @@
-import { type Kysely, PostgresAdapter, sql } from 'kysely';
+import { type Kysely, sql } from 'kysely';
 
 import type { Database, Queries } from '../database/database';
 import { createAccounts } from './accounts';
@@ -8,7 +8,7 @@ import { createImports } from './imports';
 import { createLearning } from './learning';
 import { createLedger } from './ledger';
 import { createRewards } from './rewards';
-import type { Migration } from './statements';
+import { isPostgres, type Migration } from './statements';
 
 /** A database's version is the number of these that it has had. A released one never changes: append another. */
 const migrations: Migration[] = [
@@ -24,10 +24,9 @@ const migrations: Migration[] = [
 type Versioned = Kysely<{ schema_versions: { version: number } }>;
 
 export async function schemaVersion(db: Queries): Promise<number> {
-  const lookUp =
-    db.getExecutor().adapter instanceof PostgresAdapter
-      ? sql`select 1 where to_regclass('schema_versions') is not null`
-      : sql`select 1 from sqlite_master where name = 'schema_versions'`;
+  const lookUp = isPostgres(db)
+    ? sql`select 1 where to_regclass('schema_versions') is not null`
+    : sql`select 1 from sqlite_master where name = 'schema_versions'`;
   if ((await lookUp.execute(db)).rows.length === 0) return 0;
   const { version } = await (db as unknown as Versioned)
     .selectFrom('schema_versions')
@@ -43,9 +42,16 @@ export function pendingMigrations(version: number): Migration[] {
   return migrations.slice(version);
 }
 
-export async function migrate(database: Database): Promise<'created' | 'migrated' | 'unchanged'> {
-  let before = 0;
+/** Applies all pending migrations in one transaction. `tell` hears of each step, since a large city's take minutes. */
+export async function migrate(
+  database: Database,
+  tell: (message: string) => void = () => undefined,
+): Promise<'created' | 'migrated' | 'unchanged'> {
+  let before = await schemaVersion(database.read);
+  if (pendingMigrations(before).length === 0) return 'unchanged';
+
   await database.changeSchema(async (db) => {
+    // Another process may have done it while this one waited for the lock.
     before = await schemaVersion(db);
     const pending = pendingMigrations(before);
     if (pending.length === 0) return;
@@ -54,8 +60,12 @@ export async function migrate(database: Database): Promise<'created' | 'migrated
       .ifNotExists()
       .addColumn('version', 'integer', (column) => column.primaryKey())
       .execute();
-    for (const migration of pending) await migration(db);
+    for (const [done, migration] of pending.entries()) {
+      if (before > 0) tell(`Upgrading the database: step ${done + 1} of ${pending.length}`);
+      await migration(db);
+    }
     await (db as unknown as Versioned).insertInto('schema_versions').values({ version: migrations.length }).execute();
+    if (before > 0) tell('Upgrading the database: checking and saving');
   });
   if (before === migrations.length) return 'unchanged';
   return before === 0 ? 'created' : 'migrated';
