@@ -24,7 +24,7 @@ export const binFieldsSchema = z.object({
   lon: degrees(180),
   categories: z
     .array(categorySchema)
-    .min(1, 'must name at least one of plastic, paper, glass and metal')
+    .min(1, `must name at least one of ${categories.slice(0, -1).join(', ')} and ${categories.at(-1)}`)
     .overwrite((given) => categories.filter((category) => given.includes(category))),
   status: binStatusSchema,
 });

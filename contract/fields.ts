@@ -6,6 +6,9 @@ export const categories = ['plastic', 'paper', 'glass', 'metal'] as const;
 export const categorySchema = z.enum(categories);
 export type Category = z.infer<typeof categorySchema>;
 
+export const byCategory = <Value>(valueOf: (category: Category) => Value): Record<Category, Value> =>
+  Object.fromEntries(categories.map((category) => [category, valueOf(category)])) as Record<Category, Value>;
+
 export const languageSchema = z.enum(languages);
 
 export const timeSchema = z.iso.datetime();

@@ -9,6 +9,7 @@ export * from './hub';
 export * from './languages';
 export * from './learning';
 export * from './limits';
+export * from './newWords';
 export * from './palette';
 export * from './position';
 export * from './records';

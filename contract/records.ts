@@ -1,8 +1,9 @@
 import * as z from 'zod';
 
 import { categorySchema, languageSchema, timeSchema } from './fields';
+import { orUnknown } from './newWords';
 
-const roleSchema = z.enum(['owner', 'member']);
+const roleSchema = orUnknown(z.enum(['owner', 'member']));
 
 export const userSchema = z
   .object({
@@ -102,12 +103,15 @@ export const refusalSchema = z.enum(['already_used', 'expired', 'category_mismat
 export const scanResultSchema = z.enum(['ok', ...refusalSchema.options]);
 export type ScanResult = z.infer<typeof scanResultSchema>;
 
+const pointReasonSchema = z.enum(['disposal', 'quiz', 'streak', 'redeem']);
+export type PointReason = z.infer<typeof pointReasonSchema>;
+
 export const pointEntrySchema = z
   .object({
     id: z.string(),
     householdId: z.string(),
     delta: z.int(),
-    reason: z.enum(['disposal', 'quiz', 'streak', 'redeem']),
+    reason: orUnknown(pointReasonSchema),
     refId: z.string().describe('The used code, the quiz attempt, the ISO week or the voucher.'),
     at: timeSchema,
   })

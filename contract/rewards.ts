@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { timeSchema } from './fields';
+import { orUnknown } from './newWords';
 
 export const rewardSchema = z
   .object({
@@ -28,7 +29,7 @@ export const voucherSchema = z
     householdId: z.string(),
     redeemedBy: z.string().nullable().describe('Null once that account is deleted.'),
     code: z.string(),
-    status: voucherStatusSchema,
+    status: orUnknown(voucherStatusSchema),
     issuedAt: timeSchema,
     expiresAt: timeSchema,
     usedAt: timeSchema.nullable(),

@@ -2,10 +2,11 @@ import {
   type Call,
   type CallReply,
   type CallRequest,
-  checkedReply,
   errorSchema,
   httpRequestOf,
   type Language,
+  NewWordError,
+  readKnown,
 } from '@recycling/contract';
 import { type AxiosResponse, create } from 'axios';
 
@@ -54,10 +55,10 @@ export async function send<C extends Call>(
     throw failure;
   }
   try {
-    const reply = checkedReply(call, response.data);
+    const reply = (call.reply && readKnown(call.reply, response.data)) as CallReply<C>;
     followServerClock(String(response.headers.date));
     return reply;
-  } catch {
-    throw new CallFailure('internal');
+  } catch (error) {
+    throw new CallFailure(error instanceof NewWordError ? 'app_too_old' : 'internal');
   }
 }

@@ -1,5 +1,5 @@
 import { HttpTransportType, HubConnectionBuilder, HubConnectionState, LogLevel } from '@microsoft/signalr';
-import { type HubArgument, type HubEventName, hubEvents, hubPath } from '@recycling/contract';
+import { type HubArgument, type HubEventName, hubEvents, hubPath, readKnown } from '@recycling/contract';
 
 import { serverUrl } from './serverUrl';
 
@@ -48,8 +48,8 @@ export function openHub(token: string, handlers: HubHandlers, onLiveChange: (isL
 
   for (const name of Object.keys(hubEvents) as HubEventName[]) {
     connection.on(name, (argument: unknown) => {
-      const checked = hubEvents[name].safeParse(argument);
-      if (checked.success && !isClosed) handlers[name](checked.data as never);
+      // The hub's client catches what a handler throws, so an event that cannot be read is passed over.
+      if (!isClosed) handlers[name](readKnown<unknown>(hubEvents[name], argument) as never);
     });
   }
   connection.onclose(() => {

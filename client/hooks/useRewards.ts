@@ -1,4 +1,4 @@
-import { type Reward, type Voucher, type VoucherStatus, voucherStatusAt } from '@recycling/contract';
+import { type Reward, type Voucher, voucherStatusAt } from '@recycling/contract';
 
 import { rewardsQuery, vouchersQuery } from '@/services/rewardService';
 
@@ -11,11 +11,12 @@ export function useRewards(): ListRead<Reward> {
   return usePagedRead(rewardsQuery);
 }
 
-const statusOf = ({ status, expiresAt }: Voucher, now: number): VoucherStatus =>
+const statusOf = ({ status, expiresAt }: Voucher, now: number): Voucher['status'] =>
   status === 'issued' ? voucherStatusAt(false, Date.parse(expiresAt), now) : status;
 
 /** Turns to expired on the server's clock, with or without a signal. */
-export const useVoucherStatus = (voucher: Voucher): VoucherStatus => useServerClock((now) => statusOf(voucher, now));
+export const useVoucherStatus = (voucher: Voucher): Voucher['status'] =>
+  useServerClock((now) => statusOf(voucher, now));
 
 export function useReadyVoucherCount(): number {
   const { data } = usePagedRead(vouchersQuery);

@@ -16,11 +16,13 @@ import {
 } from './codeCache';
 import { queryClient } from './queryClient';
 
+const isLost = (error: unknown): boolean => failedWith(error, 'not_found') || failedWith(error, 'app_too_old');
+
 async function readCode(id: string): Promise<DisposalCode> {
   try {
     return cacheCode(await send(calls.readCode, { params: { id } }));
   } catch (error) {
-    if (failedWith(error, 'not_found')) dropOpenCodes([id]);
+    if (isLost(error)) dropOpenCodes([id]);
     throw error;
   }
 }
@@ -33,7 +35,7 @@ async function readOpenCodes(): Promise<DisposalCode[]> {
   await Promise.all(
     gone.map(({ id }) =>
       readCode(id).catch((error: unknown) => {
-        if (!failedWith(error, 'not_found')) throw error;
+        if (!isLost(error)) throw error;
       }),
     ),
   );

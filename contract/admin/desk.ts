@@ -3,7 +3,7 @@ import * as z from 'zod';
 import type { Call } from '../call';
 import { accountCalls } from '../calls/account';
 import { typedCodeSchema } from '../fields';
-import { voucherSchema } from '../rewards';
+import { voucherSchema, voucherStatusSchema } from '../rewards';
 
 const staffSchema = z
   .object({
@@ -16,7 +16,8 @@ const staffSchema = z
 export type Staff = z.infer<typeof staffSchema>;
 
 const deskVoucherSchema = voucherSchema
-  .pick({ code: true, title: true, partner: true, status: true, expiresAt: true, usedAt: true })
+  .pick({ code: true, title: true, partner: true, expiresAt: true, usedAt: true })
+  .extend({ status: voucherStatusSchema })
   .meta({ id: 'DeskVoucher' });
 export type DeskVoucher = z.infer<typeof deskVoucherSchema>;
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { type Call, listOf, pageQuerySchema } from '../call';
-import { categorySchema, idSchema, timeSchema, typedCodeSchema } from '../fields';
+import { byCategory, categorySchema, idSchema, timeSchema, typedCodeSchema } from '../fields';
 import { limits } from '../limits';
 import { disposalCodeSchema, scanResultSchema } from '../records';
 import { managedBinSchema } from './records';
@@ -10,7 +10,7 @@ export const dashboardRules = { weeks: 12, activeWeeks: 4, watchedDays: 7, usual
 
 const dashboardSchema = z.object({
   weeks: z
-    .array(z.object({ week: z.string(), plastic: z.int(), paper: z.int(), glass: z.int(), metal: z.int() }))
+    .array(z.object({ week: z.string(), ...byCategory(() => z.int()) }))
     .describe('Oldest first, ending with this week.'),
   households: z.object({ all: z.int(), active: z.int() }),
   binsInService: z.int(),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { type Call, listOf, pageQuerySchema } from '../call';
+import { orUnknown } from '../newWords';
 import { achievementsSchema, bandSchema, pointEntrySchema } from '../records';
 
 export const progressCalls = {
@@ -19,7 +20,7 @@ export const progressCalls = {
     path: '/progress',
     access: 'member',
     status: 200,
-    reply: z.object({ band: bandSchema }),
+    reply: z.object({ band: orUnknown(bandSchema) }),
   },
   readAchievements: {
     summary: 'Disposals by week, and every badge',

@@ -1,4 +1,4 @@
-import type { BinStatus, Category, CodeStatus, Language, PointEntry, ScanResult } from '@recycling/contract';
+import type { BinStatus, Category, CodeStatus, Language, PointReason, ScanResult } from '@recycling/contract';
 
 // Times are milliseconds since 1970, and lists are text: the types that SQLite and PostgreSQL both return unchanged.
 
@@ -58,7 +58,7 @@ export interface PointEntryRow {
   id: string;
   householdId: string;
   delta: number;
-  reason: PointEntry['reason'];
+  reason: PointReason;
   refId: string;
   at: number;
 }

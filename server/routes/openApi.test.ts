@@ -1,4 +1,4 @@
-import { calls } from '@recycling/contract';
+import { calls, categories } from '@recycling/contract';
 import { Validator } from '@seriousme/openapi-schema-validator';
 import { expect, test } from 'vitest';
 
@@ -15,4 +15,6 @@ test('/openapi.json is valid, needs no token, and describes every call', async (
   });
   expect(issue.responses[409].description).toBe('code_limit');
   expect(body.components.schemas.DisposalCode.required).toContain('token');
+  expect(body.components.schemas.DisposalCode.properties.category.enum).toEqual(categories);
+  expect(body.components.schemas.Voucher.properties.status.enum).toEqual(['issued', 'used', 'expired']);
 });

@@ -8,10 +8,9 @@ import {
   pathParameter,
 } from '@recycling/contract';
 import * as z from 'zod';
+import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
 
 import { version } from '../../package.json';
-
-type Json = Record<string, unknown>;
 
 const access: Record<Access, { scheme?: string; errors: ErrorWord[] }> = {
   anyone: { errors: [] },
@@ -22,82 +21,57 @@ const access: Record<Access, { scheme?: string; errors: ErrorWord[] }> = {
   operator: { scheme: 'staffToken', errors: ['unauthorized', 'forbidden'] },
 };
 
-/** Converts a schema, and moves the named records that it holds into `records`. */
-function jsonSchema(schema: z.ZodType, io: 'input' | 'output', records: Json): Json {
-  // Wrapped, so that a named record at the top becomes a reference too.
-  const converted = JSON.stringify(z.toJSONSchema(z.object({ schema }), { io, override: allowNewFields }));
-  const { $defs, properties } = JSON.parse(converted.replaceAll('#/$defs/', '#/components/schemas/')) as {
-    $defs?: Json;
-    properties: { schema: Json };
-  };
-  Object.assign(records, $defs);
-  return properties.schema;
-}
+const json = (schema: z.ZodType) => ({ 'application/json': { schema } });
+const file = (types: readonly string[]) => Object.fromEntries(types.map((type) => [type, {}]));
 
-/** A later version may add fields, which a generated client must not refuse. */
-function allowNewFields({ jsonSchema: node }: { jsonSchema: Json }): void {
-  if (node.additionalProperties === false) delete node.additionalProperties;
-  delete node.id;
-}
-
-function parametersOf(call: Call, records: Json): Json[] {
-  const parameter = (name: string, place: string, schema: z.ZodType): Json => ({
-    name,
-    in: place,
-    required: !schema.safeParse(undefined).success,
-    schema: jsonSchema(schema, 'input', records),
-  });
-  return [
-    ...[...call.path.matchAll(pathParameter)].map(([, name = '']) => parameter(name, 'path', idSchema)),
-    ...Object.entries(call.query?.shape ?? {}).map(([name, schema]) => parameter(name, 'query', schema as z.ZodType)),
-    ...(call.idempotent ? [parameter('Idempotency-Key', 'header', z.string().optional())] : []),
-  ];
-}
-
-function operationOf(name: string, call: Call, records: Json): Json {
-  const content = (schema: z.ZodType, io: 'input' | 'output'): Json => ({
-    'application/json': { schema: jsonSchema(schema, io, records) },
-  });
-  const file = (types: readonly string[]): Json => Object.fromEntries(types.map((type) => [type, {}]));
-  const body = call.uploadMb ? file(['application/octet-stream']) : call.body && content(call.body, 'input');
-  const reply = call.download ? file(call.download) : call.reply && content(call.reply, 'output');
-  const parameters = parametersOf(call, records);
+function operationOf(operationId: string, call: Call): ZodOpenApiOperationObject {
+  const ids = [...call.path.matchAll(pathParameter)].map(([, name]) => [name, idSchema]);
+  const body = call.uploadMb ? file(['application/octet-stream']) : call.body && json(call.body);
+  const reply = call.download ? file(call.download) : call.reply && json(call.reply);
   const { scheme, errors: accessErrors } = access[call.access];
   const errors = new Set<ErrorWord>([...accessErrors, ...(call.errors ?? []), 'unavailable']);
-  if (body || parameters.length > 0) errors.add('bad_request');
+  if (body || call.query || call.idempotent || ids.length > 0) errors.add('bad_request');
   if (body) errors.add('too_large');
-  if (call.path.includes('{')) errors.add('not_found');
+  if (ids.length > 0) errors.add('not_found');
 
-  const responses: Json = {
-    [call.status]: { description: 'Done', content: reply },
-  };
-  for (const word of errors) {
+  const refusals = [...errors].map((word) => {
     const sharingStatus = [...errors].filter((other) => errorStatuses[other] === errorStatuses[word]);
-    responses[errorStatuses[word]] = { description: sharingStatus.join(', '), content: content(errorSchema, 'output') };
-  }
+    return [errorStatuses[word], { description: sharingStatus.join(', '), content: json(errorSchema) }];
+  });
   return {
-    operationId: name,
+    operationId,
     summary: call.summary,
     security: scheme ? [{ [scheme]: [] }] : [],
-    parameters,
+    requestParams: {
+      path: z.object(Object.fromEntries(ids)),
+      query: call.query ?? z.object(),
+      header: z.object(call.idempotent && { 'Idempotency-Key': z.string().optional() }),
+    },
     requestBody: body && { required: true, content: body },
-    responses,
+    responses: { [call.status]: { description: 'Done', content: reply }, ...Object.fromEntries(refusals) },
   };
 }
 
-export function openApiDocument(calls: Record<string, Call>): Json {
-  const paths: Record<string, Json> = {};
-  const records: Json = {};
+export function openApiDocument(calls: Record<string, Call>): object {
+  const paths: ZodOpenApiPathsObject = {};
   for (const [name, call] of Object.entries(calls)) {
-    paths[call.path] = { ...paths[call.path], [call.method]: operationOf(name, call, records) };
+    paths[call.path] = { ...paths[call.path], [call.method]: operationOf(name, call) };
   }
   const schemes = Object.values(access).flatMap(({ scheme }) =>
     scheme ? [[scheme, { type: 'http', scheme: 'bearer' }]] : [],
   );
-  return {
-    openapi: '3.1.0',
-    info: { title: 'Household Recycling Rewards', version },
-    paths,
-    components: { schemas: records, securitySchemes: Object.fromEntries(schemes) },
-  };
+  return createDocument(
+    {
+      openapi: '3.1.0',
+      info: { title: 'Household Recycling Rewards', version },
+      paths,
+      components: { securitySchemes: Object.fromEntries(schemes) },
+    },
+    {
+      // A later version may add fields, which a generated client must not refuse.
+      override({ jsonSchema }) {
+        if (jsonSchema.additionalProperties === false) delete jsonSchema.additionalProperties;
+      },
+    },
+  );
 }

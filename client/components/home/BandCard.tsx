@@ -10,9 +10,9 @@ import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 
-export function BandCard({ band, onPress }: { band: Band; onPress?: () => void }): ReactElement {
+export function BandCard({ band, onPress }: { band: Band | 'unknown'; onPress?: () => void }): ReactElement {
   const { t } = useTranslation();
-  const reached = bandSchema.options.indexOf(band);
+  const reached = bandSchema.options.findIndex((step) => step === band);
   const card = (
     <Card style={styles.card}>
       <View aria-hidden style={styles.steps}>

@@ -12,4 +12,8 @@ export const band = {
     name: 'Leading',
     hint: 'You recycle more often than most households.',
   },
+  unknown: {
+    name: 'Something new',
+    hint: 'Update the app to see how you compare.',
+  },
 };

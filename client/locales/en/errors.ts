@@ -6,6 +6,7 @@ export const errors = {
   words: {
     unreachable: 'No answer from the server. Check your connection and try again.',
     internal: 'Something went wrong. Please try again.',
+    app_too_old: 'Update the app to see this.',
     invalid_passcode: 'Code invalid, resend?',
     mail_unavailable: 'The passcode could not be mailed. Please try again.',
     rate_limited: 'Too many tries. Try again later.',

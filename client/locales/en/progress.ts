@@ -38,5 +38,6 @@ export const progress = {
     streak: 'Streak bonus',
     quiz: 'Quiz passed',
     redeem: 'Reward redeemed',
+    unknown: 'Other change',
   },
 };

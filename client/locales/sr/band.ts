@@ -12,4 +12,8 @@ export const band = {
     name: 'Među vodećima',
     hint: 'Reciklirate češće od većine domaćinstava.',
   },
+  unknown: {
+    name: 'Nešto novo',
+    hint: 'Ažurirajte aplikaciju da vidite poređenje.',
+  },
 };

@@ -8,6 +8,7 @@ export const errors = {
   words: {
     unreachable: 'Server se ne javlja. Provjerite vezu i pokušajte ponovo.',
     internal: 'Nešto nije u redu. Pokušajte ponovo.',
+    app_too_old: 'Ažurirajte aplikaciju da biste ovo vidjeli.',
     invalid_passcode: 'Kod nije važeći. Poslati novi?',
     mail_unavailable: 'Slanje pristupnog koda nije uspjelo. Pokušajte ponovo.',
     rate_limited: 'Previše pokušaja. Pokušajte kasnije.',

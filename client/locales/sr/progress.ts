@@ -42,5 +42,6 @@ export const progress = {
     streak: 'Bonus za niz',
     quiz: 'Položen kviz',
     redeem: 'Preuzeta nagrada',
+    unknown: 'Druga promjena',
   },
 };
