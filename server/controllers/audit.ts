@@ -1,8 +1,7 @@
 import type { Database } from '../database/database';
 import { allHistories, badgeRules, type History } from '../models/histories';
 import { findOffenders, ledgerChecks } from '../models/ledgerChecks';
-import { meetsBadgeRule } from '../rules/badges';
-import { splitCategories } from '../rules/categoryList';
+import { meetsBadgeRule, tallyOf } from '../rules/badges';
 import { extendStreak, noStreak } from '../rules/streak';
 
 export interface Finding {
@@ -45,11 +44,10 @@ function streakAgrees(history: History): boolean {
 }
 
 function badgesAgree({ household, disposals, badgeIds }: History, badges: { id: string; rule: string }[]): boolean {
-  const categories = new Set(disposals.map(({ category }) => category)).size;
-  const tally = { disposals: disposals.length, categories, streak: household.bestStreakWeeks };
+  const tally = tallyOf(household);
   return (
-    disposals.length === household.disposalCount &&
-    categories === splitCategories(household.categoriesSeen).length &&
+    tally.disposals === disposals.length &&
+    tally.categories === new Set(disposals.map(({ category }) => category)).size &&
     badges.every(({ id, rule }) => meetsBadgeRule(rule, tally) === badgeIds.includes(id))
   );
 }

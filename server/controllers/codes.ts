@@ -4,8 +4,8 @@ import type { Queries } from '../database/database';
 import { badgesOf } from '../models/badges';
 import { addCode, closeCode, findCode, pageOfCodes, recentCodes } from '../models/codes';
 import { found, Refusal } from '../refusal';
+import { earliestActiveIssue, expiryOfCode } from '../rules/codeExpiry';
 import { requireRoomForCode } from '../rules/codeLimits';
-import { lifetimes } from '../rules/lifetimes';
 import { newId, randomDigits } from '../secrets';
 import type { Controller } from './shared/controller';
 import { createOnce } from './shared/idempotency';
@@ -24,7 +24,7 @@ export const issueCode: Controller<'issueCode'> = (context, request) =>
       if (codesPausedAt !== null) {
         throw new Refusal('codes_paused', 'The city has paused new codes for this household.');
       }
-      const recent = await recentCodes(tx, { householdId, since: now - lifetimes.code });
+      const recent = await recentCodes(tx, { householdId, since: earliestActiveIssue(now) });
       requireRoomForCode(recent, context.settings.rateLimitFactor, now);
 
       const id = newId();
@@ -36,7 +36,7 @@ export const issueCode: Controller<'issueCode'> = (context, request) =>
         token: randomDigits(limits.tokenDigits),
         status: 'active',
         createdAt: now,
-        expiresAt: now + lifetimes.code,
+        expiresAt: expiryOfCode(now),
       });
       announce(householdChanged(householdId));
       return id;

@@ -7,7 +7,7 @@ import { addHousehold, changeHousehold, findJoinCode, lockHousehold } from '../m
 import { changeUser, membersOf } from '../models/users';
 import { found, Refusal } from '../refusal';
 import { wrongJoinCodeAllowances } from '../rules/allowances';
-import { noStreak } from '../rules/streak';
+import { freshStanding } from '../rules/newHousehold';
 import { newId, randomReadableCode } from '../secrets';
 import { refundAllowances, spendAllowances } from './shared/allowances';
 import type { Callers } from './shared/callers';
@@ -62,12 +62,7 @@ export const createHousehold: Controller<'createHousehold'> = (context, { caller
       name: body.name,
       joinCode: await unusedJoinCode(tx),
       ownerId: user.id,
-      points: 0,
-      lifetimePoints: 0,
-      ...noStreak,
-      disposalCount: 0,
-      categoriesSeen: '',
-      codesPausedAt: null,
+      ...freshStanding,
       createdAt: context.clock(),
     };
     await addHousehold(tx, household);

@@ -47,7 +47,7 @@ export const readQuiz: Controller<'readQuiz'> = async ({ database }, { params: {
 });
 
 export const attemptQuiz: Controller<'attemptQuiz'> = (context, request) =>
-  writeAsMember(context, request.caller, async (tx, { id: householdId, points }, announce) => {
+  writeAsMember(context, request.caller, async (tx, { id: householdId }, announce) => {
     const userId = request.caller.user.id;
     const quizId = request.params.id;
     const now = context.clock();
@@ -63,8 +63,8 @@ export const attemptQuiz: Controller<'attemptQuiz'> = (context, request) =>
 
       await addAttempt(tx, { id, userId, householdId, quizId, score, total: questions.length, pointsAwarded, at: now });
       if (pointsAwarded > 0) {
-        await postEntry(tx, { id: newId(), householdId, delta: pointsAwarded, reason: 'quiz', refId: id, at: now });
-        announce(pointsChanged(householdId, points + pointsAwarded));
+        const points = await postEntry(tx, { householdId, delta: pointsAwarded, reason: 'quiz', refId: id, at: now });
+        announce(pointsChanged(householdId, points));
       }
       return id;
     });

@@ -1,6 +1,7 @@
 import { badgesOf } from '../models/badges';
 import { latestCityStats } from '../models/cityStats';
-import { disposalTimes, pageOfEntries } from '../models/pointEntries';
+import { bagTimesOf } from '../models/disposals';
+import { pageOfEntries } from '../models/pointEntries';
 import { bandOf, bandWindowMs } from '../rules/band';
 import { periodOfWeek } from '../rules/periods';
 import { isoTime, isoTimeOrNull } from '../rules/time';
@@ -18,7 +19,7 @@ export const listPoints: Controller<'listPoints'> = async ({ database }, { calle
 
 export const readBand: Controller<'readBand'> = async ({ database, clock, settings }, { caller: { householdId } }) => {
   const now = clock();
-  const disposals = await disposalTimes(database.read, { householdId, after: now - bandWindowMs });
+  const disposals = await bagTimesOf(database.read, { householdId, after: now - bandWindowMs });
   const city = await latestCityStats(database.read, { week: weekOf(now, settings.cityTimeZone) });
   return { band: bandOf(disposals.length, city) };
 };
@@ -28,7 +29,7 @@ export const readAchievements: Controller<'readAchievements'> = async (context, 
   const { cityTimeZone } = context.settings;
   const weeks = weeksUpTo(weekOf(context.clock(), cityTimeZone), calendarWeeks);
   const after = periodOfWeek(weeks.at(-1) ?? '', cityTimeZone).start - 1;
-  const times = await disposalTimes(read, { householdId, after });
+  const times = await bagTimesOf(read, { householdId, after });
   const badges = await badgesOf(read, { householdId });
   return {
     weeks: weeks.map((week) => {

@@ -66,8 +66,8 @@ export const redeemReward: Controller<'redeemReward'> = (context, request) =>
         expiresAt: now + validDays * dayMs,
         usedAt: null,
       });
-      await postEntry(tx, { id: newId(), householdId, delta: -cost, reason: 'redeem', refId: id, at: now });
-      announce(pointsChanged(householdId, points - cost));
+      const balance = await postEntry(tx, { householdId, delta: -cost, reason: 'redeem', refId: id, at: now });
+      announce(pointsChanged(householdId, balance));
       return id;
     });
     return voucherView(await storedVoucher(tx, voucherId), now);

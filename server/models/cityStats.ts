@@ -4,12 +4,11 @@ import type { Queries } from '../database/database';
 import { preparedOne } from '../database/prepared';
 import type { CityStatsRow } from '../database/tables';
 import type { Histogram } from '../rules/band';
+import { bagsAfter } from './disposals';
 
 export function disposalHistogram(db: Queries, after: number): Promise<Histogram> {
-  const perHousehold = db
-    .selectFrom('disposals')
+  const perHousehold = bagsAfter(db, after)
     .select((eb) => eb.fn.countAll<number>().as('disposals'))
-    .where('verifiedAt', '>', after)
     // As an expression, so that SQLite reads the recent rows by time rather than all rows by household.
     .groupBy(sql`"householdId" || ''`);
   return db

@@ -1,10 +1,10 @@
 import type { CodeStatus, Page, PageQuery } from '@recycling/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Queries } from '../database/database';
 import { prepared, preparedOne } from '../database/prepared';
 import type { CodeRow, DisposalRow, Tables } from '../database/tables';
-import { lifetimes } from '../rules/lifetimes';
+import { earliestActiveIssue } from '../rules/codeExpiry';
 import { readPage } from './paging';
 
 type DisposalFacts = Pick<DisposalRow, 'binId' | 'weightGrams' | 'pointsAwarded' | 'streakBonus' | 'verifiedAt'> & {
@@ -13,6 +13,10 @@ type DisposalFacts = Pick<DisposalRow, 'binId' | 'weightGrams' | 'pointsAwarded'
 
 /** A code beside its disposal, whose columns are null until it is used. */
 export type CodeWithDisposal = CodeRow & (DisposalFacts | Record<keyof DisposalFacts, null>);
+
+/** The contract's `codeStatusAt`, in SQL. */
+const statusAt = (now: number): Expression<CodeStatus> =>
+  sql`case when codes.status = 'active' and codes."expiresAt" < ${now} then 'expired' else codes.status end`;
 
 function codesOf(db: Queries, householdId: string): SelectQueryBuilder<Tables, 'codes', CodeWithDisposal> {
   return db
@@ -35,17 +39,8 @@ export function pageOfCodes(
   now: number,
 ): Promise<Page<CodeWithDisposal>> {
   let codes = codesOf(db, householdId);
-  // The condition is on createdAt, which the index holds.
-  const oldestLive = now - lifetimes.code;
-  if (status === 'active') {
-    codes = codes.where('codes.status', '=', 'active').where('codes.createdAt', '>=', oldestLive);
-  } else if (status === 'expired') {
-    codes = codes.where((eb) =>
-      eb('codes.status', '=', 'expired').or(eb('codes.status', '=', 'active').and('codes.createdAt', '<', oldestLive)),
-    );
-  } else if (status) {
-    codes = codes.where('codes.status', '=', status);
-  }
+  if (status) codes = codes.where(statusAt(now), '=', status);
+  if (status === 'active') codes = codes.where('codes.createdAt', '>=', earliestActiveIssue(now));
   return readPage(codes, 'codes', 'createdAt', page);
 }
 

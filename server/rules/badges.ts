@@ -1,7 +1,28 @@
+import type { Category } from '@recycling/contract';
+
+import { joinCategories, splitCategories } from './categoryList';
+
+interface BagCount {
+  disposalCount: number;
+  categoriesSeen: string;
+}
+
+export function countBag({ disposalCount, categoriesSeen }: BagCount, category: Category): BagCount {
+  return {
+    disposalCount: disposalCount + 1,
+    categoriesSeen: joinCategories([...splitCategories(categoriesSeen), category]),
+  };
+}
+
 export interface Tally {
   disposals: number;
   categories: number;
   streak: number;
+}
+
+export function tallyOf(household: BagCount & { bestStreakWeeks: number }): Tally {
+  const { disposalCount, categoriesSeen, bestStreakWeeks } = household;
+  return { disposals: disposalCount, categories: splitCategories(categoriesSeen).length, streak: bestStreakWeeks };
 }
 
 /** A rule reads like `disposals>=10`. One that reads otherwise is never met. */

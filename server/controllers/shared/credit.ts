@@ -7,11 +7,9 @@ import { closeCode } from '../../models/codes';
 import { addDisposal } from '../../models/disposals';
 import { saveStanding } from '../../models/households';
 import { postEntry } from '../../models/pointEntries';
-import { meetsBadgeRule } from '../../rules/badges';
-import { joinCategories, splitCategories } from '../../rules/categoryList';
+import { countBag, meetsBadgeRule, tallyOf } from '../../rules/badges';
 import { extendStreak } from '../../rules/streak';
 import { isoTime } from '../../rules/time';
-import { newId } from '../../secrets';
 import { pointsChanged } from './membership';
 
 interface Confirmation {
@@ -33,34 +31,21 @@ export async function creditDisposal(
 ): Promise<void> {
   const householdId = household.id;
   const { streak, bonus: streakBonus } = extendStreak(household, week);
-  const disposalCount = household.disposalCount + 1;
-  const categoriesSeen = joinCategories([...splitCategories(household.categoriesSeen), category]);
+  const standing = { ...countBag(household, category), ...streak };
   const disposal = { codeId, category, binId: bin.id, weightGrams, pointsAwarded: pointsPerDisposal, streakBonus };
 
   await closeCode(tx, { id: codeId, status: 'used' });
   await addDisposal(tx, { householdId, scanId, week: streak.lastActiveWeek, verifiedAt: now, ...disposal });
-  await saveStanding(tx, { id: householdId, disposalCount, categoriesSeen, ...streak });
-  await postEntry(tx, {
-    id: newId(),
-    householdId,
-    delta: pointsPerDisposal,
-    reason: 'disposal',
-    refId: codeId,
-    at: now,
-  });
-  if (streakBonus > 0) {
-    await postEntry(tx, { id: newId(), householdId, delta: streakBonus, reason: 'streak', refId: week, at: now });
-  }
+  await saveStanding(tx, { id: householdId, ...standing });
+  const entry = { householdId, at: now };
+  let points = await postEntry(tx, { ...entry, delta: pointsPerDisposal, reason: 'disposal', refId: codeId });
+  if (streakBonus > 0) points = await postEntry(tx, { ...entry, delta: streakBonus, reason: 'streak', refId: week });
 
-  const tally = {
-    disposals: disposalCount,
-    categories: splitCategories(categoriesSeen).length,
-    streak: streak.bestStreakWeeks,
-  };
+  const tally = tallyOf(standing);
   const badges = (await lockedBadgesOf(tx, { householdId })).filter(({ rule }) => meetsBadgeRule(rule, tally));
   for (const { id } of badges) await awardBadge(tx, { householdId, badgeId: id, codeId, earnedAt: now });
 
   const receipt = { binName: bin.name, usedAt: isoTime(now), badges, ...disposal };
   announce({ kind: 'event', householdId, name: 'codeUsed', argument: receipt });
-  announce(pointsChanged(householdId, household.points + pointsPerDisposal + streakBonus));
+  announce(pointsChanged(householdId, points));
 }

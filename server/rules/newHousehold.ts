@@ -1,0 +1,11 @@
+import { noStreak } from './streak';
+
+/** What a household has before its first bag. */
+export const freshStanding = {
+  points: 0,
+  lifetimePoints: 0,
+  ...noStreak,
+  disposalCount: 0,
+  categoriesSeen: '',
+  codesPausedAt: null,
+};
