@@ -3,10 +3,12 @@ import * as z from 'zod';
 
 import { type Call, calls, hubEvents, NewWordError, readKnown } from '.';
 
+type Json = ReturnType<typeof JSON.parse>;
+
 const newWord = 'a_new_word';
 
 /** A full answer with two items in each list. The path of each word outside the second items goes into `words`. */
-function sampleOf(schema: z.core.$ZodType, words: string[], path = ''): any {
+function sampleOf(schema: z.core.$ZodType, words: string[], path = ''): Json {
   if (schema instanceof z.ZodEnum) {
     words.push(path);
     return schema.options[0];
@@ -46,7 +48,7 @@ const isAboutOneCode = ({ name, path }: { name: string; path: string }) =>
 describe('a new word', () => {
   test.each(places.filter((place) => !isAboutOneCode(place)))('at $name$path leaves the rest', ({ schema, path }) => {
     const answer = withNewWord(schema, path);
-    const read: any = readKnown(schema, answer);
+    const read: Json = readKnown(schema, answer);
 
     expect(schema.safeParse(answer).success).toBe(false);
     expect(JSON.stringify(read)).not.toContain(newWord);
@@ -63,12 +65,12 @@ describe('a new word', () => {
   test.each(places.filter(({ name }) => ['listPoints', 'listVouchers'].includes(name)))(
     'at $name$path costs no row',
     ({ schema, path }) => {
-      expect((readKnown(schema, withNewWord(schema, path)) as any).items).toHaveLength(2);
+      expect((readKnown(schema, withNewWord(schema, path)) as Json).items).toHaveLength(2);
     },
   );
 
   test("leaves a bin its other categories, and does not turn a guide entry into 'not for these bins'", () => {
-    const read = (call: Call, path: string): any => readKnown(call.reply!, withNewWord(call.reply!, path));
+    const read = (call: Call, path: string): Json => readKnown(call.reply!, withNewWord(call.reply!, path));
 
     expect(read(calls.listBins, '/items/0/categories/0').items[0].categories).toEqual(['plastic']);
     expect(read(calls.listGuide, '/items/0/category').items).toHaveLength(1);
