@@ -2,28 +2,75 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const rooms = ['contract', 'client', 'server', 'bin-agent', 'web-admin'];
 const tests = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
 
-const folder = (names) => `^(@/|(\\.\\./)+)(${names.join('|')})(/|$)`;
+const sql = ['kysely', 'pg', 'better-sqlite3'];
+const pastControllers = ['imports', 'models', ...sql];
 
-/** Files in `path` reach no other room but through the contract package, and none of the `later` folders. */
-function importsOf(path, later = [], packages = []) {
-  const patterns = [{ regex: folder(rooms), message: 'Rooms share only @recycling/contract.' }];
-  if (later.length > 0) {
-    patterns.push({
-      regex: folder(later),
-      message: 'Imports run one way: see docs/architecture.md.',
-      allowTypeImports: true,
-    });
-  }
-  const paths = packages.map((name) => ({ name, message: 'This belongs in another layer.', allowTypeImports: true }));
+/**
+ * Each room's layers from the top down, as docs/architecture.md has them. A layer imports none above it, and none of
+ * the folders and packages in its list.
+ */
+const rooms = {
+  contract: {},
+  'bin-agent': {},
+  server: {
+    commands: sql,
+    demo: sql,
+    routes: [...pastControllers, 'rules'],
+    hub: pastControllers,
+    middleware: pastControllers,
+    controllers: [...sql, 'express'],
+    imports: [...sql, 'express'],
+    mail: ['models', 'database', ...sql, 'express'],
+    models: ['express'],
+    database: ['express'],
+    migrations: ['express'],
+    rules: [...sql, 'express'],
+    config: [...sql, 'express'],
+  },
+  client: {
+    navigation: ['api', 'axios'],
+    screens: ['api', 'axios'],
+    components: ['services', 'api', 'store', 'axios', '@tanstack/react-query'],
+    hooks: ['api', 'axios'],
+    services: ['axios'],
+    api: [],
+    locales: [],
+    store: [],
+    device: [],
+    rules: [],
+    constants: [],
+  },
+  'web-admin': { pages: ['axios'], components: ['axios'], hooks: ['axios'], locales: ['axios'], api: [] },
+};
+
+const folders = (names) => `^(@/|(\\.\\./)+)(${names.join('|')})(/|$)`;
+
+function restrict(files, barred = [], { otherRooms = Object.keys(rooms), barredWithTypes = [] } = {}) {
+  const message = 'Imports run one way: see docs/architecture.md.';
+  const patterns = [
+    { regex: folders(otherRooms), message: 'Rooms share only @recycling/contract.' },
+    { regex: folders(barred.filter((name) => !barredWithTypes.includes(name))), message, allowTypeImports: true },
+    { regex: folders(barredWithTypes), message },
+  ];
+  const paths = barred.map((name) => ({ name, message, allowTypeImports: true }));
   return {
-    files: [`${path}/**/*.{ts,tsx}`],
+    files: [files],
     ignores: [...tests, '**/testing/**'],
     rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns, paths }] },
   };
 }
+
+const layerRules = Object.entries(rooms).flatMap(([room, layers]) => [
+  restrict(`${room}/**/*.{ts,tsx}`),
+  ...Object.entries(layers).map(([layer, barred], depth) => {
+    const above = Object.keys(layers).slice(0, depth);
+    // What is stored must not depend on how files are read, even for a type.
+    const barredWithTypes = above.filter((name) => name === 'imports');
+    return restrict(`${room}/${layer}/**/*.{ts,tsx}`, [...above, ...barred], { barredWithTypes });
+  }),
+]);
 
 export default defineConfig([
   globalIgnores(['dist', '.wireit', 'test-results', 'client/{build,android,ios,.expo}']),
@@ -56,16 +103,17 @@ export default defineConfig([
     },
   },
 
-  ...rooms.map((room) => importsOf(room)),
-  importsOf('client/screens', ['api'], ['axios']),
-  importsOf('client/components', ['screens', 'services', 'api', 'store'], ['axios', '@tanstack/react-query']),
-  importsOf('client/hooks', ['screens', 'components', 'api'], ['axios']),
-  importsOf('client/services', ['screens', 'components', 'hooks'], ['axios']),
-  importsOf('client/api', ['screens', 'components', 'hooks', 'services']),
-  importsOf('server/routes', ['models', 'rules'], ['kysely']),
-  importsOf('server/controllers', ['routes', 'middleware'], ['kysely', 'express']),
-  importsOf('server/models', ['routes', 'controllers', 'middleware'], ['express']),
-  importsOf('server/rules', ['routes', 'controllers', 'models', 'database'], ['kysely', 'express']),
+  ...layerRules,
   // The one command starts the agent too.
-  { files: ['server/commands/main.ts'], rules: { '@typescript-eslint/no-restricted-imports': 'off' } },
+  restrict('server/commands/main.ts', sql, { otherRooms: ['contract', 'client', 'web-admin'] }),
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    settings: {
+      'import/resolver': {
+        typescript: { project: ['tsconfig.json', 'client/tsconfig.json'], noWarnOnMultipleProjects: true },
+      },
+    },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
 ]);
