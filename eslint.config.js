@@ -114,6 +114,9 @@ export default defineConfig([
         typescript: { project: ['tsconfig.json', 'client/tsconfig.json'], noWarnOnMultipleProjects: true },
       },
     },
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+    // It parses every file that can be reached, which is too slow for an editor's run on one.
+    rules: {
+      'import/no-cycle': [process.env.npm_lifecycle_event === 'lint' ? 'error' : 'off', { ignoreExternal: true }],
+    },
   },
 ]);
