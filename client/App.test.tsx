@@ -1,5 +1,5 @@
 import { calls } from '@recycling/contract';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '@/services/queryClient';
 import { everythingCached, phone } from '@/testing/fakePhone';
@@ -32,7 +32,7 @@ test('signing in keeps the token in secure storage alone, and leads through setu
 test('a cold start with no signal shows a QR from SQLite', async () => {
   await launchAtHome([activeCode('glass')]);
   await screen.findByText('Glass');
-  screen.unmount();
+  await cleanupAsync();
   queryClient.clear();
   resetServer();
 
@@ -49,12 +49,12 @@ test('a 401 signs out and wipes the phone, while a server fault keeps everything
   await waitFor(() => expect(phone.scheduled).toHaveLength(1));
 
   refuse(calls.readAccount, 'internal');
-  await act(() => server.hub.householdChanged({}));
+  act(() => void server.hub.householdChanged({}));
   expect(await screen.findByText(/^Could not refresh/)).toBeOnTheScreen();
   expect(everythingCached()).toContain(code.token);
 
   refuse(calls.readAccount, 'unauthorized');
-  await act(() => server.hub.householdChanged({}));
+  act(() => void server.hub.householdChanged({}));
   expect(await screen.findByLabelText('E-mail')).toBeOnTheScreen();
   expect(everythingCached()).not.toMatch(new RegExp(`${code.token}|Kovač`));
   expect(phone.secrets.get('session')).not.toContain('secret-token');

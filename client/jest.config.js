@@ -1,5 +1,7 @@
 // Dates are shown in the phone's zone.
 process.env.TZ = 'Europe/Sarajevo';
+// The library's own cleanup first yields to the app's timers, outside `act`. `testing/setup.ts` unmounts at once.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
 
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,

@@ -41,7 +41,7 @@ test('a confirmation swaps the QR for the points, with a tap and an announcement
   // The canned server goes on calling the code active, as a reply that was already on its way would.
   act(() => server.hub.codeUsed(receiptFor(code)));
   await screen.findByText('+10 points');
-  await act(() => server.hub.householdChanged({}));
+  await waitFor(() => server.hub.householdChanged({}));
 
   await levelsBecome([1, 0.3]);
   expect(screen.getByText('+10 points')).toBeOnTheScreen();

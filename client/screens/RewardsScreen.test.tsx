@@ -68,7 +68,7 @@ test('a new voucher is kept though the list cannot be read, and turns used when 
   expect(everythingCached()).toContain(voucher.code);
 
   answer(calls.listVouchers, () => pageOf([{ ...voucher, status: 'used', usedAt: voucher.issuedAt }]));
-  await act(() => server.hub.householdChanged({}));
+  act(() => void server.hub.householdChanged({}));
 
   await screen.findByText('Test bakery has taken this voucher.');
   await tap('Back');

@@ -4,10 +4,10 @@ import { failedWith } from '@/api/CallFailure';
 import { send } from '@/api/http';
 import { setSession } from '@/store/session';
 
-import { cachedQuery } from './cachedQuery';
+import { cachedCall } from './cachedQuery';
 import { accountKey, queryClient } from './queryClient';
 
-export const accountQuery = cachedQuery(accountKey, calls.readAccount.reply, () => send(calls.readAccount, {}));
+export const accountQuery = cachedCall(accountKey, calls.readAccount, {});
 
 export const requestPasscode = (email: string): Promise<void> => send(calls.requestPasscode, { body: { email } });
 

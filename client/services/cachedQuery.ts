@@ -1,6 +1,8 @@
-import type { Page } from '@recycling/contract';
+import type { Call, CallReply, CallRequest, Language, Page } from '@recycling/contract';
 import type { InfiniteData, UseInfiniteQueryOptions, UseQueryOptions } from '@tanstack/react-query';
 import type * as z from 'zod';
+
+import { send } from '@/api/http';
 
 import { readCached, type ScopedKey } from './queryClient';
 
@@ -20,6 +22,14 @@ export function cachedQuery<Data>(key: ScopedKey, schema: z.ZodType<Data>, fetch
     meta: { partToStore: (data: Data) => data },
   };
 }
+
+/** A cached read that is one call and nothing more. */
+export const cachedCall = <C extends Call>(
+  key: ScopedKey,
+  call: C,
+  request: CallRequest<C>,
+  language?: Language,
+): Query<CallReply<C>> => cachedQuery(key, call.reply as z.ZodType<CallReply<C>>, () => send(call, request, language));
 
 /** A list that comes in pages, of which the first is kept on the phone. */
 export function pagedQuery<Item>(

@@ -4,19 +4,17 @@ import { failedWith } from '@/api/CallFailure';
 import { send } from '@/api/http';
 import { serverUrl } from '@/api/serverUrl';
 
-import { cachedQuery, type Query } from './cachedQuery';
+import { cachedCall, type Query } from './cachedQuery';
 import { queryClient, refreshHousehold, type ScopedKey } from './queryClient';
 
 export const episodesKey: ScopedKey = ['city', 'episodes'];
 const quizKey = (id: string): ScopedKey => ['city', 'quiz', id];
 
 export const episodesQuery = (language: Language): Query<Page<Episode>> =>
-  cachedQuery([...episodesKey, language], calls.listEpisodes.reply, () => send(calls.listEpisodes, {}, language));
+  cachedCall([...episodesKey, language], calls.listEpisodes, {}, language);
 
 export const quizQuery = (id: string, language: Language): Query<Quiz> =>
-  cachedQuery([...quizKey(id), language], calls.readQuiz.reply, () =>
-    send(calls.readQuiz, { params: { id } }, language),
-  );
+  cachedCall([...quizKey(id), language], calls.readQuiz, { params: { id } }, language);
 
 export const pictureAddress = (imageUrl: string): string =>
   imageUrl.startsWith('/') ? serverUrl + imageUrl : imageUrl;

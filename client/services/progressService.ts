@@ -2,13 +2,11 @@ import { calls, type Page, type PointEntry } from '@recycling/contract';
 
 import { send } from '@/api/http';
 
-import { cachedQuery, type PagedQuery, pagedQuery } from './cachedQuery';
+import { cachedCall, type PagedQuery, pagedQuery } from './cachedQuery';
 
-export const bandQuery = cachedQuery(['household', 'band'], calls.readBand.reply, () => send(calls.readBand, {}));
+export const bandQuery = cachedCall(['household', 'band'], calls.readBand, {});
 
-export const achievementsQuery = cachedQuery(['household', 'achievements'], calls.readAchievements.reply, () =>
-  send(calls.readAchievements, {}),
-);
+export const achievementsQuery = cachedCall(['household', 'achievements'], calls.readAchievements, {});
 
 export type LedgerSide = 'earned' | 'spent';
 

@@ -23,11 +23,13 @@ export const resetPhone = (): unknown => Object.assign(phone, freshPhone());
 const database = new Database(':memory:');
 export const everythingCached = (): string => JSON.stringify(database.prepare('select * from shelf').all());
 
+type Statement = (sql: string, ...values: string[]) => unknown;
+
 export const sqlite = {
-  openDatabaseSync: (): object => ({
-    execSync: (sql: string) => database.exec(sql),
-    runSync: (sql: string, ...values: string[]) => database.prepare(sql).run(...values),
-    getFirstSync: (sql: string, ...values: string[]) => database.prepare(sql).get(...values) ?? null,
+  openDatabaseSync: (): Record<'execSync' | 'runSync' | 'getFirstSync', Statement> => ({
+    execSync: (sql) => database.exec(sql),
+    runSync: (sql, ...values) => database.prepare(sql).run(...values),
+    getFirstSync: (sql, ...values) => database.prepare(sql).get(...values) ?? null,
   }),
 };
 

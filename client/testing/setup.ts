@@ -1,12 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
-import '@/locales/translator';
 
 import { notifyManager } from '@tanstack/react-query';
-import { act, cleanup, configure } from '@testing-library/react-native';
-
-import { useConnection } from '@/store/connection';
-import { choosePreference } from '@/store/preferences';
-import { setSession } from '@/store/session';
+import { act, cleanupAsync, configure } from '@testing-library/react-native';
 
 import { resetPhone } from './fakePhone';
 import { resetServer } from './fakeServer';
@@ -33,8 +28,14 @@ jest.mock('@/api/hub', () => require('./fakeServer').hub);
 notifyManager.setNotifyFunction((notify) => act(notify));
 configure({ asyncUtilTimeout: 30_000 });
 
+// The app's modules are not imported above, so that a test can fill the phone's storage before they read it.
+beforeAll(() => import('@/locales/translator'));
+
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
+  const { setSession } = await import('@/store/session');
+  const { choosePreference } = await import('@/store/preferences');
+  const { useConnection } = await import('@/store/connection');
   setSession(null);
   choosePreference({ language: 'en', wantsNotifications: true });
   useConnection.setState(useConnection.getInitialState());

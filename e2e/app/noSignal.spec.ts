@@ -111,11 +111,22 @@ test('a reply that is lost while issuing makes one code', async ({ city, phone }
 test('a call that hangs shows a spinner and gives up after 15 seconds', async ({ city, phone }) => {
   await phone.openAs(await city.owner());
   await phone.page.route('**/codes', () => {});
+  // The browser keeps this time itself, so the request is asked what it was given.
+  const timeouts = await phone.page.evaluateHandle(() => {
+    const given: number[] = [];
+    const { send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function (body) {
+      this.addEventListener('timeout', () => given.push(this.timeout));
+      send.call(this, body);
+    };
+    return given;
+  });
 
   await phone.tap('New code', /^Metal/);
 
   await expect(phone.button(/^Metal/)).toHaveAttribute('aria-busy', 'true');
   await expect(phone.page.getByRole('alert')).toContainText('No answer from the server', { timeout: 40_000 });
+  expect(new Set(await timeouts.jsonValue())).toEqual(new Set([15_000]));
 });
 
 test('a list that fails with nothing cached offers a retry, and never the empty state', async ({ city, phone }) => {

@@ -1,0 +1,30 @@
+import '@/testing/released/install';
+
+import { cleanupAsync, screen } from '@testing-library/react-native';
+
+import { guideQuery } from '@/services/cityService';
+import { usePreferences } from '@/store/preferences';
+import { serverNow } from '@/store/serverClock';
+import { launch, tap } from '@/testing/launch';
+
+test('what release 0.1.0 stored on a phone opens whole, with no signal', async () => {
+  jest.useFakeTimers({ now: Date.parse('2027-01-07T10:00:00Z'), advanceTimers: true });
+  launch();
+
+  expect(screen.getByText('21 points')).toBeOnTheScreen();
+  expect(screen.getByText('On par')).toBeOnTheScreen();
+  expect(usePreferences.getState().wantsNotifications).toBe(false);
+  expect(serverNow() - Date.now()).toBe(599_511);
+  expect(guideQuery.initialData().items).toMatchObject([{ item: 'Jam jar', category: 'glass' }]);
+
+  await tap(/^Glass/);
+  expect(await screen.findByText(/^4821 3907 5612 0498/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Pijaca/)).toBeOnTheScreen();
+
+  await tap('Back');
+  await tap('Codes history');
+  await tap(/^Paper/);
+  expect(await screen.findByText('+10 points')).toBeOnTheScreen();
+  await cleanupAsync();
+  jest.useRealTimers();
+});
