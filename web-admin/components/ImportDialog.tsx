@@ -17,7 +17,7 @@ const formats: Record<Kind, string> = {
 };
 
 const tables: Kind[] = ['bins', 'rewards', 'guide'];
-// NameAndDetail as on the command line, because the importer's messages ask for them so.
+// Named as on the command line, because the importer's messages ask for them so.
 const options = [
   { name: 'columns', label: 'Headers (--column)', hint: 'One to a line, such as lat=LATITUD', kinds: tables },
   { name: 'categories', label: 'Categories (--categories)', hint: 'Such as glass,paper', kinds: ['bins'] },
