@@ -10,7 +10,6 @@ const project = (platform) => ({
     // These come as ES modules alone.
     pattern.replace('(?!(', '(?!(supercluster|kdbush|'),
   ),
-  resolver: '<rootDir>/testing/resolver.js',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/build'],
 });

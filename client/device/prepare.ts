@@ -1,6 +1,6 @@
 // Hermes has no plural rules of its own.
 import 'intl-pluralrules';
 
-import { startCrashReports } from './crashReports';
+import { startCrashReports } from '@/device/crashReports';
 
 startCrashReports();

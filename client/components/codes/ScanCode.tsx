@@ -2,39 +2,27 @@ import type { DisposalCode } from '@recycling/contract';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { space } from '@/constants/theme';
 import { groupsOf } from '@/locales/formats';
 
 import { AppText } from '../AppText';
+import { QrSymbol } from './QrSymbol';
 
-// 32 digits at error correction H make 25 modules a side, and the standard asks for 4 white ones around them.
-const modules = 25;
-const borderModules = 4;
-const allModules = modules + 2 * borderModules;
 const largestSide = 400;
 
-/** The QR, black on white in whole pixels, over its digits. */
+/** The QR over its digits. */
 export const ScanCode = memo(function ScanCode({ code: { token, category } }: { code: DisposalCode }): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   // The white border may reach into the gutters of the white page.
   const room = Math.min(width - 2 * space.small, Math.max(height * 0.48, 200), largestSide);
-  const side = Math.floor(room / allModules) * allModules;
   const groups = groupsOf(token);
 
   return (
     <View style={styles.code}>
       <View accessible role="img" aria-label={t('codes.qr', { object: t(`categories.${category}.object`) })}>
-        <QRCode
-          value={token}
-          size={side}
-          ecl="H"
-          quietZone={(side / modules) * borderModules}
-          color="#000000"
-          backgroundColor="#FFFFFF"
-        />
+        <QrSymbol text={token} room={room} />
       </View>
       <AppText
         variant="section"
