@@ -4,11 +4,14 @@ import { receiptSchema, refusalSchema } from './records';
 
 export const hubPath = '/hub';
 
+const scanSchema = z.object({ codeId: z.string(), binId: z.string(), binName: z.string() });
+
 /** Each event has one argument and goes to the household's members only. */
 export const hubEvents = {
+  codeChecked: scanSchema,
   codeUsed: receiptSchema,
   pointsChanged: z.object({ points: z.int() }),
-  codeRejected: z.object({ codeId: z.string(), result: refusalSchema, binId: z.string(), binName: z.string() }),
+  codeRejected: scanSchema.extend({ result: refusalSchema }),
   householdChanged: z.object({}),
 };
 export type HubEventName = keyof typeof hubEvents;

@@ -1,3 +1,4 @@
+export * from './binFill';
 export * from './call';
 export * from './calls';
 export * from './codeStatus';
@@ -14,4 +15,5 @@ export * from './palette';
 export * from './position';
 export * from './records';
 export * from './rewards';
+export * from './tokens';
 export * from './translations';

@@ -3,6 +3,8 @@ export const limits = {
   activeCodes: 5,
   codeLifetimeHours: 72,
   codesPerDay: 20,
+  /** How long after a code's expiry a bin may still report a bag that went in before it. */
+  lateReportDays: 14,
   members: 10,
   passcodeDigits: 6,
   passcodeMinutes: 10,

@@ -60,6 +60,21 @@ export const receiptSchema = z
   .meta({ id: 'Receipt' });
 export type Receipt = z.infer<typeof receiptSchema>;
 
+export const refusalSchema = z.enum(['already_used', 'expired', 'category_mismatch']);
+export const scanResultSchema = z.enum(['ok', ...refusalSchema.options]);
+export type ScanResult = z.infer<typeof scanResultSchema>;
+
+const lastScanSchema = z
+  .object({
+    kind: z.enum(['check', 'disposal']),
+    result: scanResultSchema,
+    binId: z.string(),
+    binName: z.string(),
+    at: timeSchema.describe("For a disposal, the bag's time."),
+  })
+  .meta({ id: 'LastScan' });
+export type LastScan = z.infer<typeof lastScanSchema>;
+
 export const codeStatuses = ['active', 'used', 'expired', 'cancelled'] as const;
 export const codeStatusSchema = z.enum(codeStatuses);
 export type CodeStatus = z.infer<typeof codeStatusSchema>;
@@ -76,6 +91,7 @@ export const disposalCodeSchema = z
     expiresAt: timeSchema,
     usedAt: timeSchema.nullable(),
     binId: z.string().nullable(),
+    lastScan: lastScanSchema.nullable().default(null),
     receipt: receiptSchema.optional(),
   })
   .meta({ id: 'DisposalCode' });
@@ -93,15 +109,12 @@ export const binSchema = z
     lat: z.number(),
     lon: z.number(),
     categories: z.array(categorySchema),
+    fullCategories: z.array(categorySchema).default([]),
     status: binStatusSchema,
     updatedAt: timeSchema,
   })
   .meta({ id: 'Bin' });
 export type Bin = z.infer<typeof binSchema>;
-
-export const refusalSchema = z.enum(['already_used', 'expired', 'category_mismatch']);
-export const scanResultSchema = z.enum(['ok', ...refusalSchema.options]);
-export type ScanResult = z.infer<typeof scanResultSchema>;
 
 const pointReasonSchema = z.enum(['disposal', 'quiz', 'streak', 'redeem']);
 export type PointReason = z.infer<typeof pointReasonSchema>;

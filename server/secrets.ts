@@ -1,5 +1,6 @@
 import { hash, randomBytes, randomInt } from 'node:crypto';
 
+import { type Category, limits, tokenDivisor, tokenRemainders } from '@recycling/contract';
 import { random as pooledRandomBytes } from 'nanoid';
 import { v7 } from 'uuid';
 
@@ -17,6 +18,13 @@ function randomText(alphabet: string, length: number): string {
 }
 
 export const randomDigits = (length: number): string => randomText('0123456789', length);
+
+/** Random digits but for their remainder, which leaves about 100 bits to guess. */
+export function randomToken(category: Category): string {
+  const multiples = 10n ** BigInt(limits.tokenDigits) / tokenDivisor;
+  const multiple = BigInt(`0x${randomBytes(24).toString('hex')}`) % multiples;
+  return String(multiple * tokenDivisor + tokenRemainders[category]).padStart(limits.tokenDigits, '0');
+}
 
 /** A code that people read out and type, so it has no 0, O, 1, I or L. */
 export const randomReadableCode = (length: number): string => randomText('23456789ABCDEFGHJKMNPQRSTUVWXYZ', length);

@@ -14,6 +14,7 @@ import { accountKey, queryClient, refreshHousehold } from './queryClient';
 
 // Each event goes straight into the cache, so the screen changes before any refetch.
 const handlers: HubHandlers = {
+  codeChecked: refreshHousehold,
   codeUsed(receipt) {
     cacheReceipt(receipt);
     const notice = receiptNotice(receipt);

@@ -33,6 +33,7 @@ export function activeCode(category: Category): DisposalCode {
     expiresAt: new Date(now + 72 * 3_600_000).toISOString(),
     usedAt: null,
     binId: null,
+    lastScan: null,
   };
 }
 

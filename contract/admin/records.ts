@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { fillSchema } from '../binFill';
 import { type Call, listOf } from '../call';
 import {
   binFieldsSchema,
@@ -9,7 +10,7 @@ import {
   partnerFieldsSchema,
   rewardFieldsSchema,
 } from '../content';
-import { emailSchema, timeSchema } from '../fields';
+import { emailSchema, idSchema, timeSchema } from '../fields';
 import { binSchema, guideEntrySchema } from '../records';
 import { rewardSchema } from '../rewards';
 
@@ -18,7 +19,16 @@ import { rewardSchema } from '../rewards';
 const managed = { id: z.string(), retired: z.boolean() };
 
 export const managedBinSchema = binSchema
-  .extend({ ...managed, hasKey: z.boolean(), isSilent: z.boolean(), lastSeenAt: timeSchema.nullable() })
+  .extend({
+    ...managed,
+    hasKey: z.boolean(),
+    isSilent: z.boolean(),
+    lastSeenAt: timeSchema.nullable(),
+    fill: fillSchema,
+    keyRefusedAt: timeSchema
+      .nullable()
+      .describe('When a replaced key was last tried, unless the new one has been used since.'),
+  })
   .meta({ id: 'ManagedBin' });
 export type ManagedBin = z.infer<typeof managedBinSchema>;
 
@@ -68,6 +78,14 @@ export const recordCalls = {
     summary: "Make a bin's key, and end its old one",
     path: '/admin/api/bins/{id}/keys',
     reply: z.object({ key: z.string() }),
+  },
+  makeBinKeys: {
+    ...adding,
+    summary: 'Make a key for each of these bins, and end their old ones',
+    path: '/admin/api/bin-keys',
+    body: z.object({ binIds: z.array(idSchema).min(1).max(1000) }),
+    largestBodyKb: 128,
+    reply: listOf(binSchema.pick({ id: true, name: true, address: true }).extend({ key: z.string() })),
   },
 
   listPartners: {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { reportedFillSchema } from '../binFill';
 import type { Call } from '../call';
 import { categorySchema, idSchema, scannedTextSchema } from '../fields';
 import { binStatusSchema, scanResultSchema } from '../records';
@@ -26,17 +27,26 @@ export const binCalls = {
       category: categorySchema.nullish(),
       weightGrams: z.number().nullish(),
       scanId: idSchema.nullish(),
+      secondsAgo: z.number().min(0).nullish().catch(null).describe('How long ago the bag went in.'),
     }),
     status: 200,
     reply: z.object({ result: scanResultSchema, sameScan: z.literal(true).optional() }),
     errors: ['unknown_token'],
   },
   reportHeartbeat: {
-    summary: 'Report that the bin is alive, and its status',
+    summary: 'Report that the bin is alive, its status and how full it is',
     method: 'post',
     path: '/bin/heartbeats',
     access: 'bin',
-    body: z.object({ binId: idSchema, status: binStatusSchema }),
+    body: z.object({ binId: idSchema, status: binStatusSchema, fill: reportedFillSchema }),
     status: 204,
+  },
+  readBinSettings: {
+    summary: 'What this bin takes, for deciding with no connection',
+    method: 'get',
+    path: '/bin/settings',
+    access: 'bin',
+    status: 200,
+    reply: z.object({ categories: z.array(categorySchema) }),
   },
 } as const satisfies Record<string, Call>;

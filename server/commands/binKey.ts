@@ -1,5 +1,5 @@
 import { readSettings } from '../config/settings';
-import { replaceBinKey } from '../controllers/bins';
+import { replaceBinKey } from '../controllers/binKeys';
 import { openExistingDatabase } from '../database/open';
 import { usingDatabase } from './terminal';
 

@@ -2,7 +2,7 @@ import type { Database } from '../database/database';
 import { allHistories, badgeRules, type History } from '../models/histories';
 import { findOffenders, ledgerChecks } from '../models/ledgerChecks';
 import { meetsBadgeRule, tallyOf } from '../rules/badges';
-import { extendStreak, noStreak } from '../rules/streak';
+import { extendStreak, noStreak, replayStreak } from '../rules/streak';
 
 export interface Finding {
   invariant: string;
@@ -22,24 +22,26 @@ function entriesAgree(history: History): boolean {
   return areSame(due, entriesFor(history, 'disposal'));
 }
 
-function streakAgrees(history: History): boolean {
-  const { household, disposals } = history;
-  const due = [];
-  let streak = noStreak;
-  for (const { week } of disposals) {
-    const next = extendStreak(streak, week);
-    if (next.bonus > 0) due.push(`${week} ${next.bonus}`);
-    streak = next.streak;
+const sum = (points: number[]): number => points.reduce((total, more) => total + more, 0);
+
+/** Weeks that lie past the streak's last one were ahead of the clock, and may be paid in part or not at all. */
+function streakAgrees({ household, disposals, entries }: History): boolean {
+  const weeks = disposals.map(({ week }) => week);
+  const { streak, bonuses: due } = replayStreak(weeks, household.lastActiveWeek ?? '');
+  const whole = streak.hasWeeksAhead ? extendStreak(noStreak, weeks) : { streak, bonuses: due };
+  const paid = new Map<string, number>();
+  for (const { reason, refId, delta } of entries) {
+    if (reason === 'streak') paid.set(refId, (paid.get(refId) ?? 0) + delta);
   }
-  const onReceipts = disposals
-    .filter(({ streakBonus }) => streakBonus > 0)
-    .map(({ week, streakBonus }) => `${week} ${streakBonus}`);
   return (
-    areSame(due, onReceipts) &&
-    areSame(due, entriesFor(history, 'streak')) &&
+    [...due].every(([week, points]) => paid.get(week) === points) &&
+    [...paid].every(([week, points]) => points <= (whole.bonuses.get(week) ?? 0)) &&
+    sum([...paid.values()]) === sum(disposals.map(({ streakBonus }) => streakBonus)) &&
     streak.currentStreakWeeks === household.currentStreakWeeks &&
-    streak.bestStreakWeeks === household.bestStreakWeeks &&
-    streak.lastActiveWeek === household.lastActiveWeek
+    streak.lastActiveWeek === household.lastActiveWeek &&
+    streak.hasWeeksAhead === household.hasWeeksAhead &&
+    streak.bestStreakWeeks <= household.bestStreakWeeks &&
+    household.bestStreakWeeks <= whole.streak.bestStreakWeeks
   );
 }
 

@@ -1,12 +1,11 @@
-import type { BinStatus } from '@recycling/contract';
-
 import type { Context } from '../context';
-import type { Database, Queries } from '../database/database';
-import { binListVersion, binsInService, saveBinKey, saveBinStatus, saveLastSeen } from '../models/bins';
+import type { Queries } from '../database/database';
+import type { BinRow } from '../database/tables';
+import { binListVersion, binsInService, reviseBinList, saveBinState, saveLastSeen } from '../models/bins';
 import { Refusal } from '../refusal';
-import { isSilent, silenceCutoff } from '../rules/binStatus';
+import { fullCategoriesOf, isSilent, silenceCutoff } from '../rules/binStatus';
+import { splitCategories } from '../rules/categoryList';
 import { minuteMs } from '../rules/time';
-import { digest, randomSecret } from '../secrets';
 import type { Callers } from './shared/callers';
 import type { Controller } from './shared/controller';
 import { binView, wholeList } from './shared/views';
@@ -15,9 +14,9 @@ export function requireOwnBin(bin: Callers['bin'], binId: string): void {
   if (binId !== bin.id) throw new Refusal('wrong_bin', 'This key belongs to another bin than binId names.');
 }
 
-async function noteSignOfLife(tx: Queries, bin: Callers['bin'], status: BinStatus, now: number): Promise<void> {
-  await saveLastSeen(tx, { id: bin.id, lastSeenAt: now });
-  if (status !== bin.status || isSilent(bin.lastSeenAt, now)) await saveBinStatus(tx, bin.id, status, now);
+async function showChange(tx: Queries, id: string, state: Partial<BinRow>, now: number): Promise<void> {
+  await saveBinState(tx, id, { ...state, updatedAt: now });
+  await reviseBinList(tx);
 }
 
 /**
@@ -25,13 +24,31 @@ async function noteSignOfLife(tx: Queries, bin: Callers['bin'], status: BinStatu
  * otherwise show as offline between bags.
  */
 export async function noteScanFrom(tx: Queries, bin: Callers['bin'], now: number): Promise<void> {
-  if (bin.lastSeenAt !== null && now - bin.lastSeenAt >= minuteMs) await noteSignOfLife(tx, bin, bin.status, now);
+  if (bin.lastSeenAt === null || Math.abs(now - bin.lastSeenAt) < minuteMs) return;
+  await saveLastSeen(tx, { id: bin.id, lastSeenAt: now });
+  if (isSilent(bin.lastSeenAt, now)) await showChange(tx, bin.id, {}, now);
 }
 
 export const reportHeartbeat: Controller<'reportHeartbeat'> = ({ database, clock }, { caller: bin, body }) => {
   requireOwnBin(bin, body.binId);
-  return database.write((tx) => noteSignOfLife(tx, bin, body.status, clock()));
+  const report = { status: body.status, fill: body.fill ? JSON.stringify(body.fill) : bin.fill };
+  const areSameFull = fullCategoriesOf(bin).join() === fullCategoriesOf({ ...bin, ...report }).join();
+
+  return database.write(async (tx) => {
+    const now = clock();
+    await saveLastSeen(tx, { id: bin.id, lastSeenAt: now });
+    if (report.status !== bin.status || !areSameFull || isSilent(bin.lastSeenAt, now)) {
+      await showChange(tx, bin.id, report, now);
+    } else if (report.fill !== bin.fill) {
+      // Phones do not see per cents, so they keep their list.
+      await saveBinState(tx, bin.id, { fill: report.fill });
+    }
+  });
 };
+
+export const readBinSettings: Controller<'readBinSettings'> = async (_context, { caller: bin }) => ({
+  categories: splitCategories(bin.categories),
+});
 
 export const listBins: Controller<'listBins'> = async ({ database, clock }) => {
   const now = clock();
@@ -41,13 +58,4 @@ export const listBins: Controller<'listBins'> = async ({ database, clock }) => {
 export async function versionOfBinList({ database, clock }: Context): Promise<string> {
   const version = await binListVersion(database.read, { silentSince: silenceCutoff(clock()) });
   return `${version?.revision}.${version?.latestSilent}`;
-}
-
-/** Makes a key for the bin and ends its old one. Only the hash is kept, so this is the one time that it shows. */
-export async function replaceBinKey(database: Database, binId: string): Promise<string> {
-  const key = randomSecret('bin');
-  if (!(await database.write((tx) => saveBinKey(tx, binId, digest(key))))) {
-    throw new Refusal('not_found', `No bin in service has the id "${binId}".`);
-  }
-  return key;
 }

@@ -1,4 +1,4 @@
-import { type DisposalCode, limits } from '@recycling/contract';
+import type { DisposalCode } from '@recycling/contract';
 
 import type { Queries } from '../database/database';
 import { badgesOf } from '../models/badges';
@@ -6,7 +6,7 @@ import { addCode, closeCode, findCode, pageOfCodes, recentCodes } from '../model
 import { found, Refusal } from '../refusal';
 import { earliestActiveIssue, expiryOfCode } from '../rules/codeExpiry';
 import { requireRoomForCode } from '../rules/codeLimits';
-import { newId, randomDigits } from '../secrets';
+import { newId, randomToken } from '../secrets';
 import type { Controller } from './shared/controller';
 import { createOnce } from './shared/idempotency';
 import { householdChanged, writeAsMember } from './shared/membership';
@@ -33,7 +33,7 @@ export const issueCode: Controller<'issueCode'> = (context, request) =>
         householdId,
         createdBy: request.caller.user.id,
         category: request.body.category,
-        token: randomDigits(limits.tokenDigits),
+        token: randomToken(request.body.category),
         status: 'active',
         createdAt: now,
         expiresAt: expiryOfCode(now),

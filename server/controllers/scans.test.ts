@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { hourMs } from '../rules/time';
 import { listenToHub } from '../testing/hubListener';
 import { TestCity } from '../testing/testCity';
-import { replaceBinKey } from './bins';
+import { replaceBinKey } from './binKeys';
 
 async function atTheBin() {
   const city = await TestCity.start();

@@ -1,82 +1,103 @@
-import type { Category, ScanResult } from '@recycling/contract';
+import {
+  type CallInput,
+  type calls,
+  type Category,
+  isToken,
+  type LastScan,
+  type ScanResult,
+} from '@recycling/contract';
 
 import type { Context } from '../context';
 import type { Announce, Queries } from '../database/database';
-import type { HouseholdRow, ScanRow } from '../database/tables';
-import { closeCode, findCodeByToken } from '../models/codes';
+import { closeCode, findCodeByToken, saveLastScan, spendCode } from '../models/codes';
 import { findDisposal } from '../models/disposals';
 import { lockHouseholdOfToken } from '../models/households';
 import { logScan } from '../models/scans';
 import { Refusal } from '../refusal';
 import { splitCategories } from '../rules/categoryList';
-import { believableWeight, isToken, judgeScan } from '../rules/scan';
-import { weekOf } from '../rules/weeks';
+import { believableWeight, isAheadOfClock, isSameShowing, judgeScan, type Scan, scanTime } from '../rules/scan';
+import { isoTime } from '../rules/time';
 import { newId } from '../secrets';
 import { noteScanFrom, requireOwnBin } from './bins';
 import type { Callers } from './shared/callers';
 import type { Controller } from './shared/controller';
-import { creditDisposal } from './shared/credit';
+import { creditBag } from './shared/credit';
 
 interface ScanRequest {
   caller: Callers['bin'];
-  body: { token: string; binId: string; category?: Category | null; scanId?: string | null };
+  body: CallInput<typeof calls.confirmDisposal>['body'];
 }
 
 interface Verdict {
   result: ScanResult;
   category: Category;
-  sameScan: boolean;
+  /** This very post has counted before. */
+  sameScan?: boolean;
 }
 
-interface Accepted {
-  household: HouseholdRow;
-  codeId: string;
-  category: Category;
-  now: number;
+/** Tells the household now, and keeps it for a phone that asks later. */
+async function showScan(
+  tx: Queries,
+  { householdId, codeId }: { householdId: string; codeId: string },
+  lastScan: LastScan,
+  announce: Announce,
+): Promise<void> {
+  await saveLastScan(tx, { id: codeId, lastScan: JSON.stringify(lastScan) });
+  const { result, binId, binName } = lastScan;
+  const scan = { codeId, binId, binName };
+  if (result === 'ok') announce({ kind: 'event', householdId, name: 'codeChecked', argument: scan });
+  else announce({ kind: 'event', householdId, name: 'codeRejected', argument: { ...scan, result } });
 }
 
-async function isSameScan(tx: Queries, codeId: string, { caller, body }: ScanRequest): Promise<boolean> {
-  if (!body.scanId) return false;
-  const disposal = await findDisposal(tx, { codeId });
-  return disposal?.binId === caller.id && disposal.scanId === body.scanId;
+/** Judges, logs and acts on a scan. An unknown token is returned rather than thrown, so that the log keeps its row. */
+async function settleScan(
+  context: Context,
+  tx: Queries,
+  kind: Scan['kind'],
+  { caller: bin, body }: ScanRequest,
+  announce: Announce,
+): Promise<Verdict | undefined> {
+  const { token, category: named, secondsAgo, scanId = null } = body;
+  const household = isToken(token) ? await lockHouseholdOfToken(tx, { token }) : undefined;
+  // Read under the lock, so that a scan or cancel that came first shows.
+  const code = household && (await findCodeByToken(tx, { token, binId: bin.id }));
+  const now = context.clock();
+  const weightGrams = believableWeight(body.weightGrams);
+  const logged = { id: newId(), at: now, binId: bin.id, kind, weightGrams };
+  await noteScanFrom(tx, bin, now);
+  if (!household || !code) {
+    await logScan(tx, { ...logged, result: 'unknown_token', codeId: null, bagAt: null });
+    return undefined;
+  }
+
+  const { id: codeId, category } = code;
+  const scan = { kind, arrivedAt: now, accepted: splitCategories(bin.categories), named, secondsAgo };
+  const result = judgeScan(code, scan);
+  const at = scanTime(code, scan);
+  await logScan(tx, { ...logged, result, codeId, bagAt: kind === 'disposal' ? at : null });
+
+  if (result === 'ok' && kind === 'disposal') {
+    await spendCode(tx, { id: codeId });
+    await creditBag(context, tx, household, { codeId, category, bin, weightGrams, scanId, at }, announce);
+    return { result, category };
+  }
+
+  const bag = result === 'already_used' ? await findDisposal(tx, { codeId }) : undefined;
+  if (bag?.binId === bin.id) {
+    const sameScan = scanId !== null && scanId === bag.scanId;
+    // The bin is repeating itself, which is no news to the household.
+    if (sameScan || isSameShowing(bag.verifiedAt, at)) return { result, category, sameScan };
+  }
+  // A bin has now been told so, and neither a late report nor a clock that is set back may revive the code.
+  if (result === 'expired' && !isAheadOfClock(code, now)) await closeCode(tx, { id: codeId, status: 'expired' });
+  const lastScan = { kind, result, binId: bin.id, binName: bin.name, at: isoTime(at) };
+  await showScan(tx, { householdId: household.id, codeId }, lastScan, announce);
+  return { result, category };
 }
 
-/** Judges and logs a scan in one transaction, in which `onAccepted` runs too if the answer is ok. */
-async function receiveScan(
-  { database, clock }: Context,
-  kind: ScanRow['kind'],
-  request: ScanRequest,
-  onAccepted?: (tx: Queries, accepted: Accepted, announce: Announce) => Promise<void>,
-): Promise<Verdict> {
-  const { caller: bin, body } = request;
-  const { token } = body;
-  requireOwnBin(bin, body.binId);
-
-  const verdict = await database.write(async (tx, announce) => {
-    const household = isToken(token) ? await lockHouseholdOfToken(tx, { token }) : undefined;
-    // Read under the lock, so that a scan or cancel that came first shows.
-    const code = household && (await findCodeByToken(tx, { token }));
-    const now = clock();
-    const result = code ? judgeScan(code, splitCategories(bin.categories), body.category, now) : 'unknown_token';
-    await noteScanFrom(tx, bin, now);
-    await logScan(tx, { id: newId(), at: now, binId: bin.id, kind, result, codeId: code?.id ?? null });
-    // Returned rather than thrown, so that the log keeps its row.
-    if (!household || !code || result === 'unknown_token') return undefined;
-
-    const { id: codeId, category } = code;
-    const sameScan = result === 'already_used' && (await isSameScan(tx, codeId, request));
-    // A bin has now been told so, and setting the clock back must not revive the code.
-    if (result === 'expired') await closeCode(tx, { id: codeId, status: 'expired' });
-
-    if (result === 'ok') {
-      await onAccepted?.(tx, { household, codeId, category, now }, announce);
-    } else if (!sameScan) {
-      const argument = { codeId, result, binId: bin.id, binName: bin.name };
-      announce({ kind: 'event', householdId: household.id, name: 'codeRejected', argument });
-    }
-    return { result, category, sameScan };
-  });
-
+async function receiveScan(context: Context, kind: Scan['kind'], request: ScanRequest): Promise<Verdict> {
+  requireOwnBin(request.caller, request.body.binId);
+  const verdict = await context.database.write((tx, announce) => settleScan(context, tx, kind, request, announce));
   if (!verdict) throw new Refusal('unknown_token', 'No code has this token.');
   return verdict;
 }
@@ -87,13 +108,6 @@ export const checkCode: Controller<'checkCode'> = async (context, request) => {
 };
 
 export const confirmDisposal: Controller<'confirmDisposal'> = async (context, request) => {
-  const { caller: bin, body } = request;
-  const { result, sameScan } = await receiveScan(context, 'disposal', request, (tx, accepted, announce) => {
-    const { household, codeId, category, now } = accepted;
-    const week = weekOf(now, context.settings.cityTimeZone);
-    const weightGrams = believableWeight(body.weightGrams);
-    const scanId = body.scanId ?? null;
-    return creditDisposal(tx, household, { codeId, category, bin, weightGrams, scanId, week, now }, announce);
-  });
+  const { result, sameScan } = await receiveScan(context, 'disposal', request);
   return sameScan ? { result, sameScan } : { result };
 };

@@ -45,7 +45,7 @@ export function openOrCreateDatabase(
     writeFileSync(url, '', { flag: 'a', mode: 0o600 });
   }
   return open(url, async (database) => {
-    const done = await migrate(database);
+    const done = await migrate(database, tell);
     await fill?.(database);
     tell(`${{ created: 'Created', migrated: 'Migrated', unchanged: 'Using' }[done]} the database ${describe(url)}`);
   });

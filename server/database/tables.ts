@@ -20,6 +20,8 @@ export interface HouseholdRow {
   currentStreakWeeks: number;
   bestStreakWeeks: number;
   lastActiveWeek: string | null;
+  /** 1 while a bag lies in a week that was ahead of the clock when the streak was last worked out. */
+  hasWeeksAhead: number;
   disposalCount: number;
   /** The categories disposed of so far, joined by commas. */
   categoriesSeen: string;
@@ -37,6 +39,8 @@ export interface CodeRow {
   status: CodeStatus;
   createdAt: number;
   expiresAt: number;
+  /** A `LastScan` as JSON. Null if there was none, or if it was the one that used the code. */
+  lastScan: string | null;
 }
 
 export interface DisposalRow {
@@ -47,10 +51,12 @@ export interface DisposalRow {
   category: Category;
   weightGrams: number | null;
   pointsAwarded: number;
+  /** All the bonus that this bag brought. A late bag's may belong to several weeks. */
   streakBonus: number;
   scanId: string | null;
   /** The ISO week that it counted towards. */
   week: string;
+  /** The bag's time, which a late report puts before its arrival. */
   verifiedAt: number;
 }
 
@@ -73,7 +79,11 @@ export interface BinRow {
   /** Joined by commas. */
   categories: string;
   status: BinStatus;
+  /** A `Fill` as JSON. */
+  fill: string;
   keyHash: string | null;
+  /** When a replaced key was last tried, until the bin is heard with its new one. */
+  keyRefusedAt: number | null;
   /** Null until the first heartbeat. */
   lastSeenAt: number | null;
   retiredAt: number | null;
@@ -87,6 +97,9 @@ export interface ScanRow {
   kind: 'check' | 'disposal';
   result: ScanResult | 'unknown_token';
   codeId: string | null;
+  /** For a disposal of a known code, like `weightGrams`. Release 0.1.0 kept neither. */
+  bagAt: number | null;
+  weightGrams: number | null;
 }
 
 export interface CityStatsRow {
@@ -182,6 +195,7 @@ export interface Tables {
   badges: { id: string; sortOrder: number; name: string; rule: string; icon: string };
   household_badges: { householdId: string; badgeId: string; codeId: string; earnedAt: number };
   bins: BinRow;
+  replaced_bin_keys: { keyHash: string; binId: string };
   scans: ScanRow;
   city_stats: CityStatsRow;
   guide_entries: GuideRow;

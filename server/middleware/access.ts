@@ -1,6 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 
-import type { Access } from '@recycling/contract';
+import { type Access, calls } from '@recycling/contract';
 import type { Request } from 'express';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 
@@ -36,7 +36,9 @@ export function createGates(context: Context): Gates {
     operator: (request) => identifyOperator(context, bearerOf(request)),
     async bin(request) {
       const bin = await identifyBin(context, bearerOf(request));
-      await binPosts.consume(bin.id).catch(({ msBeforeNext }: RateLimiterRes) => {
+      // Apart, so that a queue that is being emptied shuts no flap.
+      const kind = request.path === calls.confirmDisposal.path ? 'confirmations' : 'others';
+      await binPosts.consume(`${kind} ${bin.id}`).catch(({ msBeforeNext }: RateLimiterRes) => {
         throw new Refusal('rate_limited', `The limit is ${most} posts a minute for each bin.`, msBeforeNext);
       });
       return bin;

@@ -3,11 +3,18 @@ import { type Kysely, sql } from 'kysely';
 import type { Database, Queries } from '../database/database';
 import { createAccounts } from './accounts';
 import { createAdmin } from './admin';
+import { addBagTimes } from './bagTimes';
 import { createBins } from './bins';
+import { addCorrections } from './corrections';
+import { addGuideGrowth } from './guideGrowth';
 import { createImports } from './imports';
 import { createLearning } from './learning';
 import { createLedger } from './ledger';
+import { addOfferTexts } from './offerTexts';
 import { createRewards } from './rewards';
+import { reviseSigningIn } from './signingIn';
+import { addStaffLog } from './staffLog';
+import { addStaffWrites } from './staffWrites';
 import { isPostgres, type Migration } from './statements';
 
 /** A database's version is the number of these that it has had. A released one never changes: append another. */
@@ -19,6 +26,14 @@ const migrations: Migration[] = [
   createLearning,
   createRewards,
   createAdmin,
+  // 0.2.0
+  addBagTimes,
+  addCorrections,
+  addStaffLog,
+  addOfferTexts,
+  addStaffWrites,
+  reviseSigningIn,
+  addGuideGrowth,
 ];
 
 type Versioned = Kysely<{ schema_versions: { version: number } }>;
@@ -45,7 +60,7 @@ export function pendingMigrations(version: number): Migration[] {
 /** Applies all pending migrations in one transaction. `tell` hears of each step, since a large city's take minutes. */
 export async function migrate(
   database: Database,
-  tell: (message: string) => void = () => undefined,
+  tell: (message: string) => void,
 ): Promise<'created' | 'migrated' | 'unchanged'> {
   let before = await schemaVersion(database.read);
   if (pendingMigrations(before).length === 0) return 'unchanged';

@@ -5,36 +5,38 @@ import { newId } from '../secrets';
 import { insertRows } from './batches';
 
 export const findBinByKey = preparedOne((db, { keyHash }: { keyHash: string }) =>
-  db.selectFrom('bins').select(['id', 'name', 'categories', 'status', 'lastSeenAt']).where('keyHash', '=', keyHash),
+  db
+    .selectFrom('bins')
+    .select(['id', 'name', 'categories', 'status', 'fill', 'lastSeenAt', 'keyRefusedAt'])
+    .where('keyHash', '=', keyHash),
 );
 
 export function binsInService(db: Queries): Promise<BinRow[]> {
   return db.selectFrom('bins').selectAll().where('retiredAt', 'is', null).orderBy('sortOrder').orderBy('id').execute();
 }
 
-export async function addBins(tx: Queries, bins: BinRow[]): Promise<void> {
-  await insertRows(tx, 'bins', bins);
-  await reviseBinList(tx);
-}
+type NewBin = Omit<BinRow, keyof typeof unheardBin>;
+const unheardBin = { fill: '{}', keyHash: null, keyRefusedAt: null, lastSeenAt: null, retiredAt: null };
 
-/** Returns false if there is no such bin in service. */
-export async function saveBinKey(tx: Queries, id: string, keyHash: string): Promise<boolean> {
-  const { numUpdatedRows } = await tx
-    .updateTable('bins')
-    .set({ keyHash })
-    .where('id', '=', id)
-    .where('retiredAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
+export async function addBins(tx: Queries, bins: NewBin[]): Promise<void> {
+  await insertRows(
+    tx,
+    'bins',
+    bins.map((bin) => ({ ...unheardBin, ...bin })),
+  );
+  await reviseBinList(tx);
 }
 
 export const saveLastSeen = prepared((db, { id, lastSeenAt }: { id: string; lastSeenAt: number }) =>
   db.updateTable('bins').set({ lastSeenAt }).where('id', '=', id),
 );
 
-export async function saveBinStatus(tx: Queries, id: string, status: BinRow['status'], now: number): Promise<void> {
-  await tx.updateTable('bins').set({ status, updatedAt: now }).where('id', '=', id).execute();
-  await reviseBinList(tx);
+export async function saveBinState(
+  tx: Queries,
+  id: string,
+  state: Partial<Pick<BinRow, 'status' | 'fill' | 'keyRefusedAt' | 'updatedAt'>>,
+): Promise<void> {
+  await tx.updateTable('bins').set(state).where('id', '=', id).execute();
 }
 
 /** Every write that changes what `GET /bins` shows must call this, or phones keep the old list. */

@@ -1,4 +1,4 @@
-import type { CodeStatus, Page, PageQuery } from '@recycling/contract';
+import { type CodeStatus, latestSoundExpiry, type Page, type PageQuery } from '@recycling/contract';
 import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Queries } from '../database/database';
@@ -16,7 +16,8 @@ export type CodeWithDisposal = CodeRow & (DisposalFacts | Record<keyof DisposalF
 
 /** The contract's `codeStatusAt`, in SQL. */
 const statusAt = (now: number): Expression<CodeStatus> =>
-  sql`case when codes.status = 'active' and codes."expiresAt" < ${now} then 'expired' else codes.status end`;
+  sql`case when codes.status = 'active' and codes."expiresAt" not between ${now} and ${latestSoundExpiry(now)}
+    then 'expired' else codes.status end`;
 
 function codesOf(db: Queries, householdId: string): SelectQueryBuilder<Tables, 'codes', CodeWithDisposal> {
   return db
@@ -44,8 +45,22 @@ export function pageOfCodes(
   return readPage(codes, 'codes', 'createdAt', page);
 }
 
-export const findCodeByToken = preparedOne((db, { token }: { token: string }) =>
-  db.selectFrom('codes').select(['id', 'householdId', 'category', 'status', 'expiresAt']).where('token', '=', token),
+/** With the time at which this bin last passed a check of it. */
+export const findCodeByToken = preparedOne((db, { token, binId }: { token: string; binId: string }) =>
+  db
+    .selectFrom('codes')
+    .select(['id', 'category', 'status', 'createdAt', 'expiresAt'])
+    .select((eb) =>
+      eb
+        .selectFrom('scans')
+        .select((scans) => scans.fn.max('at').as('latest'))
+        .whereRef('codeId', '=', 'codes.id')
+        .where('binId', '=', binId)
+        .where('kind', '=', sql.lit('check'))
+        .where('result', '=', sql.lit('ok'))
+        .as('checkedAt'),
+    )
+    .where('token', '=', token),
 );
 
 export const recentCodes = prepared((db, { householdId, since }: { householdId: string; since: number }) =>
@@ -57,9 +72,18 @@ export const recentCodes = prepared((db, { householdId, since }: { householdId: 
     .orderBy('createdAt', 'desc'),
 );
 
-export const addCode = prepared((db, code: CodeRow) => db.insertInto('codes').values(code));
+export const addCode = prepared((db, code: Omit<CodeRow, 'lastScan'>) => db.insertInto('codes').values(code));
 
 /** No code leaves a status other than active. */
-export const closeCode = prepared((db, { id, status }: { id: string; status: Exclude<CodeStatus, 'active'> }) =>
+export const closeCode = prepared((db, { id, status }: { id: string; status: 'expired' | 'cancelled' }) =>
   db.updateTable('codes').set({ status }).where('id', '=', id).where('status', '=', 'active'),
+);
+
+/** Its disposal tells of this scan, so the row need not. */
+export const spendCode = prepared((db, { id }: { id: string }) =>
+  db.updateTable('codes').set({ status: 'used', lastScan: null }).where('id', '=', id).where('status', '=', 'active'),
+);
+
+export const saveLastScan = prepared((db, { id, lastScan }: { id: string; lastScan: string }) =>
+  db.updateTable('codes').set({ lastScan }).where('id', '=', id),
 );

@@ -7,7 +7,7 @@ import type { DisposalRow, Tables } from '../database/tables';
 export const addDisposal = prepared((db, disposal: DisposalRow) => db.insertInto('disposals').values(disposal));
 
 export const findDisposal = preparedOne((db, { codeId }: { codeId: string }) =>
-  db.selectFrom('disposals').select(['binId', 'scanId']).where('codeId', '=', codeId),
+  db.selectFrom('disposals').select(['binId', 'scanId', 'verifiedAt']).where('codeId', '=', codeId),
 );
 
 /** The bags that count after a time, for a household's band and calendar as for the city's percentiles. */
@@ -25,3 +25,14 @@ export const bagTimesOf = prepared((db, { householdId, after }: { householdId: s
       db.selectFrom('point_entries').select('refId').where('householdId', '=', householdId).where('at', '>', after),
     ),
 );
+
+export async function bagWeeksOf(db: Queries, householdId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('codes')
+    .innerJoin('disposals', 'disposals.codeId', 'codes.id')
+    .select('week')
+    .distinct()
+    .where('codes.householdId', '=', householdId)
+    .execute();
+  return rows.map(({ week }) => week);
+}

@@ -3,6 +3,7 @@ import type { Expression, UpdateQueryBuilder } from 'kysely';
 import type { Queries } from '../database/database';
 import { prepared, preparedOne } from '../database/prepared';
 import type { HouseholdRow, Tables } from '../database/tables';
+import type { Streak } from '../rules/streak';
 
 /**
  * Every write to a household's records takes this lock first, so they happen one after another on any number of
@@ -49,10 +50,7 @@ export function changeHousehold(
   return tx.updateTable('households').set(change).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
 }
 
-type Standing = Pick<
-  HouseholdRow,
-  'id' | 'currentStreakWeeks' | 'bestStreakWeeks' | 'lastActiveWeek' | 'disposalCount' | 'categoriesSeen'
->;
+type Standing = Streak & Pick<HouseholdRow, 'id' | 'disposalCount' | 'categoriesSeen'>;
 
 export const saveStanding = prepared((db, { id, ...standing }: Standing) =>
   db.updateTable('households').set(standing).where('id', '=', id),

@@ -2,6 +2,7 @@ import { limits, quizRules } from '@recycling/contract';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Queries } from '../database/database';
+import { checkGraceMs } from '../rules/scan';
 
 export interface LedgerCheck {
   invariant: string;
@@ -41,13 +42,7 @@ export const ledgerChecks: LedgerCheck[] = [
       select d."codeId" as id from disposals d where not exists (
         select 1 from codes c
         where c.id = d."codeId" and c.status = 'used' and c."householdId" = d."householdId"
-          and c.category = d.category and d."verifiedAt" <= c."expiresAt")`,
-  },
-  {
-    invariant: 'No household has two bonuses for one week',
-    offenders: sql`
-      select "householdId" as id from point_entries where reason = 'streak'
-      group by "refId", "householdId" having count(*) > 1`,
+          and c.category = d.category and d."verifiedAt" <= c."expiresAt" + ${sql.lit(checkGraceMs)})`,
   },
   {
     invariant: 'Vouchers and redeem entries match one to one',

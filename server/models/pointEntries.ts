@@ -24,6 +24,18 @@ export async function postEntry(tx: Queries, entry: Omit<PointEntryRow, 'id'>): 
   return found(await moveBalance(tx, { id, delta, earned: Math.max(delta, 0) }), 'household').points;
 }
 
+/** Points by ISO week. */
+export async function bonusesPaidTo(db: Queries, householdId: string): Promise<Map<string, number>> {
+  const weeks = await db
+    .selectFrom('point_entries')
+    .select((eb) => ['refId', eb.fn.sum<number>('delta').as('points')])
+    .where('householdId', '=', householdId)
+    .where('reason', '=', 'streak')
+    .groupBy('refId')
+    .execute();
+  return new Map(weeks.map(({ refId, points }) => [refId, points]));
+}
+
 export function pageOfEntries(db: Queries, householdId: string, page: PageQuery): Promise<Page<PointEntryRow>> {
   const entries = db.selectFrom('point_entries').selectAll().where('householdId', '=', householdId);
   return readPage(entries, 'point_entries', 'at', page);

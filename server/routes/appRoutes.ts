@@ -1,7 +1,7 @@
 import type { calls } from '@recycling/contract';
 
 import * as account from '../controllers/account';
-import { listBins, reportHeartbeat, versionOfBinList } from '../controllers/bins';
+import { listBins, readBinSettings, reportHeartbeat, versionOfBinList } from '../controllers/bins';
 import * as city from '../controllers/city';
 import * as codes from '../controllers/codes';
 import * as households from '../controllers/households';
@@ -17,6 +17,7 @@ export const appRoutes: Routes<typeof calls> = {
   confirmDisposal,
   checkCode,
   reportHeartbeat,
+  readBinSettings,
   ...codes,
   ...account,
   ...progress,

@@ -1,5 +1,6 @@
-import type { BinStatus } from '@recycling/contract';
+import { type BinStatus, type Category, type Fill, fullFromPercent } from '@recycling/contract';
 
+import { splitCategories } from './categoryList';
 import { minuteMs } from './time';
 
 /** A bin last heard at or before this time has fallen silent. */
@@ -9,6 +10,22 @@ export function isSilent(lastSeenAt: number | null, now: number): boolean {
   return lastSeenAt !== null && lastSeenAt <= silenceCutoff(now);
 }
 
-export function binStatusAt(bin: { status: BinStatus; lastSeenAt: number | null }, now: number): BinStatus {
-  return isSilent(bin.lastSeenAt, now) ? 'offline' : bin.status;
+interface BinState {
+  status: BinStatus;
+  categories: string;
+  fill: string;
+  keyHash: string | null;
+  lastSeenAt: number | null;
+}
+
+export function fullCategoriesOf({ categories, fill }: Pick<BinState, 'categories' | 'fill'>): Category[] {
+  const percents = JSON.parse(fill) as Fill;
+  return splitCategories(categories).filter((category) => (percents[category] ?? 0) >= fullFromPercent);
+}
+
+/** A bin with no key can confirm nothing, so nobody should be sent there. */
+export function binStatusAt(bin: BinState, now: number): BinStatus {
+  if (bin.keyHash === null || isSilent(bin.lastSeenAt, now)) return 'offline';
+  const isFull = fullCategoriesOf(bin).length === splitCategories(bin.categories).length;
+  return bin.status === 'online' && isFull ? 'full' : bin.status;
 }

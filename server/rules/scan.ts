@@ -1,21 +1,71 @@
-import { type Category, type CodeStatus, codeStatusAt, limits, type ScanResult } from '@recycling/contract';
+import {
+  type Category,
+  type CodeStatus,
+  codeStatusAt,
+  latestSoundExpiry,
+  limits,
+  type ScanResult,
+} from '@recycling/contract';
+
+import { dayMs, minuteMs } from './time';
 
 const heaviestBagGrams = 200_000;
-const tokenPattern = new RegExp(`^\\d{${limits.tokenDigits}}$`);
+/** How far a bin's stopwatch may run past the code's own age. */
+const ageSlackMs = 10 * minuteMs;
+/** How long a passed check keeps its code good, while the bag goes in. */
+export const checkGraceMs = 10 * minuteMs;
+/** Scanners read a code several times in one showing. */
+const showingMs = minuteMs;
 
-export const isToken = (text: string): boolean => tokenPattern.test(text);
+export interface ScannedCode {
+  status: CodeStatus;
+  category: Category;
+  createdAt: number;
+  expiresAt: number;
+  /** When the scanning bin last passed a check of it. */
+  checkedAt: number | null;
+}
 
-export function judgeScan(
-  code: { status: CodeStatus; expiresAt: number; category: Category },
-  accepted: Category[],
-  named: Category | null | undefined,
-  now: number,
-): ScanResult {
-  const status = codeStatusAt(code.status, code.expiresAt, now);
+export interface Scan {
+  kind: 'check' | 'disposal';
+  arrivedAt: number;
+  /** The categories that the bin takes. */
+  accepted: Category[];
+  /** The category that the bin says went in. */
+  named?: Category | null;
+  secondsAgo?: number | null;
+}
+
+/** When it happened at the bin. A check is always of the moment. */
+export function scanTime({ createdAt, checkedAt }: ScannedCode, { kind, arrivedAt, secondsAgo }: Scan): number {
+  if (kind === 'check') return arrivedAt;
+  const byAge = typeof secondsAgo === 'number' ? arrivedAt - Math.round(secondsAgo * 1000) : -Infinity;
+  return Math.max(byAge >= createdAt - ageSlackMs ? byAge : (checkedAt ?? arrivedAt), createdAt);
+}
+
+/** The code or the clock is wrong, and only time will tell which. */
+export const isAheadOfClock = ({ expiresAt }: ScannedCode, now: number): boolean => expiresAt > latestSoundExpiry(now);
+
+/** The time by which the code's expiry is judged. */
+function judgedAt(code: ScannedCode, scan: Scan): number {
+  const { kind, arrivedAt } = scan;
+  const isTooLate = arrivedAt > code.expiresAt + limits.lateReportDays * dayMs;
+  if (kind === 'check' || isTooLate || isAheadOfClock(code, arrivedAt)) return arrivedAt;
+  const bagAt = scanTime(code, scan);
+  return code.checkedAt !== null && bagAt - code.checkedAt <= checkGraceMs ? code.checkedAt : bagAt;
+}
+
+export function judgeScan(code: ScannedCode, scan: Scan): ScanResult {
+  const status = codeStatusAt(code.status, code.expiresAt, judgedAt(code, scan));
   if (status === 'used') return 'already_used';
   if (status !== 'active') return 'expired';
-  return accepted.includes(code.category) && (named ?? code.category) === code.category ? 'ok' : 'category_mismatch';
+  // The flap was opened on the server's word, whatever has been edited since.
+  const wasLetIn = scan.kind === 'disposal' && code.checkedAt !== null;
+  const isTaken = wasLetIn || scan.accepted.includes(code.category);
+  return isTaken && (scan.named ?? code.category) === code.category ? 'ok' : 'category_mismatch';
 }
+
+export const isSameShowing = (bagAt: number, scanAt: number): boolean => Math.abs(scanAt - bagAt) <= showingMs;
 
 /** A faulty scale costs no points: its reading is dropped. */
 export function believableWeight(grams: number | null | undefined): number | null {

@@ -5,7 +5,7 @@ import { onTestFinished } from 'vitest';
 import { openCityDatabase } from '../cityDatabase';
 import { readSettings } from '../config/settings';
 import type { Context } from '../context';
-import { replaceBinKey } from '../controllers/bins';
+import { replaceBinKey } from '../controllers/binKeys';
 import type { Database } from '../database/database';
 import { type Mailbox, openMailbox } from '../demo/mailbox';
 import { smtpMailer } from '../mail/mailer';
@@ -60,7 +60,7 @@ export abstract class TownOnGrounds extends Town {
     const sortOrder = (this.binCount += 1);
     const id = `b${sortOrder}`;
     const place = { name: `Bin ${sortOrder}`, address: `Kozarska ${sortOrder}`, lat: 44.98, lon: 16.71 };
-    const state = { status: 'online', keyHash: null, lastSeenAt: null, retiredAt: null, updatedAt: 0 } as const;
+    const state = { status: 'online', updatedAt: 0 } as const;
     await database.write((tx) =>
       addBins(tx, [{ id, sortOrder, categories: joinCategories([...accepted]), ...place, ...state }]),
     );

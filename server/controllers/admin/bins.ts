@@ -7,7 +7,7 @@ import { reviseBinList } from '../../models/bins';
 import { found, Refusal } from '../../refusal';
 import { positionFault } from '../../rules/binPosition';
 import { randomReadableCode } from '../../secrets';
-import { replaceBinKey } from '../bins';
+import { replaceBinKey, replaceBinKeys } from '../binKeys';
 import type { AdminController } from '../shared/controller';
 import { wholeList } from '../shared/views';
 import { retiring } from './records';
@@ -44,3 +44,6 @@ export const retireBin: AdminController<'retireBin'> = retiring('bins', reviseBi
 export const makeBinKey: AdminController<'makeBinKey'> = async ({ database }, { params }) => ({
   key: await replaceBinKey(database, params.id),
 });
+
+export const makeBinKeys: AdminController<'makeBinKeys'> = async ({ database }, { body }) =>
+  wholeList(await replaceBinKeys(database, body.binIds));

@@ -1,3 +1,4 @@
+import type { Fill } from '@recycling/contract';
 import type { ManagedBin } from '@recycling/contract/admin';
 
 import type { BinRow } from '../../database/tables';
@@ -12,5 +13,7 @@ export function managedBinView(row: BinRow, now: number): ManagedBin {
     hasKey: row.keyHash !== null,
     isSilent: isSilent(row.lastSeenAt, now),
     lastSeenAt: isoTimeOrNull(row.lastSeenAt),
+    fill: JSON.parse(row.fill) as Fill,
+    keyRefusedAt: isoTimeOrNull(row.keyRefusedAt),
   };
 }

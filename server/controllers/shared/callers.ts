@@ -1,18 +1,19 @@
 import type { Context } from '../../context';
 import type { BinRow, UserRow } from '../../database/tables';
 import { findStaffSignIn, rolesOf, type StaffRoles } from '../../models/admin/staff';
-import { findBinByKey } from '../../models/bins';
+import { findBinByReplacedKey } from '../../models/binKeys';
+import { findBinByKey, saveBinState } from '../../models/bins';
 import { findSignIn, touchSignIn } from '../../models/signIns';
 import { Refusal } from '../../refusal';
 import { lifetimes } from '../../rules/lifetimes';
-import { hourMs } from '../../rules/time';
+import { hourMs, minuteMs } from '../../rules/time';
 import { digest } from '../../secrets';
 
 export interface Callers {
   anyone: { networkAddress: string };
   user: { user: UserRow; tokenHash: string };
   member: { user: UserRow; householdId: string };
-  bin: Pick<BinRow, 'id' | 'name' | 'categories' | 'status' | 'lastSeenAt'>;
+  bin: Pick<BinRow, 'id' | 'name' | 'categories' | 'status' | 'fill' | 'lastSeenAt'>;
   staff: StaffRoles & { tokenHash: string };
   operator: Callers['staff'];
 }
@@ -40,10 +41,23 @@ export async function identifyMember(context: Context, token: string): Promise<C
   return { user, householdId: user.householdId };
 }
 
-export async function identifyBin({ database }: Context, key: string): Promise<Callers['bin']> {
-  const bin = await findBinByKey(database.read, { keyHash: digest(key) });
-  if (!bin) throw new Refusal('unauthorized', "The bin's key is missing, wrong or has been replaced.");
-  return bin;
+/** Unawaited, so that no answer waits for the disk or fails when it is full. */
+function noteKeyRefusal({ database, log }: Context, id: string, keyRefusedAt: number | null): void {
+  database.write((tx) => saveBinState(tx, id, { keyRefusedAt })).catch((error: unknown) => log.warn(error));
+}
+
+export async function identifyBin(context: Context, key: string): Promise<Callers['bin']> {
+  const { database, clock } = context;
+  const keyHash = digest(key);
+  const bin = await findBinByKey(database.read, { keyHash });
+  if (bin) {
+    if (bin.keyRefusedAt !== null) noteKeyRefusal(context, bin.id, null);
+    return bin;
+  }
+  // Only a key that the bin once had is noted, so that a stranger cannot make a bin look broken.
+  const former = await findBinByReplacedKey(database.read, { keyHash });
+  if (former && Math.abs(clock() - (former.keyRefusedAt ?? 0)) >= minuteMs) noteKeyRefusal(context, former.id, clock());
+  throw new Refusal('unauthorized', "The bin's key is missing, wrong or has been replaced.");
 }
 
 export async function identifyStaff({ database, clock }: Context, token: string): Promise<Callers['staff']> {

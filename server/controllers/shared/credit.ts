@@ -1,51 +1,71 @@
 import { type Category, pointsPerDisposal } from '@recycling/contract';
 
+import type { Context } from '../../context';
 import type { Announce, Queries } from '../../database/database';
 import type { HouseholdRow } from '../../database/tables';
 import { awardBadge, lockedBadgesOf } from '../../models/badges';
-import { closeCode } from '../../models/codes';
-import { addDisposal } from '../../models/disposals';
+import { addDisposal, bagWeeksOf } from '../../models/disposals';
 import { saveStanding } from '../../models/households';
-import { postEntry } from '../../models/pointEntries';
+import { bonusesPaidTo, postEntry } from '../../models/pointEntries';
 import { countBag, meetsBadgeRule, tallyOf } from '../../rules/badges';
-import { extendStreak } from '../../rules/streak';
+import { extendStreak, isInOrder, replayStreak, type StreakStep } from '../../rules/streak';
 import { isoTime } from '../../rules/time';
+import { weekOf } from '../../rules/weeks';
 import { pointsChanged } from './membership';
 
-interface Confirmation {
+export interface Bag {
   codeId: string;
   category: Category;
   bin: { id: string; name: string };
   weightGrams: number | null;
   scanId: string | null;
-  week: string;
-  now: number;
+  /** When it went in. */
+  at: number;
 }
 
-/** Writes all that a confirmed bag earns. Nothing else credits a disposal. `tx` must hold the household's lock. */
-export async function creditDisposal(
+/** The streak with one more bag in `week`, and the bonuses that this leaves unpaid. */
+async function streakWith(tx: Queries, household: HouseholdRow, week: string, thisWeek: string): Promise<StreakStep> {
+  if (isInOrder(household, week, thisWeek)) return extendStreak(household, [week]);
+
+  const { streak, bonuses } = replayStreak([...(await bagWeeksOf(tx, household.id)), week], thisWeek);
+  const paid = await bonusesPaidTo(tx, household.id);
+  const lacking = [...bonuses].map(([bonusWeek, due]) => [bonusWeek, due - (paid.get(bonusWeek) ?? 0)] as const);
+  return {
+    // A best streak that ran into a week ahead has earned its badge, and stays.
+    streak: { ...streak, bestStreakWeeks: Math.max(streak.bestStreakWeeks, household.bestStreakWeeks) },
+    bonuses: new Map(lacking.filter(([, points]) => points > 0)),
+  };
+}
+
+/**
+ * Writes all that a bag earns, which comes to the same in whatever order bags arrive. Nothing else credits one. `tx`
+ * must hold the household's lock.
+ */
+export async function creditBag(
+  { clock, settings }: Context,
   tx: Queries,
   household: HouseholdRow,
-  { codeId, category, bin, weightGrams, scanId, week, now }: Confirmation,
+  { codeId, category, bin, weightGrams, scanId, at }: Bag,
   announce: Announce,
 ): Promise<void> {
   const householdId = household.id;
-  const { streak, bonus: streakBonus } = extendStreak(household, week);
+  const week = weekOf(at, settings.cityTimeZone);
+  const { streak, bonuses } = await streakWith(tx, household, week, weekOf(clock(), settings.cityTimeZone));
+  const streakBonus = [...bonuses.values()].reduce((sum, points) => sum + points, 0);
   const standing = { ...countBag(household, category), ...streak };
   const disposal = { codeId, category, binId: bin.id, weightGrams, pointsAwarded: pointsPerDisposal, streakBonus };
 
-  await closeCode(tx, { id: codeId, status: 'used' });
-  await addDisposal(tx, { householdId, scanId, week: streak.lastActiveWeek, verifiedAt: now, ...disposal });
+  await addDisposal(tx, { householdId, scanId, week, verifiedAt: at, ...disposal });
   await saveStanding(tx, { id: householdId, ...standing });
-  const entry = { householdId, at: now };
+  const entry = { householdId, at };
   let points = await postEntry(tx, { ...entry, delta: pointsPerDisposal, reason: 'disposal', refId: codeId });
-  if (streakBonus > 0) points = await postEntry(tx, { ...entry, delta: streakBonus, reason: 'streak', refId: week });
+  for (const [refId, delta] of bonuses) points = await postEntry(tx, { ...entry, delta, reason: 'streak', refId });
 
   const tally = tallyOf(standing);
   const badges = (await lockedBadgesOf(tx, { householdId })).filter(({ rule }) => meetsBadgeRule(rule, tally));
-  for (const { id } of badges) await awardBadge(tx, { householdId, badgeId: id, codeId, earnedAt: now });
+  for (const { id } of badges) await awardBadge(tx, { householdId, badgeId: id, codeId, earnedAt: at });
 
-  const receipt = { binName: bin.name, usedAt: isoTime(now), badges, ...disposal };
+  const receipt = { binName: bin.name, usedAt: isoTime(at), badges, ...disposal };
   announce({ kind: 'event', householdId, name: 'codeUsed', argument: receipt });
   announce(pointsChanged(householdId, points));
 }

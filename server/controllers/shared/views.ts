@@ -5,6 +5,7 @@ import {
   type DisposalCode,
   type GuideEntry,
   type Household,
+  type LastScan,
   type Member,
   type Page,
   type User,
@@ -15,10 +16,11 @@ import type { Queries } from '../../database/database';
 import type { BinRow, GuideRow, HouseholdRow, UserRow } from '../../database/tables';
 import type { HouseholdBadge } from '../../models/badges';
 import type { CodeWithDisposal } from '../../models/codes';
+import { bagWeeksOf } from '../../models/disposals';
 import { membersOf } from '../../models/users';
-import { binStatusAt } from '../../rules/binStatus';
+import { binStatusAt, fullCategoriesOf } from '../../rules/binStatus';
 import { splitCategories } from '../../rules/categoryList';
-import { liveStreakWeeks } from '../../rules/streak';
+import { isMisdated, liveStreakWeeks, replayStreak } from '../../rules/streak';
 import { isoTime, isoTimeOrNull } from '../../rules/time';
 import { weekOf } from '../../rules/weeks';
 
@@ -34,6 +36,8 @@ export function userView(user: UserRow, household: HouseholdRow | undefined): Us
 
 export async function householdView({ clock, settings }: Context, db: Queries, row: HouseholdRow): Promise<Household> {
   const members = await membersOf(db, { householdId: row.id });
+  const thisWeek = weekOf(clock(), settings.cityTimeZone);
+  const streak = isMisdated(row, thisWeek) ? replayStreak(await bagWeeksOf(db, row.id), thisWeek).streak : row;
   return {
     id: row.id,
     name: row.name,
@@ -41,15 +45,21 @@ export async function householdView({ clock, settings }: Context, db: Queries, r
     ownerId: row.ownerId,
     points: row.points,
     lifetimePoints: row.lifetimePoints,
-    currentStreakWeeks: liveStreakWeeks(row, weekOf(clock(), settings.cityTimeZone)),
+    currentStreakWeeks: liveStreakWeeks(streak, thisWeek),
     bestStreakWeeks: row.bestStreakWeeks,
-    lastActiveWeek: row.lastActiveWeek,
+    lastActiveWeek: streak.lastActiveWeek,
     createdAt: isoTime(row.createdAt),
     members: members.map(({ id, displayName }) => ({ id, displayName, role: roleOf(id, row) })),
   };
 }
 
 export const badgeView = ({ id, name, rule, icon }: HouseholdBadge): Badge => ({ id, name, rule, icon });
+
+function lastScanView(row: CodeWithDisposal): LastScan | null {
+  if (row.lastScan !== null) return JSON.parse(row.lastScan) as LastScan;
+  if (row.verifiedAt === null || row.status !== 'used') return null;
+  return { kind: 'disposal', result: 'ok', binId: row.binId, binName: row.binName, at: isoTime(row.verifiedAt) };
+}
 
 export function codeView(row: CodeWithDisposal, badges: HouseholdBadge[], now: number): DisposalCode {
   const code: DisposalCode = {
@@ -63,6 +73,7 @@ export function codeView(row: CodeWithDisposal, badges: HouseholdBadge[], now: n
     expiresAt: isoTime(row.expiresAt),
     usedAt: isoTimeOrNull(row.verifiedAt),
     binId: row.binId,
+    lastScan: lastScanView(row),
   };
   if (row.verifiedAt !== null) {
     code.receipt = {
@@ -89,6 +100,7 @@ export function binView(row: BinRow, now: number): Bin {
     lat,
     lon,
     categories: splitCategories(row.categories),
+    fullCategories: fullCategoriesOf(row),
     status: binStatusAt(row, now),
     updatedAt: isoTime(row.updatedAt),
   };

@@ -21,9 +21,6 @@ export function addBinRecords(tx: Queries, bins: CityRecord<BinFields>[], now: n
     sortOrder,
     ...fields,
     categories: joinCategories(fields.categories),
-    keyHash: null,
-    lastSeenAt: null,
-    retiredAt: null,
     updatedAt: now,
   }));
   return addBins(tx, rows);

@@ -1,0 +1,31 @@
+import * as z from 'zod';
+
+import { categories, type Category, categorySchema } from './fields';
+import type { Bin } from './records';
+
+/** From this many per cent, a category is full. */
+export const fullFromPercent = 90;
+
+const percentSchema = z.number().min(0).max(100);
+
+export const fillSchema = z.partialRecord(categorySchema, percentSchema);
+export type Fill = z.infer<typeof fillSchema>;
+
+/** A faulty sensor must not silence its bin, so a reading that makes no sense is left out. */
+function soundReadings(given: unknown): Fill | undefined {
+  const readings = z.record(z.string(), z.unknown()).safeParse(given).data;
+  if (!readings) return undefined;
+  const sound = categories.filter((category) => percentSchema.safeParse(readings[category]).success);
+  if (sound.length === 0 && Object.keys(readings).length > 0) return undefined;
+  return Object.fromEntries(sound.map((category) => [category, readings[category]]));
+}
+
+export const reportedFillSchema = z
+  .preprocess(soundReadings, fillSchema.optional())
+  .optional()
+  .describe('Per cent by category. Without it, the last one holds.');
+
+/** Whether a bag of this category can go in now, by what the bin last reported. */
+export function takesNow(bin: Pick<Bin, 'status' | 'categories' | 'fullCategories'>, category: Category): boolean {
+  return bin.status === 'online' && bin.categories.includes(category) && !bin.fullCategories.includes(category);
+}

@@ -1,0 +1,3 @@
+import { type Migration, runStatements } from './statements';
+
+export const addCorrections: Migration = (db) => runStatements(db, ``);

@@ -1,0 +1,3 @@
+import { type Migration, runStatements } from './statements';
+
+export const addGuideGrowth: Migration = (db) => runStatements(db, ``);

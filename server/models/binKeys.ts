@@ -1,0 +1,43 @@
+import type { Queries } from '../database/database';
+import { preparedOne } from '../database/prepared';
+import type { BinRow } from '../database/tables';
+import { insertRows, patchRows } from './batches';
+import { reviseBinList } from './bins';
+
+export type KeyHolder = Pick<BinRow, 'id' | 'name' | 'address' | 'keyHash'>;
+
+/** Those of these bins that are in service, locked until the transaction ends. */
+export function lockBins(tx: Queries, ids: string[]): Promise<KeyHolder[]> {
+  return tx
+    .updateTable('bins')
+    .set((eb) => ({ keyHash: eb.ref('keyHash') }))
+    .where('id', 'in', ids)
+    .where('retiredAt', 'is', null)
+    .returning(['id', 'name', 'address', 'keyHash'])
+    .execute();
+}
+
+export async function keylessBinIds(db: Queries): Promise<string[]> {
+  const keyless = db.selectFrom('bins').select('id').where('retiredAt', 'is', null).where('keyHash', 'is', null);
+  return (await keyless.orderBy('sortOrder').execute()).map(({ id }) => id);
+}
+
+/** The old keys are remembered, to tell whose they were when one is tried. */
+export async function saveBinKeys(tx: Queries, bins: (KeyHolder & { newKeyHash: string })[]): Promise<void> {
+  const replaced = bins.flatMap(({ id, keyHash }) => (keyHash === null ? [] : [{ keyHash, binId: id }]));
+  await insertRows(tx, 'replaced_bin_keys', replaced);
+  await patchRows(
+    tx,
+    'bins',
+    bins.map(({ id, newKeyHash }) => ({ id, keyHash: newKeyHash })),
+  );
+  if (replaced.length < bins.length) await reviseBinList(tx);
+}
+
+export const findBinByReplacedKey = preparedOne((db, { keyHash }: { keyHash: string }) =>
+  db
+    .selectFrom('replaced_bin_keys')
+    .innerJoin('bins', 'bins.id', 'binId')
+    .select(['id', 'keyRefusedAt'])
+    .where('replaced_bin_keys.keyHash', '=', keyHash),
+);
