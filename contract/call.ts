@@ -26,12 +26,19 @@ export interface Call {
   download?: readonly string[];
   /** The errors that are particular to this call. */
   errors?: readonly ErrorWord[];
+  /** The refusals that this write meets when it is repeated, and that mean it has been done. */
+  doneIf?: readonly ErrorWord[];
 }
 
 type PathNames<Path> = Path extends `${string}{${infer Name}}${infer Rest}` ? Name | PathNames<Rest> : never;
 type IfAny<Names, Then> = [Names] extends [never] ? unknown : Then;
 type Params<C extends Call> = IfAny<PathNames<C['path']>, { params: Record<PathNames<C['path']>, string> }>;
-type Keyed<C extends Call> = C extends { idempotent: true } ? { idempotencyKey?: string } : unknown;
+interface RepeatHeaders {
+  idempotencyKey?: string;
+  /** Asks what came of an earlier request with this key, and does nothing new: the answer is its reply, or `not_done`. */
+  replayOnly?: boolean;
+}
+type Keyed<C extends Call> = C extends { idempotent: true } ? RepeatHeaders : unknown;
 
 /** What a caller gives. */
 export type CallRequest<C extends Call> = Params<C> &
@@ -61,18 +68,20 @@ export interface HttpRequest {
 
 /** A call as HTTP, in the shape that axios takes. */
 export function httpRequestOf<C extends Call>(call: C, request: CallRequest<C>): HttpRequest {
-  const { params, query, body, idempotencyKey } = request as {
+  const { params, query, body, idempotencyKey, replayOnly } = request as RepeatHeaders & {
     params?: Record<string, string>;
     query?: Record<string, unknown>;
     body?: unknown;
-    idempotencyKey?: string;
   };
   return {
     method: call.method,
     url: call.path.replace(pathParameter, (_match, name: string) => encodeURIComponent(params?.[name] ?? '')),
     params: query,
     data: body,
-    headers: idempotencyKey === undefined ? {} : { 'Idempotency-Key': idempotencyKey },
+    headers: {
+      ...(idempotencyKey !== undefined && { 'Idempotency-Key': idempotencyKey }),
+      ...(replayOnly && { 'Idempotency-Replay': 'only' }),
+    },
   };
 }
 

@@ -5,6 +5,7 @@ import { byLanguage, languages } from './languages';
 import { quizRules } from './learning';
 import { binStatusSchema } from './records';
 import { inLanguage, type Translated } from './translations';
+import { cleanText } from './typedText';
 
 // What an operator may enter, in a form or in an imported file.
 
@@ -44,12 +45,18 @@ function wholeNumber(least: number, most: number): z.ZodNumber {
   return z.int({ error, abort: true }).min(least, error).max(most, error);
 }
 
-export const partnerFieldsSchema = z.object({ name: typedLine(1, 100), category: typedLine(0, 100) });
+export const partnerFieldsSchema = z.object({
+  name: typedLine(1, 100),
+  category: typedLine(0, 100),
+  address: typedLine(0, 200).optional().describe('Where people take a voucher. If left out, it stays as it is.'),
+});
 export type PartnerFields = z.infer<typeof partnerFieldsSchema>;
+
+export const rewardTitleSchema = typedLine(1, 200);
 
 export const rewardFieldsSchema = z.object({
   partnerId: idSchema,
-  title: typedLine(1, 200),
+  title: translated(typedLine(0, 200)),
   cost: wholeNumber(1, 1_000_000),
   stock: wholeNumber(0, 1_000_000_000),
   validDays: wholeNumber(1, 3650),
@@ -71,8 +78,7 @@ function translated(text: z.ZodString, mayBeEmpty = false): z.ZodType<Translated
 const shortText = (longest: number): z.ZodString =>
   z
     .string()
-    .trim()
-    .normalize()
+    .overwrite(cleanText)
     .regex(/^[\P{Cc}\t\r\n]*$/u, 'must not hold control characters')
     .max(longest, `must have at most ${longest} characters`);
 

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { languages } from './languages';
+import { cleanCode, cleanText, codeInInvitation } from './typedText';
 
 export const categories = ['plastic', 'paper', 'glass', 'metal'] as const;
 export const categorySchema = z.enum(categories);
@@ -17,8 +18,7 @@ export const timeSchema = z.iso.datetime();
 export function typedLine(shortest: number, longest: number): z.ZodString {
   return z
     .string()
-    .trim()
-    .normalize()
+    .overwrite(cleanText)
     .regex(/^\P{Cc}*$/u, 'must not hold control characters')
     .refine((text) => {
       const { length } = [...text];
@@ -34,10 +34,13 @@ export const householdNameSchema = typedLine(2, 40);
 export const displayNameSchema = typedLine(1, 64);
 
 /** A passcode, household code or voucher code, however it was typed or pasted. */
-export const typedCodeSchema = z
+export const typedCodeSchema = z.string().max(100).overwrite(cleanCode).min(1, 'must not be empty');
+
+/** A household code, by itself or in a whole invitation. */
+export const joinCodeSchema = z
   .string()
-  .max(100)
-  .overwrite((text) => text.replace(/[\s\p{Pd}\p{C}]/gu, '').toUpperCase())
+  .max(1000)
+  .overwrite((text) => cleanCode(codeInInvitation(text)))
   .min(1, 'must not be empty');
 
 // An AIM prefix such as "]Q1", as it arrives through a US, local or German keyboard layout.

@@ -17,3 +17,4 @@ export * from './records';
 export * from './rewards';
 export * from './tokens';
 export * from './translations';
+export * from './typedText';

@@ -22,7 +22,11 @@ export const episodeSchema = z
 export type Episode = z.infer<typeof episodeSchema>;
 
 export const quizSchema = z
-  .object({ id: z.string(), questions: z.array(z.object({ prompt: z.string(), options: z.array(z.string()) })) })
+  .object({
+    id: z.string(),
+    version: z.string().optional().describe('Changes with any question, option or answer.'),
+    questions: z.array(z.object({ prompt: z.string(), options: z.array(z.string()) })),
+  })
   .meta({ id: 'Quiz' });
 export type Quiz = z.infer<typeof quizSchema>;
 
@@ -36,7 +40,7 @@ export const quizAttemptSchema = z
     passed: z.boolean(),
     pointsAwarded: z.int(),
     at: timeSchema,
-    correctIndexes: z.array(z.int()),
+    correctIndexes: z.array(z.int()).describe('Empty in a repeated answer, if the quiz has changed since.'),
   })
   .meta({ id: 'QuizAttempt' });
 export type QuizAttempt = z.infer<typeof quizAttemptSchema>;

@@ -37,7 +37,14 @@ export const householdSchema = z
   .meta({ id: 'Household' });
 export type Household = z.infer<typeof householdSchema>;
 
-export const accountSchema = z.object({ user: userSchema, household: householdSchema.nullable() });
+const departureSchema = z.enum(['left', 'removed', 'deleted']);
+export type Departure = z.infer<typeof departureSchema>;
+
+export const accountSchema = z.object({
+  user: userSchema,
+  household: householdSchema.nullable(),
+  departure: departureSchema.optional().describe('How the user lost their last household, while they have no other.'),
+});
 export type Account = z.infer<typeof accountSchema>;
 
 const badgeSchema = z
@@ -127,9 +134,16 @@ export const pointEntrySchema = z
     reason: orUnknown(pointReasonSchema),
     refId: z.string().describe('The used code, the quiz attempt, the ISO week or the voucher.'),
     at: timeSchema,
+    category: categorySchema.optional().describe('Of the bag.'),
+    binName: z.string().optional(),
+    reward: z.string().optional().describe('Its title, in the language of Accept-Language.'),
+    episode: z.string().optional().describe("The title of the quiz's episode, in that language too."),
   })
   .meta({ id: 'PointEntry' });
 export type PointEntry = z.infer<typeof pointEntrySchema>;
+
+export const ledgerSideSchema = z.enum(['earned', 'spent']).describe('Purchases are spent, and all else is earned.');
+export type LedgerSide = z.infer<typeof ledgerSideSchema>;
 
 export const bandSchema = z.enum(['getting_started', 'on_par', 'leading']);
 export type Band = z.infer<typeof bandSchema>;

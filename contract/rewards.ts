@@ -8,11 +8,13 @@ export const rewardSchema = z
     id: z.string(),
     partnerId: z.string(),
     partner: z.string().describe("The partner's name."),
-    title: z.string(),
+    partnerAddress: z.string().default('').describe('Where to take a voucher. Empty if the city has given none.'),
+    title: z.string().describe('In the language of Accept-Language.'),
     cost: z.int(),
     stock: z.int(),
     validDays: z.int(),
     active: z.boolean(),
+    version: z.string().optional().describe('Changes with the partner, title, cost or days.'),
   })
   .meta({ id: 'Reward' });
 export type Reward = z.infer<typeof rewardSchema>;
@@ -33,7 +35,7 @@ export const voucherSchema = z
     issuedAt: timeSchema,
     expiresAt: timeSchema,
     usedAt: timeSchema.nullable(),
-    ...rewardSchema.pick({ title: true, partner: true, cost: true }).shape,
+    ...rewardSchema.pick({ title: true, partner: true, partnerAddress: true, cost: true }).shape,
   })
   .meta({ id: 'Voucher', description: 'It keeps the title, partner and cost that it was bought at.' });
 export type Voucher = z.infer<typeof voucherSchema>;

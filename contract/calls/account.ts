@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { Call } from '../call';
-import { displayNameSchema, emailSchema, typedCodeSchema } from '../fields';
+import { displayNameSchema, emailSchema, idSchema, typedCodeSchema } from '../fields';
 import { accountSchema, userSchema } from '../records';
 
 export const accountCalls = {
@@ -30,6 +30,7 @@ export const accountCalls = {
     path: '/auth/sign-out',
     access: 'user',
     status: 204,
+    doneIf: ['unauthorized'],
   },
   readAccount: {
     summary: 'The user and their household',
@@ -53,8 +54,12 @@ export const accountCalls = {
     method: 'delete',
     path: '/account',
     access: 'user',
-    query: z.object({ deleteHousehold: z.stringbool().default(false) }),
+    query: z.object({
+      deleteHousehold: z.stringbool().default(false),
+      heir: idSchema.optional().describe('The member who takes the household over, in the same transaction.'),
+    }),
     status: 204,
-    errors: ['owner_has_members'],
+    errors: ['owner_has_members', 'heir_left'],
+    doneIf: ['unauthorized'],
   },
 } as const satisfies Record<string, Call>;

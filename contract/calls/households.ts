@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { Call } from '../call';
-import { householdNameSchema, idSchema, typedCodeSchema } from '../fields';
+import { householdNameSchema, idSchema, joinCodeSchema } from '../fields';
 import { householdSchema } from '../records';
 
 export const householdCalls = {
@@ -14,22 +14,25 @@ export const householdCalls = {
     status: 201,
     reply: householdSchema,
     errors: ['already_in_household'],
+    doneIf: ['already_in_household'],
   },
   joinHousehold: {
     summary: 'Join a household by its code',
     method: 'post',
     path: '/households/join',
     access: 'user',
-    body: z.object({ code: typedCodeSchema }),
+    body: z.object({ code: joinCodeSchema }),
     status: 200,
     reply: householdSchema,
     errors: ['not_found', 'household_full', 'already_in_household', 'rate_limited'],
+    doneIf: ['already_in_household'],
   },
   regenerateJoinCode: {
     summary: 'Replace the household code',
     method: 'post',
     path: '/households/{id}/regenerate-code',
     access: 'member',
+    idempotent: true,
     status: 200,
     reply: householdSchema,
     errors: ['owner_only'],
@@ -51,6 +54,7 @@ export const householdCalls = {
     access: 'member',
     status: 204,
     errors: ['owner_only', 'owner_cannot_leave'],
+    doneIf: ['not_found', 'no_household'],
   },
   deleteHousehold: {
     summary: 'Delete the household and its records',
@@ -59,5 +63,6 @@ export const householdCalls = {
     access: 'member',
     status: 204,
     errors: ['owner_only'],
+    doneIf: ['no_household'],
   },
 } as const satisfies Record<string, Call>;

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { type Call, listOf } from '../call';
+import { idSchema } from '../fields';
 import { episodeSchema, quizAttemptSchema, quizRules, quizSchema } from '../learning';
 
 export const learningCalls = {
@@ -32,9 +33,13 @@ export const learningCalls = {
     method: 'post',
     path: '/quizzes/{id}/attempts',
     access: 'member',
-    body: z.object({ answers: z.array(z.int().min(0)).max(quizRules.mostQuestions) }),
+    body: z.object({
+      answers: z.array(z.int().min(0)).max(quizRules.mostQuestions),
+      version: idSchema.optional().describe('The version of the quiz that the user saw.'),
+    }),
     idempotent: true,
     status: 201,
     reply: quizAttemptSchema,
+    errors: ['quiz_changed'],
   },
 } as const satisfies Record<string, Call>;

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { type Call, listOf, pageQuerySchema } from '../call';
 import { orUnknown } from '../newWords';
-import { achievementsSchema, bandSchema, pointEntrySchema } from '../records';
+import { achievementsSchema, bandSchema, ledgerSideSchema, pointEntrySchema } from '../records';
 
 export const progressCalls = {
   listPoints: {
@@ -10,7 +10,7 @@ export const progressCalls = {
     method: 'get',
     path: '/points',
     access: 'member',
-    query: pageQuerySchema,
+    query: pageQuerySchema.extend({ side: ledgerSideSchema.optional() }),
     status: 200,
     reply: listOf(pointEntrySchema),
   },

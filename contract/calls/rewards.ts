@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
 import { type Call, listOf, pageQuerySchema } from '../call';
-import { rewardSchema, voucherSchema } from '../rewards';
+import { idSchema } from '../fields';
+import { rewardSchema, voucherSchema, voucherStatusSchema } from '../rewards';
 
 export const rewardCalls = {
   listRewards: {
@@ -18,18 +19,26 @@ export const rewardCalls = {
     method: 'post',
     path: '/rewards/{id}/redeem',
     access: 'member',
-    query: z.object({ cost: z.coerce.number().int().optional().describe('The cost that the user agreed to.') }),
+    query: z.object({
+      cost: z.coerce.number().int().optional().describe('The cost that the user agreed to.'),
+      version: idSchema.optional().describe('The version of the reward that the user saw.'),
+    }),
     idempotent: true,
     status: 201,
     reply: voucherSchema,
-    errors: ['out_of_stock', 'cost_changed', 'insufficient_points'],
+    errors: ['out_of_stock', 'cost_changed', 'reward_changed', 'insufficient_points'],
   },
   listVouchers: {
     summary: "The household's vouchers, newest first",
     method: 'get',
     path: '/vouchers',
     access: 'member',
-    query: pageQuerySchema,
+    query: pageQuerySchema.extend({
+      status: z
+        .enum([...voucherStatusSchema.options, 'ended'])
+        .optional()
+        .describe('`ended` is used or expired.'),
+    }),
     status: 200,
     reply: listOf(voucherSchema),
   },

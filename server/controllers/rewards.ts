@@ -1,20 +1,24 @@
-import { type Voucher, voucherStatusAt } from '@recycling/contract';
+import { inLanguage, type Language, type Voucher, voucherStatusAt } from '@recycling/contract';
 
-import type { VoucherRow } from '../database/tables';
 import { postEntry } from '../models/pointEntries';
-import { findOffer, pageOfOffers, takeFromStock } from '../models/rewards';
-import { addVoucher, pageOfVouchers, storedVoucher } from '../models/vouchers';
+import { findOffer, type OfferedReward, pageOfOffers, takeFromStock } from '../models/rewards';
+import { type AddressedVoucher, addVoucher, pageOfVouchers, storedVoucher } from '../models/vouchers';
 import { found, Refusal } from '../refusal';
 import { dayMs, isoTime, isoTimeOrNull } from '../rules/time';
-import { newId } from '../secrets';
+import { titleOf } from '../rules/titles';
+import { digest, newId } from '../secrets';
 import type { Controller } from './shared/controller';
 import { createOnce } from './shared/idempotency';
 import { pointsChanged, writeAsMember } from './shared/membership';
 import { pageView } from './shared/views';
 import { unusedVoucherCode } from './shared/voucherCodes';
 
-function voucherView(row: VoucherRow, now: number): Voucher {
-  const { id, rewardId, householdId, redeemedBy, code, title, partner, cost } = row;
+/** Stands for all that a buyer agrees to. The stock is no part of that. */
+const versionOf = ({ partnerId, title, titles, cost, validDays }: OfferedReward): string =>
+  digest(JSON.stringify([partnerId, title, titles, cost, validDays])).slice(0, 12);
+
+function voucherView(row: AddressedVoucher, now: number, language: Language): Voucher {
+  const { id, rewardId, householdId, redeemedBy, code, partner, partnerAddress = '', cost } = row;
   return {
     id,
     rewardId,
@@ -25,16 +29,19 @@ function voucherView(row: VoucherRow, now: number): Voucher {
     issuedAt: isoTime(row.issuedAt),
     expiresAt: isoTime(row.expiresAt),
     usedAt: isoTimeOrNull(row.usedAt),
-    title,
+    title: inLanguage(titleOf(row), language),
     partner,
+    partnerAddress,
     cost,
   };
 }
 
-export const listRewards: Controller<'listRewards'> = async ({ database }, { query }) =>
+export const listRewards: Controller<'listRewards'> = async ({ database }, { query, language }) =>
   pageView(await pageOfOffers(database.read, query), (row) => {
-    const { id, partnerId, partner, title, cost, stock, validDays, retiredAt } = row;
-    return { id, partnerId, partner, title, cost, stock, validDays, active: retiredAt === null };
+    const { id, partnerId, partner, partnerAddress = '', cost, stock, validDays, retiredAt } = row;
+    const title = inLanguage(titleOf(row), language);
+    const active = retiredAt === null;
+    return { id, partnerId, partner, partnerAddress, title, cost, stock, validDays, active, version: versionOf(row) };
   });
 
 export const redeemReward: Controller<'redeemReward'> = (context, request) =>
@@ -45,9 +52,13 @@ export const redeemReward: Controller<'redeemReward'> = (context, request) =>
     const voucherId = await createOnce(tx, request, `reward ${rewardId}`, now, async () => {
       // Taken first, so that the terms below are read under the reward's lock. A refusal puts it back.
       const wasInStock = await takeFromStock(tx, rewardId);
-      const { partnerId, partner, title, cost, validDays } = found(await findOffer(tx, rewardId), 'reward');
+      const offer = found(await findOffer(tx, rewardId), 'reward');
+      const { partnerId, partner, title, titles, cost, validDays } = offer;
       if (!wasInStock) throw new Refusal('out_of_stock', 'Out of stock');
       if (cost !== (request.query.cost ?? cost)) throw new Refusal('cost_changed', `This now costs ${cost} points.`);
+      if (request.query.version && request.query.version !== versionOf(offer)) {
+        throw new Refusal('reward_changed', 'This reward has changed. Read it again.');
+      }
       if (points < cost)
         throw new Refusal('insufficient_points', `This costs ${cost} points, and the household has ${points}.`);
 
@@ -60,6 +71,7 @@ export const redeemReward: Controller<'redeemReward'> = (context, request) =>
         redeemedBy: request.caller.user.id,
         code: await unusedVoucherCode(tx),
         title,
+        titles,
         partner,
         cost,
         issuedAt: now,
@@ -70,8 +82,11 @@ export const redeemReward: Controller<'redeemReward'> = (context, request) =>
       announce(pointsChanged(householdId, balance));
       return id;
     });
-    return voucherView(await storedVoucher(tx, voucherId), now);
+    return voucherView(await storedVoucher(tx, voucherId), now, request.language);
   });
 
-export const listVouchers: Controller<'listVouchers'> = async ({ database, clock }, { caller, query }) =>
-  pageView(await pageOfVouchers(database.read, caller.householdId, query), (row) => voucherView(row, clock()));
+export const listVouchers: Controller<'listVouchers'> = async ({ database, clock }, request) => {
+  const now = clock();
+  const page = await pageOfVouchers(database.read, request.caller.householdId, request.query, now);
+  return pageView(page, (row) => voucherView(row, now, request.language));
+};

@@ -1,4 +1,12 @@
-import type { BinStatus, Category, CodeStatus, Language, PointReason, ScanResult } from '@recycling/contract';
+import type {
+  BinStatus,
+  Category,
+  CodeStatus,
+  Departure,
+  Language,
+  PointReason,
+  ScanResult,
+} from '@recycling/contract';
 
 // Times are milliseconds since 1970, and lists are text: the types that SQLite and PostgreSQL both return unchanged.
 
@@ -7,6 +15,8 @@ export interface UserRow {
   email: string;
   displayName: string;
   householdId: string | null;
+  /** Why `householdId` became null. */
+  departure?: Departure | null;
   createdAt: number;
 }
 
@@ -159,6 +169,8 @@ export interface RewardRow {
   id: string;
   partnerId: string;
   title: string;
+  /** See `rules/titles.ts`. */
+  titles?: string | null;
   cost: number;
   stock: number;
   validDays: number;
@@ -175,6 +187,7 @@ export interface VoucherRow {
   code: string;
   /** As it was at the purchase, like `partner` and `cost`. */
   title: string;
+  titles?: string | null;
   partner: string;
   cost: number;
   issuedAt: number;
@@ -202,7 +215,7 @@ export interface Tables {
   episodes: EpisodeRow;
   episode_views: { userId: string; episodeId: string; completedAt: number };
   quiz_attempts: QuizAttemptRow;
-  partners: { id: string; name: string; category: string; retiredAt: number | null };
+  partners: { id: string; name: string; category: string; address?: string; retiredAt: number | null };
   rewards: RewardRow;
   vouchers: VoucherRow;
   operators: { email: string };

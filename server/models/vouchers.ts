@@ -1,27 +1,47 @@
-import type { Page, PageQuery } from '@recycling/contract';
+import type { CallInput, calls, Page } from '@recycling/contract';
+import type { SelectQueryBuilder } from 'kysely';
 
 import type { Queries } from '../database/database';
 import { prepared, preparedOne } from '../database/prepared';
-import type { VoucherRow } from '../database/tables';
+import type { Tables, VoucherRow } from '../database/tables';
 import { readPage } from './paging';
 
 export const addVoucher = prepared((db, voucher: VoucherRow) => db.insertInto('vouchers').values(voucher));
 
-export function storedVoucher(db: Queries, id: string): Promise<VoucherRow> {
-  return db.selectFrom('vouchers').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+/** The address is today's, since a shop may move. */
+export type AddressedVoucher = VoucherRow & { partnerAddress?: string };
+
+function withAddress(db: Queries): SelectQueryBuilder<Tables, 'vouchers' | 'partners', AddressedVoucher> {
+  return db
+    .selectFrom('vouchers')
+    .innerJoin('partners', 'partners.id', 'vouchers.partnerId')
+    .selectAll('vouchers')
+    .select('partners.address as partnerAddress');
+}
+
+export function storedVoucher(db: Queries, id: string): Promise<AddressedVoucher> {
+  return withAddress(db).where('vouchers.id', '=', id).executeTakeFirstOrThrow();
 }
 
 export const findVoucherByCode = preparedOne((db, { code }: { code: string }) =>
   db.selectFrom('vouchers').selectAll().where('code', '=', code),
 );
 
-export function pageOfVouchers(db: Queries, householdId: string, page: PageQuery): Promise<Page<VoucherRow>> {
-  return readPage(
-    db.selectFrom('vouchers').selectAll().where('householdId', '=', householdId),
-    'vouchers',
-    'issuedAt',
-    page,
-  );
+export function pageOfVouchers(
+  db: Queries,
+  householdId: string,
+  { status, ...page }: CallInput<typeof calls.listVouchers>['query'],
+  now: number,
+): Promise<Page<AddressedVoucher>> {
+  const all = withAddress(db).where('householdId', '=', householdId);
+  const unused = all.where('usedAt', 'is', null);
+  const byStatus = {
+    issued: unused.where('expiresAt', '>=', now),
+    expired: unused.where('expiresAt', '<', now),
+    used: all.where('usedAt', 'is not', null),
+    ended: all.where((eb) => eb('usedAt', 'is not', null).or('expiresAt', '<', now)),
+  };
+  return readPage(status ? byStatus[status] : all, 'vouchers', 'issuedAt', page);
 }
 
 export function unusedVouchersOf(db: Queries, householdId: string): Promise<{ id: string }[]> {

@@ -2,6 +2,7 @@ import { allPartners, allRewards, changePartnerFields, findRecord } from '../../
 import { addMissingPartners, addRewards, shiftRewards } from '../../models/admin/rewards';
 import { allPartnerAddresses, savePartnerAddresses } from '../../models/admin/staff';
 import { found } from '../../refusal';
+import { titleColumns, titleOf } from '../../rules/titles';
 import { newId } from '../../secrets';
 import type { AdminController } from '../shared/controller';
 import { wholeList } from '../shared/views';
@@ -13,8 +14,8 @@ export const listPartners: AdminController<'listPartners'> = async ({ database: 
     emails.set(partnerId, [...(emails.get(partnerId) ?? []), email]);
   }
   return wholeList(
-    (await allPartners(read)).map(({ id, name, category, retiredAt }) => {
-      return { id, name, category, emails: emails.get(id) ?? [], retired: retiredAt !== null };
+    (await allPartners(read)).map(({ id, name, category, address, retiredAt }) => {
+      return { id, name, category, address, emails: emails.get(id) ?? [], retired: retiredAt !== null };
     }),
   );
 };
@@ -40,6 +41,7 @@ export const listAllRewards: AdminController<'listAllRewards'> = async ({ databa
   wholeList(
     (await allRewards(database.read)).map(({ retiredAt, partnerRetiredAt, createdAt, ...terms }) => ({
       ...terms,
+      titles: titleOf(terms),
       retired: retiredAt !== null,
       partnerRetired: partnerRetiredAt !== null,
     })),
@@ -49,7 +51,7 @@ export const addReward: AdminController<'addReward'> = ({ database, clock }, { b
   database.write(async (tx) => {
     const id = newId();
     found(await findRecord(tx, 'partners', body.partnerId), 'partner');
-    await addRewards(tx, [{ id, ...body, retiredAt: null, createdAt: clock() }]);
+    await addRewards(tx, [{ id, ...body, ...titleColumns(body.title), retiredAt: null, createdAt: clock() }]);
     return { id };
   });
 
@@ -59,7 +61,7 @@ export const changeReward: AdminController<'changeReward'> = ({ database }, { pa
     const { id } = found(await findRecord(tx, 'rewards', params.id), 'reward');
     found(await findRecord(tx, 'partners', terms.partnerId), 'partner');
     // By the difference, so that what was redeemed while the form was open stays gone.
-    await shiftRewards(tx, [{ id, ...terms, stock: stock - stockShown }]);
+    await shiftRewards(tx, [{ id, ...terms, ...titleColumns(terms.title), stock: stock - stockShown }]);
   });
 
 export const retireReward: AdminController<'retireReward'> = retiring('rewards');

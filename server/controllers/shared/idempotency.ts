@@ -1,5 +1,6 @@
 import type { Queries } from '../../database/database';
 import { addIdempotencyKey, findIdempotencyKey } from '../../models/idempotencyKeys';
+import { Refusal } from '../../refusal';
 import { digest } from '../../secrets';
 import type { Callers } from './callers';
 
@@ -9,7 +10,7 @@ import type { Callers } from './callers';
  */
 export async function createOnce(
   tx: Queries,
-  { caller, idempotencyKey }: { caller: Callers['member']; idempotencyKey?: string },
+  { caller, idempotencyKey, replayOnly }: { caller: Callers['member']; idempotencyKey?: string; replayOnly?: boolean },
   purpose: string,
   now: number,
   create: () => Promise<string>,
@@ -20,6 +21,7 @@ export async function createOnce(
   const keyHash = digest(householdId, user.id, purpose, idempotencyKey);
   const earlier = await findIdempotencyKey(tx, { keyHash });
   if (earlier) return earlier.recordId;
+  if (replayOnly) throw new Refusal('not_done', 'No request with this key has succeeded.');
 
   const recordId = await create();
   await addIdempotencyKey(tx, { keyHash, householdId, recordId, createdAt: now });

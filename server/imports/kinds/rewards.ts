@@ -1,8 +1,15 @@
-import { givenIdSchema, type ImportOptions, partnerFieldsSchema, rewardFieldsSchema } from '@recycling/contract';
+import {
+  givenIdSchema,
+  type ImportOptions,
+  partnerFieldsSchema,
+  rewardFieldsSchema,
+  rewardTitleSchema,
+} from '@recycling/contract';
 import * as z from 'zod';
 
 import { addRewards, rewardsAfter, shiftRewards } from '../../models/admin/rewards';
 import { nameKey } from '../../rules/names';
+import { titleColumns } from '../../rules/titles';
 import type { ImportKind } from '../kind';
 import { quoted } from '../limits';
 import { BadRow, checked } from '../tables/cells';
@@ -13,6 +20,7 @@ import { findPartners } from './partners';
 const rowSchema = z.object({
   partner: partnerFieldsSchema.shape.name,
   ...rewardFieldsSchema.omit({ partnerId: true }).shape,
+  title: rewardTitleSchema,
 });
 type Fields = z.infer<typeof rowSchema>;
 
@@ -109,6 +117,7 @@ export function rewardsKind(options: ImportOptions): ImportKind<Fields> {
             id,
             partnerId: partner && partners.idOf(partner),
             ...terms,
+            ...(terms.title && titleColumns(terms.title)),
             stock: stock === undefined || !settledOn ? undefined : stock - settledOn.stock,
           }));
           await shiftRewards(tx, rows);
