@@ -63,6 +63,7 @@ export const deskCalls = {
     ...atDesk,
     summary: 'Mark a voucher used, once',
     path: '/admin/api/desk/uses',
+    idempotent: true,
     errors: ['not_found', 'voucher_used', 'voucher_expired'],
   },
 } as const satisfies Record<string, Call>;

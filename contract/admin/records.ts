@@ -48,8 +48,9 @@ const managedGuideEntrySchema = guideEntrySchema.extend({ id: z.string() });
 export type ManagedGuideEntry = z.infer<typeof managedGuideEntrySchema>;
 
 const listing = { method: 'get', access: 'operator', status: 200 } as const;
-const adding = { method: 'post', access: 'operator', status: 201, reply: z.object({ id: z.string() }) } as const;
-const changing = { method: 'put', access: 'operator', status: 204 } as const;
+const writing = { access: 'operator', idempotent: true } as const;
+const adding = { ...writing, method: 'post', status: 201, reply: z.object({ id: z.string() }) } as const;
+const changing = { ...writing, method: 'put', status: 204 } as const;
 const retiring = { ...changing, body: z.object({ retired: z.boolean() }) } as const;
 const wholeEpisode = { body: episodeFieldsSchema, largestBodyKb: 1024 } as const;
 

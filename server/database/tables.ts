@@ -173,6 +173,8 @@ export interface RewardRow {
   titles?: string | null;
   cost: number;
   stock: number;
+  /** How often staff have changed the stock, which tells their changes from purchases. It starts at 0. */
+  stockShifts?: number;
   validDays: number;
   retiredAt: number | null;
   createdAt: number;
@@ -221,6 +223,8 @@ export interface Tables {
   operators: { email: string };
   partner_addresses: { email: string; partnerId: string };
   staff_sign_ins: { tokenHash: string; email: string; createdAt: number };
+  /** `reply` is sealed with the `Idempotency-Key`, of which only a hash is kept. */
+  staff_writes: { keyHash: string; requestHash: string; reply: Uint8Array | null; createdAt: number };
   /** A picture's id is the hash of its bytes. */
   pictures: { id: string; type: string; bytes: Uint8Array };
   imports: { kind: string; revision: string };

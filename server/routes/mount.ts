@@ -5,6 +5,7 @@ import { type Call, pathParameter } from '@recycling/contract';
 import type { IRouter, Request, Response } from 'express';
 
 import type { Context } from '../context';
+import { oncePerKey } from '../controllers/admin/oncePerKey';
 import type { ControllerOf, Download } from '../controllers/shared/controller';
 import type { Gates } from '../middleware/access';
 import { inputReader } from '../middleware/input';
@@ -74,7 +75,7 @@ export function mountCalls<Calls extends Record<string, Call>>(
   for (const [name, route] of Object.entries(routes as Routes<Record<string, Call>>)) {
     const call = calls[name] as Call;
     const isPlain = typeof route === 'function';
-    const controller = isPlain ? route : route.controller;
+    const controller = isPlain ? oncePerKey(call, route) : route.controller;
     const reply = isPlain ? plainReply(call) : versionedReply(() => route.versionOf(context));
     const readInput = inputReader(call);
 
