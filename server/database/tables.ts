@@ -7,6 +7,7 @@ import type {
   PointReason,
   ScanResult,
 } from '@recycling/contract';
+import type { StaffAction } from '@recycling/contract/admin';
 
 // Times are milliseconds since 1970, and lists are text: the types that SQLite and PostgreSQL both return unchanged.
 
@@ -197,6 +198,20 @@ export interface VoucherRow {
   usedAt: number | null;
 }
 
+export interface StaffActionRow {
+  id: string;
+  at: number;
+  /** The row goes with this household, and with the user whom it concerns. */
+  householdId: string | null;
+  userId: string | null;
+  /** The operator's address. */
+  operator: string;
+  action: StaffAction;
+  note: string;
+  /** A code, voucher or bin. */
+  subjectId: string | null;
+}
+
 export interface Tables {
   users: UserRow;
   sign_ins: { tokenHash: string; userId: string; lastUsedAt: number };
@@ -222,6 +237,9 @@ export interface Tables {
   vouchers: VoucherRow;
   operators: { email: string };
   partner_addresses: { email: string; partnerId: string };
+  staff_actions: StaffActionRow;
+  /** Each folded word of a household's name, beside all of them. */
+  household_words: { word: string; householdId: string; words: string };
   staff_sign_ins: { tokenHash: string; email: string; createdAt: number };
   /** `reply` is sealed with the `Idempotency-Key`, of which only a hash is kept. */
   staff_writes: { keyHash: string; requestHash: string; reply: Uint8Array | null; createdAt: number };

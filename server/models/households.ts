@@ -3,6 +3,8 @@ import type { Expression, UpdateQueryBuilder } from 'kysely';
 import type { Queries } from '../database/database';
 import { prepared, preparedOne } from '../database/prepared';
 import type { HouseholdRow, Tables } from '../database/tables';
+import { wordRowsOf } from '../rules/nameSearch';
+import { insertRows } from './batches';
 import type { Streak } from '../rules/streak';
 
 /**
@@ -40,6 +42,7 @@ export function allHouseholdIds(db: Queries): Promise<{ id: string }[]> {
 
 export async function addHousehold(tx: Queries, household: HouseholdRow): Promise<void> {
   await tx.insertInto('households').values(household).execute();
+  await insertRows(tx, 'household_words', wordRowsOf(household));
 }
 
 export function changeHousehold(

@@ -11,6 +11,7 @@ import * as pictures from '../controllers/admin/pictures';
 import * as rewards from '../controllers/admin/rewards';
 import { searchScans } from '../controllers/admin/scanLog';
 import * as staff from '../controllers/admin/staff';
+import { listStaffActions } from '../controllers/admin/staffLog';
 import type { Routes } from './mount';
 
 export const adminRoutes: Routes<typeof adminCalls> = {
@@ -19,6 +20,7 @@ export const adminRoutes: Routes<typeof adminCalls> = {
   ...staff,
   ...dashboard,
   searchScans,
+  listStaffActions,
   ...bins,
   ...rewards,
   ...episodes,

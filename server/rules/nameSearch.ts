@@ -1,0 +1,17 @@
+import { foldText } from '@recycling/contract';
+
+/** The words by which a household's name is found, whatever their case, diacritics or script. */
+export function wordsOfName(name: string): string[] {
+  // A name of signs alone, such as emoji, is its own word.
+  return [...new Set((foldText(name) || name.trim()).split(/\s+/))];
+}
+
+interface WordRow {
+  word: string;
+  householdId: string;
+  words: string;
+}
+
+export function wordRowsOf({ id, name }: { id: string; name: string }): WordRow[] {
+  return wordsOfName(name).map((word, _index, words) => ({ word, householdId: id, words: words.join(' ') }));
+}
