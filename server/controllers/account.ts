@@ -1,6 +1,6 @@
 import type { Queries } from '../database/database';
 import type { HouseholdRow, UserRow } from '../database/tables';
-import { findHousehold, lockHousehold } from '../models/households';
+import { changeHousehold, findHousehold, lockHousehold } from '../models/households';
 import { erasePasscodes } from '../models/passcodes';
 import { eraseOrphanedAttempts } from '../models/quizAttempts';
 import { addSignIn, endSignIn } from '../models/signIns';
@@ -8,7 +8,7 @@ import { changeUser, eraseUser, findOrAddUser, membersOf } from '../models/users
 import { Refusal } from '../refusal';
 import { digest, newId, randomSecret } from '../secrets';
 import type { Controller } from './shared/controller';
-import { dissolveHousehold, householdChanged, writeAsUser } from './shared/membership';
+import { dissolveHousehold, householdChanged, requireMember, writeAsUser } from './shared/membership';
 import { withPasscode } from './passcodes';
 import { householdView, userView } from './shared/views';
 
@@ -38,6 +38,7 @@ export const readAccount: Controller<'readAccount'> = async (context, { caller: 
   return {
     user: userView(user, household),
     household: household ? await householdView(context, read, household) : null,
+    departure: user.departure ?? undefined,
   };
 };
 
@@ -52,7 +53,14 @@ export const deleteAccount: Controller<'deleteAccount'> = (context, { caller, qu
   writeAsUser(context, caller, async (tx, user, announce) => {
     announce({ kind: 'signedOut', userId: user.id });
     const household = user.householdId === null ? undefined : await lockHousehold(tx, { id: user.householdId });
-    if (household?.ownerId === user.id) {
+    if (query.heir !== undefined && (query.deleteHousehold || query.heir === user.id)) {
+      throw new Refusal('bad_request', 'heir: must be another member, of a household that is not deleted');
+    }
+    if (household?.ownerId === user.id && query.heir !== undefined) {
+      await requireMember(tx, household.id, query.heir);
+      await changeHousehold(tx, household.id, { ownerId: query.heir });
+    }
+    if (household?.ownerId === user.id && query.heir === undefined) {
       const members = await membersOf(tx, { householdId: household.id });
       if (members.length > 1 && !query.deleteHousehold) {
         throw new Refusal('owner_has_members', 'Hand the household over first, or delete it for everyone.');

@@ -5,14 +5,15 @@ import type { Announce, Queries } from '../database/database';
 import type { HouseholdRow, UserRow } from '../database/tables';
 import { addHousehold, changeHousehold, findJoinCode, lockHousehold } from '../models/households';
 import { changeUser, membersOf } from '../models/users';
-import { found, Refusal } from '../refusal';
+import { Refusal } from '../refusal';
 import { wrongJoinCodeAllowances } from '../rules/allowances';
 import { freshStanding } from '../rules/newHousehold';
 import { newId, randomReadableCode } from '../secrets';
 import { refundAllowances, spendAllowances } from './shared/allowances';
 import type { Callers } from './shared/callers';
 import type { Controller } from './shared/controller';
-import { dissolveHousehold, householdChanged, writeAsMember, writeAsUser } from './shared/membership';
+import { createOnce } from './shared/idempotency';
+import { dissolveHousehold, householdChanged, requireMember, writeAsMember, writeAsUser } from './shared/membership';
 import { householdView } from './shared/views';
 import { replaceVoucherCodes } from './shared/voucherCodes';
 
@@ -29,16 +30,8 @@ function requireOwner(household: HouseholdRow, caller: Callers['member']): void 
   if (household.ownerId !== caller.user.id) throw new Refusal('owner_only', "Only the household's owner may do this.");
 }
 
-async function requireMember(tx: Queries, householdId: string, userId: string): Promise<void> {
-  const members = await membersOf(tx, { householdId });
-  found(
-    members.find(({ id }) => id === userId),
-    'member',
-  );
-}
-
 async function moveUser(tx: Queries, userId: string, householdId: string | null, announce: Announce): Promise<void> {
-  await changeUser(tx, userId, { householdId });
+  await changeUser(tx, userId, { householdId, departure: null });
   announce({ kind: 'membership', userId, householdId });
 }
 
@@ -95,12 +88,19 @@ export const joinHousehold: Controller<'joinHousehold'> = async (context, { call
 export const regenerateJoinCode: Controller<'regenerateJoinCode'> = (context, request) =>
   manage(context, request, async (tx, household, announce) => {
     requireOwner(household, request.caller);
-    announce(householdChanged(household.id));
-    return householdView(context, tx, await changeHousehold(tx, household.id, { joinCode: await unusedJoinCode(tx) }));
+    let changed = household;
+    await createOnce(tx, request, 'household code', context.clock(), async () => {
+      changed = await changeHousehold(tx, household.id, { joinCode: await unusedJoinCode(tx) });
+      announce(householdChanged(household.id));
+      return household.id;
+    });
+    return householdView(context, tx, changed);
   });
 
 export const transferHousehold: Controller<'transferHousehold'> = (context, request) =>
   manage(context, request, async (tx, household, announce) => {
+    // A repeat comes from someone who is no longer the owner, and finds it done.
+    if (household.ownerId === request.body.userId) return householdView(context, tx, household);
     requireOwner(household, request.caller);
     await requireMember(tx, household.id, request.body.userId);
     announce(householdChanged(household.id));
@@ -122,6 +122,7 @@ export const removeMember: Controller<'removeMember'> = (context, request) =>
     // In this order, so that their app hears it and drops the household's data.
     announce(householdChanged(household.id));
     await moveUser(tx, userId, null, announce);
+    await changeUser(tx, userId, { departure: userId === request.caller.user.id ? 'left' : 'removed' });
   });
 
 export const deleteHousehold: Controller<'deleteHousehold'> = (context, request) =>

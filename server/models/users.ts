@@ -33,7 +33,7 @@ export const membersOf = prepared((db, { householdId }: { householdId: string })
 export async function changeUser(
   tx: Queries,
   id: string,
-  change: Partial<Pick<UserRow, 'displayName' | 'householdId'>>,
+  change: Partial<Pick<UserRow, 'displayName' | 'householdId' | 'departure'>>,
 ): Promise<void> {
   await tx.updateTable('users').set(change).where('id', '=', id).execute();
 }

@@ -3,7 +3,8 @@ import type { Announce, HouseholdEvent, Queries } from '../../database/database'
 import type { HouseholdRow, UserRow } from '../../database/tables';
 import { eraseHousehold, lockHousehold } from '../../models/households';
 import { eraseOrphanedAttempts } from '../../models/quizAttempts';
-import { findUser, lockUser, membersOf } from '../../models/users';
+import { changeUser, findUser, lockUser, membersOf } from '../../models/users';
+import { found } from '../../refusal';
 import { type Callers, householdRequired, signInRequired } from './callers';
 
 export function householdChanged(householdId: string): HouseholdEvent {
@@ -41,9 +42,18 @@ export function writeAsMember<Result>(
   });
 }
 
+export async function requireMember(tx: Queries, householdId: string, userId: string): Promise<void> {
+  const members = await membersOf(tx, { householdId });
+  found(
+    members.find(({ id }) => id === userId),
+    'member',
+  );
+}
+
 export async function dissolveHousehold(tx: Queries, householdId: string, announce: Announce): Promise<void> {
   announce(householdChanged(householdId));
   for (const { id } of await membersOf(tx, { householdId })) {
+    await changeUser(tx, id, { departure: 'deleted' });
     announce({ kind: 'membership', userId: id, householdId: null });
   }
   await eraseHousehold(tx, householdId);
