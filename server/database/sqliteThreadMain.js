@@ -1,23 +1,23 @@
 // JavaScript, because Node starts a thread from a file as it stands, in the tests too.
-import { parentPort, workerData } from 'node:worker_threads';
-
 import Sqlite from 'better-sqlite3';
 
-const connection = new Sqlite(workerData.file, { readonly: workerData.readonly, fileMustExist: true });
+/** @type {Sqlite.Database | undefined} */
+let connection;
 
-parentPort?.on('message', (/** @type {{ sql: string, parameters: unknown[] } | null} */ query) => {
-  if (!query) {
-    connection.close();
-    parentPort?.close();
-    return;
-  }
+/** @param {{ file: string, readonly: boolean, sql: string, parameters: unknown[] }} query */
+export default function run({ file, readonly, sql, parameters }) {
   try {
-    const statement = connection.prepare(query.sql);
-    if (!statement.reader) statement.run(query.parameters);
-    parentPort?.postMessage({ rows: statement.reader ? statement.all(query.parameters) : [] });
+    connection ??= new Sqlite(file, { readonly, fileMustExist: true });
+    const statement = connection.prepare(sql);
+    if (!statement.reader) statement.run(parameters);
+    return { rows: statement.reader ? statement.all(parameters) : [] };
   } catch (error) {
     // In parts, because SQLite's error class does not survive the trip.
     const { message, code } = /** @type {{ message: string, code: string }} */ (error);
-    parentPort?.postMessage({ failure: { message, code } });
+    return { message, code };
   }
-});
+}
+
+export function close() {
+  connection?.close();
+}
