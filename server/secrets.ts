@@ -1,17 +1,10 @@
 import { hash, randomBytes, randomInt } from 'node:crypto';
 
 import { type Category, limits, tokenDivisor, tokenRemainders } from '@recycling/contract';
-import { random as pooledRandomBytes } from 'nanoid';
 import { v7 } from 'uuid';
 
-let latestId = { msecs: 0, seq: 0 };
-
-/** Ids always rise, so that new rows lie together. Their bytes come from a pool, since uuid's own source is slow. */
-export function newId(): string {
-  const now = Date.now();
-  latestId = now > latestId.msecs ? { msecs: now, seq: 0 } : { msecs: latestId.msecs, seq: latestId.seq + 1 };
-  return v7({ random: pooledRandomBytes(16), msecs: latestId.msecs, seq: latestId.seq });
-}
+/** Ids always rise, so that new rows lie together. */
+export const newId = (): string => v7();
 
 function randomText(alphabet: string, length: number): string {
   return Array.from({ length }, () => alphabet.charAt(randomInt(alphabet.length))).join('');

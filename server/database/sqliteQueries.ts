@@ -6,11 +6,6 @@ import { DatabaseUnavailable, type Queries } from './database';
 
 type RunSql = (sql: string, parameters: readonly unknown[]) => QueryResult<unknown> | Promise<QueryResult<unknown>>;
 
-const runners = new WeakMap<Queries, RunSql>();
-
-/** Lets a compiled query skip Kysely's chain of promises, which takes as long as SQLite does. */
-export const runnerBehind = (db: Queries): RunSql | undefined => runners.get(db);
-
 /** Kysely over one function. Its own SQLite driver prepares each statement anew and queues callers behind a lock. */
 export function queriesOver(run: RunSql): Queries {
   const driver = new DummyDriver();
@@ -23,7 +18,7 @@ export function queriesOver(run: RunSql): Queries {
   };
   driver.acquireConnection = async () => connection;
   driver.beginTransaction = () => Promise.reject(new Error('Transactions are begun by Database.write.'));
-  const db: Queries = new Kysely({
+  return new Kysely({
     dialect: {
       createDriver: () => driver,
       createAdapter: () => new SqliteAdapter(),
@@ -31,8 +26,6 @@ export function queriesOver(run: RunSql): Queries {
       createIntrospector: (db) => new SqliteIntrospector(db),
     },
   });
-  runners.set(db, run);
-  return db;
 }
 
 const passingFault = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM|PROTOCOL)/;
