@@ -104,8 +104,8 @@ export default defineConfig([
   },
 
   ...layerRules,
-  // The one command starts the agent too.
-  restrict('server/commands/main.ts', sql, { otherRooms: ['contract', 'client', 'web-admin'] }),
+  // The one command starts the agent too, and the demo's stand-in bin runs on it.
+  restrict('server/{commands/main,demo/standInBins}.ts', sql, { otherRooms: ['contract', 'client', 'web-admin'] }),
   {
     files: ['**/*.{ts,tsx}'],
     ignores: tests,

@@ -1,33 +1,71 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { calls } from '@recycling/contract';
+import { calls, type Category, categoryNamedBy } from '@recycling/contract';
 import pRetry from 'p-retry';
 
+import type { Failure } from './inputLine';
+import type { LineWatch } from './lineWatch';
 import type { Outbox } from './outbox';
 import type { CallFailed, ServerLink } from './serverLink';
 
-/** Someone is standing at the bin. */
-const answerWithinMs = 5000;
 const ownBagWaitMs = 1000;
 const ownBagPollMs = 20;
 
-/** Asks the server about a scan once it is this line's `turn`. The time that it may take runs from now. */
-export async function check(token: string, turn: Promise<unknown>, link: ServerLink, outbox: Outbox): Promise<object> {
-  const deadline = AbortSignal.timeout(answerWithinMs);
-  const ownBagDeadline = performance.now() + ownBagWaitMs;
-  // Until its confirmation gets through, the server would let the same code open the flap again.
-  const isDeposited = outbox.holds(token);
-  await turn;
-  while (isDeposited && outbox.holds(token)) {
-    if (performance.now() > ownBagDeadline) return { result: 'already_used' };
-    await sleep(ownBagPollMs);
-  }
+export interface Checker {
+  link: ServerLink;
+  line: LineWatch;
+  outbox: Outbox;
+  onlineOnly: boolean;
+}
 
+const lineIsDown: Failure = {
+  error: 'unavailable',
+  message: 'The server is out of reach, and this names no category.',
+};
+
+/** It opens a flap and no more: the server judges the code when the bag is reported. */
+function decideAlone(token: string, accepted: Category[]): object | undefined {
+  const category = categoryNamedBy(token);
+  return category && { result: accepted.includes(category) ? 'ok' : 'category_mismatch', category, offline: true };
+}
+
+function askServer(link: ServerLink, token: string, deadline: AbortSignal): Promise<object> {
   const mayPassSoon = ({ word, retryAfterMs }: CallFailed): boolean =>
     word === 'unavailable' && retryAfterMs === 0 && !deadline.aborted;
   return pRetry(() => link.send(calls.checkCode, { body: { token, binId: link.binId } }, deadline), {
     retries: 3,
     minTimeout: 50,
     shouldRetry: ({ error }) => mayPassSoon(error as CallFailed),
-  }).catch((failure: CallFailed) => failure.answer);
+  });
+}
+
+/** Answers a scan once it is this line's `turn`. The time that it may take runs from now. */
+export async function check(token: string, turn: Promise<unknown>, checker: Checker): Promise<object> {
+  const { link, line, outbox, onlineOnly } = checker;
+  const deadline = AbortSignal.timeout(line.checkTimeoutMs);
+  const ownBagDeadline = performance.now() + Math.min(ownBagWaitMs, line.checkTimeoutMs / 2);
+  // Until its confirmation gets through, the server would let the same code open the flap again.
+  const isDeposited = outbox.holds(token);
+  await turn;
+  while (isDeposited && outbox.holds(token)) {
+    if (line.isDown || performance.now() > ownBagDeadline) return { result: 'already_used' };
+    await sleep(ownBagPollMs);
+  }
+
+  const accepted = (): Category[] | undefined => (onlineOnly ? undefined : line.categories);
+  const alone = (): object | undefined => {
+    const categories = accepted();
+    return categories && decideAlone(token, categories);
+  };
+  if (line.isDown && accepted()) return alone() ?? lineIsDown;
+
+  try {
+    const verdict = await askServer(link, token, deadline);
+    line.learn(false);
+    return verdict;
+  } catch (error) {
+    const { isVerdict, answer } = error as CallFailed;
+    line.learn(!isVerdict);
+    return isVerdict ? answer : (alone() ?? answer);
+  }
 }

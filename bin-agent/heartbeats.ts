@@ -1,5 +1,6 @@
-import { type BinStatus, calls } from '@recycling/contract';
+import { type BinStatus, calls, type Fill } from '@recycling/contract';
 
+import type { LineWatch } from './lineWatch';
 import type { CallFailed } from './serverLink';
 import type { Surroundings } from './surroundings';
 import { patientCallMs, withTimeLimit } from './timeLimit';
@@ -8,15 +9,23 @@ import { patientCallMs, withTimeLimit } from './timeLimit';
 const beatEveryMs = 5 * 60_000;
 const firstRetryMs = 1000;
 
-/** Tells the server that the bin is alive, always with the status that the firmware gave last. */
+interface State {
+  status: BinStatus;
+  fill?: Fill;
+}
+
+/** Tells the server that the bin is alive, always with the status and fill that the firmware gave last. */
 export class Heartbeats {
   private saving: Promise<unknown> = Promise.resolve();
   private beating: Promise<unknown> = Promise.resolve();
-  private unsavedStatus: BinStatus | undefined;
+  private unsaved: State | undefined;
   private timer: NodeJS.Timeout | undefined;
   private retryMs = firstRetryMs;
 
-  constructor(private readonly around: Surroundings) {}
+  constructor(
+    private readonly around: Surroundings,
+    private readonly line: LineWatch,
+  ) {}
 
   /** Says whether the server heard. They go one after another, so that an old status cannot overtake a new one. */
   beat(): Promise<boolean> {
@@ -25,8 +34,8 @@ export class Heartbeats {
     return heard;
   }
 
-  changeStatus(status: BinStatus): Promise<boolean> {
-    this.saving = this.saving.then(() => this.save(status));
+  changeState(state: State): Promise<boolean> {
+    this.saving = this.saving.then(() => this.save(state));
     return this.beat();
   }
 
@@ -35,12 +44,13 @@ export class Heartbeats {
     clearTimeout(this.timer);
   }
 
-  private async save(status: BinStatus): Promise<void> {
+  private async save({ status, fill = this.unsaved?.fill }: State): Promise<void> {
     try {
-      await this.around.folder.saveStatus(status);
-      this.unsavedStatus = undefined;
+      await this.around.folder.save('status', status);
+      if (fill) await this.around.folder.save('fill', fill);
+      this.unsaved = undefined;
     } catch (error) {
-      this.unsavedStatus = status;
+      this.unsaved = { status, fill };
       this.around.tell(`Cannot store the bin's status, so a restart will forget it: ${(error as Error).message}`);
     }
   }
@@ -48,7 +58,10 @@ export class Heartbeats {
   private async send(): Promise<boolean> {
     const { link, folder, stop, tell } = this.around;
     await this.saving;
-    const body = { binId: link.binId, status: this.unsavedStatus ?? (await folder.status()) };
+    const body = {
+      binId: link.binId,
+      ...(this.unsaved ?? { status: await folder.status(), fill: await folder.fill() }),
+    };
     try {
       await withTimeLimit(patientCallMs, stop, (signal) => link.send(calls.reportHeartbeat, { body }, signal));
       this.retryMs = firstRetryMs;
@@ -57,6 +70,7 @@ export class Heartbeats {
     } catch (error) {
       const { message, retryAfterMs } = error as CallFailed;
       if (!stop.aborted && this.retryMs === firstRetryMs) tell(`A heartbeat did not get through. ${message}`);
+      if (!this.line.isDown) void this.line.probe();
       this.beatAfter(Math.max(this.retryMs, retryAfterMs));
       this.retryMs = Math.min(this.retryMs * 2, beatEveryMs);
       return false;

@@ -1,4 +1,4 @@
-import { binStatusSchema, calls, type ErrorWord, idSchema, scannedTextSchema } from '@recycling/contract';
+import { calls, categories, type ErrorWord, idSchema, scannedTextSchema } from '@recycling/contract';
 import * as z from 'zod';
 
 const longestLine = 4096;
@@ -20,7 +20,7 @@ export const bagSchema = z.object({
 const orderSchemas = {
   deposited: bagSchema,
   scanned: z.object({ scanned: scannedTextSchema }),
-  status: z.object({ status: binStatusSchema }),
+  status: calls.reportHeartbeat.body.omit({ binId: true }),
 };
 type OrderName = keyof typeof orderSchemas;
 
@@ -38,13 +38,14 @@ const malformed = (message: string): Failure => ({ error: 'bad_request', message
 const faultsOf = ({ issues }: z.ZodError): Failure =>
   malformed(issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('; '));
 
-// What printf makes of a scale that has no reading, none of which is JSON.
-const unreadWeight = /("weightGrams"\s*:)\s*(?:[+-]?(?:nan|inf|infinity)\s*)?(?=[,}])/i;
+// What printf makes of a sensor that has no reading, none of which is JSON.
+const sensors = ['weightGrams', ...categories].join('|');
+const missingReading = new RegExp(String.raw`("(?:${sensors})"\s*:)\s*(?:[+-]?(?:nan|inf|infinity)\s*)?(?=[,}])`, 'gi');
 
 function fieldsOf(text: string): object | undefined {
   if (!text.startsWith('{')) return { scanned: text };
   try {
-    return JSON.parse(text.replace(unreadWeight, '$1null')) as object;
+    return JSON.parse(text.replace(missingReading, '$1null')) as object;
   } catch {
     return undefined;
   }

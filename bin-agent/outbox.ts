@@ -1,18 +1,21 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { calls } from '@recycling/contract';
-import pRetry from 'p-retry';
 
+import type { LineWatch } from './lineWatch';
 import type { Confirmation } from './queueFolder';
 import type { CallFailed } from './serverLink';
 import type { Answer, Surroundings } from './surroundings';
 import { patientCallMs, withTimeLimit } from './timeLimit';
 
-const backoff = { retries: Infinity, minTimeout: 50, maxTimeout: 30_000, randomize: true };
+/** Random in part, so that a city's bins do not all return at once. */
+const pauseMs = (failures: number): number => Math.min(50 * 2 ** failures * (1 + Math.random()), 30_000);
 
 interface Parcel {
   confirmation: Confirmation;
   answer: Answer;
+  /** When the bag went in, by the monotonic clock, if that is known. */
+  since: number | undefined;
   /** Settles when it may be sent, and says whether it is on disk. */
   ready: Promise<boolean>;
 }
@@ -24,22 +27,34 @@ export class Outbox {
   private sending: Promise<void> | undefined;
   private lastTrouble = '';
 
-  constructor(private readonly around: Surroundings) {}
+  constructor(
+    private readonly around: Surroundings,
+    private readonly line: LineWatch,
+  ) {}
+
+  get waiting(): Confirmation[] {
+    return [...this.parcels].map(({ confirmation }) => confirmation);
+  }
 
   /** Stores it at once, and sends it no sooner than `turn`. */
-  add(confirmation: Confirmation, answer: Answer, turn: Promise<unknown>): void {
+  add(bag: Confirmation, answer: Answer, turn: Promise<unknown>): void {
+    const { clock } = this.around;
+    const confirmation = { ...bag, depositedAt: clock.wall() };
     const stored = this.storing.then(() => this.store(confirmation));
     this.storing = stored;
-    this.enqueue({ confirmation, answer, ready: turn.then(() => stored) });
+    this.enqueue({ confirmation, answer, since: clock.monotonic(), ready: turn.then(() => stored) });
   }
 
   /** Takes up one that an earlier run stored. */
   resume(confirmation: Confirmation, answer: Answer): void {
-    this.enqueue({ confirmation, answer, ready: Promise.resolve(true) });
+    const { clock } = this.around;
+    const ageMs = clock.wall() - (confirmation.depositedAt ?? Infinity);
+    const since = ageMs >= 0 ? clock.monotonic() - ageMs : undefined;
+    this.enqueue({ confirmation, answer, since, ready: Promise.resolve(true) });
   }
 
   holds(token: string): boolean {
-    return [...this.parcels].some(({ confirmation }) => confirmation.deposited === token);
+    return this.waiting.some(({ deposited }) => deposited === token);
   }
 
   /** Settles when all are answered or the agent stops, with the number that stay on disk for the next run. */
@@ -70,32 +85,36 @@ export class Outbox {
   }
 
   private async sendAll(): Promise<void> {
-    const { stop } = this.around;
-    const onFailedAttempt = ({ error }: { error: Error }): Promise<void> => this.pauseAfter(error as CallFailed);
-    try {
-      do await pRetry(() => this.sendOldest(), { ...backoff, signal: stop, onFailedAttempt });
-      while (this.parcels.size > 0);
-    } catch (error) {
-      if (!stop.aborted) throw error;
+    for (let failures = 0; this.parcels.size > 0 && !this.around.stop.aborted;) {
+      try {
+        await this.sendOldest();
+        failures = 0;
+      } catch (error) {
+        await this.pauseAfter(error as CallFailed, failures);
+        failures += 1;
+      }
     }
     this.sending = undefined;
   }
 
-  private async pauseAfter({ message, retryAfterMs }: CallFailed): Promise<void> {
+  private async pauseAfter({ message, retryAfterMs, isVerdict }: CallFailed, earlierFailures: number): Promise<void> {
     const { stop, tell } = this.around;
-    stop.throwIfAborted();
+    if (stop.aborted) return;
     if (message !== this.lastTrouble) tell(`A confirmation waits and will be sent again. ${message}`);
     this.lastTrouble = message;
-    await sleep(retryAfterMs, undefined, { signal: stop });
+    if (!isVerdict && !this.line.isDown) void this.line.probe();
+    if (retryAfterMs > 0) await sleep(retryAfterMs, undefined, { signal: stop }).catch(() => undefined);
+    await this.line.pause(pauseMs(earlierFailures));
   }
 
   private async sendOldest(): Promise<void> {
-    const { link, folder, stop, tell } = this.around;
+    const { link, folder, clock, stop, tell } = this.around;
     const [parcel] = this.parcels;
     if (!parcel) return;
     await parcel.ready;
     const { deposited: token, category, weightGrams, scanId, binId } = parcel.confirmation;
-    const body = { token, binId: link.binId, category, weightGrams, scanId };
+    const secondsAgo = parcel.since === undefined ? undefined : Math.round(clock.monotonic() - parcel.since) / 1000;
+    const body = { token, binId: link.binId, category, weightGrams, scanId, secondsAgo };
 
     const reply = await withTimeLimit(patientCallMs, stop, (signal) =>
       link.send(calls.confirmDisposal, { body }, signal),

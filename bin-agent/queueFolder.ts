@@ -1,14 +1,36 @@
 import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 
-import { type BinStatus, binStatusSchema, idSchema } from '@recycling/contract';
+import {
+  type BinStatus,
+  binStatusSchema,
+  calls,
+  type Category,
+  type Fill,
+  fillSchema,
+  idSchema,
+} from '@recycling/contract';
 import { validate as isUuid } from 'uuid';
-import type * as z from 'zod';
+import * as z from 'zod';
 
 import { bagSchema, referenceSchema } from './inputLine';
 
-const confirmationSchema = bagSchema.extend({ ...referenceSchema.shape, scanId: idSchema, binId: idSchema });
+const confirmationSchema = bagSchema.extend({
+  ...referenceSchema.shape,
+  scanId: idSchema,
+  binId: idSchema,
+  /** By the wall clock. */
+  depositedAt: z.number().optional().catch(undefined),
+});
 export type Confirmation = z.infer<typeof confirmationSchema>;
+
+const settingsSchema = calls.readBinSettings.reply.extend({ binId: idSchema });
+
+interface Notes {
+  status: BinStatus;
+  fill: Fill;
+  settings: z.infer<typeof settingsSchema>;
+}
 
 const suffix = '.json';
 // The files hold live tokens.
@@ -62,16 +84,31 @@ export class QueueFolder {
     return confirmations;
   }
 
-  async saveStatus(status: BinStatus): Promise<void> {
-    const draft = join(this.path, `status.${process.pid}`);
-    await writeFile(draft, status, flushed);
-    await rename(draft, join(this.path, 'status'));
+  /** Replaces a note whole. The status is a bare word, and the others are JSON. */
+  async save<Name extends keyof Notes>(name: Name, note: Notes[Name]): Promise<void> {
+    const draft = join(this.path, `${name}.${process.pid}`);
+    await writeFile(draft, typeof note === 'string' ? note : JSON.stringify(note), flushed);
+    await rename(draft, join(this.path, name));
     await flushFolder(this.path);
   }
 
   async status(): Promise<BinStatus> {
-    const saved = await readFile(join(this.path, 'status'), 'utf8').catch(() => undefined);
-    return binStatusSchema.catch('online').parse(saved);
+    return binStatusSchema.catch('online').parse(await this.read('status', String));
+  }
+
+  async fill(): Promise<Fill | undefined> {
+    return fillSchema.safeParse(await this.read('fill', JSON.parse)).data;
+  }
+
+  async categoriesOf(binId: string): Promise<Category[] | undefined> {
+    const settings = settingsSchema.safeParse(await this.read('settings', JSON.parse)).data;
+    return settings?.binId === binId ? settings.categories : undefined;
+  }
+
+  private read(name: keyof Notes, parse: (text: string) => unknown): Promise<unknown> {
+    return readFile(join(this.path, name), 'utf8')
+      .then(parse)
+      .catch(() => undefined);
   }
 
   private fileOf({ scanId }: Confirmation): string {

@@ -11,7 +11,7 @@ import {
 
 import type { Failure } from './inputLine';
 
-/** A bag's code lasts three days, so no header may park the queue for long. */
+/** People are waiting for their points, so no header may park the queue for long. */
 const longestPauseMs = 15 * 60_000;
 
 export class CallFailed extends Error {
@@ -31,6 +31,11 @@ export class CallFailed extends Error {
   /** Nothing works until someone mends the agent's key or bin id. */
   get isDenial(): boolean {
     return ['unauthorized', 'wrong_bin'].includes(this.word);
+  }
+
+  /** The server has answered, so the bin must not decide for itself. */
+  get isVerdict(): boolean {
+    return this.isFinal || this.isDenial || this.word === 'rate_limited';
   }
 
   get answer(): Failure {
@@ -54,7 +59,7 @@ function pauseAskedFor(headers: Headers): number {
 /** Only what the contract declares is believed: a captive portal or a proxy answers 200, 401 and 404 too. */
 function replyOf<C extends Call>(call: C, { status, headers, url }: Response, text: string): CallReply<C> {
   let failure = new CallFailed(
-    'unavailable',
+    status === errorStatuses.rate_limited ? 'rate_limited' : 'unavailable',
     `${url} answered ${status}, but not as the bin API does. Check --server and the network.`,
     pauseAskedFor(headers),
   );
@@ -72,13 +77,13 @@ function replyOf<C extends Call>(call: C, { status, headers, url }: Response, te
 }
 
 export function linkToServer(
-  { server, binId, key }: { server: string; binId: string; key: string },
+  { server, binId, key, carry = fetch }: { server: string; binId: string; key: string; carry?: typeof fetch },
   onDenial: (failure: CallFailed) => void,
 ): ServerLink {
   async function send<C extends Call>(call: C, request: CallRequest<C>, signal: AbortSignal): Promise<CallReply<C>> {
     if (!/^[!-~]+$/.test(key)) throw new CallFailed('unauthorized', 'BIN_KEY does not hold a key.');
     const { method, url, data } = httpRequestOf(call, request);
-    const [response, text] = await fetch(server + url, {
+    const [response, text] = await carry(server + url, {
       method,
       headers: { Authorization: `Bearer ${key}`, 'Content-Type': 'application/json' },
       body: JSON.stringify(data),

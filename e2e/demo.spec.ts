@@ -82,3 +82,23 @@ test('the clock expires the code on the phone', async ({ page }) => {
   await expect(phone.getByRole('button', { name: 'Cancel code' })).toBeHidden();
   await expect(phone.getByText(/expired/i).first()).toBeVisible();
 });
+
+test('a bag waits in a bin with no connection, outlasts its code, and then counts', async ({ page }) => {
+  const phone = await showCode(page, /^Plastic/);
+  const connection = page.getByRole('switch', { name: 'The bin has a connection' });
+  const held = page.getByRole('list', { name: 'Bags that wait in the bin' }).getByRole('listitem');
+
+  await connection.uncheck();
+  await page.getByRole('button', { name: 'Scan the phone on this page' }).click();
+  await expect(reply(page)).toContainText('reports it when its connection is back');
+  await expect(held).toHaveText([/plastic · Centar/]);
+  await page.screenshot({ path: test.info().outputPath('held.png') });
+  await page.getByRole('button', { name: '+1 week' }).click();
+  await expect(phone.getByRole('button', { name: 'Cancel code' })).toBeHidden();
+  await expect(phone.getByText('+10 points')).toHaveCount(0);
+
+  await connection.check();
+
+  await expect(phone.getByText('+10 points').first()).toBeVisible();
+  await expect(held).toHaveCount(0);
+});

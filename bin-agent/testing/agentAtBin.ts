@@ -1,9 +1,8 @@
-import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { calls, type DisposalCode } from '@recycling/contract';
 
-import { AgentProcess, type AgentSetup } from '../../server/testing/agentProcess';
+import { AgentProcess, type AgentSetup, queuedIn } from '../../server/testing/agentProcess';
 import { type MeddlingProxy, type Post, startMeddlingProxy } from '../../server/testing/meddlingProxy';
 import type { Resident, StandInBin } from '../../server/testing/people';
 import { TestCity } from '../../server/testing/testCity';
@@ -39,7 +38,7 @@ export async function agentAtBin(): Promise<Scene> {
     proxy,
     queue,
     startAgent: (changes) => new AgentProcess({ server: proxy.url, bin, queue, ...changes }),
-    queueFiles: () => readdir(queue),
+    queueFiles: async () => queuedIn(queue),
     points: async () => (await owner.household()).points,
     statusOnMap: async () => (await owner.call(calls.listBins)).items[0]?.status,
   };

@@ -1,10 +1,10 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 
-import type { AgentOptions } from '../../bin-agent/agent';
+import { agentCommand } from '../../bin-agent/command';
 import { version } from '../../package.json';
 import { addImportCommands } from './importCommands';
-import { stopSignal, tell } from './terminal';
+import { tell } from './terminal';
 
 // Each command loads its code when it runs, so that a small one starts quickly.
 const program = new Command('recycling-rewards')
@@ -22,13 +22,17 @@ program
   .description('run the real service')
   .action(async () => (await import('./serve')).serve());
 
-program
-  .command('bins')
-  .description('manage bins')
+const bins = program.command('bins').description('manage bins');
+bins
   .command('key')
   .description('make a new key for a bin, end its old one, and print it')
   .argument('<bin-id>')
   .action(async (binId: string) => (await import('./binKey')).printNewBinKey(binId));
+bins
+  .command('keys')
+  .description('make a key for every bin that has none, or for those named, and print them as CSV')
+  .argument('[bin-ids...]')
+  .action(async (binIds: string[]) => (await import('./binKey')).printNewBinKeys(binIds));
 
 const operators = program.command('operators').description('manage who may sign in to the web admin');
 operators
@@ -46,17 +50,7 @@ operators
   .description('print the operators’ addresses')
   .action(async () => (await import('./operators')).listOperators());
 
-program
-  .command('bin-agent')
-  .description('run on a bin: check scans and confirm disposals, with the bin’s key in BIN_KEY')
-  .requiredOption('--server <url>', 'the address of the service')
-  .requiredOption('--bin <bin-id>', 'the id of this bin')
-  .requiredOption('--queue <folder>', 'where confirmations wait, on storage that outlives a power cut')
-  .option('--confirm-on-scan', 'confirm every scan, for a bin whose scanner works only once a bag is in')
-  .action(async (options: AgentOptions) => {
-    const stopped = stopSignal();
-    await (await import('../../bin-agent/agent')).runAgent(options, stopped, tell);
-  });
+program.addCommand(agentCommand);
 
 program
   .command('audit')

@@ -1,9 +1,12 @@
 import { type BinStatus, calls } from '@recycling/contract';
+import { adminCalls } from '@recycling/contract/admin';
+import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
 
 import { minuteMs } from '../rules/time';
 import { runCommand } from '../testing/commandLine';
 import { StandInBin } from '../testing/people';
+import { signInOperator } from '../testing/staff';
 import { TestCity } from '../testing/testCity';
 
 async function twoBins() {
@@ -23,6 +26,7 @@ test('a bin is listed without its key', async () => {
     lat: 44.98,
     lon: 16.71,
     categories: ['plastic', 'paper'],
+    fullCategories: [],
     status: 'online',
     updatedAt: '1970-01-01T00:00:00.000Z',
   });
@@ -73,4 +77,64 @@ test('"bins key" prints a key alone, which the running server takes at once in p
     stdout: '',
     stderr: 'No bin in service has the id "b9".\n',
   });
+});
+
+test('a category is full from 90 per cent, and the bin only when all of them are', async () => {
+  const { city, user, neverHeard: bin } = await twoBins();
+  let etag = '';
+  const after = async (fill: unknown) => {
+    await bin.call(calls.reportHeartbeat, { body: { binId: bin.id, status: 'online', fill } });
+    const { status, headers, body } = await user.withHeaders({ 'If-None-Match': etag }).attempt(calls.listBins);
+    etag = headers.get('ETag') ?? '';
+    return status === 304 ? 'unchanged' : [body.items[1].status, body.items[1].fullCategories];
+  };
+
+  expect(await after({ plastic: 90, paper: 89.9, glass: 100 })).toEqual(['online', ['plastic']]);
+  expect(await after({ plastic: 95, paper: 40 })).toBe('unchanged');
+  for (const faulty of [undefined, null, 'full', [95], { plastic: 'x' }, { plastic: -1, wood: 5 }]) {
+    expect(await after(faulty)).toBe('unchanged');
+  }
+  expect(await after({ plastic: 100, paper: 91, metal: 255 })).toEqual(['full', ['plastic', 'paper']]);
+  expect((await (await city.owner()).dispose(bin)).status).toBe('used');
+  expect(await after({ plastic: 0, paper: 0 })).toEqual(['online', []]);
+});
+
+test('a bin reads its own categories', async () => {
+  const { neverHeard } = await twoBins();
+  expect(await neverHeard.call(calls.readBinSettings)).toEqual({ categories: ['plastic', 'paper'] });
+});
+
+test('bins with no key are offline until "bins keys" gives each its own, and leaves the others alone', async () => {
+  const { city, bin, statuses } = await twoBins();
+  const operator = await signInOperator(city);
+  for (const id of ['n1', 'n2']) {
+    const body = { id, name: '=Pijaca', address: '', lat: 44.98, lon: 16.71, categories: ['glass'], status: 'online' };
+    await operator.call(adminCalls.addBin, { body });
+  }
+  expect(await statuses()).toEqual(['online', 'online', 'offline', 'offline']);
+
+  const rows = parse((await runCommand(['bins', 'keys'], city.grounds.env)).stdout, { columns: true });
+
+  expect(rows).toMatchObject([{ id: 'n1', name: "'=Pijaca" }, { id: 'n2' }]);
+  const bins = [bin, ...rows.map(({ id, key }) => new StandInBin(() => city.url, key, id))];
+  for (const keyed of bins) expect((await keyed.check('1')).status).toBe(404);
+  expect(await statuses()).toEqual(Array(4).fill('online'));
+  expect((await runCommand(['bins', 'keys', 'b1', 'b9'], city.grounds.env)).code).toBe(1);
+  expect((await bin.check('1')).status).toBe(404);
+});
+
+test('the operator sees that a replaced key is being tried, until the bin has its new one', async () => {
+  const { city, bin } = await twoBins();
+  const operator = await signInOperator(city);
+  const refusals = async () =>
+    (await operator.call(adminCalls.listAllBins)).items.map(({ keyRefusedAt }) => keyRefusedAt);
+  await operator.call(adminCalls.makeBinKey, { params: { id: bin.id } });
+  const { items } = await operator.call(adminCalls.makeBinKeys, { body: { binIds: [bin.id] } });
+
+  expect((await new StandInBin(() => city.url, 'bin_forged', 'b2').confirm('1')).status).toBe(401);
+  expect((await bin.confirm('1')).status).toBe(401);
+  await expect.poll(refusals).toEqual(['2027-01-06T10:00:00.000Z', null]);
+
+  await new StandInBin(() => city.url, items[0].key, bin.id).check('1');
+  await expect.poll(refusals).toEqual([null, null]);
 });

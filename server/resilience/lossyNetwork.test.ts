@@ -1,10 +1,9 @@
-import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { AgentProcess } from '../testing/agentProcess';
+import { AgentProcess, queuedIn } from '../testing/agentProcess';
 import { type Meddling, startMeddlingProxy } from '../testing/meddlingProxy';
 import { atOnce } from '../testing/races';
 import { auditedDisposals, looseLimits, ServerFleet } from '../testing/serverFleet';
@@ -34,5 +33,5 @@ test('through a lossy network the agent gets 200 scans credited exactly once', {
   expect(repeats.length).toBeGreaterThan(20);
   expect(agent.replies.filter(({ result }) => result === 'ok')).toHaveLength(200 - repeats.length);
   expect(await auditedDisposals(fleet)).toEqual(codes.map(({ id }) => id).sort());
-  expect(await readdir(queue)).toEqual([]);
+  expect(queuedIn(queue)).toEqual([]);
 });

@@ -1,5 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { onTestFinished } from 'vitest';
@@ -11,7 +13,16 @@ export interface AgentSetup {
   bin: { id: string; key: string };
   queue: string;
   flags?: string[];
+  /** What Node runs, in place of the installed command. */
+  program?: string[];
+  env?: NodeJS.ProcessEnv;
 }
+
+/** The confirmations in a queue folder, as their files have them. */
+export const queuedIn = (queue: string): string[] =>
+  readdirSync(queue)
+    .filter((name) => name.endsWith('.json'))
+    .map((name) => readFileSync(join(queue, name), 'utf8'));
 
 type AgentReply = Record<string, unknown>;
 
@@ -24,9 +35,9 @@ export class AgentProcess {
   private readonly output;
   private linesWritten = 0;
 
-  constructor({ server, bin, queue, flags = [] }: AgentSetup) {
-    const args = [commandFile, 'bin-agent', '--server', server, '--bin', bin.id, '--queue', queue, ...flags];
-    this.child = spawn(process.execPath, args, { env: { BIN_KEY: bin.key } });
+  constructor({ server, bin, queue, flags = [], program = [commandFile, 'bin-agent'], env }: AgentSetup) {
+    const args = [...program, '--server', server, '--bin', bin.id, '--queue', queue, ...flags];
+    this.child = spawn(process.execPath, args, { env: { BIN_KEY: bin.key, ...env } });
     this.exitCode = once(this.child, 'close').then(() => this.child.exitCode);
     this.output = createInterface(this.child.stdout).on('line', (line) => this.replies.push(JSON.parse(line)));
     this.child.stderr.on('data', (chunk) => (this.stderr += chunk));

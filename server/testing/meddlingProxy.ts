@@ -5,6 +5,7 @@ import { onTestFinished } from 'vitest';
 
 import { listen } from '../httpServer';
 
+/** The bin's one GET shows as a post with an empty body. */
 export interface Post {
   path: string;
   body: Record<string, unknown>;
@@ -32,14 +33,14 @@ export async function startMeddlingProxy(target: () => string): Promise<Meddling
   const proxy: MeddlingProxy = { url: '', posts: [], meddle: () => 'pass' };
 
   async function carry(path: string, authorization: string, body: string, response: ServerResponse): Promise<unknown> {
-    const post = { path, body: JSON.parse(body), at: performance.now() };
+    const post = { path, body: JSON.parse(body || '{}'), at: performance.now() };
     proxy.posts.push(post);
     const fate = proxy.meddle(post);
     if (typeof fate === 'object') return response.writeHead(fate.status, fate.headers).end(fate.body);
     if (fate === 'never answer') return undefined;
     if (fate === 'drop the request') return response.destroy();
 
-    const answer = await fetch(target() + path, { method: 'POST', headers: { authorization }, body });
+    const answer = await fetch(target() + path, { headers: { authorization }, ...(body && { method: 'POST', body }) });
     const reply = await answer.text();
     if (fate === 'drop the reply') return response.destroy();
     response.writeHead(answer.status, Object.fromEntries(answer.headers));

@@ -48,6 +48,13 @@
             <button>Send</button>
           </form>
           <label class="choice"><input id="bag" type="checkbox" checked /> A bag goes in after the scan</label>
+          <label class="choice"
+            ><input id="connection" type="checkbox" role="switch" checked /> The bin has a connection</label
+          >
+          <div id="held" hidden>
+            <strong id="held-count"></strong>
+            <ul id="held-bags" aria-labelledby="held-count"></ul>
+          </div>
           <div id="reply" role="status" aria-label="The bin's reply">
             <strong id="verdict">Waiting for a code</strong>
             <pre id="exchange"></pre>

@@ -158,6 +158,14 @@ video {
   background: var(--tint, var(--well));
   color: var(--ink, var(--hintOnWell));
 }
+#held-bags {
+  margin: 4px 0 0;
+  padding-left: 20px;
+  color: var(--hint);
+}
+#held-bags li::first-letter {
+  text-transform: uppercase;
+}
 #exchange {
   margin: 4px 0 0;
   font-size: 13px;

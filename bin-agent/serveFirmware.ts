@@ -1,0 +1,88 @@
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { idSchema } from '@recycling/contract';
+import * as z from 'zod';
+
+import { Agent } from './agent';
+import { readInputLine, type Ref } from './inputLine';
+import { QueueFolder } from './queueFolder';
+import { type CallFailed, linkToServer } from './serverLink';
+import type { Answer } from './surroundings';
+
+const quietMs = 200;
+const mostQuietWaits = 15;
+
+const seconds = 'must be seconds, from 0.1 to 60';
+const optionsSchema = z.object({
+  server: z
+    .url({ protocol: /^https?$/, error: 'must look like https://recycling.example.org' })
+    .refine((url) => !/[?#@]/.test(url), 'must hold no query and no password')
+    .transform((url) => url.replace(/\/+$/, '')),
+  bin: idSchema,
+  queue: z.string(),
+  checkTimeout: z.coerce.number(seconds).min(0.1, seconds).max(60, seconds),
+  onlineOnly: z.boolean().default(false),
+  confirmOnScan: z.boolean().default(false),
+});
+
+const flagOf = (option: string): string => `--${option.replace(/[A-Z]/g, '-$&').toLowerCase()}`;
+
+const tell = (message: string): void => void process.stderr.write(`${message}\n`);
+
+const answerTo =
+  (line: number | null, ref: Ref | undefined): Answer =>
+  (reply) =>
+    void process.stdout.write(`${JSON.stringify({ ...reply, line, ref })}\n`);
+
+/** Gives `onLine` each line of standard input, until it ends or `stop` fires. */
+async function readLines(stop: AbortSignal, onLine: (text: string, line: number) => void): Promise<void> {
+  const input = createInterface({ input: process.stdin, crlfDelay: Infinity });
+  let count = 0;
+  input.on('line', (text) => onLine(text, (count += 1)));
+  const ended = once(input, 'close');
+  await Promise.race([ended, stop.aborted || once(stop, 'abort')]);
+
+  // Lines that the firmware has written already are bags that are in.
+  for (let waits = 0, seen = -1; seen !== count && waits < mostQuietWaits; waits += 1) {
+    seen = count;
+    await Promise.race([ended, sleep(quietMs)]);
+  }
+  input.close();
+  process.stdin.destroy();
+}
+
+/** Runs the agent on standard input and output, until the input ends or `stopping` fires. */
+export async function serveFirmware(given: unknown, stopping: AbortController): Promise<void> {
+  const { data: options, error } = optionsSchema.safeParse(given);
+  if (error) throw new Error(error.issues.map(({ path, message }) => `${flagOf(path.join())}: ${message}`).join('; '));
+  const { server, bin: binId, onlineOnly } = options;
+
+  let denial: CallFailed | undefined;
+  // The firmware has gone. What it wrote is still stored.
+  process.stdout.on('error', () => stopping.abort());
+  const link = linkToServer({ server, binId, key: process.env.BIN_KEY?.trim() ?? '' }, (failure) => {
+    denial = failure;
+    stopping.abort();
+  });
+  const folder = await QueueFolder.open(options.queue);
+  const clock = { wall: () => Date.now(), monotonic: () => performance.now() };
+
+  const agent = await Agent.start(
+    { link, folder, clock, stop: stopping.signal, tell },
+    { checkTimeoutMs: Math.round(options.checkTimeout * 1000), onlineOnly },
+    (ref) => answerTo(null, ref),
+  );
+  agent.line.on('back', () => void agent.heartbeats.beat());
+  void agent.heartbeats.beat();
+  await readLines(stopping.signal, (text, line) => {
+    const input = readInputLine(text, options.confirmOnScan);
+    agent.take(input, answerTo(line, input.ref));
+  });
+
+  const kept = await agent.finish();
+  const queueNote = `Confirmations kept in ${folder.path} for the next start: ${kept}.`;
+  if (denial) throw new Error(`${denial.message} Check BIN_KEY and --bin ${binId}. ${queueNote}`);
+  if (kept > 0) tell(queueNote);
+}

@@ -1,0 +1,29 @@
+import { renameSync, writeFileSync } from 'node:fs';
+
+import { packagePath } from '../../server/config/paths';
+import type { AgentSetup } from '../../server/testing/agentProcess';
+
+/** The clocks of a bin that runs the agent as one file. */
+export class BinClocks {
+  private readonly leads = { wall: 0, monotonic: 0 };
+
+  constructor(private readonly file: string) {
+    this.pass(0);
+  }
+
+  get setup(): Partial<AgentSetup> {
+    const program = ['--import', packagePath('bin-agent/testing/movedClocks.js'), packagePath('dist/bin-agent.mjs')];
+    return { program, env: { CLOCKS: this.file } };
+  }
+
+  pass(ms: number): void {
+    this.leads.monotonic += ms;
+    this.setWallBy(ms);
+  }
+
+  setWallBy(ms: number): void {
+    this.leads.wall += ms;
+    writeFileSync(`${this.file}.new`, JSON.stringify(this.leads));
+    renameSync(`${this.file}.new`, this.file);
+  }
+}
