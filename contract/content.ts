@@ -60,6 +60,7 @@ export const rewardFieldsSchema = z.object({
   cost: wholeNumber(1, 1_000_000),
   stock: wholeNumber(0, 1_000_000_000),
   validDays: wholeNumber(1, 3650),
+  perHousehold: wholeNumber(1, 1000).nullish(),
 });
 export type RewardFields = z.infer<typeof rewardFieldsSchema>;
 

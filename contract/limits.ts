@@ -2,7 +2,8 @@
 export const limits = {
   activeCodes: 5,
   codeLifetimeHours: 72,
-  codesPerDay: 20,
+  /** A reward's `perHousehold` holds for any so many days. */
+  rewardLimitDays: 30,
   /** How long after a code's expiry a bin may still report a bag that went in before it. */
   lateReportDays: 14,
   members: 10,
@@ -17,3 +18,6 @@ export const limits = {
 } as const;
 
 export const pointsPerDisposal = 10;
+
+/** A household may spend this many times what its bags have earned. */
+export const spendingFactor = 2;

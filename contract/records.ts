@@ -28,6 +28,8 @@ export const householdSchema = z
     ownerId: z.string(),
     points: z.int(),
     lifetimePoints: z.int(),
+    spendable: z.int().optional().describe('Twice what its bags have earned, less what it has spent, from 0 up.'),
+    overspent: z.int().optional().describe('How far below 0 that is, as after a take-back.'),
     currentStreakWeeks: z.int(),
     bestStreakWeeks: z.int(),
     lastActiveWeek: z.string().nullable().describe('An ISO week such as 2027-W01; null before the first disposal.'),
@@ -63,6 +65,7 @@ export const receiptSchema = z
     pointsAwarded: z.int(),
     streakBonus: z.int(),
     badges: z.array(badgeSchema).describe('The badges that this disposal unlocked.'),
+    takenBack: z.literal(true).optional().describe('The city has taken this bag back.'),
   })
   .meta({ id: 'Receipt' });
 export type Receipt = z.infer<typeof receiptSchema>;
@@ -123,7 +126,7 @@ export const binSchema = z
   .meta({ id: 'Bin' });
 export type Bin = z.infer<typeof binSchema>;
 
-const pointReasonSchema = z.enum(['disposal', 'quiz', 'streak', 'redeem']);
+const pointReasonSchema = z.enum(['disposal', 'quiz', 'streak', 'redeem', 'correction']);
 export type PointReason = z.infer<typeof pointReasonSchema>;
 
 export const pointEntrySchema = z
@@ -132,7 +135,7 @@ export const pointEntrySchema = z
     householdId: z.string(),
     delta: z.int(),
     reason: orUnknown(pointReasonSchema),
-    refId: z.string().describe('The used code, the quiz attempt, the ISO week or the voucher.'),
+    refId: z.string().describe("The bag's code (for a correction too), the quiz attempt, the ISO week or the voucher."),
     at: timeSchema,
     category: categorySchema.optional().describe('Of the bag.'),
     binName: z.string().optional(),

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { timeSchema } from './fields';
+import { pointsPerDisposal, spendingFactor } from './limits';
 import { orUnknown } from './newWords';
 
 export const rewardSchema = z
@@ -13,6 +14,7 @@ export const rewardSchema = z
     cost: z.int(),
     stock: z.int(),
     validDays: z.int(),
+    perHousehold: z.int().nullish().describe('The most that one household can buy in any 30 days. Null for no limit.'),
     active: z.boolean(),
     version: z.string().optional().describe('Changes with the partner, title, cost or days.'),
   })
@@ -44,4 +46,10 @@ export type Voucher = z.infer<typeof voucherSchema>;
 export function voucherStatusAt(isUsed: boolean, expiresAt: number, now: number): VoucherStatus {
   if (isUsed) return 'used';
   return now > expiresAt ? 'expired' : 'issued';
+}
+
+/** How many more bags a household must bring before it may spend `cost`. A streak bonus can make it fewer. */
+export function bagsMissing(cost: number, household: { spendable?: number; overspent?: number }): number {
+  const { spendable = cost, overspent = 0 } = household;
+  return Math.ceil(Math.max(cost - spendable + overspent, 0) / (spendingFactor * pointsPerDisposal));
 }

@@ -6,6 +6,7 @@ import { staffLogCalls } from './staffLog';
 
 export * from './desk';
 export * from './files';
+export * from './flags';
 export * from './oversight';
 export * from './records';
 export * from './staffLog';

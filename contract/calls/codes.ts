@@ -14,7 +14,7 @@ export const codeCalls = {
     idempotent: true,
     status: 201,
     reply: disposalCodeSchema,
-    errors: ['code_limit', 'codes_paused', 'daily_code_limit', 'rate_limited'],
+    errors: ['code_limit', 'codes_paused', 'weekly_code_limit', 'rate_limited'],
   },
   listCodes: {
     summary: "The household's codes, newest first",

@@ -26,7 +26,15 @@ export const rewardCalls = {
     idempotent: true,
     status: 201,
     reply: voucherSchema,
-    errors: ['out_of_stock', 'cost_changed', 'reward_changed', 'insufficient_points'],
+    errors: [
+      'codes_paused',
+      'out_of_stock',
+      'cost_changed',
+      'reward_changed',
+      'reward_limit',
+      'insufficient_points',
+      'bags_needed',
+    ],
   },
   listVouchers: {
     summary: "The household's vouchers, newest first",

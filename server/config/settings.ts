@@ -11,6 +11,7 @@ export interface Settings {
   cityCenter: Position;
   cityTimeZone: string;
   rateLimitFactor: number;
+  weeklyCodeLimit: number;
 }
 
 const positionSchema = z
@@ -44,6 +45,7 @@ const environmentSchema = z.object({
   TRUST_PROXY: trustProxySchema.default('loopback'),
   CITY_CENTER: positionSchema.default(prijedor),
   CITY_TIME_ZONE: z.string().refine(isTimeZone, 'must be a zone such as Europe/Sarajevo').default('Europe/Sarajevo'),
+  WEEKLY_CODE_LIMIT: z.coerce.number('must be a number').int().positive().default(25),
   RATE_LIMIT_FACTOR: z.coerce.number('must be a number').positive().default(1),
 });
 
@@ -63,5 +65,6 @@ export function readSettings(environment: NodeJS.ProcessEnv = process.env): Sett
     cityCenter: data.CITY_CENTER,
     cityTimeZone: data.CITY_TIME_ZONE,
     rateLimitFactor: data.RATE_LIMIT_FACTOR,
+    weeklyCodeLimit: data.WEEKLY_CODE_LIMIT,
   };
 }

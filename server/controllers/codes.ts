@@ -3,13 +3,14 @@ import type { DisposalCode } from '@recycling/contract';
 import type { Queries } from '../database/database';
 import { badgesOf } from '../models/badges';
 import { addCode, closeCode, findCode, pageOfCodes, recentCodes } from '../models/codes';
+import { changeHousehold } from '../models/households';
 import { found, Refusal } from '../refusal';
-import { earliestActiveIssue, expiryOfCode } from '../rules/codeExpiry';
-import { requireRoomForCode } from '../rules/codeLimits';
+import { expiryOfCode } from '../rules/codeExpiry';
+import { admitCode, codeWindowMs } from '../rules/codeLimits';
 import { newId, randomToken } from '../secrets';
 import type { Controller } from './shared/controller';
 import { createOnce } from './shared/idempotency';
-import { householdChanged, writeAsMember } from './shared/membership';
+import { householdChanged, requireNotPaused, writeAsMember } from './shared/membership';
 import { codeView, pageView } from './shared/views';
 
 async function loadCode(db: Queries, householdId: string, id: string, now: number): Promise<DisposalCode> {
@@ -18,14 +19,14 @@ async function loadCode(db: Queries, householdId: string, id: string, now: numbe
 }
 
 export const issueCode: Controller<'issueCode'> = (context, request) =>
-  writeAsMember(context, request.caller, async (tx, { id: householdId, codesPausedAt }, announce) => {
+  writeAsMember(context, request.caller, async (tx, household, announce) => {
+    const householdId = household.id;
     const now = context.clock();
     const codeId = await createOnce(tx, request, 'code', now, async () => {
-      if (codesPausedAt !== null) {
-        throw new Refusal('codes_paused', 'The city has paused new codes for this household.');
-      }
-      const recent = await recentCodes(tx, { householdId, since: earliestActiveIssue(now) });
-      requireRoomForCode(recent, context.settings.rateLimitFactor, now);
+      requireNotPaused(household);
+      const recent = await recentCodes(tx, { householdId, since: now - codeWindowMs + 1 });
+      if (admitCode(recent, context.settings, now).isNearLimit)
+        await changeHousehold(tx, householdId, { nearLimitAt: now });
 
       const id = newId();
       await addCode(tx, {

@@ -1,15 +1,17 @@
-import { inLanguage, type Language, type Voucher, voucherStatusAt } from '@recycling/contract';
+import { inLanguage, type Language, limits, type Voucher, voucherStatusAt } from '@recycling/contract';
 
+import type { Queries } from '../database/database';
 import { postEntry } from '../models/pointEntries';
 import { findOffer, type OfferedReward, pageOfOffers, takeFromStock } from '../models/rewards';
-import { type AddressedVoucher, addVoucher, pageOfVouchers, storedVoucher } from '../models/vouchers';
+import { type AddressedVoucher, addVoucher, countPurchases, pageOfVouchers, storedVoucher } from '../models/vouchers';
 import { found, Refusal } from '../refusal';
+import { requireMeans } from '../rules/spending';
 import { dayMs, isoTime, isoTimeOrNull } from '../rules/time';
 import { titleOf } from '../rules/titles';
 import { digest, newId } from '../secrets';
 import type { Controller } from './shared/controller';
 import { createOnce } from './shared/idempotency';
-import { pointsChanged, writeAsMember } from './shared/membership';
+import { pointsChanged, requireNotPaused, writeAsMember } from './shared/membership';
 import { pageView } from './shared/views';
 import { unusedVoucherCode } from './shared/voucherCodes';
 
@@ -38,18 +40,41 @@ function voucherView(row: AddressedVoucher, now: number, language: Language): Vo
 
 export const listRewards: Controller<'listRewards'> = async ({ database }, { query, language }) =>
   pageView(await pageOfOffers(database.read, query), (row) => {
-    const { id, partnerId, partner, partnerAddress = '', cost, stock, validDays, retiredAt } = row;
+    const { id, partnerId, partner, partnerAddress = '', cost, stock, validDays, perHousehold, retiredAt } = row;
     const title = inLanguage(titleOf(row), language);
     const active = retiredAt === null;
-    return { id, partnerId, partner, partnerAddress, title, cost, stock, validDays, active, version: versionOf(row) };
+    return {
+      id,
+      partnerId,
+      partner,
+      partnerAddress,
+      title,
+      cost,
+      stock,
+      validDays,
+      perHousehold,
+      active,
+      version: versionOf(row),
+    };
   });
 
+async function requireWithinLimit(tx: Queries, householdId: string, reward: OfferedReward, now: number): Promise<void> {
+  const { id: rewardId, perHousehold } = reward;
+  if (!perHousehold) return;
+  const days = limits.rewardLimitDays;
+  if ((await countPurchases(tx, { householdId, rewardId, after: now - days * dayMs })) >= perHousehold) {
+    throw new Refusal('reward_limit', `A household can buy at most ${perHousehold} of this in any ${days} days.`);
+  }
+}
+
 export const redeemReward: Controller<'redeemReward'> = (context, request) =>
-  writeAsMember(context, request.caller, async (tx, { id: householdId, points }, announce) => {
+  writeAsMember(context, request.caller, async (tx, household, announce) => {
+    const householdId = household.id;
     const rewardId = request.params.id;
     const now = context.clock();
 
     const voucherId = await createOnce(tx, request, `reward ${rewardId}`, now, async () => {
+      requireNotPaused(household);
       // Taken first, so that the terms below are read under the reward's lock. A refusal puts it back.
       const wasInStock = await takeFromStock(tx, rewardId);
       const offer = found(await findOffer(tx, rewardId), 'reward');
@@ -59,8 +84,8 @@ export const redeemReward: Controller<'redeemReward'> = (context, request) =>
       if (request.query.version && request.query.version !== versionOf(offer)) {
         throw new Refusal('reward_changed', 'This reward has changed. Read it again.');
       }
-      if (points < cost)
-        throw new Refusal('insufficient_points', `This costs ${cost} points, and the household has ${points}.`);
+      await requireWithinLimit(tx, householdId, offer, now);
+      requireMeans(household, cost);
 
       const id = newId();
       await addVoucher(tx, {

@@ -28,6 +28,8 @@ export interface HouseholdRow {
   ownerId: string;
   points: number;
   lifetimePoints: number;
+  /** What its bags have earned, bonuses included, less all 10 points of each that was taken back. */
+  bagPoints: number;
   currentStreakWeeks: number;
   bestStreakWeeks: number;
   lastActiveWeek: string | null;
@@ -37,6 +39,8 @@ export interface HouseholdRow {
   /** The categories disposed of so far, joined by commas. */
   categoriesSeen: string;
   codesPausedAt: number | null;
+  /** When it last issued a code that brought it near the weekly limit. */
+  nearLimitAt: number | null;
   createdAt: number;
 }
 
@@ -177,6 +181,7 @@ export interface RewardRow {
   /** How often staff have changed the stock, which tells their changes from purchases. It starts at 0. */
   stockShifts?: number;
   validDays: number;
+  perHousehold?: number | null;
   retiredAt: number | null;
   createdAt: number;
 }
@@ -212,6 +217,9 @@ export interface StaffActionRow {
   subjectId: string | null;
 }
 
+/** What one bin took on one day of the city, less take-backs. Deleted households' bags stay in it. */
+export type BagTotalsRow = { day: string; binId: string } & Record<`${Category}${'Bags' | 'Grams'}`, number>;
+
 export interface Tables {
   users: UserRow;
   sign_ins: { tokenHash: string; userId: string; lastUsedAt: number };
@@ -222,6 +230,12 @@ export interface Tables {
   codes: CodeRow;
   disposals: DisposalRow;
   point_entries: PointEntryRow;
+  /** `points` is as much of the bag's 10 as the balance held. */
+  take_backs: { codeId: string; points: number; at: number };
+  dismissed_bags: { codeId: string };
+  bag_totals: BagTotalsRow;
+  deleted_bags: { day: string; binId: string; category: Category; bags: number; grams: number };
+  deleted_vouchers: { day: string; partnerId: string; issued: number; used: number };
   badges: { id: string; sortOrder: number; name: string; rule: string; icon: string };
   household_badges: { householdId: string; badgeId: string; codeId: string; earnedAt: number };
   bins: BinRow;

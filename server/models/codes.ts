@@ -9,6 +9,7 @@ import { readPage } from './paging';
 
 type DisposalFacts = Pick<DisposalRow, 'binId' | 'weightGrams' | 'pointsAwarded' | 'streakBonus' | 'verifiedAt'> & {
   binName: string;
+  takenBackAt: number | null;
 };
 
 /** A code beside its disposal, whose columns are null until it is used. */
@@ -24,7 +25,9 @@ function codesOf(db: Queries, householdId: string): SelectQueryBuilder<Tables, '
     .selectFrom('codes')
     .leftJoin('disposals', 'disposals.codeId', 'codes.id')
     .leftJoin('bins', 'bins.id', 'disposals.binId')
+    .leftJoin('take_backs', 'take_backs.codeId', 'codes.id')
     .selectAll('codes')
+    .select('take_backs.at as takenBackAt')
     .select(['binId', 'bins.name as binName', 'weightGrams', 'pointsAwarded', 'streakBonus', 'verifiedAt'])
     .where('codes.householdId', '=', householdId) as unknown as SelectQueryBuilder<Tables, 'codes', CodeWithDisposal>;
 }

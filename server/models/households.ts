@@ -48,7 +48,7 @@ export async function addHousehold(tx: Queries, household: HouseholdRow): Promis
 export function changeHousehold(
   tx: Queries,
   id: string,
-  change: Partial<Pick<HouseholdRow, 'joinCode' | 'ownerId' | 'codesPausedAt'>>,
+  change: Partial<Pick<HouseholdRow, 'joinCode' | 'ownerId' | 'codesPausedAt' | 'nearLimitAt'>>,
 ): Promise<HouseholdRow> {
   return tx.updateTable('households').set(change).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
 }

@@ -1,27 +1,33 @@
-import type { Page, PageQuery } from '@recycling/contract';
-
 import type { Queries } from '../database/database';
 import { prepared, preparedOne } from '../database/prepared';
 import type { PointEntryRow } from '../database/tables';
 import { found } from '../refusal';
 import { newId } from '../secrets';
-import { readPage } from './paging';
 
 const addEntry = prepared((db, entry: PointEntryRow) => db.insertInto('point_entries').values(entry));
 
-const moveBalance = preparedOne((db, { id, delta, earned }: { id: string; delta: number; earned: number }) =>
+const moveBalance = preparedOne((db, move: { id: string; delta: number; earned: number; byBags: number }) =>
   db
     .updateTable('households')
-    .set((eb) => ({ points: eb('points', '+', delta), lifetimePoints: eb('lifetimePoints', '+', earned) }))
-    .where('id', '=', id)
+    .set((eb) => ({
+      points: eb('points', '+', move.delta),
+      lifetimePoints: eb('lifetimePoints', '+', move.earned),
+      bagPoints: eb('bagPoints', '+', move.byBags),
+    }))
+    .where('id', '=', move.id)
     .returning('points'),
 );
 
-/** The only way in which a balance changes, so it always equals its entries. Returns the new balance. */
-export async function postEntry(tx: Queries, entry: Omit<PointEntryRow, 'id'>): Promise<number> {
-  await addEntry(tx, { id: newId(), ...entry });
-  const { householdId: id, delta } = entry;
-  return found(await moveBalance(tx, { id, delta, earned: Math.max(delta, 0) }), 'household').points;
+/**
+ * The only way in which a balance changes, so it always equals its entries. Returns the new balance. `forgone` is the
+ * part of a take-back that the balance does not cover: it gets no entry, but no longer counts as earned by bags.
+ */
+export async function postEntry(tx: Queries, entry: Omit<PointEntryRow, 'id'>, forgone = 0): Promise<number> {
+  const { householdId: id, delta, reason } = entry;
+  if (delta !== 0) await addEntry(tx, { id: newId(), ...entry });
+  const earned = reason === 'redeem' ? 0 : delta;
+  const byBags = reason === 'quiz' ? 0 : earned - forgone;
+  return found(await moveBalance(tx, { id, delta, earned, byBags }), 'household').points;
 }
 
 /** Points by ISO week. */
@@ -34,9 +40,4 @@ export async function bonusesPaidTo(db: Queries, householdId: string): Promise<M
     .groupBy('refId')
     .execute();
   return new Map(weeks.map(({ refId, points }) => [refId, points]));
-}
-
-export function pageOfEntries(db: Queries, householdId: string, page: PageQuery): Promise<Page<PointEntryRow>> {
-  const entries = db.selectFrom('point_entries').selectAll().where('householdId', '=', householdId);
-  return readPage(entries, 'point_entries', 'at', page);
 }

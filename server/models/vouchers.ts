@@ -44,6 +44,20 @@ export function pageOfVouchers(
   return readPage(status ? byStatus[status] : all, 'vouchers', 'issuedAt', page);
 }
 
+export async function countPurchases(
+  db: Queries,
+  { householdId, rewardId, after }: { householdId: string; rewardId: string; after: number },
+): Promise<number> {
+  const { count } = await db
+    .selectFrom('vouchers')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('householdId', '=', householdId)
+    .where('issuedAt', '>', after)
+    .where('rewardId', '=', rewardId)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
 export function unusedVouchersOf(db: Queries, householdId: string): Promise<{ id: string }[]> {
   return db
     .selectFrom('vouchers')

@@ -1,5 +1,3 @@
-import { limits } from '@recycling/contract';
-
 import { dayMs, hourMs } from './time';
 
 /** So many hits within a window that opens at the first of them. */
@@ -42,6 +40,6 @@ export function wrongJoinCodeAllowances(userId: string, factor: number): Allowan
 }
 
 export const codesPerHour = (factor: number): number => scaled(100, factor);
-export const codesPerDay = (factor: number): number => scaled(limits.codesPerDay, factor);
+export const codesPerWeek = (limit: number, factor: number): number => scaled(limit, factor);
 export const binPostsPerMinute = (factor: number): number => scaled(600, factor);
 export const hubConnectionsPerUser = (factor: number): number => scaled(10, factor);

@@ -1,7 +1,8 @@
-import { type CodeStatus, codeStatusAt, limits } from '@recycling/contract';
+import { type CodeStatus, codeStatusAt, latestSoundExpiry, limits } from '@recycling/contract';
+import { flagRules } from '@recycling/contract/admin';
 
 import { Refusal } from '../refusal';
-import { codesPerDay, codesPerHour } from './allowances';
+import { codesPerHour, codesPerWeek } from './allowances';
 import { dayMs, hourMs } from './time';
 
 interface IssuedCode {
@@ -10,26 +11,43 @@ interface IssuedCode {
   expiresAt: number;
 }
 
+interface LimitSettings {
+  weeklyCodeLimit: number;
+  rateLimitFactor: number;
+}
+
+export const codeWindowMs = 7 * dayMs;
+
+export const weeklyLimitOf = ({ weeklyCodeLimit, rateLimitFactor }: LimitSettings): number =>
+  codesPerWeek(weeklyCodeLimit, rateLimitFactor);
+
 /** How long until fewer than `most` of the codes lie within the window. */
 function waitMs(newestFirst: IssuedCode[], most: number, windowMs: number, now: number): number {
   const blocking = newestFirst[most - 1];
   return blocking ? blocking.createdAt + windowMs - now : 0;
 }
 
-/** Refuses one more code past any limit. `recent` holds the household's codes of the last 72 hours, newest first. */
-export function requireRoomForCode(recent: IssuedCode[], rateLimitFactor: number, now: number): void {
+/**
+ * Refuses one more code past any limit, and tells whether it brings the household near the weekly one. `recent` holds
+ * its codes since `codeWindowMs` ago, newest first.
+ */
+export function admitCode(recent: IssuedCode[], settings: LimitSettings, now: number): { isNearLimit: boolean } {
   const active = recent.filter(({ status, expiresAt }) => codeStatusAt(status, expiresAt, now) === 'active');
   if (active.length >= limits.activeCodes) {
     throw new Refusal('code_limit', `A household has at most ${limits.activeCodes} active codes. Use or cancel one.`);
   }
 
   // This bounds what showing one bag again and again can earn.
-  const daily = codesPerDay(rateLimitFactor);
-  const kept = recent.filter(({ status }) => status !== 'cancelled');
-  const dailyWait = waitMs(kept, daily, dayMs, now);
-  if (dailyWait > 0) throw new Refusal('daily_code_limit', `The limit is ${daily} codes a day.`, dailyWait);
+  const weekly = weeklyLimitOf(settings);
+  // Codes from a clock that ran far ahead block nothing.
+  const kept = recent.filter(({ status, expiresAt }) => status !== 'cancelled' && expiresAt <= latestSoundExpiry(now));
+  const weeklyWait = waitMs(kept, weekly, codeWindowMs, now);
+  if (weeklyWait > 0) throw new Refusal('weekly_code_limit', `The limit is ${weekly} codes in 7 days.`, weeklyWait);
 
-  const hourly = codesPerHour(rateLimitFactor);
-  const hourlyWait = waitMs(recent, hourly, hourMs, now);
+  const hourly = codesPerHour(settings.rateLimitFactor);
+  const past = recent.filter(({ createdAt }) => createdAt <= now);
+  const hourlyWait = waitMs(past, hourly, hourMs, now);
   if (hourlyWait > 0) throw new Refusal('rate_limited', `The limit is ${hourly} codes an hour.`, hourlyWait);
+
+  return { isNearLimit: kept.length + 1 > weekly * flagRules.limitShare };
 }

@@ -4,8 +4,10 @@ import { noStreak } from './streak';
 export const freshStanding = {
   points: 0,
   lifetimePoints: 0,
+  bagPoints: 0,
   ...noStreak,
   disposalCount: 0,
   categoriesSeen: '',
   codesPausedAt: null,
+  nearLimitAt: null,
 };

@@ -14,6 +14,7 @@ const looks: Record<PointEntry['reason'], { icon: IconName; tone: Tone }> = {
   streak: { icon: 'flame', tone: tones.warning },
   quiz: { icon: 'school', tone: tones.info },
   redeem: { icon: 'gift', tone: tones.neutral },
+  correction: { icon: 'create', tone: tones.info },
   unknown: { icon: 'swap-vertical', tone: tones.neutral },
 };
 

@@ -34,6 +34,7 @@ export const progress = {
     noneHint: 'See what they can get you under Rewards.',
   },
   reasons: {
+    correction: 'Corrected by the city',
     disposal: 'Disposal',
     streak: 'Streak bonus',
     quiz: 'Quiz passed',

@@ -22,7 +22,13 @@ export const errors = {
     household_full: 'To domaćinstvo je popunjeno: ima {{members}} članova.',
     code_limit:
       'Dostignut je limit: domaćinstvo već ima {{activeCodes}} aktivnih kodova. Prvo iskoristite ili otkažite jedan.',
-    daily_code_limit: 'Domaćinstvo je napravilo {{codesPerDay}} kodova u jednom danu, što je najviše. Pokušajte sutra.',
-    codes_paused: 'Grad je privremeno zaustavio nove kodove za vaše domaćinstvo. Javite se komunalnoj službi.',
+    weekly_code_limit:
+      'Domaćinstvo je napravilo sve kodove koje grad dozvoljava u 7 dana. Otkažite onaj koji vam ne treba ili pokušajte za nekoliko dana.',
+    reward_limit:
+      'Domaćinstvo je ovu nagradu već uzelo onoliko puta koliko partner dozvoljava u {{rewardLimitDays}} dana.',
+    bags_needed:
+      'Prvo donesite još vreća. Domaćinstvo može potrošiti najviše dvostruko od onoga što su donijele vreće.',
+    codes_paused:
+      'Grad je privremeno zaustavio nove kodove i nagrade za vaše domaćinstvo. Javite se komunalnoj službi.',
   },
 };

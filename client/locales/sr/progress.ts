@@ -38,6 +38,7 @@ export const progress = {
     noneHint: 'Pogledajte u Nagradama šta možete dobiti za njih.',
   },
   reasons: {
+    correction: 'Ispravka grada',
     disposal: 'Odlaganje',
     streak: 'Bonus za niz',
     quiz: 'Položen kviz',

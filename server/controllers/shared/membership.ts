@@ -5,6 +5,7 @@ import { eraseHousehold, lockHousehold } from '../../models/households';
 import { eraseOrphanedAttempts } from '../../models/quizAttempts';
 import { changeUser, findUser, lockUser, membersOf } from '../../models/users';
 import { found } from '../../refusal';
+import { Refusal } from '../../refusal';
 import { type Callers, householdRequired, signInRequired } from './callers';
 
 export function householdChanged(householdId: string): HouseholdEvent {
@@ -13,6 +14,11 @@ export function householdChanged(householdId: string): HouseholdEvent {
 
 export function pointsChanged(householdId: string, points: number): HouseholdEvent {
   return { kind: 'event', householdId, name: 'pointsChanged', argument: { points } };
+}
+
+export function requireNotPaused({ codesPausedAt }: HouseholdRow): void {
+  if (codesPausedAt !== null)
+    throw new Refusal('codes_paused', 'The city has paused new codes and rewards for this household.');
 }
 
 /** One transaction that holds the caller's user row. */

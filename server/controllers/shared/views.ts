@@ -21,6 +21,7 @@ import { membersOf } from '../../models/users';
 import { binStatusAt, fullCategoriesOf } from '../../rules/binStatus';
 import { splitCategories } from '../../rules/categoryList';
 import { isMisdated, liveStreakWeeks, replayStreak } from '../../rules/streak';
+import { spendingRoom } from '../../rules/spending';
 import { isoTime, isoTimeOrNull } from '../../rules/time';
 import { weekOf } from '../../rules/weeks';
 
@@ -45,6 +46,7 @@ export async function householdView({ clock, settings }: Context, db: Queries, r
     ownerId: row.ownerId,
     points: row.points,
     lifetimePoints: row.lifetimePoints,
+    ...spendingRoom(row),
     currentStreakWeeks: liveStreakWeeks(streak, thisWeek),
     bestStreakWeeks: row.bestStreakWeeks,
     lastActiveWeek: streak.lastActiveWeek,
@@ -86,6 +88,7 @@ export function codeView(row: CodeWithDisposal, badges: HouseholdBadge[], now: n
       pointsAwarded: row.pointsAwarded,
       streakBonus: row.streakBonus,
       badges: badges.filter(({ codeId }) => codeId === row.id).map(badgeView),
+      ...(row.takenBackAt !== null && { takenBack: true }),
     };
   }
   return code;

@@ -1,0 +1,47 @@
+import * as z from 'zod';
+
+import { timeSchema } from '../fields';
+
+export const flagRules = {
+  days: 7,
+  /** A bag under this weighs next to nothing. The schema's index of light bags has the same number. */
+  lightGrams: 50,
+  lightBags: 3,
+  /** A household is flagged past this share of the weekly limit on codes, so that stopping just short hides nothing. */
+  limitShare: 0.8,
+  crowdHouseholds: 4,
+  crowdMinutes: 10,
+  deletedBags: 20,
+  mostOfAKind: 100,
+} as const;
+
+const binSchema = z.object({ id: z.string(), name: z.string() });
+export const watchedHouseholdSchema = binSchema.extend({ createdAt: timeSchema, pausedAt: timeSchema.nullable() });
+export type WatchedHousehold = z.infer<typeof watchedHouseholdSchema>;
+
+const flag = z.object({ id: z.string(), at: timeSchema.describe('When it last happened.') });
+
+export const flagSchema = z.discriminatedUnion('kind', [
+  flag.extend({
+    kind: z.literal('light_bags'),
+    household: watchedHouseholdSchema,
+    bin: binSchema.describe('Where the latest one went in.'),
+    bags: z.int(),
+    heaviestGrams: z.int(),
+    usualGrams: z.int().describe("The average of that bin's other bags."),
+  }),
+  flag.extend({ kind: z.literal('weekly_limit'), household: watchedHouseholdSchema, bags: z.int(), limit: z.int() }),
+  flag.extend({
+    kind: z.literal('new_households'),
+    bin: binSchema,
+    since: timeSchema,
+    count: z.int(),
+    households: z.array(watchedHouseholdSchema).describe('The first 20 of those that brought their first bag.'),
+  }),
+  flag.extend({
+    kind: z.literal('deleted_households'),
+    bin: binSchema,
+    bags: z.int().describe('Bags of households that have been deleted since. Of `at`, only the day is known.'),
+  }),
+]);
+export type Flag = z.infer<typeof flagSchema>;

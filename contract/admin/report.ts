@@ -1,0 +1,33 @@
+import * as z from 'zod';
+
+import type { Call } from '../call';
+import { categorySchema } from '../fields';
+
+export const daySchema = z.iso.date('must be a date such as 2027-01-31').describe("A day in the city's time zone.");
+
+const bags = { bags: z.int(), weightGrams: z.int() };
+const vouchers = { vouchersIssued: z.int(), vouchersUsed: z.int() };
+
+const reportSchema = z.object({
+  ...bags,
+  ...vouchers,
+  byCategory: z.array(z.object({ category: categorySchema, ...bags })),
+  byBin: z.array(z.object({ binId: z.string(), name: z.string(), ...bags })).describe('Busiest first.'),
+  byPartner: z.array(z.object({ partnerId: z.string(), name: z.string(), ...vouchers })).describe('Busiest first.'),
+  deleted: z
+    .object({ ...bags, ...vouchers })
+    .describe("Deleted households' share of the figures above, which the exports lack."),
+});
+export type Report = z.infer<typeof reportSchema>;
+
+export const reportCalls = {
+  readReport: {
+    summary: 'Bags and vouchers on a range of days, both ends included',
+    method: 'get',
+    path: '/admin/api/report',
+    access: 'operator',
+    query: z.object({ from: daySchema.optional(), to: daySchema.optional() }),
+    status: 200,
+    reply: reportSchema,
+  },
+} as const satisfies Record<string, Call>;
