@@ -10,6 +10,7 @@ export * from './hub';
 export * from './languages';
 export * from './learning';
 export * from './limits';
+export * from './locales';
 export * from './newWords';
 export * from './palette';
 export * from './position';

@@ -1,8 +1,12 @@
 import { type Language, languages } from './languages';
+import { inScript, type Locale, localeFacts } from './locales';
 
 /** An operator's text: one for everybody, or one for each language. */
 export type Translated = string | Partial<Record<Language, string>>;
 
-export function inLanguage(text: Translated, language: Language): string {
-  return typeof text === 'string' ? text : text[[language, ...languages].find((each) => text[each]) ?? language] || '';
+/** A text for everybody is shown as it was written, since its language is not known. */
+export function inLanguage(text: Translated, locale: Locale): string {
+  if (typeof text === 'string') return text;
+  const written = [localeFacts[locale].language, ...languages].find((language) => text[language]);
+  return written ? inScript(text[written] ?? '', written, locale) : '';
 }

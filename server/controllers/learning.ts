@@ -1,4 +1,4 @@
-import { inLanguage, type Translated } from '@recycling/contract';
+import { inLanguage, localeFacts, type Translated } from '@recycling/contract';
 
 import type { Queries } from '../database/database';
 import { addEpisodeView, episodesFor, findOfferedEpisode, findOfferedQuiz } from '../models/episodes';
@@ -25,7 +25,7 @@ export const listEpisodes: Controller<'listEpisodes'> = async ({ database }, { c
       durationMin: row.durationMin,
       slides: (JSON.parse(row.slides) as { text: Translated; imageUrl: Translated }[]).map(({ text, imageUrl }) => ({
         text: inLanguage(text, language),
-        imageUrl: inLanguage(imageUrl, language),
+        imageUrl: inLanguage(imageUrl, localeFacts[language].language),
       })),
       quizId: row.quizId,
       watched: row.completedAt !== null,

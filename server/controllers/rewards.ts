@@ -1,4 +1,4 @@
-import { inLanguage, type Language, limits, type Voucher, voucherStatusAt } from '@recycling/contract';
+import { inLanguage, type Locale, limits, type Voucher, voucherStatusAt } from '@recycling/contract';
 
 import type { Queries } from '../database/database';
 import { postEntry } from '../models/pointEntries';
@@ -19,7 +19,7 @@ import { unusedVoucherCode } from './shared/voucherCodes';
 const versionOf = ({ partnerId, title, titles, cost, validDays }: OfferedReward): string =>
   digest(JSON.stringify([partnerId, title, titles, cost, validDays])).slice(0, 12);
 
-function voucherView(row: AddressedVoucher, now: number, language: Language): Voucher {
+function voucherView(row: AddressedVoucher, now: number, language: Locale): Voucher {
   const { id, rewardId, householdId, redeemedBy, code, partner, partnerAddress = '', cost } = row;
   return {
     id,

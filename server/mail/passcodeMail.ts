@@ -1,4 +1,4 @@
-import { type Language, limits } from '@recycling/contract';
+import { inScript, type Language, limits, type Locale, localeFacts } from '@recycling/contract';
 
 import type { Mail } from './mailer';
 
@@ -19,4 +19,8 @@ const mails: Record<Language, (passcode: string) => Mail> = {
   }),
 };
 
-export const passcodeMail = (passcode: string, language: Language): Mail => mails[language](passcode);
+export function passcodeMail(passcode: string, locale: Locale): Mail {
+  const { language } = localeFacts[locale];
+  const { subject, text } = mails[language](passcode);
+  return { subject: inScript(subject, language, locale), text: inScript(text, language, locale) };
+}

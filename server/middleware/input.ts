@@ -1,4 +1,4 @@
-import { type Call, idSchema, type Language, languageFacts, languageOf, languages } from '@recycling/contract';
+import { type Call, idSchema, type Locale, localeOf } from '@recycling/contract';
 import express, { type Request, type Response } from 'express';
 import * as z from 'zod';
 
@@ -32,12 +32,8 @@ function validated<Output>(schema: z.ZodType<Output>, given: unknown, part: stri
 const paramsSchema = z.record(z.string(), idSchema);
 const idempotencyKeySchema = z.string().min(1).max(255).optional();
 
-const servedTags = languages.flatMap((language) => languageFacts[language].serves);
-
-function languageAskedFor(request: Request): Language {
-  if (!request.headers['accept-language']) return languages[0];
-  return languageOf(request.acceptsLanguages(servedTags) || undefined);
-}
+const localeAskedFor = (request: Request): Locale =>
+  request.headers['accept-language'] ? localeOf(...request.acceptsLanguages()) : localeOf();
 
 /** Reads the parts of a request that `call` declares, checked against its schemas. */
 export function inputReader(call: Call): (request: Request, response: Response) => Promise<Record<string, unknown>> {
@@ -50,6 +46,6 @@ export function inputReader(call: Call): (request: Request, response: Response) 
       : call.uploadMb && (await readBody(request, response)),
     idempotencyKey:
       call.idempotent && validated(idempotencyKeySchema, request.get('Idempotency-Key'), 'Idempotency-Key'),
-    language: languageAskedFor(request),
+    language: localeAskedFor(request),
   });
 }

@@ -1,4 +1,4 @@
-import type { Call, CallInput, CallReply, calls, Language } from '@recycling/contract';
+import type { Call, CallInput, CallReply, calls, Locale } from '@recycling/contract';
 import type { adminCalls } from '@recycling/contract/admin';
 
 import type { Context } from '../../context';
@@ -13,7 +13,7 @@ export interface Download {
 
 export type ControllerOf<C extends Call> = (
   context: Context,
-  request: CallInput<C> & { caller: Callers[C['access']]; language: Language },
+  request: CallInput<C> & { caller: Callers[C['access']]; language: Locale },
 ) => Promise<C extends { download: unknown } ? Download : CallReply<C>>;
 
 /** The use case behind one call of the contract. */
