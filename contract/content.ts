@@ -33,10 +33,11 @@ export type BinFields = z.infer<typeof binFieldsSchema>;
 
 export const guideFieldsSchema = z.object({
   item: typedLine(1, 100),
-  aliases: z.array(typedLine(1, 100)).max(30, 'must be at most 30'),
+  aliases: z.array(typedLine(1, 100)).max(60, 'must be at most 60'),
   category: categorySchema.nullable(),
   note: typedLine(0, 500),
   language: languageSchema,
+  key: typedLine(0, 100).optional(),
 });
 export type GuideFields = z.infer<typeof guideFieldsSchema>;
 

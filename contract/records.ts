@@ -166,6 +166,7 @@ export const guideEntrySchema = z
     category: categorySchema.nullable().describe('Null means "not for these bins".'),
     note: z.string(),
     language: languageSchema,
+    key: z.string().optional().describe('Entries that share one are the same item in different languages.'),
   })
   .meta({ id: 'GuideEntry' });
 export type GuideEntry = z.infer<typeof guideEntrySchema>;

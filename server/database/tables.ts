@@ -135,6 +135,8 @@ export interface GuideRow {
   category: Category | null;
   note: string;
   language: Language;
+  /** Shared by the same item's entries in other languages, or empty. */
+  key: string;
 }
 
 /** A record as the last file that held it had it. It outlives the record, so that a deletion stays. */

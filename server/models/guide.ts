@@ -23,6 +23,7 @@ export function addGuideEntries(tx: Queries, entries: CityRecord<GuideFields>[])
     sortOrder,
     ...fields,
     aliases: JSON.stringify(fields.aliases),
+    key: fields.key ?? '',
   }));
   return insertRows(tx, 'guide_entries', rows);
 }

@@ -109,8 +109,8 @@ export function binView(row: BinRow, now: number): Bin {
   };
 }
 
-export function guideEntryView({ item, aliases, category, note, language }: GuideRow): GuideEntry {
-  return { item, aliases: JSON.parse(aliases) as string[], category, note, language };
+export function guideEntryView({ item, aliases, category, note, language, key }: GuideRow): GuideEntry {
+  return { item, aliases: JSON.parse(aliases) as string[], category, note, language, key };
 }
 
 export function pageView<Row, Item>({ items, nextCursor }: Page<Row>, view: (row: Row) => Item): Page<Item> {

@@ -22,6 +22,7 @@ const vocabulary = {
   category: categoryHeaders,
   note: ['notes', 'tip', 'napomena', 'savjet', 'savet', 'bilješka', 'uputstvo'],
   language: ['lang', 'jezik'],
+  key: ['ključ'],
 };
 
 const language = wordReader(
@@ -59,6 +60,7 @@ function guideTable(options: ImportOptions): TableShape<keyof typeof vocabulary,
         category: readCategory(cells.category ?? ''),
         note: cells.note ?? '',
         language: (!cells.language && fallback) || language.read('language', cells.language ?? ''),
+        ...(cells.key !== undefined && { key: cells.key }),
       });
       const earlier = lines.get(guideIdentity(fields));
       if (earlier) throw new BadRow(`item ${quoted(fields.item)} is already on line ${earlier}`);
