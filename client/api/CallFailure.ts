@@ -1,5 +1,8 @@
 /** A call that did not succeed. */
 export class CallFailure extends Error {
+  /** On a keyed write whose outcome is not known: asks the server whether it went through, and changes nothing. */
+  wasDone?: () => Promise<boolean>;
+
   constructor(
     /** The server's error word; `unreachable` when no answer came, and `internal` when it made no sense. */
     readonly word: string,

@@ -2,6 +2,7 @@ import {
   type Call,
   type CallReply,
   type CallRequest,
+  calls,
   errorSchema,
   httpRequestOf,
   type Language,
@@ -15,7 +16,7 @@ import { usePreferences } from '@/store/preferences';
 import { followServerClock } from '@/store/serverClock';
 import { setSession, useSession } from '@/store/session';
 
-import { CallFailure } from './CallFailure';
+import { CallFailure, failedWith } from './CallFailure';
 import { serverUrl } from './serverUrl';
 
 const http = create({ baseURL: serverUrl, timeout: 15_000, validateStatus: null });
@@ -29,8 +30,7 @@ function failureOf({ status, data, headers }: AxiosResponse): CallFailure {
   );
 }
 
-/** Makes a call of the contract and checks its reply. Throws only `CallFailure`. */
-export async function send<C extends Call>(
+async function exchange<C extends Call>(
   call: C,
   request: CallRequest<C>,
   language: Language = usePreferences.getState().language,
@@ -61,4 +61,23 @@ export async function send<C extends Call>(
   } catch (error) {
     throw new CallFailure(error instanceof NewWordError ? 'app_too_old' : 'internal');
   }
+}
+
+/** Makes a call of the contract and checks its reply. Throws only `CallFailure`. */
+export const send: typeof exchange = (call, request, ...rest) =>
+  exchange(call, request, ...rest).catch((failure: CallFailure) => {
+    if (!failure.isRefusal && call.idempotent && 'idempotencyKey' in (request as object)) {
+      failure.wasDone = () =>
+        exchange(call, { ...request, replayOnly: true }, ...rest).then(
+          () => true,
+          (error: unknown) => (failedWith(error, 'not_done') ? false : Promise.reject(error)),
+        );
+    }
+    throw failure;
+  });
+
+/** Ends a sign-in that this phone no longer uses. */
+export async function endSignIn(token: string): Promise<void> {
+  const response = await http.post(calls.signOut.path, undefined, { headers: { Authorization: `Bearer ${token}` } });
+  if (response.status !== calls.signOut.status && response.status !== 401) throw failureOf(response);
 }

@@ -1,6 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useId, useRef, useState } from 'react';
 
+import { Attempts } from '@/services/attempts';
 import { type Failure, failureOf } from '@/services/failures';
 
 export interface Write<Input, Result> {
@@ -10,37 +11,43 @@ export interface Write<Input, Result> {
   /** The input of the latest run. */
   input: Input | undefined;
   failure: Failure | undefined;
+  /** The user has walked away from the failure. */
   reset: () => void;
 }
 
-const newKey = (): string =>
-  [Date.now(), Math.random(), Math.random()].map((part) => part.toString(36).replace('0.', '')).join('-');
+interface Options<Input, Result> {
+  /** Inputs of one name are tries at the same thing. By default, only equal inputs are. */
+  nameOf?: (input: Input) => string;
+  /** A try whose reply was lost, and which the user did not repeat, turns out to have gone through. */
+  onFoundDone?: (result: Result) => void;
+}
 
-/**
- * A change on the server. Inputs of one name keep their idempotency key until the server has answered, so a retry is safe.
- */
+/** A change on the server. A try keeps its idempotency key until its outcome is known, so a retry is safe. */
 export function useWrite<Input, Result>(
   action: (input: Input, idempotencyKey: string) => Promise<Result>,
-  nameOf = (input: Input): string => JSON.stringify([input]),
+  { nameOf = (input) => JSON.stringify([input]), onFoundDone }: Options<Input, Result> = {},
 ): Write<Input, Result> {
-  const unansweredKeys = useRef(new Map<string, string>());
+  const [attempts] = useState(() => new Attempts<Result>());
   const isRunning = useRef(false);
 
   const { mutate, isPending, variables, error, reset } = useMutation({
     async mutationFn(input: Input) {
       const name = nameOf(input);
-      const key = unansweredKeys.current.get(name) ?? newKey();
-      unansweredKeys.current.delete(name);
-      try {
-        return await action(input, key);
-      } catch (thrown) {
-        if (!failureOf(thrown).isRefusal) unansweredKeys.current.set(name, key);
-        throw thrown;
-      }
+      if (onFoundDone) await attempts.askAfter(onFoundDone, name);
+      return attempts.make(name, (key) => action(input, key));
     },
     onSettled() {
       isRunning.current = false;
     },
+  });
+
+  // As a read of the household, this asks again on every hub event and when the signal returns.
+  useQuery({
+    queryKey: ['household', 'attempts', useId()],
+    queryFn: async () => (onFoundDone && (await attempts.askAfter(onFoundDone))) ?? null,
+    enabled: onFoundDone !== undefined && attempts.hasUnanswered && !isPending && !error,
+    staleTime: 0,
+    gcTime: 0,
   });
 
   return {

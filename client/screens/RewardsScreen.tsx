@@ -21,7 +21,7 @@ export function RewardsScreen({ navigation }: TabProps<'Rewards'>): ReactNode {
   const points = useRead(accountQuery).data?.household?.points;
   const rewards = useRewards();
   const ready = useReadyVoucherCount();
-  const redeem = useWrite(redeemReward, ({ id }) => id);
+  const redeem = useWrite(redeemReward, { nameOf: ({ id }) => id });
   const [chosen, setChosen] = useState<Reward>();
   if (points === undefined) return null;
 

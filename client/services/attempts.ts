@@ -1,0 +1,44 @@
+import { CallFailure } from '@/api/CallFailure';
+
+import { failureOf } from './failures';
+
+interface Unanswered<Result> {
+  key: string;
+  write: (key: string) => Promise<Result>;
+  wasDone?: () => Promise<boolean>;
+}
+
+const newKey = (): string =>
+  [Date.now(), Math.random(), Math.random()].map((part) => part.toString(36).replace('0.', '')).join('-');
+
+/** The tries at one kind of write whose outcome is not known, by name. */
+export class Attempts<Result> {
+  private readonly unanswered = new Map<string, Unanswered<Result>>();
+
+  get hasUnanswered(): boolean {
+    return this.unanswered.size > 0;
+  }
+
+  /** Only success ends a key that went unanswered: a later refusal, such as a rate limit, says nothing of that try. */
+  async make(name: string, write: (key: string) => Promise<Result>): Promise<Result> {
+    const earlier = this.unanswered.get(name);
+    const key = earlier?.key ?? newKey();
+    this.unanswered.delete(name);
+    try {
+      return await write(key);
+    } catch (error) {
+      const wasDone = error instanceof CallFailure ? error.wasDone : undefined;
+      const open = failureOf(error).isRefusal ? earlier : { key, write, wasDone };
+      if (open) this.unanswered.set(name, open);
+      throw error;
+    }
+  }
+
+  /** Ends each try that the server has done, but for the one named. Repeating it then only fetches its result. */
+  async askAfter(onDone: (result: Result) => void, except?: string): Promise<void> {
+    for (const [name, attempt] of [...this.unanswered]) {
+      const isDone = name !== except && (await attempt.wasDone?.());
+      if (isDone && this.unanswered.get(name) === attempt) onDone(await this.make(name, attempt.write));
+    }
+  }
+}
