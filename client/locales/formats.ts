@@ -1,4 +1,4 @@
-import type { Badge } from '@recycling/contract';
+import { type Badge, inScript, type Locale, localeFacts } from '@recycling/contract';
 import { isSameYear } from 'date-fns/isSameYear';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -29,21 +29,25 @@ export function formatWeekStart(week: string): string {
   return t('progress.weekStart', { day: monday.getDate(), month: monthName(monday) });
 }
 
+function withUnit(amount: number, unit: string): string {
+  const locale = i18next.language as Locale;
+  const number = amount.toLocaleString(locale, { maximumFractionDigits: 1 });
+  return `${number} ${inScript(unit, localeFacts[locale].language, locale)}`;
+}
+
 export function formatMinutes(total: number): string {
   const hours = Math.floor(total / 60);
   const minutes = total % 60;
-  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
+  return [hours > 0 && withUnit(hours, 'h'), minutes > 0 && withUnit(minutes, 'min')].filter(Boolean).join(' ');
 }
-
-const formatDecimal = (value: number): string => value.toLocaleString(i18next.language, { maximumFractionDigits: 1 });
 
 export function formatDistance(metres: number): string {
   const rounded = Math.max(10, Math.round(metres / 10) * 10);
-  return rounded < 1000 ? `${rounded} m` : `${formatDecimal(metres / 1000)} km`;
+  return rounded < 1000 ? withUnit(rounded, 'm') : withUnit(metres / 1000, 'km');
 }
 
 export const formatWeight = (grams: number): string =>
-  grams < 1000 ? `${grams} g` : `${formatDecimal(grams / 1000)} kg`;
+  grams < 1000 ? withUnit(grams, 'g') : withUnit(grams / 1000, 'kg');
 
 /** Splits a code into groups of four, for reading aloud or typing. */
 export const groupsOf = (code: string): string[] => code.match(/.{1,4}/g) ?? [];

@@ -1,7 +1,8 @@
-import { byLanguage, type Language, languageFacts } from '@recycling/contract';
+import { type Language, type Locale, localeFacts, textsIn } from '@recycling/contract';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { describePage } from '@/device/page';
 import { usePreferences } from '@/store/preferences';
 
 import { en } from './en';
@@ -13,24 +14,24 @@ declare module 'i18next' {
   }
 }
 
-const texts = { en, sr } satisfies Record<Language, unknown>;
+const texts: Record<Language, object> = { en, sr };
 
-function tellBrowser(language: Language): void {
-  globalThis.document?.documentElement.setAttribute('lang', languageFacts[language].tag);
+function show(locale: Locale): void {
+  if (!i18next.hasResourceBundle(locale, 'translation')) {
+    i18next.addResourceBundle(locale, 'translation', textsIn(texts, locale));
+  }
+  i18next.changeLanguage(locale);
+  describePage(localeFacts[locale].tag, i18next.t('common.appName'));
 }
 
-const { language } = usePreferences.getState();
-tellBrowser(language);
 i18next.use(initReactI18next).init({
-  lng: language,
-  resources: byLanguage((each) => ({ translation: texts[each] })),
+  resources: {},
   initAsync: false,
   // React Native draws text as text, and a name such as "{{x}}" is not filled in again.
   interpolation: { escapeValue: false, skipOnVariables: true },
 });
 
+show(usePreferences.getState().language);
 usePreferences.subscribe((now, before) => {
-  if (now.language === before.language) return;
-  tellBrowser(now.language);
-  i18next.changeLanguage(now.language);
+  if (now.language !== before.language) show(now.language);
 });
