@@ -68,7 +68,7 @@ export const send: typeof exchange = (call, request, ...rest) =>
   exchange(call, request, ...rest).catch((failure: CallFailure) => {
     if (!failure.isRefusal && call.idempotent && 'idempotencyKey' in (request as object)) {
       failure.wasDone = () =>
-        exchange(call, { ...request, replayOnly: true }, ...rest).then(
+        exchange(call, Object.assign({ replayOnly: true }, request), ...rest).then(
           () => true,
           (error: unknown) => (failedWith(error, 'not_done') ? false : Promise.reject(error)),
         );

@@ -4,17 +4,22 @@ import type { Queries } from '../database/database';
 import { addEpisodeView, episodesFor, findOfferedEpisode, findOfferedQuiz } from '../models/episodes';
 import { postEntry } from '../models/pointEntries';
 import { addAttempt, paidPasses, storedAttempt } from '../models/quizAttempts';
-import { found } from '../refusal';
+import { found, Refusal } from '../refusal';
 import { isPass, pointsForPass, type Question, scoreAnswers } from '../rules/quiz';
 import { isoTime } from '../rules/time';
-import { newId } from '../secrets';
+import { digest, newId } from '../secrets';
 import type { Controller } from './shared/controller';
 import { createOnce } from './shared/idempotency';
 import { pointsChanged, writeAsMember, writeAsUser } from './shared/membership';
 import { wholeList } from './shared/views';
 
-async function questionsOf(db: Queries, quizId: string): Promise<Question[]> {
-  return JSON.parse(found(await findOfferedQuiz(db, { quizId }), 'quiz').questions) as Question[];
+/** The version stands for the questions, their order and their answers. */
+async function offeredQuiz(
+  db: Queries,
+  quizId: string,
+): Promise<{ questions: Question[]; version: string } | undefined> {
+  const row = await findOfferedQuiz(db, { quizId });
+  return row && { questions: JSON.parse(row.questions) as Question[], version: digest(row.questions).slice(0, 12) };
 }
 
 export const listEpisodes: Controller<'listEpisodes'> = async ({ database }, { caller, language }) =>
@@ -38,22 +43,29 @@ export const markWatched: Controller<'markWatched'> = (context, { caller, params
     await addEpisodeView(tx, { userId: user.id, episodeId: episode.id, completedAt: context.clock() });
   });
 
-export const readQuiz: Controller<'readQuiz'> = async ({ database }, { params: { id }, language }) => ({
-  id,
-  questions: (await questionsOf(database.read, id)).map(({ prompt, options }) => ({
-    prompt: inLanguage(prompt, language),
-    options: options.map((option) => inLanguage(option, language)),
-  })),
-});
+export const readQuiz: Controller<'readQuiz'> = async ({ database }, { params: { id }, language }) => {
+  const { questions, version } = found(await offeredQuiz(database.read, id), 'quiz');
+  return {
+    id,
+    version,
+    questions: questions.map(({ prompt, options }) => ({
+      prompt: inLanguage(prompt, language),
+      options: options.map((option) => inLanguage(option, language)),
+    })),
+  };
+};
 
 export const attemptQuiz: Controller<'attemptQuiz'> = (context, request) =>
   writeAsMember(context, request.caller, async (tx, { id: householdId }, announce) => {
     const userId = request.caller.user.id;
     const quizId = request.params.id;
     const now = context.clock();
-    const questions = await questionsOf(tx, quizId);
+    const quiz = await offeredQuiz(tx, quizId);
+    const isAsSeen = quiz !== undefined && quiz.version === (request.body.version ?? quiz.version);
 
     const attemptId = await createOnce(tx, request, `quiz ${quizId}`, now, async () => {
+      const { questions } = found(quiz, 'quiz');
+      if (!isAsSeen) throw new Refusal('quiz_changed', 'This quiz has changed. Read it again.');
       const id = newId();
       const score = scoreAnswers(questions, request.body.answers);
       const paid = await paidPasses(tx, { quizId, userId, householdId });
@@ -70,7 +82,7 @@ export const attemptQuiz: Controller<'attemptQuiz'> = (context, request) =>
     });
 
     const { id, score, total, pointsAwarded, at } = await storedAttempt(tx, attemptId);
-    const correctIndexes = questions.map(({ correctIndex }) => correctIndex);
+    const correctIndexes = isAsSeen ? quiz.questions.map(({ correctIndex }) => correctIndex) : [];
     return {
       id,
       userId,

@@ -46,6 +46,7 @@ export function inputReader(call: Call): (request: Request, response: Response) 
       : call.uploadMb && (await readBody(request, response)),
     idempotencyKey:
       call.idempotent && validated(idempotencyKeySchema, request.get('Idempotency-Key'), 'Idempotency-Key'),
+    replayOnly: request.get('Idempotency-Replay') === 'only',
     language: localeAskedFor(request),
   });
 }
