@@ -1,9 +1,10 @@
 import { palette } from '@recycling/contract';
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, space } from '@/constants/theme';
+import { useIsOpening } from '@/hooks/useIsOpening';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 import { AppText } from './AppText';
@@ -11,18 +12,18 @@ import { Button } from './Button';
 import { Card } from './Card';
 import { Notice } from './Notice';
 
-const doubleTapMs = 400;
-
 interface Props {
   title: string;
   message: string;
-  confirmLabel: string;
+  /** Left out when there is nothing to confirm any more. */
+  confirmLabel?: string;
   dismissLabel: string;
-  onConfirm: () => void;
+  /** Left out until the user has chosen what the dialog asks for. */
+  onConfirm?: () => void;
   onDismiss: () => void;
   isDestructive?: boolean;
   /** The write that confirming starts, for its spinner and its failure. */
-  write?: { isPending: boolean; failure?: { text: string } };
+  write?: { isPending: boolean; failure?: { text: string; isRefusal: boolean } };
   children?: ReactNode;
 }
 
@@ -40,13 +41,9 @@ export function ConfirmDialog({
 }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const animation = useReducedMotion() ? 'none' : 'fade';
-
-  // It can open under the finger, and a double tap must not answer a question that nobody has read.
-  const [isOpening, setIsOpening] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsOpening(false), doubleTapMs);
-    return () => clearTimeout(timer);
-  }, []);
+  const isOpening = useIsOpening();
+  // A request cannot be called back, so its outcome must be seen.
+  const canDismiss = !write?.isPending;
 
   return (
     <Modal
@@ -55,7 +52,7 @@ export function ConfirmDialog({
       navigationBarTranslucent
       animationType={animation}
       aria-label={title}
-      onRequestClose={onDismiss}
+      onRequestClose={() => canDismiss && onDismiss()}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.shade}>
         <ScrollView
@@ -71,13 +68,16 @@ export function ConfirmDialog({
             </AppText>
             {children}
             {write?.failure && <Notice tone="danger" text={write.failure.text} />}
-            <Button
-              look={isDestructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              isBusy={write?.isPending}
-              onPress={onConfirm}
-            />
-            <Button look="secondary" label={dismissLabel} onPress={onDismiss} />
+            {confirmLabel !== undefined && (
+              <Button
+                look={isDestructive ? 'danger' : 'primary'}
+                label={confirmLabel}
+                isBusy={write?.isPending}
+                disabled={!onConfirm}
+                onPress={() => onConfirm?.()}
+              />
+            )}
+            <Button look="secondary" label={dismissLabel} disabled={!canDismiss} onPress={onDismiss} />
           </Card>
         </ScrollView>
       </KeyboardAvoidingView>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
@@ -8,10 +8,10 @@ import { Slide } from '@/components/learning/Slide';
 import { StepButtons } from '@/components/learning/StepButtons';
 import { StepMeter } from '@/components/learning/StepMeter';
 import { Loaded } from '@/components/Loaded';
-import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
-import { useEpisodes, useWatchedMark } from '@/hooks/useLearning';
+import { useEpisodes } from '@/hooks/useLearning';
 import type { StackProps } from '@/navigation/routes';
+import { watchedMarks } from '@/services/learningService';
 
 export function EpisodeScreen({ navigation, route }: StackProps<'Episode'>): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +24,10 @@ export function EpisodeScreen({ navigation, route }: StackProps<'Episode'>): Rea
   const position = Math.min(wanted, total);
   const slide = episode?.slides[position - 1];
   const isLast = position === total;
-  const retryMark = useWatchedMark(episodeId, isLast && episode?.watched === false);
+  const isNewlyWatched = isLast && episode?.watched === false;
+  useEffect(() => {
+    if (isNewlyWatched) watchedMarks.add(episodeId);
+  }, [episodeId, isNewlyWatched]);
   const frame = { title: t('learning.episode'), onBack: navigation.goBack };
 
   if (!episode || !slide) {
@@ -54,7 +57,6 @@ export function EpisodeScreen({ navigation, route }: StackProps<'Episode'>): Rea
       </AppText>
       <StepMeter unit="slide" position={position} total={total} />
       <Slide slide={slide} />
-      {retryMark && <Notice tone="warning" text={t('learning.notMarked')} onRetry={retryMark} />}
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ import { useRead } from '@/hooks/useRead';
 import { useScreenHeight } from '@/hooks/useScreenHeight';
 import type { StackProps } from '@/navigation/routes';
 import { accountQuery } from '@/services/accountService';
-import { shareJoinCode } from '@/services/otherApps';
+import { copyInvitation, shareJoinCode } from '@/services/otherApps';
 
 import {
   DeleteDialog,
@@ -43,8 +43,11 @@ export function HouseholdScreen({ navigation }: StackProps<'Household'>): ReactN
   const dialog = { household, onClose: () => setAsking(undefined) };
   const count = t('common.outOf', { used: household.members.length, most: limits.members });
   return (
-    <Screen title={household.name} onBack={navigation.goBack} reads={[account]}>
+    <Screen title={t('household.title')} onBack={navigation.goBack} reads={[account]}>
       <Card style={styles.invitation}>
+        <AppText variant="section" role="heading" aria-level={2} centered>
+          {household.name}
+        </AppText>
         <AppText variant="label">{t('household.code')}</AppText>
         <AppText variant={isTight ? 'section' : 'title'} color={palette.green} selectable style={styles.code}>
           {household.joinCode}
@@ -54,6 +57,12 @@ export function HouseholdScreen({ navigation }: StackProps<'Household'>): ReactN
         </AppText>
         <View style={styles.actions}>
           <Button icon="share-social" label={t('household.share')} onPress={() => shareJoinCode(household)} />
+          <Button
+            look="secondary"
+            icon="link"
+            label={t('household.copyInvitation')}
+            onPress={() => copyInvitation(household)}
+          />
           {isOwner && <Button look="link" label={t('household.regenerate')} onPress={() => setAsking('regenerate')} />}
         </View>
       </Card>

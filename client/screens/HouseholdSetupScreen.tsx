@@ -1,4 +1,4 @@
-import { householdNameSchema, limits, palette, typedCodeSchema } from '@recycling/contract';
+import { householdNameSchema, joinCodeSchema, limits, palette } from '@recycling/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +10,7 @@ import { NeedsConnection } from '@/components/NeedsConnection';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { invitation } from '@/device/invitation';
 import { useField } from '@/hooks/useField';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRead } from '@/hooks/useRead';
@@ -38,10 +39,10 @@ function CreateForm(): ReactElement {
   );
 }
 
-function JoinForm(): ReactElement {
+function JoinForm({ invitedTo }: { invitedTo: string }): ReactElement {
   const { t } = useTranslation();
   const joining = useWrite(joinHousehold);
-  const code = useField(typedCodeSchema, t('household.codeMissing'));
+  const code = useField(joinCodeSchema, t('household.codeMissing'), invitedTo);
   const submit = (): void => code.submit(joining.run);
   const isUnknown = joining.failure?.word === 'not_found';
   return (
@@ -58,7 +59,7 @@ function JoinForm(): ReactElement {
       />
       {joining.failure && !isUnknown && <Notice tone="danger" text={joining.failure.text} />}
       <Button
-        look="secondary"
+        look={invitedTo ? 'primary' : 'secondary'}
         label={t('household.join')}
         isBusy={joining.isPending}
         disabled={!useIsOnline()}
@@ -72,16 +73,27 @@ export function HouseholdSetupScreen(): ReactElement {
   const { t } = useTranslation();
   const { data: account } = useRead(accountQuery);
   const [isDeleting, setIsDeleting] = useState(false);
+  const [invitedTo] = useState(invitation.code);
+  const joining = (
+    <Section title={t('household.joinTitle')}>
+      <JoinForm invitedTo={invitedTo} />
+    </Section>
+  );
   return (
     <Screen title={t('household.setupTitle')}>
       <NeedsConnection />
+      {account?.departure && <Notice tone="info" text={t(`household.departure.${account.departure}`)} />}
       <AppText color={palette.hint}>{t('household.setupIntro')}</AppText>
+      {invitedTo !== '' && joining}
       <Section title={t('household.createTitle')}>
         <CreateForm />
       </Section>
-      <Section title={t('household.joinTitle')}>
-        <JoinForm />
-      </Section>
+      {invitedTo === '' && joining}
+      {account && (
+        <AppText variant="hint" centered>
+          {t('household.signedInAs', { email: account.user.email })}
+        </AppText>
+      )}
       <Button look="link" label={t('settings.signOut')} onPress={signOut} />
       <Button look="dangerLink" label={t('settings.delete')} onPress={() => setIsDeleting(true)} />
       {isDeleting && account && <DeleteAccountDialog account={account} onClose={() => setIsDeleting(false)} />}

@@ -7,18 +7,24 @@ import { QuizScore } from '@/components/learning/QuizScore';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
 import { useQuiz } from '@/hooks/useLearning';
+import { useWrite } from '@/hooks/useWrite';
 import type { StackProps } from '@/navigation/routes';
+import { attemptQuiz, type QuizOutcome } from '@/services/learningService';
 
-import { type QuizOutcome, QuizQuestions } from './quiz/QuizQuestions';
+import { QuizQuestions } from './quiz/QuizQuestions';
 
 export function QuizScreen({ navigation, route }: StackProps<'Quiz'>): ReactElement {
   const { t } = useTranslation();
   const quiz = useQuiz(route.params.quizId);
   const [outcome, setOutcome] = useState<QuizOutcome>();
+  const [begunOn, setBegunOn] = useState<string>();
+  // The first outcome stands: answers that have paid are shown, even if their reply was lost and others followed.
+  const show = (scored: QuizOutcome): void => setOutcome((shown) => shown ?? scored);
+  const scoring = useWrite(attemptQuiz, { onFoundDone: (found) => found.attempt.pointsAwarded > 0 && show(found) });
   const frame = { title: t('learning.quiz'), onBack: navigation.goBack };
 
   if (outcome) {
-    const { attempt, questions, answers } = outcome;
+    const { attempt, answers } = outcome;
     return (
       <Screen {...frame}>
         <QuizScore attempt={attempt} />
@@ -32,7 +38,7 @@ export function QuizScreen({ navigation, route }: StackProps<'Quiz'>): ReactElem
           label={t('learning.retake')}
           onPress={() => setOutcome(undefined)}
         />
-        <Mistakes questions={questions} answers={answers} correctIndexes={attempt.correctIndexes} />
+        <Mistakes questions={outcome.quiz.questions} answers={answers} correctIndexes={attempt.correctIndexes} />
       </Screen>
     );
   }
@@ -45,6 +51,21 @@ export function QuizScreen({ navigation, route }: StackProps<'Quiz'>): ReactElem
     );
   }
 
+  const { data } = quiz;
   // If the city edits the quiz meanwhile, the key drops answers that were given to other questions.
-  return <QuizQuestions key={JSON.stringify(quiz.data)} frame={frame} quiz={quiz.data} onScored={setOutcome} />;
+  const edition = data.version ?? '';
+  return (
+    <QuizQuestions
+      key={edition}
+      frame={frame}
+      quiz={data}
+      hasChanged={begunOn !== undefined && begunOn !== edition}
+      scoring={scoring}
+      onAnswer={() => {
+        if (begunOn !== edition) scoring.reset();
+        setBegunOn(edition);
+      }}
+      onSubmit={(answers) => scoring.run({ quiz: data, answers }, show)}
+    />
+  );
 }

@@ -1,10 +1,13 @@
 import { type Account, calls, type Household } from '@recycling/contract';
 
-import { failedWith } from '@/api/CallFailure';
-import { send } from '@/api/http';
-import { setSession } from '@/store/session';
+import { endSignIn, send } from '@/api/http';
+import { sendUnlessDone } from '@/api/writes';
+import { invitation } from '@/device/invitation';
+import { secureStorage } from '@/device/secureStorage';
+import { setSession, useSession } from '@/store/session';
 
 import { cachedCall } from './cachedQuery';
+import { createOutbox } from './outbox';
 import { accountKey, queryClient } from './queryClient';
 
 export const accountQuery = cachedCall(accountKey, calls.readAccount, {});
@@ -16,9 +19,12 @@ export async function signIn(body: { email: string; passcode: string }): Promise
   setSession({ token, userId: user.id });
 }
 
-/** Wipes the phone at once, whether or not the server can be told. */
+export const signOuts = createOutbox(secureStorage, () => 'signOuts', endSignIn);
+
+/** Wipes the phone at once. The server is told as soon as it can be. */
 export function signOut(): void {
-  send(calls.signOut, {}).catch(() => undefined);
+  const { session } = useSession.getState();
+  if (session) signOuts.add(session.token);
   setSession(null);
 }
 
@@ -31,19 +37,15 @@ export function changeHousehold(change: (household: Household | null) => Househo
   queryClient.invalidateQueries({ queryKey: accountKey });
 }
 
-async function enterHousehold(entering: Promise<Household>): Promise<void> {
-  try {
-    const household = await entering;
-    changeHousehold(() => household);
-  } catch (error) {
-    // An earlier try went through, and its reply was lost.
-    if (!failedWith(error, 'already_in_household')) throw error;
-    await queryClient.invalidateQueries({ queryKey: accountKey }, { throwOnError: true });
-  }
+async function enterHousehold(entering: Promise<Household | undefined>): Promise<void> {
+  const household = await entering;
+  invitation.forget();
+  if (household) changeHousehold(() => household);
+  else await queryClient.invalidateQueries({ queryKey: accountKey }, { throwOnError: true });
 }
 
 export const createHousehold = (name: string): Promise<void> =>
-  enterHousehold(send(calls.createHousehold, { body: { name } }));
+  enterHousehold(sendUnlessDone(calls.createHousehold, { body: { name } }));
 
 export const joinHousehold = (code: string): Promise<void> =>
-  enterHousehold(send(calls.joinHousehold, { body: { code } }));
+  enterHousehold(sendUnlessDone(calls.joinHousehold, { body: { code } }));

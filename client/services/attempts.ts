@@ -21,24 +21,26 @@ export class Attempts<Result> {
 
   /** Only success ends a key that went unanswered: a later refusal, such as a rate limit, says nothing of that try. */
   async make(name: string, write: (key: string) => Promise<Result>): Promise<Result> {
-    const earlier = this.unanswered.get(name);
-    const key = earlier?.key ?? newKey();
-    this.unanswered.delete(name);
+    const key = this.unanswered.get(name)?.key ?? newKey();
     try {
-      return await write(key);
+      const result = await write(key);
+      this.unanswered.delete(name);
+      return result;
     } catch (error) {
       const wasDone = error instanceof CallFailure ? error.wasDone : undefined;
-      const open = failureOf(error).isRefusal ? earlier : { key, write, wasDone };
-      if (open) this.unanswered.set(name, open);
+      if (!failureOf(error).isRefusal) this.unanswered.set(name, { key, write, wasDone });
       throw error;
     }
   }
 
   /** Ends each try that the server has done, but for the one named. Repeating it then only fetches its result. */
   async askAfter(onDone: (result: Result) => void, except?: string): Promise<void> {
-    for (const [name, attempt] of [...this.unanswered]) {
-      const isDone = name !== except && (await attempt.wasDone?.());
-      if (isDone && this.unanswered.get(name) === attempt) onDone(await this.make(name, attempt.write));
+    for (const [name, { key, write, wasDone }] of [...this.unanswered]) {
+      if (name === except || !(await wasDone?.())) continue;
+      const result = await write(key);
+      if (this.unanswered.get(name)?.key !== key) continue;
+      this.unanswered.delete(name);
+      onDone(result);
     }
   }
 }

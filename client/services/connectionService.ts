@@ -6,6 +6,8 @@ import { send } from '@/api/http';
 import { useConnection } from '@/store/connection';
 import { usePreferences } from '@/store/preferences';
 
+import { signOuts } from './accountService';
+import { watchedMarks } from './learningService';
 import { queryClient, refreshHousehold } from './queryClient';
 
 const probeEveryMs = 5000;
@@ -17,8 +19,14 @@ export function onReturn(listener: () => void): () => void {
   });
 }
 
-/** Fetches whatever may have changed while the app was not listening. */
+function flushOutboxes(): void {
+  signOuts.flush();
+  watchedMarks.flush();
+}
+
+/** Sends what has waited, and fetches whatever may have changed while the app was not listening. */
 export function catchUp(): void {
+  flushOutboxes();
   refreshHousehold();
   queryClient.refetchQueries({ queryKey: ['city'], type: 'active', stale: true }, { cancelRefetch: false });
 }
@@ -36,6 +44,7 @@ export function watchConnection(): () => void {
     const { isOnline, isForeground } = useConnection.getState();
     if (!isOnline && isForeground) send(calls.readHealth, {}).catch(() => undefined);
   }, probeEveryMs);
+  flushOutboxes();
   const stopCatchingUp = onReturn(catchUp);
   // The server words some answers in the user's language.
   const stopFollowingLanguage = usePreferences.subscribe((now, before) => {

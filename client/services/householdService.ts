@@ -1,17 +1,17 @@
 import { calls } from '@recycling/contract';
 
-import { failedWith } from '@/api/CallFailure';
 import { send } from '@/api/http';
+import { sendUnlessDone } from '@/api/writes';
 
 import { changeHousehold } from './accountService';
 
-export interface Membership {
+interface Membership {
   id: string;
   userId: string;
 }
 
-export async function regenerateJoinCode(id: string): Promise<void> {
-  const household = await send(calls.regenerateJoinCode, { params: { id } });
+export async function regenerateJoinCode(id: string, idempotencyKey: string): Promise<void> {
+  const household = await send(calls.regenerateJoinCode, { params: { id }, idempotencyKey });
   changeHousehold(() => household);
 }
 
@@ -21,21 +21,18 @@ export async function handOverHousehold({ id, userId }: Membership): Promise<voi
 }
 
 export async function removeMember(params: Membership): Promise<void> {
-  await send(calls.removeMember, { params }).catch((error: unknown) => {
-    // They have left, or an earlier try went through.
-    if (!failedWith(error, 'not_found')) throw error;
-  });
+  await sendUnlessDone(calls.removeMember, { params });
   changeHousehold(
     (household) => household && { ...household, members: household.members.filter(({ id }) => id !== params.userId) },
   );
 }
 
 export async function leaveHousehold(params: Membership): Promise<void> {
-  await send(calls.removeMember, { params });
+  await sendUnlessDone(calls.removeMember, { params });
   changeHousehold(() => null);
 }
 
 export async function deleteHousehold(id: string): Promise<void> {
-  await send(calls.deleteHousehold, { params: { id } });
+  await sendUnlessDone(calls.deleteHousehold, { params: { id } });
   changeHousehold(() => null);
 }

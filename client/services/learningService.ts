@@ -3,9 +3,11 @@ import { calls, type Episode, type Language, type Page, type Quiz, type QuizAtte
 import { failedWith } from '@/api/CallFailure';
 import { send } from '@/api/http';
 import { serverUrl } from '@/api/serverUrl';
+import { cacheStorage } from '@/device/cacheStorage';
 
 import { cachedCall, type Query } from './cachedQuery';
-import { queryClient, refreshHousehold, type ScopedKey } from './queryClient';
+import { createOutbox } from './outbox';
+import { queryClient, refreshHousehold, type ScopedKey, storageKey } from './queryClient';
 
 export const episodesKey: ScopedKey = ['city', 'episodes'];
 const quizKey = (id: string): ScopedKey => ['city', 'quiz', id];
@@ -19,24 +21,30 @@ export const quizQuery = (id: string, language: Language): Query<Quiz> =>
 export const pictureAddress = (imageUrl: string): string =>
   imageUrl.startsWith('/') ? serverUrl + imageUrl : imageUrl;
 
-export async function markWatched(id: string): Promise<void> {
-  await send(calls.markWatched, { params: { id } });
-  queryClient.invalidateQueries({ queryKey: episodesKey });
-}
+export const watchedMarks = createOutbox(
+  cacheStorage,
+  () => storageKey(['watchedMarks']),
+  async (id) => {
+    await send(calls.markWatched, { params: { id } });
+    queryClient.invalidateQueries({ queryKey: episodesKey });
+  },
+);
 
-interface QuizAnswers {
-  id: string;
+interface AnsweredQuiz {
+  quiz: Quiz;
   answers: number[];
 }
 
-export async function attemptQuiz({ id, answers }: QuizAnswers, idempotencyKey: string): Promise<QuizAttempt> {
+export type QuizOutcome = AnsweredQuiz & { attempt: QuizAttempt };
+
+export async function attemptQuiz({ quiz, answers }: AnsweredQuiz, idempotencyKey: string): Promise<QuizOutcome> {
+  const { id, version } = quiz;
   try {
-    const attempt = await send(calls.attemptQuiz, { params: { id }, body: { answers }, idempotencyKey });
+    const attempt = await send(calls.attemptQuiz, { params: { id }, body: { answers, version }, idempotencyKey });
     if (attempt.pointsAwarded > 0) refreshHousehold();
-    return attempt;
+    return { quiz, answers, attempt };
   } catch (error) {
-    // The answers no longer fit, since the city has edited the quiz.
-    if (failedWith(error, 'bad_request')) queryClient.invalidateQueries({ queryKey: quizKey(id) });
+    if (failedWith(error, 'quiz_changed')) await queryClient.invalidateQueries({ queryKey: quizKey(id) });
     throw error;
   }
 }

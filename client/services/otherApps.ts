@@ -1,7 +1,8 @@
-import type { Bin, Household } from '@recycling/contract';
+import { type Bin, type Household, invitationPath } from '@recycling/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { t } from 'i18next';
 
+import { serverUrl } from '@/api/serverUrl';
 import { openMapsApp } from '@/device/maps';
 import { shareSheet } from '@/device/shareSheet';
 import { showToast } from '@/device/toast';
@@ -11,10 +12,16 @@ async function copy(text: string, message: string): Promise<void> {
   else showToast(t('household.copyFailed', { text }), 'warning');
 }
 
-export async function shareJoinCode({ name, joinCode }: Household): Promise<void> {
-  const invitation = t('household.invitation', { name, code: joinCode, app: t('common.appName') });
-  if (!(await shareSheet.offer(invitation, t('household.share')))) await copy(joinCode, t('household.copied'));
+const invitationTo = ({ name, joinCode: code }: Household): string =>
+  t('household.invitation', { name, code, app: t('common.appName'), link: serverUrl + invitationPath(code) });
+
+export async function shareJoinCode(household: Household): Promise<void> {
+  const wasShared = await shareSheet.offer(invitationTo(household), t('household.share'));
+  if (!wasShared) await copy(household.joinCode, t('household.copied'));
 }
+
+export const copyInvitation = (household: Household): Promise<void> =>
+  copy(invitationTo(household), t('household.invitationCopied'));
 
 export async function showDirections(bin: Bin): Promise<void> {
   if (!(await openMapsApp(bin))) await copy(`${bin.lat}, ${bin.lon}`, t('map.positionCopied'));

@@ -1,11 +1,13 @@
 import { type Account, calls } from '@recycling/contract';
 import { t } from 'i18next';
 
+import { failedWith } from '@/api/CallFailure';
 import { send } from '@/api/http';
+import { sendUnlessDone } from '@/api/writes';
 import { showToast } from '@/device/toast';
-import { setSession } from '@/store/session';
+import { setSession, useSession } from '@/store/session';
 
-import { handOverHousehold, type Membership } from './householdService';
+import { failureOf } from './failures';
 import { accountKey, queryClient } from './queryClient';
 
 export async function renameUser(displayName: string): Promise<void> {
@@ -16,13 +18,28 @@ export async function renameUser(displayName: string): Promise<void> {
 
 /** What becomes of a household whose owner goes while others are in it. */
 interface AccountDeletion {
-  heir?: Membership;
+  heir?: string;
   deleteHousehold: boolean;
 }
 
-export async function deleteAccount({ heir, deleteHousehold }: AccountDeletion): Promise<void> {
-  if (heir) await handOverHousehold(heir);
-  await send(calls.deleteAccount, { query: { deleteHousehold } });
+const isSignedOut = (): Promise<boolean> =>
+  send(calls.readAccount, {}).then(
+    () => false,
+    (error: unknown) => failedWith(error, 'unauthorized'),
+  );
+
+// A sign-in can end for other reasons, so its end means "deleted" only after a try that may have gone through.
+let sessionInDoubt: unknown;
+
+export async function deleteAccount(query: AccountDeletion): Promise<void> {
+  const { session } = useSession.getState();
+  try {
+    await (session === sessionInDoubt ? sendUnlessDone : send)(calls.deleteAccount, { query });
+  } catch (error) {
+    if (failureOf(error).isRefusal) throw error;
+    sessionInDoubt = session;
+    if (!(await isSignedOut())) throw error;
+  }
   setSession(null);
   showToast(t('settings.deleted'));
 }

@@ -15,11 +15,13 @@ export type ScopedKey = readonly ['account' | 'household' | 'city', ...string[]]
 
 export const accountKey: ScopedKey = ['account'];
 
-const storageKey = (key: QueryKey): string => `cache/${useSession.getState().session?.userId}/${key.join('/')}`;
+export const storageKey = (key: QueryKey): string => `cache/${useSession.getState().session?.userId}/${key.join('/')}`;
 
 function noticeLostHousehold(error: unknown): void {
   if (!failedWith(error, 'no_household')) return;
   queryClient.setQueryData<Account>(accountKey, (account) => account && { ...account, household: null });
+  // The account says how it was lost.
+  queryClient.invalidateQueries({ queryKey: accountKey });
 }
 
 export const queryClient = new QueryClient({

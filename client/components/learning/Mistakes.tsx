@@ -20,7 +20,7 @@ export function Mistakes({ questions, answers, correctIndexes }: Props): ReactNo
   const { t } = useTranslation();
   const cards = questions.flatMap(({ prompt, options }, index) => {
     const [given, right] = [answers, correctIndexes].map((picks) => options[picks[index] ?? -1]);
-    if (given === right) return [];
+    if (given === right || right === undefined) return [];
     return (
       <Card key={index} accessible style={styles.mistake}>
         <AppText variant="strong">{prompt}</AppText>

@@ -1,5 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useIsOpening } from '@/hooks/useIsOpening';
 
 import { Button } from '../Button';
 import { TileGrid } from '../TileGrid';
@@ -11,12 +14,15 @@ interface Props {
   children: ReactNode;
 }
 
+/** Mounted afresh for each step, so that a double tap skips none. */
 export function StepButtons({ onPrevious, children }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <TileGrid>
-      <Button look="secondary" label={t('learning.previous')} disabled={!onPrevious} onPress={() => onPrevious?.()} />
-      {children}
-    </TileGrid>
+    <View style={{ pointerEvents: useIsOpening() ? 'none' : 'auto' }}>
+      <TileGrid>
+        <Button look="secondary" label={t('learning.previous')} disabled={!onPrevious} onPress={() => onPrevious?.()} />
+        {children}
+      </TileGrid>
+    </View>
   );
 }

@@ -1,8 +1,7 @@
 import type { Household } from '@recycling/contract';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chips } from '@/components/Chips';
 import { WriteDialog } from '@/components/WriteDialog';
 import { useWrite } from '@/hooks/useWrite';
 import {
@@ -12,6 +11,8 @@ import {
   regenerateJoinCode,
   removeMember,
 } from '@/services/householdService';
+
+import { HeirChoice } from './HeirChoice';
 
 export type Member = Household['members'][number];
 
@@ -51,29 +52,26 @@ export function RemoveDialog({ household, member, onClose }: Props & { member: M
   );
 }
 
-export function HandOverDialog({ household, others, onClose }: Props & { others: Member[] }): ReactNode {
+export function HandOverDialog({ household, others, onClose }: Props & { others: Member[] }): ReactElement {
   const { t } = useTranslation();
   const handOver = useWrite(handOverHousehold);
   const [chosenId, setChosenId] = useState<string>();
-  const heir = others.find(({ id }) => id === chosenId) ?? others[0];
+  const heir = others.find(({ id }) => id === chosenId);
   return (
-    heir && (
-      <WriteDialog
-        title={t('household.handOverQuestion')}
-        message={t('household.handOverWarning')}
-        confirmLabel={t('household.handOverTo', { name: heir.displayName })}
-        write={handOver}
-        onConfirm={() => handOver.run({ id: household.id, userId: heir.id }, onClose)}
-        onDismiss={onClose}
-      >
-        <Chips
-          label={t('household.newOwner')}
-          options={others.map(({ id, displayName }) => ({ value: id, label: displayName }))}
-          value={heir.id}
-          onChange={setChosenId}
-        />
-      </WriteDialog>
-    )
+    <WriteDialog
+      title={t('household.handOverQuestion')}
+      message={t('household.handOverWarning')}
+      confirmLabel={heir ? t('household.handOverTo', { name: heir.displayName }) : t('household.chooseHeir')}
+      write={handOver}
+      onConfirm={heir && (() => handOver.run({ id: household.id, userId: heir.id }, onClose))}
+      onDismiss={onClose}
+    >
+      <HeirChoice
+        options={others.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+        chosen={chosenId}
+        onChoose={setChosenId}
+      />
+    </WriteDialog>
   );
 }
 

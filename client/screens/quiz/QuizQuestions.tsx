@@ -1,4 +1,4 @@
-import type { Quiz, QuizAttempt } from '@recycling/contract';
+import type { Quiz } from '@recycling/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,34 +11,38 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import type { FrameProps } from '@/components/ScreenFrame';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useWrite } from '@/hooks/useWrite';
-import { attemptQuiz } from '@/services/learningService';
-
-export interface QuizOutcome {
-  attempt: QuizAttempt;
-  questions: Quiz['questions'];
-  answers: number[];
-}
+import type { Write } from '@/hooks/useWrite';
 
 interface Props {
   frame: FrameProps;
   quiz: Quiz;
-  onScored: (outcome: QuizOutcome) => void;
+  /** The user had begun on an earlier version. */
+  hasChanged: boolean;
+  scoring: Pick<Write<unknown, unknown>, 'isPending' | 'failure'>;
+  onAnswer: () => void;
+  onSubmit: (answers: number[]) => void;
 }
 
 /** One question at a time. The answers stay until the server has scored them. */
-export function QuizQuestions({ frame, quiz: { id, questions }, onScored }: Props): ReactElement {
+export function QuizQuestions({
+  frame,
+  quiz: { questions },
+  hasChanged,
+  scoring,
+  onAnswer,
+  onSubmit,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const scoring = useWrite(attemptQuiz);
   const [answers, setAnswers] = useState<number[]>([]);
   const [index, setIndex] = useState(0);
   const question = questions[index];
   const isLast = index === questions.length - 1;
 
-  const choose = (answer: number): void =>
+  function choose(answer: number): void {
     setAnswers([...answers.slice(0, index), answer, ...answers.slice(index + 1)]);
-  const submit = (): void => scoring.run({ id, answers }, (attempt) => onScored({ attempt, questions, answers }));
+    onAnswer();
+  }
 
   const footer = (
     <>
@@ -49,7 +53,7 @@ export function QuizQuestions({ frame, quiz: { id, questions }, onScored }: Prop
           label={t(isLast ? 'learning.seeScore' : 'learning.next')}
           disabled={answers[index] === undefined || (isLast && !isOnline)}
           isBusy={scoring.isPending}
-          onPress={isLast ? submit : () => setIndex(index + 1)}
+          onPress={isLast ? () => onSubmit(answers) : () => setIndex(index + 1)}
         />
       </StepButtons>
     </>
@@ -58,6 +62,7 @@ export function QuizQuestions({ frame, quiz: { id, questions }, onScored }: Prop
   // The key starts each question at its top.
   return (
     <Screen key={index} {...frame} footer={footer}>
+      {hasChanged && <Notice tone="warning" text={t('learning.changed')} />}
       <StepMeter unit="question" position={index + 1} total={questions.length} />
       {question && (
         <QuestionView question={question} answer={answers[index]} onAnswer={choose} disabled={scoring.isPending} />

@@ -2,11 +2,12 @@ import type { Account } from '@recycling/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chips } from '@/components/Chips';
 import { Notice } from '@/components/Notice';
 import { WriteDialog } from '@/components/WriteDialog';
 import { useWrite } from '@/hooks/useWrite';
 import { deleteAccount } from '@/services/profileService';
+
+import { HeirChoice } from '../household/HeirChoice';
 
 const forEveryone = 'everyone';
 
@@ -17,9 +18,12 @@ export function DeleteAccountDialog({ account, onClose }: { account: Account; on
   const { user, household } = account;
   const isOwner = household?.ownerId === user.id;
   const others = isOwner ? household.members.filter(({ id }) => id !== user.id) : [];
-  const deleteHousehold = others.length > 0 && choice === forEveryone;
-  const heir = deleteHousehold ? undefined : (others.find(({ id }) => id === choice) ?? others[0]);
-  const standing = !household ? 'none' : !isOwner ? 'member' : others.length > 0 ? 'owner' : 'alone';
+  // An owner whose chosen heir has left must choose again, even with nobody else there.
+  const mustChoose = isOwner && (others.length > 0 || choice !== undefined);
+  const deleteHousehold = mustChoose && choice === forEveryone;
+  const heir = others.find(({ id }) => id === choice)?.id;
+  const isSettled = !mustChoose || deleteHousehold || heir !== undefined;
+  const standing = !household ? 'none' : !isOwner ? 'member' : mustChoose ? 'owner' : 'alone';
 
   const options = [
     ...others.map(({ id, displayName }) => ({ value: id, label: t('household.handOverTo', { name: displayName }) })),
@@ -32,14 +36,10 @@ export function DeleteAccountDialog({ account, onClose }: { account: Account; on
       message={t(`settings.deleteWarning.${standing}`)}
       confirmLabel={t('settings.delete')}
       write={deletion}
-      onConfirm={() =>
-        deletion.run({ deleteHousehold, heir: heir && household ? { id: household.id, userId: heir.id } : undefined })
-      }
+      onConfirm={isSettled ? () => deletion.run({ deleteHousehold, heir }) : undefined}
       onDismiss={onClose}
     >
-      {standing === 'owner' && (
-        <Chips label={t('household.title')} options={options} value={heir?.id ?? forEveryone} onChange={setChoice} />
-      )}
+      {mustChoose && <HeirChoice options={options} chosen={choice} onChoose={setChoice} />}
       {deleteHousehold && <Notice tone="warning" text={t('household.deleteWarning')} />}
     </WriteDialog>
   );
