@@ -5,7 +5,7 @@ import {
   calls,
   errorSchema,
   httpRequestOf,
-  type Language,
+  type Locale,
   NewWordError,
   readKnown,
 } from '@recycling/contract';
@@ -33,7 +33,7 @@ function failureOf({ status, data, headers }: AxiosResponse): CallFailure {
 async function exchange<C extends Call>(
   call: C,
   request: CallRequest<C>,
-  language: Language = usePreferences.getState().language,
+  language: Locale = usePreferences.getState().language,
 ): Promise<CallReply<C>> {
   const { session } = useSession.getState();
   const { headers, ...rest } = httpRequestOf(call, request);
@@ -56,7 +56,8 @@ async function exchange<C extends Call>(
   }
   try {
     const reply = (call.reply && readKnown(call.reply, response.data)) as CallReply<C>;
-    followServerClock(String(response.headers.date));
+    // A reply that may be cached can come back after a 304 with its old date.
+    if (response.headers['cache-control'] === 'no-store') followServerClock(String(response.headers.date));
     return reply;
   } catch (error) {
     throw new CallFailure(error instanceof NewWordError ? 'app_too_old' : 'internal');

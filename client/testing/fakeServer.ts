@@ -35,7 +35,7 @@ export function refuse(call: Call, error: ErrorWord): void {
 async function request(sent: HttpRequest): Promise<object> {
   for (const [{ method, path }, reply] of replies) {
     if (method === sent.method && new RegExp(`^${path.replace(pathParameter, '[^/]+')}$`).test(sent.url)) {
-      return { ...(await reply(sent)), headers: { date: new Date().toUTCString() } };
+      return { ...(await reply(sent)), headers: { 'cache-control': 'no-store', date: new Date().toUTCString() } };
     }
   }
   throw new Error('Network Error');
