@@ -22,6 +22,7 @@ test.each([
   ['QR kod, PET-ambalaža, papir A4, kod KMPT7RST', 'QR код, PET-амбалажа, папир A4, код KMPT7RST'],
   ['Kralja Petra I. I prazna boca', 'Краља Петра I. И празна боца'],
   ['U plastiku', 'У пластику'],
+  ['E-pošta', 'Е-пошта'],
   ['B', 'B'],
   ['pizza, iPhone, Google, Wi-Fi, Café, whisky', 'pizza, iPhone, Google, Wi-Fi, Café, whisky'],
   ['najjači, kooperacija, prethodni, ishrana, kocka', 'најјачи, кооперација, претходни, исхрана, коцка'],

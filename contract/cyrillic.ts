@@ -54,7 +54,7 @@ export function toCyrillic(latin: string): string {
     if (isAllInCapitals || !capitalsAlone.test(found)) return false;
     // "U plastiku" opens with a word, where "Petra I" holds a numeral.
     const opensSentence = /(?:^|[.!?:>\n„"(])\s*$/.test(text.slice(Math.max(0, at - 20), at));
-    return !(/^[AIKOSU]$/.test(found) && opensSentence && text.charAt(at + 1) === ' ');
+    return !(opensSentence && /^(?:[AIKOSU] |E-)/.test(text.slice(at, at + 2)));
   }
 
   return text.replace(piece, (whole, marked: string | undefined, start: number) => {

@@ -6,7 +6,9 @@ import { send } from './http';
 
 let mockHeaders;
 jest.mock('axios', () => ({
-  create: () => ({ request: async () => ({ status: 200, data: { items: [] }, headers: mockHeaders }) }),
+  create: () => ({
+    request: async () => ({ status: 200, data: { items: [], nextCursor: null }, headers: mockHeaders }),
+  }),
 }));
 
 const hoursAhead = () => Math.round((serverNow() - Date.now()) / 3_600_000);

@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import i18next, { t } from 'i18next';
 
 import { choosePreference } from '@/store/preferences';
 
@@ -32,6 +32,23 @@ test('local plurals, dates and numbers', () => {
   ]);
   expect(formatMoment('2020-08-05T22:30:00Z')).toBe('6. avg 2020., 00:30');
   expect(formatWeight(1240)).toBe('1,2 kg');
+});
+
+test('Cyrillic has its plurals, dates and units, and leaves a name as it was typed', () => {
+  choosePreference({ language: 'sr-Cyrl' });
+  expect([1, 2, 5].map((count) => t('common.pointsUnit', { count }))).toEqual(['бод', 'бода', 'бодова']);
+  expect(formatMoment('2020-08-05T22:30:00Z')).toBe('6. авг 2020., 00:30');
+  expect([formatWeight(1240), formatMinutes(4319), formatDistance(364)]).toEqual(['1,2 кг', '71 ч 59 мин', '360 м']);
+  expect(t('home.greeting', { name: 'Ana' })).toBe('Здраво, Ana');
+});
+
+test('no Cyrillic text keeps a Latin word but these', () => {
+  choosePreference({ language: 'sr-Cyrl' });
+  const lines = linesOf(i18next.getResourceBundle('sr-Cyrl', 'translation'));
+  const latin = lines.flatMap(
+    ([, text]) => text.replace(/{{.*?}}|\$t\(.*?\)|\w+@[\w.]+/g, '').match(/\p{sc=Latin}+/gu) ?? [],
+  );
+  expect([...new Set(latin)]).toEqual(['QR']);
 });
 
 test("this year's dates name the day of the week", () => {

@@ -1,20 +1,18 @@
-import { type Language, type Locale, localeFacts, textsIn } from '@recycling/contract';
+import { type Locale, localeFacts, textsIn } from '@recycling/contract';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { describePage } from '@/device/page';
 import { usePreferences } from '@/store/preferences';
 
-import { en } from './en';
-import { sr } from './sr';
+import type { en } from './en';
+import { texts } from './texts';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: typeof en };
   }
 }
-
-const texts: Record<Language, object> = { en, sr };
 
 function show(locale: Locale): void {
   if (!i18next.hasResourceBundle(locale, 'translation')) {

@@ -1,4 +1,4 @@
-import type { Call, CallReply, CallRequest, Language, Page } from '@recycling/contract';
+import type { Call, CallReply, CallRequest, Locale, Page } from '@recycling/contract';
 import type { InfiniteData, UseInfiniteQueryOptions, UseQueryOptions } from '@tanstack/react-query';
 import type * as z from 'zod';
 
@@ -28,7 +28,7 @@ export const cachedCall = <C extends Call>(
   key: ScopedKey,
   call: C,
   request: CallRequest<C>,
-  language?: Language,
+  language?: Locale,
 ): Query<CallReply<C>> => cachedQuery(key, call.reply as z.ZodType<CallReply<C>>, () => send(call, request, language));
 
 /** A list that comes in pages, of which the first is kept on the phone. */

@@ -1,4 +1,4 @@
-import { calls, type Episode, type Language, type Page, type Quiz, type QuizAttempt } from '@recycling/contract';
+import { calls, type Episode, type Locale, type Page, type Quiz, type QuizAttempt } from '@recycling/contract';
 
 import { failedWith } from '@/api/CallFailure';
 import { send } from '@/api/http';
@@ -12,10 +12,10 @@ import { queryClient, refreshHousehold, type ScopedKey, storageKey } from './que
 export const episodesKey: ScopedKey = ['city', 'episodes'];
 const quizKey = (id: string): ScopedKey => ['city', 'quiz', id];
 
-export const episodesQuery = (language: Language): Query<Page<Episode>> =>
+export const episodesQuery = (language: Locale): Query<Page<Episode>> =>
   cachedCall([...episodesKey, language], calls.listEpisodes, {}, language);
 
-export const quizQuery = (id: string, language: Language): Query<Quiz> =>
+export const quizQuery = (id: string, language: Locale): Query<Quiz> =>
   cachedCall([...quizKey(id), language], calls.readQuiz, { params: { id } }, language);
 
 export const pictureAddress = (imageUrl: string): string =>

@@ -1,21 +1,25 @@
-import { languageOf, languageSchema } from '@recycling/contract';
-import { getLocales } from 'expo-localization';
+import { localeOf, locales } from '@recycling/contract';
+import { getLocales, type Locale as DeviceLocale } from 'expo-localization';
 import * as z from 'zod';
 import { create } from 'zustand';
 
 import { readStored, writeStored } from '@/device/storedJson';
 import { cacheStorage } from '@/device/cacheStorage';
 
-const preferencesSchema = z.object({ language: languageSchema, wantsNotifications: z.boolean() });
+const preferencesSchema = z.object({ language: z.enum(locales), wantsNotifications: z.boolean() });
 type Preferences = z.infer<typeof preferencesSchema>;
 
 // Only what the user chose is kept, so the rest goes on following the phone.
 const readChoices = (): Partial<Preferences> | undefined =>
   readStored(cacheStorage, 'preferences', preferencesSchema.partial());
 
+// A phone may leave its language's usual script out of the tag, as in `sr-BA`.
+const tagWithScript = ({ languageTag, languageCode, languageScriptCode }: DeviceLocale): string =>
+  languageScriptCode ? `${languageCode}-${languageScriptCode}` : languageTag;
+
 /** These belong to the phone, and outlast a sign-out. */
 export const usePreferences = create<Preferences>(() => ({
-  language: languageOf(getLocales()[0].languageTag),
+  language: localeOf(...getLocales().map(tagWithScript)),
   wantsNotifications: true,
   ...readChoices(),
 }));
