@@ -1,12 +1,18 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { cp, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { calls } from '@recycling/contract';
 import { describe, expect, test } from 'vitest';
 
+import { packagePath } from '../config/paths';
+import { openPostgres } from '../database/postgres';
+import { openSqlite } from '../database/sqlite';
 import { AgentProcess } from '../testing/agentProcess';
 import { Caller } from '../testing/caller';
 import { runCommand } from '../testing/commandLine';
+import { everyRow } from '../testing/everyRow';
 import { StandInBin } from '../testing/people';
 import { placeReleasedCity, readRecording, releasedFile, releasedPath } from '../testing/releasedCity';
 import { TestCity } from '../testing/testCity';
@@ -19,11 +25,19 @@ const openCity = (fill = ({ url }: ThrowAway) => placeReleasedCity(url)) => Test
 
 const as = (city: TestCity, who: keyof typeof tokens) => new Caller(() => city.url, tokens[who]);
 
+/** The one answer that has changed on purpose: a bin with no key reads as offline. */
+const asExpectedToday = (body: unknown) =>
+  JSON.parse(JSON.stringify(body ?? null), (_name, value) =>
+    ['b3', 'b4'].includes(value?.id) && value.status ? { ...value, status: 'offline' } : value,
+  ) ?? body;
+
 /** New fields may appear. Every list must keep its length and order. */
 async function expectSameAnswers(city: TestCity, answers = recording.answers) {
   for (const { who, path, request, status, body } of answers) {
     const answer = await as(city, who).fetch(path, request);
-    expect.soft({ status: answer.status, body: answer.body }, `${who}: ${path}`).toMatchObject({ status, body });
+    expect
+      .soft({ status: answer.status, body: answer.body }, `${who}: ${path}`)
+      .toMatchObject({ status, body: asExpectedToday(body) });
   }
 }
 
@@ -39,6 +53,26 @@ test('the city of 0.1.0 answers as it did, and passes the audit', async () => {
 
   const picture = await fetch(city.url + recording.picture.path);
   expect(Buffer.from(await picture.arrayBuffer()).toString('base64')).toBe(recording.picture.base64);
+  await expectAuditToPass(city);
+});
+
+test('a kill just before the upgrade commits leaves the city as it was, and the next start upgrades it', async () => {
+  const city = await openCity(async ({ url }) => {
+    await placeReleasedCity(url);
+    const stored = async () => {
+      const database = postgresUrl ? openPostgres(url) : await openSqlite(url);
+      return everyRow(database).finally(() => database.close());
+    };
+    const before = await stored();
+    const script = packagePath('server/testing/dieWhileUpgrading.ts');
+
+    const [, signal] = await once(spawn(process.execPath, ['--import', 'tsx', script, url]), 'exit');
+
+    expect(signal).toBe('SIGKILL');
+    expect(await stored()).toBe(before);
+  });
+
+  await expectSameAnswers(city);
   await expectAuditToPass(city);
 });
 

@@ -1,9 +1,9 @@
 import type { RewardRow } from '../database/tables';
 import { newId } from '../secrets';
-import type { TownOnGrounds } from './testCity';
+import type { TownWithDatabase } from './testCity';
 
 /** Adds a reward with a partner of its own, and returns its id. */
-export async function addReward({ grounds }: TownOnGrounds, terms: Partial<RewardRow> = {}): Promise<string> {
+export async function addReward({ grounds }: TownWithDatabase, terms: Partial<RewardRow> = {}): Promise<string> {
   const partner = { id: newId(), name: 'Test bakery', category: 'bakery', retiredAt: null };
   const usual = { id: newId(), partnerId: partner.id, title: 'A loaf', cost: 20, stock: 100, validDays: 30 };
   const reward = { ...usual, retiredAt: null, createdAt: 0, ...terms };
@@ -17,7 +17,7 @@ export async function addReward({ grounds }: TownOnGrounds, terms: Partial<Rewar
 export const rightAnswers = [0, 1, 2, 0, 1];
 
 /** Adds an episode with a quiz of five questions, and returns the id that both have. */
-export async function addEpisode({ grounds }: TownOnGrounds): Promise<string> {
+export async function addEpisode({ grounds }: TownWithDatabase): Promise<string> {
   const id = newId();
   const questions = rightAnswers.map((correctIndex) => ({
     prompt: { en: 'Where?', sr: 'Gdje?' },

@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 
 import type { Answer } from './caller';
 import { behindGate } from './startingGate';
-import type { TownOnGrounds } from './testCity';
+import type { TownWithDatabase } from './testCity';
 
 export function atOnce<Result>(count: number, start: (index: number) => Promise<Result>): Promise<Result[]> {
   return Promise.all(Array.from({ length: count }, (_, index) => start(index)));
@@ -19,7 +19,7 @@ export function tally(answers: Answer[]): Record<string, number> {
 }
 
 /** Each throws unless the race ends as the rules say. They need loose rate limits. */
-export const races: Record<string, (town: TownOnGrounds) => Promise<void>> = {
+export const races: Record<string, (town: TownWithDatabase) => Promise<void>> = {
   async '100 posts of one token credit once'(town) {
     const [owner, bins] = await Promise.all([town.owner(), Promise.all([town.bin(), town.bin()])]);
     const { token } = await owner.issue();

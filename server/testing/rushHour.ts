@@ -6,7 +6,7 @@ import { onTestFinished } from 'vitest';
 
 import type { Answer } from './caller';
 import type { Resident, StandInBin } from './people';
-import type { TownOnGrounds } from './testCity';
+import type { TownWithDatabase } from './testCity';
 
 const households = 4;
 const peoplePerHousehold = 3;
@@ -21,7 +21,7 @@ export class RushHour {
   private isAbandoned = false;
   private people: Promise<unknown> = Promise.resolve();
 
-  static async begin(town: TownOnGrounds): Promise<RushHour> {
+  static async begin(town: TownWithDatabase): Promise<RushHour> {
     const rush = new RushHour();
     const stations = await Promise.all(
       Array.from({ length: households }, () => Promise.all([town.owner(), town.bin()])),

@@ -2,14 +2,14 @@ import { expect, onTestFinished } from 'vitest';
 
 import { runCommand, type ServerProcess, startServerProcess } from './commandLine';
 import { Resident } from './people';
-import { type Grounds, prepareGrounds, TownOnGrounds } from './testCity';
+import { type Grounds, prepareGrounds, TownWithDatabase } from './testCity';
 import { postgresUrl } from './throwAwayDatabase';
 
 /** For tests that make more calls than any household or bin may. */
 export const looseLimits = { RATE_LIMIT_FACTOR: '10000' };
 
 /** Real `serve` processes, which take the calls in turn: two on PostgreSQL, one on SQLite. */
-export class ServerFleet extends TownOnGrounds {
+export class ServerFleet extends TownWithDatabase {
   /** Oldest first. */
   readonly servers: ServerProcess[] = [];
   private turn = 0;
@@ -57,7 +57,7 @@ export class ServerFleet extends TownOnGrounds {
 }
 
 /** The ids of the codes that have been credited, once `audit` has vouched for the ledger. */
-export async function auditedDisposals({ grounds }: TownOnGrounds): Promise<string[]> {
+export async function auditedDisposals({ grounds }: TownWithDatabase): Promise<string[]> {
   expect(await runCommand(['audit'], grounds.env)).toMatchObject({ code: 0 });
   const rows = await grounds.database.read.selectFrom('disposals').select('codeId').execute();
   return rows.map(({ codeId }) => codeId).sort();

@@ -3,7 +3,7 @@ import { adminCalls } from '@recycling/contract/admin';
 import { saveOperator } from '../models/admin/staff';
 import { Caller } from './caller';
 import { freshEmail, type Town } from './people';
-import type { TownOnGrounds } from './testCity';
+import type { TownWithDatabase } from './testCity';
 
 export async function signInStaff(town: Town, email: string): Promise<Caller> {
   const passcode = await town.mailPasscode(email);
@@ -11,13 +11,13 @@ export async function signInStaff(town: Town, email: string): Promise<Caller> {
   return new Caller(() => town.url, token);
 }
 
-export async function signInOperator(town: TownOnGrounds, email = freshEmail()): Promise<Caller> {
+export async function signInOperator(town: TownWithDatabase, email = freshEmail()): Promise<Caller> {
   await town.grounds.database.write((tx) => saveOperator(tx, email));
   return signInStaff(town, email);
 }
 
 /** The cashier of a new partner. */
-export async function signInPartner(town: TownOnGrounds, email = freshEmail()): Promise<Caller & { id: string }> {
+export async function signInPartner(town: TownWithDatabase, email = freshEmail()): Promise<Caller & { id: string }> {
   const operator = await signInOperator(town);
   const partner = await operator.call(adminCalls.addPartner, {
     body: { name: 'Bakery', category: '', emails: [email] },

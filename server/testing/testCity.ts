@@ -41,7 +41,7 @@ export async function prepareGrounds(env: NodeJS.ProcessEnv = {}, fill?: Fill): 
 }
 
 /** A town whose database the test can reach, to put up bins. */
-export abstract class TownOnGrounds extends Town {
+export abstract class TownWithDatabase extends Town {
   private binCount = 0;
 
   constructor(readonly grounds: Grounds) {
@@ -69,7 +69,7 @@ export abstract class TownOnGrounds extends Town {
 }
 
 /** The real service inside the test's process, on a clock that stands still until the test moves it. */
-export class TestCity extends TownOnGrounds {
+export class TestCity extends TownWithDatabase {
   now = Date.parse('2027-01-06T10:00:00Z');
   readonly logLines: string[] = [];
   readonly context: Context;
