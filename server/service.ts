@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Router } from 'express';
 
 import type { Context } from './context';
+import { alignBagTotals } from './controllers/bagTotals';
 import { pruneOldRows, refreshCityStats } from './controllers/upkeep';
 import { drain, listen, serverFor } from './httpServer';
 import { attachHub } from './hub/hub';
@@ -26,6 +27,7 @@ async function keepUp(context: Context, stop: AbortSignal): Promise<void> {
 
 /** The HTTP calls, the hub and the hourly upkeep. */
 export async function startService(context: Context, demo?: Router): Promise<Service> {
+  await alignBagTotals(context);
   const server = serverFor(createApp(context, demo));
   const closeHub = await attachHub(server, context);
   // On a full disk the server still starts, and serves reads.

@@ -1,25 +1,9 @@
 import * as z from 'zod';
 
 import { type Call, listOf, pageQuerySchema } from '../call';
-import { byCategory, categorySchema, idSchema, timeSchema, typedCodeSchema } from '../fields';
+import { categorySchema, idSchema, timeSchema, typedCodeSchema } from '../fields';
 import { limits } from '../limits';
 import { disposalCodeSchema, scanResultSchema } from '../records';
-import { managedBinSchema } from './records';
-
-export const dashboardRules = { weeks: 12, activeWeeks: 4, watchedDays: 7, usualDisposals: 20, mostWatched: 100 };
-
-const dashboardSchema = z.object({
-  weeks: z
-    .array(z.object({ week: z.string(), ...byCategory(() => z.int()) }))
-    .describe('Oldest first, ending with this week.'),
-  households: z.object({ all: z.int(), active: z.int() }),
-  binsInService: z.int(),
-  binsInTrouble: z.array(managedBinSchema),
-  watched: z
-    .array(z.object({ id: z.string(), name: z.string(), disposals: z.int(), pausedAt: timeSchema.nullable() }))
-    .describe('Households with unusually many disposals, and those whose new codes are paused.'),
-});
-export type Dashboard = z.infer<typeof dashboardSchema>;
 
 export const fewestSearchDigits = limits.referenceDigits;
 const loggedResultSchema = z.enum([...scanResultSchema.options, 'unknown_token']);
@@ -54,14 +38,6 @@ const foundCodeSchema = disposalCodeSchema
   .extend({ household: z.string() });
 
 export const oversightCalls = {
-  readDashboard: {
-    summary: "The city's figures",
-    method: 'get',
-    path: '/admin/api/dashboard',
-    access: 'operator',
-    status: 200,
-    reply: dashboardSchema,
-  },
   pauseHousehold: {
     summary: "Pause or resume a household's new codes",
     method: 'put',

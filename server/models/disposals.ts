@@ -1,4 +1,4 @@
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Queries } from '../database/database';
 import { prepared, preparedOne } from '../database/prepared';
@@ -10,9 +10,15 @@ export const findDisposal = preparedOne((db, { codeId }: { codeId: string }) =>
   db.selectFrom('disposals').select(['binId', 'scanId', 'verifiedAt']).where('codeId', '=', codeId),
 );
 
-/** The bags that count after a time, for a household's band and calendar as for the city's percentiles. */
+/** The bags that count in the report, the exports, the calendar and the band: all but those taken back. */
+export function countedBags(db: Queries): SelectQueryBuilder<Tables, 'disposals', object> {
+  return db
+    .selectFrom('disposals')
+    .where(sql<boolean>`not exists (select 1 from take_backs where take_backs."codeId" = disposals."codeId")`);
+}
+
 export function bagsAfter(db: Queries, after: number): SelectQueryBuilder<Tables, 'disposals', object> {
-  return db.selectFrom('disposals').where('verifiedAt', '>', after);
+  return countedBags(db).where('verifiedAt', '>', after);
 }
 
 /** Reached through the entries, which lie together by household. An index would cost each confirmation a page. */

@@ -24,6 +24,16 @@ function lock(
 
 export const lockHousehold = preparedOne((db, { id }: { id: string }) => lock(db, id));
 
+/** In one order, and all before any other write, so that this meets no deadlock. Those that are gone are left out. */
+export async function lockHouseholds(tx: Queries, ids: string[]): Promise<Map<string, HouseholdRow>> {
+  const households = new Map<string, HouseholdRow>();
+  for (const id of [...new Set(ids)].sort()) {
+    const household = await lockHousehold(tx, { id });
+    if (household) households.set(id, household);
+  }
+  return households;
+}
+
 export const lockHouseholdOfToken = preparedOne((db, { token }: { token: string }) =>
   lock(db, db.selectFrom('codes').select('householdId').where('token', '=', token).$asScalar()),
 );

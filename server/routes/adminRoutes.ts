@@ -8,10 +8,13 @@ import * as csvExports from '../controllers/admin/exports';
 import * as guide from '../controllers/admin/guide';
 import { importFile } from '../controllers/admin/imports';
 import * as pictures from '../controllers/admin/pictures';
+import { readReport } from '../controllers/admin/report';
 import * as rewards from '../controllers/admin/rewards';
 import { searchScans } from '../controllers/admin/scanLog';
 import * as staff from '../controllers/admin/staff';
 import { listStaffActions } from '../controllers/admin/staffLog';
+import * as takeBacks from '../controllers/admin/takeBacks';
+import * as uncountedBags from '../controllers/admin/uncountedBags';
 import type { Routes } from './mount';
 
 export const adminRoutes: Routes<typeof adminCalls> = {
@@ -19,6 +22,9 @@ export const adminRoutes: Routes<typeof adminCalls> = {
   ...desk,
   ...staff,
   ...dashboard,
+  readReport,
+  ...uncountedBags,
+  ...takeBacks,
   searchScans,
   listStaffActions,
   ...bins,

@@ -1,7 +1,16 @@
 import { tz } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { LRUCache } from 'lru-cache';
+
+import { isoTime, minuteMs } from './time';
+
+/** Days of the city, both included. */
+export interface Days {
+  from: string;
+  to: string;
+}
 
 /** From `start` up to, but not including, `end`. */
 export interface Period {
@@ -26,3 +35,26 @@ const weekPeriods = new LRUCache<string, Period>({
 });
 
 export const periodOfWeek = (week: string, timeZone: string): Period => weekPeriods.memo(`${week} ${timeZone}`);
+
+/**
+ * Names the calendar's day or week of a time. Working that out in a zone costs as much as the rest of a confirmation,
+ * so the latest answer is kept: every zone's days begin on a quarter of an hour.
+ */
+export function calendarName(pattern: string): (time: number, timeZone: string) => string {
+  let latest = { quarter: NaN, timeZone: '', name: '' };
+  return (time, timeZone) => {
+    const quarter = Math.floor(time / (15 * minuteMs));
+    if (quarter !== latest.quarter || timeZone !== latest.timeZone) {
+      latest = { quarter, timeZone, name: format(time, pattern, { in: tz(timeZone) }) };
+    }
+    return latest.name;
+  };
+}
+
+/** Such as 2027-01-31. These sort as text. */
+export const dayOf = calendarName('yyyy-MM-dd');
+
+export function daysOfWeek(week: string): Days {
+  const { start, end } = periodOfWeek(week, 'UTC');
+  return { from: isoTime(start).slice(0, 10), to: isoTime(end - 1).slice(0, 10) };
+}

@@ -4,14 +4,12 @@ import type { ReactElement } from 'react';
 import type { IconType } from 'react-icons';
 import { MdHome, MdRecycling, MdShowChart, MdWarningAmber } from 'react-icons/md';
 
-import { ask } from '../api/http';
 import { Loaded } from '../components/Loaded';
 import { Page } from '../components/Page';
-import { BinStatusPill, Pill } from '../components/Pill';
+import { BinStatusPill } from '../components/Pill';
 import { NameAndDetail, Table } from '../components/Table';
-import { ErrorNotice } from '../components/ErrorNotice';
 import { WeeklyChart } from '../components/WeeklyChart';
-import { useRead, useWrite } from '../hooks/useCalls';
+import { useRead } from '../hooks/useCalls';
 import { useCityTime } from '../hooks/useStaff';
 
 const grouped = (count: number): string => count.toLocaleString('en');
@@ -62,40 +60,6 @@ function Figures({ weeks, households, binsInService, binsInTrouble }: Dashboard)
   );
 }
 
-function Watched({ households }: { households: Dashboard['watched'] }): ReactElement {
-  const { usualDisposals, watchedDays } = dashboardRules;
-  const pausing = useWrite((household: Dashboard['watched'][number]) =>
-    ask(adminCalls.pauseHousehold, { params: household, body: { paused: !household.pausedAt } }),
-  );
-  return (
-    <section className="stack">
-      <h2>Unusually many disposals</h2>
-      <ErrorNotice message={pausing.error?.message} />
-      <Table
-        label="Unusually many disposals"
-        rows={households}
-        rowsAtATime={10}
-        columns={{
-          Household: ({ name, pausedAt }) => (
-            <>
-              <strong>{name}</strong> {pausedAt && <Pill tone={tones.warning}>Paused</Pill>}
-            </>
-          ),
-          [`In ${watchedDays} days`]: ({ disposals }) => disposals,
-          Actions: (household) => (
-            <div className="row-actions">
-              <button type="button" disabled={pausing.isPending} onClick={() => pausing.mutate(household)}>
-                {household.pausedAt ? 'Resume new codes' : 'Pause new codes'}
-              </button>
-            </div>
-          ),
-        }}
-        empty={`No household had more than ${usualDisposals} in the last ${watchedDays} days.`}
-      />
-    </section>
-  );
-}
-
 export function DashboardPage(): ReactElement {
   const cityTime = useCityTime();
   return (
@@ -120,7 +84,6 @@ export function DashboardPage(): ReactElement {
                   empty="No bin needs a visit."
                 />
               </section>
-              <Watched households={dashboard.watched} />
             </div>
           </>
         )}

@@ -1,19 +1,17 @@
+import { byCategory } from '@recycling/contract';
 import { dashboardRules } from '@recycling/contract/admin';
 
-import {
-  binsInTrouble,
-  countBinsInService,
-  countHouseholds,
-  disposalsByCategory,
-  householdsToWatch,
-} from '../../models/admin/figures';
+import { pausedHouseholds } from '../../models/admin/evidence';
+import { binsInTrouble, countBinsInService, countHouseholds } from '../../models/admin/figures';
+import { sumsByCategory } from '../../models/admin/report';
+import { countUncountedBags } from '../../models/admin/uncountedBags';
 import { changeHousehold, lockHousehold } from '../../models/households';
 import { found } from '../../refusal';
 import { silenceCutoff } from '../../rules/binStatus';
-import { periodOfWeek } from '../../rules/periods';
-import { dayMs, isoTimeOrNull } from '../../rules/time';
+import { daysOfWeek } from '../../rules/periods';
 import { weekOf, weeksUpTo } from '../../rules/weeks';
 import type { AdminController } from '../shared/controller';
+import { findFlags, watchedView } from './flags';
 import { managedBinView } from './views';
 
 export const readDashboard: AdminController<'readDashboard'> = ({ database, clock, settings }) =>
@@ -22,24 +20,18 @@ export const readDashboard: AdminController<'readDashboard'> = ({ database, cloc
     const newestFirst = weeksUpTo(weekOf(now, settings.cityTimeZone), dashboardRules.weeks);
     const weeks = [];
     for (const week of newestFirst) {
-      weeks.unshift({ week, ...(await disposalsByCategory(db, periodOfWeek(week, settings.cityTimeZone))) });
+      const days = daysOfWeek(week);
+      const sums = await sumsByCategory(db, days, 'Bags');
+      weeks.unshift({ week, firstDay: days.from, ...byCategory((category) => sums[`${category}Bags`]) });
     }
-    const watched = await householdsToWatch(db, {
-      after: now - dashboardRules.watchedDays * dayMs,
-      usual: dashboardRules.usualDisposals,
-      most: dashboardRules.mostWatched,
-    });
     return {
       weeks,
       households: await countHouseholds(db, newestFirst[dashboardRules.activeWeeks - 1] ?? ''),
       binsInService: await countBinsInService(db),
       binsInTrouble: (await binsInTrouble(db, silenceCutoff(now))).map((bin) => managedBinView(bin, now)),
-      watched: watched.map(({ id, name, disposals, codesPausedAt }) => ({
-        id,
-        name,
-        disposals,
-        pausedAt: isoTimeOrNull(codesPausedAt),
-      })),
+      uncountedBags: await countUncountedBags(db, now),
+      flags: await findFlags(db, settings, now),
+      paused: (await pausedHouseholds(db)).map(watchedView),
     };
   });
 

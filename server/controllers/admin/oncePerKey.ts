@@ -1,5 +1,6 @@
 import type { Call } from '@recycling/contract';
 
+import type { Context } from '../../context';
 import type { Database } from '../../database/database';
 import { claimStaffWrite, saveStaffReply } from '../../models/admin/staffWrites';
 import { Refusal } from '../../refusal';
@@ -15,11 +16,14 @@ interface KeyedRequest {
   body?: unknown;
 }
 
+const keyedInside = new WeakSet<object>();
+
 /**
  * Makes a staff call that is declared `idempotent` one transaction, which also stores its `Idempotency-Key` and its
  * reply. A repeat gets that reply and does nothing. Such a controller must wait for nothing but the database.
  */
 export function oncePerKey(call: Call, controller: ControllerOf<Call>): ControllerOf<Call> {
+  if (keyedInside.has(controller)) return controller;
   if (!call.idempotent || (call.access !== 'staff' && call.access !== 'operator')) return controller;
 
   return (context, request) =>
@@ -48,4 +52,15 @@ export function oncePerKey(call: Call, controller: ControllerOf<Call>): Controll
       if (call.reply) await saveStaffReply(tx, write.keyHash, seal(JSON.stringify(reply), secret));
       return reply;
     });
+}
+
+/** For a call that must search long before it writes. `plan` runs first, so that it holds up no other writer. */
+export function plannedFirst<C extends Call>(
+  call: C,
+  plan: (...given: Parameters<ControllerOf<C>>) => Promise<(context: Context) => ReturnType<ControllerOf<C>>>,
+): ControllerOf<C> {
+  const controller = async (...[context, request]: Parameters<ControllerOf<C>>): Promise<unknown> =>
+    oncePerKey(call, (await plan(context, request)) as ControllerOf<Call>)(context, request);
+  keyedInside.add(controller);
+  return controller as ControllerOf<C>;
 }

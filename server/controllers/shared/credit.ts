@@ -4,10 +4,12 @@ import type { Context } from '../../context';
 import type { Announce, Queries } from '../../database/database';
 import type { HouseholdRow } from '../../database/tables';
 import { awardBadge, lockedBadgesOf } from '../../models/badges';
+import { addToTotals } from '../../models/bagTotals';
 import { addDisposal, bagWeeksOf } from '../../models/disposals';
 import { saveStanding } from '../../models/households';
 import { bonusesPaidTo, postEntry } from '../../models/pointEntries';
 import { countBag, meetsBadgeRule, tallyOf } from '../../rules/badges';
+import { dayOf } from '../../rules/periods';
 import { extendStreak, isInOrder, replayStreak, type StreakStep } from '../../rules/streak';
 import { isoTime } from '../../rules/time';
 import { weekOf } from '../../rules/weeks';
@@ -21,6 +23,8 @@ export interface Bag {
   scanId: string | null;
   /** When it went in. */
   at: number;
+  /** When the city counted it, if its bin was refused. Its points are then a correction of that time. */
+  countedAt?: number;
 }
 
 /** The streak with one more bag in `week`, and the bonuses that this leaves unpaid. */
@@ -45,7 +49,7 @@ export async function creditBag(
   { clock, settings }: Context,
   tx: Queries,
   household: HouseholdRow,
-  { codeId, category, bin, weightGrams, scanId, at }: Bag,
+  { codeId, category, bin, weightGrams, scanId, at, countedAt }: Bag,
   announce: Announce,
 ): Promise<void> {
   const householdId = household.id;
@@ -57,13 +61,16 @@ export async function creditBag(
 
   await addDisposal(tx, { householdId, scanId, week, verifiedAt: at, ...disposal });
   await saveStanding(tx, { id: householdId, ...standing });
-  const entry = { householdId, at };
-  let points = await postEntry(tx, { ...entry, delta: pointsPerDisposal, reason: 'disposal', refId: codeId });
+  const entry = { householdId, at: countedAt ?? at };
+  const reason = countedAt === undefined ? 'disposal' : 'correction';
+  let points = await postEntry(tx, { ...entry, delta: pointsPerDisposal, reason, refId: codeId });
   for (const [refId, delta] of bonuses) points = await postEntry(tx, { ...entry, delta, reason: 'streak', refId });
 
   const tally = tallyOf(standing);
   const badges = (await lockedBadgesOf(tx, { householdId })).filter(({ rule }) => meetsBadgeRule(rule, tally));
   for (const { id } of badges) await awardBadge(tx, { householdId, badgeId: id, codeId, earnedAt: at });
+  // Last, since the bin's other confirmations wait for this row until the commit.
+  await addToTotals(tx, { day: dayOf(at, settings.cityTimeZone), ...disposal }, 1);
 
   const receipt = { binName: bin.name, usedAt: isoTime(at), badges, ...disposal };
   announce({ kind: 'event', householdId, name: 'codeUsed', argument: receipt });

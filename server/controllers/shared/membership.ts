@@ -1,11 +1,11 @@
 import type { Context } from '../../context';
 import type { Announce, HouseholdEvent, Queries } from '../../database/database';
 import type { HouseholdRow, UserRow } from '../../database/tables';
+import { foldIntoDeletedTotals } from '../../models/deletedTotals';
 import { eraseHousehold, lockHousehold } from '../../models/households';
 import { eraseOrphanedAttempts } from '../../models/quizAttempts';
 import { changeUser, findUser, lockUser, membersOf } from '../../models/users';
-import { found } from '../../refusal';
-import { Refusal } from '../../refusal';
+import { found, Refusal } from '../../refusal';
 import { type Callers, householdRequired, signInRequired } from './callers';
 
 export function householdChanged(householdId: string): HouseholdEvent {
@@ -62,6 +62,7 @@ export async function dissolveHousehold(tx: Queries, householdId: string, announ
     await changeUser(tx, id, { departure: 'deleted' });
     announce({ kind: 'membership', userId: id, householdId: null });
   }
+  await foldIntoDeletedTotals(tx, householdId);
   await eraseHousehold(tx, householdId);
   await eraseOrphanedAttempts(tx);
 }

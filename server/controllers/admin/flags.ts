@@ -1,0 +1,85 @@
+import { type Flag, flagRules, type WatchedHousehold } from '@recycling/contract/admin';
+
+import type { Settings } from '../../config/settings';
+import type { Queries } from '../../database/database';
+import {
+  binsAmong,
+  binsOfDeletedHouseholds,
+  crowdedFirstBags,
+  daysOfLightBins,
+  householdsAmong,
+  householdsNearLimit,
+  lightBagsAfter,
+  type WatchedRow,
+} from '../../models/admin/evidence';
+import { bagTimesOf } from '../../models/disposals';
+import { found } from '../../refusal';
+import { weeklyLimitOf } from '../../rules/codeLimits';
+import { crowds, lightHabits } from '../../rules/flags';
+import { dayOf, periodOfDay } from '../../rules/periods';
+import { dayMs, isoTime, isoTimeOrNull } from '../../rules/time';
+
+const mostNamed = 20;
+
+export function watchedView({ id, name, createdAt, codesPausedAt }: WatchedRow): WatchedHousehold {
+  return { id, name, createdAt: isoTime(createdAt), pausedAt: isoTimeOrNull(codesPausedAt) };
+}
+
+function byId<Row extends { id: string }>(rows: Row[]): (id: string) => Row {
+  const index = new Map(rows.map((row) => [row.id, row]));
+  return (id) => found(index.get(id), 'record');
+}
+
+/** What looks wrong, latest first. `db` must be one snapshot. */
+export async function findFlags(db: Queries, settings: Settings, now: number): Promise<Flag[]> {
+  const timeZone = settings.cityTimeZone;
+  const firstDay = dayOf(now - flagRules.days * dayMs, timeZone);
+  // From a midnight, so that the bags and their bins' totals cover the same time.
+  const after = periodOfDay(firstDay, timeZone).start - 1;
+
+  const light = (await lightBagsAfter(db, after)).map((bag) => ({ ...bag, day: dayOf(bag.at, timeZone) }));
+  const habits = lightHabits(light, await daysOfLightBins(db, after, firstDay)).slice(0, flagRules.mostOfAKind);
+  const crowded = crowds(await crowdedFirstBags(db, after)).slice(0, flagRules.mostOfAKind);
+  const deleted = await binsOfDeletedHouseholds(db, firstDay);
+  const atLimit = [];
+  for (const { id, at } of await householdsNearLimit(db, now - flagRules.days * dayMs)) {
+    const { length: bags } = await bagTimesOf(db, { householdId: id, after: at - flagRules.days * dayMs });
+    // With none, they have all been taken back.
+    if (bags > 0) atLimit.push({ householdId: id, at, bags });
+  }
+
+  const named = crowded.flatMap(({ householdIds }) => householdIds.slice(0, mostNamed));
+  const householdIds = [...named, ...[...habits, ...atLimit].map(({ householdId }) => householdId)];
+  const household = byId((await householdsAmong(db, householdIds)).map(watchedView));
+  const bin = byId(
+    await binsAmong(
+      db,
+      [...habits, ...crowded, ...deleted].map(({ binId }) => binId),
+    ),
+  );
+
+  const flags: Flag[] = [
+    ...habits.map(({ householdId, binId, at, bags, heaviestGrams, usualGrams }): Flag => {
+      const evidence = { household: household(householdId), bin: bin(binId), bags, heaviestGrams, usualGrams };
+      return { kind: 'light_bags', id: `light ${householdId}`, at: isoTime(at), ...evidence };
+    }),
+    ...atLimit.map(({ householdId, at, bags }): Flag => {
+      const evidence = { household: household(householdId), bags, limit: weeklyLimitOf(settings) };
+      return { kind: 'weekly_limit', id: `limit ${householdId}`, at: isoTime(at), ...evidence };
+    }),
+    ...crowded.map(({ binId, since, at, householdIds: ids }): Flag => {
+      const evidence = {
+        bin: bin(binId),
+        since: isoTime(since),
+        count: ids.length,
+        households: ids.slice(0, mostNamed).map(household),
+      };
+      return { kind: 'new_households', id: `new ${ids[0]}`, at: isoTime(at), ...evidence };
+    }),
+    ...deleted.map(({ binId, day, bags }): Flag => {
+      const at = isoTime(periodOfDay(day, timeZone).start);
+      return { kind: 'deleted_households', id: `deleted ${binId}`, at, bin: bin(binId), bags };
+    }),
+  ];
+  return flags.sort((first, second) => second.at.localeCompare(first.at));
+}

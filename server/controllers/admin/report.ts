@@ -1,0 +1,41 @@
+import { categories } from '@recycling/contract';
+
+import { deletedBagsOn, sumsByBin, sumsByCategory, sumsByPartner } from '../../models/admin/report';
+import { Refusal } from '../../refusal';
+import { sumOf } from '../../rules/groups';
+import { periodOfDay } from '../../rules/periods';
+import type { AdminController } from '../shared/controller';
+
+export const readReport: AdminController<'readReport'> = async ({ database, settings }, { query }) => {
+  const { from = '1970-01-02', to = '9999-01-01' } = query;
+  if (query.from && query.to && to < from) throw new Refusal('bad_request', 'to: must not be before the first day');
+  const days = { from, to };
+  const period = {
+    start: periodOfDay(from, settings.cityTimeZone).start,
+    end: periodOfDay(to, settings.cityTimeZone).end,
+  };
+
+  return database.report(async (db) => {
+    const sums = await sumsByCategory(db, days, 'Bags', 'Grams');
+    const byCategory = categories.map((category) => ({
+      category,
+      bags: sums[`${category}Bags`],
+      weightGrams: sums[`${category}Grams`],
+    }));
+    const partners = await sumsByPartner(db, days, period);
+    return {
+      bags: sumOf(byCategory, 'bags'),
+      weightGrams: sumOf(byCategory, 'weightGrams'),
+      vouchersIssued: sumOf(partners, 'vouchersIssued'),
+      vouchersUsed: sumOf(partners, 'vouchersUsed'),
+      byCategory,
+      byBin: await sumsByBin(db, days),
+      byPartner: partners.map(({ deletedIssued, deletedUsed, ...partner }) => partner),
+      deleted: {
+        ...(await deletedBagsOn(db, days)),
+        vouchersIssued: sumOf(partners, 'deletedIssued'),
+        vouchersUsed: sumOf(partners, 'deletedUsed'),
+      },
+    };
+  });
+};

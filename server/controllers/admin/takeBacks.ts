@@ -1,0 +1,93 @@
+import { adminCalls, type BinSpan } from '@recycling/contract/admin';
+
+import type { Context } from '../../context';
+import type { Queries } from '../../database/database';
+import type { HouseholdRow } from '../../database/tables';
+import { findRecord } from '../../models/admin/records';
+import { logStaffAction } from '../../models/admin/staffLog';
+import { addTakeBack, type BagOwner, bagsOfBin, findBagOwner, findCountedBag } from '../../models/admin/takeBacks';
+import { addToTotals } from '../../models/bagTotals';
+import { lockHouseholds } from '../../models/households';
+import { postEntry } from '../../models/pointEntries';
+import { found, Refusal } from '../../refusal';
+import { dayOf, type Period, periodOfDay } from '../../rules/periods';
+import type { AdminController } from '../shared/controller';
+import { householdChanged, pointsChanged } from '../shared/membership';
+import { plannedFirst } from './oncePerKey';
+
+function periodOf(moment: string, timeZone: string): Period {
+  const time = Date.parse(moment);
+  return moment.includes('T') ? { start: time, end: time + 1 } : periodOfDay(moment, timeZone);
+}
+
+function bagsIn({ database, settings }: Context, { binId, from, to }: BinSpan): Promise<BagOwner[]> {
+  const { start } = periodOf(from, settings.cityTimeZone);
+  const { end } = periodOf(to, settings.cityTimeZone);
+  if (end <= start) throw new Refusal('bad_request', 'to: must not be before the start');
+  return database.report(async (db) => {
+    found(await findRecord(db, 'bins', binId), 'bin');
+    return bagsOfBin(db, binId, { start, end });
+  });
+}
+
+export const previewTakeBack: AdminController<'previewTakeBack'> = async (context, { body }) => {
+  const bags = await bagsIn(context, body);
+  return { bags: bags.length, households: new Set(bags.map(({ householdId }) => householdId)).size };
+};
+
+/** Returns the new balance, or nothing if the bag was taken back before. `tx` must hold the household's lock. */
+async function takeBag(
+  { clock, settings }: Context,
+  tx: Queries,
+  { id: householdId, points: balance }: HouseholdRow,
+  codeId: string,
+): Promise<number | undefined> {
+  const bag = await findCountedBag(tx, { codeId });
+  if (!bag) return undefined;
+  const at = clock();
+  const points = Math.min(bag.pointsAwarded, balance);
+  await addTakeBack(tx, { codeId, points, at });
+  await addToTotals(tx, { ...bag, day: dayOf(bag.verifiedAt, settings.cityTimeZone) }, -1);
+  const entry = { householdId, delta: 0 - points, reason: 'correction', refId: codeId, at } as const;
+  return postEntry(tx, entry, bag.pointsAwarded - points);
+}
+
+export const takeBack: AdminController<'takeBack'> = plannedFirst(
+  adminCalls.takeBack,
+  async (context, { caller, body }) => {
+    const { clock } = context;
+    const { codeId, note } = body;
+    const bags = codeId
+      ? [found(await findBagOwner(context.database.read, codeId), 'bag')]
+      : await bagsIn(context, body as BinSpan);
+    const logged = codeId
+      ? ({ action: 'bag_taken_back', subjectId: codeId } as const)
+      : ({ action: 'bags_taken_back', subjectId: body.binId } as const);
+
+    return ({ database }) =>
+      database.write(async (tx, announce) => {
+        const households = await lockHouseholds(
+          tx,
+          bags.map(({ householdId }) => householdId),
+        );
+        const taken = { bags: 0, points: 0 };
+        const touched = new Set<HouseholdRow>();
+        for (const bag of bags) {
+          const household = households.get(bag.householdId);
+          const balance = household && (await takeBag(context, tx, household, bag.codeId));
+          if (!household || balance === undefined) continue;
+          taken.bags += 1;
+          taken.points += household.points - balance;
+          household.points = balance;
+          touched.add(household);
+        }
+
+        for (const { id: householdId, points } of touched) {
+          await logStaffAction(tx, { householdId, at: clock(), operator: caller.email, note, ...logged });
+          announce(pointsChanged(householdId, points));
+          announce(householdChanged(householdId));
+        }
+        return taken;
+      });
+  },
+);

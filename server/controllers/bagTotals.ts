@@ -1,0 +1,23 @@
+import type { Context } from '../context';
+import { changeZoneOfTotals, daysWithBags, recountDay, zoneOfTotals } from '../models/bagTotals';
+
+const daysPerNotice = 30;
+
+/** Counts the totals anew if they do not go by the city's days: after an upgrade, or a change of time zone. */
+export async function alignBagTotals({
+  database,
+  settings,
+  log,
+}: Pick<Context, 'database' | 'settings' | 'log'>): Promise<void> {
+  const timeZone = settings.cityTimeZone;
+  if ((await zoneOfTotals(database.read)) === timeZone) return;
+  await database.write(async (tx) => {
+    if (!(await changeZoneOfTotals(tx, timeZone))) return;
+    const days = await daysWithBags(tx, timeZone);
+    for (const [done, day] of days.entries()) {
+      if (done > 0 && done % daysPerNotice === 0)
+        log.info(`Counting bags for the reports: day ${done} of ${days.length}`);
+      await recountDay(tx, day, timeZone);
+    }
+  });
+}

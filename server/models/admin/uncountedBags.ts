@@ -1,0 +1,97 @@
+import type { Page, PageQuery } from '@recycling/contract';
+import { type UncountedBag, uncountedResults } from '@recycling/contract/admin';
+import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
+
+import type { Queries } from '../../database/database';
+import { readPage } from '../paging';
+
+export type RefusedBag = Omit<UncountedBag, 'at' | 'householdBags'> & { at: number; reportedAt: number };
+type RefusedBags = SelectQueryBuilder<{ bags: RefusedBag }, 'bags', RefusedBag>;
+
+/** Spelt as the index of refused bags spells it, or SQLite would not use that. */
+const isRefusedBag = (scans: string): Expression<boolean> =>
+  sql`${sql.table(scans)}.kind = 'disposal'
+    and ${sql.table(scans)}.result in (${sql.join(uncountedResults.map((result) => sql.lit(result)))})`;
+
+/** The first report of a bag on each code that has expired or was cancelled, while the scan log holds it. */
+function refusedBags(db: Queries, now: number): RefusedBags {
+  // Cross joins, so that SQLite starts from the few refused bags.
+  const bags = sql<RefusedBag>`(
+    select s."codeId" as id, s.at as "reportedAt", coalesce(s."bagAt", s.at) as at, s."binId", b.name as "binName",
+      s."weightGrams", s.result, c.category, c."householdId", h.name as "householdName",
+      case c.status when 'cancelled' then 'cancelled' else 'expired' end as status
+    from scans s cross join codes c cross join households h cross join bins b
+    where ${isRefusedBag('s')} and c.id = s."codeId" and h.id = c."householdId" and b.id = s."binId"
+      and (c.status in ('expired', 'cancelled') or (c.status = 'active' and c."expiresAt" < ${now}))
+      and not exists (
+        select 1 from scans earlier
+        where earlier."codeId" = s."codeId" and ${isRefusedBag('earlier')} and (earlier.at, earlier.id) < (s.at, s.id))
+  )`;
+  return db.selectFrom(bags.as('bags')).selectAll() as unknown as RefusedBags;
+}
+
+function uncountedBags(db: Queries, now: number): RefusedBags {
+  return refusedBags(db, now)
+    .where(sql<boolean>`not exists (select 1 from disposals where "codeId" = bags.id)`)
+    .where(sql<boolean>`not exists (select 1 from dismissed_bags where "codeId" = bags.id)`);
+}
+
+export function findRefusedBag(db: Queries, codeId: string, now: number): Promise<RefusedBag | undefined> {
+  return refusedBags(db, now).where('id', '=', codeId).executeTakeFirst();
+}
+
+const codesOf = (householdId: string): Expression<string> =>
+  sql`(select id from codes where "householdId" = ${householdId})`;
+
+export function pageOfUncountedBags(
+  db: Queries,
+  { binId, householdId, ...page }: PageQuery & { binId?: string; householdId?: string },
+  now: number,
+): Promise<Page<RefusedBag>> {
+  let bags = uncountedBags(db, now);
+  if (binId) bags = bags.where('binId', '=', binId);
+  if (householdId) bags = bags.where('id', 'in', codesOf(householdId));
+  return readPage(bags, 'bags', 'reportedAt', page);
+}
+
+export function uncountedBagsAt(db: Queries, binId: string, now: number): Promise<RefusedBag[]> {
+  return uncountedBags(db, now).where('binId', '=', binId).orderBy('at').execute();
+}
+
+export async function countUncountedBags(db: Queries, now: number): Promise<number> {
+  const bags = uncountedBags(db, now).clearSelect();
+  return (await bags.select((eb) => eb.fn.countAll<number>().as('count')).executeTakeFirstOrThrow()).count;
+}
+
+/** How many such bags a household has had, settled or not, and how many of them on cancelled codes. */
+export function refusedBagsOf(
+  db: Queries,
+  householdId: string,
+  now: number,
+): Promise<{ all: number; cancelled: number }> {
+  return refusedBags(db, now)
+    .clearSelect()
+    .select((eb) => [
+      eb.fn.countAll<number>().as('all'),
+      eb.fn.countAll<number>().filterWhere('status', '=', 'cancelled').as('cancelled'),
+    ])
+    .where('id', 'in', codesOf(householdId))
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns false if it was dismissed before. */
+export async function addDismissal(tx: Queries, codeId: string): Promise<boolean> {
+  const added = tx.insertInto('dismissed_bags').values({ codeId });
+  return (
+    (
+      await added
+        .onConflict((conflict) => conflict.doNothing())
+        .returningAll()
+        .execute()
+    ).length > 0
+  );
+}
+
+export async function dropDismissal(tx: Queries, codeId: string): Promise<void> {
+  await tx.deleteFrom('dismissed_bags').where('codeId', '=', codeId).execute();
+}

@@ -1,0 +1,114 @@
+import { categories, type Category } from '@recycling/contract';
+import { type RawBuilder, sql } from 'kysely';
+
+import type { Queries } from '../database/database';
+import { prepared } from '../database/prepared';
+import type { BagTotalsRow } from '../database/tables';
+import { dayOf, periodOfDay } from '../rules/periods';
+import { countedBags } from './disposals';
+
+// Reports read these totals, since a large city's month has near a million bags.
+
+const measures = categories.flatMap((category) => [`${category}Bags`, `${category}Grams`] as const);
+const noBags = Object.fromEntries(measures.map((name) => [name, 0])) as Record<(typeof measures)[number], number>;
+
+const addRow = prepared((db, row: BagTotalsRow) =>
+  db
+    .insertInto('bag_totals')
+    .values(row)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['day', 'binId'])
+        .doUpdateSet((eb) =>
+          Object.fromEntries(measures.map((name) => [name, eb(`bag_totals.${name}`, '+', eb.ref(`excluded.${name}`))])),
+        ),
+    ),
+);
+
+/** Adds a bag to its bin's day, or with -1 takes it off. */
+export async function addToTotals(
+  tx: Queries,
+  bag: { day: string; binId: string; category: Category; weightGrams: number | null },
+  bags: 1 | -1,
+): Promise<void> {
+  const { day, binId, category, weightGrams } = bag;
+  const grams = weightGrams ? bags * weightGrams : 0;
+  await addRow(tx, { day, binId, ...noBags, [`${category}Bags`]: bags, [`${category}Grams`]: grams });
+}
+
+const zoneRevision = 'time zone of totals';
+
+/** The zone whose days the totals go by. It is empty until a server has counted them. */
+export async function zoneOfTotals(db: Queries): Promise<string> {
+  const row = await db.selectFrom('revisions').select('value').where('name', '=', zoneRevision).executeTakeFirst();
+  return row?.value ?? '';
+}
+
+/** Returns false if it is that zone already. A second server that asks at the same time waits here. */
+export async function changeZoneOfTotals(tx: Queries, timeZone: string): Promise<boolean> {
+  const changed = await tx
+    .insertInto('revisions')
+    .values({ name: zoneRevision, value: timeZone })
+    .onConflict((conflict) =>
+      conflict.column('name').doUpdateSet({ value: timeZone }).where('revisions.value', '<>', timeZone),
+    )
+    .returning('name')
+    .execute();
+  return changed.length > 0;
+}
+
+/** Every day that has a bag or a total, in order. It hops along the indexes, so a stray date costs one step. */
+export async function daysWithBags(db: Queries, timeZone: string): Promise<string[]> {
+  const days: string[] = [];
+  for (let day = '', end = 0; ; end = periodOfDay(day, timeZone).end) {
+    const { rows } = await sql<{ at: number | null; deleted: string | null; total: string | null }>`
+      select (select min("verifiedAt") from disposals where "verifiedAt" >= ${end}) as at,
+        (select min(day) from deleted_bags where day > ${day}) as deleted,
+        (select min(day) from bag_totals where day > ${day}) as total`.execute(db);
+    const [next] = rows
+      .flatMap(({ at, deleted, total }) => [at === null ? null : dayOf(at, timeZone), deleted, total])
+      .filter((found) => found !== null)
+      .sort();
+    if (next === undefined) return days;
+    days.push((day = next));
+  }
+}
+
+/** Selects a day's rows as the bags themselves, and those of deleted households, make them. */
+function recounted(db: Queries, day: string, timeZone: string): RawBuilder<BagTotalsRow> {
+  const { start, end } = periodOfDay(day, timeZone);
+  const live = countedBags(db)
+    .select(['binId', 'category', sql`1`.as('bags'), 'weightGrams as grams'])
+    .where('verifiedAt', '>=', start)
+    .where('verifiedAt', '<', end);
+  const sums = categories.flatMap((category) =>
+    ['bags', 'grams'].map(
+      (name) => sql`coalesce(sum(${sql.ref(name)}) filter (where category = ${sql.lit(category)}), 0)`,
+    ),
+  );
+  return sql`
+    select cast(${day} as text), "binId", ${sql.join(sums)} from (
+      select * from ${live} live
+      union all
+      select "binId", category, bags, grams from deleted_bags where day = ${day}
+    ) bags group by "binId"`;
+}
+
+const measureList = sql.join(measures.map((name) => sql.ref(name)));
+
+export async function recountDay(tx: Queries, day: string, timeZone: string): Promise<void> {
+  await tx.deleteFrom('bag_totals').where('day', '=', day).execute();
+  await sql`insert into bag_totals (day, "binId", ${measureList}) ${recounted(tx, day, timeZone)}`.execute(tx);
+}
+
+/** Selects, as `id`, the day and bin of each total that its bags do not make. */
+export function wrongTotals(db: Queries, day: string, timeZone: string): RawBuilder<unknown> {
+  const negated = measures.map((name) => sql`-${sql.ref(name)} as ${sql.ref(name)}`);
+  const differences = measures.map((name) => sql`sum(${sql.ref(name)}) <> 0`);
+  return sql`
+    select day || ' ' || "binId" as id from (
+      select day, "binId", ${sql.join(negated)} from bag_totals where day = ${day}
+      union all
+      ${recounted(db, day, timeZone)}
+    ) both_sides group by day, "binId" having ${sql.join(differences, sql` or `)}`;
+}
