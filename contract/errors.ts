@@ -3,6 +3,7 @@ import * as z from 'zod';
 /** Every stable error word, with the HTTP status that it travels under. */
 export const errorStatuses = {
   bad_request: 400,
+  bad_address: 400,
   unauthorized: 401,
   invalid_passcode: 401,
   insufficient_points: 402,

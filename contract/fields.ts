@@ -29,7 +29,6 @@ export function typedLine(shortest: number, longest: number): z.ZodString {
 
 export const idSchema = z.string().regex(/^\P{Cc}{1,100}$/u, 'must be an id of 1 to 100 characters');
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email('must be an e-mail address'));
 export const householdNameSchema = typedLine(2, 40);
 export const displayNameSchema = typedLine(1, 64);
 

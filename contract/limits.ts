@@ -8,6 +8,8 @@ export const limits = {
   lateReportDays: 14,
   members: 10,
   passcodeDigits: 6,
+  /** Mailed while too many wrong passcodes have been tried. */
+  longPasscodeDigits: 12,
   passcodeMinutes: 10,
   tokenDigits: 32,
   /** The first digits of a token, by which the city finds a code in its scan log. */

@@ -4,6 +4,8 @@ import { t } from 'i18next';
 import { CallFailure } from '@/api/CallFailure';
 import { errors } from '@/locales/en/errors';
 
+import { withContact } from './contact';
+
 export interface Failure {
   /** The server's error word, or `unreachable`. */
   word: string;
@@ -12,6 +14,9 @@ export interface Failure {
   /** The server said no, so trying the same again will not help. */
   isRefusal: boolean;
 }
+
+/** The failures whose texts say to ask the city. */
+const forTheCity = ['codes_paused', 'mail_unavailable'];
 
 const isExplained = (word: string): word is keyof typeof errors.words => Object.hasOwn(errors.words, word);
 
@@ -25,5 +30,6 @@ export function failureOf(error: unknown): Failure {
         : t('errors.waitMinutes', { count: minutes });
     return { word, isRefusal, text };
   }
-  return { word, isRefusal, text: t(`errors.words.${isExplained(word) ? word : 'internal'}`, { ...limits }) };
+  const text = t(`errors.words.${isExplained(word) ? word : 'internal'}`, { ...limits });
+  return { word, isRefusal, text: forTheCity.includes(word) ? withContact(text) : text };
 }

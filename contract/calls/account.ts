@@ -1,7 +1,8 @@
 import * as z from 'zod';
 
 import type { Call } from '../call';
-import { displayNameSchema, emailSchema, idSchema, typedCodeSchema } from '../fields';
+import { emailSchema } from '../emailAddress';
+import { displayNameSchema, idSchema, typedCodeSchema } from '../fields';
 import { accountSchema, userSchema } from '../records';
 
 export const accountCalls = {
@@ -12,7 +13,7 @@ export const accountCalls = {
     access: 'anyone',
     body: z.object({ email: emailSchema }),
     status: 202,
-    errors: ['rate_limited', 'mail_unavailable'],
+    errors: ['bad_address', 'rate_limited', 'mail_unavailable'],
   },
   signIn: {
     summary: 'Trade a passcode for a sign-in token',

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { type Call, listOf } from '../call';
+import { cityContactSchema } from '../contact';
 import { binSchema, guideEntrySchema } from '../records';
 
 export const cityCalls = {
@@ -13,12 +14,16 @@ export const cityCalls = {
     reply: z.object({ status: z.literal('ok') }),
   },
   readCity: {
-    summary: "The city's centre and time zone",
+    summary: "The city's centre, time zone and contact",
     method: 'get',
     path: '/city',
-    access: 'user',
+    access: 'anyone',
     status: 200,
-    reply: z.object({ center: z.object({ lat: z.number(), lon: z.number() }), timeZone: z.string() }),
+    reply: z.object({
+      center: z.object({ lat: z.number(), lon: z.number() }),
+      timeZone: z.string(),
+      contact: cityContactSchema.optional(),
+    }),
   },
   listBins: {
     summary: 'Every bin in service. Answers 304 to a current If-None-Match',

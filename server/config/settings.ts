@@ -1,4 +1,4 @@
-import { type Position, prijedor } from '@recycling/contract';
+import { type CityContact, emailSchema, limits, type Position, prijedor } from '@recycling/contract';
 import * as z from 'zod';
 
 export interface Settings {
@@ -11,6 +11,9 @@ export interface Settings {
   cityCenter: Position;
   cityTimeZone: string;
   rateLimitFactor: number;
+  contact: CityContact;
+  /** The one resident whose passcode is fixed, for the app stores' review. */
+  reviewer: { email: string; passcode: string } | undefined;
   weeklyCodeLimit: number;
 }
 
@@ -46,6 +49,17 @@ const environmentSchema = z.object({
   CITY_CENTER: positionSchema.default(prijedor),
   CITY_TIME_ZONE: z.string().refine(isTimeZone, 'must be a zone such as Europe/Sarajevo').default('Europe/Sarajevo'),
   WEEKLY_CODE_LIMIT: z.coerce.number('must be a number').int().positive().default(25),
+  OPERATOR_NAME: z.string().optional(),
+  SUPPORT_EMAIL: emailSchema.optional(),
+  SUPPORT_PHONE: z.string().optional(),
+  REVIEWER_EMAIL: emailSchema.optional(),
+  REVIEWER_PASSCODE: z
+    .string()
+    .regex(
+      new RegExp(`^\\d{${limits.longPasscodeDigits},100}$`),
+      `must be ${limits.longPasscodeDigits} to 100 random digits`,
+    )
+    .optional(),
   RATE_LIMIT_FACTOR: z.coerce.number('must be a number').positive().default(1),
 });
 
@@ -65,6 +79,11 @@ export function readSettings(environment: NodeJS.ProcessEnv = process.env): Sett
     cityCenter: data.CITY_CENTER,
     cityTimeZone: data.CITY_TIME_ZONE,
     rateLimitFactor: data.RATE_LIMIT_FACTOR,
+    contact: { name: data.OPERATOR_NAME ?? null, email: data.SUPPORT_EMAIL ?? null, phone: data.SUPPORT_PHONE ?? null },
+    reviewer:
+      data.REVIEWER_EMAIL && data.REVIEWER_PASSCODE
+        ? { email: data.REVIEWER_EMAIL, passcode: data.REVIEWER_PASSCODE }
+        : undefined,
     weeklyCodeLimit: data.WEEKLY_CODE_LIMIT,
   };
 }

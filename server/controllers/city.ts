@@ -11,6 +11,7 @@ export const readHealth: Controller<'readHealth'> = async ({ database }) => {
 export const readCity: Controller<'readCity'> = async ({ settings }) => ({
   center: settings.cityCenter,
   timeZone: settings.cityTimeZone,
+  contact: settings.contact,
 });
 
 export const listGuide: Controller<'listGuide'> = async ({ database }) =>

@@ -45,6 +45,7 @@ test('every call refuses no token, a made-up one and the wrong kind', async () =
     '/auth/otp',
     '/auth/verify',
     '/health',
+    '/city',
     '/admin/api/sign-in',
     '/pictures/uploaded/{id}',
   ]);
