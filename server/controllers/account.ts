@@ -8,6 +8,7 @@ import { changeUser, eraseUser, findOrAddUser, membersOf } from '../models/users
 import { Refusal } from '../refusal';
 import { digest, newId, randomSecret } from '../secrets';
 import type { Controller } from './shared/controller';
+import { replaceSeenCodes } from './shared/joinCodes';
 import { dissolveHousehold, householdChanged, requireMember, writeAsUser } from './shared/membership';
 import { withPasscode } from './passcodes';
 import { householdView, userView } from './shared/views';
@@ -67,6 +68,7 @@ export const deleteAccount: Controller<'deleteAccount'> = (context, { caller, qu
       }
       await dissolveHousehold(tx, household.id, announce);
     } else if (household) {
+      await replaceSeenCodes(tx, household.id);
       announce(householdChanged(household.id));
     }
     await erasePasscodes(tx, digest(user.email));

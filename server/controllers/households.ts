@@ -8,19 +8,14 @@ import { changeUser, membersOf } from '../models/users';
 import { Refusal } from '../refusal';
 import { wrongJoinCodeAllowances } from '../rules/allowances';
 import { freshStanding } from '../rules/newHousehold';
-import { newId, randomReadableCode } from '../secrets';
+import { newId } from '../secrets';
 import { refundAllowances, spendAllowances } from './shared/allowances';
 import type { Callers } from './shared/callers';
 import type { Controller } from './shared/controller';
 import { createOnce } from './shared/idempotency';
+import { replaceSeenCodes, unusedJoinCode } from './shared/joinCodes';
 import { dissolveHousehold, householdChanged, requireMember, writeAsMember, writeAsUser } from './shared/membership';
 import { householdView } from './shared/views';
-import { replaceVoucherCodes } from './shared/voucherCodes';
-
-async function unusedJoinCode(tx: Queries): Promise<string> {
-  const joinCode = randomReadableCode(limits.joinCodeLength);
-  return (await findJoinCode(tx, { joinCode })) ? unusedJoinCode(tx) : joinCode;
-}
 
 function requireNoHousehold(user: UserRow): void {
   if (user.householdId !== null) throw new Refusal('already_in_household', 'Leave your household first.');
@@ -113,12 +108,10 @@ export const removeMember: Controller<'removeMember'> = (context, request) =>
     if (userId !== request.caller.user.id) {
       requireOwner(household, request.caller);
       await requireMember(tx, household.id, userId);
-      // The person has seen these codes.
-      await replaceVoucherCodes(tx, household.id);
-      await changeHousehold(tx, household.id, { joinCode: await unusedJoinCode(tx) });
     } else if (userId === household.ownerId) {
       throw new Refusal('owner_cannot_leave', 'Hand the household over, or delete it.');
     }
+    await replaceSeenCodes(tx, household.id);
     // In this order, so that their app hears it and drops the household's data.
     announce(householdChanged(household.id));
     await moveUser(tx, userId, null, announce);

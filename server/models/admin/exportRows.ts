@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 
 import type { Queries } from '../../database/database';
 import type { DisposalRow, VoucherRow } from '../../database/tables';
+import { countedBags } from '../disposals';
 
 /** A row's place in an export, which runs from the oldest. */
 export interface Place {
@@ -14,8 +15,7 @@ export type RowsAfter<Row> = (db: Queries, after: Place, end: number, most: numb
 type ExportedDisposal = Omit<DisposalRow, 'codeId' | 'householdId' | 'scanId' | 'verifiedAt'> & { bin: string | null };
 
 export const disposalsAfter: RowsAfter<ExportedDisposal> = (db, after, end, most) =>
-  db
-    .selectFrom('disposals')
+  countedBags(db)
     .leftJoin('bins', 'bins.id', 'binId')
     .select(['verifiedAt as at', 'codeId as id', 'week', 'binId', 'bins.name as bin', 'category'])
     .select(['weightGrams', 'pointsAwarded', 'streakBonus'])
