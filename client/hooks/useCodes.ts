@@ -1,24 +1,71 @@
 import { useFocusEffect } from '@react-navigation/native';
-import type { DisposalCode, Receipt } from '@recycling/contract';
+import type { CodeStatus, DisposalCode, Receipt } from '@recycling/contract';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 
+import { type CodePhase, isScannable, phaseOf } from '@/rules/codePhase';
 import { statusOf } from '@/rules/countdown';
-import { dropOpenCodes } from '@/services/codeCache';
-import { openCodesQuery } from '@/services/codeService';
+import { dropOpenCodes, newestOf, oldestFirst } from '@/services/codeCache';
+import { historyQuery, openCodesQuery } from '@/services/codeService';
+import { useTrip } from '@/store/trip';
 
-import { type Read, useRead } from './useRead';
+import { type ListRead, type Read, usePagedRead, useRead } from './useRead';
 import { useServerClock } from './useServerClock';
 
-/** Oldest first. A code leaves the list when its time is up, with or without a signal. */
+const none: DisposalCode[] = [];
+
+/** The phase of each code, which follows the clock with or without a signal. */
+export function usePhases(codes: DisposalCode[]): CodePhase[] {
+  const setAsideAt = useTrip((trip) => trip.setAsideAt);
+  const phases = useServerClock((now) => codes.map((code) => phaseOf(code, code.id in setAsideAt, now)).join());
+  return useMemo(() => (phases ? (phases.split(',') as CodePhase[]) : []), [phases]);
+}
+
+/** The codes that can be shown to a bin, oldest first. */
 export function useActiveCodes(): Read<DisposalCode[]> {
   const read = useRead(openCodesQuery);
   const { data: codes } = read;
-  const statuses = useServerClock((now) => codes?.map((code) => statusOf(code, now)).join());
-  const data = useMemo(
-    () => codes?.filter((_code, index) => statuses?.split(',')[index] === 'active'),
-    [codes, statuses],
+  const phases = usePhases(codes ?? none);
+  return { ...read, data: useMemo(() => codes?.filter((_code, index) => isScannable(phases[index])), [codes, phases]) };
+}
+
+/** Codes that are set aside, and while the server cannot be asked, those whose time ran out unheard. */
+export function useWaitingCodes(): DisposalCode[] {
+  const { data: codes = none, failure } = useRead(openCodesQuery);
+  const setAsideAt = useTrip((trip) => trip.setAsideAt);
+  const phases = usePhases(codes);
+  return codes.filter(({ id, receipt }, index) =>
+    id in setAsideAt ? !receipt : failure !== undefined && phases[index] === 'unknown',
   );
-  return { ...read, data };
+}
+
+/** The codes that count towards the household's limit, set aside or not. */
+export function useUnendedCodes(): DisposalCode[] {
+  const { data: codes = none } = useRead(openCodesQuery);
+  return useWithStatus(codes, 'active');
+}
+
+function useWithStatus(codes: DisposalCode[], status: CodeStatus | undefined): DisposalCode[] {
+  const matches = useServerClock((now) => status && codes.map((code) => +(statusOf(code, now) === status)).join(''));
+  return useMemo(() => (matches ? codes.filter((_code, index) => matches[index] === '1') : codes), [codes, matches]);
+}
+
+/** While the server cannot be asked, this is every code that the phone has. */
+export function useCodeHistory(status: CodeStatus | undefined): ListRead<DisposalCode> {
+  const read = usePagedRead(historyQuery(status));
+  const unfiltered = usePagedRead({ ...historyQuery(undefined), enabled: false }).data;
+  const open = useRead(openCodesQuery).data;
+  const trip = useTrip((state) => state.codes);
+  const isCutOff = read.failure !== undefined;
+
+  const known = useMemo(() => {
+    if (!isCutOff) return read.data ?? none;
+    const byId = new Map(
+      [unfiltered, read.data, trip, open].flatMap((codes = []) => codes.map((code) => [code.id, code])),
+    );
+    return [...byId.values()].map(newestOf).sort(oldestFirst).reverse();
+  }, [isCutOff, open, read.data, trip, unfiltered]);
+  const codes = useWithStatus(known, status);
+  return { ...read, data: codes.length > 0 ? codes : read.data && codes };
 }
 
 /** Confirmations that came while their code was not on the screen. They count as seen once this screen is left. */

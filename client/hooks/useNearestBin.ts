@@ -1,11 +1,14 @@
 import type { Bin, Category } from '@recycling/contract';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { nearestWorkingBin } from '@/rules/nearestBin';
 import { binsQuery, cityQuery } from '@/services/cityService';
 
 import { usePosition } from './usePosition';
 import { useRead } from './useRead';
+import { useWatching } from './useWatching';
+
+const refreshEveryMs = 30_000;
 
 export interface BinAdvice {
   /** Undefined when no working bin takes the category. */
@@ -16,11 +19,18 @@ export interface BinAdvice {
   isFromCentre: boolean;
 }
 
-/** Where to take a bag. Undefined until the bins are known. */
+/** Where to take a bag. Undefined until the bins are known, and after a refusal until they have been asked for again. */
 export function useNearestBin(category: Category, refusingBinId?: string): BinAdvice | undefined {
-  const bins = useRead(binsQuery).data?.items;
+  // No hub event says that a bin has filled up.
+  const { data, refresh } = useRead({ ...binsQuery, refetchInterval: useWatching().isWatched && refreshEveryMs });
   const centre = useRead(cityQuery).data?.center;
   const { position } = usePosition();
+
+  const [refreshedFor, setRefreshedFor] = useState<string>();
+  useEffect(() => {
+    if (refusingBinId) refresh().then(() => setRefreshedFor(refusingBinId));
+  }, [refresh, refusingBinId]);
+  const bins = !refusingBinId || refusingBinId === refreshedFor ? data?.items : undefined;
 
   return useMemo(() => {
     const refusingBin = bins?.find(({ id }) => id === refusingBinId);

@@ -1,47 +1,59 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { CodeStatus, DisposalCode } from '@recycling/contract';
-import { useEffect, useState } from 'react';
+import type { DisposalCode } from '@recycling/contract';
+import { useEffect, useRef, useState } from 'react';
 
 import { vibrateFor } from '@/device/haptics';
 import { holdScanLight } from '@/device/scanLight';
-import { statusOf } from '@/rules/countdown';
+import { type CodePhase, isScannable, refusalOf } from '@/rules/codePhase';
 import { dropOpenCodes, openCodes } from '@/services/codeCache';
 import { codeQuery } from '@/services/codeService';
 import { refreshHousehold } from '@/services/queryClient';
 import { useConnection } from '@/store/connection';
-import { type Refusal, useScans } from '@/store/scans';
+import { useScans } from '@/store/scans';
 
+import { usePhases } from './useCodes';
 import { type Read, useRead } from './useRead';
-import { useServerClock } from './useServerClock';
-
-const pollEveryMs = 2500;
+import { useWatching } from './useWatching';
 
 interface ShownCode {
   read: Read<DisposalCode>;
-  status: CodeStatus | undefined;
+  phase: CodePhase | undefined;
   /** Its receipt has not been seen before. */
   isNews: boolean;
-  refusal: Refusal | undefined;
+  /** Its bag went in while its QR was on the screen, which the user is still looking at. */
+  hasJustGoneIn: boolean;
+}
+
+/** Whether `isTrue` has held at any time since `id` came on the screen. */
+function useWasTrue(id: string, isTrue: boolean): boolean {
+  const [trueId, setTrueId] = useState<string>();
+  if (trueId !== id && (isTrue || trueId !== undefined)) setTrueId(isTrue ? id : undefined);
+  return trueId === id;
+}
+
+/** A buzz for a refusal that arrives while its code shows, by the hub or by polling. */
+function useRefusalBuzz(code: DisposalCode | undefined): void {
+  const id = code?.id;
+  const refusal = code && refusalOf(code);
+  const said = refusal && `${refusal.binId} ${refusal.result}`;
+  const lastId = useRef<string>(undefined);
+  useEffect(() => {
+    if (said && lastId.current === id) vibrateFor('refusal');
+    lastId.current = id;
+  }, [id, said]);
 }
 
 /** A code while Code view shows it: kept current, with the screen lit for the scanner. */
 export function useShownCode(id: string): ShownCode {
-  const isFocused = useIsFocused();
-  const { isLive, isOnline, isForeground } = useConnection();
-  const isWatched = isFocused && isForeground;
-  const mustPoll = isWatched && !(isLive && isOnline);
-
-  const read = useRead({
-    ...codeQuery(id),
-    refetchInterval: ({ state }) => mustPoll && state.data?.status === 'active' && pollEveryMs,
-  });
-  const status = useServerClock((now) => read.data && statusOf(read.data, now));
-  const refusal = useScans((scans) => (scans.refusal?.codeId === id ? scans.refusal : undefined));
-
-  const isOpen = openCodes().some((code) => code.id === id);
-  const [openId, setOpenId] = useState<string>();
-  if (isOpen && openId !== id) setOpenId(id);
-  const isNews = status === 'used' && openId === id;
+  const { isWatched, refetchInterval } = useWatching();
+  const read = useRead({ ...codeQuery(id), refetchInterval: ({ state }) => !state.data?.receipt && refetchInterval });
+  const [phase] = usePhases(read.data ? [read.data] : []);
+  const wasOpen = useWasTrue(
+    id,
+    openCodes().some((code) => code.id === id),
+  );
+  const wasScannable = useWasTrue(id, isScannable(phase));
+  const isNews = wasOpen && read.data?.receipt !== undefined;
+  useRefusalBuzz(read.data);
 
   useEffect(() => {
     if (!isWatched) return;
@@ -49,16 +61,20 @@ export function useShownCode(id: string): ShownCode {
     return () => useScans.setState({ shownCodeId: null });
   }, [id, isWatched]);
 
-  const needsLight = isWatched && status === 'active';
+  const needsLight = isWatched && isScannable(phase);
   useEffect(() => (needsLight ? holdScanLight() : undefined), [needsLight]);
+
+  const isOver = isNews || phase === 'expired' || phase === 'cancelled';
+  useEffect(() => {
+    if (isOver) dropOpenCodes([id]);
+  }, [id, isOver]);
 
   useEffect(() => {
     if (!isNews) return;
     vibrateFor('success');
-    dropOpenCodes([id]);
     // Found by polling, so no event has brought the new balance.
     if (!useConnection.getState().isLive) refreshHousehold();
   }, [id, isNews]);
 
-  return { read, status, isNews, refusal };
+  return { read, phase, isNews, hasJustGoneIn: isWatched && wasScannable && (phase === 'used' || phase === 'waiting') };
 }

@@ -9,17 +9,20 @@ import { palette } from '@recycling/contract';
 import { type ReactElement, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
+import { useClockRefresh } from '@/hooks/useClockRefresh';
 import { useHouseholdSync } from '@/hooks/useHouseholdSync';
 import { useNotifications } from '@/hooks/useNotifications';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { CodeViewScreen } from '@/screens/CodeViewScreen';
 import { NewCodeScreen } from '@/screens/NewCodeScreen';
+import { TripSummaryScreen } from '@/screens/TripSummaryScreen';
 
 import { lazyScreen } from './lazyScreen';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
 const CodesHistoryScreen = lazyScreen(async () => (await import('@/screens/CodesHistoryScreen')).CodesHistoryScreen);
+const PaperCodesScreen = lazyScreen(async () => (await import('@/screens/PaperCodesScreen')).PaperCodesScreen);
 const ProgressScreen = lazyScreen(async () => (await import('@/screens/ProgressScreen')).ProgressScreen);
 const PointsHistoryScreen = lazyScreen(async () => (await import('@/screens/PointsHistoryScreen')).PointsHistoryScreen);
 const EpisodeScreen = lazyScreen(async () => (await import('@/screens/EpisodeScreen')).EpisodeScreen);
@@ -44,6 +47,7 @@ const openCode = (codeId: string): void => navigation.navigate('CodeView', { cod
 
 function BackgroundWork(): null {
   useHouseholdSync();
+  useClockRefresh();
   useNotifications(openCode);
   return null;
 }
@@ -67,6 +71,8 @@ export function HouseholdNavigator(): ReactElement {
         <Stack.Screen name="NewCode" component={NewCodeScreen} />
         {/* A swipe here moves between codes, and must not close the screen. */}
         <Stack.Screen name="CodeView" component={CodeViewScreen} options={{ gestureResponseDistance: 16 }} />
+        <Stack.Screen name="TripSummary" component={TripSummaryScreen} />
+        <Stack.Screen name="PaperCodes" component={PaperCodesScreen} />
         <Stack.Screen name="CodesHistory" component={CodesHistoryScreen} />
         <Stack.Screen name="Progress" component={ProgressScreen} />
         <Stack.Screen name="PointsHistory" component={PointsHistoryScreen} />

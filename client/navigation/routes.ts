@@ -15,6 +15,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   NewCode: undefined;
   CodeView: { codeId: string };
+  TripSummary: undefined;
+  PaperCodes: undefined;
   CodesHistory: undefined;
   Progress: undefined;
   PointsHistory: undefined;

@@ -2,63 +2,91 @@ import { palette } from '@recycling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/Button';
 import { CodePager } from '@/components/codes/CodePager';
 import { EndedCode } from '@/components/codes/EndedCode';
-import { StatusPill } from '@/components/codes/StatusPill';
+import { MovingOn } from '@/components/codes/MovingOn';
 import { NextStepButtons } from '@/components/codes/NextStepButtons';
+import { StatusPill } from '@/components/codes/StatusPill';
 import { IconSquare } from '@/components/IconSquare';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
-import { useActiveCodes } from '@/hooks/useCodes';
+import { useCodeOrder } from '@/hooks/useCodeOrder';
 import { useShownCode } from '@/hooks/useShownCode';
 import type { StackProps } from '@/navigation/routes';
+import { isScannable } from '@/rules/codePhase';
+import { setAside, undoSetAside } from '@/services/tripService';
 
 import { ActiveCode } from './codeView/ActiveCode';
 
 export function CodeViewScreen({ navigation, route }: StackProps<'CodeView'>): ReactElement {
   const { t } = useTranslation();
   const { codeId } = route.params;
-  const { read, status, isNews, refusal } = useShownCode(codeId);
-  const codes = useActiveCodes().data ?? [];
-  const index = codes.findIndex(({ id }) => id === codeId);
-  const next = codes.find(({ id }) => id !== codeId);
-  const category = read.data?.category;
+  const { read, phase, isNews, hasJustGoneIn } = useShownCode(codeId);
+  const order = useCodeOrder(codeId);
+  const { isTrip, next, previous } = order;
+  const { data: code } = read;
 
   const show = (id: string): void => navigation.setParams({ codeId: id });
+  const showSummary = (): void => navigation.popTo('TripSummary');
+  const onStep = next && previous && ((by: 1 | -1): void => show((by === 1 ? next : previous).id));
 
-  function step(by: 1 | -1): void {
-    const neighbour = codes.at((index + by) % codes.length);
-    if (neighbour) show(neighbour.id);
-  }
-  const onStep = index >= 0 && next ? step : undefined;
-
-  const footer =
-    status === 'active'
-      ? onStep && <CodePager codes={codes} index={index} onStep={onStep} />
-      : status && (
-          <NextStepButtons
-            next={next}
-            onNext={show}
-            onNew={() => navigation.replace('NewCode')}
-            onDone={navigation.goBack}
-          />
-        );
+  const whileScannable = code && (
+    <>
+      {(isTrip || onStep) && <CodePager order={order} onStep={onStep} />}
+      <Button look="secondary" icon="checkmark" label={t('codes.bagIsIn')} onPress={() => setAside(code)} />
+    </>
+  );
+  const afterwards = code && (
+    <>
+      {isTrip && hasJustGoneIn && (
+        <MovingOn
+          text={t(next ? 'trip.nextSoon' : 'trip.summarySoon')}
+          onDue={next ? () => show(next.id) : showSummary}
+        />
+      )}
+      {isTrip && !next ? (
+        <Button label={t('trip.seeSummary')} onPress={showSummary} />
+      ) : (
+        <NextStepButtons
+          next={next}
+          onNext={show}
+          onNew={() => navigation.replace('NewCode')}
+          onDone={isTrip ? showSummary : navigation.goBack}
+        />
+      )}
+    </>
+  );
 
   return (
     <Screen
-      title={category ? t(`categories.${category}.name`) : t('codes.title')}
-      emblem={category && <IconSquare category={category} size={40} />}
-      aside={status && <StatusPill status={status} />}
+      title={code ? t(`categories.${code.category}.name`) : t('codes.title')}
+      emblem={code && <IconSquare category={code.category} size={40} />}
+      aside={phase && <StatusPill phase={phase} />}
       onBack={navigation.goBack}
       background={palette.card}
-      footer={footer}
+      footer={isScannable(phase) ? whileScannable : afterwards}
     >
       <Loaded read={read}>
-        {(code) =>
-          status === 'active' ? (
-            <ActiveCode code={code} refusal={refusal} isCutOff={read.failure !== undefined} onStep={onStep} />
+        {(shown) =>
+          isScannable(phase) ? (
+            <ActiveCode
+              code={shown}
+              isChecked={phase === 'checked'}
+              isCutOff={read.failure !== undefined}
+              onStep={onStep}
+            />
           ) : (
-            <EndedCode code={code} refusal={refusal} isNews={isNews} />
+            <EndedCode code={shown} phase={phase ?? shown.status} isNews={isNews}>
+              {phase === 'waiting' && (
+                <Button
+                  look="link"
+                  icon="arrow-undo"
+                  label={t('codes.bagIsNotIn')}
+                  onPress={() => undoSetAside(shown)}
+                />
+              )}
+            </EndedCode>
           )
         }
       </Loaded>

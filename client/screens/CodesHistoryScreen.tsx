@@ -6,9 +6,8 @@ import { Chips } from '@/components/Chips';
 import { CodeRow } from '@/components/codes/CodeRow';
 import { EmptyState } from '@/components/EmptyState';
 import { ListScreen } from '@/components/ListScreen';
-import { usePagedRead } from '@/hooks/useRead';
+import { useCodeHistory } from '@/hooks/useCodes';
 import type { StackProps } from '@/navigation/routes';
-import { historyQuery } from '@/services/codeService';
 
 export function CodesHistoryScreen({ navigation }: StackProps<'CodesHistory'>): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +22,7 @@ export function CodesHistoryScreen({ navigation }: StackProps<'CodesHistory'>): 
     <ListScreen
       title={t('codes.history')}
       onBack={navigation.goBack}
-      read={usePagedRead(historyQuery(status))}
+      read={useCodeHistory(status)}
       header={<Chips label={t('codes.filter')} options={filters} value={status} onChange={setStatus} />}
       renderItem={(code) => <CodeRow code={code} onOpen={openCode} showsStatus />}
       empty={

@@ -1,66 +1,81 @@
-import { categories, type Category, type DisposalCode, limits, tones } from '@recycling/contract';
+import { type Category, type DisposalCode, limits } from '@recycling/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { BagGlyphs } from '@/components/codes/BagGlyphs';
 import { CancelCodeDialog } from '@/components/codes/CancelCodeDialog';
-import { CategoryTile } from '@/components/codes/CategoryTile';
-import { CodeRow } from '@/components/codes/CodeRow';
 import { GuideResults } from '@/components/codes/GuideResults';
 import { Field } from '@/components/Field';
-import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
+import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
-import { Section } from '@/components/Section';
-import { TileGrid } from '@/components/TileGrid';
-import { useActiveCodes } from '@/hooks/useCodes';
+import { useUnendedCodes } from '@/hooks/useCodes';
 import { useGuideSearch } from '@/hooks/useGuideSearch';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useNewCodes } from '@/hooks/useNewCodes';
 import { useWrite } from '@/hooks/useWrite';
 import type { StackProps } from '@/navigation/routes';
-import { cancelCode, issueCode } from '@/services/codeService';
+import { cancelCode } from '@/services/codeService';
+import { useTrip } from '@/store/trip';
+
+import { BagPicker } from './newCode/BagPicker';
+import { ExistingCodes } from './newCode/ExistingCodes';
+import { PartlyMade } from './newCode/PartlyMade';
 
 export function NewCodeScreen({ navigation }: StackProps<'NewCode'>): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const codes = useActiveCodes().data ?? [];
-  const issue = useWrite(issueCode);
+  const codes = useUnendedCodes();
+  const [lastBags] = useState(useTrip.getState().lastBags);
+  const openCode = (codeId: string): void => navigation.replace('CodeView', { codeId });
+  const newCodes = useNewCodes(({ id }) => openCode(id));
   const cancel = useWrite(cancelCode);
+  const [bags, setBags] = useState<Category[]>();
   const [query, setQuery] = useState('');
   const [toCancel, setToCancel] = useState<DisposalCode>();
-  const [isLeaving, setIsLeaving] = useState(false);
   const isSearching = query.trim() !== '';
   const guide = useGuideSearch(query.trim());
 
-  // The fifth code must not flash the limit on its way to Code view.
-  const isBusy = issue.isPending || isLeaving;
-  const isAtLimit = codes.length >= limits.activeCodes && !isBusy;
-  const isBlocked = isAtLimit || !isOnline;
-  const busyCategory = isBusy ? issue.input : undefined;
-  const { failure, input: lastChoice } = issue;
+  const { isBusy, failure, make } = newCodes;
+  if (newCodes.wasInterrupted) return <PartlyMade newCodes={newCodes} onBack={navigation.goBack} />;
 
-  function openCode(codeId: string): void {
-    setIsLeaving(true);
-    navigation.replace('CodeView', { codeId });
-  }
+  const room = limits.activeCodes - codes.length;
+  // The fifth code must not flash the limit on its way to Code view.
+  const isAtLimit = room <= 0 && !isBusy;
+  const isBlocked = isAtLimit || !isOnline;
+  const showsExisting = isBlocked && codes.length > 0;
+  const busyCategory = isBusy ? newCodes.bags[newCodes.made.length] : undefined;
 
   function choose(category: Category): void {
-    if (!isLeaving) issue.run(category, ({ id }) => openCode(id));
+    if (!bags) return make([category]);
+    setBags((chosen = []) => [...chosen, category].slice(0, room));
+    setQuery('');
   }
 
   function closeCancel(ended?: DisposalCode): void {
     setToCancel(undefined);
-    issue.reset();
+    newCodes.reset();
     if (ended?.status === 'used') openCode(ended.id);
   }
 
+  const footer = bags && !showsExisting && !isSearching && (
+    <Button
+      icon={bags.length > 0 ? 'qr-code' : undefined}
+      label={bags.length > 0 ? t('trip.make', { count: bags.length }) : t('trip.chooseFirst')}
+      disabled={bags.length === 0 || isBlocked}
+      isBusy={isBusy}
+      onPress={() => make(bags)}
+    />
+  );
+
   return (
-    <Screen title={t('codes.new')} onBack={navigation.goBack}>
+    <Screen title={t('codes.new')} onBack={navigation.goBack} footer={footer}>
       {!isOnline && <Notice tone="warning" icon="cloud-offline" text={t('codes.offline')} />}
       {isOnline && isAtLimit && <Notice tone="warning" text={t('errors.words.code_limit', { ...limits })} />}
-      {!isBlocked && failure && lastChoice && (
-        <Notice tone="danger" text={failure.text} onRetry={failure.isRefusal ? undefined : () => choose(lastChoice)} />
+      {!isBlocked && failure && (
+        <Notice tone="danger" text={failure.text} onRetry={failure.isRefusal ? undefined : newCodes.retry} />
       )}
 
       <Field
@@ -74,6 +89,16 @@ export function NewCodeScreen({ navigation }: StackProps<'NewCode'>): ReactEleme
         isClearable
       />
 
+      {lastBags.length > 0 && !isSearching && !isBlocked && (
+        <Row
+          isCard
+          title={t('trip.sameAsLast')}
+          aria-label={[t('trip.sameAsLast'), ...lastBags.map((bag) => t(`categories.${bag}.name`))].join(', ')}
+          trailing={<BagGlyphs bags={lastBags} />}
+          onPress={() => make(lastBags)}
+        />
+      )}
+
       {isSearching && (
         <Loaded read={guide}>
           {(entries) => (
@@ -82,48 +107,28 @@ export function NewCodeScreen({ navigation }: StackProps<'NewCode'>): ReactEleme
         </Loaded>
       )}
 
-      {!isSearching && isBlocked && codes.length > 0 && (
-        <Section title={t('home.activeCodes')}>
-          {codes.map((code) => (
-            <CodeRow
-              key={code.id}
-              code={code}
-              onOpen={(codeId) => navigation.replace('CodeView', { codeId })}
-              action={
-                isOnline && (
-                  <IconButton
-                    icon="trash-outline"
-                    color={tones.danger.ink}
-                    label={t('codes.cancelNamed', { category: t(`categories.${code.category}.name`) })}
-                    onPress={() => setToCancel(code)}
-                  />
-                )
-              }
-            />
-          ))}
-        </Section>
+      {!isSearching && showsExisting && (
+        <ExistingCodes codes={codes} onOpen={openCode} onCancel={isOnline ? setToCancel : undefined} />
       )}
 
-      {!isSearching && !(isBlocked && codes.length > 0) && (
-        <Section title={t('codes.choose')}>
-          <TileGrid>
-            {categories.map((category) => (
-              <CategoryTile
-                key={category}
-                category={category}
-                isBusy={busyCategory === category}
-                disabled={isBlocked || isBusy}
-                onPress={() => choose(category)}
-              />
-            ))}
-          </TileGrid>
-          <AppText variant="hint" centered>
-            {t('codes.chooseHint', { ...limits })}
-          </AppText>
-        </Section>
+      {!isSearching && !showsExisting && (
+        <BagPicker
+          bags={bags}
+          onChange={setBags}
+          onChoose={choose}
+          room={room}
+          busyCategory={busyCategory}
+          disabled={isBlocked || isBusy}
+        />
       )}
 
-      {toCancel && <CancelCodeDialog code={toCancel} cancel={cancel} onClose={closeCancel} />}
+      {toCancel && (
+        <CancelCodeDialog
+          code={codes.find(({ id }) => id === toCancel.id) ?? toCancel}
+          cancel={cancel}
+          onClose={closeCancel}
+        />
+      )}
     </Screen>
   );
 }

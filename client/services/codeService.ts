@@ -27,11 +27,11 @@ async function readCode(id: string): Promise<DisposalCode> {
   }
 }
 
-/** A code that has left the active list is asked after, which is how a missed confirmation is found. */
+/** A code that has left the active list is asked after, which is how a missed or late confirmation is found. */
 async function readOpenCodes(): Promise<DisposalCode[]> {
   const { items } = await send(calls.listCodes, { query: { status: 'active' } });
   items.forEach(cacheCode);
-  const gone = openCodes().filter((code) => code.status === 'active' && !items.some(({ id }) => id === code.id));
+  const gone = openCodes().filter((code) => !code.receipt && !items.some(({ id }) => id === code.id));
   await Promise.all(
     gone.map(({ id }) =>
       readCode(id).catch((error: unknown) => {
@@ -50,7 +50,7 @@ export function codeQuery(id: string): Query<DisposalCode> {
     queryFn: () => readCode(id),
     initialData: () => knownCode(id),
     initialDataUpdatedAt: 0,
-    staleTime: ({ state }) => (state.data && state.data.status !== 'active' ? 'static' : 2000),
+    staleTime: 2000,
   };
 }
 

@@ -1,20 +1,19 @@
 import { t } from 'i18next';
 
 import { type HubHandlers, openHub } from '@/api/hub';
-import { vibrateFor } from '@/device/haptics';
 import { showToast } from '@/device/toast';
 import { useConnection } from '@/store/connection';
 import { useScans } from '@/store/scans';
 
 import { changeHousehold } from './accountService';
-import { cacheReceipt } from './codeCache';
+import { cacheReceipt, cacheScan } from './codeCache';
 import { catchUp, onReturn } from './connectionService';
 import { localPushNotifier, receiptNotice } from './pushNotifier';
 import { accountKey, queryClient, refreshHousehold } from './queryClient';
 
 // Each event goes straight into the cache, so the screen changes before any refetch.
 const handlers: HubHandlers = {
-  codeChecked: refreshHousehold,
+  codeChecked: ({ codeId, ...bin }) => cacheScan(codeId, { ...bin, result: 'ok' }),
   codeUsed(receipt) {
     cacheReceipt(receipt);
     const notice = receiptNotice(receipt);
@@ -28,11 +27,12 @@ const handlers: HubHandlers = {
     changeHousehold((household) => household && { ...household, points });
     queryClient.invalidateQueries({ queryKey: ['household'] }, { cancelRefetch: false });
   },
-  codeRejected(refusal) {
-    useScans.setState({ refusal });
-    if (useScans.getState().shownCodeId === refusal.codeId) vibrateFor('refusal');
-    else showToast(t(`codes.refusedElsewhere.${refusal.result}`, { bin: refusal.binName }), 'warning');
-    if (refusal.result !== 'category_mismatch') refreshHousehold();
+  codeRejected({ codeId, ...refusal }) {
+    cacheScan(codeId, refusal);
+    if (useScans.getState().shownCodeId !== codeId) {
+      showToast(t(`codes.refusedElsewhere.${refusal.result}`, { bin: refusal.binName }), 'warning');
+    }
+    refreshHousehold();
   },
   householdChanged: refreshHousehold,
 };

@@ -2,6 +2,7 @@ import type { Receipt } from '@recycling/contract';
 import { t } from 'i18next';
 
 import { type CodeNotice, notifications } from '@/device/notifications';
+import { pointsOf } from '@/rules/codePhase';
 
 /** Where notifications come from. A push vendor would be another implementation of this. */
 export interface PushNotifier {
@@ -23,10 +24,11 @@ export const localPushNotifier: PushNotifier & { deliver(message: CodeNotice): v
   deliver: (message) => handlers.forEach((handler) => handler(message)),
 };
 
-export function receiptNotice({ codeId, category, binName, pointsAwarded }: Receipt): CodeNotice {
+export function receiptNotice(receipt: Receipt): CodeNotice {
+  const { codeId, category, binName } = receipt;
   return {
     codeId,
-    title: t('common.pointsGained', { count: pointsAwarded }),
+    title: t('common.pointsGained', { count: pointsOf(receipt) }),
     body: t('receipt.summary', { category: t(`categories.${category}.name`), bin: binName }),
   };
 }

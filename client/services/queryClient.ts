@@ -5,10 +5,11 @@ import type * as z from 'zod';
 import { failedWith } from '@/api/CallFailure';
 import { readStored, writeStored } from '@/device/storedJson';
 import { notifications } from '@/device/notifications';
+import { printer } from '@/device/printer';
 import { shareSheet } from '@/device/shareSheet';
 import { cacheStorage } from '@/device/cacheStorage';
-import { useScans } from '@/store/scans';
 import { useSession } from '@/store/session';
+import { noTrip, useTrip } from '@/store/trip';
 
 /** What a read belongs to. `household` reads are dropped when the user's household changes. */
 export type ScopedKey = readonly ['account' | 'household' | 'city', ...string[]];
@@ -44,7 +45,8 @@ export async function refreshHousehold(): Promise<void> {
 }
 
 function forgetHousehold(): void {
-  useScans.setState({ refusal: null });
+  useTrip.setState(noTrip);
+  printer.forget();
   notifications.setReminders([]);
   notifications.clearTray();
   shareSheet.forget();

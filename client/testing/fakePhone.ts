@@ -76,10 +76,23 @@ export const fileSystem = {
     write(text: string): void {
       phone.files.set(this.uri, text);
     }
+    async move({ uri }: { uri: string }): Promise<void> {
+      phone.files.set(uri, phone.files.get(this.uri) ?? '');
+      this.delete();
+    }
     delete(): void {
       phone.files.delete(this.uri);
     }
   },
+};
+
+export const print = {
+  printAsync: jest.fn(async () => {}),
+  printToFileAsync: jest.fn(async ({ html }: { html: string }) => {
+    const uri = 'file:///cache/Print/1.pdf';
+    phone.files.set(uri, html);
+    return { uri, numberOfPages: 1 };
+  }),
 };
 
 export const sharing = { isAvailableAsync: jest.fn(async () => true), shareAsync: jest.fn(async () => {}) };

@@ -15,6 +15,7 @@ jest.mock('expo-notifications', () => require('./fakePhone').notifications);
 jest.mock('expo-network', () => require('./fakePhone').network);
 jest.mock('expo-location', () => require('./fakePhone').location);
 jest.mock('expo-file-system', () => require('./fakePhone').fileSystem);
+jest.mock('expo-print', () => require('./fakePhone').print);
 jest.mock('expo-sharing', () => require('./fakePhone').sharing);
 jest.mock('expo-clipboard', () => require('./fakePhone').clipboard);
 jest.mock('expo-haptics', () => require('./fakePhone').haptics);

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Write } from '@/hooks/useWrite';
+import { passedScanOf } from '@/rules/codePhase';
 
 import { ConfirmDialog } from '../ConfirmDialog';
+import { Notice } from '../Notice';
 
 interface Props {
   code: DisposalCode;
@@ -15,6 +17,7 @@ interface Props {
 
 export function CancelCodeDialog({ code, cancel, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const scan = passedScanOf(code);
   return (
     <ConfirmDialog
       isDestructive
@@ -28,6 +31,8 @@ export function CancelCodeDialog({ code, cancel, onClose }: Props): ReactElement
         cancel.reset();
         onClose();
       }}
-    />
+    >
+      {scan && <Notice tone="warning" text={t('codes.cancelAfterRead', { bin: scan.binName })} />}
+    </ConfirmDialog>
   );
 }

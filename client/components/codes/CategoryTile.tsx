@@ -8,6 +8,7 @@ import { useScreenHeight } from '@/hooks/useScreenHeight';
 
 import { AppText } from '../AppText';
 import { CategoryGlyph } from '../CategoryGlyph';
+import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 
 interface Props {
@@ -15,52 +16,89 @@ interface Props {
   onPress: () => void;
   isBusy: boolean;
   disabled: boolean;
+  /** While several bags are being chosen: how many are of this category. */
+  count?: number;
+  onRemove: () => void;
 }
 
-export function CategoryTile({ category, onPress, isBusy, disabled }: Props): ReactElement {
+export function CategoryTile({ category, onPress, isBusy, disabled, count, onRemove }: Props): ReactElement {
   const { t } = useTranslation();
   const isTall = useScreenHeight() === 'tall';
-  const glyphSize = isTall ? 88 : 48;
+  const glyphSize = isTall ? 72 : 48;
   const { ink, tint } = categoryTones[category];
+  const name = t(`categories.${category}.name`);
+  const isChosen = count !== undefined && count > 0;
   return (
-    <Tappable
-      onPress={onPress}
-      disabled={disabled}
-      aria-busy={isBusy}
-      style={[
-        styles.tile,
-        isTall && styles.tall,
-        { backgroundColor: tint, borderColor: `${ink}26` },
-        disabled && !isBusy && styles.idle,
-      ]}
-    >
-      <View style={[styles.glyph, { height: glyphSize }]}>
-        {isBusy ? (
-          <ActivityIndicator aria-hidden size="large" color={ink} />
-        ) : (
-          <CategoryGlyph category={category} size={glyphSize} />
+    <View style={styles.frame}>
+      <Tappable
+        onPress={onPress}
+        disabled={disabled}
+        aria-busy={isBusy}
+        style={[
+          styles.tile,
+          isTall && styles.tall,
+          { backgroundColor: tint, borderColor: isChosen ? ink : `${ink}1F` },
+          disabled && !isBusy && !isChosen && styles.idle,
+        ]}
+      >
+        <View style={[styles.glyph, { height: glyphSize }]}>
+          {isBusy ? (
+            <ActivityIndicator aria-hidden size="large" color={ink} />
+          ) : (
+            <CategoryGlyph category={category} size={glyphSize} />
+          )}
+        </View>
+        <AppText variant="section" color={ink} centered>
+          {name}
+        </AppText>
+        <AppText variant="hint" color={palette.hintOnWell} centered aria-live="polite">
+          {isChosen ? t('trip.bags', { count }) : t(`categories.${category}.examples`)}
+        </AppText>
+        {count !== undefined && (
+          <View aria-hidden style={[styles.disc, styles.count, isChosen && { backgroundColor: ink }]}>
+            {isChosen ? (
+              <AppText variant="strong" color={palette.card}>
+                {count}
+              </AppText>
+            ) : (
+              <Icon name="add" color={ink} />
+            )}
+          </View>
         )}
-      </View>
-      <AppText variant="section" color={ink} centered>
-        {t(`categories.${category}.name`)}
-      </AppText>
-      <AppText variant="hint" color={palette.hintOnWell} centered>
-        {t(`categories.${category}.examples`)}
-      </AppText>
-    </Tappable>
+      </Tappable>
+      {isChosen && (
+        <Tappable aria-label={t('trip.removeBag', { category: name })} onPress={onRemove} style={styles.remove}>
+          <View style={styles.disc}>
+            <Icon name="remove" color={ink} />
+          </View>
+        </Tappable>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flexGrow: 1 },
   tile: {
     flexGrow: 1,
     alignItems: 'center',
     paddingVertical: space.inset,
     paddingHorizontal: space.small,
     borderRadius: radius.hero,
-    borderWidth: 1,
+    borderWidth: 2,
   },
-  tall: { paddingVertical: 32 },
+  tall: { paddingVertical: space.gutter },
   idle: { opacity: 0.5 },
   glyph: { justifyContent: 'center', marginBottom: space.small },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 32,
+    minHeight: 32,
+    aspectRatio: 1,
+    borderRadius: radius.round,
+    backgroundColor: palette.card,
+  },
+  count: { position: 'absolute', top: space.small, right: space.small },
+  remove: { position: 'absolute', top: 2, left: 2, alignItems: 'center', justifyContent: 'center' },
 });

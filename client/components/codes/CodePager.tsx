@@ -1,39 +1,61 @@
-import { categoryTones, type DisposalCode, palette } from '@recycling/contract';
+import { categoryTones, palette } from '@recycling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, space } from '@/constants/theme';
+import type { CodeOrder } from '@/hooks/useCodeOrder';
+import type { CodePhase } from '@/rules/codePhase';
 
 import { AppText } from '../AppText';
+import { CategoryGlyph } from '../CategoryGlyph';
+import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 
+const marks: Record<CodePhase, IconName | undefined> = {
+  active: undefined,
+  checked: undefined,
+  used: 'checkmark-circle',
+  counted: 'checkmark-circle',
+  waiting: 'time',
+  unknown: 'help-circle',
+  expired: 'close-circle',
+  cancelled: 'close-circle',
+};
+
 interface Props {
-  codes: DisposalCode[];
-  index: number;
-  onStep: (step: 1 | -1) => void;
+  order: CodeOrder;
+  /** Left out on the last bag of a trip. */
+  onStep: ((step: 1 | -1) => void) | undefined;
 }
 
-/** Says which of the active codes shows, and does by button what a swipe does. */
-export function CodePager({ codes, index, onStep }: Props): ReactElement {
+/** Says which bag shows and which are in, and does by button what a swipe does. */
+export function CodePager({ order: { isTrip, codes, phases, index }, onStep }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.pager}>
-      <IconButton icon="chevron-back" label={t('codes.previous')} onPress={() => onStep(-1)} />
+      {onStep && <IconButton icon="chevron-back" label={t('codes.previous')} onPress={() => onStep(-1)} />}
       <View style={styles.middle}>
         <AppText variant="label" aria-live="polite" centered>
-          {t('codes.position', { position: index + 1, total: codes.length })}
+          {t(isTrip ? 'trip.position' : 'codes.position', { position: index + 1, total: codes.length })}
         </AppText>
-        <View style={styles.dots}>
-          {codes.map(({ id, category }, at) => (
-            <View
-              key={id}
-              style={[styles.dot, { backgroundColor: categoryTones[category].ink }, at === index && styles.current]}
-            />
-          ))}
+        <View style={styles.bags}>
+          {codes.map(({ id, category }, at) => {
+            const mark = marks[phases[at] ?? 'active'];
+            const { ink, tint } = categoryTones[category];
+            return (
+              <View key={id} style={[styles.bag, at === index && { borderColor: ink, backgroundColor: tint }]}>
+                {mark ? (
+                  <Icon name={mark} color={mark === marks.used ? palette.green : palette.hint} size={20} />
+                ) : (
+                  <CategoryGlyph category={category} size={20} />
+                )}
+              </View>
+            );
+          })}
         </View>
       </View>
-      <IconButton icon="chevron-forward" label={t('codes.next')} onPress={() => onStep(1)} />
+      {onStep && <IconButton icon="chevron-forward" label={t('codes.next')} onPress={() => onStep(1)} />}
     </View>
   );
 }
@@ -42,12 +64,19 @@ const styles = StyleSheet.create({
   pager: {
     flexDirection: 'row',
     alignItems: 'center',
+    minHeight: 56,
     padding: space.tiny,
     borderRadius: radius.control,
     backgroundColor: palette.well,
   },
-  middle: { flex: 1, alignItems: 'center', gap: space.tiny },
-  dots: { flexDirection: 'row', gap: space.tiny },
-  dot: { width: 6, height: 6, borderRadius: radius.round, opacity: 0.45 },
-  current: { width: 18, opacity: 1 },
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: space.gap,
+  },
+  bags: { flexDirection: 'row' },
+  bag: { padding: 2, borderWidth: 1.5, borderColor: 'transparent', borderRadius: space.small },
 });

@@ -1,11 +1,12 @@
 import { type DisposalCode, palette } from '@recycling/contract';
+import type { TFunction } from 'i18next';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePhases } from '@/hooks/useCodes';
 import { useCountdown } from '@/hooks/useCountdown';
-import { useServerClock } from '@/hooks/useServerClock';
 import { formatMoment } from '@/locales/formats';
-import { statusOf } from '@/rules/countdown';
+import { type CodePhase, isScannable } from '@/rules/codePhase';
 
 import { Icon } from '../Icon';
 import { IconSquare } from '../IconSquare';
@@ -20,23 +21,33 @@ interface Props {
   action?: ReactNode;
 }
 
+function endOf({ receipt, createdAt, expiresAt }: DisposalCode, phase: CodePhase, t: TFunction): string {
+  if (receipt?.takenBack) return t('receipt.takenBack');
+  if (receipt) return t('codes.usedAt', { moment: formatMoment(receipt.usedAt) });
+  if (phase === 'unknown') return t('codes.ended.unknown.title');
+  if (phase === 'expired') return t('codes.ranOutAt', { moment: formatMoment(expiresAt) });
+  return t('codes.madeAt', { moment: formatMoment(createdAt) });
+}
+
 export const CodeRow = memo(function CodeRow({ code, onOpen, showsStatus, action }: Props): ReactElement {
   const { t } = useTranslation();
-  const status = useServerClock((now) => statusOf(code, now));
+  const [phase = code.status] = usePhases([code]);
   const countdown = useCountdown(code);
-  const trailing = showsStatus ? (
-    <StatusPill status={status} />
-  ) : (
-    !action && <Icon name="qr-code-outline" color={palette.text} />
-  );
+  const canScan = isScannable(phase);
+  const trailing =
+    showsStatus || !canScan ? (
+      <StatusPill phase={phase} />
+    ) : (
+      !action && <Icon name="qr-code-outline" color={palette.text} />
+    );
   return (
     <Row
       isCard
       title={t(`categories.${code.category}.name`)}
-      hint={countdown ?? formatMoment(code.usedAt ?? code.createdAt)}
+      hint={canScan ? countdown : endOf(code, phase, t)}
       leading={<IconSquare category={code.category} />}
       trailing={trailing}
-      action={action}
+      action={canScan && action}
       onPress={() => onOpen(code.id)}
     />
   );

@@ -1,45 +1,58 @@
-import { type DisposalCode, limits } from '@recycling/contract';
-import type { ReactElement } from 'react';
+import { type DisposalCode, limits, tones } from '@recycling/contract';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { space } from '@/constants/theme';
+import { useServerClock } from '@/hooks/useServerClock';
 import { formatMoment, groupsOf } from '@/locales/formats';
-import type { Refusal } from '@/store/scans';
+import { type CodePhase, mayStillCount, refusalOf } from '@/rules/codePhase';
 
 import { AppText } from '../AppText';
-import { EmptyState } from '../EmptyState';
+import { Outcome } from './Outcome';
 import { ReceiptView } from './ReceiptView';
 import { RefusalNotice } from './RefusalNotice';
 
+const looks = {
+  waiting: { icon: 'time-outline', tone: tones.info },
+  unknown: { icon: 'help', tone: tones.info },
+  expired: { icon: 'hourglass-outline', tone: tones.warning },
+  cancelled: { icon: 'close', tone: tones.neutral },
+} as const;
+
+const hasLook = (phase: CodePhase): phase is keyof typeof looks => phase in looks;
+
 interface Props {
   code: DisposalCode;
-  refusal: Refusal | undefined;
+  phase: CodePhase;
   isNews: boolean;
+  /** What can still be done with the code. */
+  children?: ReactNode;
 }
 
-/** What stands in place of the QR once a code is used, expired or cancelled. */
-export function EndedCode({ code, refusal, isNews }: Props): ReactElement {
+/** What stands in place of the QR once a code is set aside or has ended. */
+export function EndedCode({ code, phase, isNews, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const end = code.status === 'cancelled' ? 'cancelled' : 'expired';
-  const title = t(`codes.ended.${end}.title`);
-  useAnnouncement(code.receipt ? undefined : title);
+  const refusal = refusalOf(code);
+  const mayBeLate = useServerClock((now) => phase === 'expired' && mayStillCount(code, now));
+  const moment = formatMoment(code.expiresAt);
   return (
     <>
-      {refusal && refusal.result !== 'category_mismatch' && (
+      {refusal && (refusal.result !== 'category_mismatch' || phase === 'waiting') && phase !== 'counted' && (
         <RefusalNotice refusal={refusal} category={code.category} />
       )}
-      {code.receipt ? (
-        <ReceiptView receipt={code.receipt} isNews={isNews} />
-      ) : (
-        <View role="alert" style={styles.middle}>
-          <EmptyState
-            icon={end === 'expired' ? 'hourglass-outline' : 'close-circle-outline'}
-            title={title}
-            hint={t(`codes.ended.${end}.hint`, { moment: formatMoment(code.expiresAt) })}
+      {code.receipt && <ReceiptView receipt={code.receipt} isCountedByCity={phase === 'counted'} isNews={isNews} />}
+      {hasLook(phase) && (
+        <View style={styles.middle}>
+          <Outcome
+            {...looks[phase]}
+            title={t(`codes.ended.${phase}.title`)}
+            hint={t(mayBeLate ? 'codes.ended.expired.lateHint' : `codes.ended.${phase}.hint`, { moment })}
+            isNews
           />
+          {children}
           <AppText variant="hint" centered>
-            {t('codes.reference', { digits: groupsOf(code.token.slice(0, limits.referenceDigits)).join(' ') })}
+            {t('codes.reference', { digits: groupsOf(code.token.slice(0, limits.referenceDigits)).join('\u00A0') })}
           </AppText>
         </View>
       )}
@@ -48,5 +61,5 @@ export function EndedCode({ code, refusal, isNews }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  middle: { flexGrow: 1, justifyContent: 'center' },
+  middle: { flexGrow: 1, justifyContent: 'center', gap: space.inset },
 });

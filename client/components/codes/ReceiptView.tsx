@@ -3,17 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, space } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useScreenHeight } from '@/hooks/useScreenHeight';
-import { badgeName, formatMoment, formatWeight } from '@/locales/formats';
+import { space } from '@/constants/theme';
+import { formatMoment, formatWeight } from '@/locales/formats';
 
 import { AppText } from '../AppText';
-import { BadgeMedal } from '../BadgeMedal';
 import { Card } from '../Card';
 import { Entrance } from '../Entrance';
-import { Icon } from '../Icon';
-import { Row } from '../Row';
+import { NewBadges } from './NewBadges';
+import { Outcome } from './Outcome';
 
 function Line({ name, value, color }: { name: string; value: string; color?: string }): ReactElement {
   return (
@@ -26,38 +23,34 @@ function Line({ name, value, color }: { name: string; value: string; color?: str
   );
 }
 
-/** What the bin confirmed. The points are there in the first frame; only the rest moves, and only when it is news. */
-export function ReceiptView({ receipt, isNews }: { receipt: Receipt; isNews: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const isTall = useScreenHeight() === 'tall';
-  const points = t('common.pointsGained', { count: receipt.pointsAwarded });
-  useAnnouncement(isNews ? `${points}. ${t('receipt.thanks')}` : undefined);
+interface Props {
+  receipt: Receipt;
+  isCountedByCity: boolean;
+  isNews: boolean;
+}
 
+/** What the bin confirmed. It moves only when it is news. */
+export function ReceiptView({ receipt, isCountedByCity, isNews }: Props): ReactElement {
+  const { t } = useTranslation();
   return (
     <View style={styles.receipt}>
-      <Entrance motion={isNews ? 'spring' : undefined} style={styles.halo}>
-        <View style={styles.disc}>
-          <Icon name="checkmark" color={palette.onGreen} size={isTall ? 56 : 28} />
-        </View>
-      </Entrance>
-      <View role="alert" style={styles.headline}>
-        <AppText variant="figure" color={palette.green} centered>
-          {points}
-        </AppText>
-        <AppText color={palette.hint} centered>
-          {t('receipt.thanks')}
-        </AppText>
-      </View>
+      {receipt.takenBack ? (
+        <Outcome
+          icon="arrow-undo"
+          tone={tones.neutral}
+          title={t('receipt.takenBackShort')}
+          hint={t('receipt.takenBack')}
+          isNews={isNews}
+        />
+      ) : (
+        <Outcome
+          title={t('common.pointsGained', { count: receipt.pointsAwarded })}
+          hint={t(isCountedByCity ? 'receipt.counted' : 'receipt.thanks')}
+          isNews={isNews}
+        />
+      )}
       <Entrance motion={isNews ? 'rise' : undefined} style={styles.details}>
-        {receipt.badges.map((badge) => (
-          <Row
-            key={badge.id}
-            isCard
-            title={badgeName(badge)}
-            hint={t('receipt.newBadge')}
-            leading={<BadgeMedal badge={badge} />}
-          />
-        ))}
+        <NewBadges badges={receipt.badges} />
         <Card>
           {receipt.streakBonus > 0 && (
             <Line name={t('receipt.streakBonus')} value={`+${receipt.streakBonus}`} color={palette.green} />
@@ -75,9 +68,6 @@ export function ReceiptView({ receipt, isNews }: { receipt: Receipt; isNews: boo
 
 const styles = StyleSheet.create({
   receipt: { flexGrow: 1, justifyContent: 'center', gap: space.inset },
-  halo: { alignSelf: 'center', padding: space.gap, borderRadius: radius.round, backgroundColor: tones.good.tint },
-  disc: { padding: space.gutter, borderRadius: radius.round, backgroundColor: palette.green },
-  headline: { marginBottom: space.small },
   details: { gap: space.gap },
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.inset },
 });

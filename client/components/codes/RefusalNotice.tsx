@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BinAdvice } from '@/hooks/useNearestBin';
-import type { Refusal } from '@/store/scans';
+import type { Refusal } from '@/rules/codePhase';
 
 import { Notice } from '../Notice';
 

@@ -9,13 +9,22 @@ export const codes = {
     used: 'Iskorišten',
     expired: 'Istekao',
     cancelled: 'Otkazan',
+    waiting: 'Čeka',
+    counted: 'Uračunat',
   },
+  usedAt: 'Ubačeno: {{moment}}',
+  ranOutAt: 'Važio do: {{moment}}',
+  madeAt: 'Napravljen: {{moment}}',
   expiresIn: 'Ističe za {{time}}',
   validUntil: 'Važi do: {{moment}}',
   qr: 'QR kod za {{object}}',
   reference: 'Vreća nije uračunata? Javite gradu ovaj broj: {{digits}}',
   digits: 'Cifre za kontejner s tastaturom: {{digits}}',
   showIt: 'Prinesite kod skeneru na kontejneru',
+  putItIn: 'Ubacite vreću',
+  checkedBy: 'Kontejner {{bin}} je prihvatio ovaj kod.',
+  bagIsIn: 'Vreća je ubačena',
+  bagIsNotIn: 'Poništi: vreća nije ubačena',
   worksOffline: 'Nema veze, ali kod važi. Bodovi će se prikazati kasnije.',
   position: 'Kod {{position}} od {{total}}',
   previous: 'Prethodni kod',
@@ -26,12 +35,24 @@ export const codes = {
   cancelNamed: 'Otkaži kod: {{category}}',
   cancelQuestion: 'Otkazati ovaj kod?',
   cancelWarning: 'Nijedan kontejner više neće primiti ovaj kod za {{object}}. Možete napraviti novi.',
+  cancelAfterRead:
+    'Kontejner {{bin}} je očitao ovaj kod. Ako je vreća već ubačena, nakon otkazivanja možda neće biti uračunata.',
   cancelYes: 'Da, otkaži',
   cancelNo: 'Zadrži',
   ended: {
     expired: {
       title: 'Ovom kodu je prošao rok',
       hint: 'Važio je do: {{moment}}. Napravite novi za svoju vreću.',
+      lateHint:
+        'Važio je do: {{moment}}. Ako je kontejner bez signala do tada primio vreću, bodovi još mogu stići. Ako je vreća još kod vas, napravite novi kod.',
+    },
+    waiting: {
+      title: 'Čeka se kontejner',
+      hint: 'Bodovi stižu kad kontejner potvrdi vreću. Bez signala to može potrajati, čak i nakon isteka roka. Do tada je ovaj kod sklonjen.',
+    },
+    unknown: {
+      title: 'Ishod još nije poznat',
+      hint: 'Ovaj kod je važio do: {{moment}}. Ako je kontejner do tada primio vreću, bodovi će stići. Ako je vreća još kod vas, napravite novi kod.',
     },
     cancelled: {
       title: 'Ovaj kod više ne važi',
@@ -39,7 +60,7 @@ export const codes = {
     },
   },
   nearest: 'Najbliži kontejner',
-  nearestToCentre: 'Najbliži centru',
+  nearestToCentre: 'Blizu centra',
   noBin: 'Trenutno nijedan ispravan kontejner ne prima {{object}}.',
   refused: {
     category_mismatch: 'Kontejner {{bin}} nije primio ovaj kod za {{object}}. Kod i dalje važi.',

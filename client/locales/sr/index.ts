@@ -9,11 +9,13 @@ import { home } from './home';
 import { household } from './household';
 import { learning } from './learning';
 import { map } from './map';
+import { paper } from './paper';
 import { progress } from './progress';
 import { receipt } from './receipt';
 import { rewards } from './rewards';
 import { settings } from './settings';
 import { signIn } from './signIn';
+import { trip } from './trip';
 import { vouchers } from './vouchers';
 
 export const sr = {
@@ -28,10 +30,12 @@ export const sr = {
   household,
   learning,
   map,
+  paper,
   progress,
   receipt,
   rewards,
   settings,
   signIn,
+  trip,
   vouchers,
 };

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { CancelCodeDialog } from '@/components/codes/CancelCodeDialog';
+import { CheckedBanner } from '@/components/codes/CheckedBanner';
 import { CodeFacts } from '@/components/codes/CodeFacts';
 import { RefusalNotice } from '@/components/codes/RefusalNotice';
 import { ScanCode } from '@/components/codes/ScanCode';
@@ -16,32 +17,36 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNearestBin } from '@/hooks/useNearestBin';
 import { useScreenHeight } from '@/hooks/useScreenHeight';
 import { useWrite } from '@/hooks/useWrite';
+import { passedScanOf, refusalOf } from '@/rules/codePhase';
 import { cancelCode } from '@/services/codeService';
-import type { Refusal } from '@/store/scans';
 
 interface Props {
   code: DisposalCode;
-  refusal: Refusal | undefined;
+  isChecked: boolean;
   /** The server did not answer when last asked after the code. */
   isCutOff: boolean;
   onStep: ((step: 1 | -1) => void) | undefined;
 }
 
 /** Code view while the code can be scanned. */
-export function ActiveCode({ code, refusal, isCutOff, onStep }: Props): ReactElement {
+export function ActiveCode({ code, isChecked, isCutOff, onStep }: Props): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const refusal = refusalOf(code);
+  const check = isChecked ? passedScanOf(code) : undefined;
   const advice = useNearestBin(code.category, refusal?.binId);
   const isTight = useScreenHeight() === 'tight';
   const cancel = useWrite(cancelCode);
-  const [isAsking, setIsAsking] = useState(false);
+  // The id, so that the question is never carried over to another code.
+  const [askedId, setAskedId] = useState<string>();
 
   return (
     <>
       {refusal && <RefusalNotice refusal={refusal} category={code.category} advice={advice} />}
+      {check && <CheckedBanner binName={check.binName} />}
       <View style={styles.stage}>
         <Swipeable onSwipe={onStep}>
-          {!refusal && !isTight && (
+          {!refusal && !check && !isTight && (
             <AppText variant="hint" centered style={styles.instruction}>
               {t('codes.showIt')}
             </AppText>
@@ -50,9 +55,9 @@ export function ActiveCode({ code, refusal, isCutOff, onStep }: Props): ReactEle
         </Swipeable>
       </View>
       {(!isOnline || isCutOff) && <Notice tone="neutral" icon="cloud-offline" text={t('codes.worksOffline')} />}
-      <CodeFacts code={code} advice={advice} />
-      <Button look="dangerLink" label={t('codes.cancel')} onPress={() => setIsAsking(true)} />
-      {isAsking && <CancelCodeDialog code={code} cancel={cancel} onClose={() => setIsAsking(false)} />}
+      <CodeFacts code={code} advice={check ? undefined : advice} />
+      <Button look="dangerLink" label={t('codes.cancel')} onPress={() => setAskedId(code.id)} />
+      {askedId === code.id && <CancelCodeDialog code={code} cancel={cancel} onClose={() => setAskedId(undefined)} />}
     </>
   );
 }
@@ -63,7 +68,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     marginHorizontal: -space.gutter,
-    paddingBottom: space.small,
     overflow: 'hidden',
   },
 });

@@ -1,0 +1,23 @@
+import type { printer as phonePrinter } from './printer';
+
+const id = 'printed';
+
+// A phone's browser cannot print a frame, so the sheet goes into this page, and is all of it that prints.
+const style = `<style>
+  #${id} { display: none }
+  @media print {
+    html, body { height: auto !important; overflow: visible !important; background: none !important }
+    body > :not(#${id}) { display: none !important }
+    #${id} { display: block }
+  }
+</style>`;
+
+export const printer: typeof phonePrinter = {
+  async print(html) {
+    printer.forget();
+    // It stays afterwards, since some browsers draw the page only once `print` has returned.
+    document.body.insertAdjacentHTML('beforeend', `<div id="${id}">${style}${html}</div>`);
+    print();
+  },
+  forget: () => document.getElementById(id)?.remove(),
+};

@@ -1,0 +1,56 @@
+import { categoryTones, type DisposalCode, palette } from '@recycling/contract';
+import { t } from 'i18next';
+import { create } from 'qrcode';
+
+import { categoryDrawings } from '@/constants/categoryDrawings';
+import { formatMoment, groupsOf } from '@/locales/formats';
+
+const quietModules = 4;
+
+// Five codes fit one page of A4 or Letter. Nothing rests on a background colour, which printers leave out.
+const style = `
+  @page { margin: 12mm }
+  .sheet { font: 11pt/1.3 system-ui, sans-serif; color: ${palette.text} }
+  .sheet h1 { font-size: 16pt; margin: 0 }
+  .sheet p { margin: 0 }
+  .slips { display: grid; grid-template-columns: 1fr 1fr; margin-top: 4mm }
+  .slip { display: grid; grid-template-columns: 1fr 52mm; align-items: center; row-gap: 1mm; padding: 4mm;
+    margin: 0 -1px -1px 0; border: 1px dashed ${palette.hint}; text-align: center; break-inside: avoid }
+  .slip h2 { font-size: 16pt; margin: 0 }
+  .slip p { grid-column: 1 / -1 }
+  .digits { font-size: 10pt; font-variant-numeric: tabular-nums }
+  .picture { width: 24mm }
+`;
+
+function qrOf(token: string): string {
+  const { size, data } = create(token, { errorCorrectionLevel: 'H' }).modules;
+  const squares = [...data].map((isDark, at) => (isDark ? `M${at % size} ${Math.floor(at / size)}h1v1h-1z` : ''));
+  const side = size + 2 * quietModules;
+  return `<svg class="qr" viewBox="${-quietModules} ${-quietModules} ${side} ${side}" shape-rendering="crispEdges">
+    <path d="${squares.join('')}"/></svg>`;
+}
+
+function slipOf({ category, token, expiresAt }: DisposalCode): string {
+  const { body, accent, lines } = categoryDrawings[category];
+  const { ink } = categoryTones[category];
+  return `<section class="slip">
+    <div style="color: ${ink}">
+      <svg class="picture" viewBox="0 0 48 48">
+        <path d="${accent}" fill="currentColor" opacity="0.28"/>
+        <path d="${body}${lines}" fill="none" stroke="currentColor" stroke-width="2.5" stroke-linecap="round" stroke-linejoin="round"/>
+      </svg>
+      <h2>${t(`categories.${category}.name`)}</h2>
+    </div>
+    ${qrOf(token)}
+    <p class="digits">${groupsOf(token.replace(/\D/g, '')).join(' ')}</p>
+    <p><b>${t('codes.validUntil', { moment: formatMoment(expiresAt) })}</b></p>
+  </section>`;
+}
+
+/** The codes as HTML, one slip for each bag. It holds no name, since paper gets lost, and so no text of a user's. */
+export const paperSheetOf = (codes: DisposalCode[]): string => `<style>${style}</style>
+  <div class="sheet">
+    <h1>${t('paper.heading')}</h1>
+    <p>${t('paper.steps')}</p>
+    <div class="slips">${codes.map(slipOf).join('')}</div>
+  </div>`;
