@@ -16,6 +16,7 @@ import { rewards } from './rewards';
 import { settings } from './settings';
 import { signIn } from './signIn';
 import { trip } from './trip';
+import { system } from './system';
 import { vouchers } from './vouchers';
 
 export const sr = {
@@ -37,5 +38,6 @@ export const sr = {
   settings,
   signIn,
   trip,
+  system,
   vouchers,
 };
