@@ -20,10 +20,13 @@ export function typedLine(shortest: number, longest: number): z.ZodString {
     .string()
     .overwrite(cleanText)
     .regex(/^\P{Cc}*$/u, 'must not hold control characters')
-    .refine((text) => {
-      const { length } = [...text];
-      return length >= shortest && length <= longest;
-    }, `must have ${shortest} to ${longest} characters`)
+    .refine(
+      (text) => {
+        const { length } = [...text];
+        return length >= shortest && length <= longest;
+      },
+      { error: `must have ${shortest} to ${longest} characters`, params: { shortest, longest } },
+    )
     .meta({ minLength: shortest, maxLength: longest });
 }
 

@@ -1,4 +1,5 @@
 import { lazy, type ReactElement, Suspense } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   MdCardGiftcard,
   MdConfirmationNumber,
@@ -13,6 +14,7 @@ import {
 import { Navigate, NavLink, Route, Routes } from 'react-router';
 
 import { Brand } from './components/Brand';
+import { LanguageSwitch } from './components/LanguageSwitch';
 import { SignOut } from './components/SignOut';
 import { BinsPage } from './pages/BinsPage';
 import { DeskPage } from './pages/DeskPage';
@@ -27,30 +29,34 @@ import { ScanLogPage } from './pages/ScanLogPage';
 const DashboardPage = lazy(async () => ({ default: (await import('./pages/DashboardPage')).DashboardPage }));
 
 const pages = [
-  { path: '/', label: 'Dashboard', Icon: MdDashboard, Page: DashboardPage },
-  { path: '/bins', label: 'Bins', Icon: MdDelete, Page: BinsPage },
-  { path: '/scans', label: 'Scan log', Icon: MdQrCodeScanner, Page: ScanLogPage },
-  { path: '/partners', label: 'Partners', Icon: MdStorefront, Page: PartnersPage },
-  { path: '/rewards', label: 'Rewards', Icon: MdCardGiftcard, Page: RewardsPage },
-  { path: '/desk', label: 'Voucher desk', Icon: MdConfirmationNumber, Page: DeskPage },
-  { path: '/episodes', label: 'Episodes', Icon: MdSchool, Page: EpisodesPage },
-  { path: '/guide', label: 'Sorting guide', Icon: MdMenuBook, Page: GuidePage },
-  { path: '/exports', label: 'Exports', Icon: MdDownload, Page: ExportsPage },
-];
+  { path: '/', label: 'dashboard', Icon: MdDashboard, Page: DashboardPage },
+  { path: '/bins', label: 'bins', Icon: MdDelete, Page: BinsPage },
+  { path: '/scans', label: 'scans', Icon: MdQrCodeScanner, Page: ScanLogPage },
+  { path: '/partners', label: 'partners', Icon: MdStorefront, Page: PartnersPage },
+  { path: '/rewards', label: 'rewards', Icon: MdCardGiftcard, Page: RewardsPage },
+  { path: '/desk', label: 'desk', Icon: MdConfirmationNumber, Page: DeskPage },
+  { path: '/episodes', label: 'episodes', Icon: MdSchool, Page: EpisodesPage },
+  { path: '/guide', label: 'guide', Icon: MdMenuBook, Page: GuidePage },
+  { path: '/exports', label: 'exports', Icon: MdDownload, Page: ExportsPage },
+] as const;
 
 export function OperatorPages(): ReactElement {
+  const { t } = useTranslation();
   return (
     <div className="shell">
       <header className="sidebar">
         <Brand />
-        <nav aria-label="Pages">
+        <nav aria-label={t('common.pages')}>
           {pages.map(({ path, label, Icon }) => (
             <NavLink key={path} to={path} end>
-              <Icon aria-hidden /> {label}
+              <Icon aria-hidden /> {t(`common.nav.${label}`)}
             </NavLink>
           ))}
         </nav>
-        <SignOut label="Sign out" />
+        <div>
+          <LanguageSwitch />
+          <SignOut />
+        </div>
       </header>
       <main>
         <Suspense>

@@ -1,4 +1,5 @@
 import './zodWithoutEval';
+import './locales/translator';
 import './styles/base.css';
 import './styles/layout.css';
 import './styles/forms.css';

@@ -17,7 +17,13 @@ import { rewardSchema } from '../rewards';
 
 // The records that operators keep. Their lists come whole, retired ones included.
 
-const managed = { id: z.string(), retired: z.boolean() };
+const versioned = { id: z.string(), version: z.string().describe('Changes whenever staff or an import edit it.') };
+const managed = { ...versioned, retired: z.boolean() };
+const versionSeen = {
+  version: z.string().max(100).optional().describe('As it was read. If that is no longer current, nothing is changed.'),
+};
+
+export const mostKeysAtOnce = 1000;
 
 export const managedBinSchema = binSchema
   .extend({
@@ -49,13 +55,14 @@ export type ManagedReward = z.infer<typeof managedRewardSchema>;
 const managedEpisodeSchema = episodeFieldsSchema.extend(managed);
 export type ManagedEpisode = z.infer<typeof managedEpisodeSchema>;
 
-const managedGuideEntrySchema = guideEntrySchema.extend({ id: z.string() });
+const managedGuideEntrySchema = guideEntrySchema.extend(versioned);
 export type ManagedGuideEntry = z.infer<typeof managedGuideEntrySchema>;
 
 const listing = { method: 'get', access: 'operator', status: 200 } as const;
 const writing = { access: 'operator', idempotent: true } as const;
 const adding = { ...writing, method: 'post', status: 201, reply: z.object({ id: z.string() }) } as const;
 const changing = { ...writing, method: 'put', status: 204 } as const;
+const editing = { ...changing, errors: ['record_changed'] } as const;
 const retiring = { ...changing, body: z.object({ retired: z.boolean() }) } as const;
 const wholeEpisode = { body: episodeFieldsSchema, largestBodyKb: 1024 } as const;
 
@@ -69,10 +76,10 @@ export const recordCalls = {
     errors: ['id_taken'],
   },
   changeBin: {
-    ...changing,
+    ...editing,
     summary: 'Change a bin. Without a status, it keeps the one that it has',
     path: '/admin/api/bins/{id}',
-    body: binFieldsSchema.partial({ status: true }),
+    body: binFieldsSchema.partial({ status: true }).extend(versionSeen),
   },
   retireBin: {
     ...retiring,
@@ -89,7 +96,11 @@ export const recordCalls = {
     ...adding,
     summary: 'Make a key for each of these bins, and end their old ones',
     path: '/admin/api/bin-keys',
-    body: z.object({ binIds: z.array(idSchema).min(1).max(1000) }),
+    body: z.object({
+      binIds: z.array(idSchema).min(1).max(mostKeysAtOnce),
+      keyless: z.boolean().optional().describe('Refuse if any of them has a key.'),
+    }),
+    errors: ['record_changed'],
     largestBodyKb: 128,
     reply: listOf(binSchema.pick({ id: true, name: true, address: true }).extend({ key: z.string() })),
   },
@@ -100,12 +111,19 @@ export const recordCalls = {
     path: '/admin/api/partners',
     reply: listOf(managedPartnerSchema),
   },
-  addPartner: { ...adding, summary: 'Add a partner', path: '/admin/api/partners', body: partnerFormSchema },
+  addPartner: {
+    ...adding,
+    summary: 'Add a partner',
+    path: '/admin/api/partners',
+    body: partnerFormSchema,
+    errors: ['name_taken'],
+  },
   changePartner: {
-    ...changing,
+    ...editing,
     summary: 'Change a partner',
     path: '/admin/api/partners/{id}',
-    body: partnerFormSchema,
+    body: partnerFormSchema.extend(versionSeen),
+    errors: [...editing.errors, 'name_taken'],
   },
   retirePartner: {
     ...retiring,
@@ -121,10 +139,10 @@ export const recordCalls = {
   },
   addReward: { ...adding, summary: 'Add a reward', path: '/admin/api/rewards', body: rewardFieldsSchema },
   changeReward: {
-    ...changing,
+    ...editing,
     summary: 'Change a reward. Its stock moves by the difference between stock and stockShown',
     path: '/admin/api/rewards/{id}',
-    body: rewardFieldsSchema.extend({ stockShown: rewardFieldsSchema.shape.stock }),
+    body: rewardFieldsSchema.extend({ ...versionSeen, stockShown: rewardFieldsSchema.shape.stock }),
   },
   retireReward: { ...retiring, summary: 'Retire a reward, or bring it back', path: '/admin/api/rewards/{id}/retired' },
 
@@ -135,7 +153,13 @@ export const recordCalls = {
     reply: listOf(managedEpisodeSchema),
   },
   addEpisode: { ...adding, ...wholeEpisode, summary: 'Add an episode', path: '/admin/api/episodes' },
-  changeEpisode: { ...changing, ...wholeEpisode, summary: 'Change an episode', path: '/admin/api/episodes/{id}' },
+  changeEpisode: {
+    ...editing,
+    ...wholeEpisode,
+    body: episodeFieldsSchema.extend(versionSeen),
+    summary: 'Change an episode',
+    path: '/admin/api/episodes/{id}',
+  },
   retireEpisode: {
     ...retiring,
     summary: 'Retire an episode, or bring it back',
@@ -150,10 +174,10 @@ export const recordCalls = {
   },
   addGuideEntry: { ...adding, summary: 'Add a guide entry', path: '/admin/api/guide', body: guideFieldsSchema },
   changeGuideEntry: {
-    ...changing,
+    ...editing,
     summary: 'Change a guide entry',
     path: '/admin/api/guide/{id}',
-    body: guideFieldsSchema,
+    body: guideFieldsSchema.extend(versionSeen),
   },
   deleteGuideEntry: { ...changing, summary: 'Delete a guide entry', method: 'delete', path: '/admin/api/guide/{id}' },
 } as const satisfies Record<string, Call>;

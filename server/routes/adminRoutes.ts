@@ -7,6 +7,7 @@ import * as episodes from '../controllers/admin/episodes';
 import * as csvExports from '../controllers/admin/exports';
 import * as guide from '../controllers/admin/guide';
 import { importFile } from '../controllers/admin/imports';
+import * as partners from '../controllers/admin/partners';
 import * as pictures from '../controllers/admin/pictures';
 import { readReport } from '../controllers/admin/report';
 import * as rewards from '../controllers/admin/rewards';
@@ -28,6 +29,7 @@ export const adminRoutes: Routes<typeof adminCalls> = {
   searchScans,
   listStaffActions,
   ...bins,
+  ...partners,
   ...rewards,
   ...episodes,
   ...guide,

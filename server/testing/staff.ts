@@ -19,8 +19,8 @@ export async function signInOperator(town: TownWithDatabase, email = freshEmail(
 /** The cashier of a new partner. */
 export async function signInPartner(town: TownWithDatabase, email = freshEmail()): Promise<Caller & { id: string }> {
   const operator = await signInOperator(town);
-  const partner = await operator.call(adminCalls.addPartner, {
-    body: { name: 'Bakery', category: '', emails: [email] },
-  });
+  const twins = (await operator.call(adminCalls.listPartners)).items.filter(({ name }) => name.startsWith('Bakery'));
+  const name = twins.length > 0 ? `Bakery ${twins.length + 1}` : 'Bakery';
+  const partner = await operator.call(adminCalls.addPartner, { body: { name, category: '', emails: [email] } });
   return Object.assign(await signInStaff(town, email), partner);
 }

@@ -12,16 +12,28 @@ import { useSession } from './session';
 
 /** `word` is the server's stable word, or `no_answer`. */
 export class Failure extends Error {
+  /** The field that was refused, which the server's message names first. */
+  readonly field: string | undefined;
+
   constructor(
     readonly word: string,
     message: string,
   ) {
     super(message);
+    this.field = /^(\w+): /.exec(message)?.[1];
   }
 }
 
-const noAnswer = (): Failure =>
-  new Failure('no_answer', 'The server did not answer. Check the connection and try again.');
+const hasWord = (error: unknown, words: string[]): boolean => error instanceof Failure && words.includes(error.word);
+
+/** After these, the write or an earlier try of it may or may not have happened. */
+export const leavesOutcomeOpen = (error: unknown): boolean =>
+  hasWord(error, ['no_answer', 'internal', 'unavailable', 'unauthorized', 'rate_limited']);
+
+/** What the person saw is no longer what is stored, through someone else's write or a lost one of their own. */
+export const meansOutOfDate = (error: unknown): boolean => hasWord(error, ['record_changed', 'key_reused']);
+
+const noAnswer = (): Failure => new Failure('no_answer', 'The server did not answer.');
 
 async function send<C extends Call>(call: C, request: CallRequest<C>): Promise<AxiosResponse> {
   const { token, language } = useSession.getState();
@@ -45,13 +57,20 @@ async function send<C extends Call>(call: C, request: CallRequest<C>): Promise<A
   throw data ? new Failure(data.error, data.message) : noAnswer();
 }
 
-export async function ask<C extends Call>(call: C, request: CallRequest<C>): Promise<CallReply<C>> {
+/** A write cannot be sent without the key that `useWrite` gives it. */
+type Keyed<C> = C extends { idempotent: true } ? { idempotencyKey: string } : unknown;
+
+export async function ask<C extends Call>(call: C, request: CallRequest<C> & Keyed<C>): Promise<CallReply<C>> {
   return checkedReply(call, (await send(call, request)).data);
+}
+
+export function saveFile(file: Blob, fileName: string): void {
+  const href = URL.createObjectURL(file);
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  URL.revokeObjectURL(href);
 }
 
 /** A link cannot carry the token, so the file is fetched first and then handed to the browser. */
 export async function download<C extends Call>(call: C, request: CallRequest<C>, fileName: string): Promise<void> {
-  const href = URL.createObjectURL((await send(call, request)).data);
-  Object.assign(document.createElement('a'), { href, download: fileName }).click();
-  URL.revokeObjectURL(href);
+  saveFile((await send(call, request)).data, fileName);
 }

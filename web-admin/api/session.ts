@@ -1,11 +1,11 @@
-import { type Language, languageOf } from '@recycling/contract';
+import { type Locale, localeOf } from '@recycling/contract';
 import { QueryClient } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 interface Session {
   token: string | null;
-  language: Language;
+  language: Locale;
 }
 
 // Never paused while offline: a save must fail where the user sees it, not fire later.
@@ -16,7 +16,7 @@ export const queryClient = new QueryClient({
 const key = 'recycling-admin';
 
 export const useSession = create<Session>()(
-  persist((): Session => ({ token: null, language: languageOf(navigator.language) }), { name: key }),
+  persist((): Session => ({ token: null, language: localeOf(...navigator.languages) }), { name: key }),
 );
 
 useSession.subscribe((session, before) => session.token !== before.token && queryClient.clear());

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { MdErrorOutline } from 'react-icons/md';
 
 export function ErrorNotice({ message, onRetry }: { message?: string; onRetry?: () => void }): ReactElement | null {
+  const { t } = useTranslation();
   if (!message) return null;
   return (
-    <div className="trouble" role="alert">
+    <div className="error-notice" role="alert">
       <MdErrorOutline aria-hidden />
       <p>{message}</p>
       {onRetry && (
         <button type="button" onClick={onRetry}>
-          Try again
+          {t('common.tryAgain')}
         </button>
       )}
     </div>

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { explain } from '../locales/explain';
 import { ErrorNotice } from './ErrorNotice';
 
 interface Props<Data> {
@@ -9,10 +11,11 @@ interface Props<Data> {
 
 /** A failed refresh keeps what was loaded, under the error. */
 export function Loaded<Data>({ read: { data, error, refetch }, children }: Props<Data>): ReactElement {
+  const { t } = useTranslation();
   return (
     <>
-      <ErrorNotice message={error?.message} onRetry={() => refetch()} />
-      {data === undefined ? !error && <progress aria-label="Loading" /> : children(data)}
+      <ErrorNotice message={explain(error)} onRetry={() => refetch()} />
+      {data === undefined ? !error && <progress aria-label={t('common.loading')} /> : children(data)}
     </>
   );
 }

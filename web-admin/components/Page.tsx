@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 interface Props {
   title: string;
@@ -8,9 +9,10 @@ interface Props {
 }
 
 export function Page({ title, hint, actions, children }: Props): ReactElement {
+  const { t } = useTranslation();
   return (
     <div className="stack">
-      <title>{`${title} · Recycling Rewards`}</title>
+      <title>{`${title} · ${t('common.brand')}`}</title>
       <div className="heading">
         <div>
           <h1>{title}</h1>

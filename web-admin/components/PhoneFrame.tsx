@@ -1,19 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { useDeskWords } from '../locales/deskWords';
 import { Brand } from './Brand';
+import { LanguageSwitch } from './LanguageSwitch';
 import { SignOut } from './SignOut';
 
 export function PhoneFrame({ children }: { children: ReactNode }): ReactElement {
-  const { words } = useDeskWords();
   return (
     <div className="phone-frame">
       <header>
         <Brand />
       </header>
       <main>
+        <LanguageSwitch />
         {children}
-        <SignOut label={words.signOut} />
+        <SignOut />
       </main>
     </div>
   );

@@ -1,10 +1,7 @@
 import { type Category, categoryTones, type Tone, tones } from '@recycling/contract';
 import type { ManagedBin } from '@recycling/contract/admin';
 import type { ReactElement } from 'react';
-
-import { categoryNames } from '../locales/names';
-
-export const binStatusNames = { online: 'Online', full: 'Full', offline: 'Offline' };
+import { useTranslation } from 'react-i18next';
 
 export function Pill({ tone, children }: { tone: Tone; children: string }): ReactElement {
   return (
@@ -15,15 +12,18 @@ export function Pill({ tone, children }: { tone: Tone; children: string }): Reac
 }
 
 export function CategoryPill({ category }: { category: Category }): ReactElement {
-  return <Pill tone={categoryTones[category]}>{categoryNames[category]}</Pill>;
+  const { t } = useTranslation();
+  return <Pill tone={categoryTones[category]}>{t(`common.categories.${category}`)}</Pill>;
 }
 
 export function RetiredPill(): ReactElement {
-  return <Pill tone={tones.neutral}>Retired</Pill>;
+  const { t } = useTranslation();
+  return <Pill tone={tones.neutral}>{t('common.retired')}</Pill>;
 }
 
 export function BinStatusPill({ bin: { retired, isSilent, status } }: { bin: ManagedBin }): ReactElement {
+  const { t } = useTranslation();
   if (retired) return <RetiredPill />;
   const tone = { online: tones.good, full: tones.warning, offline: tones.danger }[status];
-  return <Pill tone={tone}>{isSilent ? 'Silent' : binStatusNames[status]}</Pill>;
+  return <Pill tone={tone}>{t(`bins.statuses.${isSilent ? 'silent' : status}`)}</Pill>;
 }

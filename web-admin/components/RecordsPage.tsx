@@ -1,67 +1,77 @@
-import { foldText } from '@recycling/contract';
+import { type Call, foldText } from '@recycling/contract';
 import type { ImportQuery } from '@recycling/contract/admin';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { type ComponentType, type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { MdAdd, MdUpload } from 'react-icons/md';
 
+import { ask } from '../api/http';
+import { useDraft } from '../hooks/useDraft';
 import { FormDialog } from './form/FormDialog';
+import type { EditorProps, RecordArea } from './form/RecordForm';
 import { ImportDialog } from './ImportDialog';
 import { Loaded } from './Loaded';
 import { Page } from './Page';
 import { type Columns, Table } from './Table';
 
-export interface EditorProps<Row> {
-  /** Undefined for a new one. */
-  record: Row | undefined;
-  onClose: () => void;
-}
-
 interface Props<Row> {
-  title: string;
-  hint: string;
-  /** One record, as in "Add bin". */
-  noun: string;
+  area: RecordArea;
   read: UseQueryResult<{ items: Row[] }>;
   nameOf: (row: Row) => string;
   /** What a search looks through, beside the name. */
   detailsOf: (row: Row) => string[];
   columns: Columns<Row>;
   Editor: ComponentType<EditorProps<Row>>;
-  /** `run` is also what brings a retired record back. */
-  removal: { verb: 'Retire' | 'Delete'; effect: string; run: (row: Row) => Promise<unknown> };
+  /** Deletes a record, or retires it and brings it back. */
+  removal: Call;
+  /** What bringing a retired one back does. */
+  comebackOf?: (row: Row) => string;
   importKind?: ImportQuery['kind'];
   moreActions?: (row: Row) => ReactNode;
+  /** Shown above the list. */
+  children?: ReactNode;
 }
 
 export function RecordsPage<Row extends { id: string; retired?: boolean }>(props: Props<Row>): ReactElement {
-  const { title, hint, noun, read, nameOf, detailsOf, columns, Editor, removal, importKind, moreActions } = props;
+  const { area, read, nameOf, detailsOf, columns, Editor, removal, comebackOf, importKind, moreActions } = props;
+  const { t } = useTranslation();
+  const [editing, setEditing] = useState<{ record?: Row } | undefined>(useDraft<Row, unknown>(area).left);
   const [dialog, setDialog] = useState<ReactNode>();
   const [search, setSearch] = useState('');
   const close = (): void => setDialog(undefined);
-  const edit = (record?: Row): void => setDialog(<Editor record={record} onClose={close} />);
-  const verbFor = (row: Row): string => (row.retired ? 'Bring back' : removal.verb);
+  const [title, add] = [t(`common.nav.${area}`), t(`${area}.add`)];
+  const verbFor = (row: Row): string => t(`records.${row.retired ? 'bringBack' : removal.body ? 'retire' : 'delete'}`);
   const wanted = foldText(search);
   const matches = (row: Row): boolean =>
     !wanted || foldText([nameOf(row), ...detailsOf(row)].join(' ')).includes(wanted);
 
+  async function fetchLatest(wantedId: string): Promise<Row | undefined> {
+    return (await read.refetch({ throwOnError: true })).data?.items.find(({ id }) => id === wantedId);
+  }
+
   function remove(row: Row): void {
-    const action = { label: verbFor(row), run: () => removal.run(row) };
+    const request = { params: row, body: removal.body && { retired: !row.retired } };
     setDialog(
-      <FormDialog title={`${verbFor(row)} “${nameOf(row)}”?`} action={action} onClose={close}>
-        <p>{row.retired ? 'It shows in the app again.' : removal.effect}</p>
+      <FormDialog
+        title={t('records.question', { action: verbFor(row), name: nameOf(row) })}
+        action={{ label: verbFor(row), run: (_values, idempotencyKey) => ask(removal, { ...request, idempotencyKey }) }}
+        onClose={close}
+      >
+        <p>{row.retired ? comebackOf?.(row) : t(`${area}.removal`)}</p>
       </FormDialog>,
     );
   }
 
+  const rowButton = (row: Row, action: string, onClick: () => void): ReactElement => (
+    <button type="button" aria-label={t('records.actionOn', { action, name: nameOf(row) })} onClick={onClick}>
+      {action}
+    </button>
+  );
   const rowActions = (row: Row): ReactElement => (
     <div className="row-actions">
       {moreActions?.(row)}
-      <button type="button" aria-label={`Edit ${nameOf(row)}`} onClick={() => edit(row)}>
-        Edit
-      </button>
-      <button type="button" aria-label={`${verbFor(row)} ${nameOf(row)}`} onClick={() => remove(row)}>
-        {verbFor(row)}
-      </button>
+      {rowButton(row, t('records.edit'), () => setEditing({ record: row }))}
+      {rowButton(row, verbFor(row), () => remove(row))}
     </div>
   );
 
@@ -69,34 +79,37 @@ export function RecordsPage<Row extends { id: string; retired?: boolean }>(props
     <>
       <input
         type="search"
-        aria-label="Search"
-        placeholder="Search"
+        aria-label={t('records.search')}
+        placeholder={t('records.search')}
         onChange={({ target }) => setSearch(target.value)}
       />
       {importKind && (
         <button type="button" onClick={() => setDialog(<ImportDialog kind={importKind} onClose={close} />)}>
-          <MdUpload aria-hidden /> Import
+          <MdUpload aria-hidden /> {t('records.import')}
         </button>
       )}
-      <button type="button" className="primary" onClick={() => edit()}>
-        <MdAdd aria-hidden /> Add {noun}
+      <button type="button" className="primary" onClick={() => setEditing({})}>
+        <MdAdd aria-hidden /> {add}
       </button>
     </>
   );
-  const firstStep = `Nothing here yet. Choose “Add ${noun}”${importKind ? ' or “Import”' : ''}.`;
 
   return (
-    <Page title={title} hint={hint} actions={actions}>
+    <Page title={title} hint={t(`${area}.hint`)} actions={actions}>
+      {props.children}
       <Loaded read={read}>
         {({ items }) => (
           <Table
             label={title}
             rows={items.filter(matches)}
-            columns={{ ...columns, Actions: rowActions }}
-            empty={items.length > 0 ? 'Nothing matches. Try fewer letters.' : firstStep}
+            columns={{ ...columns, [t('common.actions')]: rowActions }}
+            empty={t(`records.${items.length > 0 ? 'noMatch' : importKind ? 'emptyOrImport' : 'empty'}`, { add })}
           />
         )}
       </Loaded>
+      {editing && (
+        <Editor area={area} record={editing.record} fetchLatest={fetchLatest} onClose={() => setEditing(undefined)} />
+      )}
       {dialog}
     </Page>
   );

@@ -1,5 +1,6 @@
 import { adminCalls } from '@recycling/contract/admin';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { MdLogout } from 'react-icons/md';
 
 import { ask } from '../api/http';
@@ -12,14 +13,15 @@ function signOut(): void {
   useSession.setState({ token: null });
 }
 
-export function SignOut({ label }: { label: string }): ReactElement | null {
+export function SignOut(): ReactElement | null {
+  const { t } = useTranslation();
   const staff = useStaff();
   if (!staff) return null;
   return (
     <div className="sign-out">
       <small>{staff.email}</small>
       <button type="button" onClick={signOut}>
-        <MdLogout aria-hidden /> {label}
+        <MdLogout aria-hidden /> {t('common.signOut')}
       </button>
     </div>
   );

@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 /** Each heading, with what its column shows. */
 export type Columns<Row> = Record<string, (row: Row) => ReactNode>;
@@ -13,6 +14,7 @@ interface Props<Row> {
 }
 
 export function Table<Row extends { id: string }>(props: Props<Row>): ReactElement {
+  const { t } = useTranslation();
   const { label, rows, columns, empty, rowsAtATime = 50 } = props;
   const [shown, setShown] = useState(rowsAtATime);
   if (rows.length === 0) return <p className="card empty">{empty}</p>;
@@ -42,7 +44,7 @@ export function Table<Row extends { id: string }>(props: Props<Row>): ReactEleme
       </div>
       {rows.length > shown && (
         <button type="button" className="more" onClick={() => setShown(shown + rowsAtATime)}>
-          Show more ({(rows.length - shown).toLocaleString('en')} left)
+          {t('common.showMore', { left: rows.length - shown })}
         </button>
       )}
     </>

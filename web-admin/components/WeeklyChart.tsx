@@ -3,7 +3,7 @@ import type { Dashboard } from '@recycling/contract/admin';
 import type { ReactElement } from 'react';
 import { Bar, BarChart, CartesianGrid, Legend, Tooltip, XAxis, YAxis } from 'recharts';
 
-import { categoryNames } from '../locales/names';
+import { categoryNames } from '../locales/formats';
 
 const title = 'Disposals by week and category';
 const axis = { tick: { fill: palette.hint, fontSize: 13 }, tickLine: false, axisLine: false };
@@ -22,7 +22,7 @@ export function WeeklyChart({ weeks }: { weeks: Dashboard['weeks'] }): ReactElem
           <Bar
             key={category}
             dataKey={category}
-            name={categoryNames[category]}
+            name={categoryNames()[category]}
             stackId="week"
             fill={categoryTones[category].ink}
             stroke={palette.card}

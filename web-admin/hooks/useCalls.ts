@@ -1,16 +1,47 @@
 import type { Call, CallReply, CallRequest } from '@recycling/contract';
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
-import { ask } from '../api/http';
+import { ask, leavesOutcomeOpen } from '../api/http';
 import { queryClient } from '../api/session';
+import { keepUnfinished, randomKey, useUnfinished } from '../api/unfinished';
 
 export function useRead<C extends Call>(call: C, request: CallRequest<C>): UseQueryResult<CallReply<C>> {
-  return useQuery({ queryKey: [call.path, request], queryFn: () => ask(call, request) });
+  const read = (): Promise<CallReply<C>> => ask(call as Call, request) as Promise<CallReply<C>>;
+  return useQuery({ queryKey: [call.path, request], queryFn: read });
 }
 
-/** It settles once the lists on the page show the change. */
-export function useWrite<Input, Result>(
-  mutationFn: (input: Input) => Promise<Result>,
-): UseMutationResult<Result, Error, Input> {
-  return useMutation({ mutationFn, gcTime: 0, onSuccess: () => queryClient.invalidateQueries() });
+interface WriteOptions {
+  /** Lets the attempt be taken up again after its component has gone. */
+  attemptName?: string;
+  /** How often it is sent again unasked while its outcome is open. */
+  resends?: number;
+}
+
+/**
+ * Every write of the admin. Each try of one attempt gets the same `Idempotency-Key`, which ends once the outcome is
+ * known. It settles when the lists on the page show that outcome.
+ */
+export function useWrite<Input = void, Result = void>(
+  send: (input: Input, idempotencyKey: string) => Promise<Result>,
+  { attemptName, resends = 0 }: WriteOptions = {},
+): UseMutationResult<Result, Error, Input> & { isOutcomeOpen: boolean } {
+  const [ownName] = useState(randomKey);
+  const name = attemptName ?? ownName;
+  const write = useMutation({
+    gcTime: 0,
+    mutationFn(input: Input) {
+      const key = useUnfinished.getState().keys[name] ?? randomKey();
+      keepUnfinished('keys', name, key);
+      return send(input, key);
+    },
+    retry: (failures, error) => failures < resends && leavesOutcomeOpen(error),
+    async onSettled(_result, error) {
+      const refreshed = queryClient.invalidateQueries();
+      if (leavesOutcomeOpen(error)) return;
+      await refreshed;
+      keepUnfinished('keys', name, undefined);
+    },
+  });
+  return { ...write, isOutcomeOpen: useUnfinished(({ keys }) => keys[name] !== undefined) };
 }

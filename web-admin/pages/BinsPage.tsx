@@ -1,114 +1,100 @@
-import { binFieldsSchema, givenIdSchema } from '@recycling/contract';
+import { categoryTones, tones } from '@recycling/contract';
 import { adminCalls, type ManagedBin } from '@recycling/contract/admin';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MdKey } from 'react-icons/md';
 import { Link } from 'react-router';
-import * as z from 'zod';
 
-import { ask } from '../api/http';
-import { ChoicesField, NumberField, SelectField, TextField } from '../components/form/fields';
-import { FormDialog } from '../components/form/FormDialog';
-import { Labelled } from '../components/form/Labelled';
-import { binStatusNames, BinStatusPill, CategoryPill } from '../components/Pill';
-import { type EditorProps, RecordsPage } from '../components/RecordsPage';
+import { BinStatusPill, CategoryPill, Pill } from '../components/Pill';
+import { RecordsPage } from '../components/RecordsPage';
 import { NameAndDetail } from '../components/Table';
 import { useRead } from '../hooks/useCalls';
-import { categoryNames } from '../locales/names';
+import { useCityTime } from '../hooks/useStaff';
+import { BinEditor } from './bins/BinEditor';
+import { KeyDialog, MissingKeysDialog } from './bins/KeyDialogs';
 
-const formSchema = binFieldsSchema.extend({ id: givenIdSchema.or(z.literal('')) });
-
-function BinEditor({ record, onClose }: EditorProps<ManagedBin>): ReactElement {
-  function run({ id, ...fields }: z.infer<typeof formSchema>): Promise<unknown> {
-    if (!record) return ask(adminCalls.addBin, { body: { ...fields, id: id || undefined } });
-    // Sent only if chosen here, since the bin may have reported another since the form opened.
-    const status = fields.status === record.status ? undefined : fields.status;
-    return ask(adminCalls.changeBin, { params: record, body: { ...fields, status } });
-  }
-  return (
-    <FormDialog
-      title={record ? 'Edit bin' : 'Add bin'}
-      schema={formSchema}
-      initial={record ?? { id: '', name: '', address: '', categories: [], status: 'online' }}
-      action={{ label: 'Save', run }}
-      onClose={onClose}
-    >
-      <TextField name="name" label="Name" />
-      <TextField name="address" label="Address" />
-      <div className="pair">
-        <NumberField name="lat" label="Latitude" hint="Such as 44.9808" isDecimal />
-        <NumberField name="lon" label="Longitude" hint="Such as 16.7133" isDecimal />
-      </div>
-      <ChoicesField name="categories" label="Takes" names={categoryNames} />
-      <div className="pair">
-        <SelectField name="status" label="Status" names={binStatusNames} />
-        {!record && <TextField name="id" label="Bin id" hint="Left empty, one is made up." />}
-      </div>
-    </FormDialog>
-  );
+function Fullness({ bin: { categories, fill, fullCategories } }: { bin: ManagedBin }): ReactElement[] {
+  const { t } = useTranslation();
+  return categories.map((category) => {
+    const percent = fill[category];
+    if (percent === undefined) return <CategoryPill key={category} category={category} />;
+    const isFull = fullCategories.includes(category);
+    const facts = { category: t(`common.categories.${category}`), percent: Math.floor(percent) };
+    return (
+      <Pill key={category} tone={isFull ? tones.danger : categoryTones[category]}>
+        {t(isFull ? 'bins.fullAt' : 'bins.fill', facts)}
+      </Pill>
+    );
+  });
 }
 
-function KeyDialog({ bin, onClose }: { bin: ManagedBin; onClose: () => void }): ReactElement {
-  const [key, setKey] = useState<string>();
-  const run = async (): Promise<void> => setKey((await ask(adminCalls.makeBinKey, { params: bin })).key);
+function KeyState({ bin: { hasKey, keyRefusedAt, retired } }: { bin: ManagedBin }): ReactNode {
+  const { t } = useTranslation();
+  const cityTime = useCityTime();
+  if (!hasKey) return <Pill tone={retired ? tones.neutral : tones.warning}>{t('bins.keys.none')}</Pill>;
+  if (!keyRefusedAt) return t('bins.keys.has');
   return (
-    <FormDialog
-      title={`Key for “${bin.name}”`}
-      action={key ? undefined : { label: 'Make key', run, staysOpen: true }}
-      onClose={onClose}
-    >
-      {key ? (
-        <Labelled label="Bin key" hint={`Copy it now: it is shown only once. It works with the bin id ${bin.id}.`}>
-          {(control) => <input readOnly autoFocus value={key} {...control} onFocus={({ target }) => target.select()} />}
-        </Labelled>
-      ) : (
-        <p>
-          {bin.hasKey
-            ? 'The present key ends at once, and the bin confirms nothing until it has the new one.'
-            : 'A bin needs a key of its own to confirm disposals.'}
-        </p>
-      )}
-    </FormDialog>
+    <>
+      <Pill tone={tones.danger}>{t('bins.keys.refused')}</Pill>
+      <small>{cityTime(keyRefusedAt)}</small>
+    </>
   );
 }
 
 export function BinsPage(): ReactElement {
-  const [keyed, setKeyed] = useState<ManagedBin>();
+  const { t } = useTranslation();
+  const read = useRead(adminCalls.listAllBins, {});
+  const keyless = read.data?.items.filter(({ hasKey, retired }) => !hasKey && !retired) ?? [];
+  const [dialog, setDialog] = useState<ReactNode>();
+  const close = (): void => setDialog(undefined);
+
   return (
-    <>
-      <RecordsPage<ManagedBin>
-        title="Bins"
-        hint="The bins on the app’s map. Each needs a key to confirm disposals."
-        noun="bin"
-        read={useRead(adminCalls.listAllBins, {})}
-        nameOf={({ name }) => name}
-        detailsOf={({ id, address }) => [id, address]}
-        columns={{
-          Bin: ({ name, address }) => <NameAndDetail name={name} detail={address} />,
-          Id: ({ id }) => id,
-          Takes: ({ categories }) => categories.map((category) => <CategoryPill key={category} category={category} />),
-          Status: (bin) => <BinStatusPill bin={bin} />,
-          Key: ({ hasKey }) => (hasKey ? 'Yes' : 'None'),
-        }}
-        moreActions={(bin) => (
-          <>
-            {!bin.retired && (
-              <button type="button" aria-label={`New key for ${bin.name}`} onClick={() => setKeyed(bin)}>
-                New key
-              </button>
-            )}
-            <Link to={`/scans?${new URLSearchParams({ bin: bin.id })}`} aria-label={`Scans of ${bin.name}`}>
-              Scans
-            </Link>
-          </>
-        )}
-        Editor={BinEditor}
-        removal={{
-          verb: 'Retire',
-          effect: 'It leaves the map and its key ends. Its disposals and scans stay.',
-          run: (bin) => ask(adminCalls.retireBin, { params: bin, body: { retired: !bin.retired } }),
-        }}
-        importKind="bins"
-      />
-      {keyed && <KeyDialog bin={keyed} onClose={() => setKeyed(undefined)} />}
-    </>
+    <RecordsPage<ManagedBin>
+      area="bins"
+      read={read}
+      nameOf={({ name }) => name}
+      detailsOf={({ id, address }) => [id, address]}
+      columns={{
+        [t('bins.bin')]: ({ name, address }) => <NameAndDetail name={name} detail={address} />,
+        [t('bins.id')]: ({ id }) => id,
+        [t('bins.takes')]: (bin) => <Fullness bin={bin} />,
+        [t('common.status')]: (bin) => <BinStatusPill bin={bin} />,
+        [t('bins.keys.key')]: (bin) => <KeyState bin={bin} />,
+      }}
+      moreActions={(bin) => (
+        <>
+          {!bin.retired && (
+            <button
+              type="button"
+              aria-label={t('bins.keys.newFor', { name: bin.name })}
+              onClick={() => setDialog(<KeyDialog bin={bin} onClose={close} />)}
+            >
+              {t('bins.keys.new')}
+            </button>
+          )}
+          <Link
+            to={`/scans?${new URLSearchParams({ bin: bin.id })}`}
+            aria-label={t('bins.scansOf', { name: bin.name })}
+          >
+            {t('bins.scans')}
+          </Link>
+        </>
+      )}
+      Editor={BinEditor}
+      removal={adminCalls.retireBin}
+      comebackOf={() => t('bins.comeback')}
+      importKind="bins"
+    >
+      {keyless.length > 0 && (
+        <div className="to-do" style={{ color: tones.warning.ink, background: tones.warning.tint }}>
+          <MdKey aria-hidden />
+          <p>{t('bins.keys.keyless', { count: keyless.length })}</p>
+          <button type="button" onClick={() => setDialog(<MissingKeysDialog keyless={keyless} onClose={close} />)}>
+            {t('bins.keys.makeAll')}
+          </button>
+        </div>
+      )}
+      {dialog}
+    </RecordsPage>
   );
 }

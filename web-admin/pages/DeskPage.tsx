@@ -2,51 +2,65 @@ import { tones } from '@recycling/contract';
 import { adminCalls, type DeskVoucher } from '@recycling/contract/admin';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { MdBlock, MdCheckCircle, MdConfirmationNumber } from 'react-icons/md';
+import { useTranslation } from 'react-i18next';
+import { MdBlock, MdCheckCircle, MdConfirmationNumber, MdHelpOutline } from 'react-icons/md';
 
-import { ask } from '../api/http';
-import { NarrowPage } from '../components/NarrowPage';
-import { OneFieldForm } from '../components/form/OneFieldForm';
+import { ask, Failure } from '../api/http';
 import { ErrorNotice } from '../components/ErrorNotice';
+import { OneFieldForm } from '../components/form/OneFieldForm';
+import { NarrowPage } from '../components/NarrowPage';
+import { useWrite } from '../hooks/useCalls';
 import { useCityTime, useStaff } from '../hooks/useStaff';
-import { useDeskWords } from '../locales/deskWords';
+import { explain } from '../locales/explain';
 
+const refused = { tone: tones.danger, Icon: MdBlock };
 const looks = {
   issued: { tone: tones.info, Icon: MdConfirmationNumber },
+  unsure: { tone: tones.warning, Icon: MdHelpOutline },
   accepted: { tone: tones.good, Icon: MdCheckCircle },
-  used: { tone: tones.danger, Icon: MdBlock },
-  expired: { tone: tones.danger, Icon: MdBlock },
+  used: refused,
+  expired: refused,
+  gone: refused,
 };
+type Verdict = keyof typeof looks;
 
+const refusals: Record<string, Verdict> = { voucher_used: 'used', voucher_expired: 'expired', not_found: 'gone' };
+
+// Each text is its element's only child. React can then replace it even after a browser has translated the page.
 function FoundVoucher({ found, onNext }: { found: DeskVoucher; onNext: () => void }): ReactElement {
-  const { words, language, explain } = useDeskWords();
-  const cityTime = useCityTime(language);
-  const [voucher, setVoucher] = useState(found);
-  const request = { body: { code: found.code } };
-  const marking = useMutation({
-    mutationFn: () => ask(adminCalls.markVoucherUsed, request),
-    onSuccess: setVoucher,
-    // Another till may have been first, or the reply lost: show how the voucher stands now.
-    onError: () => ask(adminCalls.lookUpVoucher, request).then(setVoucher, () => undefined),
-  });
-  const verdict = marking.isSuccess ? 'accepted' : voucher.status;
-  const isOpen = verdict === 'issued';
+  const { t } = useTranslation();
+  const cityTime = useCityTime();
+  const { code, title, partner, status, expiresAt } = found;
+  const marking = useWrite(
+    (_: void, idempotencyKey) => ask(adminCalls.markVoucherUsed, { body: { code }, idempotencyKey }),
+    {
+      attemptName: `desk ${code}`,
+      resends: 2,
+    },
+  );
+  const { usedAt } = marking.data ?? found;
+  const refusal = marking.error instanceof Failure ? refusals[marking.error.word] : undefined;
+  // "Used" may be this till's own doing, if its answer was lost.
+  const isUnsure = marking.isOutcomeOpen && (marking.isError || status === 'used');
+  const verdict = marking.isSuccess ? 'accepted' : (refusal ?? (isUnsure ? 'unsure' : status));
+  const isOpen = verdict === 'issued' || verdict === 'unsure';
   const { tone, Icon } = looks[verdict];
 
   return (
     <div className="card stack">
       <p className="verdict" role="status" style={{ color: tone.ink, background: tone.tint }}>
-        <Icon aria-hidden /> {words[verdict]}
+        <Icon aria-hidden />
+        <span>{t(`desk.verdicts.${verdict}`)}</span>
       </p>
       <div>
-        <h2>{voucher.title}</h2>
-        <p>{voucher.partner}</p>
-        <p className="code">{voucher.code}</p>
-        <p className="hint">
-          {voucher.usedAt ? words.usedAt : words.validUntil} {cityTime(voucher.usedAt ?? voucher.expiresAt)}
+        <h2>{title}</h2>
+        <p>{partner}</p>
+        <p className="code" translate="no">
+          {code}
         </p>
+        <p className="hint">{t(usedAt ? 'desk.usedAt' : 'desk.validUntil', { time: cityTime(usedAt ?? expiresAt) })}</p>
       </div>
-      {isOpen && <ErrorNotice message={explain(marking.error)} />}
+      {isOpen && <ErrorNotice message={explain(marking.error, 'desk')} />}
       {/* It stays in place, so that a double tap cannot dismiss the verdict. */}
       <button
         type="button"
@@ -54,17 +68,17 @@ function FoundVoucher({ found, onNext }: { found: DeskVoucher; onNext: () => voi
         disabled={!isOpen || marking.isPending}
         onClick={() => marking.mutate()}
       >
-        {words.markUsed}
+        {t('desk.markUsed')}
       </button>
       <button type="button" disabled={marking.isPending} onClick={onNext}>
-        {words.nextVoucher}
+        {t('desk.next')}
       </button>
     </div>
   );
 }
 
 export function DeskPage(): ReactElement {
-  const { words } = useDeskWords();
+  const { t } = useTranslation();
   const partners = useStaff()?.partners.join(', ');
   const [code, setCode] = useState('');
   const lookUp = useMutation({
@@ -73,15 +87,16 @@ export function DeskPage(): ReactElement {
   });
 
   return (
-    <NarrowPage title={words.desk}>
+    <NarrowPage title={t('common.nav.desk')}>
       {partners && <p className="hint">{partners}</p>}
       {lookUp.data ? (
         <FoundVoucher found={lookUp.data} onNext={lookUp.reset} />
       ) : (
         <OneFieldForm
-          label={words.voucherCode}
-          hint={words.deskHint}
-          button={words.lookUp}
+          area="desk"
+          label={t('desk.code')}
+          hint={t('desk.hint')}
+          button={t('desk.lookUp')}
           input={{
             value: code,
             className: 'code',

@@ -1,42 +1,40 @@
 import { inLanguage, languages, tones } from '@recycling/contract';
 import { adminCalls, type ManagedEpisode } from '@recycling/contract/admin';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { ask } from '../api/http';
 import { Pill, RetiredPill } from '../components/Pill';
 import { RecordsPage } from '../components/RecordsPage';
 import { NameAndDetail } from '../components/Table';
 import { useRead } from '../hooks/useCalls';
+import { inShownLanguage } from '../locales/formats';
 import { EpisodeEditor } from './episodes/EpisodeEditor';
 
-const [firstLanguage, ...otherLanguages] = languages;
-const otherTitles = ({ title }: ManagedEpisode): string[] =>
-  otherLanguages.map((language) => inLanguage(title, language));
+const titleOf = ({ title }: ManagedEpisode): string => inShownLanguage(title);
+const otherTitles = (episode: ManagedEpisode): string[] =>
+  languages.map((language) => inLanguage(episode.title, language)).filter((title) => title !== titleOf(episode));
 
 export function EpisodesPage(): ReactElement {
+  const { t } = useTranslation();
   return (
     <RecordsPage<ManagedEpisode>
-      title="Episodes"
-      hint="Short lessons in the app, each with its pictures and its quiz."
-      noun="episode"
+      area="episodes"
       read={useRead(adminCalls.listAllEpisodes, {})}
-      nameOf={({ title }) => inLanguage(title, firstLanguage)}
+      nameOf={titleOf}
       detailsOf={otherTitles}
       columns={{
-        Episode: (episode) => (
-          <NameAndDetail name={inLanguage(episode.title, firstLanguage)} detail={otherTitles(episode).join(', ')} />
+        [t('episodes.episode')]: (episode) => (
+          <NameAndDetail name={titleOf(episode)} detail={otherTitles(episode).join(', ')} />
         ),
-        Minutes: ({ durationMin }) => durationMin,
-        Slides: ({ slides }) => slides.length,
-        Questions: ({ quiz }) => quiz.questions.length,
-        Status: ({ retired }) => (retired ? <RetiredPill /> : <Pill tone={tones.good}>In the app</Pill>),
+        [t('episodes.minutes')]: ({ durationMin }) => durationMin,
+        [t('episodes.slides')]: ({ slides }) => slides.length,
+        [t('episodes.questions')]: ({ quiz }) => quiz.questions.length,
+        [t('common.status')]: ({ retired }) =>
+          retired ? <RetiredPill /> : <Pill tone={tones.good}>{t('episodes.inApp')}</Pill>,
       }}
       Editor={EpisodeEditor}
-      removal={{
-        verb: 'Retire',
-        effect: 'It leaves the app. The points that its quiz has paid stay.',
-        run: (row) => ask(adminCalls.retireEpisode, { params: row, body: { retired: !row.retired } }),
-      }}
+      removal={adminCalls.retireEpisode}
+      comebackOf={() => t('episodes.comeback')}
       importKind="episodes"
     />
   );

@@ -1,55 +1,55 @@
 import { tones } from '@recycling/contract';
 import { adminCalls, type ManagedPartner } from '@recycling/contract/admin';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { ask } from '../api/http';
 import { LinesField, TextField } from '../components/form/fields';
+import { type EditorProps, RecordForm } from '../components/form/RecordForm';
 import { Pill, RetiredPill } from '../components/Pill';
-import { RecordForm } from '../components/form/RecordForm';
-import { type EditorProps, RecordsPage } from '../components/RecordsPage';
+import { RecordsPage } from '../components/RecordsPage';
 import { NameAndDetail } from '../components/Table';
 import { useRead } from '../hooks/useCalls';
 
 function PartnerEditor(props: EditorProps<ManagedPartner>): ReactElement {
+  const { t } = useTranslation();
   return (
     <RecordForm
       {...props}
-      noun="partner"
-      blank={{ name: '', category: '', emails: [] }}
+      schema={adminCalls.addPartner.body}
+      blank={{ name: '', category: '', address: '', emails: [] }}
       add={adminCalls.addPartner}
-      change={(params, body) => ask(adminCalls.changePartner, { params, body })}
+      change={adminCalls.changePartner}
     >
-      <TextField name="name" label="Name" />
-      <TextField name="category" label="Kind of business" hint="Such as bakery or cinema" />
+      <TextField name="name" label={t('partners.name')} />
+      <TextField name="category" label={t('partners.kind')} hint={t('partners.kindHint')} />
+      <TextField name="address" label={t('partners.address')} hint={t('partners.addressHint')} />
       <LinesField
         name="emails"
-        label="Voucher desk addresses"
-        hint={`One to a line. Each can sign in at ${location.origin}/admin/ to take this partner’s vouchers.`}
+        label={t('partners.emails')}
+        hint={t('partners.emailsHint', { url: `${location.origin}/admin/` })}
       />
     </RecordForm>
   );
 }
 
 export function PartnersPage(): ReactElement {
+  const { t } = useTranslation();
   return (
     <RecordsPage<ManagedPartner>
-      title="Partners"
-      hint="The businesses that give rewards, and who takes vouchers for them."
-      noun="partner"
+      area="partners"
       read={useRead(adminCalls.listPartners, {})}
       nameOf={({ name }) => name}
-      detailsOf={({ category, emails }) => [category, ...emails]}
+      detailsOf={({ category, address = '', emails }) => [category, address, ...emails]}
       columns={{
-        Partner: ({ name, category }) => <NameAndDetail name={name} detail={category} />,
-        'Voucher desk': ({ emails }) => emails.join(', ') || 'Nobody yet',
-        Status: ({ retired }) => (retired ? <RetiredPill /> : <Pill tone={tones.good}>Active</Pill>),
+        [t('partners.partner')]: ({ name, category }) => <NameAndDetail name={name} detail={category} />,
+        [t('partners.address')]: ({ address }) => address,
+        [t('common.nav.desk')]: ({ emails }) => emails.join(', ') || t('partners.nobody'),
+        [t('common.status')]: ({ retired }) =>
+          retired ? <RetiredPill /> : <Pill tone={tones.good}>{t('partners.active')}</Pill>,
       }}
       Editor={PartnerEditor}
-      removal={{
-        verb: 'Retire',
-        effect: 'Its rewards leave the app. Vouchers already sold stay good, and its desk can still take them.',
-        run: (row) => ask(adminCalls.retirePartner, { params: row, body: { retired: !row.retired } }),
-      }}
+      removal={adminCalls.retirePartner}
+      comebackOf={() => t('partners.comeback')}
     />
   );
 }

@@ -1,50 +1,58 @@
-import { tones } from '@recycling/contract';
+import { inLanguage, languages, tones } from '@recycling/contract';
 import { adminCalls, type ManagedReward } from '@recycling/contract/admin';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
-import { ask } from '../api/http';
-import { NumberField, SelectField, TextField } from '../components/form/fields';
+import { NumberField, SelectField } from '../components/form/fields';
 import { FormDialog } from '../components/form/FormDialog';
-import { RecordForm } from '../components/form/RecordForm';
+import { type EditorProps, RecordForm } from '../components/form/RecordForm';
+import { perLanguage, TranslatedField } from '../components/form/TranslatedField';
 import { Loaded } from '../components/Loaded';
 import { Pill, RetiredPill } from '../components/Pill';
-import { type EditorProps, RecordsPage } from '../components/RecordsPage';
+import { RecordsPage } from '../components/RecordsPage';
 import { NameAndDetail } from '../components/Table';
 import { useRead } from '../hooks/useCalls';
+import { formatNumber, inShownLanguage } from '../locales/formats';
 
-function RewardEditor({ record, onClose }: EditorProps<ManagedReward>): ReactElement {
+function RewardEditor(props: EditorProps<ManagedReward>): ReactElement {
+  const { t } = useTranslation();
   return (
     <Loaded read={useRead(adminCalls.listPartners, {})}>
       {({ items }) => {
-        const partners = items.filter(({ id, retired }) => !retired || id === record?.partnerId);
+        const partners = items.filter(({ id, retired }) => !retired || id === props.record?.partnerId);
         return partners.length === 0 ? (
-          <FormDialog title="Add reward" onClose={onClose}>
-            <p>
-              A reward comes from a partner. <Link to="/partners">Add a partner</Link> first.
-            </p>
+          <FormDialog title={t('rewards.add')} onClose={props.onClose}>
+            <p>{t('rewards.needsPartner')}</p>
+            <Link to="/partners">{t('rewards.addPartner')}</Link>
           </FormDialog>
         ) : (
           <RecordForm
-            noun="reward"
-            record={record}
-            blank={{ partnerId: partners[0]?.id, title: '', validDays: 30 }}
+            {...props}
+            schema={adminCalls.addReward.body}
+            blank={{ title: perLanguage(''), validDays: 30 }}
+            valuesOf={(reward) => ({ ...reward, title: perLanguage(reward.titles) })}
+            bodyOf={(fields, seen) => ({ ...fields, stockShown: seen?.stock })}
             add={adminCalls.addReward}
-            change={(shown, fields) =>
-              ask(adminCalls.changeReward, { params: shown, body: { ...fields, stockShown: shown.stock } })
-            }
-            onClose={onClose}
+            change={adminCalls.changeReward}
           >
-            <TextField name="title" label="Title" />
+            <p className="hint">{t('forms.emptyLanguage')}</p>
+            <TranslatedField name="title" label={t('rewards.title')} />
             <SelectField
               name="partnerId"
-              label="Partner"
+              label={t('rewards.partner')}
               names={Object.fromEntries(partners.map(({ id, name }) => [id, name]))}
             />
             <div className="pair">
-              <NumberField name="cost" label="Cost in points" />
-              <NumberField name="stock" label="Stock" hint={record && 'Less what is redeemed meanwhile.'} />
-              <NumberField name="validDays" label="Days a voucher is valid" />
+              <NumberField name="cost" label={t('rewards.cost')} />
+              <NumberField name="stock" label={t('rewards.stock')} hint={props.record && t('rewards.stockHint')} />
+              <NumberField name="validDays" label={t('rewards.validDays')} />
+              <NumberField
+                name="perHousehold"
+                label={t('rewards.perHousehold')}
+                hint={t('rewards.perHouseholdHint')}
+                isOptional
+              />
             </div>
           </RecordForm>
         );
@@ -53,34 +61,35 @@ function RewardEditor({ record, onClose }: EditorProps<ManagedReward>): ReactEle
   );
 }
 
-function statusOf({ retired, partnerRetired, stock }: ManagedReward): ReactElement {
+function RewardStatus({ reward: { retired, partnerRetired, stock } }: { reward: ManagedReward }): ReactElement {
+  const { t } = useTranslation();
   if (retired) return <RetiredPill />;
-  if (partnerRetired) return <Pill tone={tones.neutral}>Partner retired</Pill>;
-  return stock > 0 ? <Pill tone={tones.good}>On offer</Pill> : <Pill tone={tones.warning}>Out of stock</Pill>;
+  if (partnerRetired) return <Pill tone={tones.neutral}>{t('rewards.partnerRetired')}</Pill>;
+  return (
+    <Pill tone={stock > 0 ? tones.good : tones.warning}>{t(stock > 0 ? 'rewards.onOffer' : 'rewards.outOfStock')}</Pill>
+  );
 }
 
 export function RewardsPage(): ReactElement {
+  const { t } = useTranslation();
   return (
     <RecordsPage<ManagedReward>
-      title="Rewards"
-      hint="What points buy. A voucher keeps the terms that it was bought at."
-      noun="reward"
+      area="rewards"
       read={useRead(adminCalls.listAllRewards, {})}
-      nameOf={({ title }) => title}
-      detailsOf={({ partner }) => [partner]}
+      nameOf={({ titles }) => inShownLanguage(titles)}
+      detailsOf={({ partner, titles }) => [partner, ...languages.map((language) => inLanguage(titles, language))]}
       columns={{
-        Reward: ({ title, partner }) => <NameAndDetail name={title} detail={partner} />,
-        Points: ({ cost }) => cost,
-        Stock: ({ stock }) => stock,
-        'Days valid': ({ validDays }) => validDays,
-        Status: statusOf,
+        [t('rewards.reward')]: ({ titles, partner }) => (
+          <NameAndDetail name={inShownLanguage(titles)} detail={partner} />
+        ),
+        [t('rewards.points')]: ({ cost }) => formatNumber(cost),
+        [t('rewards.stock')]: ({ stock }) => formatNumber(stock),
+        [t('rewards.days')]: ({ validDays }) => formatNumber(validDays),
+        [t('common.status')]: (reward) => <RewardStatus reward={reward} />,
       }}
       Editor={RewardEditor}
-      removal={{
-        verb: 'Retire',
-        effect: 'It leaves the app. Vouchers already sold stay good.',
-        run: (row) => ask(adminCalls.retireReward, { params: row, body: { retired: !row.retired } }),
-      }}
+      removal={adminCalls.retireReward}
+      comebackOf={({ partnerRetired }) => t(partnerRetired ? 'rewards.returnWithoutPartner' : 'rewards.comeback')}
       importKind="rewards"
     />
   );

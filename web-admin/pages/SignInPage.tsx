@@ -2,16 +2,16 @@ import { calls } from '@recycling/contract';
 import { adminCalls } from '@recycling/contract/admin';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { ask } from '../api/http';
 import { useSession } from '../api/session';
 import { NarrowPage } from '../components/NarrowPage';
 import { OneFieldForm } from '../components/form/OneFieldForm';
 import { PhoneFrame } from '../components/PhoneFrame';
-import { useDeskWords } from '../locales/deskWords';
 
 export function SignInPage(): ReactElement {
-  const { words } = useDeskWords();
+  const { t } = useTranslation();
   const [email, setEmail] = useState('');
   const [passcode, setPasscode] = useState('');
   const mailing = useMutation({ mutationFn: () => ask(calls.requestPasscode, { body: { email } }) });
@@ -28,26 +28,28 @@ export function SignInPage(): ReactElement {
 
   return (
     <PhoneFrame>
-      <NarrowPage title={words.signIn}>
+      <NarrowPage title={t('signIn.title')}>
         {mailing.isSuccess ? (
           <>
             <OneFieldForm
-              label={words.passcode}
-              hint={`${words.passcodeSent} ${email}`}
-              button={words.signIn}
+              area="signIn"
+              label={t('signIn.passcode')}
+              hint={t('signIn.passcodeSent', { email })}
+              button={t('signIn.title')}
               input={{ value: passcode, inputMode: 'numeric', autoComplete: 'one-time-code' }}
               onType={setPasscode}
               write={signing}
             />
             <button type="button" className="quiet" onClick={startOver}>
-              {words.startOver}
+              {t('signIn.startOver')}
             </button>
           </>
         ) : (
           <OneFieldForm
-            label={words.email}
-            hint={words.signInHint}
-            button={words.sendPasscode}
+            area="signIn"
+            label={t('signIn.email')}
+            hint={t('signIn.hint')}
+            button={t('signIn.sendPasscode')}
             input={{ value: email, type: 'email', autoComplete: 'email' }}
             onType={setEmail}
             write={mailing}

@@ -79,7 +79,8 @@ progress {
 legend::first-letter {
   text-transform: uppercase;
 }
-.trouble {
+.error-notice,
+.to-do {
   display: flex;
   align-items: center;
   gap: 10px;
@@ -88,7 +89,11 @@ legend::first-letter {
   background: var(--dangerTint);
   color: var(--danger);
 }
-.trouble p {
+.to-do {
+  flex-wrap: wrap;
+}
+.error-notice p,
+.to-do p {
   flex: 1;
   min-width: 0;
 }

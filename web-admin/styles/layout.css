@@ -38,7 +38,6 @@
   color: var(--border);
   font-weight: 500;
   text-decoration: none;
-  white-space: nowrap;
 }
 .sidebar :is(a, button):hover {
   background: var(--hintOnWell);
@@ -50,6 +49,17 @@
 .sidebar small {
   padding: 0 12px;
   color: var(--border);
+}
+.languages {
+  display: flex;
+  justify-content: end;
+}
+.sidebar .languages {
+  justify-content: start;
+  font-size: 0.875rem;
+}
+.phone-frame .languages {
+  margin: -16px -8px 0 0;
 }
 .brand {
   display: flex;
@@ -192,6 +202,10 @@
     flex-direction: row;
     order: 1;
     overflow-x: auto;
+    white-space: nowrap;
+  }
+  .sidebar > div {
+    display: flex;
   }
   .sidebar small {
     display: none;

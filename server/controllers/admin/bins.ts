@@ -3,6 +3,7 @@ import type { Position } from '@recycling/contract';
 import type { Context } from '../../context';
 import { addBinRecords, changeBinRecords } from '../../models/admin/bins';
 import { allInOrder, findRecord, nextSortOrder } from '../../models/admin/records';
+import { lockBins } from '../../models/binKeys';
 import { reviseBinList } from '../../models/bins';
 import { found, Refusal } from '../../refusal';
 import { positionFault } from '../../rules/binPosition';
@@ -10,7 +11,8 @@ import { randomReadableCode } from '../../secrets';
 import { replaceBinKey, replaceBinKeys } from '../binKeys';
 import type { AdminController } from '../shared/controller';
 import { wholeList } from '../shared/views';
-import { retiring } from './records';
+import { retiring, saveForm } from './records';
+import { binVersion, recordChanged, requireVersion } from './versions';
 import { managedBinView } from './views';
 
 function requireSoundPosition({ settings }: Context, { lat, lon }: Position): void {
@@ -22,7 +24,7 @@ export const listAllBins: AdminController<'listAllBins'> = async ({ database, cl
   wholeList((await allInOrder(database.read, 'bins')).map((bin) => managedBinView(bin, clock())));
 
 export const addBin: AdminController<'addBin'> = (context, { body }) =>
-  context.database.write(async (tx) => {
+  saveForm(context, async (tx) => {
     const { id = `b-${randomReadableCode(8).toLowerCase()}`, ...fields } = body;
     if (await findRecord(tx, 'bins', id))
       throw new Refusal('id_taken', 'id: another bin has it, perhaps a retired one');
@@ -32,11 +34,11 @@ export const addBin: AdminController<'addBin'> = (context, { body }) =>
     return { id };
   });
 
-export const changeBin: AdminController<'changeBin'> = (context, { params, body: fields }) =>
-  context.database.write(async (tx) => {
-    const { id } = found(await findRecord(tx, 'bins', params.id), 'bin');
+export const changeBin: AdminController<'changeBin'> = (context, { params, body: { version, ...fields } }) =>
+  saveForm(context, async (tx) => {
+    requireVersion(version, binVersion(found(await findRecord(tx, 'bins', params.id), 'bin')));
     requireSoundPosition(context, fields);
-    await changeBinRecords(tx, [{ id, fields }], context.clock());
+    await changeBinRecords(tx, [{ id: params.id, fields }], context.clock());
   });
 
 export const retireBin: AdminController<'retireBin'> = retiring('bins', reviseBinList);
@@ -45,5 +47,8 @@ export const makeBinKey: AdminController<'makeBinKey'> = async ({ database }, { 
   key: await replaceBinKey(database, params.id),
 });
 
-export const makeBinKeys: AdminController<'makeBinKeys'> = async ({ database }, { body }) =>
-  wholeList(await replaceBinKeys(database, body.binIds));
+export const makeBinKeys: AdminController<'makeBinKeys'> = async ({ database }, { body: { binIds, keyless } }) => {
+  const keyed = keyless ? await database.write((tx) => lockBins(tx, binIds)) : [];
+  if (keyed.some(({ keyHash }) => keyHash !== null)) throw recordChanged();
+  return wholeList(await replaceBinKeys(database, binIds));
+};

@@ -4,13 +4,14 @@ import { found } from '../../refusal';
 import { newId } from '../../secrets';
 import type { AdminController } from '../shared/controller';
 import { wholeList } from '../shared/views';
-import { retiring } from './records';
+import { retiring, saveForm } from './records';
+import { episodeVersion, requireVersion } from './versions';
 
 export const listAllEpisodes: AdminController<'listAllEpisodes'> = async ({ database }) =>
   wholeList(
     (await allInOrder(database.read, 'episodes')).map((row) => {
       const { quizId, ...fields } = episodeOf(row);
-      return { id: row.id, ...fields, retired: row.retiredAt !== null };
+      return { id: row.id, ...fields, version: episodeVersion(row), retired: row.retiredAt !== null };
     }),
   );
 
@@ -22,10 +23,10 @@ export const addEpisode: AdminController<'addEpisode'> = ({ database }, { body: 
   });
 
 /** The quiz keeps its id, so that an edit does not make it pay a second time. */
-export const changeEpisode: AdminController<'changeEpisode'> = ({ database }, { params, body: fields }) =>
-  database.write(async (tx) => {
-    const { id } = found(await findRecord(tx, 'episodes', params.id), 'episode');
-    await changeEpisodes(tx, [{ id, fields }]);
+export const changeEpisode: AdminController<'changeEpisode'> = (context, { params, body: { version, ...fields } }) =>
+  saveForm(context, async (tx) => {
+    requireVersion(version, episodeVersion(found(await findRecord(tx, 'episodes', params.id), 'episode')));
+    await changeEpisodes(tx, [{ id: params.id, fields }]);
   });
 
 export const retireEpisode: AdminController<'retireEpisode'> = retiring('episodes');

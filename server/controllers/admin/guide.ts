@@ -8,6 +8,8 @@ import { guideIdentity } from '../../rules/names';
 import { newId } from '../../secrets';
 import type { AdminController } from '../shared/controller';
 import { guideEntryView, wholeList } from '../shared/views';
+import { saveForm } from './records';
+import { guideEntryVersion, requireVersion } from './versions';
 
 /** Two entries for one item could send it to two bins. */
 async function requireNoTwin(db: Queries, id: string, fields: GuideFields): Promise<void> {
@@ -18,22 +20,31 @@ async function requireNoTwin(db: Queries, id: string, fields: GuideFields): Prom
 }
 
 export const listGuideEntries: AdminController<'listGuideEntries'> = async ({ database }) =>
-  wholeList((await guideEntries(database.read)).map((row) => ({ id: row.id, ...guideEntryView(row) })));
-
-export const addGuideEntry: AdminController<'addGuideEntry'> = async ({ database }, { body: fields }) => {
-  const id = newId();
-  await requireNoTwin(database.read, id, fields);
-  await database.write(async (tx) =>
-    addGuideEntries(tx, [{ id, sortOrder: await nextSortOrder(tx, 'guide_entries'), fields }]),
+  wholeList(
+    (await guideEntries(database.read)).map((row) => ({
+      id: row.id,
+      version: guideEntryVersion(row),
+      ...guideEntryView(row),
+    })),
   );
-  return { id };
-};
 
-export const changeGuideEntry: AdminController<'changeGuideEntry'> = async ({ database }, { params, body }) => {
-  const { id } = found(await findRecord(database.read, 'guide_entries', params.id), 'guide entry');
-  await requireNoTwin(database.read, id, body);
-  await database.write((tx) => changeGuideEntries(tx, [{ id, fields: body }]));
-};
+export const addGuideEntry: AdminController<'addGuideEntry'> = (context, { body: fields }) =>
+  saveForm(context, async (tx) => {
+    const id = newId();
+    await requireNoTwin(tx, id, fields);
+    await addGuideEntries(tx, [{ id, sortOrder: await nextSortOrder(tx, 'guide_entries'), fields }]);
+    return { id };
+  });
+
+export const changeGuideEntry: AdminController<'changeGuideEntry'> = (
+  context,
+  { params: { id }, body: { version, ...fields } },
+) =>
+  saveForm(context, async (tx) => {
+    requireVersion(version, guideEntryVersion(found(await findRecord(tx, 'guide_entries', id), 'guide entry')));
+    await requireNoTwin(tx, id, fields);
+    await changeGuideEntries(tx, [{ id, fields }]);
+  });
 
 export const deleteGuideEntry: AdminController<'deleteGuideEntry'> = async ({ database }, { params }) => {
   found(await database.write((tx) => eraseGuideEntry(tx, params.id)), 'guide entry');

@@ -12,6 +12,7 @@ import type { ControllerOf } from '../shared/controller';
 interface KeyedRequest {
   caller: Callers['staff'];
   idempotencyKey?: string;
+  replayOnly?: boolean;
   params?: unknown;
   body?: unknown;
 }
@@ -35,7 +36,7 @@ export function oncePerKey(call: Call, controller: ControllerOf<Call>): Controll
         write: (work) => work(tx, announce),
       };
       const run = (): Promise<void> => controller({ ...context, database }, request);
-      const { caller, idempotencyKey, params, body } = request as KeyedRequest;
+      const { caller, idempotencyKey, replayOnly, params, body } = request as KeyedRequest;
       if (idempotencyKey === undefined) return run();
 
       const secret = JSON.stringify([caller.email, call.method, call.path, params, idempotencyKey]);
@@ -46,6 +47,8 @@ export function oncePerKey(call: Call, controller: ControllerOf<Call>): Controll
           return earlier.reply && JSON.parse(unseal(earlier.reply, secret));
         throw new Refusal('key_reused', 'A call with this Idempotency-Key and another body has succeeded.');
       }
+
+      if (replayOnly) throw new Refusal('not_done', 'No request with this key has succeeded.');
 
       const reply = await run();
       // Sealed, since a reply may hold a bin's key, which a copy of the database must not give away.

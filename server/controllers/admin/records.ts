@@ -1,7 +1,15 @@
 import type { Context } from '../../context';
 import type { Queries } from '../../database/database';
-import { saveRetirement } from '../../models/admin/records';
+import { lockRecords, saveRetirement } from '../../models/admin/records';
 import { found } from '../../refusal';
+
+/** One transaction, which no other form's save can come between. */
+export function saveForm<Result>({ database }: Context, work: (tx: Queries) => Promise<Result>): Promise<Result> {
+  return database.write(async (tx) => {
+    await lockRecords(tx);
+    return work(tx);
+  });
+}
 
 type Retiring = (context: Context, request: { params: { id: string }; body: { retired: boolean } }) => Promise<void>;
 

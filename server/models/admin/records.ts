@@ -17,8 +17,22 @@ export async function nextSortOrder(db: Queries, table: Ordered): Promise<number
   return ((await rows.executeTakeFirstOrThrow()).last ?? -1) + 1;
 }
 
-export function findRecord(db: Queries, table: Ordered | Retirable, id: string): Promise<{ id: string } | undefined> {
-  return db.selectFrom(table).select('id').where('id', '=', id).executeTakeFirst();
+export async function findRecord<Table extends Ordered | Retirable>(
+  db: Queries,
+  table: Table,
+  id: string,
+): Promise<Tables[Table] | undefined> {
+  const row = await db.selectFrom<Ordered | Retirable>(table).selectAll().where('id', '=', id).executeTakeFirst();
+  return row as unknown as Tables[Table] | undefined;
+}
+
+/** Forms are saved one after another, so that what one has checked still holds when it writes. */
+export async function lockRecords(tx: Queries): Promise<void> {
+  await tx
+    .insertInto('revisions')
+    .values({ name: 'records', value: '' })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ value: '' }))
+    .execute();
 }
 
 /** Null brings the record back. Returns undefined if there is none. */

@@ -24,5 +24,9 @@ export function addRewards(tx: Queries, rewards: RewardRow[]): Promise<void> {
 /** A patch's `stock` is added to the stock as it is at that moment, so that a redeem cannot be overwritten. */
 export function shiftRewards(tx: Queries, patches: RowPatch<RewardRow>[]): Promise<void> {
   const shifted = 'rewards.stock + patch.stock';
-  return patchRows(tx, 'rewards', patches, { stock: `case when ${shifted} > 0 then ${shifted} else 0 end` });
+  const counted = patches.map((patch) => ({ ...patch, stockShifts: patch.stock ? 1 : undefined }));
+  return patchRows(tx, 'rewards', counted, {
+    stock: `case when ${shifted} > 0 then ${shifted} else 0 end`,
+    stockShifts: 'rewards."stockShifts" + 1',
+  });
 }

@@ -1,46 +1,77 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useIsMutating } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useId, useRef } from 'react';
 import { type DefaultValues, type FieldValues, FormProvider, get, type Path, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
+import { Failure, meansOutOfDate } from '../../api/http';
 import { useWrite } from '../../hooks/useCalls';
+import { explain } from '../../locales/explain';
 import { ErrorNotice } from '../ErrorNotice';
+import { checkedBy } from './checkedBy';
+
+interface Action<Values> {
+  label: string;
+  run: (values: Values, idempotencyKey: string) => Promise<unknown>;
+  staysOpen?: boolean;
+  disabled?: boolean;
+}
 
 interface Props<Values extends FieldValues> {
   title: string;
+  /** Whose texts explain a refusal. */
+  area?: string;
   schema?: z.ZodType<Values, Values>;
   initial?: DefaultValues<Values>;
   /** Without it, the dialog only shows something. */
-  action?: { label: string; run: (values: Values) => Promise<unknown>; staysOpen?: boolean; disabled?: boolean };
+  action?: Action<Values>;
+  /** Says why `initial` holds what is not saved yet. */
+  unsavedNotice?: string;
+  attemptName?: string;
   isWide?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
+function useQuestionBeforeLeaving(isUnsaved: boolean): void {
+  useEffect(() => {
+    if (!isUnsaved) return;
+    const ask = (event: Event): void => event.preventDefault();
+    addEventListener('beforeunload', ask);
+    return () => removeEventListener('beforeunload', ask);
+  }, [isUnsaved]);
+}
+
 export function FormDialog<Values extends FieldValues>(props: Props<Values>): ReactElement {
-  const { title, schema, initial, action, isWide, onClose, children } = props;
+  const { title, area, schema, initial, unsavedNotice, attemptName, isWide, onClose, children } = props;
+  const { t } = useTranslation();
   const dialog = useRef<HTMLDialogElement>(null);
   const titleId = useId();
-  const form = useForm<Values>({ defaultValues: initial, resolver: schema && zodResolver(schema) });
+  const form = useForm<Values>({ defaultValues: initial, resolver: schema && checkedBy(schema) });
   const { isDirty, isSubmitting, errors } = form.formState;
-  const write = useWrite(async (values: Values) => action?.run(values));
+  const write = useWrite(async (values: Values, key) => props.action?.run(values, key), { attemptName });
+  // Sent again as it stands, it would be refused again or done twice.
+  const action = meansOutOfDate(write.error) ? undefined : props.action;
   // Such as a picture on its way, which a save now would leave out.
   const isBusy = useIsMutating() > 0 || isSubmitting;
+  const isUnsaved = isDirty || Boolean(unsavedNotice);
   useEffect(() => dialog.current?.showModal(), []);
+  useQuestionBeforeLeaving(isUnsaved);
 
   async function submit(values: Values): Promise<void> {
     try {
       await write.mutateAsync(values);
       if (!action?.staysOpen) dialog.current?.close();
     } catch (error) {
-      // The server names the field that it refuses.
-      const [, name = '', message] = /^(\w+): (.+)$/.exec((error as Error).message) ?? [];
-      if (get(values, name) === undefined) form.setError('root', { message: (error as Error).message });
-      else form.setError(name as Path<Values>, { message }, { shouldFocus: true });
+      const field = error instanceof Failure && error.field;
+      const name = field && get(values, field) !== undefined ? (field as Path<Values>) : 'root';
+      form.setError(name, { message: explain(error as Error, area) }, { shouldFocus: true });
     }
   }
-  const mayClose = (): boolean => !isSubmitting && (!isDirty || confirm('Discard what you have typed?'));
+  function closeIfAllowed(event: { preventDefault(): void }): void {
+    event.preventDefault();
+    if (!isSubmitting && (!isUnsaved || confirm(t('forms.discard')))) dialog.current?.close();
+  }
   const hasMarks = Object.keys(errors).length > 0;
 
   return (
@@ -48,7 +79,9 @@ export function FormDialog<Values extends FieldValues>(props: Props<Values>): Re
       ref={dialog}
       className={isWide ? 'wide' : undefined}
       aria-labelledby={titleId}
-      onCancel={(event) => event.target === event.currentTarget && !mayClose() && event.preventDefault()}
+      // Left to the browser, a second Escape would close it unasked.
+      onKeyDown={(event) => event.key === 'Escape' && closeIfAllowed(event)}
+      onCancel={(event) => event.target === event.currentTarget && closeIfAllowed(event)}
       onClose={onClose}
     >
       <FormProvider {...form}>
@@ -56,12 +89,10 @@ export function FormDialog<Values extends FieldValues>(props: Props<Values>): Re
           <h2 id={titleId}>{title}</h2>
           <div className="stack">{children}</div>
           <footer>
-            <ErrorNotice
-              message={errors.root?.message ?? (hasMarks ? 'Not saved. Mend the marked fields.' : undefined)}
-            />
+            <ErrorNotice message={errors.root?.message ?? (hasMarks ? t('forms.mendFields') : unsavedNotice)} />
             <div className="actions">
-              <button type="button" onClick={() => mayClose() && dialog.current?.close()}>
-                {action ? 'Cancel' : 'Close'}
+              <button type="button" disabled={isSubmitting} onClick={closeIfAllowed}>
+                {t(action && !(write.isError && write.isOutcomeOpen) ? 'forms.cancel' : 'forms.close')}
               </button>
               {action && (
                 <button

@@ -1,10 +1,12 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { useDeskWords } from '../../locales/deskWords';
+import { explain } from '../../locales/explain';
 import { ErrorNotice } from '../ErrorNotice';
 import { Labelled } from './Labelled';
 
 interface Props {
+  /** Whose texts explain a refusal. */
+  area: string;
   label: string;
   hint: string;
   button: string;
@@ -13,8 +15,7 @@ interface Props {
   write: { mutate(): void; isPending: boolean; error: Error | null };
 }
 
-export function OneFieldForm({ label, hint, button, input, onType, write }: Props): ReactElement {
-  const { explain } = useDeskWords();
+export function OneFieldForm({ area, label, hint, button, input, onType, write }: Props): ReactElement {
   return (
     <form
       className="card stack"
@@ -27,7 +28,7 @@ export function OneFieldForm({ label, hint, button, input, onType, write }: Prop
       <Labelled label={label} hint={hint}>
         {(control) => <input autoFocus {...control} {...input} onChange={({ target }) => onType(target.value)} />}
       </Labelled>
-      <ErrorNotice message={explain(write.error)} />
+      <ErrorNotice message={explain(write.error, area)} />
       <button className="primary" disabled={write.isPending}>
         {button}
       </button>

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { Fault, Labelled, useFault } from './Labelled';
 
@@ -25,8 +26,16 @@ const wholeNumberOf = (typed: unknown): number =>
   /^(\d+|\d{1,3}([ .,]\d{3})+)$/.test(String(typed).trim()) ? Number(String(typed).replace(/\D/g, '')) : NaN;
 const decimalOf = (typed: unknown): number => Number(String(typed).trim().replace(',', '.') || NaN);
 
-export function NumberField({ name, isDecimal, ...words }: FieldProps & { isDecimal?: boolean }): ReactElement {
-  const field = useFormContext().register(name, { setValueAs: isDecimal ? decimalOf : wholeNumberOf });
+interface NumberProps extends FieldProps {
+  isDecimal?: boolean;
+  /** Left empty, it is null. */
+  isOptional?: boolean;
+}
+
+export function NumberField({ name, isDecimal, isOptional, ...words }: NumberProps): ReactElement {
+  const numberOf = (typed: unknown): number | null =>
+    isOptional && !String(typed ?? '').trim() ? null : (isDecimal ? decimalOf : wholeNumberOf)(typed);
+  const field = useFormContext().register(name, { setValueAs: numberOf });
   return (
     <Labelled {...words} fault={useFault(name)}>
       {(control) => <input inputMode={isDecimal ? 'decimal' : 'numeric'} autoComplete="off" {...control} {...field} />}
@@ -42,18 +51,27 @@ export function Options({ names }: { names: Record<string, string> }): ReactElem
   ));
 }
 
-/** The choice whose key is empty stands for null. */
+// No id has a control character.
+const unchosen = '\t';
+
+/** The choice whose key is empty stands for null. While the value is undefined, nothing is chosen. */
 export function SelectField({ name, names, ...words }: FieldProps & { names: Record<string, string> }): ReactElement {
+  const { t } = useTranslation();
   const { field } = useController({ name });
   return (
-    <Labelled {...words} fault={useFault(name)}>
+    <Labelled {...words} fault={useFault(name, names)}>
       {(control) => (
         <select
           {...control}
           {...field}
-          value={field.value ?? ''}
+          value={field.value === undefined ? unchosen : (field.value ?? '')}
           onChange={({ target }) => field.onChange(target.value || null)}
         >
+          {field.value === undefined && (
+            <option value={unchosen} disabled>
+              {t('forms.choose')}
+            </option>
+          )}
           <Options names={names} />
         </select>
       )}
@@ -80,6 +98,7 @@ export function ChoicesField({ name, label, names }: FieldProps & { names: Recor
 
 /** A list of texts, typed one to a line. */
 export function LinesField({ name, ...words }: FieldProps): ReactElement {
+  const { t } = useTranslation();
   const { field, fieldState } = useController({ name });
   const lines = field.value as string[];
   const [text, setText] = useState(lines.join('\n'));
@@ -92,7 +111,10 @@ export function LinesField({ name, ...words }: FieldProps): ReactElement {
     field.onChange(typed.split('\n').filter((line) => line.trim()));
   }
   return (
-    <Labelled {...words} fault={faulty < 0 ? listFault : `“${lines[faulty]}” ${faults[faulty]?.message}`}>
+    <Labelled
+      {...words}
+      fault={faulty < 0 ? listFault : t('forms.lineFault', { line: lines[faulty], fault: faults[faulty]?.message })}
+    >
       {(control) => <textarea rows={3} {...control} {...field} value={text} onChange={(e) => change(e.target.value)} />}
     </Labelled>
   );

@@ -1,20 +1,15 @@
-import { byLanguage, episodeLimits, type Language, languages, type Translated } from '@recycling/contract';
+import { episodeLimits, languages } from '@recycling/contract';
 import { adminCalls, type ManagedEpisode } from '@recycling/contract/admin';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
-import { ask } from '../../api/http';
-import { NumberField, TextField } from '../../components/form/fields';
+import { NumberField } from '../../components/form/fields';
 import { Fault, useFault } from '../../components/form/Labelled';
-import { RecordForm } from '../../components/form/RecordForm';
-import type { EditorProps } from '../../components/RecordsPage';
-import { languageLabels } from '../../locales/names';
+import { type EditorProps, RecordForm } from '../../components/form/RecordForm';
+import { perLanguage, TranslatedField } from '../../components/form/TranslatedField';
 import { PartList } from './PartList';
 import { PictureField } from './PictureField';
-
-/** A text for everybody becomes the first language's, which the app shows where another is empty. */
-const perLanguage = (text: Translated): Record<Language, string> =>
-  byLanguage((language) => (typeof text === 'string' ? { [languages[0]]: text } : text)[language] ?? '');
 
 function withEachLanguage({ title, slides, quiz, ...rest }: ManagedEpisode): ManagedEpisode {
   const questions = quiz.questions.map(({ prompt, options, correctIndex }) => {
@@ -27,41 +22,25 @@ function withEachLanguage({ title, slides, quiz, ...rest }: ManagedEpisode): Man
   return { ...rest, title: perLanguage(title), slides: editableSlides, quiz: { questions } };
 }
 
+const unmarked = -1;
 const blankSlide = { text: perLanguage(''), imageUrl: perLanguage('') };
-const blankQuestion = { prompt: perLanguage(''), options: [perLanguage(''), perLanguage('')], correctIndex: 0 };
-
-function TranslatedField({ name, label, rows }: { name: string; label: string; rows?: number }): ReactElement {
-  return (
-    <div>
-      <div className="pair">
-        {languages.map((language) => (
-          <TextField
-            key={language}
-            name={`${name}.${language}`}
-            label={`${label} ${languageLabels[language].text}`}
-            rows={rows}
-          />
-        ))}
-      </div>
-      <Fault message={useFault(name)} />
-    </div>
-  );
-}
+const blankQuestion = { prompt: perLanguage(''), options: [perLanguage(''), perLanguage('')], correctIndex: unmarked };
 
 function Question({ name }: { name: string }): ReactElement {
+  const { t } = useTranslation();
   const { field: right } = useController({ name: `${name}.correctIndex` });
   // The mark follows its answer. If that is removed, the form asks for a new one.
   const followRemoval = (index: number): void =>
-    right.onChange(index === right.value ? -1 : right.value - Number(index < right.value));
+    right.onChange(index === right.value ? unmarked : right.value - Number(index < right.value));
   const followSwap = (upper: number): void =>
     right.onChange({ [upper]: upper + 1, [upper + 1]: upper }[right.value as number] ?? right.value);
 
   return (
     <>
-      <TranslatedField name={`${name}.prompt`} label="Question" />
+      <TranslatedField name={`${name}.prompt`} label={t('episodes.question')} />
       <PartList
         name={`${name}.options`}
-        noun="answer"
+        part="answer"
         blank={perLanguage('')}
         most={episodeLimits.options}
         onRemove={followRemoval}
@@ -69,52 +48,53 @@ function Question({ name }: { name: string }): ReactElement {
       >
         {(option, index) => (
           <>
-            <TranslatedField name={option} label="Answer" />
+            <TranslatedField name={option} label={t('episodes.answer')} />
             <label className="choice">
               <input type="radio" name={name} checked={right.value === index} onChange={() => right.onChange(index)} />
-              This one is right
+              {t('episodes.isRight')}
             </label>
           </>
         )}
       </PartList>
-      <Fault message={useFault(right.name) && 'Mark the right answer.'} />
+      <Fault message={useFault(right.name) && t('episodes.markRight')} />
     </>
   );
 }
 
-export function EpisodeEditor({ record, onClose }: EditorProps<ManagedEpisode>): ReactElement {
+export function EpisodeEditor(props: EditorProps<ManagedEpisode>): ReactElement {
+  const { t } = useTranslation();
   return (
     <RecordForm
-      noun="episode"
-      record={record && withEachLanguage(record)}
+      {...props}
+      schema={adminCalls.addEpisode.body}
+      valuesOf={withEachLanguage}
       blank={{ title: perLanguage(''), durationMin: 2, slides: [blankSlide], quiz: { questions: [blankQuestion] } }}
       add={adminCalls.addEpisode}
-      change={(params, body) => ask(adminCalls.changeEpisode, { params, body })}
+      change={adminCalls.changeEpisode}
       isWide
-      onClose={onClose}
     >
-      <p className="hint">Where one language is left empty, the app shows the other.</p>
-      <TranslatedField name="title" label="Title" />
-      <NumberField name="durationMin" label="Minutes" />
-      <h3>Slides</h3>
-      <PartList name="slides" noun="slide" blank={blankSlide} most={episodeLimits.slides}>
+      <p className="hint">{t('forms.emptyLanguage')}</p>
+      <TranslatedField name="title" label={t('episodes.title')} />
+      <NumberField name="durationMin" label={t('episodes.minutes')} />
+      <h3>{t('episodes.slides')}</h3>
+      <PartList name="slides" part="slide" blank={blankSlide} most={episodeLimits.slides}>
         {(slide) => (
           <>
-            <TranslatedField name={`${slide}.text`} label="Text" rows={3} />
+            <TranslatedField name={`${slide}.text`} label={t('episodes.text')} rows={3} />
             <div className="pair">
               {languages.map((language) => (
                 <PictureField
                   key={language}
                   name={`${slide}.imageUrl.${language}`}
-                  label={languageLabels[language].picture}
+                  label={t(`episodes.pictures.${language}`)}
                 />
               ))}
             </div>
           </>
         )}
       </PartList>
-      <h3>Quiz</h3>
-      <PartList name="quiz.questions" noun="question" blank={blankQuestion} most={episodeLimits.questions}>
+      <h3>{t('episodes.quiz')}</h3>
+      <PartList name="quiz.questions" part="question" blank={blankQuestion} most={episodeLimits.questions}>
         {(question) => <Question name={question} />}
       </PartList>
     </RecordForm>

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { MdAdd } from 'react-icons/md';
 
 import { Fault, useFault } from '../../components/form/Labelled';
 
 interface Props {
   name: string;
-  noun: string;
+  part: 'slide' | 'question' | 'answer';
   blank: object;
   most: number;
   onRemove?: (index: number) => void;
@@ -16,8 +17,10 @@ interface Props {
 }
 
 /** Slides, questions or answers, which can be added, moved and removed. */
-export function PartList({ name, noun, blank, most, onRemove, onSwap, children }: Props): ReactElement {
+export function PartList({ name, part, blank, most, onRemove, onSwap, children }: Props): ReactElement {
+  const { t } = useTranslation();
   const { fields, append, remove, swap } = useFieldArray({ name });
+  const partName = (index: number): string => t(`episodes.parts.${part}.name`, { number: index + 1 });
 
   function moveUp(index: number): void {
     swap(index - 1, index);
@@ -32,15 +35,23 @@ export function PartList({ name, noun, blank, most, onRemove, onSwap, children }
     <>
       {fields.map(({ id }, index) => (
         <fieldset key={id} className="part stack">
-          <legend>{`${noun} ${index + 1}`}</legend>
+          <legend>{partName(index)}</legend>
           <div className="row-actions">
             {index > 0 && (
-              <button type="button" aria-label={`Move up ${noun} ${index + 1}`} onClick={() => moveUp(index)}>
-                Move up
+              <button
+                type="button"
+                aria-label={t('records.actionOn', { action: t('episodes.moveUp'), name: partName(index) })}
+                onClick={() => moveUp(index)}
+              >
+                {t('episodes.moveUp')}
               </button>
             )}
-            <button type="button" aria-label={`Remove ${noun} ${index + 1}`} onClick={() => drop(index)}>
-              Remove
+            <button
+              type="button"
+              aria-label={t('records.actionOn', { action: t('episodes.remove'), name: partName(index) })}
+              onClick={() => drop(index)}
+            >
+              {t('episodes.remove')}
             </button>
           </div>
           {children(`${name}.${index}`, index)}
@@ -48,7 +59,7 @@ export function PartList({ name, noun, blank, most, onRemove, onSwap, children }
       ))}
       <Fault message={useFault(name)} />
       <button type="button" className="more" disabled={fields.length >= most} onClick={() => append(blank)}>
-        <MdAdd aria-hidden /> Add {noun}
+        <MdAdd aria-hidden /> {t(`episodes.parts.${part}.add`)}
       </button>
     </>
   );

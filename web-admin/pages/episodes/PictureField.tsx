@@ -2,30 +2,36 @@ import { adminCalls, pictureTypes } from '@recycling/contract/admin';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { ask } from '../../api/http';
 import { Labelled } from '../../components/form/Labelled';
+import { explain } from '../../locales/explain';
 
 export function PictureField({ name, label }: { name: string; label: string }): ReactElement {
+  const { t } = useTranslation();
   const { field } = useController({ name });
   const upload = useMutation({
     mutationFn: (body: File) => ask(adminCalls.uploadPicture, { body }),
     onSuccess: ({ imageUrl }) => field.onChange(imageUrl),
   });
-  const limits = `PNG, JPEG or WebP, up to ${adminCalls.uploadPicture.uploadMb} MB`;
+  const limits = t('episodes.pictureLimits', {
+    types: 'PNG, JPEG, WebP',
+    megabytes: adminCalls.uploadPicture.uploadMb,
+  });
 
   return (
     <Labelled
       label={label}
-      hint={upload.isPending ? 'Uploading…' : field.value ? '' : limits}
-      fault={upload.error?.message}
+      hint={upload.isPending ? t('episodes.uploading') : field.value ? '' : limits}
+      fault={explain(upload.error, 'episodes.picture')}
     >
       {(control) =>
         field.value ? (
           <div className="picture">
             <img src={field.value} alt={label} />
             <button type="button" onClick={() => field.onChange('')}>
-              Remove picture
+              {t('episodes.removePicture')}
             </button>
           </div>
         ) : (

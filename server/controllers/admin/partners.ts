@@ -1,0 +1,60 @@
+import type { Queries } from '../../database/database';
+import { allPartners, changePartnerFields, findRecord } from '../../models/admin/records';
+import { addMissingPartners } from '../../models/admin/rewards';
+import { allPartnerAddresses, savePartnerAddresses } from '../../models/admin/staff';
+import { found, Refusal } from '../../refusal';
+import { nameKey } from '../../rules/names';
+import { newId } from '../../secrets';
+import type { AdminController } from '../shared/controller';
+import { wholeList } from '../shared/views';
+import { retiring, saveForm } from './records';
+import { partnerVersion, requireVersion } from './versions';
+
+async function emailsByPartner(db: Queries): Promise<Map<string, string[]>> {
+  const emails = new Map<string, string[]>();
+  for (const { partnerId, email } of await allPartnerAddresses(db)) {
+    emails.set(partnerId, [...(emails.get(partnerId) ?? []), email]);
+  }
+  return emails;
+}
+
+/** A twin's cashier would be refused the shop's vouchers. */
+async function requireFreeName(db: Queries, name: string): Promise<void> {
+  const wanted = nameKey(name);
+  if ((await allPartners(db)).some((partner) => nameKey(partner.name) === wanted)) {
+    throw new Refusal('name_taken', 'name: another partner has it, perhaps a retired one');
+  }
+}
+
+export const listPartners: AdminController<'listPartners'> = async ({ database: { read } }) => {
+  const emailsOf = await emailsByPartner(read);
+  return wholeList(
+    (await allPartners(read)).map((row) => {
+      const { retiredAt, ...fields } = row;
+      const emails = emailsOf.get(row.id) ?? [];
+      return { ...fields, emails, version: partnerVersion(row, emails), retired: retiredAt !== null };
+    }),
+  );
+};
+
+export const addPartner: AdminController<'addPartner'> = (context, { body: { emails, ...fields } }) =>
+  saveForm(context, async (tx) => {
+    const id = newId();
+    await requireFreeName(tx, fields.name);
+    await addMissingPartners(tx, [{ id, ...fields, retiredAt: null }]);
+    await savePartnerAddresses(tx, id, emails);
+    return { id };
+  });
+
+export const changePartner: AdminController<'changePartner'> = (context, { params: { id }, body }) =>
+  saveForm(context, async (tx) => {
+    const { emails, version, ...fields } = body;
+    const before = found(await findRecord(tx, 'partners', id), 'partner');
+    requireVersion(version, partnerVersion(before, (await emailsByPartner(tx)).get(id) ?? []));
+    // Twins that are stored already can still be edited.
+    if (nameKey(fields.name) !== nameKey(before.name)) await requireFreeName(tx, fields.name);
+    await changePartnerFields(tx, id, fields);
+    await savePartnerAddresses(tx, id, emails);
+  });
+
+export const retirePartner: AdminController<'retirePartner'> = retiring('partners');

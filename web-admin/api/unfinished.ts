@@ -1,0 +1,35 @@
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+/** A form that was left unsaved. */
+export interface Draft<Row = unknown, Values = unknown> {
+  /** As it was when the form was opened. Undefined for a new one. */
+  record?: Row;
+  values: Values;
+}
+
+interface Unfinished {
+  /** The `Idempotency-Key` of each write whose outcome is not known. */
+  keys: Record<string, string | undefined>;
+  drafts: Record<string, Draft | undefined>;
+}
+
+/** It lasts as long as the tab, so it outlives Back, a reload and an ended sign-in. */
+export const useUnfinished = create<Unfinished>()(
+  persist((): Unfinished => ({ keys: {}, drafts: {} }), {
+    name: 'recycling-admin-unfinished',
+    storage: createJSONStorage(() => sessionStorage),
+  }),
+);
+
+/** Undefined forgets it. */
+export function keepUnfinished<Kind extends keyof Unfinished>(
+  kind: Kind,
+  name: string,
+  value: Unfinished[Kind][string],
+): void {
+  useUnfinished.setState((kept) => ({ [kind]: { ...kept[kind], [name]: value } }));
+}
+
+// randomUUID is missing on plain http.
+export const randomKey = (): string => crypto.getRandomValues(new Uint32Array(4)).join('-');

@@ -1,0 +1,32 @@
+export const forms = {
+  save: 'Save',
+  cancel: 'Cancel',
+  close: 'Close',
+  choose: 'Choose…',
+  discard: 'Discard what you have typed?',
+  mendFields: 'Not saved. Mend the marked fields.',
+  restored: 'This is as you left it. Save it to keep it.',
+  changed:
+    'This has changed since you opened it, so it is not saved yet. The form now holds those changes and yours. Check it, then save again.',
+  changedToo: 'This was changed meanwhile too. Saving puts yours in its place.',
+  changedTo: 'Meanwhile this became “{{value}}”. Saving puts yours in its place.',
+  inLanguage: {
+    en: '{{label}} in English',
+    sr: '{{label}} in the local language',
+  },
+  emptyLanguage: 'Where one language is left empty, the app shows the other.',
+  lineFault: '“{{line}}”: {{fault}}',
+  faults: {
+    required: 'Fill this in.',
+    choose: 'Choose one.',
+    number: 'Type a number.',
+    wholeNumber: 'Type a whole number.',
+    least: 'The least is {{limit, number}}.',
+    most: 'The most is {{limit, number}}.',
+    shortest: 'Too short. The fewest characters allowed: {{limit, number}}.',
+    longest: 'Too long. The most characters allowed: {{limit, number}}.',
+    fewest: 'At least {{limit, number}} must be given.',
+    email: 'This is not an e-mail address.',
+    day: 'There is no such day. Check the day, month and year.',
+  },
+};

@@ -1,0 +1,20 @@
+export const partners = {
+  hint: 'The businesses that give rewards, and who takes vouchers for them.',
+  add: 'Add partner',
+  edit: 'Edit partner',
+  removal: 'Its rewards leave the app. Vouchers already sold stay good, and its desk can still take them.',
+  comeback: 'Its rewards show in the app again, except those that are retired themselves.',
+  partner: 'Partner',
+  name: 'Name',
+  kind: 'Kind of business',
+  kindHint: 'Such as bakery or cinema',
+  address: 'Address',
+  addressHint: 'The app shows it, so that people know where to take a voucher.',
+  emails: 'Voucher desk addresses',
+  emailsHint: 'One to a line. Each can sign in at {{url}} to take this partner’s vouchers.',
+  nobody: 'Nobody yet',
+  active: 'Active',
+  errors: {
+    name_taken: 'A partner with this name exists already, perhaps a retired one. Edit that one instead.',
+  },
+};

@@ -1,0 +1,15 @@
+export const errors = {
+  other: 'Nije uspjelo. Osvježite stranicu i pokušajte ponovo.',
+  no_answer: 'Server nije odgovorio. Provjerite vezu i pokušajte ponovo: ništa se neće izvršiti dvaput.',
+  internal: 'Došlo je do greške na serveru. Pokušajte ponovo.',
+  unavailable: 'Usluga trenutno nije dostupna. Pokušajte ponovo za minut.',
+  bad_request: 'Provjerite šta ste upisali.',
+  unauthorized: 'Prijava je istekla. Prijavite se ponovo.',
+  forbidden: 'Ova adresa nema pristup. Zamolite grad da je doda.',
+  not_found: 'Ovo više ne postoji. Možda je neko uklonio.',
+  rate_limited: 'Previše pokušaja. Sačekajte malo, pa pokušajte ponovo.',
+  too_large: 'Ovo je preveliko za slanje.',
+  record_changed: 'Ovo je u međuvremenu promijenjeno, pa ništa nije urađeno. Zatvorite i pogledajte ponovo.',
+  key_reused: 'Raniji pokušaj je ipak uspio, pa kasnije izmjene nisu sačuvane. Naći ćete ga na spisku.',
+  to: 'Posljednji dan ne smije biti prije prvog.',
+};

@@ -1,0 +1,32 @@
+export const forms = {
+  save: 'Sačuvaj',
+  cancel: 'Odustani',
+  close: 'Zatvori',
+  choose: 'Izaberite…',
+  discard: 'Odbaciti ono što ste upisali?',
+  mendFields: 'Nije sačuvano. Ispravite označena polja.',
+  restored: 'Ovo je kako ste ostavili. Sačuvajte da biste zadržali izmjene.',
+  changed:
+    'Ovo je u međuvremenu promijenjeno, pa još nije sačuvano. Obrazac sada sadrži i te i vaše izmjene. Provjerite ga, pa sačuvajte ponovo.',
+  changedToo: 'I ovo je u međuvremenu promijenjeno. Ako sačuvate, važi vaša izmjena.',
+  changedTo: 'U međuvremenu je ovdje upisano „{{value}}“. Ako sačuvate, važi vaša izmjena.',
+  inLanguage: {
+    en: '{{label}} na engleskom',
+    sr: '{{label}} na našem jeziku',
+  },
+  emptyLanguage: 'Ako jedan jezik ostane prazan, aplikacija prikazuje drugi.',
+  lineFault: '„{{line}}“: {{fault}}',
+  faults: {
+    required: 'Popunite ovo polje.',
+    choose: 'Izaberite jedno.',
+    number: 'Upišite broj.',
+    wholeNumber: 'Upišite cijeli broj.',
+    least: 'Najmanje {{limit, number}}.',
+    most: 'Najviše {{limit, number}}.',
+    shortest: 'Prekratko. Najmanji broj znakova: {{limit, number}}.',
+    longest: 'Predugo. Najveći broj znakova: {{limit, number}}.',
+    fewest: 'Potrebno je najmanje {{limit, number}}.',
+    email: 'Ovo nije adresa e-pošte.',
+    day: 'Taj dan ne postoji. Provjerite dan, mjesec i godinu.',
+  },
+};

@@ -1,0 +1,20 @@
+export const partners = {
+  hint: 'Firme koje daju nagrade i osoblje koje za njih prima vaučere.',
+  add: 'Dodaj partnera',
+  edit: 'Uredi partnera',
+  removal: 'Njegove nagrade nestaju iz aplikacije. Već izdati vaučeri važe i partner ih i dalje može primati.',
+  comeback: 'Njegove nagrade se vraćaju u aplikaciju, osim onih koje su i same povučene.',
+  partner: 'Partner',
+  name: 'Naziv',
+  kind: 'Djelatnost',
+  kindHint: 'Na primjer pekara ili kino',
+  address: 'Adresa',
+  addressHint: 'Aplikacija je prikazuje, da ljudi znaju gdje da iskoriste vaučer.',
+  emails: 'Adrese e-pošte za provjeru vaučera',
+  emailsHint: 'Po jedna u redu. Svaka se može prijaviti na {{url}} i primati vaučere ovog partnera.',
+  nobody: 'Još niko',
+  active: 'Aktivan',
+  errors: {
+    name_taken: 'Partner sa ovim nazivom već postoji, možda povučen. Uredite njega.',
+  },
+};

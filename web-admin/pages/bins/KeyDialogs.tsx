@@ -1,0 +1,89 @@
+import { adminCalls, type ManagedBin, mostKeysAtOnce } from '@recycling/contract/admin';
+import { stringify } from 'csv-stringify/browser/esm/sync';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ask, saveFile } from '../../api/http';
+import { FormDialog } from '../../components/form/FormDialog';
+import { Labelled } from '../../components/form/Labelled';
+import { NameAndDetail, Table } from '../../components/Table';
+
+/** Bins that were seen without a key must still have none, or a key that works would be ended unawares. */
+async function makeKeys(bins: ManagedBin[], idempotencyKey: string): Promise<{ key: string }[]> {
+  const body = { binIds: bins.map(({ id }) => id), keyless: bins.every(({ hasKey }) => !hasKey) };
+  return (await ask(adminCalls.makeBinKeys, { body, idempotencyKey })).items;
+}
+
+export function KeyDialog({ bin, onClose }: { bin: ManagedBin; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const [key, setKey] = useState<string>();
+  const run = async (_values: object, attempt: string): Promise<void> =>
+    setKey((await makeKeys([bin], attempt))[0]?.key);
+  return (
+    <FormDialog
+      title={t('bins.keys.title', { name: bin.name })}
+      action={key ? undefined : { label: t('bins.keys.make'), run, staysOpen: true }}
+      onClose={onClose}
+    >
+      {key ? (
+        <Labelled label={t('bins.keys.label')} hint={t('bins.keys.shownOnce', { id: bin.id })}>
+          {(control) => <input readOnly autoFocus value={key} {...control} onFocus={({ target }) => target.select()} />}
+        </Labelled>
+      ) : (
+        <p>{t(bin.hasKey ? 'bins.keys.replacing' : 'bins.keys.first')}</p>
+      )}
+    </FormDialog>
+  );
+}
+
+function saveKeys(keys: object[]): void {
+  const text = stringify(keys, {
+    header: true,
+    columns: ['id', 'name', 'address', 'key'],
+    bom: true,
+    escape_formulas: true,
+  });
+  saveFile(new Blob([text], { type: 'text/csv' }), 'bin-keys.csv');
+}
+
+export function MissingKeysDialog({ keyless, onClose }: { keyless: ManagedBin[]; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const [keys, setKeys] = useState<object[]>();
+  const bins = keyless.slice(0, mostKeysAtOnce);
+
+  async function run(_values: object, attempt: string): Promise<void> {
+    const made = await makeKeys(bins, attempt);
+    setKeys(made);
+    saveKeys(made);
+  }
+  return (
+    <FormDialog
+      title={t('bins.keys.allTitle')}
+      action={keys ? undefined : { label: t('bins.keys.makeAndDownload'), run, staysOpen: true }}
+      onClose={onClose}
+    >
+      {keys ? (
+        <>
+          <p role="status">{t('bins.keys.made')}</p>
+          <button type="button" onClick={() => saveKeys(keys)}>
+            {t('bins.keys.downloadAgain')}
+          </button>
+        </>
+      ) : (
+        <>
+          <p>{t('bins.keys.allEffect')}</p>
+          {keyless.length > bins.length && <p>{t('bins.keys.firstOnly', { most: mostKeysAtOnce })}</p>}
+          <Table
+            label={t('bins.keys.allTitle')}
+            rows={bins}
+            columns={{
+              [t('bins.bin')]: ({ name, address }) => <NameAndDetail name={name} detail={address} />,
+              [t('bins.id')]: ({ id }) => id,
+            }}
+            empty=""
+          />
+        </>
+      )}
+    </FormDialog>
+  );
+}
