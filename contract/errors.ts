@@ -33,6 +33,8 @@ export const errorStatuses = {
   voucher_expired: 409,
   id_taken: 409,
   name_taken: 409,
+  address_taken: 409,
+  note_names_resident: 400,
   record_changed: 409,
   key_reused: 409,
   too_large: 413,

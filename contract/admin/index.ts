@@ -2,9 +2,10 @@ import { correctionCalls } from './corrections';
 import { dashboardCalls } from './dashboard';
 import { deskCalls } from './desk';
 import { fileCalls } from './files';
-import { oversightCalls } from './oversight';
+import { managedHouseholdCalls } from './households';
 import { recordCalls } from './records';
 import { reportCalls } from './report';
+import { scanLogCalls } from './scanLog';
 import { staffLogCalls } from './staffLog';
 
 export * from './corrections';
@@ -12,9 +13,10 @@ export * from './dashboard';
 export * from './desk';
 export * from './files';
 export * from './flags';
-export * from './oversight';
+export * from './households';
 export * from './records';
 export * from './report';
+export * from './scanLog';
 export * from './staffLog';
 
 /** Every call of the web admin. */
@@ -23,7 +25,8 @@ export const adminCalls = {
   ...dashboardCalls,
   ...reportCalls,
   ...correctionCalls,
-  ...oversightCalls,
+  ...managedHouseholdCalls,
+...scanLogCalls,
   ...staffLogCalls,
   ...recordCalls,
   ...fileCalls,

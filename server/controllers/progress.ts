@@ -1,35 +1,19 @@
-import { inLanguage, type Translated } from '@recycling/contract';
-
 import { badgesOf } from '../models/badges';
 import { latestCityStats } from '../models/cityStats';
 import { bagTimesOf } from '../models/disposals';
 import { pageOfEntries } from '../models/ledgerPages';
 import { bandOf, bandWindowMs } from '../rules/band';
 import { periodOfWeek } from '../rules/periods';
-import { isoTime, isoTimeOrNull } from '../rules/time';
-import { titleOf } from '../rules/titles';
+import { isoTimeOrNull } from '../rules/time';
 import { weekOf, weeksUpTo } from '../rules/weeks';
 import type { Controller } from './shared/controller';
+import { pointEntryView } from './shared/pointEntryView';
 import { badgeView, pageView } from './shared/views';
 
 const calendarWeeks = 12;
 
 export const listPoints: Controller<'listPoints'> = async ({ database }, { caller, query, language }) =>
-  pageView(await pageOfEntries(database.read, caller.householdId, query), (row) => {
-    const { id, householdId, delta, reason, refId, title, titles, episodeTitle } = row;
-    return {
-      id,
-      householdId,
-      delta,
-      reason,
-      refId,
-      at: isoTime(row.at),
-      category: row.category ?? undefined,
-      binName: row.binName ?? undefined,
-      reward: title === null ? undefined : inLanguage(titleOf({ title, titles }), language),
-      episode: episodeTitle === null ? undefined : inLanguage(JSON.parse(episodeTitle) as Translated, language),
-    };
-  });
+  pageView(await pageOfEntries(database.read, caller.householdId, query), (row) => pointEntryView(row, language));
 
 export const readBand: Controller<'readBand'> = async ({ database, clock, settings }, { caller: { householdId } }) => {
   const now = clock();

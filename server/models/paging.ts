@@ -4,9 +4,9 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import { Refusal } from '../refusal';
 
 // Encoded, because an imported record's id may hold characters that a URL does not.
-const cursorAfter = (time: unknown, id: string): string => `${String(time)}_${Buffer.from(id).toString('base64url')}`;
+export const cursorAfter = (time: unknown, id: string): string => `${String(time)}_${Buffer.from(id).toString('base64url')}`;
 
-function positionOf(cursor: string): { time: number; id: string } {
+export function positionOf(cursor: string): { time: number; id: string } {
   const [, time, encodedId = ''] = /^(\d+)_(.+)$/.exec(cursor) ?? [];
   const { data: id } = idSchema.safeParse(Buffer.from(encodedId, 'base64url').toString());
   if (id === undefined) throw new Refusal('bad_request', 'cursor: must be the nextCursor of an earlier page');

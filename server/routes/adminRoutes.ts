@@ -6,12 +6,15 @@ import * as desk from '../controllers/admin/desk';
 import * as episodes from '../controllers/admin/episodes';
 import * as csvExports from '../controllers/admin/exports';
 import * as guide from '../controllers/admin/guide';
+import * as householdActions from '../controllers/admin/householdActions';
+import * as households from '../controllers/admin/households';
+import { searchHouseholds } from '../controllers/admin/householdSearch';
 import { importFile } from '../controllers/admin/imports';
 import * as partners from '../controllers/admin/partners';
 import * as pictures from '../controllers/admin/pictures';
 import { readReport } from '../controllers/admin/report';
 import * as rewards from '../controllers/admin/rewards';
-import { searchScans } from '../controllers/admin/scanLog';
+import * as scanLog from '../controllers/admin/scanLog';
 import * as staff from '../controllers/admin/staff';
 import { listStaffActions } from '../controllers/admin/staffLog';
 import * as takeBacks from '../controllers/admin/takeBacks';
@@ -26,7 +29,10 @@ export const adminRoutes: Routes<typeof adminCalls> = {
   readReport,
   ...uncountedBags,
   ...takeBacks,
-  searchScans,
+  ...scanLog,
+  searchHouseholds,
+  ...households,
+  ...householdActions,
   listStaffActions,
   ...bins,
   ...partners,

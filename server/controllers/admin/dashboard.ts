@@ -5,8 +5,6 @@ import { pausedHouseholds } from '../../models/admin/evidence';
 import { binsInTrouble, countBinsInService, countHouseholds } from '../../models/admin/figures';
 import { sumsByCategory } from '../../models/admin/report';
 import { countUncountedBags } from '../../models/admin/uncountedBags';
-import { changeHousehold, lockHousehold } from '../../models/households';
-import { found } from '../../refusal';
 import { silenceCutoff } from '../../rules/binStatus';
 import { daysOfWeek } from '../../rules/periods';
 import { weekOf, weeksUpTo } from '../../rules/weeks';
@@ -33,10 +31,4 @@ export const readDashboard: AdminController<'readDashboard'> = ({ database, cloc
       flags: await findFlags(db, settings, now),
       paused: (await pausedHouseholds(db)).map(watchedView),
     };
-  });
-
-export const pauseHousehold: AdminController<'pauseHousehold'> = ({ database, clock }, { params, body }) =>
-  database.write(async (tx) => {
-    const { id, codesPausedAt } = found(await lockHousehold(tx, params), 'household');
-    await changeHousehold(tx, id, { codesPausedAt: body.paused ? (codesPausedAt ?? clock()) : null });
   });

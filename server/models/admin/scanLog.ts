@@ -3,15 +3,16 @@ import { sql } from 'kysely';
 
 import type { Queries } from '../../database/database';
 import type { CodeRow, ScanRow } from '../../database/tables';
+import type { Period } from '../../rules/periods';
 import { readPage } from '../paging';
 
-export type FoundCode = Pick<CodeRow, 'id' | 'category' | 'status' | 'createdAt' | 'expiresAt'> & { household: string };
+export type FoundCode = Pick<CodeRow, 'id' | 'householdId' | 'category' | 'status' | 'createdAt' | 'expiresAt'> & { household: string };
 
 export function codesBeginningWith(db: Queries, digits: string): Promise<FoundCode[]> {
   return db
     .selectFrom('codes')
     .innerJoin('households', 'households.id', 'codes.householdId')
-    .select(['codes.id', 'category', 'status', 'codes.createdAt', 'expiresAt', 'households.name as household'])
+    .select(['codes.id', 'householdId', 'category', 'status', 'codes.createdAt', 'expiresAt', 'households.name as household'])
     .where('token', '>=', digits.padEnd(limits.tokenDigits, '0'))
     .where('token', '<=', digits.padEnd(limits.tokenDigits, '9'))
     .orderBy('token')
@@ -19,11 +20,14 @@ export function codesBeginningWith(db: Queries, digits: string): Promise<FoundCo
     .execute();
 }
 
-type LoggedScan = ScanRow & { binName: string; category: CodeRow['category'] | null; household: string | null };
+type LoggedScan = ScanRow & { binName: string; category: CodeRow['category'] | null; household: string | null; householdId: string | null };
+
+interface ScanFilter {
+ binId: string | null; result: ScanRow['result'] | null; codeIds?: string[]; period?: Period }
 
 export function pageOfScans(
   db: Queries,
-  { binId, result, codeIds }: { binId: string | null; result: ScanRow['result'] | null; codeIds?: string[] },
+  { binId, result, codeIds, period }: ScanFilter,
   page: PageQuery,
 ): Promise<Page<LoggedScan>> {
   // Left joins all, so that the log's own order drives the query.
@@ -33,7 +37,9 @@ export function pageOfScans(
     .leftJoin('codes', 'codes.id', 'scans.codeId')
     .leftJoin('households', 'households.id', 'codes.householdId')
     .selectAll('scans')
-    .select((eb) => [eb.ref('bins.name').$notNull().as('binName'), 'codes.category', 'households.name as household']);
+    .select((eb) => [eb.ref('bins.name').$notNull().as('binName'), 'codes.category', 'households.name as household'])
+.select('codes.householdId');
+  if (period) scans = scans.where('at', '>=', period.start).where('at', '<', period.end);
   if (codeIds) scans = scans.where('scans.codeId', 'in', codeIds);
   if (binId) scans = scans.where('scans.binId', '=', binId);
   if (result) scans = scans.where('result', '=', result);

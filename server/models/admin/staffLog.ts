@@ -5,11 +5,12 @@ import type { StaffActionRow } from '../../database/tables';
 import { newId } from '../../secrets';
 import { readPage } from '../paging';
 
-type Details = 'userId' | 'subjectId';
+/** What was done, and to whom or what. */
+export type Deed = Pick<StaffActionRow, 'action'> & Partial<Pick<StaffActionRow, 'userId' | 'subjectId'>>;
 
 export async function logStaffAction(
   tx: Queries,
-  action: Omit<StaffActionRow, 'id' | Details> & Partial<Pick<StaffActionRow, Details>>,
+  action: Deed & Pick<StaffActionRow, 'householdId' | 'at' | 'operator' | 'note'>,
 ): Promise<void> {
   await tx
     .insertInto('staff_actions')

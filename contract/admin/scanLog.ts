@@ -4,24 +4,29 @@ import { type Call, listOf, pageQuerySchema } from '../call';
 import { categorySchema, idSchema, timeSchema, typedCodeSchema } from '../fields';
 import { limits } from '../limits';
 import { disposalCodeSchema, scanResultSchema } from '../records';
+import { managedBinSchema } from './records';
+import { daySchema } from './report';
 
 export const fewestSearchDigits = limits.referenceDigits;
+export const binHistoryDays = 14;
+
 const loggedResultSchema = z.enum([...scanResultSchema.options, 'unknown_token']);
+
+export const codeDigitsSchema = typedCodeSchema.regex(
+  new RegExp(`^\\d{${fewestSearchDigits},${limits.tokenDigits}}$`),
+  `must be the first ${fewestSearchDigits} or more digits under the QR code`,
+);
 
 const scanSearchSchema = z.object({
   binId: idSchema.nullable(),
   result: loggedResultSchema.nullable(),
-  digits: typedCodeSchema
-    .regex(
-      new RegExp(`^\\d{${fewestSearchDigits},${limits.tokenDigits}}$`),
-      `must be the first ${fewestSearchDigits} or more digits under the QR code`,
-    )
-    .nullable(),
+  digits: codeDigitsSchema.nullable(),
+  day: daySchema.optional(),
   cursor: pageQuerySchema.shape.cursor,
 });
 export type ScanSearch = z.infer<typeof scanSearchSchema>;
 
-const loggedScanSchema = z.object({
+export const loggedScanSchema = z.object({
   id: z.string(),
   at: timeSchema,
   binId: z.string(),
@@ -30,22 +35,20 @@ const loggedScanSchema = z.object({
   result: loggedResultSchema,
   category: categorySchema.nullable(),
   household: z.string().nullable(),
+  householdId: z.string().nullable(),
+  bagAt: timeSchema.nullable().describe('When the bag went in, which a late report puts before `at`.'),
+  weightGrams: z.int().nullable(),
 });
 export type LoggedScan = z.infer<typeof loggedScanSchema>;
 
 const foundCodeSchema = disposalCodeSchema
-  .pick({ id: true, category: true, status: true, createdAt: true, expiresAt: true })
+  .pick({ id: true, householdId: true, category: true, status: true, createdAt: true, expiresAt: true })
   .extend({ household: z.string() });
 
-export const oversightCalls = {
-  pauseHousehold: {
-    summary: "Pause or resume a household's new codes",
-    method: 'put',
-    path: '/admin/api/households/{id}/paused',
-    access: 'operator',
-    body: z.object({ paused: z.boolean() }),
-    status: 204,
-  },
+const binDaySchema = z.object({ day: daySchema, bags: z.int(), refused: z.int() });
+export type BinDay = z.infer<typeof binDaySchema>;
+
+export const scanLogCalls = {
   searchScans: {
     summary: "The scan log, newest first. It is a POST, to keep a code's digits out of URLs",
     method: 'post',
@@ -54,5 +57,13 @@ export const oversightCalls = {
     body: scanSearchSchema,
     status: 200,
     reply: listOf(loggedScanSchema).extend({ codes: z.array(foundCodeSchema).describe('Those with these digits.') }),
+  },
+  readBin: {
+    summary: 'A bin, with its counted bags and refused scans on each recent day',
+    method: 'get',
+    path: '/admin/api/bins/{id}',
+    access: 'operator',
+    status: 200,
+    reply: managedBinSchema.extend({ days: z.array(binDaySchema).describe('Oldest first, ending with today.') }),
   },
 } as const satisfies Record<string, Call>;

@@ -1,0 +1,58 @@
+import type { Context } from '../../context';
+import type { Queries } from '../../database/database';
+import type { HouseholdRow } from '../../database/tables';
+import { findVoucherHolder } from '../../models/admin/residents';
+import { type Deed, logStaffAction } from '../../models/admin/staffLog';
+import { changeHousehold, lockHousehold } from '../../models/households';
+import { changeVoucher, storedVoucher } from '../../models/vouchers';
+import { found, Refusal } from '../../refusal';
+import type { Callers } from '../shared/callers';
+import type { AdminController } from '../shared/controller';
+import { householdChanged, requireMember } from '../shared/membership';
+import { unusedVoucherCode } from '../shared/voucherCodes';
+
+/** Does `work` under the household's lock. If it did something, that is logged and the household hears of it. */
+function actOnHousehold(
+  { database, clock }: Context,
+  { caller, body }: { caller: Callers['operator']; body: { note?: string } },
+  householdId: string,
+  work: (tx: Queries, household: HouseholdRow) => Promise<Deed | undefined>,
+): Promise<void> {
+  return database.write(async (tx, announce) => {
+    const deed = await work(tx, found(await lockHousehold(tx, { id: householdId }), 'household'));
+    if (!deed) return;
+    await logStaffAction(tx, { ...deed, householdId, at: clock(), operator: caller.email, note: body.note ?? '' });
+    announce(householdChanged(householdId));
+  });
+}
+
+export const pauseHousehold: AdminController<'pauseHousehold'> = (context, request) =>
+  actOnHousehold(context, request, request.params.id, async (tx, { id, codesPausedAt }) => {
+    const { paused } = request.body;
+    if (paused === (codesPausedAt !== null)) return undefined;
+    await changeHousehold(tx, id, { codesPausedAt: paused ? context.clock() : null });
+    return { action: paused ? 'paused' : 'resumed' };
+  });
+
+export const changeOwner: AdminController<'changeOwner'> = (context, request) =>
+  actOnHousehold(context, request, request.params.id, async (tx, { id, ownerId }) => {
+    const { userId } = request.body;
+    if (userId === ownerId) return undefined;
+    await requireMember(tx, id, userId);
+    await changeHousehold(tx, id, { ownerId: userId });
+    return { action: 'owner_changed', userId };
+  });
+
+export const reopenVoucher: AdminController<'reopenVoucher'> = async (context, request) => {
+  const { id, householdId } = found(await findVoucherHolder(context.database.read, request.params.id), 'voucher');
+  return actOnHousehold(context, request, householdId, async (tx) => {
+    const { usedAt } = await storedVoucher(tx, id);
+    if (usedAt === null) return undefined;
+    if (usedAt !== Date.parse(request.body.usedAt)) {
+      throw new Refusal('record_changed', 'This voucher has been used again since.');
+    }
+    // The desk has seen its code, and so has any member who left while it read as used.
+    await changeVoucher(tx, id, { usedAt: null, code: await unusedVoucherCode(tx) });
+    return { action: 'voucher_reopened', subjectId: id };
+  });
+};

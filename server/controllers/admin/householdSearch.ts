@@ -1,0 +1,37 @@
+import { emailSchema, limits, typedCodeSchema } from '@recycling/contract';
+import { codeDigitsSchema } from '@recycling/contract/admin';
+
+import type { Queries } from '../../database/database';
+import { householdsWithOwners, pageOfNamed } from '../../models/admin/householdSearch';
+import { residentsWith } from '../../models/admin/residents';
+import { codesBeginningWith } from '../../models/admin/scanLog';
+import { findVoucherByCode } from '../../models/vouchers';
+import { wordsOfName } from '../../rules/nameSearch';
+import { isoTime, isoTimeOrNull } from '../../rules/time';
+import type { AdminController } from '../shared/controller';
+import { residentView } from './residentView';
+
+async function holdersOfCode(db: Queries, text: string): Promise<string[]> {
+  const { data: digits } = codeDigitsSchema.safeParse(text);
+  const { data: code } = typedCodeSchema.safeParse(text);
+  const codes = digits ? await codesBeginningWith(db, digits) : [];
+  const voucher = code ? await findVoucherByCode(db, { code }) : undefined;
+  return [...codes, ...(voucher ? [voucher] : [])].map(({ householdId }) => householdId);
+}
+
+export const searchHouseholds: AdminController<'searchHouseholds'> = ({ database }, { body: { text, cursor } }) =>
+  database.report(async (db) => {
+    const { data: email } = emailSchema.safeParse(text);
+    const [resident] = email ? await residentsWith(db, 'email', email) : [];
+    const exact = resident?.householdId ? [resident.householdId] : await holdersOfCode(db, text);
+    const named = await pageOfNamed(db, wordsOfName(text), { cursor, limit: limits.defaultPageSize });
+    const ids = [...(cursor ? [] : exact), ...named.items.filter((id) => !exact.includes(id))];
+
+    return {
+      items: (await householdsWithOwners(db, ids)).map(({ id, name, ownerEmail, points, createdAt, codesPausedAt }) => {
+        return { id, name, ownerEmail, points, createdAt: isoTime(createdAt), pausedAt: isoTimeOrNull(codesPausedAt) };
+      }),
+      nextCursor: named.nextCursor,
+      resident: resident?.householdId === null ? residentView(resident) : null,
+    };
+  });

@@ -1,0 +1,30 @@
+import { categories, refusalSchema } from '@recycling/contract';
+import { sql } from 'kysely';
+
+import type { Queries } from '../../database/database';
+import type { BinRow } from '../../database/tables';
+import type { Period } from '../../rules/periods';
+
+export function findBin(db: Queries, id: string): Promise<BinRow | undefined> {
+  return db.selectFrom('bins').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export async function bagsOnDay(db: Queries, binId: string, day: string): Promise<number> {
+  const totals = db.selectFrom('bag_totals').selectAll().where('day', '=', day).where('binId', '=', binId);
+  const row = await totals.executeTakeFirst();
+  return categories.reduce((sum, category) => sum + (row?.[`${category}Bags`] ?? 0), 0);
+}
+
+export async function refusalsIn(db: Queries, binId: string, { start, end }: Period): Promise<number> {
+  const { count } = await db
+    .selectFrom('scans')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    // Both, so that each word is a range in the index of refused scans.
+    .where('result', '<>', sql.lit('ok'))
+    .where('result', 'in', [...refusalSchema.options, 'unknown_token'])
+    .where('at', '>=', start)
+    .where('at', '<', end)
+    .where('binId', '=', binId)
+    .executeTakeFirstOrThrow();
+  return count;
+}

@@ -1,0 +1,78 @@
+import type { Page } from '@recycling/contract';
+import { type SelectQueryBuilder, sql } from 'kysely';
+
+import type { Queries } from '../../database/database';
+import type { HouseholdRow, Tables } from '../../database/tables';
+import { cursorAfter, positionOf } from '../paging';
+
+const lastCharacter = '\u{10FFFF}';
+const commonFrom = 5000;
+
+function namesWith(db: Queries, beginning: string): SelectQueryBuilder<Tables, 'household_words', object> {
+  return db
+    .selectFrom('household_words')
+    .where('word', '>=', beginning)
+    .where('word', '<', beginning + lastCharacter);
+}
+
+/** Most names share a word such as "home", so the search walks the index along the rarest. */
+async function indexOfRarest(db: Queries, words: string[]): Promise<number> {
+  const counts = [];
+  for (const word of words) {
+    const matches = namesWith(db, word).select('word').limit(commonFrom).as('matches');
+    const counted = db.selectFrom(matches).select((eb) => eb.fn.countAll<number>().as('count'));
+    counts.push((await counted.executeTakeFirstOrThrow()).count);
+  }
+  return counts.indexOf(Math.min(...counts));
+}
+
+/** The ids of households with a word in their name that begins with each of `words`. Whole words come first. */
+export async function pageOfNamed(
+  db: Queries,
+  words: string[],
+  { cursor, limit }: { cursor?: string; limit: number },
+): Promise<Page<string>> {
+  // The cursor holds which word is walked, in place of a time, and the last row's household and word.
+  const after = cursor === undefined ? undefined : positionOf(cursor);
+  const walkedIndex = after?.time ?? (await indexOfRarest(db, words));
+  const walked = words[walkedIndex] ?? lastCharacter;
+  let names = namesWith(db, walked).select(['word', 'householdId', 'words']);
+  if (after) {
+    const [householdId, word = ''] = after.id.split(' ');
+    names = names.where(sql<boolean>`(word, "householdId") > (${word}, ${householdId})`);
+  }
+  for (const word of words.filter((other) => other !== walked)) {
+    names = names.where(sql<boolean>`' ' || words like ${`% ${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`);
+  }
+  const rows = await names
+    .orderBy('word')
+    .orderBy('householdId')
+    .limit(limit + 1)
+    .execute();
+
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    // A name with two such words is listed under one.
+    items: rows
+      .slice(0, limit)
+      .filter((row) => row.word === row.words.split(' ').find((word) => word.startsWith(walked)))
+      .map(({ householdId }) => householdId),
+    nextCursor: last ? cursorAfter(walkedIndex, `${last.householdId} ${last.word}`) : null,
+  };
+}
+
+type ListedHousehold = Pick<HouseholdRow, 'id' | 'name' | 'points' | 'codesPausedAt' | 'createdAt'> & {
+  ownerEmail: string;
+};
+
+/** In the order of `ids`. */
+export async function householdsWithOwners(db: Queries, ids: string[]): Promise<ListedHousehold[]> {
+  if (ids.length === 0) return [];
+  const rows = await db
+    .selectFrom('households')
+    .innerJoin('users', 'users.id', 'ownerId')
+    .select(['households.id', 'name', 'points', 'codesPausedAt', 'households.createdAt', 'email as ownerEmail'])
+    .where('households.id', 'in', ids)
+    .execute();
+  return rows.sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
+}
