@@ -1,4 +1,4 @@
-import { type Bin, type Position, prijedor } from '@recycling/contract';
+import { type Bin, type Category, type Position, prijedor } from '@recycling/contract';
 import { useEffect, useMemo, useState } from 'react';
 
 import { type Area, areaAround, areaOf, isOnePlace, nearestFirst, openingArea } from '@/rules/binMap';
@@ -12,6 +12,15 @@ import { type Read, useRead } from './useRead';
 export function useBins(isWatched: boolean): Read<Bin[]> {
   const read = useRead({ ...binsQuery, enabled: isWatched, refetchInterval: binsQuery.staleTime });
   return { ...read, data: read.data?.items };
+}
+
+/** The bins for a category, and the same as their markers show them: with that category alone, and so with its sign. */
+export function useBinsFor(bins: Bin[], category: Category | undefined): { listed: Bin[]; marked: Bin[] } {
+  return useMemo(() => {
+    if (!category) return { listed: bins, marked: bins };
+    const listed = bins.filter((bin) => bin.categories.includes(category));
+    return { listed, marked: listed.map((bin) => ({ ...bin, categories: [category] })) };
+  }, [bins, category]);
 }
 
 export function useBinSearch(bins: Bin[], query: string, position: Position | null | undefined): Bin[] {

@@ -7,6 +7,7 @@ import i18next, { t } from 'i18next';
 import { serverNow } from '@/store/serverClock';
 
 import { badges } from './en/badges';
+import { formatNumber } from './numbers';
 
 const monthName = (date: Date): string | undefined => t('common.months').split(' ')[date.getMonth()];
 
@@ -17,7 +18,7 @@ function formatDay(time: string): string {
     weekday: t('common.weekdays').split(' ')[date.getDay()],
     day: date.getDate(),
     month: monthName(date),
-    year: date.getFullYear(),
+    year: String(date.getFullYear()),
   });
 }
 
@@ -31,8 +32,7 @@ export function formatWeekStart(week: string): string {
 
 function withUnit(amount: number, unit: string): string {
   const locale = i18next.language as Locale;
-  const number = amount.toLocaleString(locale, { maximumFractionDigits: 1 });
-  return `${number} ${inScript(unit, localeFacts[locale].language, locale)}`;
+  return `${formatNumber(amount)} ${inScript(unit, localeFacts[locale].language, locale)}`;
 }
 
 export function formatMinutes(total: number): string {

@@ -6,6 +6,7 @@ import { describePage } from '@/device/page';
 import { usePreferences } from '@/store/preferences';
 
 import type { en } from './en';
+import { numberFormatter } from './numbers';
 import { texts } from './texts';
 
 declare module 'i18next' {
@@ -22,12 +23,15 @@ function show(locale: Locale): void {
   describePage(localeFacts[locale].tag, i18next.t('common.appName'));
 }
 
-i18next.use(initReactI18next).init({
-  resources: {},
-  initAsync: false,
-  // React Native draws text as text, and a name such as "{{x}}" is not filled in again.
-  interpolation: { escapeValue: false, skipOnVariables: true },
-});
+i18next
+  .use(initReactI18next)
+  .use(numberFormatter)
+  .init({
+    resources: {},
+    initAsync: false,
+    // React Native draws text as text, and a name such as "{{x}}" is not filled in again.
+    interpolation: { escapeValue: false, skipOnVariables: true, alwaysFormat: true },
+  });
 
 show(usePreferences.getState().language);
 usePreferences.subscribe((now, before) => {

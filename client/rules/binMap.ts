@@ -1,4 +1,4 @@
-import type { Bin, Position } from '@recycling/contract';
+import { type Bin, categories, type Category, type Position, takesNow } from '@recycling/contract';
 
 import { metresBetween } from './nearestBin';
 
@@ -35,6 +35,13 @@ export function areaOf(points: Position[]): Area {
 
 /** Zooming in would not part these, so they share a marker and open together. */
 export const isOnePlace = (points: Position[]): boolean => metresBetween(...cornersOf(points)) <= onePlaceMetres;
+
+export const takenBy = (bins: Bin[]): Category[] =>
+  categories.filter((category) => bins.some((bin) => bin.categories.includes(category)));
+
+/** The categories that a place is meant to take, and that none of its bins takes now. */
+export const blockedAt = (bins: Bin[]): Category[] =>
+  takenBy(bins).filter((category) => !bins.some((bin) => takesNow(bin, category)));
 
 export const nearestFirst = (bins: Bin[], from: Position): Bin[] =>
   bins

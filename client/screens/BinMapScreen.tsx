@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { Bin } from '@recycling/contract';
+import type { Bin, Category } from '@recycling/contract';
 import { type ReactElement, type ReactNode, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
@@ -8,9 +8,11 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Field } from '@/components/Field';
 import { FreshnessNotice } from '@/components/FreshnessNotice';
+import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
 import { BinList } from '@/components/map/BinList';
 import { BinMap } from '@/components/map/BinMap';
+import { CategoryFilter } from '@/components/map/CategoryFilter';
 import { ChosenBins } from '@/components/map/ChosenBins';
 import { MapLegend } from '@/components/map/MapLegend';
 import { Notice } from '@/components/Notice';
@@ -19,21 +21,38 @@ import { Screen } from '@/components/Screen';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { cardSurface, pageColumn, space } from '@/constants/theme';
 import { canDrawMap } from '@/device/maps';
-import { type MapState, useBins, useBinSearch, useMapState } from '@/hooks/useBins';
+import { type MapState, useBins, useBinSearch, useBinsFor, useMapState } from '@/hooks/useBins';
 import type { Read } from '@/hooks/useRead';
+import { useScreenHeight } from '@/hooks/useScreenHeight';
 import { showDirections } from '@/services/otherApps';
 
-function MapPane({ bins, map, notice }: { bins: Bin[]; map: MapState; notice: ReactNode }): ReactElement {
+interface PaneProps {
+  bins: Bin[];
+  map: MapState;
+  filter: ReactNode;
+  notice: ReactNode;
+}
+
+function MapPane({ bins, map, filter, notice }: PaneProps): ReactElement {
   const { t } = useTranslation();
   const isOpen = map.chosen.length > 0;
+  // With large text these would push the map off the screen, so there they follow it.
+  const isMapFirst = useScreenHeight() === 'tight';
+  const words = (
+    <>
+      {!isOpen && filter}
+      {notice}
+      {!isOpen && map.position === null && <Notice tone="info" icon="location" text={t('map.noLocation')} />}
+    </>
+  );
   return (
     <>
       <ScrollView contentContainerStyle={styles.pane} style={styles.fill}>
-        {notice}
-        {!isOpen && map.position === null && <Notice tone="info" icon="location" text={t('map.noLocation')} />}
+        {!isMapFirst && words}
         <View style={[styles.map, !isOpen && styles.roomy]}>
           <BinMap bins={bins} {...map} />
         </View>
+        {isMapFirst && words}
         {!isOpen && (
           <View style={styles.spaced}>
             <MapLegend />
@@ -51,9 +70,13 @@ function BinFinder({ bins, read }: { bins: Bin[]; read: Read<Bin[]> }): ReactEle
   const [typed, setTyped] = useState('');
   const [wantsList, setWantsList] = useState(false);
   const query = useDeferredValue(typed.trim());
-  const found = useBinSearch(bins, query, map.position);
+  const [category, setCategory] = useState<Category>();
+  const { listed, marked } = useBinsFor(bins, category);
+  const found = useBinSearch(listed, query, map.position);
   const hasMap = canDrawMap();
   const isList = !hasMap || wantsList || query !== '';
+  const height = useScreenHeight();
+  const hasSearch = isList || map.chosen.length === 0 || height === 'tall';
 
   const { goTo } = map;
   const showMap = useCallback(
@@ -67,24 +90,26 @@ function BinFinder({ bins, read }: { bins: Bin[]; read: Read<Bin[]> }): ReactEle
   );
 
   const notice = <FreshnessNotice reads={[read]} />;
-  const otherView = isList ? (
-    <Button look="link" icon="map-outline" label={t('map.asMap')} onPress={() => showMap()} />
-  ) : (
-    <Button look="link" icon="list" label={t('map.asList')} onPress={() => setWantsList(true)} />
-  );
+  const filter = <CategoryFilter value={category} onChange={setCategory} />;
+  const toOtherView = isList
+    ? ({ icon: 'map-outline', label: t('map.asMap'), onPress: () => showMap() } as const)
+    : ({ icon: 'list', label: t('map.asList'), onPress: () => setWantsList(true) } as const);
+  const otherView = height === 'tight' ? <IconButton {...toOtherView} /> : <Button look="link" {...toOtherView} />;
   return (
     <ScreenFrame title={t('map.title')} aside={hasMap && otherView}>
-      <View style={[styles.search, styles.spaced]}>
-        <Field
-          label={t('map.search')}
-          icon="search"
-          placeholder={t('map.searchExample')}
-          value={typed}
-          onChangeText={setTyped}
-          enterKeyHint="search"
-          isClearable
-        />
-      </View>
+      {hasSearch && (
+        <View style={[styles.search, styles.spaced]}>
+          <Field
+            label={t('map.search')}
+            icon="search"
+            placeholder={t('map.searchExample')}
+            value={typed}
+            onChangeText={setTyped}
+            enterKeyHint="search"
+            isClearable
+          />
+        </View>
+      )}
       {isList ? (
         <BinList
           key={query}
@@ -93,11 +118,16 @@ function BinFinder({ bins, read }: { bins: Bin[]; read: Read<Bin[]> }): ReactEle
           onDirections={showDirections}
           onShow={hasMap ? showMap : undefined}
           refreshControl={<PullToRefresh reads={[read]} />}
-          ListHeaderComponent={<View style={styles.listHeader}>{notice}</View>}
+          ListHeaderComponent={
+            <View style={styles.listHeader}>
+              {filter}
+              {notice}
+            </View>
+          }
           ListEmptyComponent={<EmptyState icon="search" title={t('map.noMatch')} hint={t('map.noMatchHint')} />}
         />
       ) : (
-        <MapPane bins={bins} map={map} notice={notice} />
+        <MapPane bins={marked} map={map} filter={filter} notice={notice} />
       )}
     </ScreenFrame>
   );
@@ -120,7 +150,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   search: pageColumn,
   spaced: { paddingBottom: space.small },
-  listHeader: { paddingBottom: space.tiny },
+  listHeader: { gap: space.small, paddingBottom: space.tiny },
   pane: { ...pageColumn, flexGrow: 1, gap: space.small },
   map: { ...cardSurface, flexGrow: 1, minHeight: 100, overflow: 'hidden' },
   roomy: { minHeight: 240 },

@@ -1,3 +1,4 @@
+import { type LedgerSide, ledgerSideSchema } from '@recycling/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,9 +11,7 @@ import { PointRow } from '@/components/progress/PointRow';
 import { usePagedRead, useRead } from '@/hooks/useRead';
 import type { StackProps } from '@/navigation/routes';
 import { accountQuery } from '@/services/accountService';
-import { type LedgerSide, pointsQuery } from '@/services/progressService';
-
-const sides: LedgerSide[] = ['earned', 'spent'];
+import { pointsQuery } from '@/services/progressService';
 
 export function PointsHistoryScreen({ navigation }: StackProps<'PointsHistory'>): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +21,7 @@ export function PointsHistoryScreen({ navigation }: StackProps<'PointsHistory'>)
   if (!household) return null;
 
   const { points, lifetimePoints, currentStreakWeeks } = household;
-  const options = sides.map((value) => ({ value, label: t(`progress.${value}.name`) }));
+  const options = ledgerSideSchema.options.map((value) => ({ value, label: t(`progress.${value}.name`) }));
   return (
     <ListScreen
       title={t('progress.history')}

@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { IconSquare } from '@/components/IconSquare';
 import { ListScreen } from '@/components/ListScreen';
+import { Notice } from '@/components/Notice';
 import { RedeemDialog } from '@/components/rewards/RedeemDialog';
 import { RewardCard } from '@/components/rewards/RewardCard';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
+import { showToast } from '@/device/toast';
 import { useRead } from '@/hooks/useRead';
 import { useReadyVoucherCount, useRewards } from '@/hooks/useRewards';
 import { useWrite } from '@/hooks/useWrite';
@@ -18,12 +20,16 @@ import { redeemReward } from '@/services/rewardService';
 
 export function RewardsScreen({ navigation }: TabProps<'Rewards'>): ReactNode {
   const { t } = useTranslation();
-  const points = useRead(accountQuery).data?.household?.points;
+  const household = useRead(accountQuery).data?.household;
   const rewards = useRewards();
   const ready = useReadyVoucherCount();
-  const redeem = useWrite(redeemReward, { nameOf: ({ id }) => id });
+  const redeem = useWrite(redeemReward, {
+    nameOf: ({ id }) => id,
+    onFoundDone: ({ title }) => showToast(t('rewards.foundDone', { title })),
+  });
   const [chosen, setChosen] = useState<Reward>();
-  if (points === undefined) return null;
+  if (!household) return null;
+  const { points, spendable = points } = household;
 
   function closeDialog(voucher?: Voucher): void {
     setChosen(undefined);
@@ -36,22 +42,25 @@ export function RewardsScreen({ navigation }: TabProps<'Rewards'>): ReactNode {
         title={t('rewards.title')}
         read={rewards}
         header={
-          <RowGroup>
-            <Row
-              title={t('rewards.toSpend', { count: points })}
-              hint={t('progress.history')}
-              leading={<IconSquare icon="leaf" tone={tones.good} />}
-              onPress={() => navigation.navigate('PointsHistory')}
-            />
-            <Row
-              title={t('vouchers.title')}
-              hint={ready > 0 ? t('vouchers.ready', { ready }) : undefined}
-              leading={<IconSquare icon="ticket" tone={tones.warning} />}
-              onPress={() => navigation.navigate('Vouchers')}
-            />
-          </RowGroup>
+          <>
+            <RowGroup>
+              <Row
+                title={t('rewards.toSpend', { count: points })}
+                hint={t('progress.history')}
+                leading={<IconSquare icon="leaf" tone={tones.good} />}
+                onPress={() => navigation.navigate('PointsHistory')}
+              />
+              <Row
+                title={t('vouchers.title')}
+                hint={ready > 0 ? t('vouchers.ready', { ready }) : undefined}
+                leading={<IconSquare icon="ticket" tone={tones.warning} />}
+                onPress={() => navigation.navigate('Vouchers')}
+              />
+            </RowGroup>
+            {spendable < points && <Notice tone="info" text={t('rewards.heldBack', { count: points - spendable })} />}
+          </>
         }
-        renderItem={(reward) => <RewardCard reward={reward} points={points} onRedeem={() => setChosen(reward)} />}
+        renderItem={(reward) => <RewardCard reward={reward} household={household} onRedeem={() => setChosen(reward)} />}
         empty={<EmptyState icon="gift-outline" title={t('rewards.none')} hint={t('rewards.noneHint')} />}
       />
       {chosen && (

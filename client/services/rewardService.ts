@@ -1,6 +1,8 @@
-import { type Account, calls, type Reward, type Voucher } from '@recycling/contract';
+import { type Account, calls, limits, type Page, type Reward, type Voucher } from '@recycling/contract';
 
+import { failedWith } from '@/api/CallFailure';
 import { send } from '@/api/http';
+import { changedTerms } from '@/rules/changedTerms';
 
 import { type Pages, pagedQuery } from './cachedQuery';
 import { accountKey, queryClient, refreshHousehold } from './queryClient';
@@ -9,9 +11,22 @@ export const rewardsQuery = pagedQuery(['city', 'rewards'], calls.listRewards.re
   send(calls.listRewards, { query: { cursor } }),
 );
 
-export const vouchersQuery = pagedQuery(['household', 'vouchers'], calls.listVouchers.reply, (cursor) =>
-  send(calls.listVouchers, { query: { cursor } }),
-);
+async function readIssuedVouchers(cursor?: string): Promise<Voucher[]> {
+  const query = { status: 'issued', limit: limits.largestPageSize, cursor } as const;
+  const { items, nextCursor } = await send(calls.listVouchers, { query });
+  return nextCursor === null ? items : [...items, ...(await readIssuedVouchers(nextCursor))];
+}
+
+/** The first page starts with every voucher that can be used, so all of those are counted, and kept on the phone. */
+async function readVouchers(cursor: string | undefined): Promise<Page<Voucher>> {
+  const issued = cursor === undefined ? await readIssuedVouchers() : [];
+  const { items: ended, nextCursor } = await send(calls.listVouchers, { query: { status: 'ended', cursor } });
+  // One may have ended between the two reads.
+  const stillIssued = issued.filter((voucher) => !ended.some(({ id }) => id === voucher.id));
+  return { items: [...stillIssued, ...ended], nextCursor };
+}
+
+export const vouchersQuery = pagedQuery(['household', 'vouchers'], calls.listVouchers.reply, readVouchers);
 
 /** Keeps a new voucher on the phone, even if the signal goes before the list is read again. */
 function cacheVoucher(voucher: Voucher): void {
@@ -27,14 +42,19 @@ function cacheVoucher(voucher: Voucher): void {
   });
 }
 
-export async function redeemReward({ id, cost }: Reward, idempotencyKey: string): Promise<Voucher> {
+export async function redeemReward({ id, cost, version }: Reward, idempotencyKey: string): Promise<Voucher> {
+  let mustShowTerms = false;
   try {
-    const voucher = await send(calls.redeemReward, { params: { id }, query: { cost }, idempotencyKey });
+    const voucher = await send(calls.redeemReward, { params: { id }, query: { cost, version }, idempotencyKey });
     cacheVoucher(voucher);
     return voucher;
+  } catch (error) {
+    mustShowTerms = changedTerms.some((word) => failedWith(error, word));
+    throw error;
   } finally {
     // After a refusal or a lost reply too, the stock and balance on the screen are out of date.
-    queryClient.invalidateQueries({ queryKey: rewardsQuery.queryKey });
     refreshHousehold();
+    const offers = queryClient.invalidateQueries({ queryKey: rewardsQuery.queryKey });
+    if (mustShowTerms) await offers;
   }
 }

@@ -33,6 +33,7 @@ test("episodes and quizzes come in the asked language, without answers, and the 
   });
   expect((await member.attempt(calls.readQuiz, { params: { id } })).body).toEqual({
     id,
+    version: expect.any(String),
     questions: Array(5).fill({ prompt: 'Gdje?', options: ['A', 'B', 'C'] }),
   });
   expect((await owner.attempt(calls.markWatched, { params: { id: 'none' } })).status).toBe(404);

@@ -11,6 +11,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Pill } from '../Pill';
+import { describeCategory } from './BinMarker';
 
 const statusTones: Record<Bin['status'], Tone> = { online: tones.good, full: tones.warning, offline: tones.danger };
 
@@ -42,7 +43,11 @@ export const BinCard = memo(function BinCard({
       </View>
       <View style={styles.line}>
         {bin.categories.map((category) => (
-          <Pill key={category} label={t(`categories.${category}.name`)} tone={categoryTones[category]} />
+          <Pill
+            key={category}
+            label={describeCategory(bin, category)}
+            tone={bin.fullCategories.includes(category) ? tones.neutral : categoryTones[category]}
+          />
         ))}
       </View>
       <View style={styles.actions}>

@@ -1,10 +1,10 @@
-import { type Bin, categories, type Category, categoryTones, palette, tones } from '@recycling/contract';
+import { type Bin, type Category, categoryTones, palette, tones } from '@recycling/contract';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { radius, sizes } from '@/constants/theme';
-import { isOnePlace } from '@/rules/binMap';
+import { blockedAt, isOnePlace, takenBy } from '@/rules/binMap';
 
 import { CategoryGlyph } from '../CategoryGlyph';
 import { Icon } from '../Icon';
@@ -13,20 +13,35 @@ const cell = 19;
 const edge = 2;
 export const markerSize = sizes.target + 8;
 
-const takenBy = (bins: Bin[]): Category[] =>
-  categories.filter((category) => bins.some((bin) => bin.categories.includes(category)));
+const nameOf = (category: Category): string => t(`categories.${category}.name`);
+
+/** A category of a working bin, with a word on it if its own part is full. */
+export const describeCategory = (bin: Bin, category: Category): string =>
+  bin.status === 'online' && bin.fullCategories.includes(category)
+    ? t('map.fullCategory', { category: nameOf(category) })
+    : nameOf(category);
 
 /** What a screen reader calls a marker. */
 export function describeMarker(bins: Bin[]): string {
   const [bin] = bins;
-  if (!bin || bins.length > 1) return t(isOnePlace(bins) ? 'map.binsHere' : 'map.cluster', { count: bins.length });
-  const taken = takenBy(bins).map((category) => t(`categories.${category}.name`));
-  return [bin.name, ...taken, t(`map.status.${bin.status}`)].join(', ');
+  if (bin && bins.length === 1) {
+    const taken = bin.categories.map((category) => describeCategory(bin, category));
+    return [bin.name, ...taken, t(`map.status.${bin.status}`)].join(', ');
+  }
+  if (!isOnePlace(bins)) return t('map.cluster', { count: bins.length });
+  const blocked = blockedAt(bins).map((category) => `${nameOf(category)}: ${t('map.trouble')}`);
+  return [t('map.binsHere', { count: bins.length }), ...blocked].join(', ');
 }
 
-export function CategoryCell({ category, isAlone }: { category: Category; isAlone?: boolean }): ReactElement {
+interface CellProps {
+  category: Category;
+  isAlone?: boolean;
+  isBlocked?: boolean;
+}
+
+export function CategoryCell({ category, isAlone, isBlocked }: CellProps): ReactElement {
   return (
-    <View style={[styles.cell, { backgroundColor: categoryTones[category].ink }]}>
+    <View style={[styles.cell, { backgroundColor: categoryTones[category].ink }, isBlocked && styles.blocked]}>
       <CategoryGlyph category={category} size={isAlone ? 28 : cell - 2} />
     </View>
   );
@@ -58,11 +73,17 @@ export function BinMarker({ bins }: { bins: Bin[] }): ReactElement {
     );
   }
   const taken = takenBy(bins);
+  const blocked = blockedAt(bins);
   return (
     <View style={styles.room}>
       <View style={styles.tile}>
         {taken.map((category) => (
-          <CategoryCell key={category} category={category} isAlone={taken.length === 1} />
+          <CategoryCell
+            key={category}
+            category={category}
+            isAlone={taken.length === 1}
+            isBlocked={blocked.includes(category)}
+          />
         ))}
       </View>
       {bins.length > 1 && (
@@ -70,7 +91,7 @@ export function BinMarker({ bins }: { bins: Bin[] }): ReactElement {
           <Count count={bins.length} size={11} />
         </View>
       )}
-      {bins.every(({ status }) => status !== 'online') && (
+      {blocked.length > 0 && (
         <View style={styles.bottomCorner}>
           <TroubleSign />
         </View>
@@ -93,9 +114,11 @@ const styles = StyleSheet.create({
     width: 2 * (cell + edge) + 1,
     height: 2 * (cell + edge) + 1,
     borderRadius: radius.icon,
+    backgroundColor: palette.card,
     overflow: 'hidden',
   },
   cell: { ...centred, flexGrow: 1, minWidth: cell, minHeight: cell },
+  blocked: { opacity: 0.4 },
   cluster: { ...centred, ...outlined, width: 44, height: 44, borderRadius: 22, backgroundColor: palette.green },
   count: { color: palette.card, fontWeight: '800' },
   sign: {

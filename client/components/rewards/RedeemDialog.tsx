@@ -1,13 +1,15 @@
 import type { Reward, Voucher } from '@recycling/contract';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Write } from '@/hooks/useWrite';
+import { changedTerms } from '@/rules/changedTerms';
 
 import { AppText } from '../AppText';
 import { ConfirmDialog } from '../ConfirmDialog';
 
 interface Props {
+  /** As the list has it now. */
   reward: Reward;
   /** Outlives the dialog, so that a later try after a lost reply still has the same idempotency key. */
   redeem: Write<Reward, Voucher>;
@@ -17,24 +19,37 @@ interface Props {
 
 export function RedeemDialog({ reward, redeem, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { title, partner, cost, validDays } = reward;
-  const mayHaveGoneThrough = redeem.failure?.isRefusal === false;
+  const { failure } = redeem;
+  const haveTermsChanged = changedTerms.includes(failure?.word ?? '');
+  // The terms change on the screen only together with the words that say so.
+  const [asked, setAsked] = useState(reward);
+  const shown = haveTermsChanged ? reward : asked;
+  const { title, partner, cost, validDays } = shown;
+  const mayHaveGoneThrough = failure?.isRefusal === false;
+  const isRuledOut = failure?.isRefusal && !haveTermsChanged;
+
+  function confirm(): void {
+    setAsked(shown);
+    redeem.run(shown, onClose);
+  }
 
   function dismiss(): void {
-    // The request cannot be called back, so its outcome must be seen.
-    if (redeem.isPending) return;
     redeem.reset();
     onClose();
   }
 
   return (
     <ConfirmDialog
-      title={t('rewards.question', { count: cost })}
-      message={t('rewards.terms', { title, partner, validity: t('rewards.validFor', { count: validDays }) })}
-      confirmLabel={t(mayHaveGoneThrough ? 'common.retry' : 'rewards.yes')}
+      title={isRuledOut ? t('rewards.notRedeemed') : t('rewards.question', { count: cost })}
+      message={
+        isRuledOut
+          ? `${title} · ${partner}`
+          : t('rewards.terms', { title, partner, validity: t('rewards.validFor', { count: validDays }) })
+      }
+      confirmLabel={isRuledOut ? undefined : t(mayHaveGoneThrough ? 'common.retry' : 'rewards.yes')}
       dismissLabel={t('rewards.no')}
       write={redeem}
-      onConfirm={() => redeem.run(reward, onClose)}
+      onConfirm={confirm}
       onDismiss={dismiss}
     >
       {mayHaveGoneThrough && <AppText variant="label">{t('rewards.retryIsSafe')}</AppText>}

@@ -1,4 +1,4 @@
-import { type Reward, tones } from '@recycling/contract';
+import { bagsMissing, type Household, limits, type Reward, tones } from '@recycling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,19 +13,20 @@ import { Pill } from '../Pill';
 
 interface Props {
   reward: Reward;
-  /** The household's balance. */
-  points: number;
+  household: Household;
   onRedeem: () => void;
 }
 
-export function RewardCard({ reward, points, onRedeem }: Props): ReactElement {
+export function RewardCard({ reward, household, onRedeem }: Props): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { title, partner, cost, stock, validDays } = reward;
+  const { title, partner, partnerAddress, cost, stock, validDays, perHousehold } = reward;
 
   function findObstacle(): string | undefined {
     if (stock === 0) return t('rewards.outOfStock');
-    if (points < cost) return t('rewards.missing', { count: cost - points });
+    if (household.points < cost) return t('rewards.missing', { count: cost - household.points });
+    const bags = bagsMissing(cost, household);
+    if (bags > 0) return t('rewards.bagsMissing', { count: bags });
     return isOnline ? undefined : t('rewards.offline');
   }
   const obstacle = findObstacle();
@@ -36,6 +37,7 @@ export function RewardCard({ reward, points, onRedeem }: Props): ReactElement {
         <View style={styles.words}>
           <AppText variant="section">{title}</AppText>
           <AppText variant="hint">{partner}</AppText>
+          {partnerAddress !== '' && <AppText variant="hint">{partnerAddress}</AppText>}
         </View>
         <Pill label={t('rewards.cost', { count: cost })} tone={stock > 0 ? tones.good : tones.neutral} />
       </View>
@@ -44,6 +46,11 @@ export function RewardCard({ reward, points, onRedeem }: Props): ReactElement {
           <AppText variant="hint">{t('rewards.stock', { stock })}</AppText>
           <AppText variant="hint">{t('rewards.validFor', { count: validDays })}</AppText>
         </View>
+      )}
+      {stock > 0 && typeof perHousehold === 'number' && (
+        <AppText variant="hint">
+          {t('rewards.perHousehold', { most: perHousehold, days: limits.rewardLimitDays })}
+        </AppText>
       )}
       <Button label={obstacle ?? t('rewards.redeem')} disabled={obstacle !== undefined} onPress={onRedeem} />
     </Card>

@@ -17,7 +17,7 @@ export function VoucherTicket({ voucher }: { voucher: Voucher }): ReactElement {
   const { t } = useTranslation();
   const status = useVoucherStatus(voucher);
   const tone = voucherTones[status];
-  const { title, partner, code } = voucher;
+  const { title, partner, partnerAddress, code } = voucher;
   return (
     <Card style={styles.ticket}>
       <IconSquare icon="ticket" tone={tone} size={64} />
@@ -28,6 +28,11 @@ export function VoucherTicket({ voucher }: { voucher: Voucher }): ReactElement {
         <AppText color={palette.hint} centered>
           {partner}
         </AppText>
+        {partnerAddress !== '' && (
+          <AppText color={palette.hint} centered selectable>
+            {partnerAddress}
+          </AppText>
+        )}
       </View>
       <Pill label={t(`vouchers.status.${status}`)} tone={tone} />
       <View style={[styles.stub, { backgroundColor: tone.tint, borderColor: tone.ink }]}>

@@ -3,6 +3,8 @@ export const map = {
   title: 'Bin map',
   search: 'Search address',
   searchExample: 'Street or bin name',
+  filter: 'Bins for',
+  fullCategory: '{{category}}: full',
   asList: 'List',
   asMap: 'Map',
   noLocation: 'Location is off. Allow it to see the bins near you.',
@@ -20,7 +22,7 @@ export const map = {
   showOnMap: 'Show on map',
   positionCopied: "No maps app opened, so the bin's position is copied.",
   noMatch: 'No bin matches',
-  noMatchHint: 'Try the street without its number, or the neighbourhood.',
+  noMatchHint: 'Try another street, the neighbourhood, or all categories.',
   noBins: 'No bins yet',
   noBinsHint: 'They appear here as the city adds them. Look again later.',
 };

@@ -33,6 +33,8 @@ export const progress = {
     none: 'No points spent yet',
     noneHint: 'See what they can get you under Rewards.',
   },
+  bagCounted: 'The city has counted a bag that had earned nothing.',
+  bagTakenBack: 'The city has taken back the points for a bag.',
   reasons: {
     correction: 'Corrected by the city',
     disposal: 'Disposal',

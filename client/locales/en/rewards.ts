@@ -11,12 +11,21 @@ export const rewards = {
   outOfStock: 'Out of stock',
   missing_one: '{{count}} more point',
   missing_other: '{{count}} more points',
+  bagsMissing_one: '{{count}} more bag',
+  bagsMissing_other: '{{count}} more bags',
+  heldBack_one:
+    '{{count}} of your points waits for a bag. A household can spend up to twice what its bags have earned.',
+  heldBack_other:
+    '{{count}} of your points wait for bags. A household can spend up to twice what its bags have earned.',
+  perHousehold: 'At most {{most}} for a household in {{days}} days',
   offline: 'Connect to redeem',
   question_one: 'Spend {{count}} point?',
   question_other: 'Spend {{count}} points?',
   terms:
     '{{title}}, from {{partner}}. {{validity}} from now. The points are not given back, even if the voucher goes unused.',
   retryIsSafe: 'Trying again is safe: you will not pay twice.',
+  notRedeemed: 'Not redeemed',
+  foundDone: 'Your purchase went through: {{title}} is in My vouchers.',
   yes: 'Yes, redeem',
   no: 'Not now',
   none: 'No rewards right now',

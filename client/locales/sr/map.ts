@@ -3,6 +3,8 @@ export const map = {
   title: 'Kontejneri',
   search: 'Traži adresu',
   searchExample: 'Ulica ili naziv',
+  filter: 'Kontejneri za',
+  fullCategory: '{{category}}: puno',
   asList: 'Spisak',
   asMap: 'Mapa',
   noLocation: 'Lokacija je isključena. Dozvolite je da vidite kontejnere u blizini.',
@@ -22,7 +24,7 @@ export const map = {
   showOnMap: 'Prikaži na mapi',
   positionCopied: 'Nema aplikacije za mape, pa je položaj kontejnera kopiran.',
   noMatch: 'Nema takvog kontejnera',
-  noMatchHint: 'Pokušajte ulicu bez broja ili naziv naselja.',
+  noMatchHint: 'Pokušajte drugu ulicu, naziv naselja ili sve vrste otpada.',
   noBins: 'Još nema kontejnera',
   noBinsHint: 'Pojaviće se ovdje kad ih grad postavi. Pogledajte kasnije.',
 };

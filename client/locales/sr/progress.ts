@@ -37,6 +37,8 @@ export const progress = {
     none: 'Još nema potrošenih bodova',
     noneHint: 'Pogledajte u Nagradama šta možete dobiti za njih.',
   },
+  bagCounted: 'Grad je priznao vreću koja nije bila bodovana.',
+  bagTakenBack: 'Grad je poništio bodove za jednu vreću.',
   reasons: {
     correction: 'Ispravka grada',
     disposal: 'Odlaganje',

@@ -47,7 +47,7 @@ export function QuizQuestions({
   const footer = (
     <>
       {isLast && <NeedsConnection />}
-      {isLast && isOnline && scoring.failure && <Notice tone="danger" text={scoring.failure.text} />}
+      {isLast && isOnline && !hasChanged && scoring.failure && <Notice tone="danger" text={scoring.failure.text} />}
       <StepButtons onPrevious={index > 0 && !scoring.isPending ? () => setIndex(index - 1) : undefined}>
         <Button
           label={t(isLast ? 'learning.seeScore' : 'learning.next')}

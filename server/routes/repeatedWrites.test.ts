@@ -1,0 +1,84 @@
+import { calls } from '@recycling/contract';
+import { expect, test } from 'vitest';
+
+import { addEpisode, addReward, rightAnswers } from '../testing/offers';
+import { type Sending, sendTwice, writesOf } from '../testing/sentTwice';
+import { TestCity } from '../testing/testCity';
+
+async function family(city: TestCity) {
+  const owner = await city.owner();
+  const member = await city.memberWith(owner);
+  return { owner, member, id: (await owner.household()).id, userId: member.user.id };
+}
+
+async function scan(city: TestCity): Promise<Sending> {
+  const [bin, { token }] = [await city.bin(), await (await city.owner()).issue()];
+  return [bin, { body: { token, binId: bin.id, scanId: 'one' } }];
+}
+
+// A new write fails its test until it has a line here.
+const ways: Record<string, ((city: TestCity) => Promise<Sending>)[]> = {
+  signOut: [async (city) => [await city.signIn()]],
+  renameUser: [async (city) => [await city.owner(), { body: { displayName: 'Ana' } }]],
+  deleteAccount: [
+    async (city) => [await city.owner()],
+    (city) => family(city).then(({ owner, userId }) => [owner, { query: { heir: userId } }]),
+  ],
+  createHousehold: [async (city) => [await city.signIn(), { body: { name: 'Kovač home' } }]],
+  joinHousehold: [
+    async (city) => [await city.signIn(), { body: { code: (await (await city.owner()).household()).joinCode } }],
+  ],
+  regenerateJoinCode: [(city) => family(city).then(({ owner, id }) => [owner, { params: { id } }])],
+  transferHousehold: [
+    (city) => family(city).then(({ owner, id, userId }) => [owner, { params: { id }, body: { userId } }]),
+  ],
+  removeMember: [
+    (city) => family(city).then(({ owner, id, userId }) => [owner, { params: { id, userId } }]),
+    (city) => family(city).then(({ member, id, userId }) => [member, { params: { id, userId } }]),
+  ],
+  deleteHousehold: [(city) => family(city).then(({ owner, id }) => [owner, { params: { id } }])],
+  issueCode: [async (city) => [await city.owner(), { body: { category: 'glass' } }]],
+  cancelCode: [(city) => city.owner().then(async (owner) => [owner, { params: await owner.issue() }])],
+  checkCode: [scan],
+  confirmDisposal: [
+    (city) => scan(city).then(([bin, request]) => [bin, request, { result: 'already_used', sameScan: true }]),
+  ],
+  reportHeartbeat: [(city) => city.bin().then((bin) => [bin, { body: { binId: bin.id, status: 'full' } }])],
+  markWatched: [async (city) => [await city.owner(), { params: { id: await addEpisode(city) } }]],
+  attemptQuiz: [
+    async (city) => [await city.owner(), { params: { id: await addEpisode(city) }, body: { answers: rightAnswers } }],
+  ],
+  redeemReward: [
+    async (city) => {
+      const owner = await city.owner();
+      await owner.dispose(await city.bin());
+      return [owner, { params: { id: await addReward(city, { cost: 5 }) } }];
+    },
+  ],
+};
+
+// What these store is secret and must differ, so their tests are below.
+const signingIn = ['requestPasscode', 'signIn'];
+
+test.each(writesOf(calls).filter(([name]) => !signingIn.includes(name)))(
+  '%s sent twice has one effect, and reads as done',
+  async (name, call) => {
+    const city = await TestCity.start();
+    expect(ways[name]).toBeDefined();
+    for (const way of ways[name]) await sendTwice(city, call, await way(city));
+  },
+);
+
+test.each(writesOf(calls).filter(([, { idempotent, access }]) => idempotent && access === 'member'))(
+  '%s can be asked after without being done',
+  async (name, call) => {
+    const city = await TestCity.start();
+    const [caller, request] = await ways[name][0](city);
+    const send = (replayOnly: boolean) => caller.attempt(call, { ...request, idempotencyKey: 'k', replayOnly });
+
+    expect((await send(true)).body.error).toBe('not_done');
+    expect((await send(true)).body.error).toBe('not_done');
+    const { body } = await send(false);
+    expect((await send(true)).body).toEqual(body);
+  },
+);
