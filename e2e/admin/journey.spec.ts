@@ -71,8 +71,9 @@ test('from an empty database to a used voucher', async ({ city, office, till, ph
   await office.submit('Save', { Name: 'Pekara', 'Voucher desk addresses': 'till@example.org' });
   await office.open('Rewards');
   await screen.tap('Add reward');
-  await office.submit('Save', { Title: 'A bun', 'Cost in points': '10', Stock: '1.000' });
-  await expect(office.row('A bun')).toContainText('1000');
+  await office.choose({ Partner: 'Pekara' });
+  await office.submit('Save', { 'Title in English': 'A bun', 'Cost in points': '10', Stock: '1.000' });
+  await expect(office.row('A bun')).toContainText('1,000');
 
   const ana = await city.owner('Kovač home');
   await phone.openAs(ana);

@@ -5,23 +5,7 @@ import { adminCalls } from '@recycling/contract/admin';
 import sharp from 'sharp';
 
 import { signInStaff } from '../../server/testing/staff';
-import { expect, test as base } from '../app/phone';
-import { deskSize, Office } from './office';
-
-const operator = 'operator@example.org';
-const test = base.extend({
-  office: async ({ city, phone }, use) => {
-    await phone.page.setViewportSize(deskSize);
-    const office = new Office(phone, city);
-    await office.signIn(operator);
-    await use(office);
-  },
-});
-
-async function check({ screen }, name) {
-  expect.soft(await screen.accessibilityViolations(), name).toEqual([]);
-  expect.soft(await screen.page.evaluate(() => document.body.scrollWidth - innerWidth), name).toBeLessThanOrEqual(0);
-}
+import { check, expect, Office, operator, test } from './office';
 
 test('every page and form meets WCAG 2.2 AA, with a busy household paused on the way', async ({ city, office }) => {
   test.slow();
@@ -59,16 +43,18 @@ test("a bin's form keeps what was typed through a refusal, an outage and a stray
   await office.fill({ Name: 'Đakovići', Latitude: '16,71', Longitude: '44,98' });
   await office.dialog.getByLabel('Glass').check();
   await screen.tap('Save');
-  await expect(screen.field('Latitude')).toHaveAccessibleDescription(/Swapping latitude and longitude/);
+  await expect(screen.field('Latitude')).toHaveAccessibleDescription(/latitude and longitude are not swapped/);
 
   await office.fill({ Latitude: '44,98', Longitude: '16,71' });
   await city.stop();
   await screen.tap('Save');
   await expect(office.dialog.getByRole('alert')).toContainText('The server did not answer');
   await city.startAgain();
-  const question = screen.page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
-  await screen.page.keyboard.press('Escape');
-  await question;
+  for (const _twice of [1, 2]) {
+    const question = screen.page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+    await screen.page.keyboard.press('Escape');
+    await question;
+  }
   await office.submit('Save');
 
   await screen.page.getByRole('searchbox').fill('djakovici');

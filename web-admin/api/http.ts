@@ -35,8 +35,12 @@ export const meansOutOfDate = (error: unknown): boolean => hasWord(error, ['reco
 
 const noAnswer = (): Failure => new Failure('no_answer', 'The server did not answer.');
 
-async function send<C extends Call>(call: C, request: CallRequest<C>): Promise<AxiosResponse> {
-  const { token, language } = useSession.getState();
+export async function send<C extends Call>(
+  call: C,
+  request: CallRequest<C>,
+  token = useSession.getState().token,
+): Promise<AxiosResponse> {
+  const { language } = useSession.getState();
   const { headers, ...parts } = httpRequestOf(call, request);
   if (call.uploadMb && (parts.data as Blob).size > call.uploadMb * 2 ** 20) {
     throw new Failure('too_large', `The file is larger than the limit of ${call.uploadMb} MB.`);

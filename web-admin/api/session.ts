@@ -6,6 +6,8 @@ import { persist } from 'zustand/middleware';
 interface Session {
   token: string | null;
   language: Locale;
+  /** Signed out here, but still good on the server until it can be told. */
+  tokensToEnd: string[];
 }
 
 // Never paused while offline: a save must fail where the user sees it, not fire later.
@@ -16,7 +18,7 @@ export const queryClient = new QueryClient({
 const key = 'recycling-admin';
 
 export const useSession = create<Session>()(
-  persist((): Session => ({ token: null, language: localeOf(...navigator.languages) }), { name: key }),
+  persist((): Session => ({ token: null, tokensToEnd: [], language: localeOf(...navigator.languages) }), { name: key }),
 );
 
 useSession.subscribe((session, before) => session.token !== before.token && queryClient.clear());

@@ -89,7 +89,13 @@ test('an edited quiz does not pay twice, and a retired episode leaves the app', 
   await operator.call(adminCalls.retireEpisode, { params, body: { retired: true } });
   expect(await offered()).toBeUndefined();
   const { items } = await operator.call(adminCalls.listAllEpisodes);
-  expect(items.at(-1)).toEqual({ ...params, ...episode, title: 'Glass jars', retired: true });
+  expect(items.at(-1)).toEqual({
+    ...params,
+    ...episode,
+    title: 'Glass jars',
+    retired: true,
+    version: expect.any(String),
+  });
 });
 
 test('a picture is judged by its content, and served as it came to anyone', async () => {

@@ -1,0 +1,246 @@
+import { readFile } from 'node:fs/promises';
+
+import { calls } from '@recycling/contract';
+import { adminCalls } from '@recycling/contract/admin';
+import { parse } from 'csv-parse/sync';
+
+import { StandInBin } from '../../server/testing/people';
+import { check, expect, operator, test } from './office';
+
+const cinema = 'A cinema ticket';
+const place = { address: '', lat: 44.98, lon: 16.71, categories: ['glass'], status: 'online' };
+const alertOf = (office) => office.dialog.getByRole('alert');
+
+async function rewardsCalled(office, wanted) {
+  const { items } = await (await office.caller()).call(adminCalls.listAllRewards);
+  return items.filter(({ title }) => title === wanted);
+}
+
+test('a save whose reply is lost changes one thing, however it is followed up', async ({ office }) => {
+  const { screen } = office;
+  await office.open('Rewards');
+  async function saveUnanswered(fields) {
+    await office.loseReplies(/api\/rewards/);
+    await office.fill(fields);
+    await screen.tap('Save');
+    await expect(alertOf(office)).toContainText('The server did not answer');
+  }
+
+  await screen.tap('Add reward');
+  await office.choose({ Partner: 'Pretend Bakery (made up)' });
+  await saveUnanswered({ 'Title in English': 'A bun', 'Cost in points': '10', Stock: '14' });
+  await screen.page.reload();
+  await office.submit('Save');
+  await screen.tap('Edit A bun');
+  await saveUnanswered({ Stock: '50' });
+  await office.submit('Save');
+  expect(await rewardsCalled(office, 'A bun')).toMatchObject([{ stock: 50 }]);
+
+  await screen.tap('Edit A bun');
+  await saveUnanswered({ Stock: '60' });
+  await office.fill({ Stock: '70' });
+  await screen.tap('Save');
+  await expect(alertOf(office)).toContainText('This has changed');
+  await office.submit('Save');
+  expect(await rewardsCalled(office, 'A bun')).toMatchObject([{ stock: 70 }]);
+
+  await screen.tap('Add reward');
+  await office.choose({ Partner: 'Pretend Bakery (made up)' });
+  await saveUnanswered({ 'Title in English': 'A roll', 'Cost in points': '10', Stock: '1' });
+  await office.fill({ Stock: '2' });
+  await screen.tap('Save');
+  await expect(alertOf(office)).toContainText('Your earlier try did go through');
+  await expect(screen.button('Save')).toBeHidden();
+  expect(await rewardsCalled(office, 'A roll')).toMatchObject([{ stock: 1 }]);
+});
+
+test("a form that was opened before another's change is refused, and then holds both changes", async ({ office }) => {
+  const { screen } = office;
+  const other = await office.caller();
+  const body = { name: 'Klas', category: '', emails: ['gone@example.org', 'stays@example.org'] };
+  const params = await other.call(adminCalls.addPartner, { body });
+  await office.open('Partners');
+  await screen.tap('Edit Klas');
+  await office.fill({
+    Address: 'Kozarska 1',
+    'Voucher desk addresses': [...body.emails, 'new@example.org'].join('\n'),
+  });
+  await other.call(adminCalls.changePartner, {
+    params,
+    body: { ...body, category: 'pekara', emails: ['stays@example.org'] },
+  });
+  await screen.tap('Save');
+  await expect(alertOf(office)).toContainText('This has changed');
+  await office.submit('Save');
+  await expect(office.row('Klas').getByRole('cell')).toContainText([
+    'pekara',
+    'Kozarska 1',
+    /^new@example.org, stays@example.org$/,
+  ]);
+
+  await office.open('Rewards');
+  await screen.tap(`Edit ${cinema}`);
+  const [reward] = await rewardsCalled(office, cinema);
+  await other.call(adminCalls.changeReward, {
+    params: reward,
+    body: { ...reward, cost: 90, stock: 114, stockShown: reward.stock },
+  });
+  await office.fill({ Stock: '0' });
+  await screen.tap('Save');
+  await expect(screen.field('Stock')).toHaveAccessibleDescription(/Meanwhile this became “114”/);
+  await expect(screen.field('Stock')).toHaveValue('0');
+  await check(office, 'Changed meanwhile');
+  await office.submit('Save');
+  expect(await rewardsCalled(office, cinema)).toMatchObject([{ stock: 0, cost: 90 }]);
+});
+
+test('an unsaved episode outlives Back, a reload and an ended sign-in, until it is discarded', async ({ office }) => {
+  const { screen } = office;
+  const typed = { 'Title in English': 'Jars', 'Text in the local language': 'Tegle' };
+  async function expectKept() {
+    for (const [label, text] of Object.entries(typed)) await expect(screen.field(label)).toHaveValue(text);
+    await expect(office.dialog.getByRole('radio')).toHaveCount(3);
+  }
+  await office.open('Episodes');
+  await screen.tap('Add episode', 'Add answer');
+  await office.fill(typed);
+
+  await screen.page.goBack();
+  await expect(office.dialog).toBeHidden();
+  await screen.page.goForward();
+  await expectKept();
+  await screen.page.reload();
+  await expectKept();
+  await (await office.caller()).call(adminCalls.signOutStaff);
+  await office.chooseFile('Picture', 'a.png', Buffer.from('any call will do'));
+  await screen.signIn(operator);
+  await expectKept();
+
+  screen.page.once('dialog', (question) => question.accept());
+  await office.submit('Cancel');
+  await screen.page.reload();
+  await screen.tap('Add episode');
+  await expect(screen.field('Title in English')).toBeEmpty();
+});
+
+test('nothing is chosen for the clerk, and each fault is worded at its field', async ({ office }) => {
+  const { screen } = office;
+  const choice = (name) => office.dialog.getByRole('combobox', { name, exact: true });
+  screen.page.on('dialog', (question) => question.accept());
+
+  await office.open('Rewards');
+  await screen.tap('Add reward');
+  await office.fill({ 'Title in English': 'x'.repeat(201), 'Cost in points': '0', Stock: 'many' });
+  await screen.tap('Save');
+  await expect(choice('Partner')).toHaveAccessibleDescription('Choose one.');
+  await expect(screen.field('Title in English')).toHaveAccessibleDescription(/^Too long.* 200/);
+  await expect(screen.field('Cost in points')).toHaveAccessibleDescription('The least is 1.');
+  await expect(screen.field('Stock')).toHaveAccessibleDescription('Type a number.');
+  await office.submit('Cancel');
+
+  await office.open('Episodes');
+  await screen.tap('Add episode', 'Save');
+  await expect(office.dialog.getByRole('radio', { checked: true })).toHaveCount(0);
+  await expect(office.dialog).toContainText('Mark the right answer.');
+  await office.submit('Cancel');
+
+  await office.open('Sorting guide');
+  await screen.tap('Add item', 'Save');
+  for (const name of ['Goes in', 'Language']) await expect(choice(name)).toHaveAccessibleDescription('Choose one.');
+  await office.choose({ 'Goes in': 'Not for these bins', Language: 'English' });
+  await office.submit('Save', { Item: 'Anvil' });
+
+  await office.open('Partners');
+  await screen.tap('Add partner');
+  await office.fill({ Name: 'pretend  bakery (made up)', 'Voucher desk addresses': 'till@example.org\nnobody' });
+  await screen.tap('Save');
+  await expect(screen.field('Voucher desk addresses')).toHaveAccessibleDescription(
+    '“nobody”: This is not an e-mail address.',
+  );
+  await office.fill({ 'Voucher desk addresses': '' });
+  await screen.tap('Save');
+  await expect(screen.field('Name')).toHaveAccessibleDescription(/^A partner with this name exists already/);
+});
+
+test("a reward has a title in each language and a household's limit, which can be taken off again", async ({
+  city,
+  office,
+}) => {
+  const ana = (await city.owner()).withHeaders({ 'Accept-Language': 'sr' });
+  const offered = async () => (await ana.call(calls.listRewards)).items.find(({ id }) => id === 'r4');
+  await office.open('Rewards');
+  await office.screen.tap(`Edit ${cinema}`);
+  await office.submit('Save', { 'Title in the local language': 'Karta za kino', 'Most per household': '2' });
+  expect(await offered()).toMatchObject({ title: 'Karta za kino', perHousehold: 2, stock: 10 });
+  await office.screen.tap(`Edit ${cinema}`);
+  await office.submit('Save', { 'Most per household': '' });
+  expect(await offered()).toMatchObject({ title: 'Karta za kino', perHousehold: null });
+});
+
+test("bringing back a retired partner's reward, and a silent bin's status, say what will happen", async ({
+  city,
+  office,
+}) => {
+  const { screen } = office;
+  await office.open('Partners');
+  await screen.tap('Retire Daydream Cinema (made up)');
+  await office.submit('Retire');
+  await office.open('Rewards');
+  await screen.tap(`Retire ${cinema}`);
+  await office.submit('Retire');
+  await screen.tap(`Bring back ${cinema}`);
+  await expect(office.dialog).toContainText('it stays out of the app until you bring the partner back');
+  await office.submit('Bring back');
+  await expect(office.row(cinema)).toContainText('Partner retired');
+
+  const bin = await city.bin();
+  await bin.call(calls.reportHeartbeat, {
+    body: { binId: bin.id, status: 'online', fill: { plastic: 95, glass: 40 } },
+  });
+  await city.advanceHours(1);
+  await office.open('Bins');
+  await expect(office.row('Centar (made up)')).toContainText(/Plastic 95%, full.*Glass 40%.*Silent/);
+  await screen.tap('Edit Centar (made up)');
+  await expect(office.dialog.getByLabel('Status')).toHaveAccessibleDescription(
+    /shows it as offline until it reports again/,
+  );
+});
+
+test('keyless bins get their keys in one download, even if the first reply is lost', async ({ city, office }) => {
+  const { screen } = office;
+  const admin = await office.caller();
+  for (const name of ['=Trg', 'Pećani', 'Urije'])
+    await admin.call(adminCalls.addBin, { body: { ...place, id: name.slice(1), name } });
+  await office.open('Bins');
+  await expect(screen.text(/^3 bins have no key/)).toBeVisible();
+
+  await screen.tap('Make their keys');
+  await admin.call(adminCalls.makeBinKey, { params: { id: 'rije' } });
+  await screen.tap('Make keys and download');
+  await expect(alertOf(office)).toContainText('This has changed');
+  await office.submit('Close');
+
+  await office.loseReplies(/bin-keys/);
+  await screen.tap('Make their keys', 'Make keys and download');
+  await expect(alertOf(office)).toContainText('The server did not answer');
+  await check(office, 'Keys');
+  const [download] = await Promise.all([screen.page.waitForEvent('download'), screen.tap('Make keys and download')]);
+  const rows = parse(await readFile(await download.path()), { columns: true, bom: true });
+  expect(rows.map(({ name }) => name)).toEqual(["'=Trg", 'Pećani']);
+  for (const { id, key } of rows) {
+    expect(await new StandInBin(() => city.url, key, id).call(calls.readBinSettings)).toEqual({
+      categories: ['glass'],
+    });
+  }
+  await office.submit('Close');
+  await expect(screen.button('Make their keys')).toBeHidden();
+});
+
+test('a sign-out with no connection ends the token on reconnecting', async ({ office }) => {
+  const admin = await office.caller();
+  await office.screen.page.context().setOffline(true);
+  await office.screen.tap('Sign out');
+  expect((await admin.attempt(adminCalls.readStaff)).status).toBe(200);
+  await office.screen.regainSignal();
+  await expect.poll(async () => (await admin.attempt(adminCalls.readStaff)).status).toBe(401);
+});
