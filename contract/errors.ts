@@ -28,7 +28,6 @@ export const errorStatuses = {
   cost_changed: 409,
   reward_changed: 409,
   quiz_changed: 409,
-  heir_left: 409,
   voucher_used: 409,
   voucher_expired: 409,
   id_taken: 409,

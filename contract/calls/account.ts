@@ -60,7 +60,7 @@ export const accountCalls = {
       heir: idSchema.optional().describe('The member who takes the household over, in the same transaction.'),
     }),
     status: 204,
-    errors: ['owner_has_members', 'heir_left'],
+    errors: ['owner_has_members', 'not_found'],
     doneIf: ['unauthorized'],
   },
 } as const satisfies Record<string, Call>;

@@ -15,6 +15,8 @@ export const errors = {
     not_found: 'This no longer exists.',
     out_of_stock: 'Out of stock: the last one has just gone. No points were spent.',
     cost_changed: 'The cost has just changed. No points were spent. Check it before you confirm again.',
+    reward_changed: 'This reward has just changed. No points were spent. Read it again before you confirm.',
+    quiz_changed: 'This quiz has changed. Go back, and open it again.',
     insufficient_points: 'Your household no longer has enough points for this.',
     owner_only: "Only the household's owner can do this.",
     owner_cannot_leave: 'You now own this household. Hand it over before you leave.',

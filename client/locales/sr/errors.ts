@@ -17,6 +17,8 @@ export const errors = {
     not_found: 'Ovo više ne postoji.',
     out_of_stock: 'Nema na stanju: posljednji primjerak je upravo preuzet. Bodovi nisu potrošeni.',
     cost_changed: 'Cijena je upravo promijenjena. Bodovi nisu potrošeni. Provjerite je prije ponovne potvrde.',
+    reward_changed: 'Nagrada je upravo izmijenjena. Bodovi nisu potrošeni. Pročitajte je ponovo prije potvrde.',
+    quiz_changed: 'Ovaj kviz je izmijenjen. Vratite se, pa ga otvorite ponovo.',
     insufficient_points: 'Domaćinstvo više nema dovoljno bodova za ovo.',
     owner_only: 'Ovo može samo vlasnik domaćinstva.',
     owner_cannot_leave: 'Sada ste vlasnik ovog domaćinstva. Predajte ga prije nego što ga napustite.',
