@@ -64,6 +64,13 @@ export class Phone {
     await expect(this.page.getByRole('progressbar')).toHaveCount(0);
   }
 
+  /** Launches the app as it would start for someone who signed in earlier, in any language. */
+  async launchSignedIn({ token, user }: Resident): Promise<void> {
+    const session = JSON.stringify({ token, userId: user.id });
+    await this.page.addInitScript((stored) => localStorage.setItem('app/session', stored), session);
+    await this.launch();
+  }
+
   /** The token, as a scanner reads it off the screen. */
   async scan(): Promise<string> {
     await expect(this.qr).toBeVisible();
