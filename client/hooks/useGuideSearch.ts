@@ -1,26 +1,37 @@
 import { type GuideEntry, inScript, type Locale, localeFacts } from '@recycling/contract';
 import { useMemo } from 'react';
 
-import { createGuideSearch } from '@/rules/guideSearch';
+import { createGuideSearch, type GuideMatch, type GuideSearch } from '@/rules/guide/guideSearch';
 import { guideQuery } from '@/services/cityService';
 import { usePreferences } from '@/store/preferences';
 
 import { type Read, useRead } from './useRead';
 
-const shownIn = (locale: Locale, entry: GuideEntry): GuideEntry => ({
-  ...entry,
-  item: inScript(entry.item, entry.language, locale),
-  note: inScript(entry.note, entry.language, locale),
-});
+/** The index outlives the results, which go whenever the field is emptied. */
+const searches = new WeakMap<GuideEntry[], GuideSearch>();
 
-export function useGuideSearch(query: string): Read<GuideEntry[]> {
+function searchOf(entries: GuideEntry[]): GuideSearch {
+  const search = searches.get(entries) ?? createGuideSearch(entries);
+  searches.set(entries, search);
+  return search;
+}
+
+function shownIn(locale: Locale, { entry, alias, standing }: GuideMatch): GuideMatch {
+  const shown = (text: string): string => inScript(text, entry.language, locale);
+  return {
+    entry: { ...entry, item: shown(entry.item), note: shown(entry.note) },
+    alias: alias && shown(alias),
+    standing,
+  };
+}
+
+export function useGuideSearch(query: string): Read<GuideMatch[]> {
   const read = useRead(guideQuery);
   const locale = usePreferences((preferences) => preferences.language);
-  const entries = query ? read.data?.items : undefined;
-  const search = useMemo(() => entries && createGuideSearch(entries), [entries]);
+  const entries = read.data?.items;
   const data = useMemo(
-    () => search?.(query, localeFacts[locale].language).map((entry) => shownIn(locale, entry)),
-    [search, query, locale],
+    () => entries && searchOf(entries)(query, localeFacts[locale].language).map((match) => shownIn(locale, match)),
+    [entries, query, locale],
   );
   return { ...read, data };
 }

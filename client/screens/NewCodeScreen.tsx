@@ -1,18 +1,16 @@
 import { type Category, type DisposalCode, limits } from '@recycling/contract';
-import { type ReactElement, useState } from 'react';
+import { lazy, type ReactElement, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { BagGlyphs } from '@/components/codes/BagGlyphs';
 import { CancelCodeDialog } from '@/components/codes/CancelCodeDialog';
-import { GuideResults } from '@/components/codes/GuideResults';
 import { Field } from '@/components/Field';
-import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { Spinner } from '@/components/Spinner';
 import { useUnendedCodes } from '@/hooks/useCodes';
-import { useGuideSearch } from '@/hooks/useGuideSearch';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNewCodes } from '@/hooks/useNewCodes';
 import { useWrite } from '@/hooks/useWrite';
@@ -23,6 +21,9 @@ import { useTrip } from '@/store/trip';
 import { BagPicker } from './newCode/BagPicker';
 import { ExistingCodes } from './newCode/ExistingCodes';
 import { PartlyMade } from './newCode/PartlyMade';
+
+// The search stays out of the web's first load.
+const GuideResults = lazy(async () => ({ default: (await import('@/components/codes/GuideResults')).GuideResults }));
 
 export function NewCodeScreen({ navigation }: StackProps<'NewCode'>): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +37,6 @@ export function NewCodeScreen({ navigation }: StackProps<'NewCode'>): ReactEleme
   const [query, setQuery] = useState('');
   const [toCancel, setToCancel] = useState<DisposalCode>();
   const isSearching = query.trim() !== '';
-  const guide = useGuideSearch(query.trim());
 
   const { isBusy, failure, make } = newCodes;
   if (newCodes.wasInterrupted) return <PartlyMade newCodes={newCodes} onBack={navigation.goBack} />;
@@ -100,11 +100,9 @@ export function NewCodeScreen({ navigation }: StackProps<'NewCode'>): ReactEleme
       )}
 
       {isSearching && (
-        <Loaded read={guide}>
-          {(entries) => (
-            <GuideResults entries={entries} onChoose={isBlocked ? undefined : choose} busyCategory={busyCategory} />
-          )}
-        </Loaded>
+        <Suspense fallback={<Spinner />}>
+          <GuideResults query={query.trim()} onChoose={isBlocked ? undefined : choose} busyCategory={busyCategory} />
+        </Suspense>
       )}
 
       {!isSearching && showsExisting && (

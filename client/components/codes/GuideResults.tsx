@@ -1,80 +1,70 @@
-import { type Category, categoryTones, type GuideEntry, palette, tones } from '@recycling/contract';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { cardSurface, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useGuideSearch } from '@/hooks/useGuideSearch';
+import type { GuideMatch } from '@/rules/guide/guideSearch';
 
-import { AppText } from '../AppText';
 import { EmptyState } from '../EmptyState';
-import { Icon } from '../Icon';
-import { IconSquare } from '../IconSquare';
-import { Tappable } from '../Tappable';
+import { Loaded } from '../Loaded';
+import { Row } from '../Row';
+import { RowGroup } from '../RowGroup';
+import { Section } from '../Section';
+import { type Choosing, GuideAnswer, GuideSign } from './GuideAnswer';
 
-interface Choosing {
-  /** Left out while no code can be made. */
-  onChoose?: (category: Category) => void;
-  busyCategory?: Category;
-}
+const keyOf = ({ entry }: GuideMatch): string => `${entry.language} ${entry.item}`;
 
-function GuideResult({
-  entry: { item, category, note },
-  onChoose,
-  busyCategory,
-}: Choosing & { entry: GuideEntry }): ReactElement {
+function Matches({ matches, ...choosing }: Choosing & { matches: GuideMatch[] }): ReactElement {
   const { t } = useTranslation();
-  const { ink } = category ? categoryTones[category] : tones.danger;
-  const content = (footer?: ReactNode): ReactElement => (
+  const [accepted, setAccepted] = useState<string>();
+  const isAnswer = (match: GuideMatch): boolean => (accepted ? keyOf(match) === accepted : match.standing === 'answer');
+  const answers = matches.filter(isAnswer);
+  const others = matches.filter((match) => !isAnswer(match));
+  const isGuessing = answers.length === 0 && others.length > 0;
+  useAnnouncement(isGuessing ? t('guide.guesses') : t('guide.found', { count: answers.length }));
+
+  const cards = answers.map((match) => <GuideAnswer key={keyOf(match)} match={match} {...choosing} />);
+  const differ = new Set(answers.map(({ entry }) => entry.category)).size > 1;
+  return (
     <>
-      {category ? <IconSquare category={category} /> : <IconSquare icon="ban" tone={tones.danger} />}
-      <View style={styles.words}>
-        <AppText variant="label" color={ink}>
-          {category ? t(`categories.${category}.name`) : t('guide.notForBins')}
-        </AppText>
-        <AppText variant="strong">{item}</AppText>
-        {note !== '' && <AppText variant="hint">{note}</AppText>}
-        {footer}
-      </View>
-    </>
-  );
-  if (!category || !onChoose) return <View style={styles.result}>{content()}</View>;
-  return (
-    <Tappable onPress={() => onChoose(category)} style={styles.result}>
-      {content(
-        <View style={styles.make}>
-          {busyCategory === category ? (
-            <ActivityIndicator aria-hidden color={palette.green} />
-          ) : (
-            <Icon name="qr-code" color={palette.green} size={16} />
-          )}
-          <AppText variant="label" color={palette.green} style={styles.words}>
-            {t('guide.makeCode', { object: t(`categories.${category}.object`) })}
-          </AppText>
-        </View>,
-      )}
-    </Tappable>
-  );
-}
-
-export function GuideResults({ entries, ...choosing }: Choosing & { entries: GuideEntry[] }): ReactElement {
-  const { t } = useTranslation();
-  useAnnouncement(t('guide.found', { count: entries.length }));
-  return (
-    <View aria-live="polite" style={styles.list}>
-      {entries.length === 0 && (
+      {matches.length === 0 && (
         <EmptyState icon="search-outline" title={t('guide.nothing')} hint={t('guide.nothingHint')} />
       )}
-      {entries.map((entry) => (
-        <GuideResult key={`${entry.language} ${entry.item}`} entry={entry} {...choosing} />
-      ))}
+      {differ ? <Section title={t('guide.choice')}>{cards}</Section> : cards}
+      {others.length > 0 && (
+        <Section title={t(isGuessing ? 'guide.guesses' : 'guide.related')}>
+          <RowGroup>
+            {others.map((match) => {
+              const { item, category } = match.entry;
+              const bin = category ? t(`categories.${category}.name`) : t('guide.notForBins');
+              return (
+                <Row
+                  key={keyOf(match)}
+                  leading={<GuideSign category={category} />}
+                  title={item}
+                  hint={match.alias ? `${bin} · ${match.alias}` : bin}
+                  onPress={() => setAccepted(keyOf(match))}
+                />
+              );
+            })}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}
+
+/** What the guide says to a query. A guess makes no code until it has been tapped, and so become the answer. */
+export function GuideResults({ query, ...choosing }: Choosing & { query: string }): ReactElement {
+  return (
+    <View aria-live="polite" style={styles.list}>
+      <Loaded read={useGuideSearch(query)}>
+        {(matches) => <Matches key={query} matches={matches} {...choosing} />}
+      </Loaded>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  list: { gap: space.gap },
-  result: { ...cardSurface, flexDirection: 'row', gap: space.gap, padding: space.inset },
-  words: { flex: 1 },
-  make: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: space.small },
-});
+const styles = StyleSheet.create({ list: { gap: space.gap } });

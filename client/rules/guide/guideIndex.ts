@@ -1,0 +1,124 @@
+import { type GuideEntry, type Language, languages } from '@recycling/contract';
+import MiniSearch, { type SearchOptions } from 'minisearch';
+
+import { clausesOf, grammars, stemOf, wordsOf } from './grammar';
+import type { Role } from './roles';
+
+/** One thing, with its entry in each language that has one. */
+export interface Item {
+  entries: GuideEntry[];
+}
+
+/** An entry's title or one of its aliases. */
+export interface Name {
+  item: Item;
+  language: Language;
+  text: string;
+  words: string[];
+  /** Its place in the guide. */
+  place: number;
+}
+
+export interface Hit {
+  stem: string;
+  /** 0 for the word in any of its forms, and more for an unfinished word or a typo. */
+  doubt: number;
+}
+
+export interface TypedWord {
+  text: string;
+  names: Map<Name, Hit>;
+  roles: Set<Role>;
+  /** The guide does not know it as it was typed. */
+  isGuessed?: true;
+}
+
+const longestQuery = 100;
+const amount = /^\d+[a-z]{0,2}$/;
+const doubts = { unfinished: 1, swap: 2, typo: 3, twoTypos: 5 };
+
+function itemsOf(entries: GuideEntry[]): Item[] {
+  const byKey = new Map<string | GuideEntry, Item>();
+  for (const entry of entries) {
+    const item = byKey.get(entry.key || entry);
+    const isFree = !item?.entries.some(({ language }) => language === entry.language);
+    if (item && isFree) item.entries.push(entry);
+    else byKey.set((isFree && entry.key) || entry, { entries: [entry] });
+  }
+  return [...byKey.values()];
+}
+
+const swapsOf = (word: string): string[] =>
+  [...word.slice(1)].map((letter, at) => word.slice(0, at) + letter + word[at] + word.slice(at + 2));
+
+/** Returns the reader of a query, which gives its clauses and says of each word where in the guide it stands. */
+export function indexGuide(entries: GuideEntry[]): (query: string) => TypedWord[][] {
+  const index = new MiniSearch({ fields: [...languages], tokenize: (text) => text.split(' ') });
+  const indexed: (Name | Role)[] = [];
+  function add(meaning: Name | Role, words: string[], language: Language): void {
+    index.add({ id: indexed.push(meaning) - 1, [language]: words.map((word) => stemOf(word, language)).join(' ') });
+  }
+
+  /** "pizzabox" leads to the two words that stand side by side in some name. */
+  const pairs = new Map<string, string[]>();
+  for (const item of itemsOf(entries)) {
+    for (const { item: title, aliases, language } of item.entries) {
+      for (const text of [title, ...aliases]) {
+        const words = wordsOf(text);
+        add({ item, language, text, words, place: indexed.length }, words, language);
+        words.slice(1).forEach((word, at) => pairs.set(stemOf(words[at] + word, language), words.slice(at, at + 2)));
+      }
+    }
+  }
+  for (const language of languages) {
+    for (const [role, words] of Object.entries(grammars[language]?.roles ?? {})) {
+      add(role as Role, wordsOf(words), language);
+    }
+  }
+
+  function look(word: TypedWord, spelling: string, doubt: number, options?: SearchOptions): TypedWord {
+    for (const language of languages) {
+      for (const { id, terms } of index.search(stemOf(spelling, language), { ...options, fields: [language] })) {
+        const meaning = indexed[id] as Name | Role;
+        if (typeof meaning === 'string') word.roles.add(meaning);
+        else if (!word.names.has(meaning)) word.names.set(meaning, { stem: terms[0] ?? '', doubt });
+      }
+    }
+    return word;
+  }
+  const asTyped = (text: string): TypedWord =>
+    look({ text, names: new Map(), roles: new Set(amount.test(text) ? ['filler'] : []) }, text, 0);
+  const isKnown = ({ names, roles }: TypedWord): boolean => names.size + roles.size > 0;
+  const pairFor = (text: string): string[] | undefined =>
+    languages.map((language) => pairs.get(stemOf(text, language))).find(Boolean);
+
+  function guessAt(word: TypedWord, isLast: boolean): TypedWord {
+    const { text } = word;
+    if (isLast && text.length > 1) look(word, text, doubts.unfinished, { prefix: true });
+    if (text.length > 3) {
+      for (const swap of swapsOf(text)) look(word, swap, doubts.swap);
+      look(word, text, doubts.typo, { fuzzy: 1 });
+    }
+    if (text.length > 7) look(word, text, doubts.twoTypos, { fuzzy: 2 });
+    // A guess may raise a doubt, as "gresy" does, but never settle one.
+    const roles = new Set([...word.roles].filter((role) => role === 'dirty' || role === 'broken'));
+    return { ...word, roles, isGuessed: true };
+  }
+
+  function readClause(texts: string[]): TypedWord[] {
+    const words: TypedWord[] = [];
+    for (let at = 0; at < texts.length; at += 1) {
+      const [text = '', next] = texts.slice(at);
+      const joined = next && !pairFor(text + next) ? asTyped(text + next) : undefined;
+      const word = asTyped(text);
+      if (joined && joined.names.size > 0 && Math.min(text.length, next?.length ?? 0) > 2) {
+        words.push(joined);
+        at += 1;
+      } else if (isKnown(word)) words.push(word);
+      else words.push(...(pairFor(text)?.map(asTyped) ?? [guessAt(word, next === undefined)]));
+    }
+    return words;
+  }
+
+  return (query) => clausesOf(query.slice(0, longestQuery)).map(readClause);
+}
