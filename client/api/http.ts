@@ -79,6 +79,7 @@ export const send: typeof exchange = (call, request, ...rest) =>
 
 /** Ends a sign-in that this phone no longer uses. */
 export async function endSignIn(token: string): Promise<void> {
-  const response = await http.post(calls.signOut.path, undefined, { headers: { Authorization: `Bearer ${token}` } });
+  const headers = { Authorization: `Bearer ${token}` };
+  const response = await http.request({ ...httpRequestOf(calls.signOut, {}), headers });
   if (response.status !== calls.signOut.status && response.status !== 401) throw failureOf(response);
 }

@@ -1,6 +1,6 @@
 import { prijedor } from '@recycling/contract';
 
-import { isOnePlace, openingArea } from './binMap';
+import { blockedAt, isOnePlace, openingArea } from './binMap';
 import { createBinSearch } from './binSearch';
 
 const at = (north, east) => ({ lat: prijedor.lat + north, lon: prijedor.lon + east });
@@ -20,6 +20,19 @@ test('bins a few steps apart are one place, and those a street apart are not', (
   expect([0, 0.0001, 0.001].map((north) => isOnePlace([at(0, 0), at(north, 0)]))).toEqual([true, true, false]);
 });
 
+test('a place has a sign for each category that none of its bins takes now', () => {
+  const bin = (status, categories, fullCategories = []) => ({ status, categories, fullCategories });
+  expect(blockedAt([bin('full', ['paper']), bin('online', ['glass'])])).toEqual(['paper']);
+  expect(blockedAt([bin('online', ['paper', 'glass'], ['glass'])])).toEqual(['glass']);
+  expect(blockedAt([bin('full', ['paper']), bin('online', ['paper'])])).toEqual([]);
+});
+
+test('a house number narrows a search when a bin has it, and "Ulica" alone finds nothing', () => {
+  const search = createBinSearch([2, 14].map((number) => ({ name: 'Park', address: `Svetosavska ${number}` })));
+  const counts = ['Ulica Svetosavska 14', 'svetosavska 30', 'ulica', '77'].map((query) => search(query).length);
+  expect(counts).toEqual([1, 2, 0, 0]);
+});
+
 test.each([
   ['pecani', 'Pećani'],
   ['Пећани', 'Pećani'],
@@ -28,6 +41,9 @@ test.each([
   ['Козарска', 'Pećani'],
   [' 12,  KOZAR', 'Pećani'],
   ['djordja', 'Ђаковићи'],
+  ['Ulica Kozarska', 'Pećani'],
+  ['ул. Козарска бр. 14 а', 'Pećani'],
+  ['kozarska 3', 'Pećani'],
 ])('"%s" finds %s alone', (query, name) => {
   const search = createBinSearch([
     { name: 'Pećani', address: 'Kozarska 12' },

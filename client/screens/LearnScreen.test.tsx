@@ -47,12 +47,16 @@ test('a quiz that is edited under the user starts again, and then gives its scor
   await openEpisode();
   await tap('Take quiz');
   await screen.findByText('Could not load this');
-  answer(calls.readQuiz, () => ({ id: 'q1', questions: [{ ...question, options: ['Glass', 'Paper', 'Metal'] }] }));
+  answer(calls.readQuiz, () => ({
+    id: 'q1',
+    version: 'a',
+    questions: [{ ...question, options: ['Glass', 'Paper', 'Metal'] }],
+  }));
   await tap('Try again');
   await tap('Metal', 'radio');
 
-  answer(calls.readQuiz, () => ({ id: 'q1', questions: [question] }));
-  refuse(calls.attemptQuiz, 'bad_request');
+  answer(calls.readQuiz, () => ({ id: 'q1', version: 'b', questions: [question] }));
+  refuse(calls.attemptQuiz, 'quiz_changed');
   await tap('See score');
   await waitFor(() => expect(screen.queryByText('Metal')).toBeNull());
   expect(screen.getByRole('button', { name: 'See score' })).toBeDisabled();
@@ -62,5 +66,5 @@ test('a quiz that is edited under the user starts again, and then gives its scor
   await tap('Glass', 'radio');
   await tap('See score');
   expect(await screen.findByText('+5 points')).toBeOnTheScreen();
-  expect(score.mock.calls).toMatchObject([[{ data: { answers: [0] } }]]);
+  expect(score.mock.calls).toMatchObject([[{ data: { answers: [0], version: 'b' } }]]);
 });

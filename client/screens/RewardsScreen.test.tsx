@@ -5,7 +5,7 @@ import { choosePreference } from '@/store/preferences';
 import { everythingCached, phone } from '@/testing/fakePhone';
 import { answer, refuse, server } from '@/testing/fakeServer';
 import { launchAtHome, tap } from '@/testing/launch';
-import { pageOf } from '@/testing/samples';
+import { account, pageOf } from '@/testing/samples';
 
 const terms = { title: 'A bun', partner: 'Test bakery', cost: 20 };
 const bun = { ...terms, id: 'bun', partnerId: 'p1', stock: 3, validDays: 30, active: true };
@@ -52,6 +52,37 @@ test('a button that cannot redeem says why, in both languages', async () => {
   }
   act(() => choosePreference({ language: 'sr' }));
   expect(await screen.findByRole('button', { name: 'Još 1 bod' })).toBeDisabled();
+});
+
+test('a household whose points outrun its bags is told how many are missing', async () => {
+  answer(calls.listRewards, () => pageOf([bun]));
+  await launchAtHome();
+  answer(calls.readAccount, () => ({
+    ...account,
+    household: { ...account.household, points: 25, spendable: 0, overspent: 15 },
+  }));
+  await act(async () => server.hub.pointsChanged({ points: 25 }));
+  await tap('Rewards', 'tab');
+
+  expect(await screen.findByRole('button', { name: '2 more bags' })).toBeDisabled();
+  expect(screen.getByText(/^25 of your points wait for bags/)).toBeOnTheScreen();
+});
+
+test('an open voucher is followed to the later page where it went on being used', async () => {
+  const ended = { ...voucher, status: 'used', usedAt: voucher.issuedAt };
+  answer(calls.listVouchers, ({ params }) => pageOf(params.status === 'issued' ? [voucher] : []));
+  await launchAtHome();
+  await tap('Rewards', 'tab');
+  await tap(/^My vouchers/);
+  await tap(/^A bun/);
+
+  answer(calls.listVouchers, ({ params }) => {
+    if (params.status === 'issued') return pageOf([]);
+    return params.cursor ? pageOf([ended]) : { items: [{ ...ended, id: 'v2' }], nextCursor: '1_a' };
+  });
+  await act(async () => server.hub.householdChanged({}));
+
+  expect(await screen.findByText('Test bakery has taken this voucher.')).toBeOnTheScreen();
 });
 
 test('a new voucher is kept though the list cannot be read, and turns used when the partner takes it', async () => {

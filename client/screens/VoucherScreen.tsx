@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { VoucherTicket } from '@/components/rewards/VoucherTicket';
@@ -12,10 +12,13 @@ export function VoucherScreen({ navigation, route }: StackProps<'Voucher'>): Rea
   const vouchers = usePagedRead(vouchersQuery);
   const opened = route.params.voucher;
   // The list follows the hub: the partner may take the voucher, or its code may change, while it shows.
-  const voucher = vouchers.data?.find(({ id }) => id === opened.id) ?? opened;
+  const listed = vouchers.data?.find(({ id }) => id === opened.id);
+  // Once it has ended, it may be pages further down.
+  const readOn = listed || vouchers.failure || vouchers.isLoadingMore ? undefined : vouchers.loadMore;
+  useEffect(() => void readOn?.(), [readOn]);
   return (
     <Screen title={t('vouchers.one')} onBack={navigation.goBack} reads={[vouchers]}>
-      <VoucherTicket voucher={voucher} />
+      <VoucherTicket voucher={listed ?? opened} />
     </Screen>
   );
 }

@@ -1,3 +1,5 @@
+import { calls } from '@recycling/contract';
+
 import { binsInSight, importBins, mapOf, markersOf } from './binMap';
 import { expect, test } from './phone';
 import { phoneSizes, screenCheck } from './screenCheck';
@@ -55,6 +57,23 @@ test('search forgives script and diacritics, and leads to the map', async ({ cit
   await expect(phone.text('No bin matches')).toBeVisible();
 });
 
+test('the filter keeps the bins of one category, and a full part has its sign', async ({ city, phone }) => {
+  const bin = await city.bin();
+  await bin.call(calls.reportHeartbeat, { body: { binId: bin.id, status: 'online', fill: { paper: 95 } } });
+  const { items } = await (await city.owner()).call(calls.listBins);
+  await openMap(city, phone);
+
+  await phone.page.getByRole('radio', { name: 'Paper' }).click();
+
+  await expect
+    .poll(() => binsInSight(phone))
+    .toBe(items.filter(({ categories }) => categories.includes('paper')).length);
+  await search(phone).fill('cirkin');
+  await expect(phone.text('No bin matches')).toBeVisible();
+  await search(phone).fill('centar');
+  await expect(card(phone, 'Centar (made up)')).toContainText(/Online.*Plastic.*Paper: full/);
+});
+
 test('each of 100 bins at 35 positions can be opened from the map', async ({ city, phone }) => {
   test.slow();
   await phone.page.setViewportSize({ width: 560, height: 1400 });
@@ -64,7 +83,7 @@ test('each of 100 bins at 35 positions can be opened from the map', async ({ cit
     names.map((name, index) => [name, (((index % 35) % 7) - 2.5) * 0.1, (Math.floor((index % 35) / 7) - 1.5) * 0.1]),
   );
   await openMap(city, phone);
-  const places = phone.button(/^[23] bins here$/);
+  const places = phone.button(/^[23] bins here/);
   await expect(places).toHaveCount(35);
 
   const opened = [];
@@ -129,12 +148,15 @@ for (const size of phoneSizes) {
     const check = await screenCheck(phone, size);
     await openMap(city, phone);
     await check(markersOf(phone).first());
+    await expect(mapOf(phone)).toBeInViewport({ ratio: 0.8 });
     await phone.tap('List');
     await check(card(phone, 'Centar (made up)'));
     await search(phone).fill('tukovi');
     await expect(phone.button('Show on map')).toHaveCount(1);
     await phone.tap('Show on map');
     await check(phone.button('Close'));
+    await expect(mapOf(phone)).toBeInViewport({ ratio: 0.8 });
+    expect((await mapOf(phone).boundingBox()).height).toBeGreaterThan(150);
   });
 }
 

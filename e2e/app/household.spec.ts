@@ -57,7 +57,9 @@ test('an owner removes a member, hands over, and only then can leave', async ({ 
   await expect(phone.text('2 of 10')).toBeVisible();
   await expect(phone.text((await ana.household()).joinCode)).toBeVisible();
 
-  await phone.tap(/^Hand over household/, 'Hand over to iva', 'Leave household');
+  await phone.tap(/^Hand over household/);
+  await choose(phone, 'iva');
+  await phone.tap('Hand over to iva', 'Leave household');
   await confirm(phone, 'Leave household');
   await expect(phone.button('Create household')).toBeVisible();
   await expect(secondPhone.text('1 of 10')).toBeVisible();
@@ -119,7 +121,8 @@ test('a member goes alone, and an owner can take the household along', async ({ 
   await expect(dialog(phone)).toContainText('Every member loses');
   await confirm(phone, 'Delete account');
   await expect(phone.field('E-mail')).toBeVisible();
-  expect((await iva.call(calls.readAccount)).household).toBeNull();
+  await phone.signIn(iva.user.email);
+  await expect(phone.text(/^Your household was deleted/)).toBeVisible();
 });
 
 for (const size of phoneSizes) {

@@ -10,7 +10,7 @@ import type { Resident } from '../../server/testing/people';
 import type { DemoCity } from '../testing/demoCity';
 import { expect, type Phone } from './phone';
 
-async function importText(city: DemoCity, kind: string, name: string, text: string): Promise<void> {
+export async function importText(city: DemoCity, kind: string, name: string, text: string): Promise<void> {
   const folder = await mkdtemp(join(tmpdir(), 'recycling-offers-'));
   await writeFile(join(folder, name), text);
   const outcome = await runCommand(['import', kind, join(folder, name), '--apply'], city.env);
@@ -25,7 +25,7 @@ export const offerBun = (city: DemoCity, stock = 7): Promise<void> =>
 const options = ['Paper bin', 'Glass bin', 'Metal bin'];
 
 /** Adds "Jars and lids", with a slide for each picture and a quiz of five questions. */
-export function offerEpisode(city: DemoCity, pictures = ['', '']): Promise<void> {
+export function offerEpisode(city: DemoCity, pictures = ['', ''], order?: 'reversed'): Promise<void> {
   const episode = {
     id: 'jars',
     quizId: 'jars',
@@ -40,6 +40,7 @@ export function offerEpisode(city: DemoCity, pictures = ['', '']): Promise<void>
       })),
     },
   };
+  if (order) episode.quiz.questions.reverse();
   return importText(city, 'episodes', 'jars.json', JSON.stringify([episode]));
 }
 

@@ -45,13 +45,19 @@ test('a tap that lands on the confirmation as it opens spends nothing', async ({
 });
 
 for (const { name, points, retry } of [
-  { name: 'at once, with no points left', points: 20, retry: (phone) => phone.tap('Try again') },
   {
-    name: 'after backing out',
+    name: 'at once, with no points left',
+    points: 20,
+    retry: (phone) => phone.page.unrouteAll().then(() => phone.tap('Try again')),
+  },
+  {
+    name: 'after backing out, with the outcome still unknown',
     points: 50,
     async retry(phone) {
       await phone.tap('Not now');
       await askForBun(phone);
+      await phone.button('Yes, redeem').hover();
+      await phone.page.unrouteAll({ behavior: 'wait' });
       await phone.tap('Yes, redeem');
     },
   },
@@ -68,7 +74,6 @@ for (const { name, points, retry } of [
     await phone.tap('Yes, redeem');
     await expect(phone.text(/^Trying again is safe/)).toBeVisible();
     await expect(phone.text(`${points - 20} points to spend`)).toBeVisible();
-    await phone.page.unrouteAll();
 
     await retry(phone);
 
@@ -111,6 +116,7 @@ test('when another household takes the last one, the dialog and the card say so'
   await phone.tap('Yes, redeem');
 
   await expect(phone.page.getByRole('alert')).toContainText('Out of stock');
+  await expect(phone.button('Yes, redeem')).toHaveCount(0);
   await phone.tap('Not now');
   const button = phone.page.getByRole('group', { name: 'A bun' }).getByRole('button');
   await expect(button).toHaveText('Out of stock');

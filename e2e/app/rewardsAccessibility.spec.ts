@@ -13,7 +13,7 @@ for (const size of phoneSizes) {
     await phone.tap(/^On par/);
     await check(phone.text('Unlocked'));
     await phone.tap(/^Points history/);
-    await check(phone.text('Disposal').first());
+    await check(phone.text('Plastic').first());
     await phone.tap('Back', 'Back');
 
     await phone.openTab('Learn');
