@@ -1,10 +1,21 @@
 import { readSettings } from '../config/settings';
-import { auditLedger } from '../controllers/audit';
+import { auditLedger, type Progress } from '../controllers/audit';
 import { openExistingDatabase } from '../database/open';
-import { usingDatabase } from './terminal';
+import { tell, usingDatabase } from './terminal';
+
+/** A small city's audit ends before the first notice. */
+const noticeEveryMs = 5000;
 
 export async function audit(): Promise<void> {
-  const findings = await usingDatabase(openExistingDatabase(readSettings().databaseUrl), auditLedger);
+  let toldAt = performance.now();
+  const progress: Progress = (stage, done, of) => {
+    if (performance.now() - toldAt < noticeEveryMs) return;
+    toldAt = performance.now();
+    tell(`Checked ${done} of ${of} ${stage}`);
+  };
+  const findings = await usingDatabase(openExistingDatabase(readSettings().databaseUrl), (database) =>
+    auditLedger(database, progress),
+  );
   for (const { invariant, offenders } of findings) {
     console.log(offenders.length === 0 ? `holds   ${invariant}` : `BROKEN  ${invariant}. See ${offenders.join(', ')}`);
   }

@@ -1,10 +1,13 @@
 import { calls } from '@recycling/contract';
+import { adminCalls } from '@recycling/contract/admin';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 
 import { dayMs } from '../rules/time';
 import { runCommand } from '../testing/commandLine';
+import { brokenInvariants, cancelledBag, weighedBag } from '../testing/corrections';
 import { addEpisode, addReward, rightAnswers } from '../testing/offers';
+import { signInOperator } from '../testing/staff';
 import { TestCity } from '../testing/testCity';
 import { auditLedger } from './audit';
 
@@ -35,7 +38,7 @@ test('the command passes a sound ledger and fails a damaged one', async () => {
 test.each([
   ['update households set "lifetimePoints" = 99', /lifetime points/],
   [`update codes set status = 'used' where category = 'metal'`, /used code has a disposal/],
-  [`update codes set status = 'active' where category = 'glass'`, /disposal has a used code/],
+  [`update codes set status = 'active' where category = 'glass'`, /disposal has its entry, and a code/],
   [`delete from point_entries where reason = 'disposal'`, /disposal entries/],
   [`update point_entries set delta = 11 where reason = 'disposal'`, /disposal entries/],
   ['delete from vouchers', /redeem entries/],
@@ -52,6 +55,45 @@ test.each([
   await damage(statement);
   const findings = await auditLedger(city.context.database);
   expect(findings.find((finding) => invariant.test(finding.invariant))?.offenders.length).toBeGreaterThan(0);
+});
+
+test('it covers counted bags, take-backs and the totals of deleted households', async () => {
+  const city = await TestCity.start();
+  const { database } = city.context;
+  const [owner, leaver, bin, operator] = [
+    await city.owner(),
+    await city.owner(),
+    await city.bin(),
+    await signInOperator(city),
+  ];
+  const body = { note: 'Checked' };
+  await operator.call(adminCalls.countBag, { params: await cancelledBag(owner, bin), body });
+  await operator.call(adminCalls.takeBack, { body: { ...body, codeId: (await weighedBag(owner, bin, 900)).id } });
+  const { householdId } = await weighedBag(leaver, bin, 700);
+  await leaver.call(calls.redeemReward, { params: { id: await addReward(city, { cost: 10 }) } });
+  await leaver.call(calls.deleteHousehold, { params: { id: householdId } });
+  expect(await brokenInvariants(database)).toEqual([]);
+
+  const damages: [string, RegExp][] = [
+    ['delete from take_backs', /Take-backs and/],
+    ['update take_backs set points = 11', /takes no more/],
+    [`delete from point_entries where delta < 0`, /Take-backs and/],
+    [`update point_entries set reason = 'disposal' where reason = 'correction' and delta > 0`, /has its entry/],
+    [`update point_entries set reason = 'correction' where reason = 'disposal'`, /counted bags are as many/],
+    [`update point_entries set "refId" = 'free' where reason = 'correction' and delta > 0`, /has its entry/],
+    ['update households set "bagPoints" = 20', /may spend/],
+    ['delete from deleted_bags', /totals equal/],
+    ['update deleted_bags set grams = 1', /totals equal/],
+    [`update bag_totals set day = '2031-01-01'`, /totals equal/],
+    ['update deleted_vouchers set used = 2', /no more vouchers/],
+  ];
+  for (const [statement, invariant] of damages) {
+    const undone = database.write(async (tx) => {
+      await sql.raw(statement).execute(tx);
+      throw new Error((await brokenInvariants({ ...database, report: (work) => work(tx) })).join('; '));
+    });
+    await expect(undone, statement).rejects.toThrow(invariant);
+  }
 });
 
 const copyOfEntry = (reason: string) =>

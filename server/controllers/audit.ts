@@ -1,8 +1,10 @@
-import type { Database } from '../database/database';
-import { allHistories, badgeRules, type History } from '../models/histories';
-import { findOffenders, ledgerChecks } from '../models/ledgerChecks';
-import { meetsBadgeRule, tallyOf } from '../rules/badges';
-import { extendStreak, noStreak, replayStreak } from '../rules/streak';
+import type { Database, Queries } from '../database/database';
+import { daysWithBags, wrongTotals, zoneOfTotals } from '../models/bagTotals';
+import { type BagGroup, bagGroupsIn, badgeRules, ledgersAfter, takeBackCounts } from '../models/histories';
+import { allHouseholdIds } from '../models/households';
+import { cityChecks, findOffenders, unfoundedBags } from '../models/ledgerChecks';
+import { type Bags, householdChecks } from '../rules/householdChecks';
+import { periodOfDay } from '../rules/periods';
 
 export interface Finding {
   invariant: string;
@@ -10,70 +12,88 @@ export interface Finding {
   offenders: string[];
 }
 
+export type Progress = (stage: string, done: number, of: number) => void;
+
 const mostOffenders = 5;
+const householdsPerPage = 1000;
 
-const entriesFor = ({ entries }: History, reason: string): string[] =>
-  entries.filter((entry) => entry.reason === reason).map(({ refId, delta }) => `${refId} ${delta}`);
-
-const areSame = (first: string[], second: string[]): boolean => first.toSorted().join() === second.toSorted().join();
-
-function entriesAgree(history: History): boolean {
-  const due = history.disposals.map(({ codeId, pointsAwarded }) => `${codeId} ${pointsAwarded}`);
-  return areSame(due, entriesFor(history, 'disposal'));
-}
-
-const sum = (points: number[]): number => points.reduce((total, more) => total + more, 0);
-
-/** Weeks that lie past the streak's last one were ahead of the clock, and may be paid in part or not at all. */
-function streakAgrees({ household, disposals, entries }: History): boolean {
-  const weeks = disposals.map(({ week }) => week);
-  const { streak, bonuses: due } = replayStreak(weeks, household.lastActiveWeek ?? '');
-  const whole = streak.hasWeeksAhead ? extendStreak(noStreak, weeks) : { streak, bonuses: due };
-  const paid = new Map<string, number>();
-  for (const { reason, refId, delta } of entries) {
-    if (reason === 'streak') paid.set(refId, (paid.get(refId) ?? 0) + delta);
+function gather(
+  bagsOf: Map<string, Bags>,
+  { householdIds, week, category, pointsAwarded, streakBonus }: BagGroup,
+): void {
+  for (const householdId of householdIds.split(',')) {
+    const bags = bagsOf.get(householdId);
+    // The check of its code finds a bag with no household.
+    if (!bags) continue;
+    bags.count += 1;
+    bags.points += pointsAwarded;
+    bags.bonus += streakBonus;
+    if (bags.weeks.at(-1) !== week) bags.weeks.push(week);
+    if (!bags.categories.includes(category)) bags.categories.push(category);
   }
-  return (
-    [...due].every(([week, points]) => paid.get(week) === points) &&
-    [...paid].every(([week, points]) => points <= (whole.bonuses.get(week) ?? 0)) &&
-    sum([...paid.values()]) === sum(disposals.map(({ streakBonus }) => streakBonus)) &&
-    streak.currentStreakWeeks === household.currentStreakWeeks &&
-    streak.lastActiveWeek === household.lastActiveWeek &&
-    streak.hasWeeksAhead === household.hasWeeksAhead &&
-    streak.bestStreakWeeks <= household.bestStreakWeeks &&
-    household.bestStreakWeeks <= whole.streak.bestStreakWeeks
-  );
 }
 
-function badgesAgree({ household, disposals, badgeIds }: History, badges: { id: string; rule: string }[]): boolean {
-  const tally = tallyOf(household);
-  return (
-    tally.disposals === disposals.length &&
-    tally.categories === new Set(disposals.map(({ category }) => category)).size &&
-    badges.every(({ id, rule }) => meetsBadgeRule(rule, tally) === badgeIds.includes(id))
-  );
+/** Checks each day's bags, and adds them up in `bagsOf`. */
+async function auditDays(db: Queries, bagsOf: Map<string, Bags>, progress: Progress): Promise<Finding[]> {
+  const zone = await zoneOfTotals(db);
+  const days = await daysWithBags(db, zone || 'UTC');
+  const unfounded: string[] = [];
+  const miscounted: string[] = [];
+  for (const [done, day] of days.entries()) {
+    progress('days', done, days.length);
+    const period = periodOfDay(day, zone || 'UTC');
+    unfounded.push(...(await findOffenders(db, unfoundedBags(period), mostOffenders - unfounded.length)));
+    if (zone)
+      miscounted.push(...(await findOffenders(db, wrongTotals(db, day, zone), mostOffenders - miscounted.length)));
+    for (const group of await bagGroupsIn(db, period)) gather(bagsOf, group);
+  }
+
+  const founded =
+    'Each disposal has its entry, and a code of its household and category that was used in time or counted';
+  const totalled = "The report's totals equal the bags, with those of deleted households";
+  // There are no totals until a server has started on this database.
+  return [
+    { invariant: founded, offenders: unfounded },
+    ...(zone ? [{ invariant: totalled, offenders: miscounted }] : []),
+  ];
+}
+
+async function auditHouseholds(db: Queries, bagsOf: Map<string, Bags>, progress: Progress): Promise<Finding[]> {
+  const badges = await badgeRules(db);
+  const takeBacks = await takeBackCounts(db);
+  const checks = Object.entries(householdChecks).map(([invariant, holds]) => ({
+    invariant,
+    holds,
+    offenders: [] as string[],
+  }));
+  let after = '';
+  for (let done = 0; done < bagsOf.size; done += householdsPerPage) {
+    progress('households', done, bagsOf.size);
+    for (const household of await ledgersAfter(db, after, householdsPerPage)) {
+      const id = (after = household.id);
+      const history = { household, bags: bagsOf.get(id) as Bags, takenBack: takeBacks.get(id) ?? 0, badges };
+      for (const { holds, offenders } of checks) {
+        if (offenders.length < mostOffenders && !holds(history)) offenders.push(id);
+      }
+    }
+  }
+  return checks.map(({ invariant, offenders }) => ({ invariant, offenders }));
 }
 
 /** Checks one snapshot, so that it is exact beside a running server. */
-export function auditLedger(database: Database): Promise<Finding[]> {
+export function auditLedger(database: Database, progress: Progress = () => undefined): Promise<Finding[]> {
   return database.report(async (db) => {
-    const findings: Finding[] = [];
-    for (const check of ledgerChecks) {
-      findings.push({ invariant: check.invariant, offenders: await findOffenders(db, check, mostOffenders) });
-    }
+    const bagsOf = new Map<string, Bags>();
+    for (const { id } of await allHouseholdIds(db))
+      bagsOf.set(id, { count: 0, points: 0, bonus: 0, weeks: [], categories: [] });
 
-    // Household by household, since sorting a whole city's entries would write gigabytes to the server's disk.
-    const rules = await badgeRules(db);
-    const historyChecks = Object.entries({
-      'Disposals and disposal entries match one to one': entriesAgree,
-      "Each household's streak and bonuses agree with its disposals": streakAgrees,
-      "Each household's badges agree with its disposals": (history: History) => badgesAgree(history, rules),
-    }).map(([invariant, holds]) => ({ invariant, holds, offenders: [] as string[] }));
-    for await (const history of allHistories(db)) {
-      for (const { holds, offenders } of historyChecks) {
-        if (offenders.length < mostOffenders && !holds(history)) offenders.push(history.household.id);
-      }
+    const ofDays = await auditDays(db, bagsOf, progress);
+    const findings = [...(await auditHouseholds(db, bagsOf, progress)), ...ofDays];
+    const checks = Object.entries(cityChecks);
+    for (const [done, [invariant, offenders]] of checks.entries()) {
+      progress('other checks', done, checks.length);
+      findings.push({ invariant, offenders: await findOffenders(db, offenders, mostOffenders) });
     }
-    return [...findings, ...historyChecks];
+    return findings;
   });
 }

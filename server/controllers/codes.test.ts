@@ -68,22 +68,32 @@ test('cancelling twice is harmless, and a used or expired code cannot be cancell
   expect((await owner.call(calls.listCodes, { query: { status: 'used' } })).items).toEqual([used]);
 });
 
-test('20 codes a day that are not cancelled', async () => {
+test('25 codes in any 7 days that are not cancelled', async () => {
   const city = await TestCity.start();
   const [owner, bin] = [await city.owner(), await city.bin()];
   await cancel(owner, await owner.issue());
-  await owner.dispose(bin);
-  city.now += 4 * hourMs;
-  for (let count = 1; count < 20; count += 1) await owner.dispose(bin);
+  await owner.issue();
+  city.now += 6 * 24 * hourMs;
+  for (let count = 1; count < 25; count += 1) await owner.dispose(bin);
 
   const refused = await ask(owner);
   expect([refused.status, refused.body.error, refused.headers.get('Retry-After')]).toEqual([
     429,
-    'daily_code_limit',
-    '72000',
+    'weekly_code_limit',
+    '86400',
   ]);
-  city.now += 20 * hourMs;
+  city.now += 24 * hourMs;
   expect([(await ask(owner)).status, (await ask(owner)).status]).toEqual([201, 429]);
+});
+
+test('the weekly limit is a setting, which the factor multiplies, and codes from a wrong clock do not fill it', async () => {
+  const city = await TestCity.start({ WEEKLY_CODE_LIMIT: '1', RATE_LIMIT_FACTOR: '2' });
+  const owner = await city.owner();
+  const threeAsks = async () => [(await ask(owner)).status, (await ask(owner)).status, (await ask(owner)).status];
+  city.now += 30 * 24 * hourMs;
+  expect(await threeAsks()).toEqual([201, 201, 429]);
+  city.now -= 30 * 24 * hourMs;
+  expect(await threeAsks()).toEqual([201, 201, 429]);
 });
 
 test('100 codes an hour in all, and pages list each of them once, newest first', async () => {

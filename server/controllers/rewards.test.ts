@@ -83,16 +83,23 @@ test('a cost other than the one agreed to is refused, and takes nothing', async 
   expect((await redeemAt(30)).status).toBe(201);
 });
 
-test('removing a member replaces the codes of unused vouchers', async () => {
-  const { city, owner, redeem } = await shop(20);
-  const member = await city.memberWith(owner);
-  const { body: seen } = await redeem(member);
-  await owner.call(calls.removeMember, { params: { id: seen.householdId, userId: member.user.id } });
+test.each(['is removed', 'leaves', 'deletes their account'])(
+  'when a member %s, the codes that they have seen are replaced',
+  async (how) => {
+    const { city, owner, redeem } = await shop(20);
+    const member = await city.memberWith(owner);
+    const { joinCode } = await member.household();
+    const { body: seen } = await redeem(member);
+    const params = { id: seen.householdId, userId: member.user.id };
+    if (how === 'deletes their account') await member.call(calls.deleteAccount);
+    else await (how === 'leaves' ? member : owner).call(calls.removeMember, { params });
 
-  const [voucher] = (await owner.call(calls.listVouchers)).items;
-  expect(voucher.id).toBe(seen.id);
-  expect(voucher.code).not.toBe(seen.code);
-});
+    const [voucher] = (await owner.call(calls.listVouchers)).items;
+    expect(voucher.id).toBe(seen.id);
+    expect(voucher.code).not.toBe(seen.code);
+    expect((await owner.household()).joinCode).not.toBe(joinCode);
+  },
+);
 
 test('rewards page by a cursor that is safe in a URL, whatever their ids', async () => {
   const { city, owner, id } = await shop(0);

@@ -1,74 +1,72 @@
+import { type Category, pointsPerDisposal } from '@recycling/contract';
+import { sql } from 'kysely';
+
 import type { Queries } from '../database/database';
-import type { DisposalRow, HouseholdRow, PointEntryRow } from '../database/tables';
+import type { HouseholdRow } from '../database/tables';
+import type { Period } from '../rules/periods';
 
-export interface History {
-  household: HouseholdRow;
-  /** By week, oldest first. */
-  disposals: Pick<DisposalRow, 'codeId' | 'week' | 'category' | 'pointsAwarded' | 'streakBonus'>[];
-  entries: Pick<PointEntryRow, 'reason' | 'refId' | 'delta'>[];
-  badgeIds: string[];
+// For the audit. Bags lie by time and entries by household, so each is read in its own order and they meet in memory.
+// Fetching one through the other, or sorting either, takes many times as long.
+
+export interface BagGroup {
+  week: string;
+  category: Category;
+  pointsAwarded: number;
+  streakBonus: number;
+  /** One for each bag, joined by commas: a row for each would cost more than the query. */
+  householdIds: string;
 }
 
-const householdsPerPage = 200;
-
-function byHousehold<Row extends { householdId: string }>(rows: Row[]): (householdId: string) => Row[] {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const group = groups.get(row.householdId);
-    if (group) group.push(row);
-    else groups.set(row.householdId, [row]);
-  }
-  return (householdId) => groups.get(householdId) ?? [];
+export function bagGroupsIn(db: Queries, { start, end }: Period): Promise<BagGroup[]> {
+  const likeness = ['week', 'category', 'pointsAwarded', 'streakBonus'] as const;
+  return db
+    .selectFrom('disposals')
+    .select([...likeness, sql<string>`string_agg("householdId", ',')`.as('householdIds')])
+    .where('verifiedAt', '>=', start)
+    .where('verifiedAt', '<', end)
+    .groupBy(likeness)
+    .orderBy('week')
+    .execute();
 }
 
-async function historiesOf(db: Queries, households: HouseholdRow[]): Promise<History[]> {
-  const ids = households.map(({ id }) => id);
-  const disposalsOf = byHousehold(
-    await db
-      .selectFrom('codes')
-      .innerJoin('disposals', 'disposals.codeId', 'codes.id')
-      .select(['codes.householdId', 'codeId', 'week', 'disposals.category', 'pointsAwarded', 'streakBonus'])
-      .where('codes.householdId', 'in', ids)
-      .orderBy('week')
-      .execute(),
-  );
-  const entriesOf = byHousehold(
-    await db
-      .selectFrom('point_entries')
-      .select(['householdId', 'reason', 'refId', 'delta'])
-      .where('householdId', 'in', ids)
-      .execute(),
-  );
-  const badgesOf = byHousehold(
-    await db
-      .selectFrom('household_badges')
-      .select(['householdId', 'badgeId'])
-      .where('householdId', 'in', ids)
-      .execute(),
-  );
-
-  return households.map((household) => ({
-    household,
-    disposals: disposalsOf(household.id),
-    entries: entriesOf(household.id),
-    badgeIds: badgesOf(household.id).map(({ badgeId }) => badgeId),
-  }));
+/** How many bags each household has had taken back. */
+export async function takeBackCounts(db: Queries): Promise<Map<string, number>> {
+  const { rows } = await sql<{ householdId: string; bags: number }>`
+    select "householdId", count(*) as bags from take_backs t cross join disposals d
+    where d."codeId" = t."codeId" group by "householdId"`.execute(db);
+  return new Map(rows.map(({ householdId, bags }) => [householdId, bags]));
 }
 
-/** What every household has done, read a page at a time so that memory stays flat. */
-export async function* allHistories(db: Queries): AsyncGenerator<History> {
-  let after: string | undefined = '';
-  while (after !== undefined) {
-    const households: HouseholdRow[] = await db
-      .selectFrom('households')
-      .selectAll()
-      .where('id', '>', after)
-      .orderBy('id')
-      .limit(householdsPerPage)
-      .execute();
-    if (households.length > 0) yield* await historiesOf(db, households);
-    after = households.at(-1)?.id;
-  }
+/** A household's entries in sum, and its badges. */
+export interface Ledger {
+  balance: number;
+  earned: number;
+  /** Entries that pay for a bag, and those of them that have the right amount and reason. */
+  credits: number;
+  soundCredits: number;
+  /** Such as `2027-W02 10,2027-W03 15`. */
+  bonuses: string;
+  badgeIds: string;
+}
+
+export async function ledgersAfter(db: Queries, after: string, most: number): Promise<(HouseholdRow & Ledger)[]> {
+  const isCredit = sql`reason in ('disposal', 'correction') and delta > 0`;
+  const wasUsed = sql`exists (select 1 from codes where codes.id = "refId" and status = 'used')`;
+  const { rows } = await sql<HouseholdRow & Ledger>`
+    with page as materialized (select * from households where id > ${after} order by id limit ${most})
+    select page.*, coalesce(balance, 0) as balance, coalesce(earned, 0) as earned, coalesce(credits, 0) as credits,
+      coalesce(sound, 0) as "soundCredits", coalesce(bonuses, '') as bonuses,
+      coalesce((select string_agg("badgeId", ',') from household_badges where "householdId" = page.id), '') as "badgeIds"
+    from page left join (
+      select "householdId", sum(delta) as balance, sum(delta) filter (where reason <> 'redeem') as earned,
+        count(*) filter (where ${isCredit}) as credits,
+        count(*) filter (where delta = ${sql.lit(pointsPerDisposal)} and
+          case reason when 'correction' then not ${wasUsed} else reason = 'disposal' end) as sound,
+        string_agg("refId" || ' ' || delta, ',') filter (where reason = 'streak') as bonuses
+      from point_entries where "householdId" > ${after} and "householdId" <= (select max(id) from page)
+      group by "householdId"
+    ) entries on entries."householdId" = page.id order by page.id`.execute(db);
+  return rows;
 }
 
 export function badgeRules(db: Queries): Promise<{ id: string; rule: string }[]> {

@@ -1,83 +1,78 @@
-import { limits, quizRules } from '@recycling/contract';
+import { limits, pointsPerDisposal, quizRules } from '@recycling/contract';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Queries } from '../database/database';
+import type { Period } from '../rules/periods';
 import { checkGraceMs } from '../rules/scan';
 
-export interface LedgerCheck {
-  invariant: string;
-  /** Selects, as `id`, the records that break it. */
-  offenders: RawBuilder<unknown>;
-}
+/** Selects, as `id`, the records that break an invariant. */
+export type Offenders = RawBuilder<unknown>;
 
-/** Pairs each of the `causes` (id, householdId, delta) with an entry, and selects what is left over on either side. */
-function oneToOne(reason: string, causes: RawBuilder<unknown>): RawBuilder<unknown> {
+/** Pairs each of the `causes` (id, householdId, delta) with one of the `entries`, and selects what is left over. */
+function oneToOne(causes: RawBuilder<unknown>, entries: RawBuilder<unknown>): Offenders {
   return sql`
     select id from (
       select causes.*, 1 as side from (${causes}) causes
       union all
-      select "refId", "householdId", delta, -1 from point_entries where reason = ${sql.lit(reason)}
+      select "refId", "householdId", delta, -1 from point_entries where ${entries}
     ) both_sides group by id, "householdId", delta having sum(side) <> 0`;
 }
 
-export const ledgerChecks: LedgerCheck[] = [
-  {
-    invariant: "Each household's balance and lifetime points equal its entries, and neither is negative",
-    offenders: sql`
-      select h.id from households h left join (
-        select "householdId", sum(delta) as balance, sum(case when delta > 0 then delta else 0 end) as earned
-        from point_entries group by "householdId"
-      ) e on e."householdId" = h.id
-      where h.points < 0 or h.points <> coalesce(e.balance, 0) or h."lifetimePoints" <> coalesce(e.earned, 0)`,
-  },
-  {
-    invariant: 'Each used code has a disposal',
-    offenders: sql`
-      select c.id from codes c
-      where c.status = 'used' and not exists (select 1 from disposals d where d."codeId" = c.id)`,
-  },
-  {
-    invariant: 'Each disposal has a used code of its household and category, confirmed in time',
-    offenders: sql`
-      select d."codeId" as id from disposals d where not exists (
-        select 1 from codes c
-        where c.id = d."codeId" and c.status = 'used' and c."householdId" = d."householdId"
-          and c.category = d.category and d."verifiedAt" <= c."expiresAt" + ${sql.lit(checkGraceMs)})`,
-  },
-  {
-    invariant: 'Vouchers and redeem entries match one to one',
-    offenders: oneToOne('redeem', sql`select id, "householdId", -cost as delta from vouchers`),
-  },
-  {
-    invariant: 'Paid quiz attempts and quiz entries match one to one',
-    offenders: oneToOne(
-      'quiz',
-      sql`select id, "householdId", "pointsAwarded" as delta from quiz_attempts
-        where "pointsAwarded" > 0 and "householdId" is not null`,
-    ),
-  },
-  {
-    invariant: `A quiz pays only for a pass, once for a user and ${quizRules.paidPassesPerHousehold} times for a household`,
-    offenders: sql`
-      with paid as (select * from quiz_attempts where "pointsAwarded" > 0)
-      select id from paid
-      where "pointsAwarded" <> ${sql.lit(quizRules.points)} or score * 100 < total * ${sql.lit(quizRules.passPercent)}
-      union all
-      select min(id) from paid where "userId" is not null group by "userId", "quizId" having count(*) > 1
-      union all
-      select min(id) from paid where "householdId" is not null
-      group by "householdId", "quizId" having count(*) > ${sql.lit(quizRules.paidPassesPerHousehold)}`,
-  },
-  {
-    invariant: `Each household has its owner among at most ${limits.members} members`,
-    offenders: sql`
-      select h.id from households h
-      where not exists (select 1 from users u where u.id = h."ownerId" and u."householdId" = h.id)
-        or (select count(*) from users u where u."householdId" = h.id) > ${sql.lit(limits.members)}`,
-  },
-];
+/** By invariant, the checks that take one query for the whole city. */
+export const cityChecks: Record<string, Offenders> = {
+  'Each used code has a disposal': sql`
+    select c.id from codes c
+    where c.status = 'used' and not exists (select 1 from disposals d where d."codeId" = c.id)`,
+  'Take-backs and the corrections that take points match one to one': oneToOne(
+    sql`select t."codeId" as id, "householdId", -points as delta
+      from take_backs t cross join disposals d where d."codeId" = t."codeId" and points > 0`,
+    sql`delta < 0 and reason = 'correction'`,
+  ),
+  'A take-back takes no more than its bag earned': sql`
+    select "codeId" as id from take_backs where points > ${sql.lit(pointsPerDisposal)}`,
+  'Vouchers and redeem entries match one to one': oneToOne(
+    sql`select id, "householdId", -cost as delta from vouchers`,
+    sql`delta < 0 and reason = 'redeem'`,
+  ),
+  'Paid quiz attempts and quiz entries match one to one': oneToOne(
+    sql`select id, "householdId", "pointsAwarded" as delta from quiz_attempts
+      where "pointsAwarded" > 0 and "householdId" is not null`,
+    sql`reason = 'quiz'`,
+  ),
+  [`A quiz pays only for a pass, once for a user and ${quizRules.paidPassesPerHousehold} times for a household`]: sql`
+    with paid as (select * from quiz_attempts where "pointsAwarded" > 0)
+    select id from paid
+    where "pointsAwarded" <> ${sql.lit(quizRules.points)} or score * 100 < total * ${sql.lit(quizRules.passPercent)}
+    union all
+    select min(id) from paid where "userId" is not null group by "userId", "quizId" having count(*) > 1
+    union all
+    select min(id) from paid where "householdId" is not null
+    group by "householdId", "quizId" having count(*) > ${sql.lit(quizRules.paidPassesPerHousehold)}`,
+  [`Each household has its owner among at most ${limits.members} members`]: sql`
+    select h.id from households h
+    where not exists (select 1 from users u where u.id = h."ownerId" and u."householdId" = h.id)
+      or (select count(*) from users u where u."householdId" = h.id) > ${sql.lit(limits.members)}`,
+  'Deleted households used no more vouchers than they bought': sql`
+    select "partnerId" as id from deleted_vouchers group by "partnerId" having sum(used) > sum(issued)`,
+};
 
-export async function findOffenders(db: Queries, { offenders }: LedgerCheck, most: number): Promise<string[]> {
+/**
+ * Selects the bags of a period that lack their code or their entry. Ids rise with time, so a period's rows lie together
+ * in each table and index that this reads.
+ */
+export function unfoundedBags({ start, end }: Period): Offenders {
+  const entry = sql`select 1 from point_entries e
+    where e."refId" = d."codeId" and e.reason <> 'streak' and e.delta > 0 and e."householdId" = d."householdId"`;
+  return sql`
+    select d."codeId" as id from disposals d left join codes c on c.id = d."codeId"
+    where d."verifiedAt" >= ${start} and d."verifiedAt" < ${end} and case
+      when c.id is null or c."householdId" <> d."householdId" or c.category <> d.category then true
+      when c.status = 'used' then d."verifiedAt" > c."expiresAt" + ${sql.lit(checkGraceMs)} or not exists (${entry})
+      else c.status = 'active' or not exists (${entry} and e.reason = 'correction')
+    end`;
+}
+
+export async function findOffenders(db: Queries, offenders: Offenders, most: number): Promise<string[]> {
   // Materialised, or the limit would tempt PostgreSQL into a plan that is slow when there is no offender.
   const found = sql<{
     id: string;

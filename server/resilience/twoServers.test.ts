@@ -78,7 +78,7 @@ describe.runIf(postgresUrl)('across two servers', () => {
     expect(tally(await atOnce(4, () => verify(replayed, passcode)))).toEqual({ 200: 1, invalid_passcode: 3 });
   });
 
-  test('a household gets 20 codes a day, and one code for one Idempotency-Key', async () => {
+  test('a household gets 25 codes a week, and one code for one Idempotency-Key', async () => {
     const fleet = await ServerFleet.start();
     const [owner, bin] = await Promise.all([fleet.owner(), fleet.bin()]);
     const body = { category: 'metal' as const };
@@ -86,8 +86,8 @@ describe.runIf(postgresUrl)('across two servers', () => {
     const repeats = await atOnce(10, () => owner.call(calls.issueCode, { body, idempotencyKey: 'one tap' }));
     expect(new Set(repeats.map(({ id }) => id)).size).toBe(1);
 
-    for (let bag = 0; bag < 17; bag += 1) await owner.dispose(bin);
+    for (let bag = 0; bag < 22; bag += 1) await owner.dispose(bin);
     const lastOnes = await atOnce(10, () => owner.attempt(calls.issueCode, { body }));
-    expect(tally(lastOnes)).toEqual({ 201: 2, daily_code_limit: 8 });
+    expect(tally(lastOnes)).toEqual({ 201: 2, weekly_code_limit: 8 });
   });
 });
