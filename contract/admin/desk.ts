@@ -44,6 +44,7 @@ export const deskCalls = {
     path: '/admin/api/sign-out',
     access: 'staff',
     status: 204,
+    doneIf: ['unauthorized'],
   },
   readStaff: {
     summary: 'Who is signed in, and as what',
