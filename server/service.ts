@@ -4,7 +4,7 @@ import type { Router } from 'express';
 
 import type { Context } from './context';
 import { alignBagTotals } from './controllers/bagTotals';
-import { pruneOldRows, refreshCityStats } from './controllers/upkeep';
+import { pruneOldRows, pruningTime, refreshCityStats } from './controllers/upkeep';
 import { drain, listen, serverFor } from './httpServer';
 import { attachHub } from './hub/hub';
 import { createApp } from './routes/app';
@@ -18,8 +18,11 @@ export interface Service {
 
 async function keepUp(context: Context, stop: AbortSignal): Promise<void> {
   const logFailure = (error: unknown): void => context.log.error(error, 'Hourly upkeep failed');
-  while (!stop.aborted) {
-    await pruneOldRows(context, stop).catch(logFailure);
+  // Starting is no proof that time has passed.
+  for (let mayAdvance = false; !stop.aborted; mayAdvance = true) {
+    await pruningTime(context, mayAdvance)
+      .then((time) => pruneOldRows(context, stop, time))
+      .catch(logFailure);
     await sleep(hourMs, undefined, { signal: stop }).catch(() => undefined);
     if (!stop.aborted) await refreshCityStats(context).catch(logFailure);
   }
@@ -42,6 +45,7 @@ export async function startService(context: Context, demo?: Router): Promise<Ser
       stopping.abort();
       closeHub();
       await Promise.all([drain(server), upkeep]);
+      context.mailer.close();
     },
   };
 }

@@ -21,6 +21,7 @@ export const accountCalls = {
     path: '/auth/verify',
     access: 'anyone',
     body: z.object({ email: emailSchema, passcode: typedCodeSchema }),
+    idempotent: true,
     status: 200,
     reply: z.object({ token: z.string(), user: userSchema }),
     errors: ['invalid_passcode', 'rate_limited'],
@@ -32,6 +33,13 @@ export const accountCalls = {
     access: 'user',
     status: 204,
     doneIf: ['unauthorized'],
+  },
+  signOutOthers: {
+    summary: "End the user's other sign-ins",
+    method: 'post',
+    path: '/auth/sign-out-others',
+    access: 'user',
+    status: 204,
   },
   readAccount: {
     summary: 'The user and their household',

@@ -17,7 +17,7 @@ export async function serve(): Promise<void> {
   const opening = openCityDatabase(settings.databaseUrl, (message) => log.info(message));
 
   await usingDatabase(opening, async (database) => {
-    const mailer = smtpMailer(smtpUrl, mailFrom);
+    const mailer = smtpMailer(smtpUrl, mailFrom, log);
     const service = await startService({ database, clock: () => Date.now(), settings, mailer, log });
     log.info(`Listening at ${service.url}`);
     await stopped;

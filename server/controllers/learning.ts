@@ -5,9 +5,11 @@ import { addEpisodeView, episodesFor, findOfferedEpisode, findOfferedQuiz } from
 import { postEntry } from '../models/pointEntries';
 import { addAttempt, paidPasses, storedAttempt } from '../models/quizAttempts';
 import { found, Refusal } from '../refusal';
+import { quizAttemptAllowances } from '../rules/allowances';
 import { isPass, pointsForPass, type Question, scoreAnswers } from '../rules/quiz';
 import { isoTime } from '../rules/time';
 import { digest, newId } from '../secrets';
+import { spendAllowances } from './shared/allowances';
 import type { Controller } from './shared/controller';
 import { createOnce } from './shared/idempotency';
 import { pointsChanged, writeAsMember, writeAsUser } from './shared/membership';
@@ -66,6 +68,7 @@ export const attemptQuiz: Controller<'attemptQuiz'> = (context, request) =>
     const attemptId = await createOnce(tx, request, `quiz ${quizId}`, now, async () => {
       const { questions } = found(quiz, 'quiz');
       if (!isAsSeen) throw new Refusal('quiz_changed', 'This quiz has changed. Read it again.');
+      await spendAllowances(tx, quizAttemptAllowances(userId, context.settings.rateLimitFactor), now);
       const id = newId();
       const score = scoreAnswers(questions, request.body.answers);
       const paid = await paidPasses(tx, { quizId, userId, householdId });

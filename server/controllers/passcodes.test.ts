@@ -1,10 +1,12 @@
 import { randomInt } from 'node:crypto';
 
 import { calls } from '@recycling/contract';
+import { adminCalls } from '@recycling/contract/admin';
 import { expect, test, vi } from 'vitest';
 
 import { dayMs, hourMs, minuteMs } from '../rules/time';
-import type { Caller } from '../testing/caller';
+import { Caller } from '../testing/caller';
+import { signInOperator, signInStaff } from '../testing/staff';
 import { TestCity } from '../testing/testCity';
 
 vi.mock('node:crypto', async (original) => {
@@ -53,23 +55,43 @@ test('a passcode is good for ten minutes and one sign-in', async () => {
   expect(answers.sort()).toEqual([200, 401, 401]);
 });
 
-test('the two newest passcodes are valid, and a sign-in ends both', async () => {
+test('the five newest passcodes are good, and a sign-in ends them all', async () => {
+  const city = await TestCity.start({ RATE_LIMIT_FACTOR: '2' });
+  const mailed = [];
+  while (mailed.length < 6) mailed.push(await city.mailPasscode(email));
+  expect(await statuses(3, (index) => verify(city.visitor, mailed[index]))).toEqual([401, 200, 401]);
+});
+
+test.each([
+  ['ana@pošta.ba', 'Ana@xn--pota-h6a.ba'],
+  ['ana@пример.срб', 'ana@xn--e1afmkfd.xn--90a3ac'],
+])('%s signs in, and is the same user as %s', async (readable, encoded) => {
   const city = await TestCity.start();
-  const [oldest, older, newest] = [
-    await city.mailPasscode(email),
-    await city.mailPasscode(email),
-    await city.mailPasscode(email),
-  ];
-  expect([
-    await verify(city.visitor, oldest),
-    await verify(city.visitor, older),
-    await verify(city.visitor, newest),
-  ]).toEqual([401, 200, 401]);
+  const { user } = await city.signIn(readable);
+  await ask(city.visitor, encoded);
+  const body = { email: encoded, passcode: await city.latestPasscode(readable) };
+  expect((await city.visitor.call(calls.signIn, { body })).user).toEqual({ ...user, email: readable });
+});
+
+test('a sign-in whose reply was lost can be repeated with its key, and leaves one token', async () => {
+  const city = await TestCity.start();
+  const body = { email, passcode: await city.mailPasscode(email) };
+  const send = (idempotencyKey?: string, replayOnly = false) =>
+    city.visitor.attempt(calls.signIn, { body, idempotencyKey, replayOnly });
+  const phoneOf = ({ body: { token } }) => new Caller(() => city.url, token);
+
+  expect((await send('k', true)).body.error).toBe('not_done');
+  const [lost, phone] = [phoneOf(await send('k')), phoneOf(await send('k'))];
+  expect([(await send()).status, (await send('other')).status]).toEqual([401, 401]);
+  expect((await lost.attempt(calls.readAccount)).status).toBe(401);
+
+  await phone.call(calls.signOut);
+  expect((await send('k')).status).toBe(401);
 });
 
 test('the mail is in the language that the app asks for', async () => {
   const city = await TestCity.start();
-  for (const language of ['bs-BA', 'de, hr;q=0.8, en;q=0.5', 'en-GB', '*']) {
+  for (const language of ['bs-BA', 'de, hr;q=0.8, en;q=0.5', 'en-GB', '*', 'sr-Cyrl']) {
     await ask(city.visitor.withHeaders({ 'Accept-Language': language }));
   }
   expect(city.grounds.mailbox.letters.map(({ subject }) => subject.slice(7)).reverse()).toEqual([
@@ -77,6 +99,7 @@ test('the mail is in the language that the app asks for', async () => {
     'je vaš kod za prijavu',
     'is your Recycling Rewards passcode',
     'is your Recycling Rewards passcode',
+    'је ваш код за пријаву',
   ]);
 });
 
@@ -88,24 +111,41 @@ test('with the mail server down it is a 503 that costs no send and no earlier pa
   expect(await verify(city.visitor, passcode)).toBe(200);
 });
 
-test('sends: 5 an hour from one network and 20 for the address', async () => {
+test('sends: 5 an hour from one network and 20 for the address, and past that one every ten minutes', async () => {
   const city = await TestCity.start();
-  expect(await statuses(5, async () => (await ask(from(city, '198.51.100.1'))).status)).toEqual(Array(5).fill(202));
-  city.now += 10 * minuteMs;
-  const refused = await ask(from(city, '198.51.100.1'));
-  expect([refused.status, refused.headers.get('Retry-After')]).toEqual([429, '3000']);
+  const stranger = from(city, '198.51.100.1');
+  expect(await statuses(5, async () => (await ask(stranger)).status)).toEqual(Array(5).fill(202));
+  city.now += minuteMs;
+  const refused = await ask(stranger);
+  expect([refused.status, refused.headers.get('Retry-After')]).toEqual([429, '540']);
   expect(refused.body.message).toMatch(/5 passcodes an hour/);
 
   const others = await statuses(16, async (index) => (await ask(from(city, `203.0.113.${index}`))).status);
   expect(others).toEqual([...Array(15).fill(202), 429]);
-  city.now += hourMs;
-  expect((await ask(from(city, '198.51.100.1'))).status).toBe(202);
+  city.now += 9 * minuteMs;
+  expect(await statuses(2, async () => (await ask(stranger)).status)).toEqual([202, 429]);
+  // The stranger has taken the one mail, but it went to the owner.
+  expect(await verify(city.visitor, await city.latestPasscode(email))).toBe(200);
 });
 
-test('sends from one network are limited over all addresses', async () => {
+test("a network's limit counts only the passcodes that led to no sign-in", async () => {
   const city = await TestCity.start({ RATE_LIMIT_FACTOR: '0.01' });
+  for (let count = 0; count < 5; count += 1) await city.signIn();
   const seen = await statuses(4, async (index) => (await ask(city.visitor, `user${index}@example.org`)).status);
   expect(seen).toEqual([202, 202, 202, 429]);
+});
+
+test.each([
+  ['one IPv6 /64', ['2001:db8:1:2::1', '2001:DB8:1:2:ffff::9', '[2001:db8:1:2::7]:443'], '2001:db8:1:3::1'],
+  ['one IPv4 address', ['198.51.100.1', '::ffff:198.51.100.1', '198.51.100.1:5000'], '198.51.100.2'],
+])('%s is one network, however it is written', async (_what, same, other) => {
+  const city = await TestCity.start({ RATE_LIMIT_FACTOR: '0.01' });
+  const askers = [...same, same[0], other];
+  const seen = await statuses(
+    5,
+    async (index) => (await ask(from(city, askers[index]), `u${index}@example.org`)).status,
+  );
+  expect(seen).toEqual([202, 202, 202, 429, 202]);
 });
 
 test('a forwarded address counts only behind a trusted proxy', async () => {
@@ -114,24 +154,74 @@ test('a forwarded address counts only behind a trusted proxy', async () => {
   expect(seen.at(-1)).toBe(429);
 });
 
-test('wrong tries: 5 an hour and 10 a day, whatever the factor, and a stranger locks nobody out', async () => {
+test('five wrong passcodes, Resend, the right one: signed in', async () => {
   const city = await TestCity.start({ RATE_LIMIT_FACTOR: '100' });
-  const stranger = from(city, '198.51.100.1');
-  const passcode = await city.mailPasscode(email);
-  const guesses = await Promise.all(Array.from({ length: 12 }, () => verify(stranger, 'wrong')));
+  const short = await city.mailPasscode(email);
+  const guesses = await Promise.all(Array.from({ length: 12 }, () => verify(city.visitor, 'wrong')));
   expect(guesses.sort()).toEqual([...Array(5).fill(401), ...Array(7).fill(429)]);
-  expect([await verify(stranger, passcode), await verify(city.visitor, passcode)]).toEqual([429, 200]);
+  expect(await verify(city.visitor, short)).toBe(429);
+
+  const long = await city.mailPasscode(email);
+  expect(long).toMatch(/^\d{12}$/);
+  expect(city.grounds.mailbox.letters[0].text).toContain('longer than usual');
+  expect([await verify(city.visitor, '0'.repeat(12)), await verify(city.visitor, long)]).toEqual([401, 200]);
 
   city.now += hourMs;
-  expect(await statuses(6, () => verify(stranger, 'wrong'))).toEqual([...Array(5).fill(401), 429]);
-  city.now += hourMs;
-  expect(await verify(stranger, 'wrong')).toBe(429);
-  city.now += dayMs;
-  expect(await verify(stranger, await city.mailPasscode(email))).toBe(200);
+  expect(await city.mailPasscode(email)).toHaveLength(6);
 });
 
-test('wrong tries: 30 a day for an address, from anywhere', async () => {
+test('an address allows 10 wrong passcodes a day, and an operator whom strangers guess at still signs in', async () => {
   const city = await TestCity.start();
-  expect(await statuses(30, (index) => verify(from(city, `203.0.113.${index}`), 'wrong'))).toEqual(Array(30).fill(401));
-  expect(await verify(city.visitor, await city.mailPasscode(email))).toBe(429);
+  await signInOperator(city, email);
+  const guesses = await statuses(30, (index) => verify(from(city, `2001:db8:${index}::1`), '000000'));
+  expect(guesses).toEqual([...Array(10).fill(401), ...Array(20).fill(429)]);
+
+  expect((await (await signInStaff(city, email)).call(adminCalls.readStaff)).isOperator).toBe(true);
+  city.now += dayMs;
+  expect(await city.mailPasscode(email)).toHaveLength(6);
+});
+
+test('an address that is past its limit on mails gets a long passcode as soon as it needs one', async () => {
+  const city = await TestCity.start();
+  await statuses(6, async () => (await ask(city.visitor)).status);
+  await statuses(5, () => verify(city.visitor, 'wrong'));
+  expect(await verify(city.visitor, await city.mailPasscode(email))).toBe(200);
+});
+
+test("guesses at long passcodes are slowed, and a stranger's cannot crowd out the owner's", async () => {
+  const city = await TestCity.start();
+  await statuses(5, () => verify(city.visitor, 'wrong'));
+  const long = await city.mailPasscode(email);
+  const startedAt = performance.now();
+  const flood = Promise.all(Array.from({ length: 30 }, () => verify(from(city, '198.51.100.1'), '0'.repeat(12))));
+
+  expect(await verify(city.visitor, long)).toBe(200);
+  const judged = (await flood).filter((status) => status === 401).length;
+  // A lower bound, which no busy machine can fail.
+  expect(performance.now() - startedAt).toBeGreaterThan(judged * 95);
+  expect(judged).toBeGreaterThanOrEqual(11);
+});
+
+test('wrong passcodes for ever new addresses stop at the limit of their network, whose residents still sign in', async () => {
+  const city = await TestCity.start({ RATE_LIMIT_FACTOR: '0.01' });
+  const guess = async (index: number) =>
+    (await city.visitor.attempt(calls.signIn, { body: { email: `u${index}@example.org`, passcode: '000000' } })).status;
+  expect(await statuses(20, guess)).toEqual([...Array(6).fill(401), ...Array(14).fill(429)]);
+  expect(await city.context.database.read.selectFrom('rate_windows').selectAll().execute()).toHaveLength(13);
+  expect(await verify(city.visitor, await city.mailPasscode(email))).toBe(200);
+});
+
+test("the reviewer's passcode signs in that one resident, never staff, and only when both settings are given", async () => {
+  const passcode = '314159265358';
+  const halfSet = await TestCity.start({ REVIEWER_PASSCODE: passcode });
+  expect(await verify(halfSet.visitor, passcode)).toBe(401);
+
+  const city = await TestCity.start({ REVIEWER_EMAIL: 'Ana@example.com', REVIEWER_PASSCODE: passcode });
+  await signInOperator(city, email);
+  await city.grounds.mailbox.close();
+  expect((await ask(city.visitor)).status).toBe(202);
+  expect(await statuses(2, () => verify(city.visitor, passcode))).toEqual([200, 200]);
+  expect((await city.visitor.attempt(calls.signIn, { body: { email: 'b@example.com', passcode } })).status).toBe(401);
+  expect((await city.visitor.attempt(adminCalls.signInStaff, { body: { email, passcode } })).status).toBe(401);
+  await expect(TestCity.start({ REVIEWER_PASSCODE: '123456' })).rejects.toThrow('must be 12 to 100 random digits');
 });

@@ -1,60 +1,67 @@
-import { limits } from '@recycling/contract';
+import { limits, type Locale } from '@recycling/contract';
 
 import type { Context } from '../context';
-import type { Queries } from '../database/database';
 import { passcodeMail } from '../mail/passcodeMail';
-import { addPasscode, spendPasscode } from '../models/passcodes';
+import { addPasscode, erasePasscodes } from '../models/passcodes';
 import { Refusal } from '../refusal';
-import { passcodeSendAllowances, wrongPasscodeAllowances } from '../rules/allowances';
+import { passcodeMailAllowances, wrongPasscodeAllowances } from '../rules/allowances';
 import { lifetimes } from '../rules/lifetimes';
 import { digest, newId, randomDigits } from '../secrets';
-import { refundAllowances, spendAllowances } from './shared/allowances';
+import { countHits, foreseeRefusal, keyOf, refundAllowances } from './shared/allowances';
+import type { Callers } from './shared/callers';
 import type { Controller } from './shared/controller';
 
-export const requestPasscode: Controller<'requestPasscode'> = async (
-  context,
-  { body: { email }, caller, language },
-) => {
-  const { database, clock, settings, mailer, log } = context;
-  const allowances = passcodeSendAllowances(email, caller.networkAddress, settings.rateLimitFactor);
-  await database.write((tx) => spendAllowances(tx, allowances, clock()));
+async function mailPasscode(
+  { database, clock, settings, mailer }: Context,
+  email: string,
+  { network, giveWay }: Callers['anyone'],
+  locale: Locale,
+): Promise<void> {
+  const now = clock();
+  const factor = settings.rateLimitFactor;
+  const isGuessed = await foreseeRefusal(database.read, wrongPasscodeAllowances(email, network, factor), now);
+  const digits = isGuessed ? limits.longPasscodeDigits : limits.passcodeDigits;
+  const { ofNetwork, ofAddress, trickle } = passcodeMailAllowances(email, network, digits, factor);
 
-  const passcode = randomDigits(limits.passcodeDigits);
-  try {
-    await mailer.send(email, passcodeMail(passcode, language));
-  } catch (error) {
-    // The mail server's own words may quote the address.
-    const { code, responseCode } = error as { code?: string; responseCode?: number };
-    log.error({ code, responseCode }, 'The mail server did not take a passcode');
-    await database.write((tx) => refundAllowances(tx, allowances));
-    throw new Refusal('mail_unavailable', 'The passcode could not be mailed. Try again.');
+  async function requireRoom(judge: typeof countHits, db = database.read): Promise<void> {
+    const pastNetwork = await judge(db, [ofNetwork], now);
+    if (pastNetwork) throw pastNetwork;
+    const [pastAddress, pastTrickle] = [await judge(db, ofAddress, now), await judge(db, [trickle], now)];
+    if (!pastAddress || !pastTrickle) return;
+    const waitMs = Math.min(...[pastAddress, pastTrickle].map(({ retryAfterMs = 0 }) => retryAfterMs));
+    throw new Refusal('rate_limited', pastAddress.message, waitMs);
   }
 
-  // Stored once it is on its way, so that a failed mail pushes out no passcode that did arrive.
-  await database.write((tx) =>
-    addPasscode(tx, {
-      id: newId(),
+  await requireRoom(foreseeRefusal);
+  const [id, passcode] = [newId(), randomDigits(digits)];
+  // Stored first, since a slow mail server delivers what it has not yet answered for.
+  await database.write(async (tx) => {
+    await requireRoom(countHits, tx);
+    await addPasscode(tx, {
+      id,
       emailHash: digest(email),
       passcodeHash: digest(email, passcode),
-      expiresAt: clock() + lifetimes.passcode,
-    }),
-  );
-};
-
-/** Uses a right passcode up and runs `admit` in the same transaction. A wrong one is counted, then refused. */
-export async function withPasscode<Admission extends object>(
-  { database, clock }: Context,
-  { email, passcode, networkAddress }: { email: string; passcode: string; networkAddress: string },
-  admit: (tx: Queries) => Promise<Admission>,
-): Promise<Admission> {
-  const allowances = wrongPasscodeAllowances(email, networkAddress);
-  const admission = await database.write(async (tx) => {
-    // Counted before it is judged, so that guesses sent at once cannot outrun the limit.
-    await spendAllowances(tx, allowances, clock());
-    if (!(await spendPasscode(tx, digest(email), digest(email, passcode), clock()))) return undefined;
-    await refundAllowances(tx, allowances);
-    return admit(tx);
+      expiresAt: now + lifetimes.passcode,
+      networkKey: keyOf(ofNetwork),
+      tokenHash: null,
+    });
   });
-  if (!admission) throw new Refusal('invalid_passcode', 'The passcode is wrong or has expired.');
-  return admission;
+
+  giveWay();
+  const delivery = await mailer.send(email, passcodeMail(passcode, locale));
+  if (delivery === 'refused') throw new Refusal('bad_address', 'The mail server refuses this address. Check it.');
+  if (delivery === 'unreachable') {
+    await database.write(async (tx) => {
+      await refundAllowances(tx, [ofNetwork, ...ofAddress, trickle]);
+      // Or it would push out a passcode that did arrive.
+      await erasePasscodes(tx, 'id', id);
+    });
+    throw new Refusal('mail_unavailable', 'The passcode could not be mailed. Try again.');
+  }
 }
+
+export const requestPasscode: Controller<'requestPasscode'> = (context, { body: { email }, caller, language }) =>
+  mailPasscode(context, email, caller, language).catch((error: unknown) => {
+    // The stores' reviewer needs no mail, and may have no mailbox.
+    if (!(error instanceof Refusal && email === context.settings.reviewer?.email)) throw error;
+  });

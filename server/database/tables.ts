@@ -225,7 +225,18 @@ export type BagTotalsRow = { day: string; binId: string } & Record<`${Category}$
 export interface Tables {
   users: UserRow;
   sign_ins: { tokenHash: string; userId: string; lastUsedAt: number };
-  passcodes: { id: string; emailHash: string; passcodeHash: string; expiresAt: number };
+  passcodes: {
+    id: string;
+    emailHash: string;
+    passcodeHash: string;
+    expiresAt: number;
+    /** The rate window that a sign-in gives its hit back to. */
+    networkKey: string | null;
+    /** Once it is used: the sign-in that it made, which only a repeat of the same request may replace. */
+    tokenHash: string | null;
+  };
+  /** One row: how far pruning believes the clock. */
+  pruning_clock: { at: number };
   rate_windows: { key: string; hits: number; endsAt: number };
   idempotency_keys: { keyHash: string; householdId: string; recordId: string; createdAt: number };
   households: HouseholdRow;

@@ -1,28 +1,98 @@
 import nodemailer from 'nodemailer';
+import pRetry from 'p-retry';
+import type { Logger } from 'pino';
+
+import { lifetimes } from '../rules/lifetimes';
 
 export interface Mail {
   subject: string;
   text: string;
 }
 
+/** A `pending` mail is still being tried. A `refused` address will never take it. */
+export type Delivery = 'taken' | 'pending' | 'refused' | 'unreachable';
+
 export interface Mailer {
-  /** Resolves once the mail server has taken the mail. */
-  send(to: string, mail: Mail): Promise<void>;
+  /** Tells what became of the mail in its first seconds. It never fails. */
+  send(to: string, mail: Mail): Promise<Delivery>;
+  /** Gives up the mails that are pending. */
+  close(): void;
 }
 
-/** Short enough that the app hears of a silent mail server before its own 15 seconds run out. */
-const timeoutsMs = { dnsTimeout: 4000, connectionTimeout: 4000, greetingTimeout: 6000, socketTimeout: 8000 };
+const answerWithinMs = 4000;
+const firstPauseMs = 5000;
+const mostPending = 5000;
 
-export function smtpMailer(smtpUrl: string, from: string): Mailer {
+/** SMTP_URL's query can set each. A host that is away shows before the answer is due, and a slow one gets its time. */
+const defaults = {
+  pool: true,
+  maxConnections: 3,
+  maxRequeues: 1,
+  dnsTimeout: 3000,
+  connectionTimeout: 3000,
+  greetingTimeout: 30_000,
+  socketTimeout: 60_000,
+};
+
+type SmtpError = Error & { code?: string; command?: string; responseCode?: number };
+
+function deliveryAfter({ command, responseCode = 0 }: SmtpError): Exclude<Delivery, 'taken'> {
+  if (responseCode >= 400 && responseCode < 500) return 'pending';
+  // 530 asks for our own password, whoever the recipient is.
+  return command === 'RCPT TO' && responseCode > 530 ? 'refused' : 'unreachable';
+}
+
+export function smtpMailer(smtpUrl: string, from: string, log: Logger): Mailer {
   const url = new URL(smtpUrl);
-  for (const [name, ms] of Object.entries(timeoutsMs)) {
-    if (!url.searchParams.has(name)) url.searchParams.set(name, String(ms));
+  for (const [name, value] of Object.entries(defaults)) {
+    if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
   }
   const transport = nodemailer.createTransport(url.href);
+  const pending = new Set<AbortController>();
+
+  function send(to: string, mail: Mail, answer: (delivery: Delivery) => void): void {
+    const ending = new AbortController();
+    const { signal } = ending;
+    let isAnswered = false;
+    const settle = (delivery: Delivery): void => {
+      isAnswered = true;
+      answer(delivery);
+    };
+    const timers = [
+      setTimeout(() => settle('pending'), answerWithinMs),
+      setTimeout(() => ending.abort(), lifetimes.passcode),
+    ];
+
+    function shouldRetry({ error }: { error: SmtpError }): boolean {
+      const delivery = deliveryAfter(error);
+      // The mail server's own words may quote the address.
+      const facts = { code: error.code, command: error.command, responseCode: error.responseCode };
+      log[delivery === 'unreachable' ? 'error' : 'warn'](facts, 'The mail server did not take a mail');
+      // Whoever was told that it is on its way waits for it, also through an outage.
+      const isAwaited = delivery === 'pending' || (delivery === 'unreachable' && isAnswered);
+      settle(delivery);
+      return isAwaited;
+    }
+
+    pending.add(ending);
+    const retries = { retries: Infinity, minTimeout: firstPauseMs, factor: 2, signal, shouldRetry };
+    void pRetry(() => transport.sendMail({ from, to, ...mail, signal }), retries)
+      .then(
+        () => settle('taken'),
+        () => settle('unreachable'),
+      )
+      .finally(() => {
+        timers.forEach(clearTimeout);
+        pending.delete(ending);
+      });
+  }
 
   return {
-    async send(to, mail) {
-      await transport.sendMail({ from, to, ...mail });
+    send: (to, mail) =>
+      new Promise((answer) => (pending.size < mostPending ? send(to, mail, answer) : answer('unreachable'))),
+    close() {
+      for (const ending of pending) ending.abort();
+      transport.close();
     },
   };
 }

@@ -1,32 +1,26 @@
 import type { Queries } from '../database/database';
 import type { Tables } from '../database/tables';
-
-/** Mail can be late, so the one before the newest still works. */
-const validAtOnce = 2;
+import { goodPasscodes } from '../rules/allowances';
+import { clockSlackMs, lifetimes } from '../rules/lifetimes';
 
 export async function addPasscode(tx: Queries, passcode: Tables['passcodes']): Promise<void> {
   await tx.insertInto('passcodes').values(passcode).execute();
 }
 
-/** If the passcode is good, ends all of the address's passcodes and returns true. */
-export async function spendPasscode(
-  tx: Queries,
-  emailHash: string,
-  passcodeHash: string,
-  now: number,
-): Promise<boolean> {
-  const newest = await tx
+/** The newest few, since mail can be late. One from a clock that ran ahead is passed over. */
+export function livePasscodes(db: Queries, emailHash: string, now: number): Promise<Tables['passcodes'][]> {
+  return db
     .selectFrom('passcodes')
     .selectAll()
     .where('emailHash', '=', emailHash)
+    .where((eb) => eb.between('expiresAt', now, now + lifetimes.passcode + clockSlackMs))
+    .orderBy('expiresAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(validAtOnce)
+    .limit(goodPasscodes)
     .execute();
-  if (!newest.some((passcode) => passcode.passcodeHash === passcodeHash && now <= passcode.expiresAt)) return false;
-  await erasePasscodes(tx, emailHash);
-  return true;
 }
 
-export async function erasePasscodes(tx: Queries, emailHash: string): Promise<void> {
-  await tx.deleteFrom('passcodes').where('emailHash', '=', emailHash).execute();
+/** Returns those that it has erased. Of two transactions, only one gets each. */
+export function erasePasscodes(tx: Queries, by: 'id' | 'emailHash', value: string): Promise<Tables['passcodes'][]> {
+  return tx.deleteFrom('passcodes').where(by, '=', value).returningAll().execute();
 }

@@ -35,3 +35,12 @@ export async function pruneBatch(tx: Queries, perishable: Perishable, now: numbe
   `.execute(tx);
   return Number(numAffectedRows) === rowsPerBatch;
 }
+
+export async function readPruningClock(db: Queries): Promise<number | undefined> {
+  return (await db.selectFrom('pruning_clock').select('at').orderBy('at').executeTakeFirst())?.at;
+}
+
+export async function setPruningClock(tx: Queries, at: number): Promise<void> {
+  await tx.deleteFrom('pruning_clock').execute();
+  await tx.insertInto('pruning_clock').values({ at }).execute();
+}

@@ -22,3 +22,13 @@ export function storedAttempt(db: Queries, id: string): Promise<QuizAttemptRow> 
 export async function eraseOrphanedAttempts(tx: Queries): Promise<void> {
   await tx.deleteFrom('quiz_attempts').where('userId', 'is', null).where('householdId', 'is', null).execute();
 }
+
+/** Of a pass that paid, the household keeps the points and the quiz's name, with a score of 0 out of 0. */
+export async function eraseQuizResults(tx: Queries, userId: string): Promise<void> {
+  await tx
+    .deleteFrom('quiz_attempts')
+    .where('userId', '=', userId)
+    .where((eb) => eb('pointsAwarded', '=', 0).or('householdId', 'is', null))
+    .execute();
+  await tx.updateTable('quiz_attempts').set({ score: 0, total: 0 }).where('userId', '=', userId).execute();
+}

@@ -20,6 +20,13 @@ export async function touchSignIn(tx: Queries, tokenHash: string, now: number): 
   await tx.updateTable('sign_ins').set({ lastUsedAt: now }).where('tokenHash', '=', tokenHash).execute();
 }
 
-export async function endSignIn(tx: Queries, tokenHash: string): Promise<void> {
-  await tx.deleteFrom('sign_ins').where('tokenHash', '=', tokenHash).execute();
+/** Returns false if it had ended already. */
+export async function endSignIn(tx: Queries, tokenHash: string): Promise<boolean> {
+  const { numDeletedRows } = await tx.deleteFrom('sign_ins').where('tokenHash', '=', tokenHash).executeTakeFirst();
+  return numDeletedRows > 0;
+}
+
+export function endOtherSignIns(tx: Queries, userId: string, kept: string): Promise<{ tokenHash: string }[]> {
+  const others = tx.deleteFrom('sign_ins').where('userId', '=', userId).where('tokenHash', '<>', kept);
+  return others.returning('tokenHash').execute();
 }

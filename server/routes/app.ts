@@ -5,10 +5,12 @@ import express, { type Express, type Router } from 'express';
 
 import { packagePath } from '../config/paths';
 import type { Context } from '../context';
+import { identifyUser } from '../controllers/shared/callers';
 import { negotiation } from '../hub/protocol';
-import { createGates } from '../middleware/access';
+import { bearerOf, createGate } from '../middleware/access';
 import { answerErrors } from '../middleware/errors';
 import { crossOrigin, dateHeader, securityHeaders } from '../middleware/headers';
+import { oneReplyAtATime, paceRefusals, Turns } from '../middleware/turns';
 import { Refusal } from '../refusal';
 import { adminRoutes } from './adminRoutes';
 import { appRoutes } from './appRoutes';
@@ -23,24 +25,26 @@ function noSuchCall(): never {
 /** `demo` is mounted at /demo, and is not open to other origins. */
 export function createApp(context: Context, demo?: Router): Express {
   const app = express();
-  const gates = createGates(context);
+  const turns = new Turns(context.settings.rateLimitFactor);
+  const doors = { gate: createGate(context), turns };
   const compress = compression();
   app.set('trust proxy', context.settings.trustProxy);
   app.disable('x-powered-by');
 
-  app.use(securityHeaders, dateHeader(context.clock));
+  app.use(oneReplyAtATime, securityHeaders, dateHeader(context.clock));
   if (demo) app.use('/demo', demo);
   app.use(crossOrigin);
   // Only reads have replies that are worth compressing.
   app.use((request, response, next) => (request.method === 'GET' ? compress(request, response, next) : next()));
 
-  mountCalls(app, context, gates, calls, appRoutes);
+  mountCalls(app, context, doors, calls, appRoutes);
+  mountCalls(app, context, doors, adminCalls, adminRoutes);
+
+  app.use((request, _response, next) => turns.pace(request).then(next));
   app.post(`${hubPath}/negotiate`, async (request, response) => {
-    await gates.user(request);
+    await identifyUser(context, bearerOf(request));
     response.json(negotiation());
   });
-
-  mountCalls(app, context, gates, adminCalls, adminRoutes);
 
   let description: unknown;
   app.get('/openapi.json', (_request, response) =>
@@ -53,6 +57,6 @@ export function createApp(context: Context, demo?: Router): Express {
   app.get('/', (_request, response) => response.redirect('/app/'));
 
   app.use(noSuchCall);
-  app.use(answerErrors(context.log));
+  app.use(paceRefusals(turns), answerErrors(context.log));
   return app;
 }

@@ -7,8 +7,9 @@ import type { IRouter, Request, Response } from 'express';
 import type { Context } from '../context';
 import { oncePerKey } from '../controllers/admin/oncePerKey';
 import type { ControllerOf, Download } from '../controllers/shared/controller';
-import type { Gates } from '../middleware/access';
+import type { Gate } from '../middleware/access';
 import { inputReader } from '../middleware/input';
+import type { Turns } from '../middleware/turns';
 
 /** A read that is the same for every caller and that `versionOf` can vouch for without doing it. */
 interface Versioned<C extends Call> {
@@ -68,7 +69,7 @@ function versionedReply(versionOf: () => Promise<string>): Reply {
 export function mountCalls<Calls extends Record<string, Call>>(
   router: IRouter,
   context: Context,
-  gates: Gates,
+  { gate, turns }: { gate: Gate; turns: Turns },
   calls: Calls,
   routes: Routes<Calls>,
 ): void {
@@ -80,10 +81,14 @@ export function mountCalls<Calls extends Record<string, Call>>(
     const readInput = inputReader(call);
 
     router[call.method](call.path.replace(pathParameter, ':$1'), async (request, response) => {
-      const caller = await gates[call.access](request);
+      const { caller, lane } = await gate(call, request);
       const input = await readInput(request, response);
-      input.caller = caller;
-      await reply(request, response, () => controller(context, input as Parameters<typeof controller>[1]));
+      const giveWay = await turns.take(lane);
+      input.caller = call.access === 'anyone' ? { ...caller, giveWay } : caller;
+      // The turn ends before a download is sent, which goes at the caller's pace.
+      const run = (): Promise<unknown> =>
+        controller(context, input as Parameters<typeof controller>[1]).finally(giveWay);
+      await reply(request, response, run).finally(giveWay);
     });
   }
 }

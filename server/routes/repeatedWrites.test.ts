@@ -19,6 +19,7 @@ async function scan(city: TestCity): Promise<Sending> {
 // A new write fails its test until it has a line here.
 const ways: Record<string, ((city: TestCity) => Promise<Sending>)[]> = {
   signOut: [async (city) => [await city.signIn()]],
+  signOutOthers: [(city) => city.signIn().then(async ({ user }) => [await city.signIn(user.email)])],
   renameUser: [async (city) => [await city.owner(), { body: { displayName: 'Ana' } }]],
   deleteAccount: [
     async (city) => [await city.owner()],
@@ -57,7 +58,7 @@ const ways: Record<string, ((city: TestCity) => Promise<Sending>)[]> = {
   ],
 };
 
-// What these store is secret and must differ, so their tests are below.
+// What these store is secret and must differ, so passcodes.test.ts has their tests.
 const signingIn = ['requestPasscode', 'signIn'];
 
 test.each(writesOf(calls).filter(([name]) => !signingIn.includes(name)))(

@@ -1,3 +1,4 @@
+import { lifetimes } from './lifetimes';
 import { dayMs, hourMs } from './time';
 
 /** So many hits within a window that opens at the first of them. */
@@ -12,34 +13,64 @@ export interface Allowance {
 
 const scaled = (most: number, factor: number): number => Math.ceil(most * factor);
 
-export function passcodeSendAllowances(email: string, address: string, factor: number): Allowance[] {
+export function passcodeMailAllowances(
+  email: string,
+  network: string,
+  digits: number,
+  factor: number,
+): { ofNetwork: Allowance; ofAddress: Allowance[]; trickle: Allowance } {
   const hourly = (what: string, subject: string[], most: number): Allowance => ({
     what: `passcodes an hour ${what}`,
     subject,
     most: scaled(most, factor),
     windowMs: hourMs,
   });
+  return {
+    ofNetwork: hourly('from this network that lead to no sign-in', [network], 300),
+    ofAddress: [
+      hourly('for this e-mail address from this network', [email, network], 5),
+      hourly('for this e-mail address', [email], 20),
+    ],
+    // Left to an address that is past its own, so that its mailbox always holds a passcode that it can use.
+    trickle: { what: 'passcode at a time', subject: [email, String(digits)], most: 1, windowMs: lifetimes.passcode },
+  };
+}
+
+// With an address's wrong passcodes, these two set the odds of a guess. docs/rules.md works them out.
+export const goodPasscodes = 5;
+export const longGuessPauseMs = 100;
+
+/** No factor loosens an address's own: they are all that makes six digits enough. */
+export function wrongPasscodeAllowances(email: string, network: string, factor: number): Allowance[] {
   return [
-    hourly('for this e-mail address from this network', [email, address], 5),
-    hourly('for this e-mail address', [email], 20),
-    hourly('from this network', [address], 300),
+    {
+      what: 'wrong passcodes an hour from this network',
+      subject: [network],
+      most: scaled(600, factor),
+      windowMs: hourMs,
+    },
+    { what: 'wrong passcodes an hour', subject: [email, network], most: 5, windowMs: hourMs },
+    { what: 'wrong passcodes a day for this e-mail address', subject: [email], most: 10, windowMs: dayMs },
   ];
 }
 
-/** No factor loosens these: they are all that makes six digits enough. */
-export function wrongPasscodeAllowances(email: string, address: string): Allowance[] {
-  return [
-    { what: 'wrong passcodes an hour', subject: [email, address], most: 5, windowMs: hourMs },
-    { what: 'wrong passcodes a day', subject: [email, address], most: 10, windowMs: dayMs },
-    { what: 'wrong passcodes a day for this e-mail address', subject: [email], most: 30, windowMs: dayMs },
-  ];
-}
+export const reviewerAllowances: Allowance[] = [
+  { what: 'sign-ins an hour for the reviewer', subject: [], most: 60, windowMs: hourMs },
+];
 
 export function wrongJoinCodeAllowances(userId: string, factor: number): Allowance[] {
   return [{ what: 'wrong household codes an hour', subject: [userId], most: scaled(10, factor), windowMs: hourMs }];
+}
+
+export function quizAttemptAllowances(userId: string, factor: number): Allowance[] {
+  return [{ what: 'quiz attempts a day', subject: [userId], most: scaled(200, factor), windowMs: dayMs }];
 }
 
 export const codesPerHour = (factor: number): number => scaled(100, factor);
 export const codesPerWeek = (limit: number, factor: number): number => scaled(limit, factor);
 export const binPostsPerMinute = (factor: number): number => scaled(600, factor);
 export const hubConnectionsPerUser = (factor: number): number => scaled(10, factor);
+export const userWritesPerMinute = (factor: number): number => scaled(120, factor);
+export const staffWritesPerMinute = (factor: number): number => scaled(600, factor);
+export const callsAtOnce = (factor: number): number => scaled(2, factor);
+export const callsWaiting = (factor: number): number => scaled(1000, factor);

@@ -12,3 +12,6 @@ export const lifetimes = {
   idempotencyKey: 7 * dayMs,
   scanLogRow: 90 * dayMs,
 } as const;
+
+/** How far servers' clocks may differ. What is dated further ahead comes from a clock that was wrong. */
+export const clockSlackMs = minuteMs;

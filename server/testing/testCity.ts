@@ -78,12 +78,13 @@ export class TestCity extends TownWithDatabase {
   private constructor(grounds: Grounds) {
     super(grounds);
     const settings = readSettings(grounds.env);
+    const log = pino({ level: 'trace' }, { write: (line) => this.logLines.push(line) });
     this.context = {
       database: grounds.database,
       clock: () => this.now,
       settings,
-      mailer: smtpMailer(settings.smtpUrl ?? '', settings.mailFrom ?? ''),
-      log: pino({ level: 'trace' }, { write: (line) => this.logLines.push(line) }),
+      mailer: smtpMailer(settings.smtpUrl ?? '', settings.mailFrom ?? '', log),
+      log,
     };
   }
 

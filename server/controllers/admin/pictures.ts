@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 
 import { httpRequestOf } from '@recycling/contract';
 import { adminCalls, pictureTypes } from '@recycling/contract/admin';
+import { LRUCache } from 'lru-cache';
 
 import { findPicture, savePicture } from '../../models/admin/pictures';
 import { found, Refusal } from '../../refusal';
@@ -18,7 +19,14 @@ export const uploadPicture: AdminController<'uploadPicture'> = async ({ database
   return { imageUrl: httpRequestOf(adminCalls.readPicture, { params: { id } }).url };
 };
 
+/** Slow readers of a picture share one copy of it. An id is the hash of the bytes, so none goes stale. */
+const beingRead = new LRUCache<string, { type: string; bytes: Uint8Array }>({
+  maxSize: 64 * 2 ** 20,
+  sizeCalculation: ({ bytes }) => bytes.length,
+});
+
 export const readPicture: AdminController<'readPicture'> = async ({ database }, { params }) => {
-  const { type, bytes } = found(await findPicture(database.read, params.id), 'picture');
+  const { type, bytes } = beingRead.get(params.id) ?? found(await findPicture(database.read, params.id), 'picture');
+  beingRead.set(params.id, { type, bytes });
   return { type, isPermanent: true, content: [bytes] };
 };

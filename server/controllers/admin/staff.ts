@@ -5,14 +5,14 @@ import { addStaffSignIn, endStaffSignIns, rolesOf, type StaffRoles } from '../..
 import { Refusal } from '../../refusal';
 import { digest, randomSecret } from '../../secrets';
 import type { AdminController } from '../shared/controller';
-import { withPasscode } from '../passcodes';
+import { withPasscode } from '../shared/passcodeCheck';
 
 function staffView({ settings }: Context, { email, isOperator, partners }: StaffRoles): Staff {
   return { email, isOperator, partners: partners.map(({ name }) => name), timeZone: settings.cityTimeZone };
 }
 
 export const signInStaff: AdminController<'signInStaff'> = (context, { body, caller }) =>
-  withPasscode(context, { ...body, ...caller }, async (tx) => {
+  withPasscode(context, { body, caller }, async (tx) => {
     // Asked only once the passcode is right, so that nobody but an address's owner learns whether it is staff.
     const roles = await rolesOf(tx, body.email);
     if (!roles) throw new Refusal('forbidden', "This address is neither an operator's nor a partner's.");

@@ -10,7 +10,8 @@ import { hourMs, minuteMs } from '../../rules/time';
 import { digest } from '../../secrets';
 
 export interface Callers {
-  anyone: { networkAddress: string };
+  /** `giveWay` lets the network's next call begin, before this one waits for something slow. */
+  anyone: { network: string; giveWay(): void };
   user: { user: UserRow; tokenHash: string };
   member: { user: UserRow; householdId: string };
   bin: Pick<BinRow, 'id' | 'name' | 'categories' | 'status' | 'fill' | 'lastSeenAt'>;
@@ -63,7 +64,9 @@ export async function identifyBin(context: Context, key: string): Promise<Caller
 export async function identifyStaff({ database, clock }: Context, token: string): Promise<Callers['staff']> {
   const tokenHash = digest(token);
   const signIn = await findStaffSignIn(database.read, tokenHash, clock() - lifetimes.staffSignIn);
-  const roles = signIn && (await rolesOf(database.read, signIn.email));
+  // One from a clock that ran ahead would outlast its week.
+  const isGood = signIn && signIn.createdAt <= clock() + hourMs;
+  const roles = isGood && (await rolesOf(database.read, signIn.email));
   if (!roles) throw signInRequired();
   return { ...roles, tokenHash };
 }

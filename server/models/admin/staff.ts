@@ -25,8 +25,12 @@ export async function addStaffSignIn(tx: Queries, signIn: Tables['staff_sign_ins
   await tx.insertInto('staff_sign_ins').values(signIn).execute();
 }
 
-export function findStaffSignIn(db: Queries, tokenHash: string, since: number): Promise<{ email: string } | undefined> {
-  const signIn = db.selectFrom('staff_sign_ins').select('email').where('tokenHash', '=', tokenHash);
+export function findStaffSignIn(
+  db: Queries,
+  tokenHash: string,
+  since: number,
+): Promise<Tables['staff_sign_ins'] | undefined> {
+  const signIn = db.selectFrom('staff_sign_ins').selectAll().where('tokenHash', '=', tokenHash);
   return signIn.where('createdAt', '>=', since).executeTakeFirst();
 }
 

@@ -1,0 +1,117 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { limits } from '@recycling/contract';
+
+import type { Context } from '../../context';
+import type { Announce, Queries } from '../../database/database';
+import type { Tables } from '../../database/tables';
+import { Lanes } from '../../lanes';
+import { addPasscode, erasePasscodes, livePasscodes } from '../../models/passcodes';
+import { takeHitBack } from '../../models/rateWindows';
+import { Refusal } from '../../refusal';
+import { longGuessPauseMs, reviewerAllowances, wrongPasscodeAllowances } from '../../rules/allowances';
+import { digest, newId } from '../../secrets';
+import { foreseeRefusal, refundAllowances, spendAllowances } from './allowances';
+import type { Callers } from './callers';
+
+interface Attempt {
+  caller: Callers['anyone'];
+  body: { email: string; passcode: string };
+  idempotencyKey?: string;
+  replayOnly?: boolean;
+  /** A passcode that is good without having been mailed. */
+  fixedPasscode?: string;
+}
+
+/** Makes a sign-in. `replaced` is the hash of the token that an earlier try got, and whose reply was lost. */
+type Admit<Admission> = (tx: Queries, replaced: string | undefined, announce: Announce) => Promise<Admission>;
+
+export const wrongPasscode = (): Refusal => new Refusal('invalid_passcode', 'The passcode is wrong or has expired.');
+
+const notDone = (): Refusal => new Refusal('not_done', 'No request with this key has succeeded.');
+
+const repeatHashOf = ({ body, idempotencyKey = '' }: Attempt): string =>
+  digest(body.email, body.passcode, idempotencyKey);
+
+async function findPasscode(db: Queries, attempt: Attempt, now: number): Promise<Tables['passcodes'] | undefined> {
+  const { email, passcode } = attempt.body;
+  const [first, repeated] = [digest(email, passcode), repeatHashOf(attempt)];
+  const live = await livePasscodes(db, digest(email), now);
+  return live.find(({ passcodeHash, tokenHash }) => passcodeHash === (tokenHash === null ? first : repeated));
+}
+
+/** Ends all of the address's passcodes and admits, if the passcode is good. */
+async function spend<Admission extends { token: string }>(
+  tx: Queries,
+  announce: Announce,
+  attempt: Attempt,
+  now: number,
+  admit: Admit<Admission>,
+): Promise<Admission | undefined> {
+  const used = await findPasscode(tx, attempt, now);
+  const ended = used ? await erasePasscodes(tx, 'emailHash', used.emailHash) : [];
+  if (!used || !ended.some(({ id }) => id === used.id)) return undefined;
+
+  if (attempt.replayOnly && used.tokenHash === null) throw notDone();
+
+  // They led to a sign-in, so their network gets them back.
+  for (const { networkKey: key } of ended) if (key !== null && key === used.networkKey) await takeHitBack(tx, { key });
+  const admission = await admit(tx, used.tokenHash ?? undefined, announce);
+  if (attempt.idempotencyKey !== undefined) {
+    const forRepeat = { passcodeHash: repeatHashOf(attempt), tokenHash: digest(admission.token), networkKey: null };
+    await addPasscode(tx, { ...used, ...forRepeat, id: newId() });
+  }
+  return admission;
+}
+
+const guessesOfNetwork = new Lanes(1, 10);
+const guessesAtAddress = new Lanes(1, 1000);
+
+/**
+ * No count refuses a long passcode, so guesses at one address are slowed instead. Networks take turns, so that its
+ * owner waits for one guess from each of the others at most.
+ */
+async function judgeSlowly({ caller, body }: Attempt, isRight: () => Promise<boolean>): Promise<boolean> {
+  const places = [];
+  try {
+    places.push(await guessesOfNetwork.enter(`${body.email} ${caller.network}`));
+    caller.giveWay();
+    places.push(await guessesAtAddress.enter(body.email));
+    return (await isRight()) || (await sleep(longGuessPauseMs, false));
+  } finally {
+    for (const leave of places) leave();
+  }
+}
+
+/** Uses a right passcode up and runs `admit` in the same transaction. A wrong one is counted, then refused. */
+export async function withPasscode<Admission extends { token: string }>(
+  { database, clock, settings }: Context,
+  attempt: Attempt,
+  admit: Admit<Admission>,
+): Promise<Admission> {
+  const { email, passcode } = attempt.body;
+  const isLong = passcode.length >= limits.longPasscodeDigits;
+  const allowances = isLong ? [] : wrongPasscodeAllowances(email, attempt.caller.network, settings.rateLimitFactor);
+  const isFixed = attempt.fixedPasscode !== undefined && digest(passcode) === digest(attempt.fixedPasscode);
+
+  if (isLong) {
+    const isRight = async (): Promise<boolean> => isFixed || !!(await findPasscode(database.read, attempt, clock()));
+    if (!(await judgeSlowly(attempt, isRight))) throw wrongPasscode();
+  }
+  const refusal = await foreseeRefusal(database.read, allowances, clock());
+  if (refusal) throw refusal;
+
+  const admission = await database.write(async (tx, announce) => {
+    if (isFixed) {
+      await spendAllowances(tx, reviewerAllowances, clock());
+      return admit(tx, undefined, announce);
+    }
+    // Counted before it is judged, so that guesses sent at once cannot outrun the limit.
+    await spendAllowances(tx, allowances, clock());
+    const admitted = await spend(tx, announce, attempt, clock(), admit);
+    if (admitted) await refundAllowances(tx, allowances);
+    return admitted;
+  });
+  if (!admission) throw wrongPasscode();
+  return admission;
+}

@@ -1,0 +1,69 @@
+import type { Socket } from 'node:net';
+
+import type { ErrorRequestHandler, Request, RequestHandler } from 'express';
+
+import { Lanes } from '../lanes';
+import { callsAtOnce, callsWaiting } from '../rules/allowances';
+import { networkOf } from '../rules/network';
+
+/** A call that waits for a report or for a database that is away gives up its place after this. */
+const longestTurnMs = 1000;
+const mostPipelined = 32;
+const longestStallMs = 30_000;
+
+/** Serves each caller a few calls at a time, so that one who floods the server waits alone. */
+export class Turns {
+  private readonly lanes: Lanes;
+
+  constructor(factor: number) {
+    this.lanes = new Lanes(callsAtOnce(factor), callsWaiting(factor));
+  }
+
+  /** Waits for the caller's turn, and returns what ends it. */
+  async take(caller: string): Promise<() => void> {
+    const leave = await this.lanes.enter(caller);
+    const overrun = setTimeout(leave, longestTurnMs);
+    return () => {
+      clearTimeout(overrun);
+      // SQLite answers without letting go of the event loop, so other callers are heard only in this gap.
+      setImmediate(leave);
+    };
+  }
+
+  /** For what is answered without a known caller, such as a refusal or a file. */
+  async pace(request: Request): Promise<void> {
+    (await this.take(`unknown ${networkOf(request.ip)}`))();
+  }
+}
+
+/** A refusal costs little, but a flood of them from one network would still fill every turn of the event loop. */
+export function paceRefusals(turns: Turns): ErrorRequestHandler {
+  return (error, request, _response, next) =>
+    turns.pace(request).then(
+      () => next(error),
+      () => next(error),
+    );
+}
+
+const pipelined = new WeakMap<Socket, number>();
+
+/** Keeps a connection that asks and does not read from filling the memory with replies. */
+export const oneReplyAtATime: RequestHandler = (request, response, next) => {
+  const { socket } = request;
+  function begin(): void {
+    if (request.method === 'GET') {
+      response.setTimeout(longestStallMs, () => socket.writableLength > 0 && socket.destroy());
+    }
+    next();
+  }
+  // A reply gets the socket once those before it have been sent.
+  if (response.socket) return begin();
+
+  const count = (change: number): unknown => pipelined.set(socket, (pipelined.get(socket) ?? 0) + change);
+  if (pipelined.get(socket) === mostPipelined) return void socket.destroy();
+  count(1);
+  response.once('socket', () => {
+    count(-1);
+    begin();
+  });
+};

@@ -1,0 +1,10 @@
+import ipaddr from 'ipaddr.js';
+
+/** An IPv4 address, or the /64 of an IPv6 one: a single subscriber has all of that. */
+export function networkOf(given = ''): string {
+  // Some proxies forward the port too.
+  const bare = given.replace(/^\[(.*)\].*|^([\d.]+):\d+$/, '$1$2');
+  if (!ipaddr.isValid(bare)) return '';
+  const address = ipaddr.process(bare);
+  return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
+}
