@@ -1,12 +1,15 @@
 import { lazy, type ReactElement, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  MdAssessment,
   MdCardGiftcard,
   MdConfirmationNumber,
   MdDashboard,
   MdDelete,
   MdDownload,
+  MdHome,
   MdMenuBook,
+  MdPendingActions,
   MdQrCodeScanner,
   MdSchool,
   MdStorefront,
@@ -14,22 +17,31 @@ import {
 import { Navigate, NavLink, Route, Routes } from 'react-router';
 
 import { Brand } from './components/Brand';
+import { DialogHost } from './components/DialogHost';
 import { LanguageSwitch } from './components/LanguageSwitch';
 import { SignOut } from './components/SignOut';
 import { BinsPage } from './pages/BinsPage';
+import { CrewSheetPage } from './pages/CrewSheetPage';
 import { DeskPage } from './pages/DeskPage';
 import { EpisodesPage } from './pages/EpisodesPage';
 import { ExportsPage } from './pages/ExportsPage';
 import { GuidePage } from './pages/GuidePage';
+import { HouseholdPage } from './pages/HouseholdPage';
+import { HouseholdsPage } from './pages/HouseholdsPage';
 import { PartnersPage } from './pages/PartnersPage';
+import { ReportPage } from './pages/ReportPage';
 import { RewardsPage } from './pages/RewardsPage';
 import { ScanLogPage } from './pages/ScanLogPage';
+import { UncountedBagsPage } from './pages/UncountedBagsPage';
 
-// It alone needs the chart library.
+// These alone need the chart library.
+const BinPage = lazy(async () => ({ default: (await import('./pages/BinPage')).BinPage }));
 const DashboardPage = lazy(async () => ({ default: (await import('./pages/DashboardPage')).DashboardPage }));
 
 const pages = [
   { path: '/', label: 'dashboard', Icon: MdDashboard, Page: DashboardPage },
+  { path: '/households', label: 'households', Icon: MdHome, Page: HouseholdsPage },
+  { path: '/uncounted-bags', label: 'bags', Icon: MdPendingActions, Page: UncountedBagsPage },
   { path: '/bins', label: 'bins', Icon: MdDelete, Page: BinsPage },
   { path: '/scans', label: 'scans', Icon: MdQrCodeScanner, Page: ScanLogPage },
   { path: '/partners', label: 'partners', Icon: MdStorefront, Page: PartnersPage },
@@ -37,6 +49,7 @@ const pages = [
   { path: '/desk', label: 'desk', Icon: MdConfirmationNumber, Page: DeskPage },
   { path: '/episodes', label: 'episodes', Icon: MdSchool, Page: EpisodesPage },
   { path: '/guide', label: 'guide', Icon: MdMenuBook, Page: GuidePage },
+  { path: '/report', label: 'report', Icon: MdAssessment, Page: ReportPage },
   { path: '/exports', label: 'exports', Icon: MdDownload, Page: ExportsPage },
 ] as const;
 
@@ -48,7 +61,7 @@ export function OperatorPages(): ReactElement {
         <Brand />
         <nav aria-label={t('common.pages')}>
           {pages.map(({ path, label, Icon }) => (
-            <NavLink key={path} to={path} end>
+            <NavLink key={path} to={path} end={path === '/'}>
               <Icon aria-hidden /> {t(`common.nav.${label}`)}
             </NavLink>
           ))}
@@ -59,14 +72,19 @@ export function OperatorPages(): ReactElement {
         </div>
       </header>
       <main>
-        <Suspense>
-          <Routes>
-            {pages.map(({ path, Page }) => (
-              <Route key={path} path={path} element={<Page />} />
-            ))}
-            <Route path="*" element={<Navigate to="/" replace />} />
-          </Routes>
-        </Suspense>
+        <DialogHost>
+          <Suspense>
+            <Routes>
+              {pages.map(({ path, Page }) => (
+                <Route key={path} path={path} element={<Page />} />
+              ))}
+              <Route path="/households/:id" element={<HouseholdPage />} />
+              <Route path="/bin" element={<BinPage />} />
+              <Route path="/crew-sheet" element={<CrewSheetPage />} />
+              <Route path="*" element={<Navigate to="/" replace />} />
+            </Routes>
+          </Suspense>
+        </DialogHost>
       </main>
     </div>
   );

@@ -11,6 +11,7 @@ const staffSchema = z
     isOperator: z.boolean(),
     partners: z.array(z.string()).describe('The names of the partners whose vouchers this address may take.'),
     timeZone: z.string(),
+    today: z.iso.date().describe('In the city.'),
   })
   .meta({ id: 'Staff' });
 export type Staff = z.infer<typeof staffSchema>;

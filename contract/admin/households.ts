@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { type Call, listOf, pageQuerySchema } from '../call';
+import { emailSchema } from '../emailAddress';
 import { idSchema, timeSchema, typedLine } from '../fields';
 import { disposalCodeSchema, householdSchema, pointEntrySchema, userSchema } from '../records';
 import { voucherSchema } from '../rewards';
@@ -99,7 +100,6 @@ export const managedHouseholdCalls = {
     method: 'put',
     path: '/admin/api/households/{id}/owner',
     body: noted.extend({ userId: idSchema }),
-    
   },
   reopenVoucher: {
     ...acting,
@@ -107,5 +107,28 @@ export const managedHouseholdCalls = {
     path: '/admin/api/vouchers/{id}/reopen',
     body: noted.extend({ usedAt: timeSchema.describe('The marking to undo. A later one stands.') }),
     errors: ['record_changed'],
+  },
+  changeAddress: {
+    summary: "Mail a resident's address that it is being replaced, then replace it. A repeat changes nothing",
+    method: 'put',
+    path: '/admin/api/residents/{id}/email',
+    access: 'operator',
+    body: noted.extend({ email: emailSchema }),
+    status: 204,
+    errors: ['address_taken', 'mail_unavailable', 'record_changed'],
+  },
+  endSignIns: {
+    ...acting,
+    summary: 'Sign a resident out on every device',
+    path: '/admin/api/residents/{id}/sign-out',
+  },
+  eraseResident: {
+    ...acting,
+    summary: "Erase a resident's account, and the household of its last member",
+    path: '/admin/api/residents/{id}/erase',
+    body: noted.extend({
+      withHousehold: z.boolean().describe('Whether the operator was told that the household goes too.'),
+    }),
+    errors: ['owner_has_members', 'record_changed', 'note_names_resident'],
   },
 } as const satisfies Record<string, Call>;

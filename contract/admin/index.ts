@@ -9,6 +9,7 @@ import { scanLogCalls } from './scanLog';
 import { staffLogCalls } from './staffLog';
 
 export * from './corrections';
+export * from './crewJobs';
 export * from './dashboard';
 export * from './desk';
 export * from './files';
@@ -26,7 +27,7 @@ export const adminCalls = {
   ...reportCalls,
   ...correctionCalls,
   ...managedHouseholdCalls,
-...scanLogCalls,
+  ...scanLogCalls,
   ...staffLogCalls,
   ...recordCalls,
   ...fileCalls,

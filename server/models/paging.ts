@@ -4,7 +4,8 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import { Refusal } from '../refusal';
 
 // Encoded, because an imported record's id may hold characters that a URL does not.
-export const cursorAfter = (time: unknown, id: string): string => `${String(time)}_${Buffer.from(id).toString('base64url')}`;
+export const cursorAfter = (time: unknown, id: string): string =>
+  `${String(time)}_${Buffer.from(id).toString('base64url')}`;
 
 export function positionOf(cursor: string): { time: number; id: string } {
   const [, time, encodedId = ''] = /^(\d+)_(.+)$/.exec(cursor) ?? [];

@@ -13,6 +13,7 @@ import { importFile } from '../controllers/admin/imports';
 import * as partners from '../controllers/admin/partners';
 import * as pictures from '../controllers/admin/pictures';
 import { readReport } from '../controllers/admin/report';
+import * as residents from '../controllers/admin/residents';
 import * as rewards from '../controllers/admin/rewards';
 import * as scanLog from '../controllers/admin/scanLog';
 import * as staff from '../controllers/admin/staff';
@@ -33,6 +34,7 @@ export const adminRoutes: Routes<typeof adminCalls> = {
   searchHouseholds,
   ...households,
   ...householdActions,
+  ...residents,
   listStaffActions,
   ...bins,
   ...partners,

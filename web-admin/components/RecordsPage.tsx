@@ -27,6 +27,8 @@ interface Props<Row> {
   /** What bringing a retired one back does. */
   comebackOf?: (row: Row) => string;
   importKind?: ImportQuery['kind'];
+  /** To related pages, beside the search. */
+  links?: ReactNode;
   moreActions?: (row: Row) => ReactNode;
   /** Shown above the list. */
   children?: ReactNode;
@@ -77,6 +79,7 @@ export function RecordsPage<Row extends { id: string; retired?: boolean }>(props
 
   const actions = (
     <>
+      {props.links}
       <input
         type="search"
         aria-label={t('records.search')}

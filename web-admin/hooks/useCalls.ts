@@ -6,9 +6,16 @@ import { ask, leavesOutcomeOpen } from '../api/http';
 import { queryClient } from '../api/session';
 import { keepUnfinished, randomKey, useUnfinished } from '../api/unfinished';
 
-export function useRead<C extends Call>(call: C, request: CallRequest<C>): UseQueryResult<CallReply<C>> {
+const refreshMs = 30_000;
+
+/** A live read is made again twice a minute while its page shows. */
+export function useRead<C extends Call>(
+  call: C,
+  request: CallRequest<C>,
+  { isLive = false } = {},
+): UseQueryResult<CallReply<C>> {
   const read = (): Promise<CallReply<C>> => ask(call as Call, request) as Promise<CallReply<C>>;
-  return useQuery({ queryKey: [call.path, request], queryFn: read });
+  return useQuery({ queryKey: [call.path, request], queryFn: read, refetchInterval: isLive && refreshMs });
 }
 
 interface WriteOptions {

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { MdKey } from 'react-icons/md';
 import { Link } from 'react-router';
 
+import { BinLink } from '../components/Links';
 import { BinStatusPill, CategoryPill, Pill } from '../components/Pill';
 import { RecordsPage } from '../components/RecordsPage';
-import { NameAndDetail } from '../components/Table';
 import { useRead } from '../hooks/useCalls';
 import { useCityTime } from '../hooks/useStaff';
 import { BinEditor } from './bins/BinEditor';
@@ -55,35 +55,37 @@ export function BinsPage(): ReactElement {
       nameOf={({ name }) => name}
       detailsOf={({ id, address }) => [id, address]}
       columns={{
-        [t('bins.bin')]: ({ name, address }) => <NameAndDetail name={name} detail={address} />,
+        [t('bins.bin')]: (bin) => (
+          <>
+            <BinLink {...bin} />
+            <small>{bin.address}</small>
+          </>
+        ),
         [t('bins.id')]: ({ id }) => id,
         [t('bins.takes')]: (bin) => <Fullness bin={bin} />,
         [t('common.status')]: (bin) => <BinStatusPill bin={bin} />,
         [t('bins.keys.key')]: (bin) => <KeyState bin={bin} />,
       }}
-      moreActions={(bin) => (
-        <>
-          {!bin.retired && (
-            <button
-              type="button"
-              aria-label={t('bins.keys.newFor', { name: bin.name })}
-              onClick={() => setDialog(<KeyDialog bin={bin} onClose={close} />)}
-            >
-              {t('bins.keys.new')}
-            </button>
-          )}
-          <Link
-            to={`/scans?${new URLSearchParams({ bin: bin.id })}`}
-            aria-label={t('bins.scansOf', { name: bin.name })}
+      moreActions={(bin) =>
+        !bin.retired && (
+          <button
+            type="button"
+            aria-label={t('bins.keys.newFor', { name: bin.name })}
+            onClick={() => setDialog(<KeyDialog bin={bin} onClose={close} />)}
           >
-            {t('bins.scans')}
-          </Link>
-        </>
-      )}
+            {t('bins.keys.new')}
+          </button>
+        )
+      }
       Editor={BinEditor}
       removal={adminCalls.retireBin}
       comebackOf={() => t('bins.comeback')}
       importKind="bins"
+      links={
+        <Link className="quiet" to="/crew-sheet">
+          {t('crew.title')}
+        </Link>
+      }
     >
       {keyless.length > 0 && (
         <div className="to-do" style={{ color: tones.warning.ink, background: tones.warning.tint }}>

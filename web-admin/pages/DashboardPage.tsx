@@ -1,90 +1,89 @@
-import { categories, type Tone, tones } from '@recycling/contract';
-import { adminCalls, type Dashboard, dashboardRules } from '@recycling/contract/admin';
+import { categories, categoryTones } from '@recycling/contract';
+import { adminCalls, type Dashboard } from '@recycling/contract/admin';
 import type { ReactElement } from 'react';
-import type { IconType } from 'react-icons';
-import { MdHome, MdRecycling, MdShowChart, MdWarningAmber } from 'react-icons/md';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
 
+import { DatedChart } from '../components/DatedChart';
+import { BinLink, HouseholdLink } from '../components/Links';
 import { Loaded } from '../components/Loaded';
 import { Page } from '../components/Page';
 import { BinStatusPill } from '../components/Pill';
-import { NameAndDetail, Table } from '../components/Table';
-import { WeeklyChart } from '../components/WeeklyChart';
+import { Section } from '../components/Section';
+import { Table } from '../components/Table';
 import { useRead } from '../hooks/useCalls';
 import { useCityTime } from '../hooks/useStaff';
+import { useCrewJobs } from './bins/useCrewJobs';
+import { Figures } from './dashboard/Figures';
+import { Flags } from './dashboard/Flags';
 
-const grouped = (count: number): string => count.toLocaleString('en');
-const totalOf = (weeks: Dashboard['weeks']): number =>
-  weeks.flatMap((week) => categories.map((category) => week[category])).reduce((sum, count) => sum + count, 0);
-
-function Figure(props: { label: string; value: number; note: string; tone: Tone; Icon: IconType }): ReactElement {
-  const { label, value, note, tone, Icon } = props;
+function BinsToVisit({ bins }: { bins: Dashboard['binsInTrouble'] }): ReactElement {
+  const { t } = useTranslation();
+  const jobsOf = useCrewJobs();
+  const crewSheet = (
+    <Link className="quiet" to="/crew-sheet">
+      {t('crew.title')}
+    </Link>
+  );
   return (
-    <div className="card figure" role="group" aria-label={label}>
-      <Icon aria-hidden style={{ color: tone.ink, background: tone.tint }} />
-      <p>
-        {label} <strong>{grouped(value)}</strong> <small>{note}</small>
-      </p>
-    </div>
+    <Section title={t('dashboard.toVisit')} actions={crewSheet}>
+      <Table
+        label={t('dashboard.toVisit')}
+        rows={bins}
+        rowsAtATime={10}
+        columns={{
+          [t('bins.bin')]: BinLink,
+          [t('bins.address')]: ({ address }) => address,
+          [t('common.status')]: (bin) => <BinStatusPill bin={bin} />,
+          [t('crew.job')]: (bin) => jobsOf(bin).join(' · '),
+        }}
+        empty={t('crew.none')}
+      />
+    </Section>
   );
 }
 
-function Figures({ weeks, households, binsInService, binsInTrouble }: Dashboard): ReactElement {
-  const lastWeek = `${grouped(totalOf(weeks.slice(-2, -1)))} last week`;
-  const active = `of ${grouped(households.all)}, in ${dashboardRules.activeWeeks} weeks`;
-  const inService = `of ${grouped(binsInService)} in service`;
+function Paused({ households }: { households: Dashboard['paused'] }): ReactElement {
+  const { t } = useTranslation();
+  const cityTime = useCityTime();
   return (
-    <div className="figures">
-      <Figure
-        label="Disposals this week"
-        value={totalOf(weeks.slice(-1))}
-        note={lastWeek}
-        tone={tones.good}
-        Icon={MdRecycling}
+    <Section title={t('dashboard.paused')}>
+      <Table
+        label={t('dashboard.paused')}
+        rows={households}
+        rowsAtATime={10}
+        columns={{
+          [t('oversight.household')]: HouseholdLink,
+          [t('dashboard.pausedSince')]: ({ pausedAt }) => pausedAt && cityTime(pausedAt),
+        }}
+        empty=""
       />
-      <Figure
-        label={`In ${weeks.length} weeks`}
-        value={totalOf(weeks)}
-        note="this one included"
-        tone={tones.good}
-        Icon={MdShowChart}
-      />
-      <Figure label="Active households" value={households.active} note={active} tone={tones.info} Icon={MdHome} />
-      <Figure
-        label="Bins to visit"
-        value={binsInTrouble.length}
-        note={inService}
-        tone={tones.warning}
-        Icon={MdWarningAmber}
-      />
-    </div>
+    </Section>
   );
 }
 
 export function DashboardPage(): ReactElement {
-  const cityTime = useCityTime();
+  const { t } = useTranslation();
+  const series = categories.map((key) => ({
+    key,
+    name: t(`common.categories.${key}`),
+    colour: categoryTones[key].ink,
+  }));
   return (
-    <Page title="Dashboard" hint="Only disposals that a bin has confirmed are counted.">
-      <Loaded read={useRead(adminCalls.readDashboard, {})}>
+    <Page title={t('common.nav.dashboard')} hint={t('dashboard.hint')}>
+      <Loaded read={useRead(adminCalls.readDashboard, {}, { isLive: true })}>
         {(dashboard) => (
           <>
             <Figures {...dashboard} />
-            <WeeklyChart weeks={dashboard.weeks} />
-            <div className="halves">
-              <section className="stack">
-                <h2>Bins that are full, silent or offline</h2>
-                <Table
-                  label="Bins to visit"
-                  rows={dashboard.binsInTrouble}
-                  rowsAtATime={10}
-                  columns={{
-                    Bin: ({ name, address }) => <NameAndDetail name={name} detail={address} />,
-                    Status: (bin) => <BinStatusPill bin={bin} />,
-                    'Last heard': ({ lastSeenAt }) => (lastSeenAt ? cityTime(lastSeenAt) : 'Never'),
-                  }}
-                  empty="No bin needs a visit."
-                />
-              </section>
-            </div>
+            <DatedChart
+              title={t('dashboard.chart')}
+              rows={dashboard.weeks.map((week) => ({ ...week, day: week.firstDay }))}
+              series={series}
+              height={260}
+            />
+            <Flags flags={dashboard.flags} />
+            <BinsToVisit bins={dashboard.binsInTrouble} />
+            {dashboard.paused.length > 0 && <Paused households={dashboard.paused} />}
           </>
         )}
       </Loaded>

@@ -1,11 +1,11 @@
 import { byCategory } from '@recycling/contract';
-import { dashboardRules } from '@recycling/contract/admin';
+import { crewJobsOf, dashboardRules } from '@recycling/contract/admin';
 
 import { pausedHouseholds } from '../../models/admin/evidence';
-import { binsInTrouble, countBinsInService, countHouseholds } from '../../models/admin/figures';
+import { countHouseholds } from '../../models/admin/figures';
 import { sumsByCategory } from '../../models/admin/report';
 import { countUncountedBags } from '../../models/admin/uncountedBags';
-import { silenceCutoff } from '../../rules/binStatus';
+import { binsInService } from '../../models/bins';
 import { daysOfWeek } from '../../rules/periods';
 import { weekOf, weeksUpTo } from '../../rules/weeks';
 import type { AdminController } from '../shared/controller';
@@ -22,11 +22,12 @@ export const readDashboard: AdminController<'readDashboard'> = ({ database, cloc
       const sums = await sumsByCategory(db, days, 'Bags');
       weeks.unshift({ week, firstDay: days.from, ...byCategory((category) => sums[`${category}Bags`]) });
     }
+    const bins = (await binsInService(db)).map((bin) => managedBinView(bin, now));
     return {
       weeks,
       households: await countHouseholds(db, newestFirst[dashboardRules.activeWeeks - 1] ?? ''),
-      binsInService: await countBinsInService(db),
-      binsInTrouble: (await binsInTrouble(db, silenceCutoff(now))).map((bin) => managedBinView(bin, now)),
+      binsInService: bins.length,
+      binsInTrouble: bins.filter((bin) => crewJobsOf(bin).length > 0),
       uncountedBags: await countUncountedBags(db, now),
       flags: await findFlags(db, settings, now),
       paused: (await pausedHouseholds(db)).map(watchedView),

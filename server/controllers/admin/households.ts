@@ -1,12 +1,7 @@
 import { codeStatusAt, inLanguage, limits, voucherStatusAt } from '@recycling/contract';
 import type { ManagedCode } from '@recycling/contract/admin';
 
-import {
-  pageOfSettledCodes,
-  type ScanOfCode,
-  scansOfCodes,
-  type SettledCode,
-} from '../../models/admin/householdCodes';
+import { pageOfSettledCodes, type ScanOfCode, scansOfCodes, type SettledCode } from '../../models/admin/householdCodes';
 import { residentsWith } from '../../models/admin/residents';
 import { findHousehold } from '../../models/households';
 import { pageOfEntries } from '../../models/ledgerPages';
@@ -44,7 +39,12 @@ function bagOf(code: SettledCode, status: ManagedCode['status'], scans: ScanOfCo
   const report = scans.findLast(({ kind }) => kind === 'disposal');
   if (!report || status === 'active') return null;
   const { bagAt, at, binName, weightGrams } = report;
-  return { state: code.dismissedId === null ? 'uncounted' : 'dismissed', at: isoTime(bagAt ?? at), binName, weightGrams };
+  return {
+    state: code.dismissedId === null ? 'uncounted' : 'dismissed',
+    at: isoTime(bagAt ?? at),
+    binName,
+    weightGrams,
+  };
 }
 
 export const listHouseholdCodes: AdminController<'listHouseholdCodes'> = ({ database, clock }, { params, query }) =>

@@ -6,4 +6,3 @@ import { isoTime } from '../../rules/time';
 export function residentView({ id, email, displayName, createdAt, signIns }: ResidentRow): ManagedResident {
   return { id, email, displayName, signIns, createdAt: isoTime(createdAt) };
 }
-

@@ -40,7 +40,7 @@ export const readBin: AdminController<'readBin'> = ({ database, clock, settings 
   database.report(async (db) => {
     const bin = found(await findBin(db, params.id), 'bin');
     const days = [];
-    for (let time = clock(); days.length < binHistoryDays; ) {
+    for (let time = clock(); days.length < binHistoryDays;) {
       const day = dayOf(time, settings.cityTimeZone);
       const period = periodOfDay(day, settings.cityTimeZone);
       days.unshift({ day, bags: await bagsOnDay(db, bin.id, day), refused: await refusalsIn(db, bin.id, period) });

@@ -3,12 +3,14 @@ import type { Staff } from '@recycling/contract/admin';
 import type { Context } from '../../context';
 import { addStaffSignIn, endStaffSignIns, rolesOf, type StaffRoles } from '../../models/admin/staff';
 import { Refusal } from '../../refusal';
+import { dayOf } from '../../rules/periods';
 import { digest, randomSecret } from '../../secrets';
 import type { AdminController } from '../shared/controller';
 import { withPasscode } from '../shared/passcodeCheck';
 
-function staffView({ settings }: Context, { email, isOperator, partners }: StaffRoles): Staff {
-  return { email, isOperator, partners: partners.map(({ name }) => name), timeZone: settings.cityTimeZone };
+function staffView({ settings, clock }: Context, { email, isOperator, partners }: StaffRoles): Staff {
+  const timeZone = settings.cityTimeZone;
+  return { email, isOperator, partners: partners.map(({ name }) => name), timeZone, today: dayOf(clock(), timeZone) };
 }
 
 export const signInStaff: AdminController<'signInStaff'> = (context, { body, caller }) =>

@@ -1,5 +1,6 @@
 import type { Announce, Queries } from '../../database/database';
 import type { UserRow } from '../../database/tables';
+import { eraseStaffNotes } from '../../models/admin/staffLog';
 import { changeHousehold, lockHousehold } from '../../models/households';
 import { erasePasscodes } from '../../models/passcodes';
 import { eraseQuizResults } from '../../models/quizAttempts';
@@ -29,6 +30,7 @@ async function quitHousehold(tx: Queries, user: UserRow, announce: Announce, suc
     await changeHousehold(tx, household.id, { ownerId: heir });
   }
   await replaceSeenCodes(tx, household.id);
+  await eraseStaffNotes(tx, household.id);
   announce(householdChanged(household.id));
 }
 

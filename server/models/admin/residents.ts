@@ -27,3 +27,7 @@ export async function saveAddress(tx: Queries, id: string, email: string): Promi
 export function findVoucherHolder(db: Queries, id: string): Promise<{ id: string; householdId: string } | undefined> {
   return db.selectFrom('vouchers').select(['id', 'householdId']).where('id', '=', id).executeTakeFirst();
 }
+
+export async function endAllSignIns(tx: Queries, userId: string): Promise<void> {
+  await tx.deleteFrom('sign_ins').where('userId', '=', userId).execute();
+}

@@ -6,13 +6,23 @@ import type { CodeRow, ScanRow } from '../../database/tables';
 import type { Period } from '../../rules/periods';
 import { readPage } from '../paging';
 
-export type FoundCode = Pick<CodeRow, 'id' | 'householdId' | 'category' | 'status' | 'createdAt' | 'expiresAt'> & { household: string };
+export type FoundCode = Pick<CodeRow, 'id' | 'householdId' | 'category' | 'status' | 'createdAt' | 'expiresAt'> & {
+  household: string;
+};
 
 export function codesBeginningWith(db: Queries, digits: string): Promise<FoundCode[]> {
   return db
     .selectFrom('codes')
     .innerJoin('households', 'households.id', 'codes.householdId')
-    .select(['codes.id', 'householdId', 'category', 'status', 'codes.createdAt', 'expiresAt', 'households.name as household'])
+    .select([
+      'codes.id',
+      'householdId',
+      'category',
+      'status',
+      'codes.createdAt',
+      'expiresAt',
+      'households.name as household',
+    ])
     .where('token', '>=', digits.padEnd(limits.tokenDigits, '0'))
     .where('token', '<=', digits.padEnd(limits.tokenDigits, '9'))
     .orderBy('token')
@@ -20,10 +30,19 @@ export function codesBeginningWith(db: Queries, digits: string): Promise<FoundCo
     .execute();
 }
 
-type LoggedScan = ScanRow & { binName: string; category: CodeRow['category'] | null; household: string | null; householdId: string | null };
+type LoggedScan = ScanRow & {
+  binName: string;
+  category: CodeRow['category'] | null;
+  household: string | null;
+  householdId: string | null;
+};
 
 interface ScanFilter {
- binId: string | null; result: ScanRow['result'] | null; codeIds?: string[]; period?: Period }
+  binId: string | null;
+  result: ScanRow['result'] | null;
+  codeIds?: string[];
+  period?: Period;
+}
 
 export function pageOfScans(
   db: Queries,
@@ -38,7 +57,7 @@ export function pageOfScans(
     .leftJoin('households', 'households.id', 'codes.householdId')
     .selectAll('scans')
     .select((eb) => [eb.ref('bins.name').$notNull().as('binName'), 'codes.category', 'households.name as household'])
-.select('codes.householdId');
+    .select('codes.householdId');
   if (period) scans = scans.where('at', '>=', period.start).where('at', '<', period.end);
   if (codeIds) scans = scans.where('scans.codeId', 'in', codeIds);
   if (binId) scans = scans.where('scans.binId', '=', binId);

@@ -29,7 +29,6 @@ export const bins = {
     full: 'This bin reports every category full. It cannot show as online until it reports room.',
   },
   scans: 'Scans',
-  scansOf: 'Scans of {{name}}',
   keys: {
     key: 'Key',
     has: 'Yes',

@@ -17,6 +17,9 @@ export const common = {
   },
   nav: {
     dashboard: 'Dashboard',
+    households: 'Households',
+    bags: 'Uncounted bags',
+    report: 'Report',
     bins: 'Bins',
     scans: 'Scan log',
     partners: 'Partners',

@@ -30,7 +30,6 @@ export const bins = {
     full: 'Ovaj kontejner javlja da su sve pregrade pune. Ne može biti u radu dok ne javi da ima mjesta.',
   },
   scans: 'Skeniranja',
-  scansOf: 'Skeniranja: {{name}}',
   keys: {
     key: 'Ključ',
     has: 'Ima',

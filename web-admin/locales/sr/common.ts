@@ -17,6 +17,9 @@ export const common = {
   },
   nav: {
     dashboard: 'Pregled',
+    households: 'Domaćinstva',
+    bags: 'Nepriznate vreće',
+    report: 'Izvještaj',
     bins: 'Kontejneri',
     scans: 'Dnevnik skeniranja',
     partners: 'Partneri',

@@ -1,0 +1,36 @@
+import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
+
+const DialogContext = createContext<(dialog: ReactNode) => void>(() => undefined);
+
+/** Holds a dialog apart from the row that opened it, which a refresh may take away while something is typed. */
+export function DialogHost({ children }: { children: ReactNode }): ReactElement {
+  const [dialog, setDialog] = useState<ReactNode>();
+  return (
+    <DialogContext value={setDialog}>
+      {children}
+      {dialog}
+    </DialogContext>
+  );
+}
+
+interface ButtonProps {
+  label: string;
+  /** Tells one row's button from the next for a screen reader. */
+  subject?: string;
+  className?: string;
+  dialog: (close: () => void) => ReactNode;
+}
+
+export function DialogButton({ label, subject, className, dialog }: ButtonProps): ReactElement {
+  const show = use(DialogContext);
+  return (
+    <button
+      type="button"
+      className={className}
+      aria-label={subject && `${label}: ${subject}`}
+      onClick={() => show(dialog(() => show(undefined)))}
+    >
+      {label}
+    </button>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Link } from 'react-router';
+
+interface Named {
+  id: string;
+  name: string;
+}
+
+/** Tells two households with one name apart. The end of an id is random. */
+export const referenceOf = (householdId: string): string => `#${householdId.slice(-6)}`;
+
+export function HouseholdLink({ id, name }: Named): ReactElement {
+  return (
+    <Link className="record-link" to={`/households/${id}`}>
+      {name} <small>{referenceOf(id)}</small>
+    </Link>
+  );
+}
+
+// In the query, since a bin's id may hold a dot or a slash.
+export function BinLink({ id, name }: Named): ReactElement {
+  return (
+    <Link className="record-link" to={`/bin?${new URLSearchParams({ id })}`}>
+      {name}
+    </Link>
+  );
+}

@@ -1,0 +1,38 @@
+export const bags = {
+  hint: 'Bags that a bin reported on a code that expired or was cancelled. They have earned nothing so far.',
+  none: 'No bag is waiting.',
+  chooseBin: 'Choose a bin to count all of its bags at once, as after an outage.',
+  bag: 'Bag',
+  wentIn: 'Went in',
+  why: 'Why not counted',
+  soFar: 'Such bags so far',
+  reasons: {
+    expired: 'The code had expired',
+    cancelled: 'The code was cancelled',
+    category_mismatch: 'Wrong category for the bin',
+  },
+  countBag: {
+    label: 'Count',
+    title: 'Count this bag?',
+    effect: 'It earns what it would have, streak and badges included. The household sees that in its history.',
+  },
+  dismissBag: {
+    label: 'Dismiss',
+    title: 'Dismiss this bag?',
+    effect: 'It leaves the list and earns nothing. It can still be counted on the household’s page.',
+  },
+  takeBack: {
+    label: 'Take back',
+    title: 'Take this bag back?',
+    effect: 'Its points go as far as the balance goes, and it leaves the report. This cannot be undone.',
+  },
+  takenBack: 'Bags taken back: {{bags, number}}. Points taken back: {{points, number}}.',
+  countBin: {
+    label: 'Count all',
+    title: 'Count all uncounted bags of “{{name}}”?',
+    effect:
+      'Each earns what it would have. Cancelled codes of a household that has had many stay on the list, for you to judge one by one.',
+    done: 'Bags counted: {{bags, number}}.',
+    doneBut: 'Bags counted: {{bags, number}}. Left for you to judge one by one: {{left, number}}.',
+  },
+};

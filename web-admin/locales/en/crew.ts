@@ -1,0 +1,15 @@
+export const crew = {
+  title: 'Crew sheet',
+  hint: 'The bins to empty or mend, as of {{time}}',
+  none: 'No bin needs a visit.',
+  done: 'Done',
+  job: 'To do',
+  jobs: {
+    empty: 'Empty it',
+    emptySome: 'Empty: {{categories}}',
+    silent: 'Mend: silent since {{time}}',
+    offline: 'Mend: out of order',
+    keyless: 'Give it a key',
+    keyRefused: 'Give it its new key',
+  },
+};

@@ -1,0 +1,38 @@
+export const bags = {
+  hint: 'Vreće koje je kontejner prijavio na kod koji je istekao ili je otkazan. Zasad nisu donijele bodove.',
+  none: 'Nijedna vreća ne čeka.',
+  chooseBin: 'Izaberite kontejner da odjednom priznate sve njegove vreće, na primjer poslije prekida veze.',
+  bag: 'Vreća',
+  wentIn: 'Ubačena',
+  why: 'Zašto nije priznata',
+  soFar: 'Takvih vreća dosad',
+  reasons: {
+    expired: 'Kod je istekao',
+    cancelled: 'Kod je otkazan',
+    category_mismatch: 'Kontejner ne prima tu vrstu',
+  },
+  countBag: {
+    label: 'Priznaj',
+    title: 'Priznati ovu vreću?',
+    effect: 'Donosi ono što bi i inače donijela, uključujući niz i značke. Domaćinstvo to vidi u svojoj istoriji.',
+  },
+  dismissBag: {
+    label: 'Odbaci',
+    title: 'Odbaciti ovu vreću?',
+    effect: 'Nestaje sa spiska i ne donosi ništa. I dalje se može priznati na stranici domaćinstva.',
+  },
+  takeBack: {
+    label: 'Poništi',
+    title: 'Poništiti ovu vreću?',
+    effect: 'Njeni bodovi se oduzimaju koliko ih na računu ima, a ona nestaje iz izvještaja. Ovo se ne može vratiti.',
+  },
+  takenBack: 'Poništeno vreća: {{bags, number}}. Oduzeto bodova: {{points, number}}.',
+  countBin: {
+    label: 'Priznaj sve',
+    title: 'Priznati sve nepriznate vreće kontejnera „{{name}}“?',
+    effect:
+      'Svaka donosi ono što bi i inače donijela. Otkazani kodovi domaćinstva koje ih je imalo mnogo ostaju na spisku, da o njima odlučite pojedinačno.',
+    done: 'Priznato vreća: {{bags, number}}.',
+    doneBut: 'Priznato vreća: {{bags, number}}. Ostaje za pojedinačnu odluku: {{left, number}}.',
+  },
+};

@@ -1,0 +1,15 @@
+export const crew = {
+  title: 'Spisak za ekipu',
+  hint: 'Kontejneri za pražnjenje ili popravku, stanje: {{time}}',
+  none: 'Nijedan kontejner ne treba obići.',
+  done: 'Urađeno',
+  job: 'Zadatak',
+  jobs: {
+    empty: 'Isprazniti',
+    emptySome: 'Isprazniti: {{categories}}',
+    silent: 'Popraviti: ne javlja se od {{time}}',
+    offline: 'Popraviti: ne radi',
+    keyless: 'Unijeti ključ',
+    keyRefused: 'Unijeti novi ključ',
+  },
+};

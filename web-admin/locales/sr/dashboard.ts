@@ -1,0 +1,39 @@
+export const dashboard = {
+  hint: 'Računaju se samo vreće koje je kontejner prijavio. Stranica se sama osvježava.',
+  thisWeek: 'Odlaganja ove sedmice',
+  lastWeek: 'prošle: {{bags, number}}',
+  active: 'Aktivna domaćinstva',
+  activeOf: 'od {{all, number}}, u {{weeks}} sedmice',
+  settle: 'Riješite ih',
+  settled: 'Nijedna ne čeka',
+  toVisit: 'Kontejneri za obilazak',
+  inService: 'od {{bins, number}} u upotrebi',
+  chart: 'Odlaganja po sedmicama, od ponedjeljka',
+  paused: 'Pauzirana domaćinstva',
+  pausedSince: 'Od',
+  flags: {
+    title: 'Šta izgleda sumnjivo',
+    hint: 'Iz posljednjih {{days}} dana. Ovo su znaci, a ne dokazi: provjerite prije nego što nešto preduzmete.',
+    none: 'Ništa ne izgleda sumnjivo.',
+    what: 'Šta',
+    latest: 'Posljednji put',
+    showHouseholds: 'Prikaži ({{shown, number}})',
+    light_bags: {
+      name: 'Vreće gotovo bez težine',
+      evidence:
+        'Vreća od najviše {{heaviestGrams, number}} g: {{bags, number}}. Ostale u tom kontejneru imaju prosječno {{usualGrams, number}} g.',
+    },
+    weekly_limit: {
+      name: 'Na sedmičnom ograničenju ili blizu njega',
+      evidence: 'Vreća u {{days}} dana: {{bags, number}}. Dozvoljeno kodova: {{limit, number}}.',
+    },
+    new_households: {
+      name: 'Mnogo novih domaćinstava na jednom kontejneru',
+      evidence: 'Domaćinstava koja su ovdje za nekoliko minuta donijela prvu vreću: {{total, number}}, od {{since}}.',
+    },
+    deleted_households: {
+      name: 'Mnogo vreća obrisanih domaćinstava',
+      evidence: 'Vreća u {{days}} dana iz domaćinstava koja su potom obrisana: {{bags, number}}.',
+    },
+  },
+};

@@ -1,0 +1,58 @@
+import { adminCalls } from '@recycling/contract/admin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ask } from '../../api/http';
+import { NoteButton } from '../../components/NoteDialog';
+
+interface Props {
+  codeId: string;
+  /** Says which bag. */
+  subject: string;
+}
+
+export function SettleBag({ codeId: id, subject, how }: Props & { how: 'countBag' | 'dismissBag' }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <NoteButton
+      label={t(`bags.${how}.label`)}
+      title={t(`bags.${how}.title`)}
+      effect={`${subject}. ${t(`bags.${how}.effect`)}`}
+      subject={subject}
+      run={(body, idempotencyKey) => ask(adminCalls[how], { params: { id }, body, idempotencyKey })}
+    />
+  );
+}
+
+export function TakeBagBack({ codeId, subject }: Props): ReactElement {
+  const { t } = useTranslation();
+  async function run({ note }: { note: string }, idempotencyKey: string): Promise<string> {
+    return t('bags.takenBack', await ask(adminCalls.takeBack, { body: { codeId, note }, idempotencyKey }));
+  }
+  return (
+    <NoteButton
+      label={t('bags.takeBack.label')}
+      title={t('bags.takeBack.title')}
+      effect={`${subject}. ${t('bags.takeBack.effect')}`}
+      subject={subject}
+      run={run}
+    />
+  );
+}
+
+export function CountBinBags({ bin }: { bin: { id: string; name: string } }): ReactElement {
+  const { t } = useTranslation();
+  async function run(body: { note: string }, idempotencyKey: string): Promise<string> {
+    const { bags, left } = await ask(adminCalls.countBinBags, { params: bin, body, idempotencyKey });
+    return t(left > 0 ? 'bags.countBin.doneBut' : 'bags.countBin.done', { bags, left });
+  }
+  return (
+    <NoteButton
+      className="primary"
+      label={t('bags.countBin.label')}
+      title={t('bags.countBin.title', { name: bin.name })}
+      effect={t('bags.countBin.effect')}
+      run={run}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import type { ManagedBin } from '@recycling/contract/admin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Labelled } from '../../components/form/Labelled';
+
+interface Props {
+  bins: ManagedBin[];
+  binId: string | null;
+  onChange: (binId: string | null) => void;
+}
+
+export function BinFilter({ bins, binId, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Labelled label={t('bins.bin')}>
+      {(control) => (
+        <select {...control} value={binId ?? ''} onChange={({ target }) => onChange(target.value || null)}>
+          <option value="">{t('oversight.anyBin')}</option>
+          {bins.map(({ id, name }) => (
+            <option key={id} value={id}>{`${name} (${id})`}</option>
+          ))}
+        </select>
+      )}
+    </Labelled>
+  );
+}

@@ -1,0 +1,48 @@
+import { categories, tones } from '@recycling/contract';
+import { type Dashboard, dashboardRules } from '@recycling/contract/admin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MdHome, MdPendingActions, MdRecycling, MdWarningAmber } from 'react-icons/md';
+import { Link } from 'react-router';
+
+import { Figure } from '../../components/Figure';
+import { formatNumber } from '../../locales/formats';
+
+const totalOf = (week?: Dashboard['weeks'][number]): number =>
+  categories.reduce((sum, category) => sum + (week?.[category] ?? 0), 0);
+
+export function Figures({ weeks, households, binsInService, binsInTrouble, uncountedBags }: Dashboard): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <div className="figures">
+      <Figure
+        label={t('dashboard.thisWeek')}
+        value={formatNumber(totalOf(weeks.at(-1)))}
+        note={t('dashboard.lastWeek', { bags: totalOf(weeks.at(-2)) })}
+        tone={tones.good}
+        Icon={MdRecycling}
+      />
+      <Figure
+        label={t('dashboard.active')}
+        value={formatNumber(households.active)}
+        note={t('dashboard.activeOf', { all: households.all, weeks: dashboardRules.activeWeeks })}
+        tone={tones.info}
+        Icon={MdHome}
+      />
+      <Figure
+        label={t('common.nav.bags')}
+        value={formatNumber(uncountedBags)}
+        note={uncountedBags > 0 ? <Link to="/uncounted-bags">{t('dashboard.settle')}</Link> : t('dashboard.settled')}
+        tone={uncountedBags > 0 ? tones.warning : tones.neutral}
+        Icon={MdPendingActions}
+      />
+      <Figure
+        label={t('dashboard.toVisit')}
+        value={formatNumber(binsInTrouble.length)}
+        note={t('dashboard.inService', { bins: binsInService })}
+        tone={binsInTrouble.length > 0 ? tones.warning : tones.neutral}
+        Icon={MdWarningAmber}
+      />
+    </div>
+  );
+}

@@ -1,0 +1,86 @@
+import { tones } from '@recycling/contract';
+import { adminCalls, type ManagedCode } from '@recycling/contract/admin';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BinLink } from '../../components/Links';
+import { PagedTable } from '../../components/PagedTable';
+import { CategoryPill, Pill } from '../../components/Pill';
+import { NameAndDetail } from '../../components/Table';
+import { usePages } from '../../hooks/usePages';
+import { useCityTime } from '../../hooks/useStaff';
+import { SettleBag, TakeBagBack } from '../bags/BagActions';
+import { CodeStatusPill, ScanResultPill } from '../scans/Pills';
+
+const bagTones = {
+  confirmed: tones.good,
+  counted: tones.good,
+  uncounted: tones.warning,
+  dismissed: tones.neutral,
+  taken_back: tones.danger,
+};
+
+function Scans({ code: { scans, scanCount } }: { code: ManagedCode }): ReactElement {
+  const { t } = useTranslation();
+  const cityTime = useCityTime();
+  if (scanCount === 0) return <small>{t('households.codes.noScan')}</small>;
+  return (
+    <details>
+      <summary>{t('households.codes.scans', { count: scanCount })}</summary>
+      {scans.map((scan) => (
+        <p key={scan.id} className="scan">
+          {t(`scans.steps.${scan.kind}`)} <ScanResultPill scan={scan} />
+          <small>
+            <BinLink id={scan.binId} name={scan.binName} />, {cityTime(scan.at)}
+          </small>
+        </p>
+      ))}
+      {scanCount > scans.length && <small>{t('households.codes.moreScans')}</small>}
+    </details>
+  );
+}
+
+export function Codes({ householdId }: { householdId: string }): ReactElement {
+  const { t } = useTranslation();
+  const cityTime = useCityTime();
+
+  function bagOf({ bag }: ManagedCode): ReactNode {
+    if (!bag) return null;
+    const { state, weightGrams: grams, binName, at } = bag;
+    return (
+      <>
+        <Pill tone={bagTones[state]}>{t(`households.codes.bags.${state}`)}</Pill>{' '}
+        {grams !== null && t('oversight.grams', { grams })}
+        <small>{`${binName}, ${cityTime(at)}`}</small>
+      </>
+    );
+  }
+  function actionsOf({ id, digits, bag }: ManagedCode): ReactNode {
+    if (!bag) return null;
+    const which = { codeId: id, subject: `${t('scans.code')} ${digits}, ${bag.binName}, ${cityTime(bag.at)}` };
+    return (
+      <div className="row-actions">
+        {(bag.state === 'uncounted' || bag.state === 'dismissed') && <SettleBag how="countBag" {...which} />}
+        {(bag.state === 'confirmed' || bag.state === 'counted') && <TakeBagBack {...which} />}
+      </div>
+    );
+  }
+  return (
+    <PagedTable
+      label={t('households.tabs.codes')}
+      read={usePages(adminCalls.listHouseholdCodes, { params: { id: householdId } })}
+      columns={{
+        [t('scans.code')]: ({ digits, createdAt }) => <NameAndDetail name={digits} detail={cityTime(createdAt)} />,
+        [t('common.status')]: ({ category, status }) => (
+          <>
+            <CategoryPill category={category} /> <CodeStatusPill status={status} />
+          </>
+        ),
+        [t('bags.bag')]: bagOf,
+        [t('bins.scans')]: (code) => <Scans code={code} />,
+        [t('common.actions')]: actionsOf,
+      }}
+      empty={t('households.codes.none')}
+    />
+  );
+}

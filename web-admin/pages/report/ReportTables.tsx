@@ -1,0 +1,80 @@
+import { tones } from '@recycling/contract';
+import type { Report } from '@recycling/contract/admin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MdCardGiftcard, MdRecycling, MdScale, MdStorefront } from 'react-icons/md';
+
+import { Figure } from '../../components/Figure';
+import { BinLink } from '../../components/Links';
+import { Section } from '../../components/Section';
+import { type Columns, Table } from '../../components/Table';
+import { formatNumber } from '../../locales/formats';
+
+export function ReportTables({ report }: { report: Report }): ReactElement {
+  const { t } = useTranslation();
+  const { deleted } = report;
+  const kilograms = (grams: number): string => t('report.inKilograms', { kilograms: grams / 1000 });
+  const bagColumns: Columns<Pick<Report, 'bags' | 'weightGrams'>> = {
+    [t('report.bags')]: ({ bags }) => formatNumber(bags),
+    [t('report.kilograms')]: ({ weightGrams }) => kilograms(weightGrams),
+  };
+  const figures = [
+    { label: t('report.bags'), value: formatNumber(report.bags), tone: tones.good, Icon: MdRecycling },
+    { label: t('report.kilograms'), value: kilograms(report.weightGrams), tone: tones.good, Icon: MdScale },
+    { label: t('report.issued'), value: formatNumber(report.vouchersIssued), tone: tones.info, Icon: MdCardGiftcard },
+    { label: t('report.used'), value: formatNumber(report.vouchersUsed), tone: tones.info, Icon: MdStorefront },
+  ];
+
+  return (
+    <div className="stack report">
+      <div className="figures">
+        {figures.map((figure) => (
+          <Figure key={figure.label} {...figure} />
+        ))}
+      </div>
+      <small>
+        {t('report.method')}{' '}
+        {Object.values(deleted).some(Boolean)
+          ? t('report.deleted', { ...deleted, kilograms: kilograms(deleted.weightGrams) })
+          : t('report.noneDeleted')}
+      </small>
+      <Section title={t('report.byCategory')}>
+        <Table
+          label={t('report.byCategory')}
+          rows={report.byCategory.map((row) => ({ ...row, id: row.category }))}
+          columns={{ [t('oversight.category')]: ({ id }) => t(`common.categories.${id}`), ...bagColumns }}
+          empty={t('report.noBags')}
+        />
+      </Section>
+      <Section title={t('report.byPartner')}>
+        <Table
+          label={t('report.byPartner')}
+          rows={report.byPartner.map((row) => ({ ...row, id: row.partnerId }))}
+          rowsAtATime={Infinity}
+          columns={{
+            [t('report.partner')]: ({ name }) => name,
+            [t('report.issued')]: ({ vouchersIssued }) => formatNumber(vouchersIssued),
+            [t('report.used')]: ({ vouchersUsed }) => formatNumber(vouchersUsed),
+          }}
+          empty={t('report.noVouchers')}
+        />
+      </Section>
+      <Section title={t('report.byBin')}>
+        <Table
+          label={t('report.byBin')}
+          rows={report.byBin.map((row) => ({ ...row, id: row.binId }))}
+          rowsAtATime={Infinity}
+          columns={{
+            [t('bins.bin')]: (bin) => (
+              <>
+                <BinLink {...bin} /> <span className="hint">{bin.id}</span>
+              </>
+            ),
+            ...bagColumns,
+          }}
+          empty={t('report.noBags')}
+        />
+      </Section>
+    </div>
+  );
+}
