@@ -19,5 +19,5 @@ export const emailSchema = z
   .toLowerCase()
   .max(254, { abort: true })
   .overwrite(readableAddress)
-  .refine((address) => pattern.test(address), 'must be an e-mail address')
+  .refine((address) => pattern.test(address), { error: 'must be an e-mail address', params: { format: 'email' } })
   .meta({ format: 'idn-email' });

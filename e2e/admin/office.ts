@@ -20,7 +20,7 @@ export class Office {
     return this.screen.page.getByRole('dialog');
   }
 
-  row(text: string): Locator {
+  row(text: string | RegExp): Locator {
     return this.screen.page.getByRole('row').filter({ hasText: text });
   }
 

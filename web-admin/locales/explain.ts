@@ -35,8 +35,8 @@ export function explainFault(issue: z.core.$ZodIssue): string {
   // Only a choice can be left without any value.
   if (issue.input === undefined) return t('forms.faults.choose');
   if (isBlank(issue.input)) return t('forms.faults.required');
-  if (issue.code === 'invalid_format' && issue.format === 'date') return t('forms.faults.day');
-  return t(issue.code === 'invalid_format' && issue.format === 'email' ? 'forms.faults.email' : 'errors.bad_request');
+  if (issue.code === 'custom' && issue.params?.format === 'email') return t('forms.faults.email');
+  return t(issue.code === 'invalid_format' && issue.format === 'date' ? 'forms.faults.day' : 'errors.bad_request');
 }
 
 function explainLength(text: unknown, isSmall: boolean, limit: number): string {

@@ -28,11 +28,11 @@ function Fullness({ bin: { categories, fill, fullCategories } }: { bin: ManagedB
   });
 }
 
-function KeyState({ bin: { hasKey, keyRefusedAt, retired } }: { bin: ManagedBin }): ReactNode {
+function KeyTrouble({ bin: { hasKey, keyRefusedAt } }: { bin: ManagedBin }): ReactNode {
   const { t } = useTranslation();
   const cityTime = useCityTime();
-  if (!hasKey) return <Pill tone={retired ? tones.neutral : tones.warning}>{t('bins.keys.none')}</Pill>;
-  if (!keyRefusedAt) return t('bins.keys.has');
+  if (!hasKey) return <Pill tone={tones.warning}>{t('bins.keys.none')}</Pill>;
+  if (!keyRefusedAt) return null;
   return (
     <>
       <Pill tone={tones.danger}>{t('bins.keys.refused')}</Pill>
@@ -61,10 +61,13 @@ export function BinsPage(): ReactElement {
             <small>{bin.address}</small>
           </>
         ),
-        [t('bins.id')]: ({ id }) => id,
         [t('bins.takes')]: (bin) => <Fullness bin={bin} />,
-        [t('common.status')]: (bin) => <BinStatusPill bin={bin} />,
-        [t('bins.keys.key')]: (bin) => <KeyState bin={bin} />,
+        [t('common.status')]: (bin) => (
+          <>
+            <BinStatusPill bin={bin} />
+            {!bin.retired && <KeyTrouble bin={bin} />}
+          </>
+        ),
       }}
       moreActions={(bin) =>
         !bin.retired && (

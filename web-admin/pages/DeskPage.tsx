@@ -1,6 +1,6 @@
 import { tones } from '@recycling/contract';
 import { adminCalls, type DeskVoucher } from '@recycling/contract/admin';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MdBlock, MdCheckCircle, MdConfirmationNumber, MdHelpOutline } from 'react-icons/md';
@@ -38,8 +38,15 @@ function FoundVoucher({ found, onNext }: { found: DeskVoucher; onNext: () => voi
       resends: 2,
     },
   );
-  const { usedAt } = marking.data ?? found;
   const refusal = marking.error instanceof Failure ? refusals[marking.error.word] : undefined;
+  // Another till was first: this tells when.
+  const { data: latest } = useQuery({
+    queryKey: [adminCalls.lookUpVoucher.path, code],
+    queryFn: () => ask(adminCalls.lookUpVoucher, { body: { code } }),
+    enabled: refusal === 'used',
+    gcTime: 0,
+  });
+  const { usedAt } = marking.data ?? latest ?? found;
   // "Used" may be this till's own doing, if its answer was lost.
   const isUnsure = marking.isOutcomeOpen && (marking.isError || status === 'used');
   const verdict = marking.isSuccess ? 'accepted' : (refusal ?? (isUnsure ? 'unsure' : status));

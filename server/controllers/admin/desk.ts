@@ -1,4 +1,4 @@
-import { voucherStatusAt } from '@recycling/contract';
+import { inLanguage, type Locale, voucherStatusAt } from '@recycling/contract';
 import type { DeskVoucher } from '@recycling/contract/admin';
 
 import type { Queries } from '../../database/database';
@@ -7,6 +7,7 @@ import { lockHousehold } from '../../models/households';
 import { changeVoucher, findVoucherByCode } from '../../models/vouchers';
 import { found, Refusal } from '../../refusal';
 import { isoTime, isoTimeOrNull } from '../../rules/time';
+import { titleOf } from '../../rules/titles';
 import type { Callers } from '../shared/callers';
 import type { AdminController } from '../shared/controller';
 import { householdChanged } from '../shared/membership';
@@ -18,25 +19,29 @@ async function voucherAtDesk(db: Queries, caller: Callers['staff'], code: string
   return found(isTheirs ? voucher : undefined, 'voucher');
 }
 
-function deskView({ code, title, partner, expiresAt, usedAt }: VoucherRow, now: number): DeskVoucher {
+function deskView(voucher: VoucherRow, now: number, language: Locale): DeskVoucher {
+  const { code, partner, expiresAt, usedAt } = voucher;
+  const title = inLanguage(titleOf(voucher), language);
   const status = voucherStatusAt(usedAt !== null, expiresAt, now);
   return { code, title, partner, status, expiresAt: isoTime(expiresAt), usedAt: isoTimeOrNull(usedAt) };
 }
 
-export const lookUpVoucher: AdminController<'lookUpVoucher'> = async ({ database, clock }, { caller, body }) =>
-  deskView(await voucherAtDesk(database.read, caller, body.code), clock());
+export const lookUpVoucher: AdminController<'lookUpVoucher'> = async (
+  { database, clock },
+  { caller, body, language },
+) => deskView(await voucherAtDesk(database.read, caller, body.code), clock(), language);
 
-export const markVoucherUsed: AdminController<'markVoucherUsed'> = ({ database, clock }, { caller, body }) =>
+export const markVoucherUsed: AdminController<'markVoucherUsed'> = ({ database, clock }, { caller, body, language }) =>
   database.write(async (tx, announce) => {
     await lockHousehold(tx, { id: (await voucherAtDesk(tx, caller, body.code)).householdId });
     // Read again under the lock, so that a use or a change of code that came first shows.
     const voucher = await voucherAtDesk(tx, caller, body.code);
     const now = clock();
-    const { status } = deskView(voucher, now);
+    const { status } = deskView(voucher, now, language);
     if (status === 'used') throw new Refusal('voucher_used', 'This voucher has been used already.');
     if (status === 'expired') throw new Refusal('voucher_expired', 'This voucher has expired.');
 
     await changeVoucher(tx, voucher.id, { usedAt: now });
     announce(householdChanged(voucher.householdId));
-    return deskView({ ...voucher, usedAt: now }, now);
+    return deskView({ ...voucher, usedAt: now }, now, language);
   });

@@ -7,8 +7,8 @@ import type * as z from 'zod';
 import { ask, meansOutOfDate } from '../../api/http';
 import { useDraft } from '../../hooks/useDraft';
 import { FormDialog } from './FormDialog';
-import { ConflictsContext } from './Labelled';
 import { type Merged, mergeEdits } from './mergeEdits';
+import { ConflictsContext } from './useFault';
 
 export type RecordArea = 'bins' | 'partners' | 'rewards' | 'episodes' | 'guide';
 

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from './fields';
-import { Fault, useFault } from './Labelled';
+import { Fault } from './Labelled';
+import { useFault } from './useFault';
 
 /** A text for everybody becomes the first language's, which the app shows where another is empty. */
 export const perLanguage = (text: Translated): Record<Language, string> =>

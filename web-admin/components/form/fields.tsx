@@ -2,7 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Fault, Labelled, useFault } from './Labelled';
+import { Fault, Labelled } from './Labelled';
+import { useFault } from './useFault';
 
 interface FieldProps {
   name: string;

@@ -30,8 +30,6 @@ export const bins = {
   },
   scans: 'Scans',
   keys: {
-    key: 'Key',
-    has: 'Yes',
     none: 'No key',
     refused: 'Old key refused',
     new: 'New key',

@@ -16,7 +16,7 @@ export const bins = {
   givenId: 'Šifra kontejnera',
   givenIdHint: 'Ako ostane prazno, biće dodijeljena.',
   statuses: {
-    online: 'U radu',
+    online: 'Radi',
     full: 'Pun',
     offline: 'Van mreže',
     silent: 'Ne javlja se',
@@ -27,12 +27,10 @@ export const bins = {
     keyless: 'Šta god izabrali, aplikacija ga prikazuje kao van mreže dok ne dobije ključ.',
     silent:
       'Ovaj kontejner se ne javlja. Šta god izabrali, aplikacija ga prikazuje kao van mreže dok se ponovo ne javi.',
-    full: 'Ovaj kontejner javlja da su sve pregrade pune. Ne može biti u radu dok ne javi da ima mjesta.',
+    full: 'Ovaj kontejner javlja da su sve pregrade pune. Prikazuje se kao pun dok ne javi da ima mjesta.',
   },
   scans: 'Skeniranja',
   keys: {
-    key: 'Ključ',
-    has: 'Ima',
     none: 'Nema ključ',
     refused: 'Stari ključ odbijen',
     new: 'Novi ključ',

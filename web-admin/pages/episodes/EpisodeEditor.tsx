@@ -5,7 +5,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { NumberField } from '../../components/form/fields';
-import { Fault, useFault } from '../../components/form/Labelled';
+import { Fault } from '../../components/form/Labelled';
+import { useFault } from '../../components/form/useFault';
 import { type EditorProps, RecordForm } from '../../components/form/RecordForm';
 import { perLanguage, TranslatedField } from '../../components/form/TranslatedField';
 import { PartList } from './PartList';

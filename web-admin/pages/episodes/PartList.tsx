@@ -3,7 +3,8 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MdAdd } from 'react-icons/md';
 
-import { Fault, useFault } from '../../components/form/Labelled';
+import { Fault } from '../../components/form/Labelled';
+import { useFault } from '../../components/form/useFault';
 
 interface Props {
   name: string;
