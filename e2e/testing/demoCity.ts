@@ -20,7 +20,7 @@ export class DemoCity extends Town {
 
   static async start(command?: string): Promise<DemoCity> {
     const folder = await mkdtemp(join(tmpdir(), 'recycling-e2e-'));
-    return new DemoCity(folder, await startServerProcess(['demo', '--data', folder], {}, command));
+    return new DemoCity(folder, await startServerProcess(['demo', '--no-households', '--data', folder], {}, command));
   }
 
   get url(): string {
@@ -54,7 +54,9 @@ export class DemoCity extends Town {
 
   /** After `stop`: the same database at the same address. */
   async startAgain(): Promise<void> {
-    this.server = await startServerProcess(['demo', '--data', this.folder], { PORT: new URL(this.url).port });
+    this.server = await startServerProcess(['demo', '--no-households', '--data', this.folder], {
+      PORT: new URL(this.url).port,
+    });
   }
 
   async remove(): Promise<void> {

@@ -15,7 +15,10 @@ program
   .command('demo')
   .description('run a sample city, with a stand-in bin, a mailbox and a movable clock')
   .option('--data <folder>', 'where the demo keeps its own database', 'data/demo')
-  .action(async (options: { data: string }) => (await import('./demo')).demo(options.data));
+  .option('--no-households', 'start without the twelve weeks of made-up households')
+  .action(async (options: { data: string; households: boolean }) =>
+    (await import('./demo')).demo(options.data, options.households),
+  );
 
 program
   .command('serve')

@@ -41,6 +41,11 @@ export interface Database {
   close(): Promise<void>;
 }
 
+/** A `Database` whose reads and writes are all part of `tx`, so that several use cases can share one commit. */
+export function insideTransaction(database: Database, tx: Queries, announce: Announce): Database {
+  return { ...database, read: tx, report: (work) => work(tx), write: (work) => work(tx, announce) };
+}
+
 /** The database is full, locked or out of reach. The same call may succeed later. */
 export class DatabaseUnavailable extends Error {
   constructor(cause: Error) {

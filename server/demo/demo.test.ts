@@ -7,11 +7,15 @@ import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { readSettings } from '../config/settings';
+import { readDashboard } from '../controllers/admin/dashboard';
+import { readReport } from '../controllers/admin/report';
 import { openExistingDatabase } from '../database/open';
+import { latestCityStats } from '../models/cityStats';
 import { pageOfOffers, takeFromStock } from '../models/rewards';
 import { dayMs } from '../rules/time';
 import { Caller } from '../testing/caller';
 import { throwAwayDatabase } from '../testing/throwAwayDatabase';
+import { brokenInvariants } from '../testing/corrections';
 import { startDemo } from './demo';
 import { demoCalls } from './demoCalls';
 
@@ -55,6 +59,28 @@ test('the demo offers made-up rewards, and a restart brings back no stock', asyn
   const { items } = await pageOfOffers(database.read, { limit: 50 });
   expect(items.filter(({ partner }) => partner.endsWith('(made up)'))).toHaveLength(6);
   expect([items[0], items[5]]).toMatchObject([{ cost: 20, stock: 49 }, { stock: 0 }]);
+});
+
+test('twelve weeks of made-up households fill the dashboard, the report and the band, and come once', async () => {
+  const folder = await scratchFolder();
+  const settings = readSettings({ PORT: '0' });
+  const startAndStop = async () => (await startDemo(settings, folder, () => undefined, { households: true })).stop();
+  await startAndStop();
+  const database = await openExistingDatabase(join(folder, 'demo.sqlite'));
+  onTestFinished(() => database.close());
+  const context = { database, settings, clock: Date.now };
+  const report = await readReport(context, { query: {} });
+
+  const { weeks, flags, uncountedBags } = await readDashboard(context, {});
+  expect(
+    weeks.slice(1, -1).filter(({ plastic, paper, glass, metal }) => plastic + paper + glass + metal === 0),
+  ).toEqual([]);
+  expect([flags.map(({ kind }) => kind), uncountedBags]).toEqual([['light_bags'], 2]);
+  expect(report.vouchersUsed).toBeGreaterThan(0);
+  expect((await latestCityStats(database.read, { week: '9999' })).households).toBeGreaterThan(10);
+  expect(await brokenInvariants(database)).toEqual([]);
+  await startAndStop();
+  expect(await readReport(context, { query: {} })).toEqual(report);
 });
 
 test('/demo refuses a proxy, another host name and another site', async () => {

@@ -1,7 +1,7 @@
 import type { Call } from '@recycling/contract';
 
 import type { Context } from '../../context';
-import type { Database } from '../../database/database';
+import { insideTransaction } from '../../database/database';
 import { claimStaffWrite, saveStaffReply } from '../../models/admin/staffWrites';
 import { Refusal } from '../../refusal';
 import { seal, unseal } from '../../sealing';
@@ -29,12 +29,7 @@ export function oncePerKey(call: Call, controller: ControllerOf<Call>): Controll
 
   return (context, request) =>
     context.database.write(async (tx, announce) => {
-      const database: Database = {
-        ...context.database,
-        read: tx,
-        report: (work) => work(tx),
-        write: (work) => work(tx, announce),
-      };
+      const database = insideTransaction(context.database, tx, announce);
       const run = (): Promise<void> => controller({ ...context, database }, request);
       const { caller, idempotencyKey, replayOnly, params, body } = request as KeyedRequest;
       if (idempotencyKey === undefined) return run();
