@@ -34,7 +34,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'sqlite',
-          include: ['{server,contract,bin-agent,web-admin}/**/*.test.ts'],
+          include: ['{server,contract,bin-agent,web-admin,e2e}/**/*.test.ts'],
           env: { ...env, TEST_POSTGRES_URL: '' },
         },
       },

@@ -1,6 +1,8 @@
 import { openDatabaseSync } from 'expo-sqlite';
 
-const database = openDatabaseSync('cache.db');
+import { cacheFolder } from './cacheFolder';
+
+const database = openDatabaseSync('cache.db', {}, cacheFolder());
 // The table keeps its name, since installed apps have their data in it.
 // Wiped codes must not linger in the file's free pages.
 database.execSync(

@@ -14,7 +14,9 @@ export interface Reminder extends CodeNotice {
   inSeconds: number;
 }
 
-const channelId = 'codes';
+// Android never raises the importance of a channel that exists, so the one without banners is replaced.
+const channelId = 'codeBanners';
+const earlierChannelId = 'codes';
 const enqueue = createSerialQueue();
 let hasAsked = false;
 
@@ -23,12 +25,12 @@ async function load(): Promise<typeof ExpoNotifications | undefined> {
   if (Platform.OS === 'android' && isRunningInExpoGo()) return undefined;
   const library = await import('expo-notifications');
   library.setNotificationHandler({
-    handleNotification: async ({ request }) => ({
-      shouldShowBanner: request.content.data?.isQuiet !== true,
-      shouldShowList: true,
-      shouldPlaySound: false,
-      shouldSetBadge: false,
-    }),
+    async handleNotification({ request }) {
+      const shouldShowBanner = request.content.data?.isQuiet !== true;
+      // Android shows no banner for a silent one.
+      const shouldPlaySound = shouldShowBanner && Platform.OS === 'android';
+      return { shouldShowBanner, shouldPlaySound, shouldShowList: true, shouldSetBadge: false };
+    },
   });
   return library;
 }
@@ -42,8 +44,9 @@ export const notifications = {
     if (Platform.OS === 'android') {
       await library.setNotificationChannelAsync(channelId, {
         name: channelName,
-        importance: library.AndroidImportance.DEFAULT,
+        importance: library.AndroidImportance.HIGH,
       });
+      await library.deleteNotificationChannelAsync(earlierChannelId);
     }
     const { granted, canAskAgain } = await library.getPermissionsAsync();
     if (granted || !canAskAgain || hasAsked) return granted;

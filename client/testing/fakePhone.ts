@@ -64,7 +64,19 @@ export const location = {
 };
 
 export const fileSystem = {
-  Paths: { cache: 'file:///cache' },
+  Paths: { cache: 'file:///cache', document: 'file:///documents' },
+  Directory: class {
+    readonly uri: string;
+    constructor(...parts: string[]) {
+      this.uri = `${parts.join('/')}/`;
+    }
+    get exists(): boolean {
+      return [...phone.files.keys()].some((file) => file.startsWith(this.uri));
+    }
+    moveSync({ uri }: { uri: string }): void {
+      phone.files = new Map([...phone.files].map(([file, text]) => [file.replace(this.uri, uri), text]));
+    }
+  },
   File: class {
     readonly uri: string;
     constructor(...parts: string[]) {
@@ -108,10 +120,11 @@ export const network = {
 };
 
 export const notifications = {
-  AndroidImportance: { DEFAULT: 5 },
+  AndroidImportance: { HIGH: 6 },
   SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(async () => null),
+  deleteNotificationChannelAsync: jest.fn(async () => {}),
   getPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
   scheduleNotificationAsync: jest.fn(async (request: NotificationRequestInput) =>
