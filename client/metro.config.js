@@ -1,9 +1,9 @@
 const { withSentryResolver } = require('@sentry/react-native/metro');
 const { getDefaultConfig } = require('expo/metro-config');
 
-const shakenZod = require('./shakenZod');
-
-const config = getDefaultConfig(__dirname);
+const appSources = require('./scripts/appSources');
+const shakenZod = require('./scripts/shakenZod');
+const subsetIcons = require('./scripts/subsetIcons');
 
 // The libraries' own single-file builds, which minify far better than the same code in modules.
 const webEntries = {
@@ -16,13 +16,19 @@ const phoneEntries = process.env.SENTRY_DSN
   ? { '@/device/crashReports': require.resolve('./device/sentryReports.ts') }
   : {};
 
-const zodFile = shakenZod();
+/** Libraries cut down to what the app names. The development server keeps them whole, since the app changes under it. */
+async function cutDownEntries() {
+  if (process.env.NODE_ENV !== 'production') return {};
+  const sources = appSources();
+  return { zod: shakenZod(sources), '@expo/vector-icons/Ionicons': await subsetIcons(sources) };
+}
 
-config.resolver.resolveRequest = (context, name, platform) => {
-  if (name === 'zod') return { type: 'sourceFile', filePath: zodFile };
-  const entry = (platform === 'web' ? webEntries : phoneEntries)[name];
-  return context.resolveRequest(context, entry ?? name, platform);
-};
-
-// Sentry's own switch, which leaves out its screen recorder.
-module.exports = withSentryResolver(config, false);
+module.exports = cutDownEntries().then((cutDown) => {
+  const config = getDefaultConfig(__dirname);
+  config.resolver.resolveRequest = (context, name, platform) => {
+    const entry = cutDown[name] ?? (platform === 'web' ? webEntries : phoneEntries)[name];
+    return context.resolveRequest(context, entry ?? name, platform);
+  };
+  // Sentry's own switch, which leaves out its screen recorder.
+  return withSentryResolver(config, false);
+});

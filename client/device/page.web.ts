@@ -2,4 +2,5 @@
 export function describePage(languageTag: string, title: string): void {
   document.documentElement.lang = languageTag;
   document.title = title;
+  document.querySelector('link[rel=manifest]')?.setAttribute('href', `/app/${languageTag}.webmanifest`);
 }

@@ -8,7 +8,7 @@ import { SignInScreen } from '@/screens/SignInScreen';
 import { accountQuery } from '@/services/accountService';
 import { useSession } from '@/store/session';
 
-import { HouseholdNavigator } from './HouseholdNavigator';
+import { HouseholdNavigator } from './afterSignIn';
 
 function SignedIn(): ReactElement {
   const account = useRead(accountQuery);

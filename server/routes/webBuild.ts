@@ -1,17 +1,26 @@
 import { extname } from 'node:path';
 
 import express, { type Router } from 'express';
+import precompressed from 'express-static-gzip';
 
 import { packagePath } from '../config/paths';
 
-/** Serves a single-page build from `dist/<name>`. Files in the `hashedFolders` have their content's hash in their name. */
+/**
+ * Serves a single-page build from `dist/<name>`. Files in the `hashedFolders` have their content's hash in their name,
+ * and may have a twin that the build has compressed.
+ */
 export function webBuild(name: string, hashedFolders: string[]): Router {
   const root = packagePath(`dist/${name}`);
   const router = express.Router();
   for (const folder of hashedFolders) {
     router.use(
       `/${folder}`,
-      express.static(`${root}/${folder}`, { immutable: true, maxAge: '1y', fallthrough: false }),
+      precompressed(`${root}/${folder}`, {
+        enableBrotli: true,
+        orderPreference: ['br'],
+        index: false,
+        serveStatic: { immutable: true, maxAge: '1y', fallthrough: false },
+      }),
     );
   }
   router.use(express.static(root));

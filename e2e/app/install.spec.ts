@@ -1,0 +1,58 @@
+import sharp from 'sharp';
+
+import { expect, type Phone, test } from './phone';
+
+async function installFacts({ page }: Phone) {
+  const browser = await page.context().newCDPSession(page);
+  const { url, data, errors } = await browser.send('Page.getAppManifest');
+  const { installabilityErrors } = await browser.send('Page.getInstallabilityErrors');
+  // A test's window is a private one, which no site can install from.
+  const faults = [...errors, ...installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')];
+  return { url, faults, ...JSON.parse(data ?? '{}') };
+}
+
+test('the web app installs, under a name and a title that follow the language', async ({ phone }) => {
+  const { page } = phone;
+  await phone.launch();
+  for (const [choice, name, lang] of [
+    [/^Српски/, 'Награде за рециклажу', 'sr-Cyrl'],
+    [/^Srpski/, 'Nagrade za reciklažu', 'sr-Latn'],
+    [/^English/, 'Recycling Rewards', 'en'],
+  ] as const) {
+    await page.getByRole('radio', { name: choice }).click();
+    await expect(page).toHaveTitle(name);
+    await expect(page.locator('html')).toHaveAttribute('lang', lang);
+    await expect.poll(() => installFacts(phone)).toMatchObject({ name, lang, display: 'standalone', faults: [] });
+  }
+
+  const { url, icons } = await installFacts(phone);
+  expect(icons.map(({ purpose }: { purpose: string }) => purpose)).toContain('maskable');
+  for (const { src, sizes } of icons) {
+    const { width, height } = await sharp(await (await page.request.get(new URL(src, url).href)).body()).metadata();
+    expect(`${width}x${height}`).toBe(sizes);
+  }
+});
+
+test("the logo shows before any of the app's code has come", async ({ phone }) => {
+  const { page } = phone;
+  const held: (() => Promise<void>)[] = [];
+  await page.route('**/index-*.js', (route) => void held.push(() => route.continue()));
+  const launching = phone.launch();
+  await expect(page.locator('#splash svg')).toBeInViewport();
+
+  await expect.poll(() => held.length).toBe(1);
+  await held[0]?.();
+  await launching;
+  await expect(phone.field('E-mail')).toBeVisible();
+  await expect(page.locator('#splash')).toHaveCount(0);
+});
+
+test('a first visit, up to Home, takes at most 450 kB', async ({ city, phone }) => {
+  await phone.openAs(await city.owner());
+  const sizes = await phone.page.evaluate(() =>
+    performance
+      .getEntries()
+      .flatMap((entry) => (entry instanceof PerformanceResourceTiming ? [entry.encodedBodySize] : [])),
+  );
+  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(450_000);
+});
