@@ -58,7 +58,7 @@ export function BinsPage(): ReactElement {
         [t('bins.bin')]: (bin) => (
           <>
             <BinLink {...bin} />
-            <small>{bin.address}</small>
+            <small>{[bin.address, bin.id].filter(Boolean).join(' · ')}</small>
           </>
         ),
         [t('bins.takes')]: (bin) => <Fullness bin={bin} />,

@@ -19,7 +19,7 @@ function GuideEditor(props: EditorProps<ManagedGuideEntry>): ReactElement {
     <RecordForm
       {...props}
       schema={adminCalls.addGuideEntry.body}
-      blank={{ item: '', aliases: [], note: '' }}
+      blank={{ item: '', aliases: [], note: '', key: '' }}
       add={adminCalls.addGuideEntry}
       change={adminCalls.changeGuideEntry}
     >
@@ -30,6 +30,7 @@ function GuideEditor(props: EditorProps<ManagedGuideEntry>): ReactElement {
         <SelectField name="language" label={t('common.language')} names={languageNames} />
       </div>
       <TextField name="note" label={t('guide.note')} />
+      <TextField name="key" label={t('guide.key')} hint={t('guide.keyHint')} />
     </RecordForm>
   );
 }

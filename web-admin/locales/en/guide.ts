@@ -9,6 +9,8 @@ export const guide = {
   goesIn: 'Goes in',
   nowhere: 'Not for these bins',
   note: 'Note',
+  key: 'Shared label',
+  keyHint: 'Give an item the same label in each language, so that a search in one finds it in the other.',
   errors: {
     item: 'This item is in the guide already.',
   },

@@ -9,6 +9,8 @@ export const guide = {
   goesIn: 'Odlaže se u',
   nowhere: 'Nije za ove kontejnere',
   note: 'Napomena',
+  key: 'Zajednička oznaka',
+  keyHint: 'Dajte predmetu istu oznaku na svakom jeziku, pa će ga pretraga na jednom naći i na drugom.',
   errors: {
     item: 'Ovaj predmet je već u vodiču.',
   },
