@@ -15,9 +15,10 @@ import { useCodeOrder } from '@/hooks/useCodeOrder';
 import { useShownCode } from '@/hooks/useShownCode';
 import type { StackProps } from '@/navigation/routes';
 import { isScannable } from '@/rules/codePhase';
-import { setAside, undoSetAside } from '@/services/tripService';
+import { undoSetAside } from '@/services/tripService';
 
 import { ActiveCode } from './codeView/ActiveCode';
+import { ActiveCodeButtons } from './codeView/ActiveCodeButtons';
 
 export function CodeViewScreen({ navigation, route }: StackProps<'CodeView'>): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +35,7 @@ export function CodeViewScreen({ navigation, route }: StackProps<'CodeView'>): R
   const whileScannable = code && (
     <>
       {(isTrip || onStep) && <CodePager order={order} onStep={onStep} />}
-      <Button look="secondary" icon="checkmark" label={t('codes.bagIsIn')} onPress={() => setAside(code)} />
+      <ActiveCodeButtons key={code.id} code={code} />
     </>
   );
   const afterwards = code && (

@@ -1,4 +1,4 @@
-import { type Category, type DisposalCode, limits } from '@recycling/contract';
+import { type Category, type DisposalCode, limits, tones } from '@recycling/contract';
 import { lazy, type ReactElement, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +6,7 @@ import { Button } from '@/components/Button';
 import { BagGlyphs } from '@/components/codes/BagGlyphs';
 import { CancelCodeDialog } from '@/components/codes/CancelCodeDialog';
 import { Field } from '@/components/Field';
+import { IconSquare } from '@/components/IconSquare';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
@@ -94,6 +95,7 @@ export function NewCodeScreen({ navigation }: StackProps<'NewCode'>): ReactEleme
           isCard
           title={t('trip.sameAsLast')}
           aria-label={[t('trip.sameAsLast'), ...lastBags.map((bag) => t(`categories.${bag}.name`))].join(', ')}
+          leading={<IconSquare icon="repeat" tone={tones.good} size={36} />}
           trailing={<BagGlyphs bags={lastBags} />}
           onPress={() => make(lastBags)}
         />

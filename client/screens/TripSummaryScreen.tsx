@@ -16,13 +16,14 @@ import { Screen } from '@/components/Screen';
 import { space } from '@/constants/theme';
 import { useTripSummary } from '@/hooks/useTripSummary';
 import { formatWeight } from '@/locales/formats';
+import { formatNumber } from '@/locales/numbers';
 import type { StackProps } from '@/navigation/routes';
 import { pointsOf } from '@/rules/codePhase';
 
 function Gain({ points }: { points: number }): ReactElement {
   return (
     <AppText variant="section" color={palette.green}>
-      {`+${points}`}
+      {`+${formatNumber(points)}`}
     </AppText>
   );
 }

@@ -11,7 +11,7 @@ export function BagGlyphs({ bags }: { bags: readonly Category[] }): ReactElement
   return (
     <View style={styles.line}>
       {bags.map((category, index) => (
-        <IconSquare key={index} category={category} size={32} />
+        <IconSquare key={index} category={category} size={28} />
       ))}
     </View>
   );

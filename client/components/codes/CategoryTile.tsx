@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { radius, space } from '@/constants/theme';
+import { radius, space, textRoom } from '@/constants/theme';
 import { useScreenHeight } from '@/hooks/useScreenHeight';
 
 import { AppText } from '../AppText';
@@ -93,12 +93,18 @@ const styles = StyleSheet.create({
   disc: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 32,
-    minHeight: 32,
-    aspectRatio: 1,
+    width: textRoom(32),
+    height: textRoom(32),
     borderRadius: radius.round,
     backgroundColor: palette.card,
   },
   count: { position: 'absolute', top: space.small, right: space.small },
-  remove: { position: 'absolute', top: 2, left: 2, alignItems: 'center', justifyContent: 'center' },
+  remove: {
+    position: 'absolute',
+    top: 2,
+    left: 2,
+    padding: space.small,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -24,6 +24,7 @@ interface Props {
 function endOf({ receipt, createdAt, expiresAt }: DisposalCode, phase: CodePhase, t: TFunction): string {
   if (receipt?.takenBack) return t('receipt.takenBack');
   if (receipt) return t('codes.usedAt', { moment: formatMoment(receipt.usedAt) });
+  if (phase === 'waiting') return t('codes.noPointsYet');
   if (phase === 'unknown') return t('codes.ended.unknown.title');
   if (phase === 'expired') return t('codes.ranOutAt', { moment: formatMoment(expiresAt) });
   return t('codes.madeAt', { moment: formatMoment(createdAt) });

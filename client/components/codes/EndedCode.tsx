@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/theme';
+import { useContact } from '@/hooks/useContact';
 import { useServerClock } from '@/hooks/useServerClock';
 import { formatMoment, groupsOf } from '@/locales/formats';
 import { type CodePhase, mayStillCount, refusalOf } from '@/rules/codePhase';
@@ -33,6 +34,7 @@ interface Props {
 /** What stands in place of the QR once a code is set aside or has ended. */
 export function EndedCode({ code, phase, isNews, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const withContact = useContact();
   const refusal = refusalOf(code);
   const mayBeLate = useServerClock((now) => phase === 'expired' && mayStillCount(code, now));
   const moment = formatMoment(code.expiresAt);
@@ -52,7 +54,9 @@ export function EndedCode({ code, phase, isNews, children }: Props): ReactElemen
           />
           {children}
           <AppText variant="hint" centered>
-            {t('codes.reference', { digits: groupsOf(code.token.slice(0, limits.referenceDigits)).join('\u00A0') })}
+            {withContact(
+              t('codes.reference', { digits: groupsOf(code.token.slice(0, limits.referenceDigits)).join('\u00A0') }),
+            )}
           </AppText>
         </View>
       )}

@@ -24,17 +24,21 @@ const pointsTone = { ink: palette.green, tint: tones.good.tint };
 
 /** How a bag, or a whole trip, has turned out. */
 export function Outcome({ title, hint, icon, tone = pointsTone, isNews }: Props): ReactElement {
-  const isTall = useScreenHeight() === 'tall';
+  const height = useScreenHeight();
   useAnnouncement(isNews ? `${title}. ${hint}` : undefined);
   return (
     <View style={styles.outcome}>
       <Entrance motion={isNews && !icon ? 'spring' : undefined} style={[styles.halo, { backgroundColor: tone.tint }]}>
         <View style={[styles.disc, { backgroundColor: tone.ink }]}>
-          <Icon name={icon ?? 'checkmark'} color={palette.card} size={isTall ? 56 : 28} />
+          <Icon name={icon ?? 'checkmark'} color={palette.card} size={height === 'tall' ? 56 : 28} />
         </View>
       </Entrance>
       <View role="alert" style={styles.words}>
-        <AppText variant={icon ? 'title' : 'figure'} color={icon ? palette.text : palette.green} centered>
+        <AppText
+          variant={icon || height === 'tight' ? 'title' : 'figure'}
+          color={icon ? palette.text : palette.green}
+          centered
+        >
           {title}
         </AppText>
         <AppText color={palette.hint} centered>
@@ -49,5 +53,5 @@ const styles = StyleSheet.create({
   outcome: { gap: space.inset, marginBottom: space.small },
   halo: { alignSelf: 'center', padding: space.gap, borderRadius: radius.round },
   disc: { padding: space.gutter, borderRadius: radius.round },
-  words: { gap: space.tiny },
+  words: { gap: space.small },
 });

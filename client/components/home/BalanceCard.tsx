@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { greenGlow, radius, space } from '@/constants/theme';
+import { useScreenHeight } from '@/hooks/useScreenHeight';
+import { formatNumber } from '@/locales/numbers';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -23,7 +25,9 @@ interface Props {
 }
 
 export function BalanceCard({ points, streakWeeks, needsBag, onPress, children }: Props): ReactElement {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  // With very large text, the action would be out of sight under the figures.
+  const isActionFirst = useScreenHeight() === 'tight';
   const balance = (
     <View style={styles.balance}>
       <View style={styles.watermark}>
@@ -36,7 +40,7 @@ export function BalanceCard({ points, streakWeeks, needsBag, onPress, children }
         {onPress && <Icon name="chevron-forward" color={palette.onGreen} size={18} />}
       </View>
       <AppText variant="figure" color={palette.onGreen} style={styles.figure}>
-        {points.toLocaleString(i18n.language)}
+        {formatNumber(points)}
         <AppText variant="section" color={palette.onGreen}>
           {` ${t('common.pointsUnit', { count: points })}`}
         </AppText>
@@ -50,13 +54,14 @@ export function BalanceCard({ points, streakWeeks, needsBag, onPress, children }
   );
   return (
     <View style={styles.card}>
+      {isActionFirst && children}
       {onPress ? <Tappable onPress={onPress}>{balance}</Tappable> : balance}
       {needsBag && (
         <AppText variant="label" color={palette.onGreen} style={styles.reminder}>
           {t('home.keepStreak')}
         </AppText>
       )}
-      {children}
+      {!isActionFirst && children}
     </View>
   );
 }

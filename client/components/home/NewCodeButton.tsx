@@ -1,7 +1,7 @@
 import { categories, palette } from '@recycling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { radius, space } from '@/constants/theme';
 import { useScreenHeight } from '@/hooks/useScreenHeight';
@@ -17,13 +17,14 @@ const solidGreen = { ink: palette.onGreen, tint: palette.green };
 export function NewCodeButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const height = useScreenHeight();
+  const isRoomy = useWindowDimensions().width >= 375 && height === 'tall';
   return (
     <Tappable onPress={onPress} style={styles.button}>
       {height !== 'tight' && <IconSquare icon="add" tone={solidGreen} />}
       <AppText variant="section" centered={height === 'tight'} style={styles.label}>
         {t('codes.new')}
       </AppText>
-      {height === 'tall' && <BagGlyphs bags={categories} />}
+      {isRoomy && <BagGlyphs bags={categories} />}
     </Tappable>
   );
 }

@@ -15,6 +15,7 @@ export const codes = {
   },
   usedAt: 'Bag in: {{moment}}',
   ranOutAt: 'Ran out: {{moment}}',
+  noPointsYet: 'No points yet',
   madeAt: 'Made: {{moment}}',
   expiresIn: 'Expires in {{time}}',
   validUntil: 'Valid until {{moment}}',

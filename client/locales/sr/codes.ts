@@ -14,6 +14,7 @@ export const codes = {
   },
   usedAt: 'Ubačeno: {{moment}}',
   ranOutAt: 'Važio do: {{moment}}',
+  noPointsYet: 'Još bez bodova',
   madeAt: 'Napravljen: {{moment}}',
   expiresIn: 'Ističe za {{time}}',
   validUntil: 'Važi do: {{moment}}',

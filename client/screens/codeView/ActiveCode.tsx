@@ -1,11 +1,9 @@
 import type { DisposalCode } from '@recycling/contract';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { CancelCodeDialog } from '@/components/codes/CancelCodeDialog';
 import { CheckedBanner } from '@/components/codes/CheckedBanner';
 import { CodeFacts } from '@/components/codes/CodeFacts';
 import { RefusalNotice } from '@/components/codes/RefusalNotice';
@@ -16,9 +14,7 @@ import { space } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNearestBin } from '@/hooks/useNearestBin';
 import { useScreenHeight } from '@/hooks/useScreenHeight';
-import { useWrite } from '@/hooks/useWrite';
 import { passedScanOf, refusalOf } from '@/rules/codePhase';
-import { cancelCode } from '@/services/codeService';
 
 interface Props {
   code: DisposalCode;
@@ -36,9 +32,6 @@ export function ActiveCode({ code, isChecked, isCutOff, onStep }: Props): ReactE
   const check = isChecked ? passedScanOf(code) : undefined;
   const advice = useNearestBin(code.category, refusal?.binId);
   const isTight = useScreenHeight() === 'tight';
-  const cancel = useWrite(cancelCode);
-  // The id, so that the question is never carried over to another code.
-  const [askedId, setAskedId] = useState<string>();
 
   return (
     <>
@@ -56,8 +49,6 @@ export function ActiveCode({ code, isChecked, isCutOff, onStep }: Props): ReactE
       </View>
       {(!isOnline || isCutOff) && <Notice tone="neutral" icon="cloud-offline" text={t('codes.worksOffline')} />}
       <CodeFacts code={code} advice={check ? undefined : advice} />
-      <Button look="dangerLink" label={t('codes.cancel')} onPress={() => setAskedId(code.id)} />
-      {askedId === code.id && <CancelCodeDialog code={code} cancel={cancel} onClose={() => setAskedId(undefined)} />}
     </>
   );
 }

@@ -1,0 +1,53 @@
+import { categories } from '@recycling/contract';
+import sharp from 'sharp';
+
+import { decodeQr } from '../testing/qr';
+import { expect, test } from './phone';
+
+const a4 = { width: 703, height: 1032 };
+
+test('five codes print on one page, with no signal too, and a picture of it decodes to their tokens', async ({
+  city,
+  phone,
+}) => {
+  const { page } = phone;
+  const ana = await city.owner();
+  const codes = [];
+  for (const category of [...categories, 'glass' as const]) codes.push(await ana.issue(category));
+  await phone.openAs(ana);
+  await phone.loseSignal();
+  const opening = await page.evaluateHandle(() => ({
+    done: new Promise((resolve) => addEventListener('beforeprint', () => resolve(true))),
+  }));
+
+  await phone.tap('Print or send', 'Print');
+  await opening.evaluate(({ done }) => done);
+  await expect(phone.text(/^Cut along the lines/)).toHaveCount(0);
+
+  await page.setViewportSize(a4);
+  await page.emulateMedia({ media: 'print' });
+  const picture = await page.screenshot();
+  const slips = page.locator('.slip');
+  await expect(slips).toHaveText([/Plastic/, /Paper/, /Glass/, /Metal/, /Glass[^]*Valid until/]);
+  const tokens = [];
+  // A slip is cut out before it is shown to a bin.
+  for (const slip of await slips.all()) {
+    const [left, top, width, height] = Object.values(await slip.boundingBox()).map(Math.floor);
+    tokens.push(
+      await decodeQr(
+        await sharp(picture)
+          .extract({ left, top, width, height })
+          .greyscale()
+          .blur(0.8)
+          .toColourspace('srgb')
+          .png()
+          .toBuffer(),
+      ),
+    );
+  }
+  expect(tokens).toEqual(codes.map(({ token }) => token));
+  await expect(phone.button('Print')).toBeHidden();
+  for (const format of ['A4', 'Letter']) {
+    expect((await page.pdf({ format })).toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
+  }
+});
