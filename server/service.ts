@@ -4,11 +4,11 @@ import type { Router } from 'express';
 
 import type { Context } from './context';
 import { alignBagTotals } from './controllers/bagTotals';
-import { pruneOldRows, pruningTime, refreshCityStats } from './controllers/upkeep';
+import { isQuietHour, pruneOldRows, pruningTime, refreshCityStats, wipeErased } from './controllers/upkeep';
 import { drain, listen, serverFor } from './httpServer';
 import { attachHub } from './hub/hub';
 import { createApp } from './routes/app';
-import { hourMs } from './rules/time';
+import { hourMs, minuteMs } from './rules/time';
 
 export interface Service {
   url: string;
@@ -28,6 +28,14 @@ async function keepUp(context: Context, stop: AbortSignal): Promise<void> {
   }
 }
 
+async function keepFilesClean(context: Context, stop: AbortSignal): Promise<void> {
+  const logFailure = (error: unknown): void => context.log.error(error, "The database's files were not cleaned");
+  while (await sleep(15 * minuteMs, true, { signal: stop }).catch(() => false)) {
+    if (isQuietHour(context)) await wipeErased(context).catch(logFailure);
+    await context.database.emptyLog().catch(logFailure);
+  }
+}
+
 /** The HTTP calls, the hub and the hourly upkeep. */
 export async function startService(context: Context, demo?: Router): Promise<Service> {
   await alignBagTotals(context);
@@ -37,7 +45,7 @@ export async function startService(context: Context, demo?: Router): Promise<Ser
   await refreshCityStats(context).catch((error: unknown) => context.log.error(error, 'City statistics are stale'));
   const url = await listen(server, context.settings.host, context.settings.port);
   const stopping = new AbortController();
-  const upkeep = keepUp(context, stopping.signal);
+  const upkeep = Promise.all([keepUp(context, stopping.signal), keepFilesClean(context, stopping.signal)]);
 
   return {
     url,
@@ -46,6 +54,7 @@ export async function startService(context: Context, demo?: Router): Promise<Ser
       closeHub();
       await Promise.all([drain(server), upkeep]);
       context.mailer.close();
+      await wipeErased(context).catch((error: unknown) => context.log.error(error, 'Erased rows were not wiped'));
     },
   };
 }

@@ -3,7 +3,8 @@ import { resolve } from 'node:path';
 
 import { readSettings } from '../config/settings';
 import { isPostgresUrl } from '../database/open';
-import { isInUse, isSound, moveDatabase, withCopy } from '../database/sqliteCopies';
+import { isInUse, moveDatabase, withCopy } from '../database/sqliteCopies';
+import { reviewRestoredAccess } from './restoredAccess';
 import { tell } from './terminal';
 
 function databaseFile(postgresTool: string): string {
@@ -31,14 +32,15 @@ export async function restore(file: string, { force }: { force?: boolean }): Pro
   }
 
   requireFreePlace();
-  await withCopy(source, database, (copy) => {
-    if (!isSound(copy)) throw new Error(`${source} is damaged. Nothing was changed.`);
+  const review = await withCopy(source, database, (copy) => {
+    const access = reviewRestoredAccess(copy);
     // Again, since a server may have started during the copy.
     requireFreePlace();
     const aside = `${database}.replaced-${Date.now()}`;
     if (existsSync(database)) tell(`The earlier database is kept as ${aside}`);
     moveDatabase(database, aside);
     renameSync(copy, database);
+    return access;
   });
-  tell(`Restored ${source} to ${database}`);
+  tell(`Restored ${source} to ${database}\n${review}`);
 }

@@ -1,6 +1,6 @@
 import pino from 'pino';
 
-import { openCityDatabase } from '../cityDatabase';
+import { openServedDatabase } from '../cityDatabase';
 import { readSettings } from '../config/settings';
 import { smtpMailer } from '../mail/mailer';
 import { startService } from '../service';
@@ -14,7 +14,7 @@ export async function serve(): Promise<void> {
   }
   const log = pino();
   const stopped = stopSignal();
-  const opening = openCityDatabase(settings.databaseUrl, (message) => log.info(message));
+  const opening = openServedDatabase(settings.databaseUrl, (message) => log.info(message));
 
   await usingDatabase(opening, async (database) => {
     const mailer = smtpMailer(smtpUrl, mailFrom, log);

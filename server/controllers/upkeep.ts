@@ -1,5 +1,8 @@
+import { TZDate } from '@date-fns/tz';
+
 import type { Context } from '../context';
 import { disposalHistogram, saveCityStats } from '../models/cityStats';
+import { latestErasure, personalTables, settleErasures } from '../models/erasures';
 import { perishables, pruneBatch, readPruningClock, setPruningClock } from '../models/pruning';
 import { bandWindowMs, summariseCity } from '../rules/band';
 import { hourMs } from '../rules/time';
@@ -33,4 +36,17 @@ export async function pruneOldRows({ database, clock }: Context, stop: AbortSign
     let more = true;
     while (more && !stop.aborted) more = await database.write((tx) => pruneBatch(tx, perishable, now));
   }
+}
+
+/** Wiping holds up the writes, so a running server does it in the city's quietest hour. */
+export const isQuietHour = ({ clock, settings }: Context): boolean =>
+  new TZDate(clock(), settings.cityTimeZone).getHours() === 3;
+
+/** Takes the last traces of deleted accounts and households out of the database's files. */
+export async function wipeErased({ database }: Context): Promise<void> {
+  const latest = await latestErasure(database.read);
+  if (latest === undefined) return;
+  await database.rewriteTables(personalTables);
+  await database.write((tx) => settleErasures(tx, latest));
+  await database.emptyLog();
 }

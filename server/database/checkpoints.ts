@@ -1,3 +1,6 @@
+import { realpathSync, statSync } from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import type Sqlite from 'better-sqlite3';
 
 import { openSqliteThread, type SqliteThread } from './sqliteThread';
@@ -8,9 +11,15 @@ const writesPerCheckpoint = 3000;
 const longestGapMs = 60_000;
 const mostPasses = 8;
 const fewPages = 300;
+/** Cutting 256 MB off a file stops the server for half a second. */
+const bytesPerCut = 8 * 2 ** 20;
+const mostMisses = 6;
+const cutPauseMs = 20;
 
 export interface Checkpoints {
   countWrite(): void;
+  /** Shrinks the log to nothing. SQLite cuts it only at a commit, so `commit` must make one. */
+  emptyLog(commit: () => Promise<unknown>): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -45,19 +54,36 @@ export function backgroundCheckpoints(writer: Sqlite.Database, file: string): Ch
     thread = undefined;
   }
 
+  // A failure loses nothing, and the next try starts afresh. A full disk is reported by the writes that meet it.
+  const copyLog = (): Promise<void> =>
+    (running ??= catchUp()
+      .catch(closeThread)
+      .finally(() => {
+        running = undefined;
+        writes = 0;
+        lastEndedAt = performance.now();
+      }));
+
+  const logBytes = (): number => statSync(`${realpathSync(file)}-wal`, { throwIfNoEntry: false })?.size ?? 0;
+
   return {
     countWrite() {
       writes += 1;
-      const isDue = writes >= writesPerCheckpoint || performance.now() - lastEndedAt > longestGapMs;
-      if (!isDue || running) return;
-      // A failure loses nothing, and the next try starts afresh. A full disk is reported by the writes that meet it.
-      running = catchUp()
-        .catch(closeThread)
-        .finally(() => {
-          running = undefined;
-          writes = 0;
-          lastEndedAt = performance.now();
-        });
+      if (writes >= writesPerCheckpoint || performance.now() - lastEndedAt > longestGapMs) void copyLog();
+    },
+    async emptyLog(commit) {
+      for (let misses = 0; misses < mostMisses && logBytes() > 0; await sleep(cutPauseMs * 2 ** misses)) {
+        await copyLog();
+        const bytes = logBytes();
+        if (bytes > bytesPerCut) {
+          writer.pragma(`journal_size_limit = ${bytes - bytesPerCut}`);
+          await commit().finally(() => writer.pragma('journal_size_limit = -1'));
+        } else if (!writer.inTransaction) {
+          writer.pragma('wal_checkpoint(truncate)');
+          if (logBytes() === 0) return;
+        }
+        misses = logBytes() < bytes ? 0 : misses + 1;
+      }
     },
     async close() {
       await running;

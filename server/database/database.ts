@@ -37,6 +37,12 @@ export interface Database {
   write<Result>(work: Write<Result>): Promise<Result>;
   /** Runs schema changes, all or nothing, one process at a time. On SQLite a delete does not cascade in them. */
   changeSchema(work: (db: Queries) => Promise<void>): Promise<void>;
+  /** On SQLite, wipes the log's copies of old rows, unless a long read still needs them. It holds up nobody. */
+  emptyLog(): Promise<void>;
+  /** On SQLite, wipes every trace of these tables' deleted rows from the file. Writes wait meanwhile. */
+  rewriteTables(tables: readonly (keyof Tables)[]): Promise<void>;
+  /** Whether a query has met a damaged page since the database was opened. */
+  hasMetDamage(): boolean;
   listen(listener: SignalListener): Promise<void>;
   close(): Promise<void>;
 }
@@ -51,4 +57,17 @@ export class DatabaseUnavailable extends Error {
   constructor(cause: Error) {
     super(`The database is unavailable: ${cause.message}`, { cause });
   }
+}
+
+/** Part of what is stored cannot be read. Only a restore mends that, so bins keep their bags as in any outage. */
+export class DatabaseDamaged extends DatabaseUnavailable {}
+
+/** Passes on the failures of one database's queries, and remembers damage among them. */
+export class DamageWatch {
+  hasMetDamage = false;
+
+  readonly rethrow = (error: unknown): never => {
+    this.hasMetDamage ||= error instanceof DatabaseDamaged;
+    throw error;
+  };
 }

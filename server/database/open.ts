@@ -9,6 +9,7 @@ import { openSqlite } from './sqlite';
 export class DatabaseMissing extends Error {}
 
 export const isPostgresUrl = (url: string): boolean => /^postgres(ql)?:\/\//.test(url);
+export const isFilePath = (url: string): boolean => !/^\w+:\/\//.test(url);
 
 /** Names a database in a message, without its password. */
 function describe(url: string): string {
@@ -18,7 +19,7 @@ function describe(url: string): string {
 }
 
 async function open(url: string, prepare: (database: Database) => Promise<void>): Promise<Database> {
-  if (!isPostgresUrl(url) && /^\w+:\/\//.test(url)) {
+  if (!isPostgresUrl(url) && !isFilePath(url)) {
     throw new Error('DATABASE_URL must be a file path or begin with postgres://');
   }
   let database: Database | undefined;
@@ -39,7 +40,7 @@ export function openOrCreateDatabase(
   tell: (message: string) => void,
   fill?: (database: Database) => Promise<void>,
 ): Promise<Database> {
-  if (!/^\w+:\/\//.test(url) && !existsSync(url)) {
+  if (isFilePath(url) && !existsSync(url)) {
     mkdirSync(dirname(url), { recursive: true });
     // It holds addresses and live tokens, so other accounts on this machine may not read it.
     writeFileSync(url, '', { flag: 'a', mode: 0o600 });

@@ -1,13 +1,14 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
-import { DatabaseUnavailable } from './database';
+import { type DamageWatch, DatabaseDamaged, DatabaseUnavailable } from './database';
 import { statementName } from './prepared';
 
 /** Connection lost, resources exhausted, shutting down, a system fault, or a standby that takes no writes. */
 const passingFault = /^(08|53|57|58|25006|25P03)/;
 
 function postgresFailure(error: unknown): unknown {
+  if (error instanceof pg.DatabaseError && /^XX00[12]$/.test(error.code ?? '')) return new DatabaseDamaged(error);
   const isOurs = error instanceof pg.DatabaseError && !passingFault.test(error.code ?? '');
   return isOurs ? error : new DatabaseUnavailable(error as Error);
 }
@@ -27,7 +28,7 @@ export function hangUpAfterGoodbye({ connection: { stream } }: pg.Client): void 
 }
 
 /** A pool that keeps the plans of prepared queries, and tells an outage from a fault in a query. */
-export function postgresPool(url: string, options: pg.PoolConfig): PostgresPool {
+export function postgresPool(url: string, options: pg.PoolConfig, damage: DamageWatch): PostgresPool {
   const pool = new pg.Pool({ ...connectionOptions(url), ...options });
   // A dropped connection also fails the query that meets it. Unheard, these events would end the process.
   pool.on('error', () => undefined);
@@ -45,7 +46,7 @@ export function postgresPool(url: string, options: pg.PoolConfig): PostgresPool 
         } catch (error) {
           const failure = postgresFailure(error);
           if (failure instanceof DatabaseUnavailable) outage = failure;
-          throw failure;
+          return damage.rethrow(failure);
         }
       };
       // Released with an error, a connection is closed, which undoes its transaction.

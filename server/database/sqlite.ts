@@ -1,10 +1,12 @@
 import Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
 import pRetry from 'p-retry';
 
 import { backgroundCheckpoints } from './checkpoints';
-import type { Database, SignalListener } from './database';
+import { DamageWatch, type Database, type SignalListener } from './database';
 import { groupCommit } from './groupCommit';
 import { queriesOver, statementRunner } from './sqliteQueries';
+import { rewriteSqliteTables } from './sqliteRewrite';
 import { changeSqliteSchema } from './sqliteSchemaChange';
 import { openSqliteThread } from './sqliteThread';
 
@@ -25,34 +27,38 @@ export async function openSqlite(file: string): Promise<Database> {
   await switchToWal(writer);
   // A reopened WAL database falls back to NORMAL, which can lose commits in a power cut.
   writer.pragma('synchronous = full');
-  writer.pragma('secure_delete = fast');
+  writer.pragma('secure_delete = on');
   writer.pragma('temp_store = memory');
-  writer.pragma(`journal_size_limit = ${256 * 1024 * 1024}`);
   writer.pragma('busy_timeout = 0');
   const reader = new Sqlite(file, { readonly: true });
   const [onWriter, onReader] = [statementRunner(writer), statementRunner(reader)];
 
+  const damage = new DamageWatch();
   const listeners: SignalListener[] = [];
   const checkpoints = backgroundCheckpoints(writer, file);
   const commits = groupCommit(writer, (signal) => listeners.forEach((listener) => listener.onSignal(signal)));
 
   return {
     // The writer's cache outlasts commits, but a read must never see a group that is not yet durable.
-    read: queriesOver((sql, parameters) => (writer.inTransaction ? onReader : onWriter)(sql, parameters)),
+    read: queriesOver((text, parameters) => {
+ try { return (writer.inTransaction ? onReader : onWriter)(text, parameters); } catch (error) { return damage.rethrow(error); } }),
     async report(work) {
       const thread = openSqliteThread(file, true);
       try {
         await thread.run('begin');
-        return await work(queriesOver(thread.run));
+        return await work(queriesOver(thread.run)).catch(damage.rethrow);
       } finally {
         await thread.close();
       }
     },
     write(work) {
       checkpoints.countWrite();
-      return commits.write(work);
+      return commits.write(work).catch(damage.rethrow);
     },
     changeSchema: (work) => changeSqliteSchema(file, work),
+    emptyLog: () => checkpoints.emptyLog(() => commits.write((tx) => sql`pragma user_version = 0`.execute(tx))),
+    rewriteTables: (tables) => rewriteSqliteTables(file, tables).catch(damage.rethrow),
+    hasMetDamage: () => damage.hasMetDamage,
     async listen(listener) {
       listeners.push(listener);
       listener.onConnected(true);

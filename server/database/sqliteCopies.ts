@@ -1,57 +1,60 @@
-import { closeSync, existsSync, fdatasyncSync, mkdirSync, openSync, renameSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
+import { open } from 'node:fs/promises';
 import { dirname } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import Sqlite from 'better-sqlite3';
 
 import { pendingMigrations, schemaVersion } from '../migrations/migrate';
-import { queriesOver, statementRunner } from './sqliteQueries';
+import { DatabaseDamaged } from './database';
+import { queriesOver } from './sqliteQueries';
+import { openSqliteThread } from './sqliteThread';
 
-const pagesPerStep = 500;
+const flushEveryMs = 20;
 
-/** Opens a database of ours for reading, at one moment in time. */
-async function openSnapshot(file: string): Promise<Sqlite.Database> {
-  if (!existsSync(file)) throw new Error(`There is no database at ${file}.`);
-  let connection: Sqlite.Database | undefined;
+/** Row by row and not page by page, so that the copy holds nothing that has been deleted. */
+async function writeCopy(source: string, copy: string): Promise<void> {
+  const thread = openSqliteThread(source, true);
   try {
-    connection = new Sqlite(file, { readonly: true }).exec('begin');
-    const version = await schemaVersion(queriesOver(statementRunner(connection)));
+    const version = await schemaVersion(queriesOver(thread.run));
     if (version === 0) throw new Error('it is not a database of recycling-rewards.');
     pendingMigrations(version);
-    return connection;
-  } catch (error) {
-    connection?.close();
-    throw new Error(`Cannot read ${file}: ${(error as Error).message}`, { cause: error });
+
+    mkdirSync(dirname(copy), { recursive: true });
+    const written = await open(copy, 'w', 0o600);
+    const copying = thread.run('vacuum into ?', [copy]);
+    try {
+      // Little by little: gigabytes flushed at the end would hold up the server's commits on the same disk.
+      while (!(await Promise.race([copying, sleep(flushEveryMs)]))) await written.datasync();
+      await written.sync();
+    } finally {
+      await written.close();
+    }
+  } finally {
+    await thread.close();
   }
 }
 
 /**
- * Writes a consistent, self-contained copy of `source`, which may be in use, beside `target`, and hands its path to
- * `place`. Whatever fails, no partial copy is left.
+ * Writes a consistent, self-contained and checked copy of `source`, which may be in use, beside `target`, and hands its
+ * path to `place`. Whatever fails, no partial copy is left.
  */
-export async function withCopy(source: string, target: string, place: (copy: string) => void): Promise<void> {
-  const snapshot = await openSnapshot(source);
+export async function withCopy<Result>(source: string, target: string, place: (copy: string) => Result): Promise<Result> {
+  if (!existsSync(source)) throw new Error(`There is no database at ${source}.`);
   const copy = `${target}.${process.pid}.unfinished`;
+  const damaged = (): Error => new Error(`${source} is damaged, so it was not copied. Go back to an earlier backup.`);
   try {
-    mkdirSync(dirname(target), { recursive: true });
-    const descriptor = openSync(copy, 'w', 0o600);
-    const flushStep = (): number => {
-      // Little by little: gigabytes flushed at the end would hold up the server's commits on the same disk.
-      fdatasyncSync(descriptor);
-      return pagesPerStep;
-    };
-    await snapshot.backup(copy, { progress: flushStep }).finally(() => closeSync(descriptor));
-
-    const written = new Sqlite(copy);
-    written.pragma('journal_mode = delete');
-    written.close();
-    place(copy);
+    await writeCopy(source, copy).catch((error: Error) => {
+      throw error instanceof DatabaseDamaged ? damaged() : new Error(`Cannot copy ${source}: ${error.message}`);
+    });
+    if (!isSound(copy)) throw damaged();
+    return place(copy);
   } finally {
-    snapshot.close();
     rmSync(copy, { force: true });
   }
 }
 
-export function isSound(file: string): boolean {
+function isSound(file: string): boolean {
   const connection = new Sqlite(file, { readonly: true });
   try {
     return connection.pragma('quick_check(1)', { simple: true }) === 'ok';

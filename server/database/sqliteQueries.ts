@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { DummyDriver, Kysely, type QueryResult, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-import { DatabaseUnavailable, type Queries } from './database';
+import { DatabaseDamaged, DatabaseUnavailable, type Queries } from './database';
 
 type RunSql = (sql: string, parameters: readonly unknown[]) => QueryResult<unknown> | Promise<QueryResult<unknown>>;
 
@@ -11,7 +11,7 @@ export function queriesOver(run: RunSql): Queries {
   const driver = new DummyDriver();
   const connection = {
     executeQuery: async <Row>(query: { sql: string; parameters: readonly unknown[] }) =>
-      run(query.sql, query.parameters) as QueryResult<Row>,
+      run(query.sql, query.parameters) as QueryResult<Row> ,
     streamQuery: (): never => {
       throw new Error('Read long results page by page.');
     },
@@ -31,7 +31,9 @@ export function queriesOver(run: RunSql): Queries {
 const passingFault = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM|PROTOCOL)/;
 
 export function sqliteFailure(error: unknown): unknown {
-  return error instanceof Sqlite.SqliteError && passingFault.test(error.code) ? new DatabaseUnavailable(error) : error;
+  if (!(error instanceof Sqlite.SqliteError)) return error;
+  if (/^SQLITE_(CORRUPT|NOTADB)/.test(error.code)) return new DatabaseDamaged(error);
+  return passingFault.test(error.code) ? new DatabaseUnavailable(error) : error;
 }
 
 export function statementRunner(

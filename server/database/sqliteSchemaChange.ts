@@ -11,6 +11,7 @@ export async function changeSqliteSchema(file: string, work: (db: Queries) => Pr
   const connection = new Sqlite(file, { timeout: 0 });
   try {
     connection.pragma('synchronous = full');
+    connection.pragma('secure_delete = on');
     connection.pragma('foreign_keys = off');
     await groupCommit(connection, () => undefined).write(async (db) => {
       await work(db);

@@ -13,6 +13,7 @@ export const reviseSigningIn: Migration = async (db) => {
 
     delete from quiz_attempts where "userId" is null and "pointsAwarded" = 0;
     update quiz_attempts set score = 0, total = 0 where "userId" is null;
+    insert into revisions (name, value) select 'erasures', '' from users limit 1;
 
     create table pruning_clock (at bigint not null);
     insert into pruning_clock select "lastUsedAt" from sign_ins order by "lastUsedAt" desc limit 1;

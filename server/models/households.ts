@@ -3,6 +3,7 @@ import type { Expression, UpdateQueryBuilder } from 'kysely';
 import type { Queries } from '../database/database';
 import { prepared, preparedOne } from '../database/prepared';
 import type { HouseholdRow, Tables } from '../database/tables';
+import { noteErasure } from './erasures';
 import { wordRowsOf } from '../rules/nameSearch';
 import { insertRows } from './batches';
 import type { Streak } from '../rules/streak';
@@ -72,4 +73,5 @@ export const saveStanding = prepared((db, { id, ...standing }: Standing) =>
 /** The schema deletes its records and frees its members. */
 export async function eraseHousehold(tx: Queries, id: string): Promise<void> {
   await tx.deleteFrom('households').where('id', '=', id).execute();
+  await noteErasure(tx);
 }

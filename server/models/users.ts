@@ -1,6 +1,7 @@
 import type { Queries } from '../database/database';
 import { prepared, preparedOne } from '../database/prepared';
 import type { UserRow } from '../database/tables';
+import { noteErasure } from './erasures';
 
 /** Stores `user` unless the address has one already, and returns whichever stands. */
 export function findOrAddUser(tx: Queries, user: UserRow): Promise<UserRow> {
@@ -41,4 +42,5 @@ export async function changeUser(
 /** The schema ends their sign-ins and clears every link to them. */
 export async function eraseUser(tx: Queries, id: string): Promise<void> {
   await tx.deleteFrom('users').where('id', '=', id).execute();
+  await noteErasure(tx);
 }
