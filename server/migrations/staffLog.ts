@@ -35,6 +35,7 @@ export const addStaffLog: Migration = async (db) => {
     ) [clustered];
     create index staff_actions_by_household on staff_actions ("householdId", at, id);
     create index staff_actions_by_user on staff_actions ("userId");
+    create index notes_with_addresses on staff_actions (note) where note like '%@%';
 
     create table household_words (
       word text ${byBytes} not null,

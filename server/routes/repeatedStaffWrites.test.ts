@@ -93,6 +93,9 @@ const requests = {
   takeBack: async ({ city }) => ({ body: { codeId: (await (await city.owner()).dispose(await city.bin())).id, note } }),
   pauseHousehold: async (town) => ({ params: await family(town), body: { paused: true, note } }),
   changeOwner: (town) => family(town).then(({ id, userId }) => ({ params: { id }, body: { userId, note } })),
+  changeAddress: async ({ city }) => ({ params: (await city.owner()).user, body: { email: 'new@example.org', note } }),
+  endSignIns: async ({ city }) => ({ params: (await city.owner()).user, body: { note } }),
+  eraseResident: async ({ city }) => ({ params: (await city.owner()).user, body: { withHousehold: true, note } }),
   async reopenVoucher(town) {
     const { id, code } = await voucher(town);
     const { usedAt } = await town.operator.call(adminCalls.markVoucherUsed, { body: { code } });

@@ -30,7 +30,6 @@ async function quitHousehold(tx: Queries, user: UserRow, announce: Announce, suc
     await changeHousehold(tx, household.id, { ownerId: heir });
   }
   await replaceSeenCodes(tx, household.id);
-  await eraseStaffNotes(tx, household.id);
   announce(householdChanged(household.id));
 }
 
@@ -48,5 +47,6 @@ export async function eraseAccount(
   await quitHousehold(tx, user, announce, succession);
   await erasePasscodes(tx, 'emailHash', digest(user.email));
   await eraseQuizResults(tx, user.id);
+  await eraseStaffNotes(tx, user);
   await eraseUser(tx, user.id);
 }

@@ -1,7 +1,8 @@
 import type { Page, PageQuery } from '@recycling/contract';
+import { sql } from 'kysely';
 
 import type { Queries } from '../../database/database';
-import type { StaffActionRow } from '../../database/tables';
+import type { StaffActionRow, UserRow } from '../../database/tables';
 import { newId } from '../../secrets';
 import { readPage } from '../paging';
 
@@ -18,14 +19,17 @@ export async function logStaffAction(
     .execute();
 }
 
-/** For the erasure of a member, whom any note may name. Who did what, and when, stays. */
-export async function eraseStaffNotes(tx: Queries, householdId: string): Promise<void> {
-  await tx
-    .updateTable('staff_actions')
-    .set({ note: '' })
-    .where('householdId', '=', householdId)
-    .where('note', '<>', '')
-    .execute();
+/**
+ * Empties the notes that may name someone who is being erased: those on their household, those on any other in whose
+ * log they appear, and any that holds their address. Who did what, and when, stays.
+ */
+export async function eraseStaffNotes(tx: Queries, { id, email, householdId }: UserRow): Promise<void> {
+  const notes = tx.updateTable('staff_actions').set({ note: '' });
+  const loggedIn = tx.selectFrom('staff_actions').select('householdId').where('userId', '=', id);
+  await notes.where('householdId', '=', householdId ?? '').execute();
+  await notes.where('householdId', 'in', loggedIn).execute();
+  // Spelt as the index of notes with addresses spells it.
+  await notes.where(sql<boolean>`note like '%@%' and replace(lower(note), ${email}, '') <> lower(note)`).execute();
 }
 
 type NamedAction = StaffActionRow & { household: string | null; subject: string | null };

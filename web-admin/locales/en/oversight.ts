@@ -8,7 +8,8 @@ export const oversight = {
   showMore: 'Show more',
   print: 'Print',
   note: 'Note',
-  noteHint: 'Say why. It is logged with your address and the time, and the household can ask to see it.',
+  noteHint:
+    'Say why, and name nobody. It is logged with your address and the time, and the household can ask to see it.',
   errors: {
     address_taken: 'Another account has this address. Search for it to see whose it is.',
     mail_unavailable: 'The old address could not be mailed just now, so nothing was changed. Try again later.',

@@ -8,7 +8,7 @@ export const oversight = {
   showMore: 'Prikaži još',
   print: 'Štampaj',
   note: 'Bilješka',
-  noteHint: 'Navedite razlog. Bilježi se uz vašu adresu i vrijeme, a domaćinstvo može tražiti da ga vidi.',
+  noteHint: 'Navedite razlog, bez imena. Bilježi se uz vašu adresu i vrijeme, a domaćinstvo može tražiti da ga vidi.',
   errors: {
     address_taken: 'Ovu adresu već ima drugi nalog. Potražite je da vidite čija je.',
     mail_unavailable: 'Na staru adresu sada nije moguće poslati poruku, pa ništa nije promijenjeno. Pokušajte kasnije.',
