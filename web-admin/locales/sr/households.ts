@@ -2,7 +2,7 @@ export const households = {
   hint: 'Pronađite domaćinstvo da vidite njegove podatke i ispravite greške.',
   search: {
     label: 'Adresa, naziv ili kod',
-    hint: 'Cijela e-mail adresa člana, naziv domaćinstva, prvih {{digits}} cifara koda ili kod vaučera',
+    hint: 'Cijela adresa e-pošte člana, naziv domaćinstva, prvih {{digits}} cifara koda ili kod vaučera',
     find: 'Pronađi',
     none: 'Nema takvog domaćinstva. Provjerite unos ili pokušajte s nečim drugim što stranka zna.',
     alone: 'Ovaj nalog nije ni u jednom domaćinstvu',
@@ -43,7 +43,7 @@ export const households = {
     title: 'Promjena adrese: {{name}}',
     effect:
       'Ko čita poštu na novoj adresi, može se prijaviti na ovaj nalog, zato provjerite ko to traži. Obavještenje se šalje na {{email}}.',
-    new: 'Nova e-mail adresa',
+    new: 'Nova adresa e-pošte',
   },
   signOut: {
     label: 'Odjavi svuda',
