@@ -31,9 +31,11 @@ export const binFieldsSchema = z.object({
 });
 export type BinFields = z.infer<typeof binFieldsSchema>;
 
+export const mostAliases = 60;
+
 export const guideFieldsSchema = z.object({
   item: typedLine(1, 100),
-  aliases: z.array(typedLine(1, 100)).max(60, 'must be at most 60'),
+  aliases: z.array(typedLine(1, 100)).max(mostAliases, `must be at most ${mostAliases}`),
   category: categorySchema.nullable(),
   note: typedLine(0, 500),
   language: languageSchema,
@@ -125,15 +127,17 @@ export type EpisodeFields = z.infer<typeof episodeFieldsSchema>;
 
 export const importLimits = { megabytes: 20, rows: 100_000 } as const;
 
-export const importOptionsSchema = z.object({
-  encoding: z.string().optional(),
-  sheet: z.string().optional(),
-  columns: z.record(z.string(), z.string()).optional().describe('For a field, the header of its column.'),
-  categories: z.string().optional().describe('For bins whose row names none, such as "glass,paper".'),
-  language: z.string().optional().describe('For guide entries whose row names none.'),
-  skipBadRows: z.boolean().optional(),
-});
-export type ImportOptions = z.infer<typeof importOptionsSchema>;
+export interface ImportOptions {
+  encoding?: string;
+  sheet?: string;
+  /** Each as FIELD=HEADER. With no header, that field's column is passed over. */
+  columns?: string[];
+  /** For bins whose row names none, such as "glass,paper". */
+  categories?: string;
+  /** For guide entries whose row names none. */
+  language?: string;
+  skipBadRows?: boolean;
+}
 
 export const importReportSchema = z.object({
   outcome: z.enum(['previewed', 'applied', 'stopped']).describe('Bad rows stop an import, and nothing is written.'),

@@ -9,7 +9,6 @@ import { DatabaseMissing, openExistingDatabase } from '../database/open';
 import type { ImportResult, ReadFile } from '../imports/engine';
 import { type ImporterName, importers } from '../imports/importers';
 import { largestFileBytes } from '../imports/limits';
-import { namedColumns } from '../imports/namedColumns';
 import { describeImport, progressBar } from './importOutput';
 import { tell, usingDatabase } from './terminal';
 
@@ -36,8 +35,8 @@ async function preview(file: ReadFile, databaseUrl: string): Promise<ImportResul
 }
 
 export async function importFile(kind: ImporterName, path: string, flags: ImportFlags): Promise<void> {
-  const { column = [], apply, json, ...rest } = flags;
-  const options = { ...rest, columns: namedColumns(column) };
+  const { column, apply, json, ...rest } = flags;
+  const options = { ...rest, columns: column };
   const settings = readSettings();
   const bar = progressBar();
   const say = (message: string): void => {

@@ -6,10 +6,11 @@ import type { Database, Queries } from '../database/database';
 import { claimImport, importRevision, saveImportedRecords } from '../models/imports';
 import { Refusal } from '../refusal';
 import type { ImportKind, ImportRequest, OnProgress, Reading, Writer } from './kind';
-import { quoted, requireSmallFile } from './limits';
+import { requireSmallFile } from './limits';
 import { loadKnown } from './match';
 import { longestReportList, type Plan, planImport } from './plan';
 import { eachInTurns, inBatches } from './turns';
+import { BadFile, FileTooLarge, message, quoted, wordingFor } from './wording/message';
 
 export interface ImportResult {
   report: ImportReport;
@@ -36,7 +37,7 @@ async function withoutRepeatedIds<Fields>(reading: Reading<Fields>): Promise<Rea
   await eachInTurns(reading.entries, (entry) => {
     const { id, line } = entry;
     if (id !== undefined && lines.has(id)) {
-      badRows.push({ line, message: `id ${quoted(id)} is already on line ${lines.get(id)}` });
+      badRows.push({ line, fault: message('repeated', { column: 'id', text: quoted(id), line: lines.get(id) ?? 0 }) });
       return;
     }
     if (id !== undefined) lines.set(id, line);
@@ -70,11 +71,21 @@ async function write<Fields extends object>(
 /** Throws a `Refusal` if the file cannot be used at all. */
 export async function readImport<Fields extends object>(
   kind: ImportKind<Fields>,
-  { bytes, options, onProgress = () => undefined }: ImportRequest,
+  { bytes, options, locale, onProgress = () => undefined }: ImportRequest,
 ): Promise<ReadFile> {
-  requireSmallFile(bytes);
-  const { entries, badRows, notes } = await withoutRepeatedIds(await kind.read(bytes, onProgress));
-  if (entries.length + badRows.length === 0) throw new Refusal('bad_request', 'The file holds no records.');
+  const say = wordingFor(locale);
+  function refuse(error: unknown): never {
+    if (!(error instanceof BadFile)) throw error;
+    throw new Refusal(error instanceof FileTooLarge ? 'too_large' : 'bad_request', say(error.told));
+  }
+  async function read(): Promise<Reading<Fields>> {
+    requireSmallFile(bytes);
+    const reading = await withoutRepeatedIds(await kind.read(bytes, onProgress));
+    if (reading.entries.length + reading.badRows.length === 0) throw new BadFile('noRecords');
+    return reading;
+  }
+
+  const { entries, badRows, notes } = await read().catch(refuse);
   const isStopped = badRows.length > 0 && (!options.skipBadRows || entries.length === 0);
 
   async function planFor(database: Database | undefined): Promise<Prepared<Fields>> {
@@ -84,7 +95,7 @@ export async function readImport<Fields extends object>(
       database ? await loadKnown(database.read, kind) : new Map(),
       onProgress,
     );
-    return { ...plan, writer: await kind.writerFor(database?.read, plan) };
+    return { ...plan, writer: await kind.writerFor(database?.read, plan).catch(refuse) };
   }
 
   function result(plan: Prepared<Fields>, outcome: ImportReport['outcome']): ImportResult {
@@ -95,9 +106,9 @@ export async function readImport<Fields extends object>(
       report: {
         outcome,
         counts,
-        changes,
-        badRows: badRows.slice(0, longestReportList),
-        notes: [...notes, ...plan.notes, ...(plan.writer.notes ?? [])],
+        changes: changes.map((change) => ({ ...change, label: say(change.label) })),
+        badRows: badRows.slice(0, longestReportList).map(({ line, fault }) => ({ line, message: say(fault) })),
+        notes: [...notes, ...plan.notes, ...(plan.writer.notes ?? [])].map(say),
       },
       items: () => entries.map(({ fields }, index) => (kind.showsIds ? { id: ids[index], ...fields } : fields)),
     };
@@ -136,7 +147,8 @@ export async function readImport<Fields extends object>(
       }
     },
     async applyIfFirst(database, now) {
-      if (isStopped) throw new Error(`Line ${badRows[0]?.line} of the ${kind.name} file: ${badRows[0]?.message}`);
+      const [bad] = badRows;
+      if (bad) throw new Error(`Line ${bad.line} of the ${kind.name} file: ${say(bad.fault)}`);
       await applyAt(database, undefined, now);
     },
   };

@@ -1,9 +1,9 @@
 import { importLimits } from '@recycling/contract';
 import { parse, printParseErrorCode, visit } from 'jsonc-parser';
 
-import { Refusal } from '../refusal';
 import { tooManyRows } from './limits';
-import { decodeSlices, encodingOf } from './tables/text';
+import { decode } from './text';
+import { BadFile, type Message, message } from './wording/message';
 
 export interface ListedObject {
   line: number;
@@ -14,19 +14,17 @@ const deepestNesting = 20;
 const lenient = { allowTrailingComma: true };
 
 /** Reads a JSON array of objects, as typed by hand: comments and a comma after the last item are no faults. */
-export async function readJsonList(bytes: Uint8Array, encoding: string | undefined): Promise<ListedObject[]> {
-  let text = '';
-  for await (const slice of decodeSlices(bytes, await encodingOf(bytes, encoding))) text += slice.text;
-
+export function readJsonList(bytes: Uint8Array, encoding: string | undefined): ListedObject[] {
+  const { text } = decode(bytes, encoding);
   const objects: ListedObject[] = [];
   let depth = 0;
   let start = { offset: 0, line: 0 };
-  const refuse = (line: number, cause: string): never => {
-    throw new Refusal('bad_request', `The file cannot be read from line ${line + 1} on: ${cause}.`);
+  const refuse = (line: number, cause: Message): never => {
+    throw new BadFile('unreadableFrom', { line: line + 1, cause });
   };
   function meet(what: 'array' | 'object' | 'literal', line: number): void {
-    if (depth < 2 && what !== ['array', 'object'][depth]) refuse(line, 'it must be a JSON list such as [{…}, {…}]');
-    if (what !== 'literal' && ++depth > deepestNesting) refuse(line, `it nests more than ${deepestNesting} deep`);
+    if (depth < 2 && what !== ['array', 'object'][depth]) refuse(line, message('notJsonList'));
+    if (what !== 'literal' && ++depth > deepestNesting) refuse(line, message('deepJson', { limit: deepestNesting }));
   }
 
   visit(
@@ -47,7 +45,7 @@ export async function readJsonList(bytes: Uint8Array, encoding: string | undefin
       },
       onError(code, _offset, _length, line, column) {
         const fault = printParseErrorCode(code).replace(/\B[A-Z]/g, ' $&');
-        refuse(line, `it is not JSON (${fault.toLowerCase()} at column ${column + 1})`);
+        refuse(line, message('notJson', { fault: fault.toLowerCase(), at: column + 1 }));
       },
     },
     { ...lenient, allowEmptyContent: true },

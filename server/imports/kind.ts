@@ -1,13 +1,16 @@
-import type { ImportOptions, ImportReport } from '@recycling/contract';
+import type { ImportOptions, Language, Locale } from '@recycling/contract';
 
 import type { Queries } from '../database/database';
 import type { CityRecord, RecordChange } from '../models/batches';
 import type { Fingerprints } from './fingerprints';
+import type { Message } from './wording/message';
 
 /** One record of a file. */
 export interface Entry<Fields> {
   line: number;
   id: string | undefined;
+  /** The number or date behind an id that a workbook shows as something else. */
+  idValue?: string;
   /** What a new record would hold, defaults included. */
   fields: Fields;
   /** The fields that the file is silent on. A stored record keeps its own. */
@@ -16,8 +19,8 @@ export interface Entry<Fields> {
 
 export interface Reading<Fields> {
   entries: Entry<Fields>[];
-  badRows: ImportReport['badRows'];
-  notes: string[];
+  badRows: { line: number; fault: Message }[];
+  notes: Message[];
 }
 
 interface Patch<Fields> extends RecordChange<Fields> {
@@ -32,7 +35,7 @@ export interface Writes<Fields> {
 
 /** Stores the records of one plan, a batch at a time. */
 export interface Writer<Fields> {
-  notes?: string[];
+  notes?: Message[];
   /** Stores what the records refer to. */
   begin?(tx: Queries): Promise<void>;
   add(tx: Queries, records: CityRecord<Fields>[], now: number): Promise<void>;
@@ -50,21 +53,25 @@ export interface ImportKind<Fields extends object> {
   showsIds: boolean;
   /** Whether stored records have an order. If not, a new one's `sortOrder` is its place in the file. */
   isOrdered: boolean;
-  /** Throws a `Refusal` for a file that cannot be used at all. */
+  /** Throws a `BadFile` for a file that cannot be used at all. */
   read(bytes: Uint8Array, onProgress: OnProgress): Promise<Reading<Fields>>;
   /** What matches a record that has no id. Records that share it are told apart by their order. */
   identity(fields: Fields): string;
-  label(fields: Fields): string;
+  /** For records whose texts are translated: what matches one in that language, if `identity` has not. */
+  identityIn?(fields: Fields, language: Language): string;
+  label(fields: Fields): Message;
   /** The next page of stored records, by id. */
   storedAfter(db: Queries, id: string): Promise<CityRecord<Fields>[]>;
   /** What to store for the fields that differ from the last import, where that is not simply what the file says. */
   settle?(news: Partial<Fields>, lastStated: Fingerprints<Fields>, stored: Fields): Partial<Fields>;
-  /** Called for a preview too, which may have no database. Throws a `Refusal` for writes that cannot be made. */
+  /** Called for a preview too, which may have no database. Throws a `BadFile` for writes that cannot be made. */
   writerFor(db: Queries | undefined, writes: Writes<Fields>): Promise<Writer<Fields>>;
 }
 
 export interface ImportRequest {
   bytes: Uint8Array;
   options: ImportOptions;
+  /** The clerk's. Without it, messages are for the command line. */
+  locale?: Locale;
   onProgress?: OnProgress;
 }

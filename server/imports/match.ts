@@ -1,5 +1,7 @@
 import { hash } from 'node:crypto';
 
+import { languages } from '@recycling/contract';
+
 import type { Queries } from '../database/database';
 import type { CityRecord } from '../models/batches';
 import { importedRecordsAfter } from '../models/imports';
@@ -71,6 +73,11 @@ export async function matchEntries<Fields extends object>(
     if (entry.id !== undefined) settle(match, entry.id);
     matches.push(match);
   });
+  // A record that was stored as 7 is still the one that now reads 007, unless the file has a 7 too.
+  await eachInTurns(matches, (match) => {
+    const former = match.entry.idValue ?? /^0+(\d+)$/.exec(match.id)?.[1];
+    if (former && !match.known && known.has(former) && !taken.has(former)) settle(match, former);
+  });
 
   /** Pairs the nth entry with the nth record among those that share a key. */
   async function pairUp(
@@ -101,6 +108,15 @@ export async function matchEntries<Fields extends object>(
   );
   await pairUp(byIdentity, ({ imported }) => imported?.identity);
   await pairUp(byIdentity, ({ stored }) => stored && digest(kind.identity(stored.fields)));
+  const { identityIn } = kind;
+  if (identityIn) {
+    for (const language of languages) {
+      await pairUp(
+        ({ entry }) => identityIn(entry.fields, language),
+        ({ stored }) => stored && identityIn(stored.fields, language),
+      );
+    }
+  }
 
   // A made id follows from the record, so that a preview shows the id that applying will give.
   const tries = new Map<string, number>();

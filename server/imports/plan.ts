@@ -7,6 +7,7 @@ import { digest, type Fingerprints, fingerprints } from './fingerprints';
 import type { Entry, ImportKind, OnProgress, Writes } from './kind';
 import { type Known, type Match, matchEntries, statedFields } from './match';
 import { eachInTurns } from './turns';
+import { type Message, message, quoted } from './wording/message';
 
 export const longestReportList = 1000;
 
@@ -16,8 +17,8 @@ export interface Plan<Fields> extends Writes<Fields> {
   /** What this file says of each record that has news, for the next import to compare with. */
   importedRecords: ImportedRecordRow[];
   changed: number;
-  changes: ImportReport['changes'];
-  notes: string[];
+  changes: (Omit<ImportReport['changes'][number], 'label'> & { label: Message })[];
+  notes: Message[];
 }
 
 function pick<Fields extends object>(
@@ -48,7 +49,7 @@ async function twinWarnings<Fields extends object>(
   kind: ImportKind<Fields>,
   matches: Match<Fields>[],
   known: Map<string, Known<Fields>>,
-): Promise<string[]> {
+): Promise<Message[]> {
   const newcomers = matches.filter(({ entry, known }) => entry.id !== undefined && !known);
   if (newcomers.length === 0) return [];
   const inFile = new Set(matches.map(({ id }) => id));
@@ -58,8 +59,15 @@ async function twinWarnings<Fields extends object>(
   });
   const [first, ...others] = newcomers.filter(({ identity }) => omitted.has(identity));
   if (!first) return [];
-  const twin = `Line ${first.entry.line} adds "${first.id}" beside "${omitted.get(first.identity)}", which looks the same`;
-  return [`${twin}${others.length > 0 ? `; so do ${others.length} more` : ''}. To change a record, use its stored id.`];
+  const [added, stored] = [quoted(first.id), quoted(omitted.get(first.identity) ?? '')];
+  return [message('twins', { line: first.entry.line, added, stored, count: others.length + 1 })];
+}
+
+function keptIds<Fields>(matches: Match<Fields>[]): Message[] {
+  const kept = matches.filter(({ entry, id }) => entry.id !== undefined && entry.id !== id);
+  const [first] = kept;
+  if (!first) return [];
+  return [message('keptIds', { stored: quoted(first.id), given: quoted(first.entry.id ?? ''), count: kept.length })];
 }
 
 /**
@@ -128,9 +136,8 @@ export async function planImport<Fields extends object>(
     onProgress('Comparing', index + 1, matches.length);
   });
 
-  if (plan.patches.some(({ sortOrder }) => sortOrder !== undefined))
-    plan.notes.push('The order changes to that of the file.');
-  if (editedSince > 0) plan.notes.push(`Changed or deleted since the last import, and left so: ${editedSince}.`);
-  plan.notes.push(...(await twinWarnings(kind, matches, known)));
+  if (plan.patches.some(({ sortOrder }) => sortOrder !== undefined)) plan.notes.push(message('reordered'));
+  if (editedSince > 0) plan.notes.push(message('editedSince', { count: editedSince }));
+  plan.notes.push(...keptIds(matches), ...(await twinWarnings(kind, matches, known)));
   return plan;
 }

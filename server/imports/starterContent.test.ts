@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { calls } from '@recycling/contract';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
@@ -5,6 +7,7 @@ import { expect, test } from 'vitest';
 import { openCityDatabase } from '../cityDatabase';
 import { guideEntries } from '../models/guide';
 import { prepareGrounds, TestCity } from '../testing/testCity';
+import { read } from './testing/files';
 
 async function entriesAfterStart(url) {
   const database = await openCityDatabase(url, () => undefined);
@@ -18,6 +21,7 @@ test('a new city serves the starter guide, each item in both languages and with 
   const entry = (name) => items.find(({ item }) => item === name);
   expect(categoriesIn('en').length).toBeGreaterThanOrEqual(100);
   expect(categoriesIn('sr')).toEqual(categoriesIn('en'));
+  expect(new Set(items.map(({ key }) => key)).size).toBe(items.length / 2);
   expect(items.filter(({ note, aliases }) => !note || aliases.length === 0)).toEqual([]);
   expect(entry('Jar')).toMatchObject({ category: 'glass', note: expect.stringContaining('Lid off') });
   expect(entry('Tegla')).toMatchObject({ category: 'glass', language: 'sr' });
@@ -58,4 +62,54 @@ test('after a crash that left only the schema, two servers starting together loa
     await database.write((tx) => tx.deleteFrom(table).execute());
   }
   expect(await Promise.all([entriesAfterStart(storage.url), entriesAfterStart(storage.url)])).toEqual([whole, whole]);
+});
+
+/** A database whose guide is the one that 0.1.0 began with. */
+async function withEarlierGuide() {
+  const { database, storage } = await prepareGrounds();
+  const fresh = await guideEntries(database.read);
+  await database.write(async (tx) => {
+    await tx.deleteFrom('guide_entries').execute();
+    await tx.deleteFrom('imported_records').where('kind', '=', 'guide').execute();
+    await tx.deleteFrom('imports').where('kind', 'like', '%guide%').execute();
+  });
+  const importGuide = async (file) => (await (await read('guide', file)).apply(database, 1)).report;
+  await importGuide(await readFile('content/earlier/guide-0.1.0.csv'));
+  const edit = (item, change) =>
+    database.write((tx) => tx.updateTable('guide_entries').set(change).where('item', '=', item).execute());
+  const erase = (...items) =>
+    database.write((tx) => tx.deleteFrom('guide_entries').where('item', 'in', items).execute());
+  return { database, url: storage.url, fresh, importGuide, edit, erase };
+}
+
+test('an earlier guide that nobody touched grows into the new one, also under two servers', async () => {
+  const { url, fresh } = await withEarlierGuide();
+  expect(await Promise.all([entriesAfterStart(url), entriesAfterStart(url)])).toEqual([fresh, fresh]);
+});
+
+test("growing undoes no edit, brings back nothing deleted, and leaves the city's own names to the city", async () => {
+  const { url, importGuide, edit, erase } = await withEarlierGuide();
+  await importGuide('item,aliases,category,language\nDrink carton,milk carton,paper,en\nCorks,wine cork|cork,paper,en');
+  await edit('Jar', { note: 'Keep the lid on.', aliases: '["glass jar","twist-off"]' });
+  await edit('Vape', { item: 'Vaping device' });
+  await erase('Furniture', 'Tegla');
+
+  const entries = await entriesAfterStart(url);
+  const entry = (name) => entries.find(({ item }) => item === name);
+  expect(entry('Drink carton')).toMatchObject({ category: 'paper', aliases: '["milk carton"]', key: 'drink-carton' });
+  expect(entry('Jar')).toMatchObject({ note: 'Keep the lid on.', key: 'jar' });
+  expect(JSON.parse(entry('Jar').aliases)).toEqual(expect.arrayContaining(['twist-off', 'mason jar']));
+  expect(JSON.parse(entry('Jar').aliases)).not.toContain('jam jar');
+  expect(entry('Vaping device').key).toBe('vape');
+  expect(['Vape', 'Furniture', 'Tegla', 'Tyres and car parts', 'Cork'].filter(entry)).toEqual([]);
+  expect(entry('Broken glass')).toMatchObject({ category: null });
+
+  await erase('Broken glass');
+  expect(await entriesAfterStart(url)).toEqual(entries.filter(({ item }) => item !== 'Broken glass'));
+});
+
+test('a city that deleted all of the earlier guide gets none of the new one', async () => {
+  const { database, url } = await withEarlierGuide();
+  await database.write((tx) => tx.deleteFrom('guide_entries').execute());
+  expect(await entriesAfterStart(url)).toEqual([]);
 });

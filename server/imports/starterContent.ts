@@ -4,20 +4,20 @@ import { packagePath } from '../config/paths';
 import type { Database } from '../database/database';
 import { importRevision } from '../models/imports';
 
-const starterFiles = [
-  ['guide', 'content/guide.csv'],
-  ['episodes', 'content/episodes.json'],
-] as const;
+/** Recorded like a kind of import, by the transaction that brings a database's guide up to it. */
+const guideEdition = 'starter guide 0.2.0';
 
 /**
- * Each file is the first import of its kind. The transaction that writes it also records that, so it is loaded whole
- * and once: after a crash, beside another server, and whatever the operator deletes later.
+ * The transaction that writes each also records that, so it is loaded whole and once: after a crash, beside another
+ * server, and whatever the operator deletes later.
  */
 export async function loadStarterContent(database: Database): Promise<void> {
-  for (const [kind, path] of starterFiles) {
-    if (await importRevision(database.read, kind)) continue;
+  if (!(await importRevision(database.read, guideEdition))) {
+    await (await import('./starterGuide')).loadStarterGuide(database, guideEdition);
+  }
+  if (!(await importRevision(database.read, 'episodes'))) {
     const { importers } = await import('./importers');
-    const file = await importers[kind]({ bytes: await readFile(packagePath(path)), options: {} });
+    const file = await importers.episodes({ bytes: await readFile(packagePath('content/episodes.json')), options: {} });
     await file.applyIfFirst(database, Date.now());
   }
 }

@@ -6,7 +6,7 @@ import { allInOrder, findRecord, nextSortOrder } from '../../models/admin/record
 import { lockBins } from '../../models/binKeys';
 import { reviseBinList } from '../../models/bins';
 import { found, Refusal } from '../../refusal';
-import { positionFault } from '../../rules/binPosition';
+import { misplacement } from '../../rules/binPosition';
 import { randomReadableCode } from '../../secrets';
 import { replaceBinKey, replaceBinKeys } from '../binKeys';
 import type { AdminController } from '../shared/controller';
@@ -16,8 +16,8 @@ import { binVersion, recordChanged, requireVersion } from './versions';
 import { managedBinView } from './views';
 
 function requireSoundPosition({ settings }: Context, { lat, lon }: Position): void {
-  const fault = positionFault({ lat, lon }, settings.cityCenter);
-  if (fault) throw new Refusal('bad_request', `lat: ${fault}`);
+  const far = misplacement({ lat, lon }, settings.cityCenter);
+  if (far) throw new Refusal('bad_request', `lat: the position is ${far.km} km from the centre of the city`);
 }
 
 export const listAllBins: AdminController<'listAllBins'> = async ({ database, clock }) =>

@@ -54,13 +54,55 @@ test('a column for each category takes any yes or no, and nothing else', async (
 
 test('options name foreign columns and supply categories, and a bin with no name gets its position', async () => {
   const file = 'X;Y;NORTE;ESTE\n635120,5;4982210,1;44,98;16,71';
-  const columns = { lat: 'NORTE', lon: 'este' };
+  const columns = ['lat=NORTE', 'lon=este'];
   await expect(read('bins', file)).rejects.toThrow('no position');
   await expect(read('bins', file, { columns })).rejects.toThrow('--categories glass,paper');
   await expect(read('bins', file, { columns, categories: 'wood' })).rejects.toThrow('--categories "wood" is none of');
   expect((await tryFile('bins', file, { columns, categories: 'glass,paper' })).items).toMatchObject([
     { name: '44.98000, 16.71000', address: '', lat: 44.98, lon: 16.71, categories: ['paper', 'glass'] },
   ]);
+});
+
+test('a status column about something else is offered to be passed over, and then is', async () => {
+  const file = 'naziv,status,lat,lon,glass\nPijaca,1. Izvedeno,44.98,16.71,x';
+  expect((await tryFile('bins', file)).badRows[0].message).toContain('--column status= passes it over');
+  expect(await tryFile('bins', file, { columns: ['status='] })).toMatchObject({
+    items: [{ name: 'Pijaca', status: 'online' }],
+    notes: expect.arrayContaining([expect.stringContaining('Columns not used: "status"')]),
+  });
+});
+
+test('GeoJSON points are bins, with their properties as the columns', async () => {
+  const feature = (id, geometry, properties) => ({ type: 'Feature', id, geometry, properties });
+  const features = [
+    feature(
+      7,
+      { type: 'Point', coordinates: [16.71, 44.98, 140] },
+      { Naziv: 'Pijaca', categories: ['papir', 'glass'] },
+    ),
+    feature(8, { type: 'MultiPoint', coordinates: [[16.72, 44.99]] }, { categories: 'sve', Stanje: 'pun', lat: 1 }),
+    feature(
+      9,
+      {
+        type: 'LineString',
+        coordinates: [
+          [16.7, 45],
+          [16.8, 45],
+        ],
+      },
+      { Naziv: 'Put' },
+    ),
+    feature(10, null, null),
+  ];
+  const file = JSON.stringify({ type: 'FeatureCollection', features });
+  expect(await tryFile('bins', `\ufeff${file}`)).toMatchObject({
+    items: [
+      { id: '7', name: 'Pijaca', lat: 44.98, lon: 16.71, categories: ['paper', 'glass'] },
+      { id: '8', lat: 44.99, lon: 16.72, status: 'full' },
+    ],
+    badRows: [3, 4].map((line) => ({ line, message: 'its geometry is not a point' })),
+  });
+  await expect(read('bins', file.slice(0, -9))).rejects.toThrow('is no FeatureCollection that can be read');
 });
 
 test('a repeated id names both lines', async () => {

@@ -10,15 +10,15 @@ import {
 } from '@recycling/contract';
 
 import { addBinRecords, binRecordsAfter, changeBinRecords } from '../../models/admin/bins';
-import { positionFault } from '../../rules/binPosition';
 import type { ImportKind } from '../kind';
-import { BadRow, checked, readOption, wordReader, yesOrNo } from '../tables/cells';
+import { checked, readOption, wordReader, yesOrNo } from '../tables/cells';
 import { type Cells, readTable, type TableShape } from '../tables/table';
+import { BadRow, message, quoted } from '../wording/message';
 import { categoryHeaders, categoryWords, readCategories } from './categoryWords';
-import { readPosition } from './position';
+import { readPosition, requireNearCity } from './position';
 
 const vocabulary = {
-  id: ['bin id', 'šifra', 'oznaka', 'id kontejnera', 'šifra kontejnera', 'oznaka kontejnera'],
+  id: ['bin id', 'šifra', 'oznaka', 'id kontejnera', 'šifra kontejnera', 'oznaka kontejnera', 'feature id'],
   name: ['bin name', 'naziv', 'ime', 'naziv kontejnera', 'naziv lokacije', 'location name', 'lokacija', 'location'],
   address: ['street address', 'adresa', 'ulica i broj', 'ulica', 'street'],
   lat: [
@@ -67,6 +67,17 @@ const status = wordReader({
   ],
 });
 
+function readStatus(text: string): BinFields['status'] {
+  const found = status.find(text);
+  if (found) return found;
+  const fault = message('noneOf', {
+    column: 'status',
+    text: quoted(text),
+    words: binFieldsSchema.shape.status.options,
+  });
+  throw new BadRow('foreignStatus', { fault });
+}
+
 function categoriesOf(cells: Cells<Column>, fallback: Category[] | undefined): Category[] {
   const ticked = categories.filter((category) => yesOrNo.read(category, cells[category] ?? '') === 'yes');
   const isSilent = !cells.categories && categories.every((category) => !cells[category]);
@@ -77,13 +88,10 @@ function binTable(options: ImportOptions, cityCenter: Position): TableShape<Colu
   const fallback = readOption(options.categories, (text) => readCategories('categories', text));
   return {
     vocabulary,
-    prose: [],
+    numbers: ['lat', 'lon', ...categories],
     lack(has) {
-      if (!(has('lat') && has('lon')) && !has('position')) {
-        return 'The file has no position: it needs a latitude and a longitude column, which --column lat=HEADER --column lon=HEADER can name.';
-      }
-      if (fallback || has('categories') || categories.some(has)) return undefined;
-      return 'The file has no categories: add a column, name one with --column categories=HEADER, or give every bin the same with --categories glass,paper.';
+      if (!(has('lat') && has('lon')) && !has('position')) return message('noPosition');
+      return fallback || has('categories') || categories.some(has) ? undefined : message('noCategories');
     },
     readRow(cells) {
       const position = readPosition(cells);
@@ -92,10 +100,9 @@ function binTable(options: ImportOptions, cityCenter: Position): TableShape<Colu
         address: cells.address ?? '',
         ...position,
         categories: categoriesOf(cells, fallback),
-        status: cells.status ? status.read('status', cells.status) : 'online',
+        status: cells.status ? readStatus(cells.status) : 'online',
       });
-      const fault = positionFault(position, cityCenter);
-      if (fault) throw new BadRow(fault);
+      requireNearCity(position, cityCenter);
       const unstated = (['name', 'address', 'status'] as const).filter((column) =>
         column === 'address' ? cells.address === undefined : !cells[column],
       );
@@ -110,11 +117,11 @@ export function binsKind(options: ImportOptions, cityCenter: Position): ImportKi
     idPrefix: 'b',
     showsIds: true,
     isOrdered: true,
-    read: (bytes, onProgress) => readTable(bytes, options, binTable(options, cityCenter), onProgress),
+    read: async (bytes, onProgress) => readTable(bytes, options, binTable(options, cityCenter), onProgress),
     // To about a metre, since a spreadsheet drops the last digits of a long number.
     identity: ({ name, lat, lon }) => `${foldText(name)}@${lat.toFixed(5)},${lon.toFixed(5)}`,
     label: ({ name, address, lat, lon, categories }) =>
-      [name, address, `${lat}, ${lon}`, categories.join(', ')].filter(Boolean).join(' · '),
+      message('binLabel', { place: [name, address, `${lat}, ${lon}`].filter(Boolean).join(' · '), words: categories }),
     storedAfter: binRecordsAfter,
     writerFor: async () => ({ add: addBinRecords, change: changeBinRecords }),
   };

@@ -1,13 +1,12 @@
-import { type EpisodeFields, episodeFieldsSchema, givenIdSchema, type Translated } from '@recycling/contract';
+import { episodeFieldsSchema, givenIdSchema, inLanguage } from '@recycling/contract';
 import * as z from 'zod';
 
 import type { EpisodeWithQuizId } from '../../models/admin/episodes';
 import { readJsonList } from '../jsonList';
 import type { Entry, OnProgress, Reading } from '../kind';
-import { quoted } from '../limits';
-import { attempt, BadRow } from '../tables/cells';
-import { requireLegible } from '../tables/spelling';
+import { attempt, faultOf } from '../tables/cells';
 import { eachInTurns } from '../turns';
+import { BadRow, type Message, message, quoted } from '../wording/message';
 
 const optionalId = z
   .union([givenIdSchema, z.int().transform(String), z.literal('')], 'must be a text of 1 to 100 characters')
@@ -29,37 +28,30 @@ const episodeSchema = episodeFieldsSchema.extend({
   quiz: quiz.extend({ id: optionalId }),
 });
 
-const itemNames: Record<string, string> = { slides: 'slide', questions: 'question', options: 'option' };
+const itemNames: Record<string, Message['key']> = {
+  slides: 'slideNumber',
+  questions: 'questionNumber',
+  options: 'optionNumber',
+};
 
 /** Such as "question 2, option 1, sr". People count from 1. */
-function fieldAt(path: PropertyKey[]): string {
-  const steps = path.map((step, index) => {
-    if (typeof step === 'number') return `${itemNames[String(path[index - 1])]} ${step + 1}`;
-    return typeof path[index + 1] === 'number' || path[index + 1] === 'questions' ? '' : String(step);
+const fieldAt = (path: PropertyKey[]): (Message | string)[] =>
+  path.flatMap<Message | string>((step, index) => {
+    const list = itemNames[String(path[index - 1])];
+    if (typeof step === 'number' && list) return message(list, { number: step + 1 });
+    return typeof path[index + 1] === 'number' || path[index + 1] === 'questions' ? [] : String(step);
   });
-  return steps.filter(Boolean).join(', ');
-}
 
-const inEachLanguage = (text: Translated): string[] => (typeof text === 'string' ? [text] : Object.values(text));
-
-function requireLegibleTexts({ title, slides, quiz }: EpisodeFields, encoding: string | undefined): void {
-  const check = (field: string, ...texts: Translated[]): void =>
-    texts.flatMap(inEachLanguage).forEach((text) => requireLegible(field, text, true, encoding));
-  check('title', title);
-  slides.forEach(({ text }, index) => check(`slide ${index + 1}`, text));
-  quiz.questions.forEach(({ prompt, options }, index) => check(`question ${index + 1}`, prompt, ...options));
-}
-
-function readEpisode(given: unknown, encoding: string | undefined): Omit<Entry<EpisodeWithQuizId>, 'line'> {
-  const { data, error } = episodeSchema.safeParse(given);
+function readEpisode(given: unknown): Omit<Entry<EpisodeWithQuizId>, 'line'> {
+  const { data, error } = episodeSchema.safeParse(given, { reportInput: true });
   if (error) {
-    const faults = error.issues.slice(0, 5).map(({ path, message }) => `${fieldAt(path)} ${message}`);
-    throw new BadRow(faults.join('; '));
+    throw new BadRow('faults', {
+      faults: error.issues.slice(0, 5).map((issue) => faultOf(issue, fieldAt(issue.path))),
+    });
   }
   const { id, title, durationMin, slides, quiz, quizId = quiz.id } = data;
-  if (quiz.id && quiz.id !== quizId) throw new BadRow(`quizId must be the id of its quiz, ${quoted(quiz.id)}`);
+  if (quiz.id && quiz.id !== quizId) throw new BadRow('otherQuizId', { id: quoted(quiz.id) });
   const fields = { title, durationMin, slides, quizId, quiz: { questions: quiz.questions } };
-  requireLegibleTexts(fields, encoding);
   return { id, fields, unstated: quizId ? [] : ['quizId'] };
 }
 
@@ -69,17 +61,21 @@ export async function readEpisodes(
   onProgress: OnProgress,
 ): Promise<Reading<EpisodeWithQuizId>> {
   const reading: Reading<EpisodeWithQuizId> = { entries: [], badRows: [], notes: [] };
-  const objects = await readJsonList(bytes, encoding);
+  const objects = readJsonList(bytes, encoding);
   await eachInTurns(objects, ({ line, read }, index) => {
     const given = read();
     attempt(reading, line, () => {
       try {
-        reading.entries.push({ line, ...readEpisode(given, encoding) });
+        reading.entries.push({ line, ...readEpisode(given) });
       } catch (error) {
         if (!(error instanceof BadRow)) throw error;
         const title = episodeFieldsSchema.shape.title.safeParse(given.title).data ?? '';
-        const name = inEachLanguage(title).find(Boolean) ?? optionalId.safeParse(given.id).data;
-        throw new BadRow(`episode ${index + 1}${name ? ` (${quoted(name)})` : ''}: ${error.message}`);
+        const name = inLanguage(title, 'en') || optionalId.safeParse(given.id).data;
+        throw new BadRow('badEpisode', {
+          number: index + 1,
+          title: name ? ` (${quoted(name)})` : '',
+          faults: error.told,
+        });
       }
     });
     onProgress('Checking', index + 1, objects.length);

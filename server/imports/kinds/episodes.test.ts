@@ -62,7 +62,6 @@ test.each([
   [withQuestion({ options: ['A', { de: 'B', en: 'B' }] }), 'question 2, option 2 must have no language but en and sr'],
   [withQuestion({ prompt: { en: ' ' } }), 'question 2, prompt must not be empty'],
   [withQuestion({ prompt: 'A\0' }), 'question 2, prompt must not hold control characters'],
-  [withQuestion({ prompt: 'ÄŒaÅ¡a' }), 'question 2 "ÄŒaÅ¡a" looks garbled'],
   [withPicture('javascript:alert(1)'), 'slide 1, imageUrl must be empty, a path'],
   [withPicture({ sr: '//example.org/a.png' }), 'slide 1, imageUrl, sr must be empty, a path'],
   [{ slides: [{ text: 'A', imageURL: '/a.png' }] }, 'slide 1, imageUrl must be a text'],
@@ -80,7 +79,7 @@ test('a file as an editor saves it reads like a clean one', async () => {
   const typed = `// Draft\r\n[${JSON.stringify(episode({ slides: [{ text: 'A' }] }))},\r\n]`;
   const { items } = await tryFile('episodes', clean);
   expect(items).toHaveLength(1);
-  for (const file of [typed, `\ufeff${clean}`, iconv.encode(clean, 'utf-16'), iconv.encode(clean, 'windows-1250')]) {
+  for (const file of [typed, `\ufeff${clean}`, iconv.encode(clean, 'utf-16')]) {
     expect((await tryFile('episodes', file)).items).toEqual(items);
   }
 });

@@ -8,11 +8,10 @@ import {
   episodesAfter,
   type EpisodeWithQuizId,
 } from '../../models/admin/episodes';
-import { Refusal } from '../../refusal';
 import { nameKey } from '../../rules/names';
 import type { ImportKind, Writes } from '../kind';
-import { quoted } from '../limits';
 import { eachStored } from '../turns';
+import { BadFile, message, quoted } from '../wording/message';
 import { readEpisodes } from './episodeFile';
 
 /** Passes are paid by a quiz's id, so two episodes cannot share one. */
@@ -23,10 +22,7 @@ async function requireOwnQuizzes(
   const owners = new Map<string, string>();
   function claim(id: string, quizId: string): void {
     const owner = owners.get(quizId) ?? id;
-    if (owner !== id) {
-      const pair = `Episodes ${quoted(owner)} and ${quoted(id)}`;
-      throw new Refusal('bad_request', `${pair} both have the quizId ${quoted(quizId)}. Give each quiz its own.`);
-    }
+    if (owner !== id) throw new BadFile('sharedQuiz', { first: quoted(owner), second: quoted(id), id: quoted(quizId) });
     owners.set(quizId, id);
   }
   await eachStored(
@@ -46,7 +42,11 @@ export function episodesKind({ encoding }: ImportOptions): ImportKind<EpisodeWit
     read: (bytes, onProgress) => readEpisodes(bytes, encoding, onProgress),
     identity: ({ title }) => nameKey(inLanguage(title, 'en')),
     label: ({ title, slides, quiz }) =>
-      `${inLanguage(title, 'en')} · slides ${slides.length} · questions ${quiz.questions.length}`,
+      message('episodeLabel', {
+        title: inLanguage(title, 'en'),
+        slides: slides.length,
+        questions: quiz.questions.length,
+      }),
     storedAfter: async (db, after) =>
       (await episodesAfter(db, after)).map((row) => ({ id: row.id, sortOrder: row.sortOrder, fields: episodeOf(row) })),
     async writerFor(db, writes) {

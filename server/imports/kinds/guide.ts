@@ -1,19 +1,12 @@
-import {
-  byLanguage,
-  languageFacts,
-  languages,
-  type Category,
-  type GuideFields,
-  guideFieldsSchema,
-  type ImportOptions,
-} from '@recycling/contract';
+import { type Category, type GuideFields, guideFieldsSchema, type ImportOptions } from '@recycling/contract';
 
 import { addGuideEntries, changeGuideEntries, guideRecordsAfter } from '../../models/guide';
 import { guideIdentity } from '../../rules/names';
 import type { ImportKind } from '../kind';
-import { quoted } from '../limits';
-import { BadRow, checked, readOption, wordReader } from '../tables/cells';
+import { checked, readOption, wordReader } from '../tables/cells';
 import { readTable, type TableShape } from '../tables/table';
+import { BadRow, message, quoted } from '../wording/message';
+import { languageWords } from './languageWords';
 import { categoryHeaders, readCategories } from './categoryWords';
 
 const vocabulary = {
@@ -25,19 +18,14 @@ const vocabulary = {
   key: ['ključ'],
 };
 
-const language = wordReader(
-  byLanguage((each) => {
-    const { shortName, tag, formats, serves, alsoCalled } = languageFacts[each];
-    return [shortName, tag, formats, ...serves, ...alsoCalled];
-  }),
-);
+const language = wordReader(languageWords);
 
 const nowhere = wordReader({ none: ['', '-', '–', '/', 'not for these bins', 'nije za ove kontejnere', 'nijedna'] });
 
 function readCategory(text: string): Category | null {
   if (nowhere.find(text)) return null;
   const [category, another] = new Set(readCategories('category', text));
-  if (!category || another) throw new BadRow(`category ${quoted(text)} must be one category, or empty`);
+  if (!category || another) throw new BadRow('severalCategories', { column: 'category', text: quoted(text) });
   return category;
 }
 
@@ -46,12 +34,11 @@ function guideTable(options: ImportOptions): TableShape<keyof typeof vocabulary,
   const lines = new Map<string, number>();
   return {
     vocabulary,
-    prose: ['note'],
+    numbers: [],
     lack(has) {
       const column = (['item', 'category'] as const).find((name) => !has(name));
-      if (column) return `The file has no ${column} column: add one, or name it with --column ${column}=HEADER.`;
-      if (fallback || has('language')) return undefined;
-      return `The file has no language column: add one, or give --language ${languages.join(' or --language ')}.`;
+      if (column) return message('noColumn', { column });
+      return fallback || has('language') ? undefined : message('noLanguage');
     },
     readRow(cells, line) {
       const fields = checked(guideFieldsSchema, {
@@ -63,7 +50,7 @@ function guideTable(options: ImportOptions): TableShape<keyof typeof vocabulary,
         ...(cells.key !== undefined && { key: cells.key }),
       });
       const earlier = lines.get(guideIdentity(fields));
-      if (earlier) throw new BadRow(`item ${quoted(fields.item)} is already on line ${earlier}`);
+      if (earlier) throw new BadRow('repeated', { column: 'item', text: quoted(fields.item), line: earlier });
       lines.set(guideIdentity(fields), line);
       return {
         id: undefined,
@@ -82,7 +69,8 @@ export function guideKind(options: ImportOptions): ImportKind<GuideFields> {
     isOrdered: true,
     read: (bytes, onProgress) => readTable(bytes, options, guideTable(options), onProgress),
     identity: guideIdentity,
-    label: ({ item, language, category }) => `${item} · ${language} · ${category ?? 'not for these bins'}`,
+    label: ({ item, language, category }) =>
+      message(category ? 'guideLabel' : 'notForBinsLabel', { item, language, words: category ?? [] }),
     storedAfter: guideRecordsAfter,
     writerFor: async () => ({ add: addGuideEntries, change: changeGuideEntries }),
   };

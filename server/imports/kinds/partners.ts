@@ -1,27 +1,27 @@
 import type { Queries } from '../../database/database';
 import type { Tables } from '../../database/tables';
-import { addMissingPartners, partnersAfter } from '../../models/admin/rewards';
+import { addMissingPartners, partnersAfter, patchPartners } from '../../models/admin/rewards';
 import { nameKey } from '../../rules/names';
 import { newId } from '../../secrets';
-import { quoted } from '../limits';
 import { eachInTurns, eachStored, inBatches } from '../turns';
+import { type Message, message, quoted } from '../wording/message';
 
 type Partner = Tables['partners'];
-type Naming = { fields: { partner?: string } };
+type Naming = { partner?: string; address?: string };
 
 interface Partners {
-  notes: string[];
+  notes: Message[];
   idOf(name: string): string;
-  addNew(tx: Queries): Promise<void>;
+  save(tx: Queries): Promise<void>;
 }
 
-function noteOn(heading: string, partners: Set<Partner>): string[] {
+function noteOn(key: Message['key'], partners: Set<Partner>): Message[] {
   const names = [...partners].slice(0, 20).map(({ name }) => quoted(name));
-  const rest = partners.size > names.length ? ` and ${partners.size - names.length} more` : '';
-  return partners.size > 0 ? [`${heading}: ${names.join(', ')}${rest}.`] : [];
+  const count = partners.size - names.length;
+  return names.length > 0 ? [message(key, { names: count > 0 ? message('andMore', { names, count }) : names })] : [];
 }
 
-/** Finds the partner that each reward names, or plans a new one. */
+/** Finds the partner that each reward names, or plans a new one, and plans to save the addresses that they give. */
 export async function findPartners(db: Queries | undefined, rewards: Naming[]): Promise<Partners> {
   const byName = new Map<string, Partner>();
   await eachStored(
@@ -33,6 +33,7 @@ export async function findPartners(db: Queries | undefined, rewards: Naming[]): 
   );
 
   const added = new Set<Partner>();
+  const addresses = new Map<string, string>();
   const retired = new Set<Partner>();
   const idsAsSpelt = new Map<string, string>();
   function idOf(name: string): string {
@@ -46,13 +47,22 @@ export async function findPartners(db: Queries | undefined, rewards: Naming[]): 
     idsAsSpelt.set(name, partner.id);
     return partner.id;
   }
-  await eachInTurns(rewards, ({ fields }) => fields.partner && idOf(fields.partner));
+  await eachInTurns(rewards, ({ partner, address }) => {
+    const id = partner && idOf(partner);
+    if (id && address) addresses.set(id, address);
+  });
 
   return {
-    notes: [...noteOn('New partners', added), ...noteOn('Retired partners, whose rewards the app hides', retired)],
+    notes: [...noteOn('newPartners', added), ...noteOn('retiredPartners', retired)],
     idOf,
-    async addNew(tx) {
+    async save(tx) {
       for await (const batch of inBatches([...added])) await addMissingPartners(tx, batch);
+      for await (const batch of inBatches([...addresses])) {
+        await patchPartners(
+          tx,
+          batch.map(([id, address]) => ({ id, address })),
+        );
+      }
     },
   };
 }

@@ -1,12 +1,12 @@
-import type { Position } from '@recycling/contract';
+import { farthestBinKm, type Position } from '@recycling/contract';
 import { isSexagesimal, sexagesimalToDecimal } from 'geolib';
 
-import { quoted } from '../limits';
-import { BadRow } from '../tables/cells';
+import { misplacement } from '../../rules/binPosition';
+import { BadRow, message, quoted } from '../wording/message';
 
 /** "44.98", "44,98", "44.98° N" or 44°58'51"N. Degrees never have thousands, so a comma is a decimal one. */
 function readDegrees(column: string, text: string): number {
-  if (!text) throw new BadRow(`${column} is missing`);
+  if (!text) throw new BadRow('missing', { column });
   const plain = text
     .slice(0, 60)
     .replace('º', '°')
@@ -19,7 +19,7 @@ function readDegrees(column: string, text: string): number {
   const [, number, side = ''] = /^([+-]?\d*\.?\d+(?:e[+-]?\d+)?) ?°? ?([NEW]?)$/i.exec(plain) ?? [];
   if (number) return (/w/i.test(side) ? -Math.abs(Number(number)) : Number(number)) || 0;
   if (plain.includes("'") && isSexagesimal(plain)) return sexagesimalToDecimal(plain);
-  throw new BadRow(`${column} ${quoted(text)} is not a number of degrees, such as 44.9808`);
+  throw new BadRow('notDegrees', { column, text: quoted(text) });
 }
 
 /** From two cells, or from one such as a map's "44.98, 16.71". */
@@ -30,6 +30,13 @@ export function readPosition(cells: { lat?: string; lon?: string; position?: str
   const { position } = cells;
   const pairs = [/ ?; ?/, ', ', ' ', ','].map((separator) => position.split(separator));
   const [lat, lon] = pairs.find((parts) => parts.length === 2) ?? [];
-  if (!lat || !lon) throw new BadRow(`position ${quoted(position)} is not a pair such as "44.9808, 16.7133"`);
+  if (!lat || !lon) throw new BadRow('notPair', { column: 'position', text: quoted(position) });
   return readPosition({ lat, lon });
+}
+
+export function requireNearCity(position: Position, center: Position): void {
+  const { km, isSwapped } = misplacement(position, center) ?? {};
+  if (!km) return;
+  const values = { ...position, km, limit: farthestBinKm };
+  throw isSwapped ? new BadRow('swapped', { fault: message('farAway', values) }) : new BadRow('farAway', values);
 }

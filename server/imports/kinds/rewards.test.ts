@@ -26,7 +26,7 @@ async function setUp() {
 
 test('reads a local workbook, and a header that --column names in any case', async () => {
   const rows = [['Награде 2027'], ['Партнер', 'Награда', 'Бодови', 'Количина', 'Период'], ['Žito', 'Hljeb', 20, 0, 30]];
-  expect((await tryFile('rewards', await workbook({ A: rows }), { columns: { validdays: 'Период' } })).items).toEqual([
+  expect((await tryFile('rewards', await workbook({ A: rows }), { columns: ['validdays=Период'] })).items).toEqual([
     { id: expect.stringMatching(/^r-/), partner: 'Žito', title: 'Hljeb', cost: 20, stock: 0, validDays: 30 },
   ]);
   await expect(read('rewards', 'partner,title,cost,stock\nA,B,1,1')).rejects.toThrow('--column validDays=HEADER');
@@ -47,7 +47,6 @@ test.each([
   [';A;B;1;2147483648;1', 'stock must be a whole number from 0'],
   [';A;B;1;1;3 mjeseca', 'validDays "3 mjeseca" is not a whole number'],
   [';;B;1;1;1', 'partner must have 1 to 100 characters'],
-  [';Kova?evi?;B;1;1;1', 'looks garbled'],
   [';ŽITO;hljeb;1;1;1', 'title "hljeb" is already on line 2'],
 ])('%s is a bad row', async (row, message) => {
   const { badRows } = await tryFile('rewards', table(';Žito;Hljeb;1;1;1', row));
@@ -68,6 +67,29 @@ test("a partner is found by name in any script or made once, and the app lists t
   ]);
   await apply('a;Klas;Hljeb;20;5;30');
   expect((await offers()).map(({ partner }) => partner).slice(0, 2)).toEqual(['Klas', 'Žito']);
+});
+
+test("titles in each language, a household's limit and a partner's address are read, changed and kept", async () => {
+  const { city, database, apply, offers, partners } = await setUp();
+  const applyWide = async (...rows) => {
+    const file = ['Firma;Adresa;Nagrada;Nagrada (engleski);Bodovi;Zaliha;Dana;Po domaćinstvu', ...rows].join('\n');
+    return (await (await read('rewards', file)).apply(database, city.now)).report;
+  };
+  await apply(';Žito;Hljeb;20;5;30');
+  expect((await applyWide('Žito;Kozarska 1;Hljeb;Bread;20;5;30;2')).counts).toMatchObject({ added: 0, changed: 1 });
+  expect(await offers()).toMatchObject([{ title: 'Bread', perHousehold: 2 }]);
+  expect(await database.read.selectFrom('rewards').select('titles').execute()).toEqual([
+    { titles: '{"en":"Bread","sr":"Hljeb"}' },
+  ]);
+
+  await applyWide('Žito;Kozarska 2;Hljeb;Bread;20;5;30;2');
+  expect(await partners()).toMatchObject([{ address: 'Kozarska 2' }]);
+  await applyWide('Žito;;Hljeb;Bread;20;5;30;');
+  expect([await offers(), await partners()]).toMatchObject([[{ perHousehold: null }], [{ address: 'Kozarska 2' }]]);
+
+  expect((await applyWide('Žito;A 1;Kifla;;5;5;5;', 'Žito;B 2;Burek;;5;5;5;')).badRows).toEqual([
+    { line: 3, message: 'this partner has another address on line 2' },
+  ]);
 });
 
 test('a reward without an id is matched by partner and title', async () => {

@@ -1,68 +1,13 @@
-import {
-  givenIdSchema,
-  type ImportOptions,
-  partnerFieldsSchema,
-  rewardFieldsSchema,
-  rewardTitleSchema,
-} from '@recycling/contract';
-import * as z from 'zod';
+import { type ImportOptions, inLanguage } from '@recycling/contract';
 
 import { addRewards, rewardsAfter, shiftRewards } from '../../models/admin/rewards';
 import { nameKey } from '../../rules/names';
-import { titleColumns } from '../../rules/titles';
+import { titleColumns, titleOf } from '../../rules/titles';
 import type { ImportKind } from '../kind';
-import { quoted } from '../limits';
-import { BadRow, checked } from '../tables/cells';
-import { readTable, type TableShape } from '../tables/table';
-import { readWholeNumber } from '../tables/wholeNumber';
+import { readTable } from '../tables/table';
+import { message } from '../wording/message';
 import { findPartners } from './partners';
-
-const rowSchema = z.object({
-  partner: partnerFieldsSchema.shape.name,
-  ...rewardFieldsSchema.omit({ partnerId: true }).shape,
-  title: rewardTitleSchema,
-});
-type Fields = z.infer<typeof rowSchema>;
-
-// prettier-ignore
-const vocabulary = {
-  id: ['reward id', 'šifra', 'oznaka', 'šifra nagrade', 'id nagrade'],
-  partner: ['partner name', 'business', 'company', 'naziv partnera', 'firma', 'preduzeće', 'poduzeće'],
-  title: ['reward', 'reward title', 'offer', 'naziv nagrade', 'nagrada', 'ponuda', 'naslov', 'name', 'naziv'],
-  cost: ['points', 'point cost', 'cost in points', 'bodovi', 'bodova', 'broj bodova', 'cijena u bodovima', 'cena u bodovima', 'poeni', 'price', 'cijena', 'cena'],
-  stock: ['quantity', 'qty', 'in stock', 'zaliha', 'zalihe', 'količina', 'komada', 'broj komada', 'na stanju'],
-  validDays: ['days valid', 'valid for', 'validity', 'days', 'važi dana', 'vrijedi dana', 'dana važenja', 'rok važenja', 'važenje', 'važi', 'vrijedi', 'rok', 'trajanje', 'broj dana', 'dana', 'dani'],
-};
-const required = ['partner', 'title', 'cost', 'stock', 'validDays'] as const;
-
-const identity = ({ partner, title }: Fields): string => `${nameKey(partner)}\n${nameKey(title)}`;
-
-function rewardTable(): TableShape<keyof typeof vocabulary, Fields> {
-  const lines = new Map<string, number>();
-  return {
-    vocabulary,
-    prose: [],
-    lack(has) {
-      const column = required.find((name) => !has(name));
-      return column && `The file has no ${column} column: add one, or name it with --column ${column}=HEADER.`;
-    },
-    readRow({ id, partner, title, cost = '', stock = '', validDays = '' }, line) {
-      const fields = checked(rowSchema, {
-        partner,
-        title,
-        cost: readWholeNumber('cost', cost, /^(points?|pts|bod(a|ova)?|poena?)$/),
-        stock: readWholeNumber('stock', stock, /^(pieces?|pcs|kom(ada?)?)$/),
-        validDays: readWholeNumber('validDays', validDays, /^(days?|dana?)$/),
-      });
-      const earlier = lines.get(identity(fields));
-      if (earlier && !id) {
-        throw new BadRow(`title ${quoted(fields.title)} is already on line ${earlier}. To keep both, give each an id`);
-      }
-      lines.set(identity(fields), line);
-      return { id: id ? checked(givenIdSchema, id, 'id') : undefined, fields, unstated: [] };
-    },
-  };
-}
+import { rewardIdentity, type RewardRowFields as Fields, rewardTable } from './rewardTable';
 
 /** The stock moves by as much as the file's figure has, so what was redeemed stays gone. */
 function settle(
@@ -86,41 +31,55 @@ export function rewardsKind(options: ImportOptions): ImportKind<Fields> {
     showsIds: true,
     isOrdered: false,
     read: (bytes, onProgress) => readTable(bytes, options, rewardTable(), onProgress),
-    identity,
+    identity: (fields) => rewardIdentity(fields),
+    identityIn: rewardIdentity,
     label: ({ partner, title, cost, stock, validDays }) =>
-      `${partner} · ${title} · cost ${cost} · stock ${stock} · days ${validDays}`,
+      message('rewardLabel', { partner, title: inLanguage(title, 'en'), cost, stock, validDays }),
     storedAfter: async (db, after) =>
-      (await rewardsAfter(db, after)).map(({ id, partner, title, cost, stock, validDays }) => ({
-        id,
-        sortOrder: 0,
-        fields: { partner, title, cost, stock, validDays },
-      })),
+      (await rewardsAfter(db, after)).map(
+        ({ id, partner, partnerAddress, cost, stock, validDays, perHousehold, ...titles }) => ({
+          id,
+          sortOrder: 0,
+          fields: { partner, address: partnerAddress, title: titleOf(titles), cost, stock, validDays, perHousehold },
+        }),
+      ),
     settle,
     async writerFor(db, { additions, patches }) {
-      const partners = await findPartners(db, [...additions, ...patches]);
+      const partners = await findPartners(db, [
+        ...additions.map(({ fields }) => fields),
+        ...patches.map(({ fields: { partner, address }, settledOn }) => ({
+          partner: partner ?? (address && settledOn?.partner),
+          address,
+        })),
+      ]);
       return {
         notes: partners.notes,
-        begin: partners.addNew,
+        begin: partners.save,
         async add(tx, rewards, now) {
           // The app lists the newest first, which this makes the file's order.
-          const rows = rewards.map(({ id, sortOrder, fields: { partner, ...terms } }) => ({
+          const rows = rewards.map(({ id, sortOrder, fields: { partner, address, title, ...terms } }) => ({
             id,
             partnerId: partners.idOf(partner),
             ...terms,
+            ...titleColumns(title),
             retiredAt: null,
             createdAt: now - sortOrder,
           }));
           await addRewards(tx, rows);
         },
         async change(tx, changes) {
-          const rows = changes.map(({ id, settledOn, fields: { partner, stock, ...terms } }) => ({
+          const rows = changes.map(({ id, settledOn, fields: { partner, address, title, stock, ...terms } }) => ({
             id,
             partnerId: partner && partners.idOf(partner),
             ...terms,
-            ...(terms.title && titleColumns(terms.title)),
+            ...(title && titleColumns(title)),
             stock: stock === undefined || !settledOn ? undefined : stock - settledOn.stock,
           }));
-          await shiftRewards(tx, rows);
+          // A row whose only news is its partner's address has nothing to set.
+          await shiftRewards(
+            tx,
+            rows.filter(({ id, ...columns }) => Object.values(columns).some((value) => value !== undefined)),
+          );
         },
       };
     },

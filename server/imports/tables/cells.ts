@@ -1,11 +1,8 @@
 import type * as z from 'zod';
 
-import { Refusal } from '../../refusal';
 import type { Reading } from '../kind';
-import { quoted } from '../limits';
+import { BadFile, BadRow, type Message, message, quoted } from '../wording/message';
 import { wordKey } from './header';
-
-export class BadRow extends Error {}
 
 /** Lists a `BadRow` that `work` throws. */
 export function attempt({ badRows }: Pick<Reading<unknown>, 'badRows'>, line: number, work: () => void): void {
@@ -13,7 +10,7 @@ export function attempt({ badRows }: Pick<Reading<unknown>, 'badRows'>, line: nu
     work();
   } catch (error) {
     if (!(error instanceof BadRow)) throw error;
-    badRows.push({ line, message: error.message });
+    badRows.push({ line, fault: error.told });
   }
 }
 
@@ -29,7 +26,7 @@ export function wordReader<Meaning extends string>(words: Record<Meaning, string
     find,
     read(column, text) {
       const meaning = find(text);
-      if (!meaning) throw new BadRow(`${column} ${quoted(text)} is none of ${all.join(', ')}`);
+      if (!meaning) throw new BadRow('noneOf', { column, text: quoted(text), words: all });
       return meaning;
     },
   };
@@ -45,12 +42,21 @@ export const yesOrNo = wordReader({
   no: ['', 'n', 'false', '0', '-', '–', '/', 'ne', 'netačno', 'netočno'],
 });
 
+/** A schema says what is wrong in English. Other languages say it from the kind of fault and its limit. */
+export function faultOf(issue: z.core.$ZodIssue, column: NonNullable<Message['values']>[string]): Message {
+  const told = (key: Message['key'], limit: unknown = 0): Message =>
+    message(key, { column, reason: issue.message, limit: Number(limit) });
+  if (issue.input === '') return told('blank');
+  if (issue.code === 'custom' && issue.params?.longest) return told('tooLong', issue.params.longest);
+  if (issue.code === 'too_big') return told(issue.origin === 'string' ? 'tooLong' : 'tooBig', issue.maximum);
+  return issue.code === 'too_small' ? told('tooSmall', issue.minimum) : told('invalid');
+}
+
 /** Applies the rules that the admin's forms apply. */
 export function checked<Value>(schema: z.ZodType<Value>, value: unknown, column = ''): Value {
-  const { data, error } = schema.safeParse(value);
-  if (error)
-    throw new BadRow(error.issues.map(({ path, message }) => `${String(path[0] ?? column)} ${message}`).join('; '));
-  return data;
+  const { data, error } = schema.safeParse(value, { reportInput: true });
+  if (!error) return data;
+  throw new BadRow('faults', { faults: error.issues.map((issue) => faultOf(issue, column || String(issue.path[0]))) });
 }
 
 /** Reads an option that stands in for a cell. */
@@ -58,6 +64,6 @@ export function readOption<Value>(text: string | undefined, read: (text: string)
   try {
     return text === undefined ? undefined : read(text);
   } catch (error) {
-    throw error instanceof BadRow ? new Refusal('bad_request', `--${error.message}.`) : error;
+    throw error instanceof BadRow ? new BadFile('badOption', { fault: error.told }) : error;
   }
 }

@@ -1,16 +1,17 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import { CsvError, type Options, parse, type Parser } from 'csv-parse';
 
-import { Refusal } from '../../refusal';
 import { tooManyRows } from '../limits';
+import { BadFile, message } from '../wording/message';
 import { type Grid, type GridBatch, type GridRow, tidyCell, topRows, widestRow } from './grid';
-import { decodeSlices, encodingOf } from './text';
 
-const delimiters = { ',': 'commas', ';': 'semicolons', '\t': 'tabs', '|': 'bars' };
+const delimiters = { ',': 'commas', ';': 'semicolons', '\t': 'tabs', '|': 'bars' } as const;
+const sliceBytes = 32 * 1024;
 const longestRow = 64 * 1024;
 /** A spreadsheet may save every row that it has, used or not. */
 const mostLines = 2 ** 20 + 1;
 const lineBreaks = /\r\n|\r|\n/g;
-const unclosedQuote = 'a quotation mark is not closed';
 
 const lenient: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -22,7 +23,7 @@ const lenient: Options = {
   ignore_last_delimiters: widestRow,
 };
 
-async function* rowsOf(bytes: Uint8Array, encoding: string, delimiter: string): AsyncGenerator<GridBatch> {
+async function* rowsOf(utf8: Buffer, delimiter: string): AsyncGenerator<GridBatch> {
   let rows: GridRow[] = [];
   let linesInRecords = 0;
   const currentLine = (): number => 1 + linesInRecords + parser.info.empty_lines;
@@ -35,7 +36,7 @@ async function* rowsOf(bytes: Uint8Array, encoding: string, delimiter: string): 
       const wrapped = record.filter((cell) => /[\r\n]/.test(cell));
       // A lone quote reaches to the next one, and takes the rows between for its text.
       const hasSwallowedRows = wrapped.some((cell) => cell.startsWith('"') && cell.includes(delimiter));
-      if (cells.some(Boolean)) rows.push({ line, cells, fault: hasSwallowedRows ? unclosedQuote : undefined });
+      if (cells.some(Boolean)) rows.push({ line, cells, fault: hasSwallowedRows ? 'openQuote' : undefined });
       linesInRecords += 1 + (wrapped.join().match(lineBreaks)?.length ?? 0);
       return null;
     },
@@ -43,11 +44,13 @@ async function* rowsOf(bytes: Uint8Array, encoding: string, delimiter: string): 
   parser.on('error', () => undefined).resume();
 
   try {
-    for await (const { text, share } of decodeSlices(bytes, encoding)) {
+    for (let start = 0; start < utf8.length; start += sliceBytes, await nextTurn()) {
+      const slice = utf8.subarray(start, start + sliceBytes);
+      const share = (start + slice.length) / utf8.length;
       await new Promise<void>((resolve, reject) => {
         const done = (error?: Error | null): void => (error ? reject(error) : resolve());
-        if (share < 1) parser.write(text, done);
-        else parser.end(text, done);
+        if (share < 1) parser.write(slice, done);
+        else parser.end(slice, done);
       });
       if (currentLine() > mostLines + 1) throw tooManyRows();
       if (rows.length > 0) yield { rows, share };
@@ -56,19 +59,19 @@ async function* rowsOf(bytes: Uint8Array, encoding: string, delimiter: string): 
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     if (rows.length > 0) yield { rows, share: 1 };
-    const cause = error.code === 'CSV_MAX_RECORD_SIZE' ? `it is over 64 KB long, or ${unclosedQuote}` : unclosedQuote;
-    throw new Refusal('bad_request', `The file cannot be read from line ${currentLine()} on: ${cause}.`);
+    const cause = message(error.code === 'CSV_MAX_RECORD_SIZE' ? 'longRow' : 'openQuote');
+    throw new BadFile('unreadableFrom', { line: currentLine(), cause });
   }
 }
 
 /** One grid for each delimiter. The right one is that whose header makes sense. */
-export async function delimitedGrids(bytes: Uint8Array, namedEncoding: string | undefined): Promise<Grid[]> {
-  const encoding = await encodingOf(bytes, namedEncoding);
+export async function delimitedGrids(text: string, encoding: string): Promise<Grid[]> {
+  const utf8 = Buffer.from(text);
   const attempts = Object.entries(delimiters).map(async ([delimiter, name]): Promise<Grid> => {
-    const batches = (): AsyncGenerator<GridBatch> => rowsOf(bytes, encoding, delimiter);
+    const batches = (): AsyncGenerator<GridBatch> => rowsOf(utf8, delimiter);
     const first = await batches().next();
     const top = first.done ? [] : first.value.rows.slice(0, topRows);
-    return { description: `${encoding} text with ${name}`, top, batches };
+    return { describe: (line) => message('readText', { encoding, delimiter: message(name), line }), top, batches };
   });
   const grids = (await Promise.allSettled(attempts)).flatMap((attempt) => ('value' in attempt ? attempt.value : []));
   // If no delimiter gets anywhere, this throws the reason.

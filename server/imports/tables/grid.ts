@@ -1,9 +1,17 @@
+import type { Message } from '../wording/message';
+
 /** A row that is not empty. */
 export interface GridRow {
   line: number;
+  /** As they show. */
   cells: string[];
+  /** By column, the value behind a number or a date that shows as something else. A date's is its ISO day. */
+  values?: Record<number, string>;
+  /** The columns whose cells are merged with the row above. */
+  merged?: number[];
+  isHidden?: boolean;
   /** Why its cells cannot be trusted. */
-  fault?: string;
+  fault?: Message['key'];
 }
 
 export interface GridBatch {
@@ -12,11 +20,12 @@ export interface GridBatch {
   share: number;
 }
 
-/** One way to see a file as rows: a sheet of a workbook, or text split at one delimiter. */
+/** One way to see a file as rows: a sheet of a workbook, GeoJSON's features, or text split at one delimiter. */
 export interface Grid {
   sheet?: string;
-  /** Such as "windows-1250 text with semicolons". */
-  description: string;
+  isHidden?: boolean;
+  /** Says how it was read, given the header's line. */
+  describe(line: number): Message;
   /** The first rows, among which the header must be. */
   top: GridRow[];
   batches(): AsyncIterable<GridBatch>;

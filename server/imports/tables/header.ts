@@ -1,24 +1,33 @@
 import { foldText, type ImportOptions } from '@recycling/contract';
 
-import { Refusal } from '../../refusal';
-import { quoted } from '../limits';
+import { BadFile, type Message, message, quoted } from '../wording/message';
 import type { Grid, GridRow } from './grid';
 
 /** For each column, the headers that mean it, best first. Case, diacritics, script and spaces do not count. */
-export type Vocabulary<Column extends string> = Record<Column, string[]>;
+type Vocabulary<Column extends string> = Record<Column, string[]>;
+
+export interface HeaderShape<Column extends string> {
+  vocabulary: Vocabulary<Column>;
+  /** A message, if these columns are not enough. */
+  lack(has: (column: Column) => boolean): Message | undefined;
+}
 
 export interface Header<Column extends string> {
   grid: Grid;
   row: GridRow;
   positions: Map<Column, number>;
   /** Two columns that mean the same, if there are any. */
-  clash?: string;
+  clash?: Message;
 }
 
 export const wordKey = (text: string): string => foldText(text).replaceAll(' ', '');
 
-/** A remark in brackets, such as a unit, does not change what a header means. */
-const headerKey = (text: string): string => wordKey(text.slice(0, 200).replace(/\([^()]*\)|\[[^[\]]*\]/g, ''));
+/** A remark in brackets, such as a unit, does not change what a header means, unless it is known with it. */
+function headerKey(header: string, known: Set<string>): string {
+  const text = header.slice(0, 200);
+  const bare = text.replace(/\([^()]*\)|\[[^[\]]*\]/g, '');
+  return wordKey(bare !== text && known.has(wordKey(text)) ? text : bare);
+}
 
 export const listHeaders = (row: GridRow): string => row.cells.filter(Boolean).slice(0, 40).map(quoted).join(', ');
 
@@ -26,64 +35,71 @@ function readHeader<Column extends string>(
   grid: Grid,
   row: GridRow,
   vocabulary: Vocabulary<Column>,
+  known: Set<string>,
   named: Record<string, string>,
 ): Header<Column> {
   const header: Header<Column> = { grid, row, positions: new Map() };
   const literalKey = (text: string): string => wordKey(text) || text;
-  const namedKeys = Object.values(named).map(literalKey);
+  const namedKeys = Object.values(named).filter(Boolean).map(literalKey);
   const literalKeys = namedKeys.length > 0 ? row.cells.map(literalKey) : [];
-  const keys = row.cells.map((cell, index) => (namedKeys.includes(literalKeys[index] ?? '') ? '' : headerKey(cell)));
+  const keys = row.cells.map((cell, index) =>
+    namedKeys.includes(literalKeys[index] ?? '') ? '' : headerKey(cell, known),
+  );
 
   for (const column of Object.keys(vocabulary) as Column[]) {
     const name = named[column];
+    if (name === '') continue;
     const [offered, wanted] = name === undefined ? [keys, vocabulary[column]] : [literalKeys, [literalKey(name)]];
     const key = wanted.find((word) => offered.includes(word));
     if (key === undefined) continue;
     const [first, last] = [offered.indexOf(key), offered.lastIndexOf(key)];
     header.positions.set(column, first);
-    if (first !== last) header.clash = `Columns ${first + 1} and ${last + 1} both mean ${column}`;
+    if (first !== last) header.clash = message('twoColumns', { first: first + 1, last: last + 1, column });
   }
   return header;
+}
+
+/** Reads FIELD=HEADER pairs. With no header, the field's column is passed over. */
+function namedColumns(pairs: string[], columns: string[]): Record<string, string> {
+  const named = pairs.map((pair) => {
+    const [, field, header = ''] = /^([^=]+)=(.*)$/.exec(pair.trim()) ?? [];
+    if (!field) throw new BadFile('badNaming', { text: quoted(pair) });
+    const column = columns.find((each) => wordKey(each) === wordKey(field));
+    if (!column) throw new BadFile('unknownField', { text: quoted(field.trim()), known: columns });
+    return [column, header.trim()];
+  });
+  return Object.fromEntries(named);
 }
 
 /** The row, of all sheets or delimiters, that names the most columns. Titles above it are passed over. */
 export function findHeader<Column extends string>(
   allGrids: Grid[],
-  vocabulary: Vocabulary<Column>,
-  { columns = {}, sheet }: ImportOptions,
-  lack: (has: (column: Column) => boolean) => string | undefined,
+  { vocabulary, lack }: HeaderShape<Column>,
+  { columns = [], sheet }: ImportOptions,
 ): Header<Column> {
-  const refuse = (message: string): Refusal => new Refusal('bad_request', message);
-  const sheetNames = (grids: Grid[]): string => grids.map((grid) => quoted(grid.sheet ?? '')).join(', ');
-  const columnCalled = (name: string): string =>
-    Object.keys(vocabulary).find((column) => wordKey(column) === wordKey(name)) ?? name;
-  const named = Object.fromEntries(Object.entries(columns).map(([name, header]) => [columnCalled(name), header]));
-  const stranger = Object.keys(named).find((column) => !Object.hasOwn(vocabulary, column));
-  if (stranger !== undefined) {
-    throw refuse(`--column cannot name ${quoted(stranger)}. It takes ${Object.keys(vocabulary).join(', ')}.`);
-  }
-  const grids = allGrids.filter((grid) => !sheet || !grid.sheet || grid.sheet.toLowerCase() === sheet.toLowerCase());
-  if (grids.length === 0) throw refuse(`There is no such sheet. The workbook has ${sheetNames(allGrids)}.`);
+  const sheetNames = (grids: Grid[]): string[] => grids.map((grid) => quoted(grid.sheet ?? ''));
+  const named = namedColumns(columns, Object.keys(vocabulary));
+  const grids = allGrids.filter((grid) =>
+    sheet && grid.sheet ? grid.sheet.toLowerCase() === sheet.toLowerCase() : !grid.isHidden,
+  );
+  if (grids.length === 0) throw new BadFile('noSuchSheet', { sheets: sheetNames(allGrids) });
 
   const keys = Object.entries<string[]>(vocabulary).map(([column, words]) => [column, [column, ...words].map(wordKey)]);
   const folded = Object.fromEntries(keys) as Vocabulary<Column>;
-  const lackOf = ({ positions }: Header<Column>): string | undefined => lack((column) => positions.has(column));
+  const known = new Set(Object.values<string[]>(folded).flat());
+  const lackOf = ({ positions }: Header<Column>): Message | undefined => lack((column) => positions.has(column));
   const filled = ({ row }: Header<Column>): number => row.cells.filter(Boolean).length;
   const ranked = grids
-    .flatMap((grid) => grid.top.map((row) => readHeader(grid, row, folded, named)))
+    .flatMap((grid) => grid.top.map((row) => readHeader(grid, row, folded, known, named)))
     .map((header) => ({ header, fit: lackOf(header) ? 0 : 1, known: header.positions.size }))
     .sort((a, b) => b.fit - a.fit || b.known - a.known || (a.known ? 0 : filled(b.header) - filled(a.header)));
   const header = ranked[0]?.header;
-  if (!header) throw refuse('The file is empty.');
+  if (!header) throw new BadFile('empty');
 
-  const found = `The headers found, on line ${header.row.line}, are ${listHeaders(header.row)}.`;
-  const absent = Object.entries(named).find(([column]) => !header.positions.has(column as Column));
-  if (absent) throw refuse(`No column is headed ${quoted(absent[1])}. ${found}`);
-  if (lackOf(header)) throw refuse(`${lackOf(header)} ${found}`);
-  if (header.clash) throw refuse(`${header.clash}. Rename one, or choose with --column. ${found}`);
+  const absent = Object.entries(named).find(([column, name]) => name && !header.positions.has(column as Column));
+  const fault = absent ? message('noSuchHeader', { text: quoted(absent[1]) }) : (lackOf(header) ?? header.clash);
+  if (fault) throw new BadFile('withHeaders', { fault, line: header.row.line || 1, headers: listHeaders(header.row) });
   const usableSheets = new Set(ranked.flatMap(({ header: { grid }, fit }) => (fit && grid.sheet ? grid : [])));
-  if (usableSheets.size > 1) {
-    throw refuse(`Several sheets hold such a table: ${sheetNames([...usableSheets])}. Choose one with --sheet.`);
-  }
+  if (usableSheets.size > 1) throw new BadFile('severalSheets', { sheets: sheetNames([...usableSheets]) });
   return header;
 }

@@ -1,7 +1,6 @@
 import { foldText } from '@recycling/contract';
 
-import { quoted } from '../limits';
-import { BadRow } from './cells';
+import { BadRow, quoted } from '../wording/message';
 
 /** Thousands parted by one mark, and decimals that are all zero after another. */
 const whole = /^\+?(\d+|[1-9]\d{0,2}([ .,'’])\d{3}(?:\2\d{3})*)(?:([.,])0+)?$/;
@@ -9,14 +8,14 @@ const oneOrThousand = /^\+?([1-9]\d{0,2})[.,]000$/;
 
 /** "1500", "1.500", "1 500,00" or "1500 bodova". `units` matches the folded words that may follow the number. */
 export function readWholeNumber(column: string, text: string, units: RegExp): number {
-  if (!text) throw new BadRow(`${column} is missing`);
+  if (!text) throw new BadRow('missing', { column });
   const plain = text.normalize('NFKC').replace(/^'|^="|(?<=^=".*)"$/g, '');
   const [, number = '', unit] = /^(.{1,30}?) ?(\p{L}{1,20}\.?)?$/u.exec(plain) ?? [];
   const [, few] = oneOrThousand.exec(number) ?? [];
-  if (few) throw new BadRow(`${column} ${quoted(text)} could be ${few} or ${few}000. Write it with digits alone`);
+  if (few) throw new BadRow('oneOrThousand', { column, text: quoted(text), few });
   const [, digits, thousandsMark, decimalMark] = whole.exec(number) ?? [];
   if (!digits || (decimalMark && decimalMark === thousandsMark) || (unit && !units.test(foldText(unit)))) {
-    throw new BadRow(`${column} ${quoted(text)} is not a whole number, such as 20`);
+    throw new BadRow('notWhole', { column, text: quoted(text) });
   }
   return Number(digits.replace(/\D/g, ''));
 }

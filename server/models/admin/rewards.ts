@@ -1,7 +1,7 @@
 import type { Queries } from '../../database/database';
 import type { RewardRow, Tables } from '../../database/tables';
 import { batchSize, insertRows, patchRows, type RowPatch } from '../batches';
-import { rewardsWithPartner } from '../rewards';
+import { type OfferedReward, rewardsWithPartner } from '../rewards';
 
 /** One page of all partners, retired ones included. */
 export function partnersAfter(db: Queries, id: string): Promise<Tables['partners'][]> {
@@ -9,12 +9,16 @@ export function partnersAfter(db: Queries, id: string): Promise<Tables['partners
 }
 
 /** One page of all rewards, retired ones included. */
-export function rewardsAfter(db: Queries, id: string): Promise<(RewardRow & { partner: string })[]> {
+export function rewardsAfter(db: Queries, id: string): Promise<OfferedReward[]> {
   return rewardsWithPartner(db).where('rewards.id', '>', id).orderBy('rewards.id').limit(batchSize).execute();
 }
 
 export function addMissingPartners(tx: Queries, partners: Tables['partners'][]): Promise<void> {
   return insertRows(tx, 'partners', partners, 'on conflict (id) do nothing');
+}
+
+export function patchPartners(tx: Queries, patches: RowPatch<Tables['partners']>[]): Promise<void> {
+  return patchRows(tx, 'partners', patches);
 }
 
 export function addRewards(tx: Queries, rewards: RewardRow[]): Promise<void> {

@@ -1,0 +1,55 @@
+import { readFile } from 'node:fs/promises';
+
+import type { GuideFields } from '@recycling/contract';
+
+import { packagePath } from '../config/paths';
+import type { Database, Queries } from '../database/database';
+import { addGuideEntries, changeGuideEntries } from '../models/guide';
+import { claimImport } from '../models/imports';
+import { type Growth, growthOfGuide } from '../rules/guideGrowth';
+import { guideIdentity } from '../rules/names';
+import { readImport } from './engine';
+import { digest } from './fingerprints';
+import type { ImportKind } from './kind';
+import { guideKind } from './kinds/guide';
+import { loadKnown } from './match';
+
+const kind = guideKind({});
+
+async function readGuide(path: string): Promise<GuideFields[]> {
+  const { entries, badRows } = await kind.read(await readFile(packagePath(path)), () => undefined);
+  if (badRows[0]) throw new Error(`Line ${badRows[0].line} of ${path} cannot be used.`);
+  return entries.map(({ fields }) => fields);
+}
+
+async function growthIn(db: Queries): Promise<Growth> {
+  const current = await readGuide('content/guide.csv');
+  const known = [...(await loadKnown(db, kind)).values()];
+  if (known.length === 0) return { whole: current.map((fields) => ({ id: undefined, fields })), amended: [] };
+
+  const imported = new Map(known.flatMap(({ id, imported }) => (imported ? [[imported.identity, id]] : [])));
+  return growthOfGuide({
+    earlier: await readGuide('content/earlier/guide-0.1.0.csv'),
+    current,
+    stored: known.flatMap(({ stored }) => stored ?? []),
+    importedIdOf: (entry) => imported.get(digest(guideIdentity(entry))),
+  });
+}
+
+/** Loads the starter guide, or grows an earlier one around what the city has made of it, and records `edition`. */
+export async function loadStarterGuide(database: Database, edition: string): Promise<void> {
+  const { whole, amended } = await growthIn(database.read);
+  async function begin(tx: Queries): Promise<void> {
+    if (await claimImport(tx, edition, undefined)) await changeGuideEntries(tx, amended);
+  }
+  if (whole.length === 0) return database.write(begin);
+
+  // As an import, so that importing a copy of the file later leaves alone what has been edited since.
+  const entries = whole.map((entry, index) => ({ ...entry, line: index + 1, unstated: [] }));
+  const growing: ImportKind<GuideFields> = {
+    ...kind,
+    read: async () => ({ entries, badRows: [], notes: [] }),
+    writerFor: async () => ({ begin, add: addGuideEntries, change: changeGuideEntries }),
+  };
+  await (await readImport(growing, { bytes: new Uint8Array(), options: {} })).apply(database, Date.now());
+}

@@ -1,0 +1,68 @@
+import { once } from 'node:events';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Worker } from 'node:worker_threads';
+
+import { batchSize } from '../../models/batches';
+import { BadFile, FileTooLarge, message, quoted } from '../wording/message';
+import { type Grid, type GridRow, tidyCell, topRows, widestRow } from './grid';
+
+const largestUnpackedMb = 80;
+const largestHeapMb = 256;
+const longestReadMs = 30_000;
+const limits = { largestUnpacked: largestUnpackedMb * 2 ** 20, widestRow, batchSize };
+
+export interface SheetJob {
+  /** A workbook's bytes, or GeoJSON's text. */
+  file: Uint8Array | string;
+  limits: typeof limits;
+}
+
+export interface ReadSheet {
+  sheet?: string;
+  isHidden?: boolean;
+  rows: Iterable<GridRow>;
+}
+
+/** With its rows as JSON. */
+type SentSheet = Omit<ReadSheet, 'rows'> & { batches: string[] };
+
+/** A thread of its own keeps the event loop free, and bounds the memory and time that any file can take. */
+async function readSheets(file: SheetJob['file']): Promise<SentSheet[]> {
+  const thread = new Worker(new URL('./sheetThread.js', import.meta.url), {
+    workerData: { file, limits } satisfies SheetJob,
+    resourceLimits: { maxOldGenerationSizeMb: largestHeapMb },
+  });
+  let sheets: SentSheet[] | undefined;
+  try {
+    [sheets] = await once(thread, 'message', { signal: AbortSignal.timeout(longestReadMs) });
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    if (code === 'ERR_WORKER_OUT_OF_MEMORY') throw new FileTooLarge('tooManyCells');
+    if (code === 'ABORT_ERR') throw new FileTooLarge('tooSlow', { limit: longestReadMs / 1000 });
+    throw new BadFile(typeof file === 'string' ? 'damagedGeoJson' : 'damagedWorkbook');
+  } finally {
+    await thread.terminate();
+  }
+  if (!sheets) throw new FileTooLarge('unpacksTooLarge', { limit: largestUnpackedMb });
+  return sheets;
+}
+
+const rowsOf = (batch = '[]'): GridRow[] =>
+  (JSON.parse(batch) as GridRow[])
+    .map((row) => ({ ...row, cells: row.cells.map(tidyCell) }))
+    .filter(({ cells, fault }) => fault || cells.some(Boolean));
+
+export async function sheetGrids(file: SheetJob['file']): Promise<Grid[]> {
+  return (await readSheets(file)).map(({ sheet, isHidden, batches }) => ({
+    sheet,
+    isHidden,
+    describe: (line) => (sheet ? message('readSheet', { sheet: quoted(sheet), line }) : message('readFeatures')),
+    top: rowsOf(batches[0]).slice(0, sheet ? topRows : 1),
+    async *batches() {
+      for (const [index, batch] of batches.entries()) {
+        yield { rows: rowsOf(batch), share: (index + 1) / batches.length };
+        await nextTurn();
+      }
+    },
+  }));
+}

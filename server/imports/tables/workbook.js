@@ -1,0 +1,94 @@
+import { read } from '@e965/xlsx';
+import { unzipSync, zipSync } from 'fflate';
+import { format, isDateFormat } from 'numfmt';
+
+/**
+ * @import { CellObject, WorkSheet } from '@e965/xlsx'
+ * @import { GridRow } from './grid'
+ * @import { ReadSheet, SheetJob } from './sheets'
+ */
+
+/** Excel shows its plain date format as the reader's country does. */
+const shortDate = { stored: 'm/d/yy', shown: 'd.m.yyyy.' };
+const daysFrom1900To1904 = 1462;
+
+/** The workbook's XML alone and uncompressed, or undefined if that is too large. No part outgrows its declared size. */
+function unpacked(/** @type {Uint8Array} */ bytes, /** @type {number} */ largest) {
+  let total = 0;
+  const parts = unzipSync(bytes, {
+    filter: ({ name, size, originalSize }) =>
+      /\.(xml|rels)$/.test(name) && (total += Math.max(size, originalSize)) <= largest,
+  });
+  if (total > largest) return undefined;
+  if (!parts['[Content_Types].xml']) throw new Error('It is some other archive.');
+  return zipSync(parts, { level: 0 });
+}
+
+/**
+ * What a cell shows, and its value if that is something else.
+ * @param {CellObject | undefined} cell
+ * @param {number} dayShift
+ * @returns {[string, string?]}
+ */
+function textsOf(cell, dayShift) {
+  if (cell?.t === 'e') return [cell.w ?? '#N/A'];
+  const pattern = cell?.z === shortDate.stored ? shortDate.shown : String(cell?.z ?? 'General');
+  // In full: a narrow column shows a long id as 1.23457E+11.
+  if (typeof cell?.v !== 'number' || pattern === 'General') return [String(cell?.v ?? '')];
+  const options = { throws: false, nbsp: false };
+  if (!isDateFormat(pattern)) return [format(pattern, cell.v, options), String(cell.v)];
+  return [format(pattern, cell.v + dayShift, options), format('yyyy-mm-dd', cell.v + dayShift, options)];
+}
+
+/**
+ * @param {WorkSheet} sheet
+ * @param {number} widestRow
+ * @param {number} dayShift
+ * @returns {Generator<GridRow>}
+ */
+function* rowsOf(sheet, widestRow, dayShift) {
+  /** @type {(CellObject[] | undefined)[]} */
+  const data = sheet['!data'] ?? [];
+  const waiting = (sheet['!merges'] ?? []).filter(({ s, e }) => e.r > s.r).sort((a, b) => b.s.r - a.s.r);
+  /** @type {typeof waiting} */
+  let merges = [];
+
+  for (const [index, own] of data.entries()) {
+    if (!own?.some(({ v }) => v !== undefined)) continue;
+    while ((waiting.at(-1)?.s.r ?? index) < index) merges.push(...waiting.splice(-1));
+    merges = merges.filter(({ s, e }) => e.r >= index && s.c < widestRow);
+
+    const cells = own.slice(0, widestRow);
+    for (const { s } of merges) cells[s.c] = data[s.r]?.[s.c] ?? { t: 'z' };
+    const texts = Array.from(cells, (cell) => textsOf(cell, dayShift));
+    const values = texts.flatMap(([shown, value = shown], column) => (value === shown ? [] : [[column, value]]));
+    const look = sheet['!rows']?.[index];
+    yield {
+      line: index + 1,
+      cells: texts.map(([shown]) => shown).slice(0, texts.findLastIndex(([shown, value]) => shown || value) + 1),
+      values: values.length > 0 ? Object.fromEntries(values) : undefined,
+      merged: merges.length > 0 ? merges.map(({ s }) => s.c) : undefined,
+      isHidden: look?.hidden || look?.hpt === 0 || undefined,
+    };
+  }
+}
+
+/**
+ * Undefined if it unpacks to more than the limit.
+ * @param {Uint8Array} bytes
+ * @param {SheetJob['limits']} limits
+ * @returns {ReadSheet[] | undefined}
+ */
+export function sheetsOfWorkbook(bytes, { largestUnpacked, widestRow }) {
+  const archive = unpacked(bytes, largestUnpacked);
+  if (!archive) return undefined;
+  // `cellStyles` brings the hidden rows. numfmt writes the texts, since this library fails on formats such as "d. mmmm".
+  const wanted = { cellStyles: true, cellNF: true, cellText: false, cellHTML: false, cellFormula: false };
+  const { SheetNames, Sheets, Workbook } = read(archive, { type: 'array', dense: true, ...wanted });
+  const dayShift = Workbook?.WBProps?.date1904 ? daysFrom1900To1904 : 0;
+  return SheetNames.map((sheet, index) => ({
+    sheet,
+    isHidden: Boolean(Workbook?.Sheets?.[index]?.Hidden),
+    rows: rowsOf(Sheets[sheet] ?? {}, widestRow, dayShift),
+  }));
+}
