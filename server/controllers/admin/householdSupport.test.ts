@@ -222,7 +222,10 @@ describe('an action', () => {
 
   test('changes an address whose mailbox is gone, and logs that it could not be told', async () => {
     let isGone = false;
-    const { city } = await cityWithMail({ onRcptTo: (_to, _session, done) => done(isGone ? smtpRefusal(550) : null) });
+    const { city, mailbox } = await cityWithMail({
+      onRcptTo: (_to, _session, done) => done(isGone ? smtpRefusal(550) : null),
+    });
+    city.grounds.mailbox = mailbox;
     const { operator, ana, log } = await start(city);
     isGone = true;
 
