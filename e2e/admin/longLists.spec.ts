@@ -78,8 +78,11 @@ test('with 120 households that each lost a bag, the paged lists reach them all',
 test("a household's 120 bags and 120 vouchers can all be reached", async ({ city, phone }) => {
   test.slow();
   const [ana, bin, office] = [await city.owner('Busy home'), await city.bin(), new Office(phone, city)];
-  for (const _bag of names) {
-    await ana.dispose(bin);
+  // Three share the work, to stay under the limit on one person's writes.
+  const family = [ana, await city.memberWith(ana), await city.memberWith(ana)];
+  const turns = names.map((_name, index) => family[index % family.length]);
+  for (const member of turns) {
+    await member.dispose(bin);
     await city.advanceHours(8);
   }
   await phone.page.setViewportSize(deskSize);
@@ -91,10 +94,7 @@ test("a household's 120 bags and 120 vouchers can all be reached", async ({ city
   const params = await admin.call(adminCalls.addReward, {
     body: { partnerId, title: 'A crumb', cost: 1, stock: 120, validDays: 30 },
   });
-  for (const _voucher of names) {
-    await ana.call(calls.redeemReward, { params });
-    await city.advanceHours(1);
-  }
+  for (const member of turns) await member.call(calls.redeemReward, { params });
 
   await phone.page.goto(`/admin/households/${(await ana.household()).id}`);
   for (const [list, text] of [
