@@ -13,6 +13,7 @@ export * from './languages';
 export * from './learning';
 export * from './limits';
 export * from './locales';
+export * from './mapTiles';
 export * from './newWords';
 export * from './palette';
 export * from './position';

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { type Call, listOf } from '../call';
 import { cityContactSchema } from '../contact';
+import { mapTilesSchema } from '../mapTiles';
 import { binSchema, guideEntrySchema } from '../records';
 
 export const cityCalls = {
@@ -14,7 +15,7 @@ export const cityCalls = {
     reply: z.object({ status: z.literal('ok') }),
   },
   readCity: {
-    summary: "The city's centre, time zone and contact",
+    summary: "The city's centre, time zone, contact and tile server",
     method: 'get',
     path: '/city',
     access: 'anyone',
@@ -23,6 +24,7 @@ export const cityCalls = {
       center: z.object({ lat: z.number(), lon: z.number() }),
       timeZone: z.string(),
       contact: cityContactSchema.optional(),
+      mapTiles: mapTilesSchema.nullish(),
     }),
   },
   listBins: {

@@ -53,8 +53,9 @@ export class DemoCity extends Town {
   }
 
   /** After `stop`: the same database at the same address. */
-  async startAgain(): Promise<void> {
+  async startAgain(settings: NodeJS.ProcessEnv = {}): Promise<void> {
     this.server = await startServerProcess(['demo', '--no-households', '--data', this.folder], {
+      ...settings,
       PORT: new URL(this.url).port,
     });
   }

@@ -1,4 +1,4 @@
-import { type CityContact, emailSchema, limits, type Position, prijedor } from '@recycling/contract';
+import { type CityContact, emailSchema, limits, type MapTiles, type Position, prijedor } from '@recycling/contract';
 import * as z from 'zod';
 
 export interface Settings {
@@ -10,6 +10,7 @@ export interface Settings {
   trustProxy: string | number | false;
   cityCenter: Position;
   cityTimeZone: string;
+  mapTiles: MapTiles | null;
   rateLimitFactor: number;
   contact: CityContact;
   /** The one resident whose passcode is fixed, for the app stores' review. */
@@ -39,6 +40,18 @@ const trustProxySchema = z
   .refine((text) => text !== 'true', "must name the proxy's addresses or count its hops: true would trust any caller")
   .transform((text) => (/^\d+$/.test(text) ? Number(text) : text !== 'false' && text));
 
+// Every browser is told this address, so it holds no password.
+const tilesUrlSchema = z.string().refine(
+  (url) =>
+    /^https?:\/\/[\w.:-]+\/\S+$/.test(url) &&
+    URL.canParse(url) &&
+    url
+      .match(/\{.*?\}/g)
+      ?.sort()
+      .join('') === '{x}{y}{z}',
+  'must look like https://tiles.example/{z}/{x}/{y}.png',
+);
+
 const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number').int().min(0).max(65535).default(3001),
@@ -48,6 +61,8 @@ const environmentSchema = z.object({
   TRUST_PROXY: trustProxySchema.default('loopback'),
   CITY_CENTER: positionSchema.default(prijedor),
   CITY_TIME_ZONE: z.string().refine(isTimeZone, 'must be a zone such as Europe/Sarajevo').default('Europe/Sarajevo'),
+  MAP_TILES_URL: tilesUrlSchema.optional(),
+  MAP_ATTRIBUTION: z.string().default(''),
   WEEKLY_CODE_LIMIT: z.coerce.number('must be a number').int().positive().default(25),
   OPERATOR_NAME: z.string().optional(),
   SUPPORT_EMAIL: emailSchema.optional(),
@@ -78,6 +93,7 @@ export function readSettings(environment: NodeJS.ProcessEnv = process.env): Sett
     trustProxy: data.TRUST_PROXY,
     cityCenter: data.CITY_CENTER,
     cityTimeZone: data.CITY_TIME_ZONE,
+    mapTiles: data.MAP_TILES_URL ? { url: data.MAP_TILES_URL, attribution: data.MAP_ATTRIBUTION } : null,
     rateLimitFactor: data.RATE_LIMIT_FACTOR,
     contact: { name: data.OPERATOR_NAME ?? null, email: data.SUPPORT_EMAIL ?? null, phone: data.SUPPORT_PHONE ?? null },
     reviewer:

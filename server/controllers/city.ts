@@ -14,6 +14,7 @@ export const readCity: Controller<'readCity'> = async ({ settings }) => ({
   center: settings.cityCenter,
   timeZone: settings.cityTimeZone,
   contact: settings.contact,
+  mapTiles: settings.mapTiles,
 });
 
 export const listGuide: Controller<'listGuide'> = async ({ database }) =>

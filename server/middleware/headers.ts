@@ -2,18 +2,20 @@ import cors from 'cors';
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 
+import type { Settings } from '../config/settings';
 import type { Clock } from '../context';
 
-export const securityHeaders = helmet({
-  contentSecurityPolicy: {
-    directives: {
-      // A phone on the local network reaches the demo over plain HTTP.
-      upgradeInsecureRequests: null,
-      imgSrc: ["'self'", 'data:', 'blob:', 'https:'],
+export const securityHeaders = ({ mapTiles }: Settings): RequestHandler =>
+  helmet({
+    contentSecurityPolicy: {
+      directives: {
+        // A phone on the local network reaches the demo over plain HTTP.
+        upgradeInsecureRequests: null,
+        imgSrc: ["'self'", 'data:', 'blob:', 'https:', ...(mapTiles ? [new URL(mapTiles.url).origin] : [])],
+      },
     },
-  },
-  crossOriginResourcePolicy: { policy: 'cross-origin' },
-});
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+  });
 
 /** Open to any origin, which is safe because no call trusts a cookie. */
 export const crossOrigin = cors({ exposedHeaders: ['Date', 'ETag', 'Retry-After'], maxAge: 7200 });

@@ -31,7 +31,7 @@ export function createApp(context: Context, demo?: Router): Express {
   app.set('trust proxy', context.settings.trustProxy);
   app.disable('x-powered-by');
 
-  app.use(oneReplyAtATime, securityHeaders, dateHeader(context.clock));
+  app.use(oneReplyAtATime, securityHeaders(context.settings), dateHeader(context.clock));
   if (demo) app.use('/demo', demo);
   app.use(crossOrigin);
   // Only reads have replies that are worth compressing.
