@@ -8,5 +8,10 @@ export const shareSheet: typeof phoneShareSheet = {
       () => true,
       (error: Error) => error.name === 'AbortError',
     ),
+  async saveMyData(json) {
+    const href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+    Object.assign(document.createElement('a'), { href, download: 'my-recycling-data.json' }).click();
+    return true;
+  },
   forget() {},
 };

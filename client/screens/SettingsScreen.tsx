@@ -2,8 +2,6 @@ import { palette, tones } from '@recycling/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { Icon } from '@/components/Icon';
 import { IconSquare } from '@/components/IconSquare';
@@ -19,15 +17,18 @@ import type { TabProps } from '@/navigation/routes';
 import { accountQuery, signOut } from '@/services/accountService';
 import { choosePreference } from '@/store/preferences';
 
+import { CityContact } from './settings/CityContact';
 import { DeleteAccountDialog } from './settings/DeleteAccountDialog';
 import { RenameDialog } from './settings/RenameDialog';
+import { SignOutOthersDialog } from './settings/SignOutOthersDialog';
+import { YourData } from './settings/YourData';
 
 export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
   const read = useRead(accountQuery);
   const account = read.data;
   const notifications = useNotificationSetting();
-  const [asking, setAsking] = useState<'name' | 'signOut' | 'delete'>();
+  const [asking, setAsking] = useState<'name' | 'signOut' | 'signOutOthers' | 'delete'>();
   const close = (): void => setAsking(undefined);
   if (!account?.household) return null;
 
@@ -67,6 +68,11 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode 
             onPress={() => setAsking('signOut')}
           />
           <Row
+            title={t('settings.signOutOthers')}
+            leading={<IconSquare icon="phone-portrait" tone={tones.neutral} />}
+            onPress={() => setAsking('signOutOthers')}
+          />
+          <Row
             title={t('settings.delete')}
             titleColor={tones.danger.ink}
             leading={<IconSquare icon="trash" tone={tones.danger} />}
@@ -74,12 +80,9 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode 
           />
         </RowGroup>
       </Section>
-      <Section title={t('settings.data')}>
-        <Card>
-          <AppText variant="hint">{t('settings.dataKept')}</AppText>
-          <AppText variant="hint">{t('settings.dataLocation')}</AppText>
-        </Card>
-      </Section>
+      <YourData />
+      <CityContact />
+      {asking === 'signOutOthers' && <SignOutOthersDialog onClose={close} />}
       {asking === 'name' && <RenameDialog current={account.user.displayName} onClose={close} />}
       {asking === 'delete' && <DeleteAccountDialog account={account} onClose={close} />}
       {asking === 'signOut' && (

@@ -4,23 +4,35 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { WelcomeFrame } from '@/components/account/WelcomeFrame';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Field } from '@/components/Field';
 import { Intro } from '@/components/Intro';
 import { LanguageChips } from '@/components/LanguageChips';
 import { NeedsConnection } from '@/components/NeedsConnection';
 import { Notice } from '@/components/Notice';
+import { useContact } from '@/hooks/useContact';
 import { type FieldState, useField } from '@/hooks/useField';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useWrite } from '@/hooks/useWrite';
 import { requestPasscode, signIn } from '@/services/accountService';
+import type { Failure } from '@/services/failures';
+import { openPrivacyPage } from '@/services/privacyService';
+import { awaitPasscode, leavePasscodeStep, usePasscodeStep } from '@/store/passcodeStep';
 import { choosePreference } from '@/store/preferences';
 
-function AddressStep({ address, onSent }: { address: FieldState; onSent: (email: string) => void }): ReactElement {
+function MailFailure({ failure: { word, text } }: { failure: Failure }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Notice tone="danger" text={word === 'rate_limited' ? `${text} ${t('signIn.useNewest', { ...limits })}` : text} />
+  );
+}
+
+function AddressStep({ address }: { address: FieldState }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const request = useWrite(requestPasscode);
-  const send = (): void => address.submit((email) => request.run(email, () => onSent(email)));
+  const send = (): void => address.submit((email) => request.run(email));
   return (
     <>
       <Intro title={t('signIn.title')} text={t('signIn.intro')} />
@@ -35,8 +47,13 @@ function AddressStep({ address, onSent }: { address: FieldState; onSent: (email:
         enterKeyHint="send"
         onSubmitEditing={isOnline ? send : undefined}
       />
-      {request.failure && <Notice tone="danger" text={request.failure.text} />}
+      {request.failure && <MailFailure failure={request.failure} />}
       <Button label={t('signIn.send')} isBusy={request.isPending} disabled={!isOnline} onPress={send} />
+      <Button
+        look="link"
+        label={t('signIn.havePasscode')}
+        onPress={() => address.submit((email) => awaitPasscode(email, false))}
+      />
       <View style={styles.languages}>
         <LanguageChips onChange={(language) => choosePreference({ language })} />
       </View>
@@ -44,15 +61,16 @@ function AddressStep({ address, onSent }: { address: FieldState; onSent: (email:
   );
 }
 
-function PasscodeStep({ email, onChangeAddress }: { email: string; onChangeAddress: () => void }): ReactElement {
+function PasscodeStep({ email, wasMailed }: { email: string; wasMailed: boolean }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const withContact = useContact();
   const signingIn = useWrite(signIn);
   const request = useWrite(requestPasscode);
   const [wasResent, setWasResent] = useState(false);
   const field = useField(typedCodeSchema, t('signIn.passcodeMissing'));
   const isWrong = signingIn.failure?.word === 'invalid_passcode';
-  const failure = request.failure ?? (isWrong ? undefined : signingIn.failure);
+  const needsLonger = signingIn.failure?.word === 'rate_limited';
 
   function submit(): void {
     setWasResent(false);
@@ -63,12 +81,16 @@ function PasscodeStep({ email, onChangeAddress }: { email: string; onChangeAddre
   function resend(): void {
     setWasResent(false);
     signingIn.reset();
+    if (needsLonger) field.props.onChangeText('');
     request.run(email, () => setWasResent(true));
   }
 
   return (
     <>
-      <Intro title={t('signIn.checkMail')} text={t('signIn.sentTo', { ...limits, email })} />
+      <Intro
+        title={t('signIn.checkMail')}
+        text={t(wasMailed ? 'signIn.sentTo' : 'signIn.mailedTo', { ...limits, email })}
+      />
       <Field
         {...field.props}
         error={field.props.error ?? (isWrong ? signingIn.failure?.text : undefined)}
@@ -79,7 +101,10 @@ function PasscodeStep({ email, onChangeAddress }: { email: string; onChangeAddre
         autoFocus
         onSubmitEditing={isOnline ? submit : undefined}
       />
-      {failure && <Notice tone="danger" text={failure.text} />}
+      {signingIn.failure && !isWrong && (
+        <Notice tone="danger" text={needsLonger ? t('signIn.useLonger', { ...limits }) : signingIn.failure.text} />
+      )}
+      {request.failure && <MailFailure failure={request.failure} />}
       {wasResent && <Notice tone="good" text={t('signIn.resent')} />}
       <Button label={t('signIn.submit')} isBusy={signingIn.isPending} disabled={!isOnline} onPress={submit} />
       <View style={styles.links}>
@@ -90,24 +115,26 @@ function PasscodeStep({ email, onChangeAddress }: { email: string; onChangeAddre
           disabled={!isOnline}
           onPress={resend}
         />
-        <Button look="link" label={t('signIn.changeAddress')} onPress={onChangeAddress} />
+        <Button look="link" label={t('signIn.changeAddress')} onPress={leavePasscodeStep} />
       </View>
+      <AppText variant="hint" centered>
+        {withContact(t('signIn.noMail'))}
+      </AppText>
     </>
   );
 }
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
-  const address = useField(emailSchema, t('signIn.emailInvalid'));
-  const [sentTo, setSentTo] = useState<string>();
+  const { step } = usePasscodeStep();
+  const address = useField(emailSchema, t('signIn.emailInvalid'), step?.email);
+  // Read ahead, for the failure that says to tell the city.
+  useContact();
   return (
     <WelcomeFrame>
       <NeedsConnection />
-      {sentTo === undefined ? (
-        <AddressStep address={address} onSent={setSentTo} />
-      ) : (
-        <PasscodeStep email={sentTo} onChangeAddress={() => setSentTo(undefined)} />
-      )}
+      {step ? <PasscodeStep {...step} /> : <AddressStep address={address} />}
+      <Button look="link" label={t('settings.privacy')} onPress={openPrivacyPage} />
     </WelcomeFrame>
   );
 }

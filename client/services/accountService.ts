@@ -4,6 +4,7 @@ import { endSignIn, send } from '@/api/http';
 import { sendUnlessDone } from '@/api/writes';
 import { invitation } from '@/device/invitation';
 import { secureStorage } from '@/device/secureStorage';
+import { awaitPasscode, leavePasscodeStep } from '@/store/passcodeStep';
 import { setSession, useSession } from '@/store/session';
 
 import { cachedCall } from './cachedQuery';
@@ -12,11 +13,15 @@ import { accountKey, queryClient } from './queryClient';
 
 export const accountQuery = cachedCall(accountKey, calls.readAccount, {});
 
-export const requestPasscode = (email: string): Promise<void> => send(calls.requestPasscode, { body: { email } });
+export async function requestPasscode(email: string): Promise<void> {
+  await send(calls.requestPasscode, { body: { email } });
+  awaitPasscode(email, true);
+}
 
-export async function signIn(body: { email: string; passcode: string }): Promise<void> {
-  const { token, user } = await send(calls.signIn, { body });
+export async function signIn(body: { email: string; passcode: string }, idempotencyKey: string): Promise<void> {
+  const { token, user } = await send(calls.signIn, { body, idempotencyKey });
   setSession({ token, userId: user.id });
+  leavePasscodeStep();
 }
 
 export const signOuts = createOutbox(secureStorage, () => 'signOuts', endSignIn);

@@ -43,3 +43,8 @@ export async function deleteAccount(query: AccountDeletion): Promise<void> {
   setSession(null);
   showToast(t('settings.deleted'));
 }
+
+export async function signOutOthers(): Promise<void> {
+  await send(calls.signOutOthers, {});
+  showToast(t('settings.othersSignedOut'));
+}

@@ -2,8 +2,10 @@ import * as z from 'zod';
 
 import type { Call } from '../call';
 import { emailSchema } from '../emailAddress';
-import { displayNameSchema, idSchema, typedCodeSchema } from '../fields';
+import { displayNameSchema, idSchema, timeSchema, typedCodeSchema } from '../fields';
 import { accountSchema, userSchema } from '../records';
+
+const records = z.record(z.string(), z.unknown());
 
 export const accountCalls = {
   requestPasscode: {
@@ -48,6 +50,15 @@ export const accountCalls = {
     access: 'user',
     status: 200,
     reply: accountSchema,
+  },
+  exportAccount: {
+    summary: "All that is kept about the user and their household, without others' addresses or any live code",
+    method: 'get',
+    path: '/account/export',
+    access: 'user',
+    status: 200,
+    reply: z.object({ exportedAt: timeSchema, user: records, household: records.nullable() }),
+    errors: ['rate_limited'],
   },
   renameUser: {
     summary: 'Change the name that other members see',

@@ -3,11 +3,12 @@ import * as z from 'zod';
 import { type Call, listOf } from '../call';
 import { cityContactSchema } from '../contact';
 import { mapTilesSchema } from '../mapTiles';
+import { locales } from '../locales';
 import { binSchema, guideEntrySchema } from '../records';
 
 export const cityCalls = {
   readHealth: {
-    summary: 'Whether the server can reach its database',
+    summary: 'Whether the server can reach its database, and has met no damage in it',
     method: 'get',
     path: '/health',
     access: 'anyone',
@@ -26,6 +27,15 @@ export const cityCalls = {
       contact: cityContactSchema.optional(),
       mapTiles: mapTilesSchema.nullish(),
     }),
+  },
+  readPrivacy: {
+    summary: 'The privacy notice, in the language of the query or else of Accept-Language',
+    method: 'get',
+    path: '/privacy',
+    access: 'anyone',
+    query: z.object({ language: z.enum(locales).optional() }),
+    status: 200,
+    download: ['text/html'],
   },
   listBins: {
     summary: 'Every bin in service. Answers 304 to a current If-None-Match',

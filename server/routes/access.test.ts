@@ -46,6 +46,7 @@ test('every call refuses no token, a made-up one and the wrong kind', async () =
     '/auth/verify',
     '/health',
     '/city',
+    '/privacy',
     '/admin/api/sign-in',
     '/pictures/uploaded/{id}',
   ]);

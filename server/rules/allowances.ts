@@ -66,6 +66,10 @@ export function quizAttemptAllowances(userId: string, factor: number): Allowance
   return [{ what: 'quiz attempts a day', subject: [userId], most: scaled(200, factor), windowMs: dayMs }];
 }
 
+export function exportAllowances(userId: string, factor: number): Allowance[] {
+  return [{ what: 'downloads of your data an hour', subject: [userId], most: scaled(10, factor), windowMs: hourMs }];
+}
+
 export const codesPerHour = (factor: number): number => scaled(100, factor);
 export const codesPerWeek = (limit: number, factor: number): number => scaled(limit, factor);
 export const binPostsPerMinute = (factor: number): number => scaled(600, factor);

@@ -6,6 +6,8 @@ import { persist } from 'zustand/middleware';
 interface Session {
   token: string | null;
   language: Locale;
+  /** Whose passcode is awaited, so that a reload while they read the mail loses nothing. */
+  passcodeStep: { email: string; since: number } | null;
   /** Signed out here, but still good on the server until it can be told. */
   tokensToEnd: string[];
 }
@@ -18,7 +20,10 @@ export const queryClient = new QueryClient({
 const key = 'recycling-admin';
 
 export const useSession = create<Session>()(
-  persist((): Session => ({ token: null, tokensToEnd: [], language: localeOf(...navigator.languages) }), { name: key }),
+  persist(
+    (): Session => ({ token: null, passcodeStep: null, tokensToEnd: [], language: localeOf(...navigator.languages) }),
+    { name: key },
+  ),
 );
 
 useSession.subscribe((session, before) => session.token !== before.token && queryClient.clear());

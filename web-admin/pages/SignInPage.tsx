@@ -1,4 +1,4 @@
-import { calls } from '@recycling/contract';
+import { calls, emailSchema, limits } from '@recycling/contract';
 import { adminCalls } from '@recycling/contract/admin';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
@@ -6,55 +6,92 @@ import { useTranslation } from 'react-i18next';
 
 import { ask } from '../api/http';
 import { useSession } from '../api/session';
-import { NarrowPage } from '../components/NarrowPage';
 import { OneFieldForm } from '../components/form/OneFieldForm';
+import { NarrowPage } from '../components/NarrowPage';
 import { PhoneFrame } from '../components/PhoneFrame';
+import { useRead, useWrite } from '../hooks/useCalls';
 
-export function SignInPage(): ReactElement {
+const awaitPasscode = (email: string): void => void useSession.setState({ passcodeStep: { email, since: Date.now() } });
+
+const mailPasscode = (email: string): Promise<void> =>
+  ask(calls.requestPasscode, { body: { email } }).then(() => awaitPasscode(email));
+
+function AddressStep({ email, onType }: { email: string; onType: (email: string) => void }): ReactElement {
   const { t } = useTranslation();
-  const [email, setEmail] = useState('');
+  const mailing = useMutation({ mutationFn: () => mailPasscode(email) });
+  // What is no address gets the server's refusal, and no mail.
+  const skipMail = (): void => (emailSchema.safeParse(email).success ? awaitPasscode(email) : mailing.mutate());
+  return (
+    <>
+      <OneFieldForm
+        area="signIn"
+        label={t('signIn.email')}
+        hint={t('signIn.hint')}
+        button={t('signIn.sendPasscode')}
+        input={{ value: email, inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none' }}
+        onType={onType}
+        write={mailing}
+      />
+      <button type="button" className="quiet" onClick={skipMail}>
+        {t('signIn.havePasscode')}
+      </button>
+    </>
+  );
+}
+
+function PasscodeStep({ email }: { email: string }): ReactElement {
+  const { t } = useTranslation();
   const [passcode, setPasscode] = useState('');
-  const mailing = useMutation({ mutationFn: () => ask(calls.requestPasscode, { body: { email } }) });
-  const signing = useMutation({
-    mutationFn: () => ask(adminCalls.signInStaff, { body: { email, passcode } }),
-    onSuccess: ({ token }) => useSession.setState({ token }),
+  const mailing = useMutation({ mutationFn: () => mailPasscode(email) });
+  const signing = useWrite(async (_input: void, idempotencyKey) => {
+    mailing.reset();
+    const { token } = await ask(adminCalls.signInStaff, { body: { email, passcode }, idempotencyKey });
+    useSession.setState({ token, passcodeStep: null });
   });
 
-  function startOver(): void {
-    mailing.reset();
+  function resend(): void {
     signing.reset();
     setPasscode('');
+    mailing.mutate();
   }
 
   return (
+    <>
+      <OneFieldForm
+        area={mailing.error ? 'signIn' : 'signIn.guess'}
+        label={t('signIn.passcode')}
+        hint={t(mailing.isSuccess ? 'signIn.resent' : 'signIn.passcodeHint', { email })}
+        button={t('signIn.title')}
+        input={{ value: passcode, inputMode: 'numeric', autoComplete: 'one-time-code' }}
+        onType={setPasscode}
+        write={{ ...signing, error: mailing.error ?? signing.error }}
+      />
+      <button type="button" className="quiet" disabled={mailing.isPending} onClick={resend}>
+        {t('signIn.resend')}
+      </button>
+      <button type="button" className="quiet" onClick={() => useSession.setState({ passcodeStep: null })}>
+        {t('signIn.changeAddress')}
+      </button>
+    </>
+  );
+}
+
+export function SignInPage(): ReactElement {
+  const { t } = useTranslation();
+  const step = useSession(({ passcodeStep }) => passcodeStep);
+  const [email, setEmail] = useState(step?.email ?? '');
+  const [openedAt] = useState(Date.now);
+  const { phone, email: address } = useRead(calls.readCity, {}).data?.contact ?? {};
+  const ways = [phone, address].filter(Boolean).join(', ');
+  return (
     <PhoneFrame>
       <NarrowPage title={t('signIn.title')}>
-        {mailing.isSuccess ? (
-          <>
-            <OneFieldForm
-              area="signIn"
-              label={t('signIn.passcode')}
-              hint={t('signIn.passcodeSent', { email })}
-              button={t('signIn.title')}
-              input={{ value: passcode, inputMode: 'numeric', autoComplete: 'one-time-code' }}
-              onType={setPasscode}
-              write={signing}
-            />
-            <button type="button" className="quiet" onClick={startOver}>
-              {t('signIn.startOver')}
-            </button>
-          </>
+        {step && openedAt - step.since < limits.passcodeMinutes * 60_000 ? (
+          <PasscodeStep email={step.email} />
         ) : (
-          <OneFieldForm
-            area="signIn"
-            label={t('signIn.email')}
-            hint={t('signIn.hint')}
-            button={t('signIn.sendPasscode')}
-            input={{ value: email, type: 'email', autoComplete: 'email' }}
-            onType={setEmail}
-            write={mailing}
-          />
+          <AddressStep email={email} onType={setEmail} />
         )}
+        {ways && <p className="hint">{t('signIn.contact', { ways })}</p>}
       </NarrowPage>
     </PhoneFrame>
   );

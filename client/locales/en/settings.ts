@@ -8,6 +8,12 @@ export const settings = {
   signOut: 'Sign out',
   signOutQuestion: 'Sign out of this phone?',
   signOutWarning: 'Codes saved on this phone are removed. Your household keeps its codes and points.',
+  signOutOthers: 'Sign out other phones',
+  signOutOthersQuestion: 'Sign out everywhere else?',
+  signOutOthersWarning:
+    'Your account is signed out on every other phone and browser. This one stays signed in, and so do the other members.',
+  signOutOthersConfirm: 'Sign them out',
+  othersSignedOut: 'Your other phones are signed out.',
   stay: 'Stay',
   cancel: 'Cancel',
   save: 'Save',
@@ -27,7 +33,11 @@ export const settings = {
   deleteForEveryone: 'Delete it for everyone',
   deleted: 'Your account has been deleted.',
   data: 'Your data',
-  dataKept:
-    "The city's server keeps your e-mail address, display name, household, codes, disposals, points, watched episodes, quiz results and vouchers.",
+  privacy: 'Privacy',
+  privacyHint: 'What the city keeps, why and for how long',
+  download: 'Download my data',
+  downloadHint: 'All that is kept about you, as a file',
+  downloading: 'Gathering your data…',
+  contact: 'Ask the city',
   dataLocation: 'Your location never leaves this phone. Other households see nothing of yours.',
 };

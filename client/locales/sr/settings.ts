@@ -8,6 +8,12 @@ export const settings = {
   signOut: 'Odjavi se',
   signOutQuestion: 'Odjaviti se s ovog telefona?',
   signOutWarning: 'Kodovi sačuvani na telefonu se brišu. Domaćinstvo zadržava svoje kodove i bodove.',
+  signOutOthers: 'Odjavi druge telefone',
+  signOutOthersQuestion: 'Odjaviti se svuda osim ovdje?',
+  signOutOthersWarning:
+    'Vaš nalog se odjavljuje na svim drugim telefonima i pregledačima. Ovaj ostaje prijavljen, kao i ostali članovi.',
+  signOutOthersConfirm: 'Odjavi ih',
+  othersSignedOut: 'Vaši drugi telefoni su odjavljeni.',
   stay: 'Ostani',
   cancel: 'Odustani',
   save: 'Sačuvaj',
@@ -26,7 +32,11 @@ export const settings = {
   deleteForEveryone: 'Obriši ga za sve',
   deleted: 'Vaš nalog je obrisan.',
   data: 'Vaši podaci',
-  dataKept:
-    'Gradski server čuva vašu adresu e-pošte, ime za prikaz, domaćinstvo, kodove, odlaganja, bodove, pogledane epizode, rezultate kvizova i vaučere.',
+  privacy: 'Privatnost',
+  privacyHint: 'Šta grad čuva, zašto i koliko dugo',
+  download: 'Preuzmi moje podatke',
+  downloadHint: 'Sve što se čuva o vama, u jednoj datoteci',
+  downloading: 'Prikupljamo vaše podatke…',
+  contact: 'Pitajte grad',
   dataLocation: 'Vaša lokacija nikad ne napušta ovaj telefon. Druga domaćinstva ne vide ništa vaše.',
 };

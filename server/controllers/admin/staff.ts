@@ -6,24 +6,27 @@ import { Refusal } from '../../refusal';
 import { dayOf } from '../../rules/periods';
 import { digest, randomSecret } from '../../secrets';
 import type { AdminController } from '../shared/controller';
-import { withPasscode } from '../shared/passcodeCheck';
+import { withPasscode, wrongPasscode } from '../shared/passcodeCheck';
 
 function staffView({ settings, clock }: Context, { email, isOperator, partners }: StaffRoles): Staff {
   const timeZone = settings.cityTimeZone;
   return { email, isOperator, partners: partners.map(({ name }) => name), timeZone, today: dayOf(clock(), timeZone) };
 }
 
-export const signInStaff: AdminController<'signInStaff'> = (context, { body, caller }) =>
-  withPasscode(context, { body, caller }, async (tx) => {
+export const signInStaff: AdminController<'signInStaff'> = (context, request) =>
+  withPasscode(context, request, async (tx, replaced) => {
+    const { email } = request.body;
+    if (replaced !== undefined && (await endStaffSignIns(tx, 'tokenHash', replaced)) === 0) throw wrongPasscode();
     // Asked only once the passcode is right, so that nobody but an address's owner learns whether it is staff.
-    const roles = await rolesOf(tx, body.email);
+    const roles = await rolesOf(tx, email);
     if (!roles) throw new Refusal('forbidden', "This address is neither an operator's nor a partner's.");
     const token = randomSecret('staff');
-    await addStaffSignIn(tx, { tokenHash: digest(token), email: body.email, createdAt: context.clock() });
+    await addStaffSignIn(tx, { tokenHash: digest(token), email, createdAt: context.clock() });
     return { token, staff: staffView(context, roles) };
   });
 
-export const signOutStaff: AdminController<'signOutStaff'> = ({ database }, { caller }) =>
-  database.write((tx) => endStaffSignIns(tx, 'tokenHash', caller.tokenHash));
+export const signOutStaff: AdminController<'signOutStaff'> = async ({ database }, { caller }) => {
+  await database.write((tx) => endStaffSignIns(tx, 'tokenHash', caller.tokenHash));
+};
 
 export const readStaff: AdminController<'readStaff'> = async (context, { caller }) => staffView(context, caller);

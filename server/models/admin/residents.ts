@@ -1,5 +1,6 @@
 import type { Queries } from '../../database/database';
 import type { UserRow } from '../../database/tables';
+import { noteErasure } from '../erasures';
 
 export type ResidentRow = UserRow & { signIns: number };
 
@@ -22,6 +23,7 @@ export function residentsWith(db: Queries, column: 'email' | 'householdId', valu
 
 export async function saveAddress(tx: Queries, id: string, email: string): Promise<void> {
   await tx.updateTable('users').set({ email }).where('id', '=', id).execute();
+  await noteErasure(tx);
 }
 
 export function findVoucherHolder(db: Queries, id: string): Promise<{ id: string; householdId: string } | undefined> {

@@ -34,8 +34,9 @@ export function findStaffSignIn(
   return signIn.where('createdAt', '>=', since).executeTakeFirst();
 }
 
-export async function endStaffSignIns(tx: Queries, by: 'tokenHash' | 'email', value: string): Promise<void> {
-  await tx.deleteFrom('staff_sign_ins').where(by, '=', value).execute();
+/** Returns how many it has ended. */
+export async function endStaffSignIns(tx: Queries, by: 'tokenHash' | 'email', value: string): Promise<number> {
+  return Number((await tx.deleteFrom('staff_sign_ins').where(by, '=', value).executeTakeFirst()).numDeletedRows);
 }
 
 export function allOperators(db: Queries): Promise<Tables['operators'][]> {

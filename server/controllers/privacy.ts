@@ -1,0 +1,34 @@
+import { recordsOfHousehold, recordsOfUser } from '../models/accountExport';
+import { privacyPage } from '../pages/privacyPage';
+import { exportAllowances } from '../rules/allowances';
+import { isoTime } from '../rules/time';
+import { foreseeRefusal, spendAllowances } from './shared/allowances';
+import type { Controller } from './shared/controller';
+
+export const readPrivacy: Controller<'readPrivacy'> = async ({ settings }, { query, language }) => ({
+  type: 'text/html',
+  content: [Buffer.from(privacyPage(query.language ?? language, settings.contact))],
+});
+
+/** Times become readable. A clerk's note loses any address, since that may be another member's. */
+function forReaders(name: string, value: unknown): unknown {
+  if (typeof value === 'number' && /^at$|At$/.test(name)) return isoTime(value);
+  return name === 'note' ? String(value).replace(/[^\s@]*@\S*/g, '…') : value;
+}
+
+export const exportAccount: Controller<'exportAccount'> = async (
+  { database, clock, settings },
+  { caller: { user } },
+) => {
+  const allowances = exportAllowances(user.id, settings.rateLimitFactor);
+  const refusal = await foreseeRefusal(database.read, allowances, clock());
+  if (refusal) throw refusal;
+  await database.write((tx) => spendAllowances(tx, allowances, clock()));
+
+  const records = await database.report(async (db) => ({
+    exportedAt: clock(),
+    user: { ...user, ...(await recordsOfUser(db, user)) },
+    household: (user.householdId && (await recordsOfHousehold(db, user.householdId))) ?? null,
+  }));
+  return JSON.parse(JSON.stringify(records, forReaders));
+};
