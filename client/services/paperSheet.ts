@@ -1,11 +1,9 @@
 import { categoryTones, type DisposalCode, palette } from '@recycling/contract';
 import { t } from 'i18next';
-import { create } from 'qrcode';
 
 import { categoryDrawings } from '@/constants/categoryDrawings';
 import { formatMoment, groupsOf } from '@/locales/formats';
-
-const quietModules = 4;
+import { qrDrawingOf } from '@/rules/qrDrawing';
 
 // Five codes fit one page of A4 or Letter. Nothing rests on a background colour, which printers leave out.
 const style = `
@@ -23,11 +21,9 @@ const style = `
 `;
 
 function qrOf(token: string): string {
-  const { size, data } = create(token, { errorCorrectionLevel: 'H' }).modules;
-  const squares = [...data].map((isDark, at) => (isDark ? `M${at % size} ${Math.floor(at / size)}h1v1h-1z` : ''));
-  const side = size + 2 * quietModules;
-  return `<svg class="qr" viewBox="${-quietModules} ${-quietModules} ${side} ${side}" shape-rendering="crispEdges">
-    <path d="${squares.join('')}"/></svg>`;
+  const { path, moduleSide, edge, side } = qrDrawingOf(token, 100);
+  return `<svg viewBox="${edge} ${edge} ${side} ${side}" shape-rendering="crispEdges">
+    <path d="${path}" stroke="black" stroke-width="${moduleSide}"/></svg>`;
 }
 
 function slipOf({ category, token, expiresAt }: DisposalCode): string {
