@@ -48,6 +48,8 @@ test("the logo shows before any of the app's code has come", async ({ phone }) =
 });
 
 test('a first visit, up to Home, takes at most 450 kB', async ({ city, phone }) => {
+  // The service worker would answer for the network, and hide what a file cost.
+  await phone.page.addInitScript('delete Navigator.prototype.serviceWorker');
   await phone.openAs(await city.owner());
   const sizes = await phone.page.evaluate(() =>
     performance
