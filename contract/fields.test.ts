@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { foldText, householdNameSchema, languageOf, scannedTextSchema, typedCodeSchema } from '.';
+import { foldText, householdNameSchema, scannedTextSchema, typedCodeSchema } from '.';
 
 const token = '12345678901234567890123456789012';
 
@@ -43,8 +43,4 @@ test.each([
 
 test('folding keeps different words apart', () => {
   expect(foldText('Pećani, 1')).toBe('pecani 1');
-});
-
-test('the local language serves sr, bs and hr', () => {
-  expect(['sr-Cyrl-BA', 'bs', 'hr-HR', 'de', undefined].map(languageOf)).toEqual(['sr', 'sr', 'sr', 'en', 'en']);
 });

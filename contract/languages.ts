@@ -39,9 +39,3 @@ export const languages = Object.keys(languageFacts) as [Language, ...Language[]]
 /** A record with one value for each language. */
 export const byLanguage = <Value>(valueOf: (language: Language) => Value): Record<Language, Value> =>
   Object.fromEntries(languages.map((language) => [language, valueOf(language)])) as Record<Language, Value>;
-
-/** The language for a device's tag, such as `bs-BA`. */
-export function languageOf(tag: string | undefined): Language {
-  const spoken = tag?.toLowerCase().split(/[-_]/)[0];
-  return languages.find((language) => languageFacts[language].serves.some((own) => own === spoken)) ?? languages[0];
-}
