@@ -18,17 +18,31 @@ const importQuerySchema = z.object({
     .string()
     .max(1000)
     .refine((text) => text.includes('='), 'must have a FIELD=HEADER on each line, such as lat=LATITUD')
-    .optional(),
+    .optional()
+    .describe('FIELD=HEADER on each line. With no header, the column is passed over.'),
 });
 export type ImportQuery = z.infer<typeof importQuerySchema>;
 
 const daySchema = z.iso.date('must be a date such as 2027-01-31').optional().describe("A day in the city's time zone.");
-const asCsv = {
+export const exportTypes = {
+  csv: 'text/csv',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+} as const;
+export type ExportFormat = keyof typeof exportTypes;
+
+const exportQuerySchema = z.object({
+  from: daySchema,
+  to: daySchema,
+  format: z.enum(['csv', 'xlsx']).default('csv').describe("CSV has its times in UTC, and XLSX in the city's time."),
+});
+export type ExportQuery = z.infer<typeof exportQuerySchema>;
+
+const exporting = {
   method: 'get',
   access: 'operator',
-  query: z.object({ from: daySchema, to: daySchema }),
+  query: exportQuerySchema,
   status: 200,
-  download: ['text/csv'],
+  download: [exportTypes.csv, exportTypes.xlsx],
 } as const;
 
 export const fileCalls = {
@@ -42,8 +56,12 @@ export const fileCalls = {
     status: 200,
     reply: importReportSchema,
   },
-  exportDisposals: { ...asCsv, summary: 'Disposals, with no personal data', path: '/admin/api/exports/disposals' },
-  exportVouchers: { ...asCsv, summary: 'Vouchers, with no code or personal data', path: '/admin/api/exports/vouchers' },
+  exportDisposals: { ...exporting, summary: 'Disposals, with no personal data', path: '/admin/api/exports/disposals' },
+  exportVouchers: {
+    ...exporting,
+    summary: 'Vouchers, with no code or personal data',
+    path: '/admin/api/exports/vouchers',
+  },
   uploadPicture: {
     summary: 'Store a PNG, JPEG or WebP picture for a slide',
     method: 'post',

@@ -32,6 +32,7 @@ test('every page and form meets WCAG 2.2 AA, with a busy household paused on the
     await office.submit('Cancel');
   }
 
+  await screen.page.getByLabel(/CSV/).check();
   const [download] = await Promise.all([screen.page.waitForEvent('download'), screen.tap('Download disposals')]);
   expect((await readFile(await download.path(), 'utf8')).trim().split('\n')).toHaveLength(22);
 });

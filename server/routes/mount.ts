@@ -31,7 +31,8 @@ function sendJson(response: Response, status: number, json: string | Buffer): vo
 }
 
 const downloadReply: Reply = async (_request, response, run) => {
-  const { type, isPermanent, content } = (await run()) as Download;
+  const { type, isPermanent, fileName, content } = (await run()) as Download;
+  if (fileName) response.attachment(fileName);
   response.type(type).set('Cache-Control', isPermanent ? 'public, max-age=31536000, immutable' : 'no-store');
   await pipeline(Readable.from(content), response).catch((error: NodeJS.ErrnoException) => {
     // The caller has cancelled the download.

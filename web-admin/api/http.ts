@@ -75,6 +75,7 @@ export function saveFile(file: Blob, fileName: string): void {
 }
 
 /** A link cannot carry the token, so the file is fetched first and then handed to the browser. */
-export async function download<C extends Call>(call: C, request: CallRequest<C>, fileName: string): Promise<void> {
-  saveFile((await send(call, request)).data, fileName);
+export async function download<C extends Call>(call: C, request: CallRequest<C>): Promise<void> {
+  const { data, headers } = await send(call, request);
+  saveFile(data, /filename="?([^";]+)/.exec(headers['content-disposition'])?.[1] ?? '');
 }

@@ -9,7 +9,7 @@ import { ask } from '../api/http';
 import { useDraft } from '../hooks/useDraft';
 import { FormDialog } from './form/FormDialog';
 import type { EditorProps, RecordArea } from './form/RecordForm';
-import { ImportDialog } from './ImportDialog';
+import { ImportDialog } from './imports/ImportDialog';
 import { Loaded } from './Loaded';
 import { Page } from './Page';
 import { type Columns, Table } from './Table';

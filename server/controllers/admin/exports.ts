@@ -1,15 +1,17 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { voucherStatusAt } from '@recycling/contract';
-import { stringify } from 'csv-stringify/sync';
+import { type Locale, voucherStatusAt } from '@recycling/contract';
+import { type ExportQuery, exportTypes } from '@recycling/contract/admin';
 
 import type { Context } from '../../context';
 import type { Database } from '../../database/database';
 import { disposalsAfter, type Place, type RowsAfter, vouchersAfter } from '../../models/admin/exportRows';
 import { Refusal } from '../../refusal';
-import { type Period, periodOfDay } from '../../rules/periods';
-import { isoTime, isoTimeOrNull } from '../../rules/time';
+import { dayOf, type Period, periodOfDay } from '../../rules/periods';
 import type { AdminController, Download } from '../shared/controller';
+import { csvOf } from './exports/csv';
+import type { Cell, Columns, ExportTable } from './exports/table';
+import { xlsxOf } from './exports/xlsx';
 
 const rowsPerPage = 500;
 const pagesPerSnapshot = 40;
@@ -34,37 +36,37 @@ async function* pagesOf<Row>(
   }
 }
 
-/** Where the list separator is a semicolon, as in Bosnia, Excel begins a cell after one, even inside quotes. */
-const defuseAfterSemicolon = (text: string): string => text.replace(/;(?=[\s"]*[=+\-@])/g, ";'");
-
-function csvDownload<Row>(
-  { database, clock, settings }: Context,
-  { from, to }: { from?: string; to?: string },
+function download<Row>(
+  { database, clock, settings: { cityTimeZone } }: Context,
+  { query: { from, to, format }, language }: { query: ExportQuery; language: Locale },
+  name: ExportTable['name'],
   rowsAfter: RowsAfter<Row>,
-  columns: Record<string, (row: Row & Place) => string | number | null>,
+  columns: Columns<Row & Place>,
 ): Download {
   if (from && to && to < from) throw new Refusal('bad_request', 'to: must not be before the first day');
   const period = {
-    start: from ? periodOfDay(from, settings.cityTimeZone).start : 0,
-    end: to ? periodOfDay(to, settings.cityTimeZone).end : clock() + 1,
+    start: from ? periodOfDay(from, cityTimeZone).start : 0,
+    end: to ? periodOfDay(to, cityTimeZone).end : clock() + 1,
   };
   const cells = Object.values(columns);
 
-  async function* content(): AsyncGenerator<string> {
-    // Without the byte order mark, Excel garbles č and ć.
-    yield stringify([Object.keys(columns)], { bom: true });
+  async function* pages(): AsyncGenerator<Cell[][]> {
     for await (const page of pagesOf(database, rowsAfter, period)) {
-      const records = page.map((row) => cells.map((cell) => cell(row)));
-      yield stringify(records, { escape_formulas: true, cast: { string: defuseAfterSemicolon } });
+      yield page.map((row) => cells.map((cell) => cell(row)));
       await nextTurn();
     }
   }
-  return { type: 'text/csv', content: content() };
+  const table = { name, columns: Object.keys(columns), pages: pages() };
+  return {
+    type: exportTypes[format],
+    fileName: `${[name, from, 'to', to ?? dayOf(clock(), cityTimeZone)].filter(Boolean).join('-')}.${format}`,
+    content: format === 'csv' ? csvOf(table) : xlsxOf(table, cityTimeZone, language),
+  };
 }
 
-export const exportDisposals: AdminController<'exportDisposals'> = async (context, { query }) =>
-  csvDownload(context, query, disposalsAfter, {
-    verifiedAt: (row) => isoTime(row.at),
+export const exportDisposals: AdminController<'exportDisposals'> = async (context, request) =>
+  download(context, request, 'disposals', disposalsAfter, {
+    verifiedAt: (row) => new Date(row.at),
     week: (row) => row.week,
     binId: (row) => row.binId,
     bin: (row) => row.bin,
@@ -74,13 +76,13 @@ export const exportDisposals: AdminController<'exportDisposals'> = async (contex
     streakBonus: (row) => row.streakBonus,
   });
 
-export const exportVouchers: AdminController<'exportVouchers'> = async (context, { query }) =>
-  csvDownload(context, query, vouchersAfter, {
-    issuedAt: (row) => isoTime(row.at),
+export const exportVouchers: AdminController<'exportVouchers'> = async (context, request) =>
+  download(context, request, 'vouchers', vouchersAfter, {
+    issuedAt: (row) => new Date(row.at),
     partner: (row) => row.partner,
     title: (row) => row.title,
     cost: (row) => row.cost,
     status: (row) => voucherStatusAt(row.usedAt !== null, row.expiresAt, context.clock()),
-    expiresAt: (row) => isoTime(row.expiresAt),
-    usedAt: (row) => isoTimeOrNull(row.usedAt),
+    expiresAt: (row) => new Date(row.expiresAt),
+    usedAt: (row) => (row.usedAt === null ? null : new Date(row.usedAt)),
   });

@@ -8,7 +8,9 @@ export interface Download {
   type: string;
   /** Its address will never give anything else. */
   isPermanent?: true;
-  content: Iterable<Uint8Array> | AsyncIterable<string>;
+  /** With it, a browser saves the file. */
+  fileName?: string;
+  content: Iterable<Uint8Array> | AsyncIterable<string | Uint8Array>;
 }
 
 export type ControllerOf<C extends Call> = (
