@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 
 import { pruneOldRows } from '../controllers/upkeep';
 import { lifetimes } from '../rules/lifetimes';
+import { Caller } from '../testing/caller';
 import { everyRow } from '../testing/everyRow';
 import { addEpisode, addReward } from '../testing/offers';
 import { atOnce } from '../testing/races';
@@ -116,6 +117,20 @@ test.each(writesOf(adminCalls).filter(([name]) => ![...reads, ...others].include
     await sendTwice(town.city, call, [town.operator, await requests[name](town)]);
   },
 );
+
+test('a sign-in sent twice leaves one token that works', async () => {
+  const { city } = await start();
+  const email = 'clerk@example.org';
+  await (await signInOperator(city, email)).call(adminCalls.signOutStaff);
+  const request = { body: { email, passcode: await city.mailPasscode(email) }, idempotencyKey: 'k' };
+  await city.visitor.call(adminCalls.signInStaff, request);
+  const { token } = await city.visitor.call(adminCalls.signInStaff, request);
+
+  expect(await new Caller(() => city.url, token).call(adminCalls.readStaff)).toMatchObject({ email });
+  expect(
+    await city.context.database.read.selectFrom('staff_sign_ins').selectAll().where('email', '=', email).execute(),
+  ).toHaveLength(1);
+});
 
 test('a picture or an import sent twice has one effect, and reads as done', async () => {
   const { operator } = await start();

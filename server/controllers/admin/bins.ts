@@ -17,7 +17,9 @@ import { managedBinView } from './views';
 
 function requireSoundPosition({ settings }: Context, { lat, lon }: Position): void {
   const far = misplacement({ lat, lon }, settings.cityCenter);
-  if (far) throw new Refusal('bad_request', `lat: the position is ${far.km} km from the centre of the city`);
+  if (!far) return;
+  const hint = far.isSwapped ? '. Swapping latitude and longitude would mend it' : '';
+  throw new Refusal('bad_request', `lat: the position is ${far.km} km from the centre of the city${hint}`);
 }
 
 export const listAllBins: AdminController<'listAllBins'> = async ({ database, clock }) =>

@@ -56,7 +56,14 @@ test('every call on a record that does not exist is a 404', async () => {
   const { city, operator } = await start();
   const terms = { partnerId: (await signInPartner(city)).id, cost: 1, stock: 1, stockShown: 1, validDays: 1 };
   const fields = { ...place, ...entry, ...episode, ...terms, category: 'glass', title: 'A', emails: [] };
-  const actions = { retired: true, paused: true, note: 'Why', userId: 'x', usedAt: '2027-01-06T10:00:00Z' };
+  const actions = {
+    retired: true,
+    paused: true,
+    note: 'Why',
+    userId: 'x',
+    email: 'new@example.org',
+    usedAt: '2027-01-06T10:00:00Z',
+  };
   const body = JSON.stringify({ ...fields, slides: episode.slides.slice(0, 1), ...actions });
   for (const [name, call] of Object.entries<Call>(adminCalls).filter(
     ([, { path, query }]) => path.includes('{') && !query,
