@@ -79,8 +79,8 @@ export function OperatorPages(): ReactElement {
                 <Route key={path} path={path} element={<Page />} />
               ))}
               <Route path="/households/:id" element={<HouseholdPage />} />
-              <Route path="/bin" element={<BinPage />} />
-              <Route path="/crew-sheet" element={<CrewSheetPage />} />
+              <Route path="/bins/one" element={<BinPage />} />
+              <Route path="/bins/crew-sheet" element={<CrewSheetPage />} />
               <Route path="*" element={<Navigate to="/" replace />} />
             </Routes>
           </Suspense>

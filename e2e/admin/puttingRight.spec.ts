@@ -15,7 +15,7 @@ const link = ({ screen }: Office, name: string | RegExp) => screen.page.getByRol
 const figure = ({ screen }: Office, name: string) =>
   screen.page.getByRole('group', { name, exact: true }).locator('strong');
 
-/** A bin that none of the demo's own households uses. */
+/** Its id has signs that a URL's path would trip over. */
 async function newBin(city: DemoCity, office: Office, id = 'x.1/7') {
   const body = { id, name: 'Brezik', address: 'Brezik 4', ...prijedor, categories: [...categories], status: 'online' };
   await (await office.caller()).call(adminCalls.addBin, { body });
@@ -131,7 +131,7 @@ test('the dashboard notices uncounted bags by itself, and they are settled singl
   const { screen } = office;
   await screen.page.clock.install();
   await screen.page.reload();
-  const before = Number(await figure(office, 'Uncounted bags').innerText());
+  await expect(figure(office, 'Uncounted bags')).toHaveText('0');
   const [ana, cheat, bin] = [await city.owner('Ana'), await city.owner('Cheat'), await newBin(city, office)];
   const late = [await ana.issue(), await ana.issue()];
   for (let count = 0; count < 4; count += 1) {
@@ -143,10 +143,10 @@ test('the dashboard notices uncounted bags by itself, and they are settled singl
   for (const { token } of late) await bin.confirm(token);
 
   await screen.page.clock.fastForward(31_000);
-  await expect(figure(office, 'Uncounted bags')).toHaveText(String(before + 6));
+  await expect(figure(office, 'Uncounted bags')).toHaveText('6');
   await link(office, 'Settle them').click();
   await office.choose({ Bin: 'Brezik (x.1/7)' });
-  await expect(office.row('Cheat').first()).toContainText('The code was cancelled4');
+  await expect(office.row('Cheat').first()).toContainText(/Such bags so far: 4.*The code was cancelled/);
   await check(office, 'uncounted bags');
   await office
     .row('Cheat')

@@ -1,6 +1,9 @@
 import { foldText } from '@recycling/contract';
 
-/** The words by which a household's name is found, whatever their case, diacritics or script. */
+/**
+ * The words by which a household's name is found, whatever their case, diacritics or script. They are stored, so a
+ * change to how text folds needs a migration.
+ */
 export function wordsOfName(name: string): string[] {
   // A name of signs alone, such as emoji, is its own word.
   return [...new Set((foldText(name) || name.trim()).split(/\s+/))];

@@ -22,7 +22,7 @@ export function DatedChart({ title, rows, series, height }: Props): ReactElement
       <h2>{title}</h2>
       <BarChart data={rows} responsive width="100%" height={height} aria-label={title}>
         <CartesianGrid vertical={false} stroke={palette.border} />
-        <XAxis dataKey="day" tickFormatter={dayName} {...axis} />
+        <XAxis dataKey="day" tickFormatter={dayName} interval="equidistantPreserveStart" minTickGap={12} {...axis} />
         <YAxis allowDecimals={false} width="auto" tickFormatter={(count) => formatNumber(count)} {...axis} />
         <Tooltip cursor={{ fill: palette.well }} labelFormatter={(day) => dayName(String(day))} />
         <Legend iconType="circle" itemSorter={null} />

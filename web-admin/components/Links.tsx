@@ -20,7 +20,7 @@ export function HouseholdLink({ id, name }: Named): ReactElement {
 // In the query, since a bin's id may hold a dot or a slash.
 export function BinLink({ id, name }: Named): ReactElement {
   return (
-    <Link className="record-link" to={`/bin?${new URLSearchParams({ id })}`}>
+    <Link className="record-link" to={`/bins/one?${new URLSearchParams({ id })}`}>
       {name}
     </Link>
   );

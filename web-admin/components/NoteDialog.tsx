@@ -18,6 +18,8 @@ interface Props<Shape extends z.ZodRawShape> {
   /** What is asked besides the note. `children` holds its fields. */
   fields?: Shape;
   disabled?: boolean;
+  /** It cannot be undone, so its button is red. */
+  isFinal?: boolean;
   /** A text that it resolves to is shown as the outcome. */
   run: (values: Noted<Shape>, idempotencyKey: string) => Promise<string | void>;
   children?: ReactNode;
@@ -25,7 +27,7 @@ interface Props<Shape extends z.ZodRawShape> {
 
 /** Asks why, for the staff log, and then acts. */
 export function NoteDialog<Shape extends z.ZodRawShape>(props: Props<Shape> & { onClose: () => void }): ReactElement {
-  const { label, title, effect, noteHint, fields, disabled, onClose, children } = props;
+  const { label, title, effect, noteHint, fields, disabled, isFinal, onClose, children } = props;
   const { t } = useTranslation();
   const [outcome, setOutcome] = useState<string>();
   if (outcome) {
@@ -50,7 +52,7 @@ export function NoteDialog<Shape extends z.ZodRawShape>(props: Props<Shape> & { 
       action={{ label, run, disabled }}
       onClose={onClose}
     >
-      <p>{effect}</p>
+      <p className={isFinal ? 'final' : undefined}>{effect}</p>
       {children}
       <TextField name="note" label={t('oversight.note')} hint={noteHint ?? t('oversight.noteHint')} />
     </FormDialog>

@@ -85,7 +85,7 @@ export function BinsPage(): ReactElement {
       comebackOf={() => t('bins.comeback')}
       importKind="bins"
       links={
-        <Link className="quiet" to="/crew-sheet">
+        <Link className="quiet" to="/bins/crew-sheet">
           {t('crew.title')}
         </Link>
       }

@@ -21,7 +21,7 @@ function BinsToVisit({ bins }: { bins: Dashboard['binsInTrouble'] }): ReactEleme
   const { t } = useTranslation();
   const jobsOf = useCrewJobs();
   const crewSheet = (
-    <Link className="quiet" to="/crew-sheet">
+    <Link className="quiet" to="/bins/crew-sheet">
       {t('crew.title')}
     </Link>
   );

@@ -53,18 +53,22 @@ export function UncountedBagsPage(): ReactElement {
               <BinLink id={bag.binId} name={bag.binName} /> <small>{cityTime(bag.at)}</small>
             </>
           ),
-          [t('oversight.household')]: (bag) => <HouseholdLink id={bag.householdId} name={bag.householdName} />,
-          [t('bags.bag')]: ({ category, weightGrams }) => (
+          [t('oversight.household')]: ({ householdId, householdName, householdBags }) => (
             <>
-              <CategoryPill category={category} />
-              {weightGrams !== null && <small>{t('oversight.grams', { grams: weightGrams })}</small>}
+              <HouseholdLink id={householdId} name={householdName} />
+              <small>
+                {t('bags.soFar')}{' '}
+                <Pill tone={householdBags > usualCancelledBags ? tones.danger : tones.neutral}>
+                  {formatNumber(householdBags)}
+                </Pill>
+              </small>
             </>
           ),
-          [t('bags.why')]: ({ result, status }) => t(`bags.reasons.${result === 'expired' ? status : result}`),
-          [t('bags.soFar')]: ({ householdBags }) => (
-            <Pill tone={householdBags > usualCancelledBags ? tones.danger : tones.neutral}>
-              {formatNumber(householdBags)}
-            </Pill>
+          [t('bags.bag')]: ({ category, weightGrams: grams, result, status }) => (
+            <>
+              <CategoryPill category={category} /> {grams !== null && t('oversight.grams', { grams })}
+              <small>{t(`bags.reasons.${result === 'expired' ? status : result}`)}</small>
+            </>
           ),
           [t('common.actions')]: actionsOf,
         }}

@@ -25,6 +25,10 @@ main button[aria-pressed='true'] {
   background: var(--text);
   color: var(--onGreen);
 }
+dialog:has(.final) .primary:enabled {
+  border-color: var(--danger);
+  background: var(--danger);
+}
 .record-link {
   font-weight: 600;
   text-decoration: none;

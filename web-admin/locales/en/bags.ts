@@ -4,8 +4,7 @@ export const bags = {
   chooseBin: 'Choose a bin to count all of its bags at once, as after an outage.',
   bag: 'Bag',
   wentIn: 'Went in',
-  why: 'Why not counted',
-  soFar: 'Such bags so far',
+  soFar: 'Such bags so far:',
   reasons: {
     expired: 'The code had expired',
     cancelled: 'The code was cancelled',

@@ -1,6 +1,6 @@
 export const dashboard = {
   hint: 'Only bags that a bin has reported are counted. This page refreshes itself.',
-  thisWeek: 'Disposals this week',
+  thisWeek: 'Bags this week',
   lastWeek: '{{bags, number}} last week',
   active: 'Active households',
   activeOf: 'of {{all, number}}, in {{weeks}} weeks',
@@ -8,7 +8,7 @@ export const dashboard = {
   settled: 'None is waiting',
   toVisit: 'Bins to visit',
   inService: 'of {{bins, number}} in service',
-  chart: 'Disposals by week, from each Monday',
+  chart: 'Bags by week, from each Monday',
   paused: 'Paused households',
   pausedSince: 'Since',
   flags: {

@@ -4,8 +4,7 @@ export const bags = {
   chooseBin: 'Izaberite kontejner da odjednom priznate sve njegove vreće, na primjer poslije prekida veze.',
   bag: 'Vreća',
   wentIn: 'Ubačena',
-  why: 'Zašto nije priznata',
-  soFar: 'Takvih vreća dosad',
+  soFar: 'Takvih vreća dosad:',
   reasons: {
     expired: 'Kod je istekao',
     cancelled: 'Kod je otkazan',

@@ -1,6 +1,6 @@
 export const dashboard = {
   hint: 'Računaju se samo vreće koje je kontejner prijavio. Stranica se sama osvježava.',
-  thisWeek: 'Odlaganja ove sedmice',
+  thisWeek: 'Vreće ove sedmice',
   lastWeek: 'prošle: {{bags, number}}',
   active: 'Aktivna domaćinstva',
   activeOf: 'od {{all, number}}, u {{weeks}} sedmice',
@@ -8,7 +8,7 @@ export const dashboard = {
   settled: 'Nijedna ne čeka',
   toVisit: 'Kontejneri za obilazak',
   inService: 'od {{bins, number}} u upotrebi',
-  chart: 'Odlaganja po sedmicama, od ponedjeljka',
+  chart: 'Vreće po sedmicama, od ponedjeljka',
   paused: 'Pauzirana domaćinstva',
   pausedSince: 'Od',
   flags: {

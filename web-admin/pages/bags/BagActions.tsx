@@ -35,6 +35,7 @@ export function TakeBagBack({ codeId, subject }: Props): ReactElement {
       title={t('bags.takeBack.title')}
       effect={`${subject}. ${t('bags.takeBack.effect')}`}
       subject={subject}
+      isFinal
       run={run}
     />
   );

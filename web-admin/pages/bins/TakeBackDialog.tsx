@@ -54,6 +54,7 @@ export function TakeBackDialog({ bin, day, onClose }: Props): ReactElement {
       title={t('binPage.takeBack.title', { name: bin.name })}
       effect={t('binPage.takeBack.effect')}
       disabled={!preview.data}
+      isFinal
       run={run}
       onClose={onClose}
     >

@@ -61,6 +61,7 @@ function MemberActions({ member, household }: Props): ReactElement {
         {...wordsOf('erase')}
         noteHint={t('households.erase.noteHint')}
         disabled={isOwner && !withHousehold}
+        isFinal
         run={erase}
       >
         {isOwner && <strong>{t(`households.erase.${withHousehold ? 'withHousehold' : 'ownerFirst'}`)}</strong>}
