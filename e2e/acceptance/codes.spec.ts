@@ -44,6 +44,8 @@ test('check 5: Reuse rejected', async ({ city, phone }) => {
   await bin.confirm(token);
   await expect(phone.text('+10 points')).toBeVisible();
 
+  // Within a minute it would be the scanner reading twice, which the household is not told of.
+  await city.advanceHours(0.1);
   expect((await bin.confirm(token)).body).toEqual({ result: 'already_used' });
 
   await expect(phone.text('Centar (made up) refused this code: it counts only once.')).toBeVisible();
