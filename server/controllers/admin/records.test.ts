@@ -59,6 +59,7 @@ test('every call on a record that does not exist is a 404', async () => {
   const actions = {
     retired: true,
     paused: true,
+    withHousehold: false,
     note: 'Why',
     userId: 'x',
     email: 'new@example.org',
