@@ -108,9 +108,9 @@ test('from an empty database to a used voucher', async ({ city, office, till, ph
   await office.open('Scan log');
   await office.fill({ Code: token.slice(0, 8) });
   await expect(screen.page.getByRole('table', { name: 'Codes' })).toContainText('Kovač home');
-  await expect(office.row('Counted')).toContainText('Pećani');
+  await expect(office.row('Bag in')).toContainText('Pećani');
   await office.open('Dashboard');
-  await expect(screen.page.getByRole('group', { name: 'In 12 weeks' }).getByRole('strong')).toHaveText('1');
+  await expect(screen.page.getByRole('group', { name: 'Bags this week' }).getByRole('strong')).toHaveText('1');
   const [signedOut] = await Promise.all([screen.page.waitForResponse(/sign-out$/), screen.tap('Sign out')]);
   expect(signedOut.status()).toBe(204);
   await expect(screen.field('E-mail')).toBeVisible();

@@ -17,12 +17,15 @@ test('every page and form meets WCAG 2.2 AA, with a busy household paused on the
   }
   await bin.check('hello');
   await screen.page.reload();
-  await screen.tap('Pause new codes');
-  await expect(office.row('<b>Kovač</b>')).toContainText('Paused');
+  await office.row('At or near the weekly limit').getByRole('link').click();
+  await screen.tap('Pause');
+  await office.submit('Pause', { Note: 'Too many bags' });
+  await office.open('Dashboard');
+  await expect(office.row('At or near the weekly limit')).toContainText(/<b>Kovač<\/b>.*Paused/);
   await expect(ana.issue()).rejects.toThrow('codes_paused');
 
   const forms = { Bins: 'bin', Partners: 'partner', Rewards: 'reward', Episodes: 'episode', 'Sorting guide': 'item' };
-  for (const name of ['Dashboard', 'Scan log', 'Voucher desk', ...Object.keys(forms), 'Exports']) {
+  for (const name of ['Dashboard', 'Households', 'Scan log', 'Voucher desk', ...Object.keys(forms), 'Exports']) {
     await office.open(name);
     await check(office, name);
     if (!forms[name]) continue;
