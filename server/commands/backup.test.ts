@@ -2,9 +2,11 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 
-import { runCommand } from '../testing/commandLine';
+import { Caller } from '../testing/caller';
+import { runCommand, startServerProcess } from '../testing/commandLine';
+import { signInOperator } from '../testing/staff';
 import { prepareGrounds, TestCity } from '../testing/testCity';
 import { postgresUrl } from '../testing/throwAwayDatabase';
 
@@ -74,6 +76,21 @@ describe.skipIf(postgresUrl)('on SQLite', () => {
     const { stderr } = await runCommand(['restore', backup, '--force'], env);
     expect(disposalsIn(env.DATABASE_URL)).toBe(1);
     expect(readFileSync(/kept as (.+)/.exec(stderr)![1], 'utf8')).toBe(wreck);
+  });
+
+  test('restore ends the sign-ins of staff, and lists the access that has come back', async () => {
+    const { city, owner, bin, at } = await backedUpCity();
+    const operator = await signInOperator(city, 'dismissed@example.org');
+    await runCommand(['backup', at('second.sqlite')], city.grounds.env);
+
+    const env = { ...city.grounds.env, DATABASE_URL: at('restored.sqlite') };
+    const { stderr } = await runCommand(['restore', at('second.sqlite')], env);
+
+    expect(stderr).toMatch(new RegExp(`Operators.*: dismissed@example.org\n.*: none\n.*Bins.*: ${bin.id}\n`));
+    const server = await startServerProcess(['serve'], env);
+    onTestFinished(async () => void (await server.stop()));
+    const status = async ({ token }, path: string) => (await new Caller(() => server.url, token).fetch(path)).status;
+    expect([await status(operator, '/admin/api/staff'), await status(owner, '/account')]).toEqual([401, 200]);
   });
 
   test('restore refuses what is no whole backup, and creates nothing', async () => {

@@ -1,4 +1,5 @@
-import { existsSync, readdirSync, statSync } from 'node:fs';
+import { existsSync, readdirSync, statSync, symlinkSync } from 'node:fs';
+import { join } from 'node:path';
 
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
@@ -52,4 +53,16 @@ test('serve refuses a database from a newer version', async () => {
   const { database, env } = await prepareGrounds();
   await database.write((tx) => sql`insert into schema_versions values (999)`.execute(tx));
   expect(await runCommand(['serve'], env)).toMatchObject({ code: 1, stderr: expect.stringContaining('newer version') });
+});
+
+test.skipIf(postgresUrl)('a second server on one SQLite file refuses, and a killed one blocks no restart', async () => {
+  const { url, folder } = await emptyStorage();
+  const first = await startServerProcess(['serve'], { DATABASE_URL: url, ...mail });
+  symlinkSync(url, join(folder, 'alias'));
+
+  const second = await runCommand(['serve'], { DATABASE_URL: 'alias', PORT: '0', ...mail }, folder);
+  await first.stop('SIGKILL');
+
+  expect(second).toMatchObject({ code: 1, stderr: expect.stringMatching(/^Another server is using/) });
+  expect(await (await startServerProcess(['serve'], { DATABASE_URL: url, ...mail })).stop()).toBe(0);
 });

@@ -41,6 +41,20 @@ test('signing out ends that sign-in, on the hub too, and no other', async () => 
   await expect.poll(() => tabletHub.events).toContainEqual(['householdChanged', {}]);
 });
 
+test("signing out the other phones ends them, on the hub too, and keeps this one and the other members'", async () => {
+  const city = await TestCity.start();
+  const stolen = await city.owner();
+  const [phone, member] = [await city.signIn(stolen.user.email), await city.memberWith(stolen)];
+  const [stolenHub, phoneHub] = [await listenToHub(stolen), await listenToHub(phone)];
+
+  await phone.call(calls.signOutOthers);
+
+  const answers = await Promise.all([stolen, phone, member].map((who) => who.attempt(calls.readAccount)));
+  expect(answers.map(({ status }) => status)).toEqual([401, 200, 200]);
+  await expect.poll(() => stolenHub.connection.state).toBe('Disconnected');
+  expect(phoneHub.connection.state).toBe('Connected');
+});
+
 test("members see each other's names, not addresses", async () => {
   const city = await TestCity.start();
   const owner = await city.owner('Kovač home', 'first@example.org');

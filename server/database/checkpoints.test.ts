@@ -43,3 +43,21 @@ test.skipIf(postgresUrl)(
     expect(await count()).toBe(before + written);
   },
 );
+
+test.skipIf(postgresUrl)('a log of many cuts is emptied, once no long read needs it', async () => {
+  const { database, storage } = await prepareGrounds();
+  const logBytes = () => statSync(`${storage.url}-wal`).size;
+  const picture = { id: 'large', type: 'image/png', bytes: Buffer.alloc(20e6, 1) };
+
+  await database.report(async (snapshot) => {
+    await snapshot.selectFrom('pictures').select('id').execute();
+    await database.write((tx) => tx.insertInto('pictures').values(picture).execute());
+    await database.emptyLog();
+    expect(logBytes()).toBeGreaterThan(20e6);
+  });
+  await database.emptyLog();
+
+  expect(logBytes()).toBe(0);
+  const stored = await database.read.selectFrom('pictures').select('bytes').executeTakeFirstOrThrow();
+  expect(picture.bytes.equals(stored.bytes)).toBe(true);
+});
