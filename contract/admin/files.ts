@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { Call } from '../call';
 import { importLimits, importReportSchema } from '../content';
 import { typedLine } from '../fields';
+import { daySchema } from './report';
 
 export const pictureTypes = ['image/png', 'image/jpeg', 'image/webp'] as const;
 
@@ -23,7 +24,6 @@ const importQuerySchema = z.object({
 });
 export type ImportQuery = z.infer<typeof importQuerySchema>;
 
-const daySchema = z.iso.date('must be a date such as 2027-01-31').optional().describe("A day in the city's time zone.");
 export const exportTypes = {
   csv: 'text/csv',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -31,8 +31,8 @@ export const exportTypes = {
 export type ExportFormat = keyof typeof exportTypes;
 
 const exportQuerySchema = z.object({
-  from: daySchema,
-  to: daySchema,
+  from: daySchema.optional(),
+  to: daySchema.optional(),
   format: z.enum(['csv', 'xlsx']).default('csv').describe("CSV has its times in UTC, and XLSX in the city's time."),
 });
 export type ExportQuery = z.infer<typeof exportQuerySchema>;
