@@ -1,5 +1,5 @@
 import { type GuideEntry, inScript, type Locale, localeFacts } from '@recycling/contract';
-import { useMemo } from 'react';
+import { use, useMemo } from 'react';
 
 import { createGuideSearch, type GuideMatch, type GuideSearch } from '@/rules/guide/guideSearch';
 import { guideQuery } from '@/services/cityService';
@@ -8,9 +8,9 @@ import { usePreferences } from '@/store/preferences';
 import { type Read, useRead } from './useRead';
 
 /** The index outlives the results, which go whenever the field is emptied. */
-const searches = new WeakMap<GuideEntry[], GuideSearch>();
+const searches = new WeakMap<GuideEntry[], Promise<GuideSearch>>();
 
-function searchOf(entries: GuideEntry[]): GuideSearch {
+function searchOf(entries: GuideEntry[]): Promise<GuideSearch> {
   const search = searches.get(entries) ?? createGuideSearch(entries);
   searches.set(entries, search);
   return search;
@@ -25,13 +25,15 @@ function shownIn(locale: Locale, { entry, alias, standing }: GuideMatch): GuideM
   };
 }
 
+/** It suspends while the index is built. */
 export function useGuideSearch(query: string): Read<GuideMatch[]> {
   const read = useRead(guideQuery);
   const locale = usePreferences((preferences) => preferences.language);
   const entries = read.data?.items;
+  const search = entries && use(searchOf(entries));
   const data = useMemo(
-    () => entries && searchOf(entries)(query, localeFacts[locale].language).map((match) => shownIn(locale, match)),
-    [entries, query, locale],
+    () => search?.(query, localeFacts[locale].language).map((match) => shownIn(locale, match)),
+    [search, query, locale],
   );
   return { ...read, data };
 }

@@ -1,5 +1,5 @@
-import { type GuideEntry, type Language, languages } from '@recycling/contract';
-import MiniSearch, { type SearchOptions } from 'minisearch';
+import { byLanguage, type GuideEntry, type Language, languages } from '@recycling/contract';
+import SearchableMap from 'minisearch/SearchableMap';
 
 import { clausesOf, grammars, stemOf, wordsOf } from './grammar';
 import type { Role } from './roles';
@@ -15,7 +15,7 @@ export interface Name {
   language: Language;
   text: string;
   words: string[];
-  /** Its place in the guide. */
+  /** Its item's place in the guide. */
   place: number;
 }
 
@@ -34,6 +34,8 @@ export interface TypedWord {
 }
 
 const longestQuery = 100;
+/** Between these the screen gets a turn, so that typing goes on while a slow phone builds the index. */
+const itemsPerTurn = 12;
 const amount = /^\d+[a-z]{0,2}$/;
 const doubts = { unfinished: 1, swap: 2, typo: 3, twoTypos: 5 };
 
@@ -48,24 +50,34 @@ function itemsOf(entries: GuideEntry[]): Item[] {
   return [...byKey.values()];
 }
 
+type Stems = SearchableMap<(Name | Role)[]>;
+/** Which of the guide's stems a typed one may stand for. */
+type Nearness = (stems: Stems, typed: string) => Iterable<string>;
+const same: Nearness = (_stems, typed) => [typed];
+const begun: Nearness = (stems, typed) => stems.atPrefix(typed).keys();
+const within =
+  (edits: number): Nearness =>
+  (stems, typed) =>
+    stems.fuzzyGet(typed, edits).keys();
+
 const swapsOf = (word: string): string[] =>
   [...word.slice(1)].map((letter, at) => word.slice(0, at) + letter + word[at] + word.slice(at + 2));
 
 /** Returns the reader of a query, which gives its clauses and says of each word where in the guide it stands. */
-export function indexGuide(entries: GuideEntry[]): (query: string) => TypedWord[][] {
-  const index = new MiniSearch({ fields: [...languages], tokenize: (text) => text.split(' ') });
-  const indexed: (Name | Role)[] = [];
+export async function indexGuide(entries: GuideEntry[]): Promise<(query: string) => TypedWord[][]> {
+  const stems = byLanguage((): Stems => new SearchableMap());
   function add(meaning: Name | Role, words: string[], language: Language): void {
-    index.add({ id: indexed.push(meaning) - 1, [language]: words.map((word) => stemOf(word, language)).join(' ') });
+    for (const word of words) stems[language].fetch(stemOf(word, language), () => []).push(meaning);
   }
 
   /** "pizzabox" leads to the two words that stand side by side in some name. */
   const pairs = new Map<string, string[]>();
-  for (const item of itemsOf(entries)) {
+  for (const [place, item] of itemsOf(entries).entries()) {
+    if (place % itemsPerTurn === 0) await new Promise((resolve) => setTimeout(resolve));
     for (const { item: title, aliases, language } of item.entries) {
       for (const text of [title, ...aliases]) {
         const words = wordsOf(text);
-        add({ item, language, text, words, place: indexed.length }, words, language);
+        add({ item, language, text, words, place }, words, language);
         words.slice(1).forEach((word, at) => pairs.set(stemOf(words[at] + word, language), words.slice(at, at + 2)));
       }
     }
@@ -76,12 +88,13 @@ export function indexGuide(entries: GuideEntry[]): (query: string) => TypedWord[
     }
   }
 
-  function look(word: TypedWord, spelling: string, doubt: number, options?: SearchOptions): TypedWord {
+  function look(word: TypedWord, spelling: string, doubt: number, near: Nearness = same): TypedWord {
     for (const language of languages) {
-      for (const { id, terms } of index.search(stemOf(spelling, language), { ...options, fields: [language] })) {
-        const meaning = indexed[id] as Name | Role;
-        if (typeof meaning === 'string') word.roles.add(meaning);
-        else if (!word.names.has(meaning)) word.names.set(meaning, { stem: terms[0] ?? '', doubt });
+      for (const stem of near(stems[language], stemOf(spelling, language))) {
+        for (const meaning of stems[language].get(stem) ?? []) {
+          if (typeof meaning === 'string') word.roles.add(meaning);
+          else if (!word.names.has(meaning)) word.names.set(meaning, { stem, doubt });
+        }
       }
     }
     return word;
@@ -94,12 +107,12 @@ export function indexGuide(entries: GuideEntry[]): (query: string) => TypedWord[
 
   function guessAt(word: TypedWord, isLast: boolean): TypedWord {
     const { text } = word;
-    if (isLast && text.length > 1) look(word, text, doubts.unfinished, { prefix: true });
+    if (isLast && text.length > 1) look(word, text, doubts.unfinished, begun);
     if (text.length > 3) {
       for (const swap of swapsOf(text)) look(word, swap, doubts.swap);
-      look(word, text, doubts.typo, { fuzzy: 1 });
+      look(word, text, doubts.typo, within(1));
     }
-    if (text.length > 7) look(word, text, doubts.twoTypos, { fuzzy: 2 });
+    if (text.length > 7) look(word, text, doubts.twoTypos, within(2));
     // A guess may raise a doubt, as "gresy" does, but never settle one.
     const roles = new Set([...word.roles].filter((role) => role === 'dirty' || role === 'broken'));
     return { ...word, roles, isGuessed: true };

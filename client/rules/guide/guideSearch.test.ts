@@ -1,7 +1,11 @@
 import { createGuideSearch } from './guideSearch';
 import { sampleQueries, starterGuide } from './testing/starterGuide';
 
-const search = createGuideSearch(starterGuide);
+let search;
+beforeAll(async () => {
+  search = await createGuideSearch(starterGuide);
+});
+
 const first = (query, language, within = search) => {
   const [match] = within(query, language);
   return match && `${match.standing}: ${match.entry.item}`;
@@ -80,9 +84,9 @@ test('every name in the guide leads to its own entry', () => {
   expect(lost).toEqual([]);
 });
 
-test("a city's own entry is found without a translation, and a condition with no entry makes a guess", () => {
+test("a city's own entry is found without a translation, and a condition with no entry makes a guess", async () => {
   const own = { item: 'Kutija od pice', aliases: [], category: 'paper', note: '', language: 'sr', key: '' };
-  const within = createGuideSearch([own, { ...own, item: 'Tegla', category: 'glass' }]);
+  const within = await createGuideSearch([own, { ...own, item: 'Tegla', category: 'glass' }]);
   expect(first('kutije od pice', 'en', within)).toBe('answer: Kutija od pice');
   expect(first('masna kutija od pice', 'sr', within)).toBe('guess: Kutija od pice');
 });

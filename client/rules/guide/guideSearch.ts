@@ -94,8 +94,8 @@ const standingAs = (standing: GuideMatch['standing'], found: Found[]): GuideMatc
   found.map((one) => ({ ...one, standing }));
 
 /** Finds what a query in any language and script is about, best first, and gives the entries in `language`. */
-export function createGuideSearch(entries: GuideEntry[]): GuideSearch {
-  const readQuery = indexGuide(entries);
+export async function createGuideSearch(entries: GuideEntry[]): Promise<GuideSearch> {
+  const readQuery = await indexGuide(entries);
 
   return (query, language) => {
     const entryNamed = (name: string): GuideEntry | undefined =>
