@@ -1,4 +1,4 @@
-import { read } from '@e965/xlsx';
+import { read, utils } from '@e965/xlsx';
 import { unzipSync, zipSync } from 'fflate';
 import { format, isDateFormat } from 'numfmt';
 
@@ -31,7 +31,7 @@ function unpacked(/** @type {Uint8Array} */ bytes, /** @type {number} */ largest
  * @returns {[string, string?]}
  */
 function textsOf(cell, dayShift) {
-  if (cell?.t === 'e') return [cell.w ?? '#N/A'];
+  if (cell?.t === 'e') return [utils.format_cell(cell)];
   const pattern = cell?.z === shortDate.stored ? shortDate.shown : String(cell?.z ?? 'General');
   // In full: a narrow column shows a long id as 1.23457E+11.
   if (typeof cell?.v !== 'number' || pattern === 'General') return [String(cell?.v ?? '')];

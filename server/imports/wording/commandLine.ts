@@ -11,6 +11,7 @@ export const commandLine: Texts = {
   notUnicode:
     'The file is neither XLSX nor UTF-8, and nothing in it says which encoding it has. ' +
     `Name it with --encoding (${encodings}), or save the file as "CSV UTF-8" or XLSX.`,
+  notText: 'The file holds NUL characters, so it is no plain text. If it is UTF-16, name it with --encoding utf-16le.',
   wrongEncoding: `The file cannot be read as {{encoding}}. Name another --encoding (${encodings}).`,
   unknownEncoding: `--encoding {{encoding}} is unknown. Try ${encodings}.`,
   badNaming: '--column takes FIELD=HEADER, such as lat=LATITUD, not {{text}}.',

@@ -43,6 +43,7 @@ export const english = {
   damagedGeoJson: 'The file begins like GeoJSON, but is no FeatureCollection that can be read.',
   notUnicode:
     'The file is not saved as UTF-8, so its letters can be read in several ways. Choose how under "Letters", and check the names in the preview.',
+  notText: 'The file holds NUL characters, so it is no plain text. Save it again as "CSV UTF-8" or XLSX.',
   wrongEncoding: 'The file cannot be read as {{encoding}}. Choose something else under "Letters".',
   unknownEncoding: 'The encoding {{encoding}} is unknown.',
   unreadableFrom: 'The file cannot be read from line {{line}} on: {{cause}}.',

@@ -49,6 +49,7 @@ export const local: Texts = {
   damagedGeoJson: 'Datoteka počinje kao `GeoJSON`, ali nije ispravan `FeatureCollection`.',
   notUnicode:
     'Datoteka nije sačuvana kao UTF-8, pa se njena slova mogu pročitati na više načina. Izaberite način u polju „Slova“ i provjerite nazive u pregledu.',
+  notText: 'Datoteka sadrži NUL znakove, pa nije običan tekst. Sačuvajte je ponovo kao „CSV UTF-8“ ili XLSX.',
   wrongEncoding: 'Datoteka se ne može pročitati kao {{encoding}}. Izaberite nešto drugo u polju „Slova“.',
   unknownEncoding: 'Kodna strana {{encoding}} nije poznata.',
   unreadableFrom: 'Datoteka se ne može čitati od reda {{line}}: {{cause}}.',
