@@ -61,6 +61,8 @@ export function CodeViewScreen({ navigation, route }: StackProps<'CodeView'>): R
 
   return (
     <Screen
+      // A QR and a receipt each start at the top, however far the other was scrolled.
+      key={String(isScannable(phase))}
       title={code ? t(`categories.${code.category}.name`) : t('codes.title')}
       emblem={code && <IconSquare category={code.category} size={40} />}
       aside={phase && <StatusPill phase={phase} />}

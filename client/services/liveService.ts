@@ -6,14 +6,17 @@ import { useConnection } from '@/store/connection';
 import { useScans } from '@/store/scans';
 
 import { changeHousehold } from './accountService';
-import { cacheReceipt, cacheScan } from './codeCache';
+import { cacheReceipt, cacheScan, codeKey } from './codeCache';
 import { catchUp, onReturn } from './connectionService';
 import { localPushNotifier, receiptNotice } from './pushNotifier';
 import { accountKey, queryClient, refreshHousehold } from './queryClient';
 
 // Each event goes straight into the cache, so the screen changes before any refetch.
 const handlers: HubHandlers = {
-  codeChecked: ({ codeId, ...bin }) => cacheScan(codeId, { ...bin, result: 'ok' }),
+  codeChecked({ codeId, ...bin }) {
+    cacheScan(codeId, { ...bin, result: 'ok' });
+    queryClient.invalidateQueries({ queryKey: codeKey(codeId) });
+  },
   codeUsed(receipt) {
     cacheReceipt(receipt);
     const notice = receiptNotice(receipt);

@@ -16,8 +16,9 @@ test('five codes print on one page, with no signal too, and a picture of it deco
   for (const category of [...categories, 'glass' as const]) codes.push(await ana.issue(category));
   await phone.openAs(ana);
   await phone.loseSignal();
+  // A test cannot close the browser's print window, so it prints the page itself once the app has asked.
   const opening = await page.evaluateHandle(() => ({
-    done: new Promise((resolve) => addEventListener('beforeprint', () => resolve(true))),
+    done: new Promise<void>((resolve) => (window.print = resolve)),
   }));
 
   await phone.tap('Print or send', 'Print');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, space } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { CodeOrder } from '@/hooks/useCodeOrder';
 import type { CodePhase } from '@/rules/codePhase';
 
@@ -32,12 +33,16 @@ interface Props {
 /** Says which bag shows and which are in, and does by button what a swipe does. */
 export function CodePager({ order: { isTrip, codes, phases, index }, onStep }: Props): ReactElement {
   const { t } = useTranslation();
+  const position = t(isTrip ? 'trip.position' : 'codes.position', { position: index + 1, total: codes.length });
+  // The next code may have come up by itself.
+  const shown = codes[index];
+  useAnnouncement(shown && `${position}. ${t(`categories.${shown.category}.name`)}`);
   return (
     <View style={styles.pager}>
       {onStep && <IconButton icon="chevron-back" label={t('codes.previous')} onPress={() => onStep(-1)} />}
       <View style={styles.middle}>
         <AppText variant="label" aria-live="polite" centered>
-          {t(isTrip ? 'trip.position' : 'codes.position', { position: index + 1, total: codes.length })}
+          {position}
         </AppText>
         <View style={styles.bags}>
           {codes.map(({ id, category }, at) => {

@@ -12,7 +12,7 @@ import { Row } from '../Row';
 /** News of a confirmation that came while its code was not on the screen. */
 export function ReceiptRow({ receipt, onPress }: { receipt: Receipt; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const title = t('common.pointsGained', { count: pointsOf(receipt) });
+  const title = receipt.takenBack ? t('receipt.takenBack') : t('common.pointsGained', { count: pointsOf(receipt) });
   const where = t('receipt.summary', { category: t(`categories.${receipt.category}.name`), bin: receipt.binName });
   const hint = receipt.streakBonus > 0 ? `${where}\n${t('receipt.withBonus', { bonus: receipt.streakBonus })}` : where;
   useAnnouncement(`${title}. ${hint}`);
