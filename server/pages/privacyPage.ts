@@ -13,8 +13,7 @@ import escape from 'escape-html';
 
 import { lifetimes } from '../rules/lifetimes';
 import { dayMs } from '../rules/time';
-import { en } from './privacy/en';
-import { sr } from './privacy/sr';
+import { privacyTexts } from './privacyTexts';
 
 const style = `
   body { margin: 0 auto; max-width: 42rem; padding: 20px; background: ${palette.page}; color: ${palette.text};
@@ -33,7 +32,7 @@ const link = (address: string, text: string): string => `<a href="${escape(addre
 
 /** The figures come from the rules themselves, so that the page cannot drift from the code. */
 export function privacyPage(locale: Locale, { name, email, phone }: CityContact): string {
-  const texts = textsIn({ en, sr }, locale);
+  const texts = textsIn(privacyTexts, locale);
   const ways = [phone && link(telephoneUrl(phone), phone), email && link(`mailto:${email}`, email)];
   const blanks: Record<string, string | number> = {
     operator: escape(name ?? texts.unnamedOperator),

@@ -1,0 +1,123 @@
+const en = {
+  title: 'Privacy in Recycling Rewards',
+  draft: 'This is a model-written draft, for the city to check. It describes what the software does.',
+  unnamedOperator: "the city's waste service",
+  noContact: 'at its office',
+  sections: {
+    who: {
+      title: 'Who keeps your data',
+      lines: [
+        'The service is run by {{operator}}, which keeps the data on its server.',
+        'To ask a question, correct something or complain, get in touch: {{contact}}.',
+      ],
+    },
+    what: {
+      title: 'What is kept, and why',
+      lines: [
+        'Your e-mail address, to sign you in, and the name that your household sees.',
+        'Your household: its name and members, its codes and who made each, and its points, streaks, badges and vouchers.',
+        'Each bag that a bin scans or confirms: the bin, the time, the category and any weight. That is how points are earned, and how mistakes and cheating are found.',
+        'The episodes that you have watched and your quiz results, so that each quiz pays once.',
+        "What the city's staff have done for your household or account, with their notes.",
+        'When each of your devices last used its sign-in, and counts of sign-in attempts by e-mail and network address. Those two addresses are counted as hashes.',
+      ],
+    },
+    others: {
+      title: 'Who else sees it',
+      lines: [
+        "Your household's members see your name and all that the household does, but not your address. Other households see nothing of yours.",
+        "The city's operators can look up a household, with its members' addresses and its history.",
+        'A partner sees the voucher that you show, and not who you are.',
+        "The city's mail provider carries your passcodes.",
+        'The app uses your location only if you allow it, and never sends it to the server. Whoever supplies the street map sees the area in view and your network address: `Apple` or Google on a phone, and on the web the map server that the city has chosen, if any.',
+        'If the city has turned crash reports on, the app sends the technical details of a fault to its reporting service, without your name, address or codes.',
+        'The app shows no advertising and does not track you.',
+      ],
+    },
+    howLong: {
+      title: 'For how long',
+      lines: [
+        'Your account stays until it is deleted, and so does a household with its history.',
+        'A passcode works for {{passcodeMinutes}} minutes, and counts of attempts for a day at most. Both are then cleared.',
+        'A sign-in ends {{signInDays}} days after its last use. The log of scans is cleared after {{scanDays}} days.',
+        'The app keeps a copy of your codes and lists on your device, so that it works with no signal. Signing out removes it.',
+      ],
+    },
+    download: {
+      title: 'Getting a copy',
+      lines: ['In the app, open Settings and choose “Download my data”.'],
+    },
+    delete: {
+      title: 'Deleting your account',
+      lines: [
+        'In the app or the web app, open Settings and choose “Delete account”. If you can no longer sign in, ask the city: {{contact}}.',
+        'Your address, name, sign-ins, watched episodes and quiz results are erased at once. A household that you leave behind keeps its points and history, with no link to you.',
+        'A household that has no other member is erased with you. Only daily totals of bags and vouchers stay, and for up to {{scanDays}} days its scans, neither of which names anyone.',
+        'Backups made before the deletion hold the data until the city discards them.',
+      ],
+    },
+  },
+};
+
+const sr: typeof en = {
+  title: 'Privatnost u aplikaciji',
+  draft: 'Ovo je nacrt koji je napisao jezički model i koji grad treba da provjeri. Opisuje šta softver radi.',
+  unnamedOperator: 'gradska komunalna služba',
+  noContact: 'u prostorijama službe',
+  sections: {
+    who: {
+      title: 'Ko čuva vaše podatke',
+      lines: [
+        'Uslugu vodi {{operator}}, a podaci se čuvaju na serveru te službe.',
+        'Za pitanje, ispravku ili prigovor javite se: {{contact}}.',
+      ],
+    },
+    what: {
+      title: 'Šta se čuva i zašto',
+      lines: [
+        'Vaša adresa e-pošte, radi prijave, i ime koje vide vaši ukućani.',
+        'Vaše domaćinstvo: naziv i članovi, kodovi i ko ih je napravio, te bodovi, nizovi, značke i vaučeri.',
+        'Svaka vreća koju kontejner skenira ili potvrdi: kontejner, vrijeme, vrsta otpada i težina, ako je izmjerena. Tako se stiču bodovi i otkrivaju greške i prevare.',
+        'Epizode koje ste pogledali i rezultati kvizova, da bi svaki kviz donio bodove samo jednom.',
+        'Šta su gradski službenici uradili za vaše domaćinstvo ili nalog, uz njihove bilješke.',
+        'Kada je koji vaš uređaj posljednji put koristio prijavu, te broj pokušaja prijave po adresi e-pošte i mrežnoj adresi. Te dvije adrese broje se u obliku kriptografskog sažetka.',
+      ],
+    },
+    others: {
+      title: 'Ko ih još vidi',
+      lines: [
+        'Ukućani vide vaše ime i sve što domaćinstvo radi, ali ne i vašu adresu. Druga domaćinstva ne vide ništa vaše.',
+        'Gradski operateri mogu pronaći domaćinstvo, s adresama članova i istorijom.',
+        'Partner vidi vaučer koji pokažete, ali ne i ko ste.',
+        'Pristupne kodove prenosi pružalac usluge e-pošte kojeg grad koristi.',
+        'Aplikacija koristi vašu lokaciju samo uz vašu dozvolu i nikad je ne šalje serveru. Onaj ko isporučuje mapu ulica vidi prikazano područje i vašu mrežnu adresu: na telefonu `Apple` ili Google, a na vebu server za mape koji je grad izabrao, ako ga ima.',
+        'Ako je grad uključio izvještaje o padovima, aplikacija šalje tehničke podatke o grešci servisu za izvještaje, bez vašeg imena, adrese i kodova.',
+        'Aplikacija ne prikazuje reklame i ne prati vas.',
+      ],
+    },
+    howLong: {
+      title: 'Koliko dugo',
+      lines: [
+        'Vaš nalog ostaje dok se ne obriše, kao i domaćinstvo sa svojom istorijom.',
+        'Pristupni kod važi {{passcodeMinutes}} minuta, a broj pokušaja najviše jedan dan. Zatim se brišu.',
+        'Prijava ističe {{signInDays}} dana poslije posljednje upotrebe. Zapisi o skeniranju brišu se poslije {{scanDays}} dana.',
+        'Aplikacija čuva kopiju vaših kodova i spiskova na uređaju, da bi radila i bez signala. Odjavom se ta kopija briše.',
+      ],
+    },
+    download: {
+      title: 'Kako do kopije',
+      lines: ['U aplikaciji otvorite Podešavanja i izaberite „Preuzmi moje podatke“.'],
+    },
+    delete: {
+      title: 'Brisanje naloga',
+      lines: [
+        'U aplikaciji ili veb aplikaciji otvorite Podešavanja i izaberite „Obriši nalog“. Ako se više ne možete prijaviti, obratite se gradu: {{contact}}.',
+        'Vaša adresa, ime, prijave, pogledane epizode i rezultati kvizova brišu se odmah. Domaćinstvo koje ostaje zadržava bodove i istoriju, bez veze s vama.',
+        'Domaćinstvo bez drugih članova briše se zajedno s vama. Ostaju samo dnevni zbirovi vreća i vaučera i, najviše {{scanDays}} dana, zapisi o skeniranju. Ni u jednima ni u drugima nema imena.',
+        'Rezervne kopije napravljene prije brisanja sadrže podatke dok ih grad ne ukloni.',
+      ],
+    },
+  },
+};
+
+export const privacyTexts = { en, sr };
