@@ -7,7 +7,8 @@ import { runCommand } from '../../server/testing/commandLine';
 import type { DemoCity } from '../testing/demoCity';
 import { expect, type Phone } from './phone';
 
-export const mapOf = (phone: Phone): Locator => phone.page.getByRole('group', { name: /^(Bin map|Kontejneri)$/ });
+export const mapOf = (phone: Phone): Locator =>
+  phone.page.getByRole('group', { name: /^(Bin map|Kontejneri|Контејнери)$/ });
 export const markersOf = (phone: Phone): Locator => mapOf(phone).getByRole('button');
 
 /** How many bins the markers that lie wholly inside the map stand for. */
