@@ -1,4 +1,4 @@
-import { type Bin, type Category, type Position, prijedor } from '@recycling/contract';
+import { type Bin, type Category, type MapTiles, type Position, prijedor } from '@recycling/contract';
 import { useEffect, useMemo, useState } from 'react';
 
 import { type Area, areaAround, areaOf, isOnePlace, nearestFirst, openingArea } from '@/rules/binMap';
@@ -32,6 +32,8 @@ export function useBinSearch(bins: Bin[], query: string, position: Position | nu
 
 export interface MapState {
   centre: Position;
+  /** For the web map. A phone's map has streets of its own. */
+  tiles: MapTiles | null | undefined;
   position: Position | null | undefined;
   area: Area;
   /** Counts requests for an area, so that asking for the same one moves the map back to it. */
@@ -45,7 +47,7 @@ export interface MapState {
 }
 
 export function useMapState(bins: Bin[]): MapState {
-  const centre = useRead(cityQuery).data?.center ?? prijedor;
+  const { center: centre = prijedor, mapTiles: tiles } = useRead(cityQuery).data ?? {};
   const { position, ask } = usePosition();
   const [view, setView] = useState<{ area?: Area; move: number }>({ move: 0 });
   const [chosenIds, setChosenIds] = useState(new Set<string>());
@@ -75,5 +77,5 @@ export function useMapState(bins: Bin[]): MapState {
 
   const opening = useMemo(() => openingArea(bins, centre, position), [bins, centre, position]);
   const chosen = useMemo(() => bins.filter(({ id }) => chosenIds.has(id)), [bins, chosenIds]);
-  return { centre, position, area: view.area ?? opening, move: view.move, chosen, ...actions };
+  return { centre, tiles, position, area: view.area ?? opening, move: view.move, chosen, ...actions };
 }

@@ -27,6 +27,5 @@ if (process.argv[2] === 'web') {
 } else {
   // The Hermes compiler has no build for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  // As in a release from Gradle, the source map takes the debugging tables out of the bytecode.
-  runExport('build/native', ['--platform', 'ios', '--platform', 'android', '--source-maps', ...bytecode]);
+  runExport('build/native', ['--platform', 'ios', '--platform', 'android', ...bytecode]);
 }

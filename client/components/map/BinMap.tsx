@@ -27,7 +27,7 @@ const drawingMs = 600;
 
 function Pin({ coordinate, bins, onOpen }: PinProps): ReactElement {
   // Android copies a tracked marker into a bitmap on every frame, so it is tracked only while its look settles.
-  const look = useMemo(() => bins.map(({ status, categories }) => status + categories).join(), [bins]);
+  const look = describeMarker(bins);
   const [drawnLook, setDrawnLook] = useState<string>();
   useEffect(() => {
     const timer = setTimeout(() => setDrawnLook(look), drawingMs);
@@ -37,7 +37,7 @@ function Pin({ coordinate, bins, onOpen }: PinProps): ReactElement {
     <Marker
       coordinate={coordinate}
       anchor={middle}
-      accessibilityLabel={describeMarker(bins)}
+      accessibilityLabel={look}
       tracksViewChanges={drawnLook !== look}
       onPress={() => onOpen(bins)}
     >

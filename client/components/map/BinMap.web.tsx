@@ -6,13 +6,18 @@ import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { formatDistance } from '@/locales/formats';
+import { isOnePlace } from '@/rules/binMap';
 
 import { IconButton } from '../IconButton';
 import type { BinMapProps } from './BinMap';
+import { markerSize } from './BinMarker';
 import { clusterBins, type Pin } from './leafletClusters';
-import { createMap, drawHalo, drawRings, drawUser, pointOf } from './leafletLayers';
+import { type MapLabel, writeLabels } from './leafletLabels';
+import { createMap, drawHalo, drawRings, drawStreets, drawUser, pointOf, ringEdges } from './leafletLayers';
 import { LeafletPin } from './LeafletPin';
 import { MapButtons } from './MapButtons';
+import { MapCaptions } from './MapCaptions';
 
 function useDrawing(map: L.Map | undefined, draw: (at: Position) => L.Layer, at: Position | null | undefined): void {
   useEffect(() => {
@@ -21,11 +26,37 @@ function useDrawing(map: L.Map | undefined, draw: (at: Position) => L.Layer, at:
   }, [map, draw, at]);
 }
 
-export function BinMap({ bins, area, move, chosen, centre, position, open, locate }: BinMapProps): ReactElement {
-  const { t } = useTranslation();
+/** Draws the city's tiles, if it has any. True once one has come, which with no signal may be never. */
+function useStreets(map: L.Map | undefined, tilesUrl: string | undefined): boolean {
+  const [loadedUrl, setLoadedUrl] = useState<string>();
+  useEffect(() => {
+    if (!map || !tilesUrl) return;
+    const streets = drawStreets(tilesUrl)
+      .once('tileload', () => setLoadedUrl(tilesUrl))
+      .addTo(map);
+    return () => void streets.remove();
+  }, [map, tilesUrl]);
+  return tilesUrl !== undefined && loadedUrl === tilesUrl;
+}
+
+const namesOf = (pins: Pin[]): MapLabel[] =>
+  pins
+    .filter(({ bins }) => isOnePlace(bins))
+    .map(({ lat, lon, bins }) => ({ lat, lon, text: bins[0]?.name ?? '', clearance: markerSize / 2 + 1 }));
+
+const ringLabels = (centre: Position): MapLabel[] =>
+  ringEdges(centre).map(({ metres, ...edge }) => ({ ...edge, text: formatDistance(metres), clearance: 2 }));
+
+function metresPerPixel(map: L.Map): number {
+  const pointAt = (x: number): L.LatLng => map.containerPointToLatLng([x, map.getSize().y / 2]);
+  return map.distance(pointAt(0), pointAt(100)) / 100;
+}
+
+export function BinMap({ bins, area, move, chosen, centre, tiles, position, open, locate }: BinMapProps): ReactElement {
+  const { t, i18n } = useTranslation();
   const isStill = useReducedMotion();
   const [map, setMap] = useState<L.Map>();
-  const [pins, setPins] = useState<Pin[]>([]);
+  const [{ pins, scale }, setView] = useState<{ pins: Pin[]; scale?: number }>({ pins: [] });
 
   const mount = useCallback(
     (container: HTMLDivElement) => {
@@ -34,6 +65,8 @@ export function BinMap({ bins, area, move, chosen, centre, position, open, locat
       const observer = new ResizeObserver(() => {
         if (container.clientHeight === 0) return;
         created.invalidateSize();
+        // Also when it comes back at its old size, since labels cannot be measured while it is covered.
+        if (created.getZoom() !== undefined) created.fire('moveend');
         setMap(created);
       });
       observer.observe(container);
@@ -58,7 +91,9 @@ export function BinMap({ bins, area, move, chosen, centre, position, open, locat
     if (first) map?.panTo(pointOf(first), { animate: false });
   }, [map, first]);
 
-  useDrawing(map, drawRings, centre);
+  const hasStreets = useStreets(map, tiles?.url);
+  const ringsCentre = hasStreets ? undefined : centre;
+  useDrawing(map, drawRings, ringsCentre);
   useDrawing(map, drawUser, position);
   useDrawing(map, drawHalo, first);
 
@@ -68,7 +103,7 @@ export function BinMap({ bins, area, move, chosen, centre, position, open, locat
     let frame = 0;
     const follow = (): void => {
       cancelAnimationFrame(frame);
-      frame = requestAnimationFrame(() => setPins(pinsIn(map)));
+      frame = requestAnimationFrame(() => setView({ pins: pinsIn(map), scale: metresPerPixel(map) }));
     };
     follow();
     map.on('moveend', follow);
@@ -78,10 +113,19 @@ export function BinMap({ bins, area, move, chosen, centre, position, open, locat
     };
   }, [map, bins]);
 
+  // Every move makes new `pins`. The buttons leave when a bin is chosen, and the language changes the rings' units.
+  useEffect(
+    () => map && writeLabels(map, [...namesOf(pins), ...(ringsCentre ? ringLabels(ringsCentre) : [])]),
+    [map, pins, ringsCentre, first, i18n.language],
+  );
+
   return (
     <>
       <div ref={mount} role="group" aria-label={t('map.title')} style={mapStyle} />
       {map && pins.map(({ key, ...pin }) => <LeafletPin key={key} map={map} onOpen={open} {...pin} />)}
+      {scale !== undefined && (
+        <MapCaptions metresPerPixel={scale} credit={hasStreets ? tiles?.attribution : undefined} />
+      )}
       {!first && (
         <MapButtons onLocate={locate}>
           <IconButton icon="remove" label={t('map.zoomOut')} onPress={() => map?.zoomOut()} />

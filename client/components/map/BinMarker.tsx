@@ -65,7 +65,7 @@ const Count = ({ count, size }: { count: number; size: number }): ReactElement =
 export function BinMarker({ bins }: { bins: Bin[] }): ReactElement {
   if (!isOnePlace(bins)) {
     return (
-      <View style={styles.room}>
+      <View collapsable={false} style={styles.room}>
         <View style={styles.cluster}>
           <Count count={bins.length} size={14} />
         </View>
@@ -75,7 +75,7 @@ export function BinMarker({ bins }: { bins: Bin[] }): ReactElement {
   const taken = takenBy(bins);
   const blocked = blockedAt(bins);
   return (
-    <View style={styles.room}>
+    <View collapsable={false} style={styles.room}>
       <View style={styles.tile}>
         {taken.map((category) => (
           <CategoryCell
@@ -104,6 +104,7 @@ const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 const outlined = { borderWidth: edge, borderColor: palette.card, boxShadow: `0 1px 4px ${palette.text}55` };
 
 const styles = StyleSheet.create({
+  // A phone draws the marker from this view, so it is not collapsable: flattened away, it leaves the marker cropped.
   room: { ...centred, width: markerSize, height: markerSize },
   tile: {
     ...outlined,

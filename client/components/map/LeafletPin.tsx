@@ -1,11 +1,9 @@
-import { type Bin, palette, type Position } from '@recycling/contract';
+import type { Bin, Position } from '@recycling/contract';
 import * as L from 'leaflet';
 import { memo, type ReactElement, useEffect, useMemo } from 'react';
 import { createPortal } from 'react-dom';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
-
-import { isOnePlace } from '@/rules/binMap';
+import { View } from 'react-native';
 
 import { BinMarker, describeMarker, markerSize } from './BinMarker';
 
@@ -14,8 +12,6 @@ interface Props extends Position {
   bins: Bin[];
   onOpen: (bins: Bin[]) => void;
 }
-
-const nameWidth = 84;
 
 /** A Leaflet marker whose content React draws. */
 export const LeafletPin = memo(function LeafletPin({ map, lat, lon, bins, onOpen }: Props): ReactElement {
@@ -35,27 +31,7 @@ export const LeafletPin = memo(function LeafletPin({ map, lat, lon, bins, onOpen
   return createPortal(
     <View aria-hidden>
       <BinMarker bins={bins} />
-      {isOnePlace(bins) && (
-        <Text numberOfLines={1} style={styles.name}>
-          {bins[0]?.name}
-        </Text>
-      )}
     </View>,
     content,
   );
-});
-
-const styles = StyleSheet.create({
-  name: {
-    position: 'absolute',
-    top: markerSize - 5,
-    left: (markerSize - nameWidth) / 2,
-    width: nameWidth,
-    maxWidth: nameWidth,
-    pointerEvents: 'none',
-    textAlign: 'center',
-    fontSize: 11,
-    fontWeight: '700',
-    color: palette.text,
-  },
 });
