@@ -23,6 +23,7 @@ const rooms = {
     controllers: [...sql, 'express'],
     imports: [...sql, 'express'],
     mail: ['models', 'database', ...sql, 'express'],
+    pages: ['models', 'database', ...sql, 'express'],
     models: ['express'],
     database: ['express'],
     migrations: ['express'],
