@@ -19,19 +19,22 @@ async function holdersOfCode(db: Queries, text: string): Promise<string[]> {
   return [...codes, ...(voucher ? [voucher] : [])].map(({ householdId }) => householdId);
 }
 
-export const searchHouseholds: AdminController<'searchHouseholds'> = ({ database }, { body: { text, cursor } }) =>
-  database.report(async (db) => {
-    const { data: email } = emailSchema.safeParse(text);
-    const [resident] = email ? await residentsWith(db, 'email', email) : [];
-    const exact = resident?.householdId ? [resident.householdId] : await holdersOfCode(db, text);
-    const named = await pageOfNamed(db, wordsOfName(text), { cursor, limit: limits.defaultPageSize });
-    const ids = [...(cursor ? [] : exact), ...named.items.filter((id) => !exact.includes(id))];
+export const searchHouseholds: AdminController<'searchHouseholds'> = async (
+  { database },
+  { body: { text, cursor } },
+) => {
+  const db = database.read;
+  const { data: email } = emailSchema.safeParse(text);
+  const [resident] = email ? await residentsWith(db, 'email', email) : [];
+  const exact = resident?.householdId ? [resident.householdId] : await holdersOfCode(db, text);
+  const named = await pageOfNamed(database, wordsOfName(text), { cursor, limit: limits.defaultPageSize });
+  const ids = [...(cursor ? [] : exact), ...named.items.filter((id) => !exact.includes(id))];
 
-    return {
-      items: (await householdsWithOwners(db, ids)).map(({ id, name, ownerEmail, points, createdAt, codesPausedAt }) => {
-        return { id, name, ownerEmail, points, createdAt: isoTime(createdAt), pausedAt: isoTimeOrNull(codesPausedAt) };
-      }),
-      nextCursor: named.nextCursor,
-      resident: resident?.householdId === null ? residentView(resident) : null,
-    };
-  });
+  return {
+    items: (await householdsWithOwners(db, ids)).map(({ id, name, ownerEmail, points, createdAt, codesPausedAt }) => {
+      return { id, name, ownerEmail, points, createdAt: isoTime(createdAt), pausedAt: isoTimeOrNull(codesPausedAt) };
+    }),
+    nextCursor: named.nextCursor,
+    resident: resident?.householdId === null ? residentView(resident) : null,
+  };
+};

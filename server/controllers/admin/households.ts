@@ -47,31 +47,34 @@ function bagOf(code: SettledCode, status: ManagedCode['status'], scans: ScanOfCo
   };
 }
 
-export const listHouseholdCodes: AdminController<'listHouseholdCodes'> = ({ database, clock }, { params, query }) =>
-  database.report(async (db) => {
-    const codes = await pageOfSettledCodes(db, params.id, query);
-    const allScans = await scansOfCodes(
-      db,
-      codes.items.map(({ id }) => id),
-      scansPerCode,
-    );
-    return pageView(codes, (code) => {
-      const status = codeStatusAt(code.status, code.expiresAt, clock());
-      const scans = allScans.filter(({ codeId }) => codeId === code.id);
-      return {
-        id: code.id,
-        category: code.category,
-        status,
-        createdAt: isoTime(code.createdAt),
-        digits: code.token.slice(0, limits.referenceDigits),
-        bag: bagOf(code, status, scans),
-        scans: scans.map(({ id, at, binId, binName, kind, result }) => {
-          return { id, at: isoTime(at), binId, binName, kind, result };
-        }),
-        scanCount: scans[0]?.scanCount ?? 0,
-      };
-    });
+export const listHouseholdCodes: AdminController<'listHouseholdCodes'> = async (
+  { database, clock },
+  { params, query },
+) => {
+  const db = database.read;
+  const codes = await pageOfSettledCodes(db, params.id, query);
+  const allScans = await scansOfCodes(
+    db,
+    codes.items.map(({ id }) => id),
+    scansPerCode,
+  );
+  return pageView(codes, (code) => {
+    const status = codeStatusAt(code.status, code.expiresAt, clock());
+    const scans = allScans.filter(({ codeId }) => codeId === code.id);
+    return {
+      id: code.id,
+      category: code.category,
+      status,
+      createdAt: isoTime(code.createdAt),
+      digits: code.token.slice(0, limits.referenceDigits),
+      bag: bagOf(code, status, scans),
+      scans: scans.map(({ id, at, binId, binName, kind, result }) => {
+        return { id, at: isoTime(at), binId, binName, kind, result };
+      }),
+      scanCount: scans[0]?.scanCount ?? 0,
+    };
   });
+};
 
 export const listHouseholdVouchers: AdminController<'listHouseholdVouchers'> = async ({ database, clock }, request) =>
   pageView(await pageOfVouchers(database.read, request.params.id, request.query, clock()), (row) => ({

@@ -36,15 +36,15 @@ export const searchScans: AdminController<'searchScans'> = ({ database, clock, s
     };
   });
 
-export const readBin: AdminController<'readBin'> = ({ database, clock, settings }, { params }) =>
-  database.report(async (db) => {
-    const bin = found(await findBin(db, params.id), 'bin');
-    const days = [];
-    for (let time = clock(); days.length < binHistoryDays;) {
-      const day = dayOf(time, settings.cityTimeZone);
-      const period = periodOfDay(day, settings.cityTimeZone);
-      days.unshift({ day, bags: await bagsOnDay(db, bin.id, day), refused: await refusalsIn(db, bin.id, period) });
-      time = period.start - 1;
-    }
-    return { ...managedBinView(bin, clock()), days };
-  });
+export const readBin: AdminController<'readBin'> = async ({ database, clock, settings }, { params }) => {
+  const db = database.read;
+  const bin = found(await findBin(db, params.id), 'bin');
+  const days = [];
+  for (let time = clock(); days.length < binHistoryDays;) {
+    const day = dayOf(time, settings.cityTimeZone);
+    const period = periodOfDay(day, settings.cityTimeZone);
+    days.unshift({ day, bags: await bagsOnDay(db, bin.id, day), refused: await refusalsIn(db, bin.id, period) });
+    time = period.start - 1;
+  }
+  return { ...managedBinView(bin, clock()), days };
+};

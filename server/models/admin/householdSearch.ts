@@ -1,46 +1,51 @@
-import type { Page } from '@recycling/contract';
+import type { Page, PageQuery } from '@recycling/contract';
 import { type SelectQueryBuilder, sql } from 'kysely';
 
-import type { Queries } from '../../database/database';
+import type { Database, Queries } from '../../database/database';
 import type { HouseholdRow, Tables } from '../../database/tables';
 import { cursorAfter, positionOf } from '../paging';
 
 const lastCharacter = '\u{10FFFF}';
 const commonFrom = 5000;
 
-function namesWith(db: Queries, beginning: string): SelectQueryBuilder<Tables, 'household_words', object> {
+/** The words that start with `beginning`, from a place in their index on. */
+function namesWith(
+  db: Queries,
+  beginning: string,
+  [householdId = '', word = beginning]: string[] = [],
+): SelectQueryBuilder<Tables, 'household_words', object> {
   return db
     .selectFrom('household_words')
-    .where('word', '>=', beginning)
+    .where(sql<boolean>`(word, "householdId") > (${word}, ${householdId})`)
     .where('word', '<', beginning + lastCharacter);
 }
 
-/** Most names share a word such as "home", so the search walks the index along the rarest. */
-async function indexOfRarest(db: Queries, words: string[]): Promise<number> {
+/** Most names share a word such as "home", so a search walks the index along its rarest. */
+async function planWalk(db: Queries, words: string[]): Promise<{ index: number; isLong: boolean }> {
+  if (words.length === 1) return { index: 0, isLong: false };
   const counts = [];
   for (const word of words) {
     const matches = namesWith(db, word).select('word').limit(commonFrom).as('matches');
     const counted = db.selectFrom(matches).select((eb) => eb.fn.countAll<number>().as('count'));
     counts.push((await counted.executeTakeFirstOrThrow()).count);
   }
-  return counts.indexOf(Math.min(...counts));
+  const fewest = Math.min(...counts);
+  return { index: counts.indexOf(fewest), isLong: fewest === commonFrom };
 }
 
 /** The ids of households with a word in their name that begins with each of `words`. Whole words come first. */
-export async function pageOfNamed(
-  db: Queries,
-  words: string[],
-  { cursor, limit }: { cursor?: string; limit: number },
-): Promise<Page<string>> {
+export async function pageOfNamed(database: Database, words: string[], page: PageQuery): Promise<Page<string>> {
+  const { index, isLong } = await planWalk(database.read, words);
+  const find = (db: Queries): Promise<Page<string>> => walk(db, words, index, page);
+  return isLong ? database.report(find) : find(database.read);
+}
+
+async function walk(db: Queries, words: string[], rarest: number, { cursor, limit }: PageQuery): Promise<Page<string>> {
   // The cursor holds which word is walked, in place of a time, and the last row's household and word.
   const after = cursor === undefined ? undefined : positionOf(cursor);
-  const walkedIndex = after?.time ?? (await indexOfRarest(db, words));
+  const walkedIndex = after?.time ?? rarest;
   const walked = words[walkedIndex] ?? lastCharacter;
-  let names = namesWith(db, walked).select(['word', 'householdId', 'words']);
-  if (after) {
-    const [householdId, word = ''] = after.id.split(' ');
-    names = names.where(sql<boolean>`(word, "householdId") > (${word}, ${householdId})`);
-  }
+  let names = namesWith(db, walked, after?.id.split(' ')).select(['word', 'householdId', 'words']);
   for (const word of words.filter((other) => other !== walked)) {
     names = names.where(sql<boolean>`' ' || words like ${`% ${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`);
   }
