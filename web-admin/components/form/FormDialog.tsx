@@ -1,5 +1,5 @@
 import { useIsMutating } from '@tanstack/react-query';
-import { type ReactElement, type ReactNode, useEffect, useId, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useId, useRef } from 'react';
 import { type DefaultValues, type FieldValues, FormProvider, get, type Path, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
@@ -72,6 +72,12 @@ export function FormDialog<Values extends FieldValues>(props: Props<Values>): Re
     event.preventDefault();
     if (!isSubmitting && (!isUnsaved || confirm(t('forms.discard')))) dialog.current?.close();
   }
+  // Left to the browser, a second Escape would close it unasked. The focus may be outside, after a button was disabled.
+  const onKey = useEffectEvent((event: KeyboardEvent) => event.key === 'Escape' && closeIfAllowed(event));
+  useEffect(() => {
+    addEventListener('keydown', onKey);
+    return () => removeEventListener('keydown', onKey);
+  }, []);
   const hasMarks = Object.keys(errors).length > 0;
 
   return (
@@ -79,8 +85,6 @@ export function FormDialog<Values extends FieldValues>(props: Props<Values>): Re
       ref={dialog}
       className={isWide ? 'wide' : undefined}
       aria-labelledby={titleId}
-      // Left to the browser, a second Escape would close it unasked.
-      onKeyDown={(event) => event.key === 'Escape' && closeIfAllowed(event)}
       onCancel={(event) => event.target === event.currentTarget && closeIfAllowed(event)}
       onClose={onClose}
     >

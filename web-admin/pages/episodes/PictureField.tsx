@@ -16,7 +16,7 @@ export function PictureField({ name, label }: { name: string; label: string }): 
     onSuccess: ({ imageUrl }) => field.onChange(imageUrl),
   });
   const limits = t('episodes.pictureLimits', {
-    types: 'PNG, JPEG, WebP',
+    types: 'PNG, JPEG, WEBP',
     megabytes: adminCalls.uploadPicture.uploadMb,
   });
 
