@@ -9,6 +9,10 @@ export class Lanes {
     private readonly mostWaiting: number,
   ) {}
 
+  waitingIn(key: string): number {
+    return this.lanes.get(key)?.waiting.length ?? 0;
+  }
+
   /** Waits for a place, and returns what gives it up. That may be called more than once. */
   async enter(key: string): Promise<() => void> {
     const lane = this.lanes.get(key) ?? { served: 0, waiting: [] };

@@ -8,6 +8,9 @@ import { networkOf } from '../rules/network';
 
 /** A call that waits for a report or for a database that is away gives up its place after this. */
 const longestTurnMs = 1000;
+/** More waiting calls than any app makes at once. Such a queue is served with rests, which leave the server idle. */
+const longQueue = 12;
+const restMs = 10;
 const mostPipelined = 32;
 const longestStallMs = 30_000;
 
@@ -26,7 +29,8 @@ export class Turns {
     return () => {
       clearTimeout(overrun);
       // SQLite answers without letting go of the event loop, so other callers are heard only in this gap.
-      setImmediate(leave);
+      if (this.lanes.waitingIn(caller) < longQueue) setImmediate(leave);
+      else setTimeout(leave, restMs);
     };
   }
 

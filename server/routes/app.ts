@@ -46,9 +46,11 @@ export function createApp(context: Context, demo?: Router): Express {
     response.json(negotiation());
   });
 
-  let description: unknown;
+  let description: Buffer | undefined;
   app.get('/openapi.json', (_request, response) =>
-    response.json((description ??= openApiDocument({ ...calls, ...adminCalls }))),
+    response
+      .type('json')
+      .end((description ??= Buffer.from(JSON.stringify(openApiDocument({ ...calls, ...adminCalls }))))),
   );
   app.use('/app', webBuild('app', ['_expo', 'assets']));
   app.use('/pictures', express.static(packagePath('content/pictures'), { maxAge: '1d' }));
