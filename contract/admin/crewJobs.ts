@@ -2,8 +2,13 @@ import type { ManagedBin } from './records';
 
 export type CrewJob = 'empty' | 'emptySome' | 'silent' | 'offline' | 'keyless' | 'keyRefused';
 
+export type BinCondition = Pick<
+  ManagedBin,
+  'retired' | 'status' | 'fullCategories' | 'isSilent' | 'hasKey' | 'keyRefusedAt'
+>;
+
 /** What someone must go to a bin for. None means that it needs no visit. */
-export function crewJobsOf(bin: ManagedBin): CrewJob[] {
+export function crewJobsOf(bin: BinCondition): CrewJob[] {
   const { retired, status, fullCategories, isSilent, hasKey, keyRefusedAt } = bin;
   if (retired) return [];
   const jobs: Record<CrewJob, boolean> = {

@@ -9,7 +9,7 @@ import { countedBags } from './disposals';
 
 // Reports read these totals, since a large city's month has near a million bags.
 
-const measures = categories.flatMap((category) => [`${category}Bags`, `${category}Grams`] as const);
+export const measures = categories.flatMap((category) => [`${category}Bags`, `${category}Grams`] as const);
 const noBags = Object.fromEntries(measures.map((name) => [name, 0])) as Record<(typeof measures)[number], number>;
 
 const addRow = prepared((db, row: BagTotalsRow) =>

@@ -1,16 +1,15 @@
-import { byCategory } from '@recycling/contract';
 import { crewJobsOf, dashboardRules } from '@recycling/contract/admin';
 
 import { pausedHouseholds } from '../../models/admin/evidence';
 import { countHouseholds } from '../../models/admin/figures';
-import { sumsByCategory } from '../../models/admin/report';
+import { bagsByCategory } from '../../models/admin/report';
 import { countUncountedBags } from '../../models/admin/uncountedBags';
 import { binsInService } from '../../models/bins';
 import { daysOfWeek } from '../../rules/periods';
 import { weekOf, weeksUpTo } from '../../rules/weeks';
 import type { AdminController } from '../shared/controller';
 import { findFlags, watchedView } from './flags';
-import { managedBinView } from './views';
+import { binCondition, managedBinView } from './views';
 
 export const readDashboard: AdminController<'readDashboard'> = ({ database, clock, settings }) =>
   database.report(async (db) => {
@@ -19,15 +18,16 @@ export const readDashboard: AdminController<'readDashboard'> = ({ database, cloc
     const weeks = [];
     for (const week of newestFirst) {
       const days = daysOfWeek(week);
-      const sums = await sumsByCategory(db, days, 'Bags');
-      weeks.unshift({ week, firstDay: days.from, ...byCategory((category) => sums[`${category}Bags`]) });
+      weeks.unshift({ week, firstDay: days.from, ...(await bagsByCategory(db, days)) });
     }
-    const bins = (await binsInService(db)).map((bin) => managedBinView(bin, now));
+    const bins = await binsInService(db);
     return {
       weeks,
       households: await countHouseholds(db, newestFirst[dashboardRules.activeWeeks - 1] ?? ''),
       binsInService: bins.length,
-      binsInTrouble: bins.filter((bin) => crewJobsOf(bin).length > 0),
+      binsInTrouble: bins
+        .filter((bin) => crewJobsOf(binCondition(bin, now)).length > 0)
+        .map((bin) => managedBinView(bin, now)),
       uncountedBags: await countUncountedBags(db, now),
       flags: await findFlags(db, settings, now),
       paused: (await pausedHouseholds(db)).map(watchedView),

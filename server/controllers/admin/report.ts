@@ -1,6 +1,6 @@
 import { categories } from '@recycling/contract';
 
-import { deletedBagsOn, sumsByBin, sumsByCategory, sumsByPartner } from '../../models/admin/report';
+import { deletedBagsOn, sumsByBin, sumsByPartner } from '../../models/admin/report';
 import { Refusal } from '../../refusal';
 import { sumOf } from '../../rules/groups';
 import { periodOfDay } from '../../rules/periods';
@@ -16,11 +16,17 @@ export const readReport: AdminController<'readReport'> = async ({ database, sett
   };
 
   return database.report(async (db) => {
-    const sums = await sumsByCategory(db, days, 'Bags', 'Grams');
+    const sums = await sumsByBin(db, days);
     const byCategory = categories.map((category) => ({
       category,
-      bags: sums[`${category}Bags`],
-      weightGrams: sums[`${category}Grams`],
+      bags: sumOf(sums, `${category}Bags`),
+      weightGrams: sumOf(sums, `${category}Grams`),
+    }));
+    const byBin = sums.map((bin) => ({
+      binId: bin.binId,
+      name: bin.name,
+      bags: categories.reduce((sum, category) => sum + bin[`${category}Bags`], 0),
+      weightGrams: categories.reduce((sum, category) => sum + bin[`${category}Grams`], 0),
     }));
     const partners = await sumsByPartner(db, days, period);
     return {
@@ -29,7 +35,7 @@ export const readReport: AdminController<'readReport'> = async ({ database, sett
       vouchersIssued: sumOf(partners, 'vouchersIssued'),
       vouchersUsed: sumOf(partners, 'vouchersUsed'),
       byCategory,
-      byBin: await sumsByBin(db, days),
+      byBin: byBin.filter(({ bags }) => bags > 0).sort((first, second) => second.bags - first.bags),
       byPartner: partners.map(({ deletedIssued, deletedUsed, ...partner }) => partner),
       deleted: {
         ...(await deletedBagsOn(db, days)),

@@ -1,17 +1,15 @@
-import { categories } from '@recycling/contract';
+import { categories, type Category } from '@recycling/contract';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Queries } from '../../database/database';
 import type { BagTotalsRow, Tables } from '../../database/tables';
 import type { Days, Period } from '../../rules/periods';
-
-type Measure = 'Bags' | 'Grams';
-type Sums<Of extends Measure> = Pick<BagTotalsRow, `${(typeof categories)[number]}${Of}`>;
+import { measures } from '../bagTotals';
 
 const sumOf = (value: RawBuilder<unknown>): RawBuilder<number> => sql`coalesce(sum(${value}), 0)`;
 
 /** A row of totals, summed over the categories. */
-export const allCategories = (measure: Measure): RawBuilder<number> =>
+export const allCategories = (measure: 'Bags' | 'Grams'): RawBuilder<number> =>
   sql`(${sql.join(
     categories.map((category) => sql.ref(category + measure)),
     sql` + `,
@@ -21,29 +19,21 @@ function totalsOn(db: Queries, { from, to }: Days): SelectQueryBuilder<Tables, '
   return db.selectFrom('bag_totals').where('day', '>=', from).where('day', '<=', to);
 }
 
-export async function sumsByCategory<Of extends Measure>(
-  db: Queries,
-  days: Days,
-  ...measures: Of[]
-): Promise<Sums<Of>> {
-  const names = measures.flatMap((measure) => categories.map((category) => category + measure));
-  const sums = totalsOn(db, days).select(names.map((name) => sumOf(sql.ref(name)).as(name)));
-  return (await sums.executeTakeFirstOrThrow()) as Sums<Of>;
+export function bagsByCategory(db: Queries, days: Days): Promise<Record<Category, number>> {
+  return totalsOn(db, days)
+    .select(categories.map((category) => sumOf(sql.ref(`${category}Bags`)).as(category)))
+    .executeTakeFirstOrThrow();
 }
 
-export function sumsByBin(
-  db: Queries,
-  days: Days,
-): Promise<{ binId: string; name: string; bags: number; weightGrams: number }[]> {
+/** In the order of the city's list. The categories come in the same pass, which a second one would slow by a third. */
+export function sumsByBin(db: Queries, days: Days): Promise<(Omit<BagTotalsRow, 'day'> & { name: string })[]> {
   const sums = totalsOn(db, days)
-    .select(['binId', sumOf(allCategories('Bags')).as('bags'), sumOf(allCategories('Grams')).as('weightGrams')])
+    .select(['binId', ...measures.map((name) => sumOf(sql.ref(name)).as(name))])
     .groupBy('binId');
   return db
     .selectFrom(sums.as('sums'))
     .innerJoin('bins', 'bins.id', 'binId')
-    .select(['binId', 'name', 'bags', 'weightGrams'])
-    .where('bags', '>', 0)
-    .orderBy('bags', 'desc')
+    .select(['binId', 'name', ...measures])
     .orderBy('sortOrder')
     .execute();
 }
