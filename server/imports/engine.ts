@@ -123,8 +123,8 @@ export async function readImport<Fields extends object>(
     const plan = await planFor(database);
     // In the order of their keys, each page of a table is written once, and SQLite's undo log stays small.
     for (const rows of [plan.importedRecords, plan.additions, plan.patches]) {
-      rows.sort((a, b) => (a.id < b.id ? -1 : 1));
       await nextTurn();
+      rows.sort((a, b) => (a.id < b.id ? -1 : 1));
     }
     return database.write(async (tx) => {
       if (!(await claimImport(tx, kind.name, revision))) return undefined;

@@ -51,8 +51,9 @@ async function twinWarnings<Fields extends object>(
   known: Map<string, Known<Fields>>,
 ): Promise<Message[]> {
   const newcomers = matches.filter(({ entry, known }) => entry.id !== undefined && !known);
-  if (newcomers.length === 0) return [];
-  const inFile = new Set(matches.map(({ id }) => id));
+  if (newcomers.length === 0 || known.size === 0) return [];
+  const inFile = new Set<string>();
+  await eachInTurns(matches, ({ id }) => inFile.add(id));
   const omitted = new Map<string, string>();
   await eachInTurns([...known.values()], ({ id, stored }) => {
     if (stored && !inFile.has(id)) omitted.set(digest(kind.identity(stored.fields)), id);

@@ -13,6 +13,8 @@ import { categoryNames } from '../locales/formats';
 
 const languageNames = byLanguage((language) => languageFacts[language].shortName);
 
+const firstFew = (aliases: string[]): string => aliases.slice(0, 5).join(', ') + (aliases.length > 5 ? ', …' : '');
+
 function GuideEditor(props: EditorProps<ManagedGuideEntry>): ReactElement {
   const { t } = useTranslation();
   return (
@@ -44,7 +46,7 @@ export function GuidePage(): ReactElement {
       nameOf={({ item }) => item}
       detailsOf={({ aliases }) => aliases}
       columns={{
-        [t('guide.item')]: ({ item, aliases }) => <NameAndDetail name={item} detail={aliases.join(', ')} />,
+        [t('guide.item')]: ({ item, aliases }) => <NameAndDetail name={item} detail={firstFew(aliases)} />,
         [t('guide.goesIn')]: ({ category }) =>
           category ? <CategoryPill category={category} /> : <Pill tone={tones.neutral}>{t('guide.nowhere')}</Pill>,
         [t('guide.note')]: ({ note }) => note,

@@ -72,9 +72,11 @@ function relatedAmong(judged: Judged[], answers: Found[]): Found[] {
   const longer = judged.filter(
     ({ doubt, loose, isForeign, others }) => doubt + loose === 0 && !isForeign && others.every(namesNothing),
   );
-  return entriesOf(sortedBy(longer, ({ missing, name }) => [missing, name.place]))
-    .filter(({ entry }) => answers.every((answer) => answer.entry.category !== entry.category))
-    .slice(0, mostRelated);
+  const related = entriesOf(sortedBy(longer, ({ missing, name }) => [missing, name.place])).filter(({ entry }) =>
+    answers.every((answer) => answer.entry.category !== entry.category),
+  );
+  // A few of dozens would be chosen at random.
+  return related.length <= mostRelated ? related : [];
 }
 
 function guessesAmong(judged: Judged[]): Found[] {

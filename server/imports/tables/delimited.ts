@@ -66,14 +66,25 @@ async function* rowsOf(utf8: Buffer, delimiter: string): AsyncGenerator<GridBatc
 
 /** One grid for each delimiter. The right one is that whose header makes sense. */
 export async function delimitedGrids(text: string, encoding: string): Promise<Grid[]> {
+  await nextTurn();
   const utf8 = Buffer.from(text);
-  const attempts = Object.entries(delimiters).map(async ([delimiter, name]): Promise<Grid> => {
+  const grids: Grid[] = [];
+  const faults: unknown[] = [];
+  for (const [delimiter, name] of Object.entries(delimiters)) {
+    await nextTurn();
     const batches = (): AsyncGenerator<GridBatch> => rowsOf(utf8, delimiter);
-    const first = await batches().next();
-    const top = first.done ? [] : first.value.rows.slice(0, topRows);
-    return { describe: (line) => message('readText', { encoding, delimiter: message(name), line }), top, batches };
-  });
-  const grids = (await Promise.allSettled(attempts)).flatMap((attempt) => ('value' in attempt ? attempt.value : []));
-  // If no delimiter gets anywhere, this throws the reason.
-  return grids.length > 0 ? grids : Promise.all(attempts);
+    try {
+      const first = await batches().next();
+      const top = first.done ? [] : first.value.rows.slice(0, topRows);
+      grids.push({
+        describe: (line) => message('readText', { encoding, delimiter: message(name), line }),
+        top,
+        batches,
+      });
+    } catch (fault) {
+      faults.push(fault);
+    }
+  }
+  if (grids.length === 0) throw faults[0];
+  return grids;
 }

@@ -25,4 +25,6 @@ const sheets =
   typeof file === 'string'
     ? (await import('./features.js')).sheetsOfGeoJson(file, limits)
     : (await import('./workbook.js')).sheetsOfWorkbook(file, limits);
-parentPort?.postMessage(sheets?.map(({ rows, ...sheet }) => ({ ...sheet, batches: batchesOf(rows) })));
+parentPort?.postMessage(
+  typeof sheets === 'string' ? sheets : sheets.map(({ rows, ...sheet }) => ({ ...sheet, batches: batchesOf(rows) })),
+);

@@ -2,20 +2,30 @@ import { once } from 'node:events';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 
+import { importLimits } from '@recycling/contract';
+
 import { batchSize } from '../../models/batches';
+import { tooManyRows } from '../limits';
 import { BadFile, FileTooLarge, message, quoted } from '../wording/message';
 import { type Grid, type GridRow, tidyCell, topRows, widestRow } from './grid';
 
 const largestUnpackedMb = 80;
 const largestHeapMb = 256;
 const longestReadMs = 30_000;
-const limits = { largestUnpacked: largestUnpackedMb * 2 ** 20, widestRow, batchSize };
+const limits = {
+  largestUnpacked: largestUnpackedMb * 2 ** 20,
+  mostRows: importLimits.rows + topRows,
+  widestRow,
+  batchSize,
+};
 
 export interface SheetJob {
   /** A workbook's bytes, or GeoJSON's text. */
   file: Uint8Array | string;
   limits: typeof limits;
 }
+
+export type PassedLimit = 'size' | 'rows';
 
 export interface ReadSheet {
   sheet?: string;
@@ -32,7 +42,7 @@ async function readSheets(file: SheetJob['file']): Promise<SentSheet[]> {
     workerData: { file, limits } satisfies SheetJob,
     resourceLimits: { maxOldGenerationSizeMb: largestHeapMb },
   });
-  let sheets: SentSheet[] | undefined;
+  let sheets: SentSheet[] | PassedLimit;
   try {
     [sheets] = await once(thread, 'message', { signal: AbortSignal.timeout(longestReadMs) });
   } catch (error) {
@@ -43,7 +53,8 @@ async function readSheets(file: SheetJob['file']): Promise<SentSheet[]> {
   } finally {
     await thread.terminate();
   }
-  if (!sheets) throw new FileTooLarge('unpacksTooLarge', { limit: largestUnpackedMb });
+  if (sheets === 'rows') throw tooManyRows();
+  if (sheets === 'size') throw new FileTooLarge('unpacksTooLarge', { limit: largestUnpackedMb });
   return sheets;
 }
 

@@ -152,6 +152,10 @@ describe('a whole file is refused', () => {
   test.each([
     ['20 MB', () => Buffer.alloc(20 * 2 ** 20 + 1, 'a')],
     ['100,000 rows', () => `lat,lon,glass\n${'45,17,x\n'.repeat(100_001)}`],
+    [
+      '100,000 rows',
+      () => withSheetXml((xml) => xml.replace('</sheetData>', `${'<row><c><v>1</v></c></row>'.repeat(100_100)}$&`)),
+    ],
     ['unpacks to more', () => withSheetXml((xml) => xml + ' '.repeat(80 * 2 ** 20))],
   ])('past a limit: %s', async (message, make) => {
     await expect(read('bins', await make())).rejects.toMatchObject({

@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 import { read, utils } from '@e965/xlsx';
 import { unzipSync, zipSync } from 'fflate';
 import { format, isDateFormat } from 'numfmt';
@@ -5,22 +7,37 @@ import { format, isDateFormat } from 'numfmt';
 /**
  * @import { CellObject, WorkSheet } from '@e965/xlsx'
  * @import { GridRow } from './grid'
- * @import { ReadSheet, SheetJob } from './sheets'
+ * @import { PassedLimit, ReadSheet, SheetJob } from './sheets'
  */
 
 /** Excel shows its plain date format as the reader's country does. */
 const shortDate = { stored: 'm/d/yy', shown: 'd.m.yyyy.' };
 const daysFrom1900To1904 = 1462;
 
-/** The workbook's XML alone and uncompressed, or undefined if that is too large. No part outgrows its declared size. */
-function unpacked(/** @type {Uint8Array} */ bytes, /** @type {number} */ largest) {
+/** At least so many of a part's rows are not empty. */
+function filledRows(/** @type {Uint8Array} */ part) {
+  const xml = Buffer.from(part.buffer, part.byteOffset, part.length);
+  let count = 0;
+  for (let at = xml.indexOf('</c></row>'); at >= 0; at = xml.indexOf('</c></row>', at + 1)) count += 1;
+  return count;
+}
+
+/**
+ * The workbook's XML alone and uncompressed, or the limit that it passes. No part outgrows its declared size.
+ * @param {Uint8Array} bytes
+ * @param {SheetJob['limits']} limits
+ * @returns {Uint8Array | PassedLimit}
+ */
+function unpacked(bytes, { largestUnpacked, mostRows }) {
   let total = 0;
   const parts = unzipSync(bytes, {
     filter: ({ name, size, originalSize }) =>
-      /\.(xml|rels)$/.test(name) && (total += Math.max(size, originalSize)) <= largest,
+      /\.(xml|rels)$/.test(name) && (total += Math.max(size, originalSize)) <= largestUnpacked,
   });
-  if (total > largest) return undefined;
+  if (total > largestUnpacked) return 'size';
   if (!parts['[Content_Types].xml']) throw new Error('It is some other archive.');
+  // Counted first, since parsing them takes ten times as long.
+  if (Object.values(parts).some((part) => filledRows(part) > mostRows)) return 'rows';
   return zipSync(parts, { level: 0 });
 }
 
@@ -74,14 +91,13 @@ function* rowsOf(sheet, widestRow, dayShift) {
 }
 
 /**
- * Undefined if it unpacks to more than the limit.
  * @param {Uint8Array} bytes
  * @param {SheetJob['limits']} limits
- * @returns {ReadSheet[] | undefined}
+ * @returns {ReadSheet[] | PassedLimit}
  */
-export function sheetsOfWorkbook(bytes, { largestUnpacked, widestRow }) {
-  const archive = unpacked(bytes, largestUnpacked);
-  if (!archive) return undefined;
+export function sheetsOfWorkbook(bytes, limits) {
+  const archive = unpacked(bytes, limits);
+  if (typeof archive === 'string') return archive;
   // `cellStyles` brings the hidden rows. numfmt writes the texts, since this library fails on formats such as "d. mmmm".
   const wanted = { cellStyles: true, cellNF: true, cellText: false, cellHTML: false, cellFormula: false };
   const { SheetNames, Sheets, Workbook } = read(archive, { type: 'array', dense: true, ...wanted });
@@ -89,6 +105,6 @@ export function sheetsOfWorkbook(bytes, { largestUnpacked, widestRow }) {
   return SheetNames.map((sheet, index) => ({
     sheet,
     isHidden: Boolean(Workbook?.Sheets?.[index]?.Hidden),
-    rows: rowsOf(Sheets[sheet] ?? {}, widestRow, dayShift),
+    rows: rowsOf(Sheets[sheet] ?? {}, limits.widestRow, dayShift),
   }));
 }

@@ -1,6 +1,6 @@
 import { importLimits, type ImportReport } from '@recycling/contract';
 import { adminCalls, type ImportQuery } from '@recycling/contract/admin';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ask, Failure } from '../../api/http';
@@ -33,6 +33,9 @@ export function ImportDialog({ kind, onClose }: { kind: ImportQuery['kind']; onC
   const apply = report?.outcome === 'previewed';
   const give = (change: Given): void => setGiven({ ...given, ...change });
   const isTooLarge = (given.file?.size ?? 0) > importLimits.megabytes * 2 ** 20;
+
+  const outcome = useRef<HTMLDivElement>(null);
+  useEffect(() => void (result && outcome.current?.scrollIntoView({ block: 'nearest' })), [result]);
 
   async function run(): Promise<void> {
     const request = { query: { ...queryOf(given), kind, apply }, body: given.file ?? new Blob() };
@@ -69,11 +72,13 @@ export function ImportDialog({ kind, onClose }: { kind: ImportQuery['kind']; onC
             />
           )}
         </Labelled>
-        {/* It stays while the options that it asks for are filled in. */}
-        <ErrorNotice message={result?.of.file === given.file ? result?.refusal : undefined} />
         <ImportOptions kind={kind} choices={given} onChange={give} />
       </div>
-      {report && <ImportSummary report={report} />}
+      <div className="stack" ref={outcome}>
+        {/* It stays while the options that it asks for are filled in. */}
+        <ErrorNotice message={result?.of.file === given.file ? result?.refusal : undefined} />
+        {report && <ImportSummary report={report} />}
+      </div>
     </FormDialog>
   );
 }
