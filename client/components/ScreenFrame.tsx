@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { pageColumn, sizes, space } from '@/constants/theme';
+import { useScreenHeight } from '@/hooks/useScreenHeight';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -35,6 +36,8 @@ export function ScreenFrame({
 }: FrameProps & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const isWide = useWindowDimensions().width >= 360;
+  // The title never scrolls, so very large text must not make it fill the screen.
+  const titleSize = useScreenHeight() === 'tight' ? 'section' : 'title';
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={[styles.fill, { backgroundColor: background }]}>
@@ -45,7 +48,7 @@ export function ScreenFrame({
             {onBack && <IconButton icon="arrow-back" label={t('common.back')} onPress={onBack} />}
             {emblem && isWide && <View style={styles.emblem}>{emblem}</View>}
             <View style={styles.titleLine}>
-              <AppText variant="title" role="heading" aria-level={1} style={styles.title}>
+              <AppText variant={titleSize} role="heading" aria-level={1} style={styles.title}>
                 {title}
               </AppText>
               {aside}

@@ -45,7 +45,7 @@ export function HouseholdScreen({ navigation }: StackProps<'Household'>): ReactN
   return (
     <Screen title={t('household.title')} onBack={navigation.goBack} reads={[account]}>
       <Card style={styles.invitation}>
-        <AppText variant="section" role="heading" aria-level={2} centered>
+        <AppText variant="section" role="heading" aria-level={2} centered style={styles.name}>
           {household.name}
         </AppText>
         <AppText variant="label">{t('household.code')}</AppText>
@@ -117,6 +117,7 @@ export function HouseholdScreen({ navigation }: StackProps<'Household'>): ReactN
 
 const styles = StyleSheet.create({
   invitation: { alignItems: 'center', gap: space.small, paddingTop: space.section },
-  actions: { alignSelf: 'stretch', gap: space.tiny, marginTop: space.small },
+  name: { marginBottom: space.small },
+  actions: { alignSelf: 'stretch', gap: space.small, marginTop: space.small },
   code: { letterSpacing: 3 },
 });

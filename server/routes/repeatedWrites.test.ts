@@ -2,6 +2,7 @@ import { calls } from '@recycling/contract';
 import { expect, test } from 'vitest';
 
 import { addEpisode, addReward, rightAnswers } from '../testing/offers';
+import { freshEmail } from '../testing/people';
 import { type Sending, sendTwice, writesOf } from '../testing/sentTwice';
 import { TestCity } from '../testing/testCity';
 
@@ -69,6 +70,21 @@ test.each(writesOf(calls).filter(([name]) => !signingIn.includes(name)))(
     for (const way of ways[name]) await sendTwice(city, call, await way(city));
   },
 );
+
+test('requestPasscode and signIn sent twice end in one sign-in that works', async () => {
+  const city = await TestCity.start();
+  const email = freshEmail();
+  const passcode = await city.mailPasscode(email);
+  await city.mailPasscode(email);
+  const request = { body: { email, passcode }, idempotencyKey: 'one-long-and-random-key' };
+
+  await city.visitor.call(calls.signIn, request);
+  const { token } = await city.visitor.call(calls.signIn, request);
+
+  const { user } = await city.visitor.withHeaders({ Authorization: `Bearer ${token}` }).call(calls.readAccount);
+  expect(user.email).toBe(email);
+  expect(await city.context.database.read.selectFrom('sign_ins').selectAll().execute()).toHaveLength(1);
+});
 
 test.each(writesOf(calls).filter(([, { idempotent, access }]) => idempotent && access === 'member'))(
   '%s can be asked after without being done',
