@@ -11,7 +11,7 @@ const style = `
   .sheet { font: 11pt/1.3 system-ui, sans-serif; color: ${palette.text} }
   .sheet h1 { font-size: 16pt; margin: 0 }
   .sheet p { margin: 0 }
-  .slips { display: grid; grid-template-columns: 1fr 1fr; margin-top: 4mm }
+  .slips { display: grid; grid-template-columns: 1fr 1fr; margin: 4mm 1mm 0 0 }
   .slip { display: grid; grid-template-columns: 1fr 52mm; align-items: center; row-gap: 1mm; padding: 4mm;
     margin: 0 -1px -1px 0; border: 1px dashed ${palette.hint}; text-align: center; break-inside: avoid }
   .slip h2 { font-size: 16pt; margin: 0 }

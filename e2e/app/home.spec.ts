@@ -45,6 +45,20 @@ test('with no signal, the streak and the Active filter follow the clock, and his
   await expect(phone.text('0 week streak')).toBeVisible();
 });
 
+test('with a signal, the server is asked again when a code runs out in the open history', async ({ city, phone }) => {
+  const ana = await city.owner();
+  await ana.issue('glass');
+  await phone.page.clock.install();
+  await phone.openAs(ana);
+  await phone.tap('Codes history');
+  await expect(phone.button(/^Glass.*Active$/)).toBeVisible();
+
+  await city.advanceHours(73);
+  await phone.page.clock.fastForward(73 * hourMs);
+
+  await expect(phone.button(/^GlassRan out: .*Expired$/)).toBeVisible();
+});
+
 test('each row of the history says what its time is', async ({ city, phone }) => {
   const ana = await city.owner();
   await ana.issue('paper');

@@ -39,6 +39,7 @@ export function SheetPreview({ codes }: { codes: DisposalCode[] }): ReactElement
 const styles = StyleSheet.create({
   sheet: {
     gap: space.gap,
+    marginTop: space.small,
     padding: space.inset,
     borderRadius: space.tiny,
     backgroundColor: palette.card,
