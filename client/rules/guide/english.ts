@@ -36,7 +36,10 @@ export const english: Grammar = {
       pie biscuit cookie chocolate sweet candy cereal oat rice pasta spaghetti noodle flour sugar salt spice soup stew
       sauce salsa curry gravy dip spread hummus ketchup mayonnaise mayo mustard pesto jam jelly marmalade honey syrup
       nutella nut peanut walnut almond coffee tea cocoa vinegar baked chopped cooked raw frozen fresh tinned canned instant
-      condensed sour food dinner lunch heinz`,
+      condensed sour food dinner lunch breakfast snack heinz
+      bagel bun croissant muffin doughnut pancake waffle granola muesli raisin date fig grapefruit tangerine clementine
+      broccoli cauliflower celery leek radish turnip courgette zucchini aubergine asparagus artichoke caper chilli ginger
+      mint basil lamb steak mince prawn shrimp tofu margarine yeast couscous quinoa stock broth dressing chutney relish`,
     drink: `water juice milk beer lager ale cider wine soda pop cola coca coke pepsi fanta sprite lemonade tonic smoothie
       drink beverage fizzy sparkling still mineral soft diet zero iced energy monster heineken corona guinness schweppes
       gatorade`,
@@ -47,7 +50,7 @@ export const english: Grammar = {
     metal: 'metal aluminium aluminum steel stainless',
     spoiler: `ceramic porcelain clay wood wooden bamboo rubber silicone styrofoam polystyrene leather fabric cloth crystal
       pyrex laminated waxed electric electronic compostable biodegradable paint varnish solvent acid poison pesticide
-      petrol gasoline diesel fuel gas antifreeze chemical`,
+      petrol gasoline diesel fuel gas antifreeze ammonia acetone chlorine fertiliser fertilizer insecticide herbicide chemical`,
     dirty: 'dirty greasy oily soiled stained filthy unwashed unrinsed contaminated',
     wet: 'wet damp soggy soaked',
     broken: 'broken smashed shattered cracked chipped',

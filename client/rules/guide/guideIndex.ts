@@ -55,10 +55,11 @@ type Stems = SearchableMap<(Name | Role)[]>;
 type Nearness = (stems: Stems, typed: string) => Iterable<string>;
 const same: Nearness = (_stems, typed) => [typed];
 const begun: Nearness = (stems, typed) => stems.atPrefix(typed).keys();
+/** People seldom mistype a word's first letter, and most chance likenesses differ in it. */
 const within =
   (edits: number): Nearness =>
   (stems, typed) =>
-    stems.fuzzyGet(typed, edits).keys();
+    [...stems.fuzzyGet(typed, edits).keys()].filter((stem) => stem[0] === typed[0]);
 
 const swapsOf = (word: string): string[] =>
   [...word.slice(1)].map((letter, at) => word.slice(0, at) + letter + word[at] + word.slice(at + 2));
@@ -112,7 +113,7 @@ export async function indexGuide(entries: GuideEntry[]): Promise<(query: string)
       for (const swap of swapsOf(text)) look(word, swap, doubts.swap);
       look(word, text, doubts.typo, within(1));
     }
-    if (text.length > 7) look(word, text, doubts.twoTypos, within(2));
+    if (text.length > 8) look(word, text, doubts.twoTypos, within(2));
     // A guess may raise a doubt, as "gresy" does, but never settle one.
     const roles = new Set([...word.roles].filter((role) => role === 'dirty' || role === 'broken'));
     return { ...word, roles, isGuessed: true };

@@ -54,12 +54,13 @@ function entriesOf(readings: Reading[]): Found[] {
 /** Names that fit equally well are all answers: a "bottle" may be plastic or glass. */
 function answersAmong(judged: Judged[], words: TypedWord[]): Found[] {
   const isBroken = words.some((word) => plays(word, 'broken'));
-  const fitOf = ({ matched, entry, hasHead, exact, isForeign }: Judged): number[] => [
+  const fitOf = ({ matched, entry, hasHead, exact, isInOrder, isForeign }: Judged): number[] => [
     -matched.length,
     // Of a plastic cup and a china one, it is the china one that breaks.
     Number(isBroken && entry.category !== null),
     Number(!hasHead),
     -exact,
+    Number(!isInOrder),
     Number(isForeign),
   ];
   const sure = judged.filter(({ missing, loose, doubt }) => missing + loose + doubt === 0);

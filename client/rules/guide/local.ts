@@ -4,11 +4,14 @@ import type { Grammar } from './roles';
 export const local: Grammar = {
   stem: (word) =>
     word
-      .replace(/(?<=.{3})([oe]v(ima|[aei])|[ai]ma|[oe]m|o[gj]|i[hm]|[aeiou])$/, '')
+      .replace(/(?<=.{3})[aeiou]$/, '')
+      .replace(/(?<=.{3})([oe]v(im)?|[aeio]m|o[gj]|ih)$/, '')
       // The "a" that comes and goes: poklopac, poklopca.
       .replace(/(?<=.{2}[^aeiou])a([cknr])$/, '$1')
       // Mlijeko is also mleko, and pjena pena.
-      .replace(/ije|(?<=[^aeiou])je/g, 'e'),
+      .replace(/ije|(?<=[^aeiou])je/g, 'e')
+      // The "k" that softens: jastuk, jastuci.
+      .replace(/(?<=.{4})k$/, 'c'),
   glue: 'i ili',
   prepositions: 'od za iz s sa u na',
   phrases: [
@@ -36,9 +39,12 @@ export const local: Grammar = {
       maslac puter margarin puding hljeb kruh pecivo pita burek kolač torta keks čokolada bombona slatkiš riža pirinač
       tjestenina makaroni brašno šećer so sol začin vegeta supa juha čorba sos umak namaz krem eurokrem nutela kečap
       majoneza majonez senf orah lješnjak kikiriki kafa kava kahva čaj kakao sirće kiseli kuvan kuhan pečen smrznut domaći
-      hrana jelo ručak`,
+      hrana jelo ručak doručak večera leća soja bundeva
+      špinat blitva karfiol brokula patlidžan kivi smokva kesten badem sjeme žitarice pahuljice pašteta narezak šunka sudžuka
+      sarma pica kifla palačinka sladoled šlag puter kvasac senf ren susam mak`,
     drink: `voda sok mlijeko pivo vino rakija piće napitak kola koka kokakola cola coca pepsi fanta sprajt kokta cockta
-      limunada cedevita gazirani negazirani mineralna ledeni energetski nektar jelen vitinka jamnica guarana hell radler`,
+      limunada cedevita gazirani negazirani mineralna ledeni energetski nektar jelen vitinka jamnica guarana hell radler cole
+      pivski vinski rakijski mliječni`,
     packaging: 'ambalaža pakovanje pakiranje posuda',
     plastic: 'plastika plastični najlon najlonski PET',
     paper: 'papir papirni papirnati karton kartonski',
@@ -46,7 +52,7 @@ export const local: Grammar = {
     metal: 'metal metalni limeni aluminijum aluminijumski aluminijski alu čelični rostfraj inoks',
     spoiler: `keramika keramički porculan porculanski porcelanski glineni drvo drveni gumeni silikonski stiropor kožni
       platneni kristalni vatrostalni plastificirani plastifikovani električni elektronski biorazgradiv farba razređivač
-      kiselina otrov pesticid benzin nafta gorivo plin antifriz hemikalija kemikalija`,
+      kiselina otrov pesticid benzin nafta gorivo plin antifriz amonijak aceton hlor đubrivo gnojivo insekticid herbicid hemikalija kemikalija`,
     dirty: 'prljav zaprljan uprljan isprljan umrljan mastan masna zamašćen umašćen zauljen neopran musav',
     wet: 'mokar vlažan pokisao pokisla nakvašen natopljen',
     broken: 'razbijen slomljen polomljen razlupan polupan napukao napukla pukao pukla puknut okrnjen',

@@ -16,6 +16,8 @@ export interface Reading {
   doubt: number;
   /** How many words were typed in the very form that the name has. */
   exact: number;
+  /** "Dish soap" is no "soap dish". */
+  isInOrder: boolean;
   /** It names the thing itself: the box in "phone box" and in "box of matches". */
   hasHead: boolean;
   isForeign: boolean;
@@ -42,7 +44,8 @@ export function readingsOf(clauses: TypedWord[][], language: Language): Reading[
     const matched = words.filter(({ names }) => names.has(name));
     const others = words.filter(({ names }) => !names.has(name));
     const hits = matched.flatMap(({ names }) => names.get(name) ?? []);
-    const stems = new Set(hits.map(({ stem }) => stem));
+    const typedStems = hits.map(({ stem }) => stem);
+    const stems = name.words.map((word) => stemOf(word, name.language));
     const exact = matched.filter(({ text }) => name.words.includes(text)).length;
     const isForeign = name.language !== language;
     // "Vine" is no case of "vino" to someone who reads English.
@@ -53,9 +56,10 @@ export function readingsOf(clauses: TypedWord[][], language: Language): Reading[
       entry: entryIn(name.item, language),
       matched,
       others,
-      missing: name.words.filter((word) => !stems.has(stemOf(word, name.language))).length,
+      missing: stems.filter((stem) => !typedStems.includes(stem)).length,
       doubt: hits.reduce((sum, { doubt }) => sum + doubt, Number(mayBeChance || hasGuessedCondition)),
       exact,
+      isInOrder: typedStems.join() === stems.join(),
       hasHead: !head || matched.includes(head),
       isForeign,
     };
