@@ -56,7 +56,7 @@ test('with a signal, the server is asked again when a code runs out in the open 
   await city.advanceHours(73);
   await phone.page.clock.fastForward(73 * hourMs);
 
-  await expect(phone.button(/^GlassRan out: .*Expired$/)).toBeVisible();
+  await expect(phone.button(/^Glass Ran out: .*Expired$/)).toBeVisible();
 });
 
 test('each row of the history says what its time is', async ({ city, phone }) => {
