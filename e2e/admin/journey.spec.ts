@@ -57,6 +57,7 @@ test('from an empty database to a used voucher', async ({ city, office, till, ph
   await office.open('Bins');
   await screen.tap('Import');
   await office.chooseFile('File', 'kontejneri.csv', iconv.encode(binList, 'windows-1250'));
+  await office.choose({ Letters: 'Latin, saved by Excel as CSV' });
   await screen.tap('Preview');
   await expect(office.dialog).toContainText('1 new, 0 changed');
   await screen.tap('Apply');
