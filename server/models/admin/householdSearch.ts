@@ -8,16 +8,13 @@ import { cursorAfter, positionOf } from '../paging';
 const lastCharacter = '\u{10FFFF}';
 const commonFrom = 5000;
 
-/** The words that start with `beginning`, from a place in their index on. */
-function namesWith(
-  db: Queries,
-  beginning: string,
-  [householdId = '', word = beginning]: string[] = [],
-): SelectQueryBuilder<Tables, 'household_words', object> {
+function namesWith(db: Queries, beginning: string): SelectQueryBuilder<Tables, 'household_words', object> {
   return db
     .selectFrom('household_words')
-    .where(sql<boolean>`(word, "householdId") > (${word}, ${householdId})`)
-    .where('word', '<', beginning + lastCharacter);
+    .where('word', '>=', beginning)
+    .where('word', '<', beginning + lastCharacter)
+    .orderBy('word')
+    .orderBy('householdId');
 }
 
 /** Most names share a word such as "home", so a search walks the index along its rarest. */
@@ -45,15 +42,15 @@ async function walk(db: Queries, words: string[], rarest: number, { cursor, limi
   const after = cursor === undefined ? undefined : positionOf(cursor);
   const walkedIndex = after?.time ?? rarest;
   const walked = words[walkedIndex] ?? lastCharacter;
-  let names = namesWith(db, walked, after?.id.split(' ')).select(['word', 'householdId', 'words']);
+  let names = namesWith(db, walked).select(['word', 'householdId', 'words']);
+  if (after) {
+    const [householdId, word = ''] = after.id.split(' ');
+    names = names.where(sql<boolean>`(word, "householdId") > (${word}, ${householdId})`);
+  }
   for (const word of words.filter((other) => other !== walked)) {
     names = names.where(sql<boolean>`' ' || words like ${`% ${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`);
   }
-  const rows = await names
-    .orderBy('word')
-    .orderBy('householdId')
-    .limit(limit + 1)
-    .execute();
+  const rows = await names.limit(limit + 1).execute();
 
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
