@@ -1,3 +1,4 @@
+import { InteractionManager } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import * as z from 'zod';
 
@@ -6,6 +7,10 @@ z.config({ jitless: true });
 
 // Takes covered screens out of the layout, and so out of the keyboard's reach.
 enableScreens();
+
+// Without a deadline, a list draws further rows only when the browser is idle. Chromium may then not call back after
+// an early scroll, and the list ends at its tenth row.
+InteractionManager.setDeadline(50);
 
 // Browsers offer service workers on https and localhost alone.
 if (!__DEV__ && 'serviceWorker' in navigator) {
