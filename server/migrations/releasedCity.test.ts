@@ -4,6 +4,7 @@ import { cp, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { calls } from '@recycling/contract';
+import { adminCalls } from '@recycling/contract/admin';
 import { describe, expect, test } from 'vitest';
 
 import { packagePath } from '../config/paths';
@@ -104,6 +105,26 @@ test('its codes, keys and passcodes go on working, and what was closed stays clo
 
   expect((await ana.call(calls.readAccount)).household).toMatchObject({ points: 185, currentStreakWeeks: 4 });
   expect((await city.visitor.call(calls.signIn, { body: recording.mailed })).user.email).toBe('marko@example.org');
+  await expectAuditToPass(city);
+});
+
+test('its households are found by name, and the bags that it lost can be counted', async () => {
+  const city = await openCity();
+  const operator = as(city, 'operator');
+  const search = async (text: string) => (await operator.call(adminCalls.searchHouseholds, { body: { text } })).items;
+
+  expect(await search('petrovici')).toMatchObject([{ name: 'Петровићи' }]);
+  const [ana, cvijeta] = await search('kovac');
+  expect([ana, cvijeta]).toMatchObject([
+    { ownerEmail: 'ana@example.org', pausedAt: null },
+    { ownerEmail: 'cvijeta@example.org', pausedAt: expect.any(String) },
+  ]);
+  const codes = (await operator.call(adminCalls.listHouseholdCodes, { params: ana })).items;
+  const lost = codes.filter(({ bag }) => bag?.state === 'uncounted');
+  expect(lost.map(({ status }) => status)).toEqual(['cancelled', 'expired']);
+  for (const params of lost) await operator.call(adminCalls.countBag, { params, body: { note: 'Reported late' } });
+
+  expect((await search('ana@example.org'))[0].points).toBe(ana.points + 20);
   await expectAuditToPass(city);
 });
 
