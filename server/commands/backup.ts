@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 import { readSettings } from '../config/settings';
 import { isPostgresUrl } from '../database/open';
 import { isInUse, moveDatabase, withCopy } from '../database/sqliteCopies';
-import { reviewRestoredAccess } from './restoredAccess';
+import { reviewRestoredAccess } from '../database/restoredAccess';
 import { tell } from './terminal';
 
 function databaseFile(postgresTool: string): string {

@@ -87,7 +87,7 @@
   justify-content: space-between;
 }
 .heading > :first-child {
-  flex: 1 1 10rem;
+  flex: 1 1 20rem;
 }
 .narrow {
   max-width: 36rem;
