@@ -19,7 +19,7 @@ describe.runIf(postgresUrl)('across two servers', () => {
 
     const { token } = await owner.issue();
     await bin.confirm(token);
-    await bin.confirm(token);
+    await (await fleet.bin()).confirm(token);
     await neighbour.issue();
 
     const expected = ['householdChanged', 'codeUsed', 'pointsChanged', 'codeRejected'];
