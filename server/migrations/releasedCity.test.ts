@@ -26,18 +26,30 @@ const openCity = (fill = ({ url }: ThrowAway) => placeReleasedCity(url)) => Test
 
 const as = (city: TestCity, who: keyof typeof tokens) => new Caller(() => city.url, tokens[who]);
 
-/** A bin with no key now reads as offline, and an error's English may be reworded. */
+/**
+ * A bin with no key now reads as offline and needs a visit, paused households have a list of their own, and an error's
+ * English may be reworded.
+ */
 function asExpectedToday(body: unknown) {
   const today = (_name: string, value) => {
     if (value?.error) return { error: value.error };
+    if (value?.binsInTrouble) {
+      const {
+        watched,
+        binsInTrouble: [full, silent],
+        ...figures
+      } = value;
+      const paused = watched.map(({ id, name, pausedAt }) => ({ id, name, pausedAt }));
+      return { ...figures, paused, binsInTrouble: [full, { id: 'b3', hasKey: false }, silent] };
+    }
     return ['b3', 'b4'].includes(value?.id) && value.status ? { ...value, status: 'offline' } : value;
   };
   return body && JSON.parse(JSON.stringify(body), today);
 }
 
-/** New fields may appear. Every list must keep its length and order. */
+/** New fields may appear. Every list must keep its length and order, but the guide, which has its own test. */
 async function expectSameAnswers(city: TestCity, answers = recording.answers) {
-  for (const { who, path, request, status, body } of answers) {
+  for (const { who, path, request, status, body } of answers.filter(({ path }) => !path.endsWith('/guide'))) {
     const answer = await as(city, who).fetch(path, request);
     expect
       .soft({ status: answer.status, body: answer.body }, `${who}: ${path}`)
@@ -80,9 +92,14 @@ test('a kill just before the upgrade commits leaves the city as it was, and the 
   await expectAuditToPass(city);
 });
 
-test('its guide keeps what the city changed', async () => {
-  const { items } = await as(await openCity(), 'ana').call(calls.listGuide);
+test('its guide grows, and keeps its entries and what the city changed', async () => {
+  const { items } = await as(await openCity(), 'operator').call(adminCalls.listGuideEntries);
 
+  const before = recording.answers.find(({ path }) => path === adminCalls.listGuideEntries.path).body.items;
+  expect(items.length).toBeGreaterThan(before.length);
+  expect(before.map(({ id }) => items.find((entry) => entry.id === id))).toMatchObject(
+    before.map(({ item, language, category }) => ({ item, language, category })),
+  );
   expect(items.map(({ item }) => item)).not.toContain(recording.deletedGuideItem);
   expect(items.filter(({ item }) => item === 'Plastic bottle')).toMatchObject([
     { note: 'Leave the cap off in this city.' },
