@@ -4,7 +4,7 @@ import { check, expect, test } from './office';
 
 test("a clerk is led through a local Excel's file, with no word of the command line", async ({ office }) => {
   const { screen, dialog } = office;
-  const rows = ['Naziv;Status;Sjever;Dužina', 'Čirkin;1. Izvedeno;44,98;16,71', 'Daleko;2. U planu;16,71;44,98'];
+  const rows = ['Naziv;Status;Sjever;Dužina', 'Šćitovo;1. Izvedeno;44,98;16,71', 'Daleko;2. U planu;16,71;44,98'];
   const plainly = async (text) => {
     await screen.tap('Preview');
     await expect(dialog).toContainText(text);
@@ -29,7 +29,7 @@ test("a clerk is led through a local Excel's file, with no word of the command l
   await dialog.getByLabel('Skip bad rows').check();
   await screen.tap('Preview', 'Apply');
   await office.submit('Close');
-  await expect(office.row('Čirkin')).toContainText('Glass');
+  await expect(office.row('Šćitovo')).toContainText('Glass');
 });
 
 test('30 February is an error on its field, and a real period names the workbook', async ({ office }) => {

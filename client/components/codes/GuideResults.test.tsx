@@ -1,0 +1,26 @@
+import { calls } from '@recycling/contract';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { answer } from '@/testing/fakeServer';
+import { launchAtHome, tap } from '@/testing/launch';
+import { pageOf } from '@/testing/samples';
+
+const jar = { aliases: [], category: 'glass', note: '', key: 'jar' };
+
+test("a typo in the other language is a guess in the app's, which offers a code once it is accepted", async () => {
+  answer(calls.listGuide, () =>
+    pageOf([
+      { ...jar, item: 'Jar', language: 'en' },
+      { ...jar, item: 'Tegla', language: 'sr' },
+    ]),
+  );
+  await launchAtHome();
+  await tap('New code');
+  const field = await screen.findByLabelText('Where does this go?');
+  await act(async () => fireEvent.changeText(field, 'tgela'));
+
+  await screen.findByText('Did you mean');
+  expect(screen.queryByText('Make a code for glass')).toBeNull();
+  await tap(/^Jar/);
+  expect(screen.getByText('Make a code for glass')).toBeTruthy();
+});
