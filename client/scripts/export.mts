@@ -27,5 +27,6 @@ if (process.argv[2] === 'web') {
 } else {
   // The Hermes compiler has no build for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  runExport('build/native', ['--platform', 'ios', '--platform', 'android', ...bytecode]);
+  // As in Gradle's release, a source map takes the debugging tables, 0.8 MB, out of the bytecode.
+  runExport('build/native', ['--platform', 'ios', '--platform', 'android', '--source-maps', ...bytecode]);
 }
