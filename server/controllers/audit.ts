@@ -1,6 +1,8 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
 import type { Database, Queries } from '../database/database';
 import { daysWithBags, wrongTotals, zoneOfTotals } from '../models/bagTotals';
-import { type BagGroup, bagGroupsIn, badgeRules, ledgersAfter, takeBackCounts } from '../models/histories';
+import { type BagGroup, bagGroupsIn, badgeRules, ledgersAfter, markLength, takeBackCounts } from '../models/histories';
 import { allHouseholdIds } from '../models/households';
 import { cityChecks, findOffenders, unfoundedBags } from '../models/ledgerChecks';
 import { type Bags, householdChecks } from '../rules/householdChecks';
@@ -19,13 +21,14 @@ const householdsPerPage = 1000;
 
 function gather(
   bagsOf: Map<string, Bags>,
-  { householdIds, week, category, pointsAwarded, streakBonus }: BagGroup,
+  { bags: listed, week, category, pointsAwarded, streakBonus }: BagGroup,
 ): void {
-  for (const householdId of householdIds.split(',')) {
-    const bags = bagsOf.get(householdId);
+  for (const bag of listed.split(',')) {
+    const bags = bagsOf.get(bag.slice(markLength));
     // The check of its code finds a bag with no household.
     if (!bags) continue;
     bags.count += 1;
+    bags.marks += parseInt(bag.slice(0, markLength), 16);
     bags.points += pointsAwarded;
     bags.bonus += streakBonus;
     if (bags.weeks.at(-1) !== week) bags.weeks.push(week);
@@ -42,14 +45,18 @@ async function auditDays(db: Queries, bagsOf: Map<string, Bags>, progress: Progr
   for (const [done, day] of days.entries()) {
     progress('days', done, days.length);
     const period = periodOfDay(day, zone || 'UTC');
-    unfounded.push(...(await findOffenders(db, unfoundedBags(period), mostOffenders - unfounded.length)));
+    const groups = await bagGroupsIn(db, period);
+    // The adding up runs while the database works on the next query.
+    const [found] = await Promise.all([
+      findOffenders(db, unfoundedBags(period), mostOffenders - unfounded.length),
+      nextTurn().then(() => groups.forEach((group) => gather(bagsOf, group))),
+    ]);
+    unfounded.push(...found);
     if (zone)
       miscounted.push(...(await findOffenders(db, wrongTotals(db, day, zone), mostOffenders - miscounted.length)));
-    for (const group of await bagGroupsIn(db, period)) gather(bagsOf, group);
   }
 
-  const founded =
-    'Each disposal has its entry, and a code of its household and category that was used in time or counted';
+  const founded = 'Each disposal has a code of its household and category that was used in time or counted';
   const totalled = "The report's totals equal the bags, with those of deleted households";
   // There are no totals until a server has started on this database.
   return [
@@ -85,7 +92,7 @@ export function auditLedger(database: Database, progress: Progress = () => undef
   return database.report(async (db) => {
     const bagsOf = new Map<string, Bags>();
     for (const { id } of await allHouseholdIds(db))
-      bagsOf.set(id, { count: 0, points: 0, bonus: 0, weeks: [], categories: [] });
+      bagsOf.set(id, { count: 0, marks: 0, points: 0, bonus: 0, weeks: [], categories: [] });
 
     const ofDays = await auditDays(db, bagsOf, progress);
     const findings = [...(await auditHouseholds(db, bagsOf, progress)), ...ofDays];

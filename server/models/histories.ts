@@ -1,5 +1,5 @@
 import { type Category, pointsPerDisposal } from '@recycling/contract';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Queries } from '../database/database';
 import type { HouseholdRow } from '../database/tables';
@@ -8,20 +8,24 @@ import type { Period } from '../rules/periods';
 // For the audit. Bags lie by time and entries by household, so each is read in its own order and they meet in memory.
 // Fetching one through the other, or sorting either, takes many times as long.
 
+/** A bag's mark is the random end of its code's id, in hexadecimal. */
+export const markLength = 8;
+const markOf = (column: string): RawBuilder<string> => sql`substr(${sql.ref(column)}, ${sql.lit(37 - markLength)})`;
+
 export interface BagGroup {
   week: string;
   category: Category;
   pointsAwarded: number;
   streakBonus: number;
-  /** One for each bag, joined by commas: a row for each would cost more than the query. */
-  householdIds: string;
+  /** Each one's mark and then its household's id, joined by commas: a row for each would cost more than the query. */
+  bags: string;
 }
 
 export function bagGroupsIn(db: Queries, { start, end }: Period): Promise<BagGroup[]> {
   const likeness = ['week', 'category', 'pointsAwarded', 'streakBonus'] as const;
   return db
     .selectFrom('disposals')
-    .select([...likeness, sql<string>`string_agg("householdId", ',')`.as('householdIds')])
+    .select([...likeness, sql<string>`string_agg(${markOf('codeId')} || "householdId", ',')`.as('bags')])
     .where('verifiedAt', '>=', start)
     .where('verifiedAt', '<', end)
     .groupBy(likeness)
@@ -41,8 +45,9 @@ export async function takeBackCounts(db: Queries): Promise<Map<string, number>> 
 export interface Ledger {
   balance: number;
   earned: number;
-  /** Entries that pay for a bag, and those of them that have the right amount and reason. */
-  credits: number;
+  /** The marks of the bags that its entries pay for, joined by commas. */
+  credits: string;
+  /** How many of those entries have the right amount and reason. */
   soundCredits: number;
   /** Such as `2027-W02 10,2027-W03 15`. */
   bonuses: string;
@@ -54,12 +59,12 @@ export async function ledgersAfter(db: Queries, after: string, most: number): Pr
   const wasUsed = sql`exists (select 1 from codes where codes.id = "refId" and status = 'used')`;
   const { rows } = await sql<HouseholdRow & Ledger>`
     with page as materialized (select * from households where id > ${after} order by id limit ${most})
-    select page.*, coalesce(balance, 0) as balance, coalesce(earned, 0) as earned, coalesce(credits, 0) as credits,
+    select page.*, coalesce(balance, 0) as balance, coalesce(earned, 0) as earned, coalesce(credits, '') as credits,
       coalesce(sound, 0) as "soundCredits", coalesce(bonuses, '') as bonuses,
       coalesce((select string_agg("badgeId", ',') from household_badges where "householdId" = page.id), '') as "badgeIds"
     from page left join (
       select "householdId", sum(delta) as balance, sum(delta) filter (where reason <> 'redeem') as earned,
-        count(*) filter (where ${isCredit}) as credits,
+        string_agg(${markOf('refId')}, ',') filter (where ${isCredit}) as credits,
         count(*) filter (where delta = ${sql.lit(pointsPerDisposal)} and
           case reason when 'correction' then not ${wasUsed} else reason = 'disposal' end) as sound,
         string_agg("refId" || ' ' || delta, ',') filter (where reason = 'streak') as bonuses

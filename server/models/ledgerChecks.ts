@@ -6,7 +6,7 @@ import type { Period } from '../rules/periods';
 import { checkGraceMs } from '../rules/scan';
 
 /** Selects, as `id`, the records that break an invariant. */
-export type Offenders = RawBuilder<unknown>;
+type Offenders = RawBuilder<unknown>;
 
 /** Pairs each of the `causes` (id, householdId, delta) with one of the `entries`, and selects what is left over. */
 function oneToOne(causes: RawBuilder<unknown>, entries: RawBuilder<unknown>): Offenders {
@@ -20,9 +20,9 @@ function oneToOne(causes: RawBuilder<unknown>, entries: RawBuilder<unknown>): Of
 
 /** By invariant, the checks that take one query for the whole city. */
 export const cityChecks: Record<string, Offenders> = {
+  // In order and with a limit, or SQLite would not merge the two tables as it reads them.
   'Each used code has a disposal': sql`
-    select c.id from codes c
-    where c.status = 'used' and not exists (select 1 from disposals d where d."codeId" = c.id)`,
+    select id from codes where status = 'used' except select "codeId" from disposals order by 1 limit 100`,
   'Take-backs and the corrections that take points match one to one': oneToOne(
     sql`select t."codeId" as id, "householdId", -points as delta
       from take_backs t cross join disposals d where d."codeId" = t."codeId" and points > 0`,
@@ -57,19 +57,22 @@ export const cityChecks: Record<string, Offenders> = {
 };
 
 /**
- * Selects the bags of a period that lack their code or their entry. Ids rise with time, so a period's rows lie together
+ * Selects the bags of a period that lack their code, or were neither in time nor counted. Ids rise with time, so a period's rows lie together
  * in each table and index that this reads.
  */
 export function unfoundedBags({ start, end }: Period): Offenders {
-  const entry = sql`select 1 from point_entries e
-    where e."refId" = d."codeId" and e.reason <> 'streak' and e.delta > 0 and e."householdId" = d."householdId"`;
+  const correction = sql`select 1 from point_entries e where e."refId" = d."codeId" and e.reason <> 'streak'
+    and e.delta > 0 and e.reason = 'correction' and e."householdId" = d."householdId"`;
+  // A subquery, since for a join PostgreSQL would read all codes for every period.
   return sql`
-    select d."codeId" as id from disposals d left join codes c on c.id = d."codeId"
-    where d."verifiedAt" >= ${start} and d."verifiedAt" < ${end} and case
-      when c.id is null or c."householdId" <> d."householdId" or c.category <> d.category then true
-      when c.status = 'used' then d."verifiedAt" > c."expiresAt" + ${sql.lit(checkGraceMs)} or not exists (${entry})
-      else c.status = 'active' or not exists (${entry} and e.reason = 'correction')
-    end`;
+    select d."codeId" as id from disposals d
+    where d."verifiedAt" >= ${start} and d."verifiedAt" < ${end} and not coalesce((
+      select case
+        when c."householdId" <> d."householdId" or c.category <> d.category or c.status = 'active' then false
+        when c.status = 'used' then d."verifiedAt" <= c."expiresAt" + ${sql.lit(checkGraceMs)}
+        else exists (${correction})
+      end from codes c where c.id = d."codeId"
+    ), false)`;
 }
 
 export async function findOffenders(db: Queries, offenders: Offenders, most: number): Promise<string[]> {

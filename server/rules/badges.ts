@@ -14,7 +14,7 @@ export function countBag({ disposalCount, categoriesSeen }: BagCount, category: 
   };
 }
 
-export interface Tally {
+interface Tally {
   disposals: number;
   categories: number;
   streak: number;

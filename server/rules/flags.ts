@@ -43,7 +43,7 @@ function unexplained(light: LightBag[], days: BinDay[]): (LightBag & { usualGram
     .map((bag) => ({ ...bag, usualGrams }));
 }
 
-export type LightHabit = FirstBag & { bags: number; heaviestGrams: number; usualGrams: number };
+type LightHabit = FirstBag & { bags: number; heaviestGrams: number; usualGrams: number };
 
 /** Households with several bags of next to no weight, each with its latest. Worst first. `days` are in order. */
 export function lightHabits(light: LightBag[], days: BinDay[]): LightHabit[] {
@@ -57,7 +57,7 @@ export function lightHabits(light: LightBag[], days: BinDay[]): LightHabit[] {
     .sort((first, second) => second.bags - first.bags);
 }
 
-export interface Crowd {
+interface Crowd {
   binId: string;
   since: number;
   at: number;

@@ -8,6 +8,8 @@ import { extendStreak, noStreak, replayStreak } from './streak';
 /** What a household's disposals come to. */
 export interface Bags {
   count: number;
+  /** The sum of their marks, which other bags would match once in four billion times. */
+  marks: number;
   points: number;
   bonus: number;
   weeks: string[];
@@ -43,6 +45,16 @@ function streakAgrees({ household, bags }: History): boolean {
   );
 }
 
+function creditsAgree({ household, bags }: History): boolean {
+  const marks = household.credits ? household.credits.split(',') : [];
+  return (
+    marks.length === bags.count &&
+    marks.reduce((sum, mark) => sum + parseInt(mark, 16), 0) === bags.marks &&
+    household.soundCredits === bags.count &&
+    bags.points === bags.count * pointsPerDisposal
+  );
+}
+
 function badgesAgree({ household, bags, badges }: History): boolean {
   const tally = tallyOf(household);
   const earned = household.badgeIds.split(',');
@@ -57,13 +69,7 @@ function badgesAgree({ household, bags, badges }: History): boolean {
 export const householdChecks: Record<string, (history: History) => boolean> = {
   "Each household's balance and lifetime points equal its entries, and neither is negative": ({ household }) =>
     household.points >= 0 && household.points === household.balance && household.lifetimePoints === household.earned,
-  "Each household's disposal entries and counted bags are as many as its disposals, at 10 points each": ({
-    household,
-    bags,
-  }) =>
-    household.credits === bags.count &&
-    household.soundCredits === bags.count &&
-    bags.points === bags.count * pointsPerDisposal,
+  'Disposals, and disposal entries or the corrections that count a bag, match one to one': creditsAgree,
   'What each household may spend follows from its bags, less those taken back': ({ household, bags, takenBack }) =>
     household.bagPoints === bags.points + bags.bonus - takenBack * pointsPerDisposal,
   "Each household's streak and bonuses agree with its disposals": streakAgrees,

@@ -47,7 +47,7 @@ export function deletedBagsOn(db: Queries, { from, to }: Days): Promise<{ bags: 
     .executeTakeFirstOrThrow();
 }
 
-export interface PartnerSums {
+interface PartnerSums {
   partnerId: string;
   name: string;
   vouchersIssued: number;
