@@ -54,7 +54,7 @@ test("a bin's form keeps what was typed through a refusal, an outage and a stray
   await screen.tap('Save');
   await expect(office.dialog.getByRole('alert')).toContainText('The server did not answer');
   await city.startAgain();
-  for (const _twice of [1, 2]) {
+  for (let presses = 0; presses < 2; presses += 1) {
     const question = screen.page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
     await screen.page.keyboard.press('Escape');
     await question;
