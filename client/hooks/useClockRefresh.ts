@@ -7,13 +7,13 @@ import { useConnection } from '@/store/connection';
 
 import { useRead } from './useRead';
 import { useServerClock } from './useServerClock';
-import { useWeekStart } from './useWeek';
+import { useWeek } from './useWeek';
 
 const askAgainMs = 5000;
 
 /** No hub event marks Monday midnight or a code's expiry, so the household is read again at those times. */
 export function useClockRefresh(): void {
-  const weekStart = useWeekStart();
+  const { weekStart } = useWeek();
   const lastWeekStart = useRef(weekStart);
   useEffect(() => {
     if (lastWeekStart.current !== weekStart) refreshHousehold();
