@@ -58,9 +58,11 @@ test('behind 120 bags and 120 expired vouchers, the good one is first and the hi
   await ana.dispose(bin, 'glass');
   await ana.call(calls.redeemReward, { params: { id: 'good' } });
   await ana.call(calls.redeemReward, { params: { id: 'old' } });
+  // One member alone would pass the limit of writes a minute.
+  const members = [ana, await city.memberWith(ana), await city.memberWith(ana)];
   for (const n of rows) {
-    await ana.dispose(bin, 'paper');
-    await ana.call(calls.redeemReward, { params: { id: 'brief' } });
+    await members[n % 3].dispose(bin, 'paper');
+    await members[n % 3].call(calls.redeemReward, { params: { id: 'brief' } });
     if (n % 10 === 0) await city.advanceHours(7 * 24);
   }
   const { points, lifetimePoints } = await ana.household();
