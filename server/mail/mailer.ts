@@ -10,7 +10,7 @@ export interface Mail {
 }
 
 /** A `pending` mail is still being tried. A `refused` address will never take it. */
-export type Delivery = 'taken' | 'pending' | 'refused' | 'unreachable';
+type Delivery = 'taken' | 'pending' | 'refused' | 'unreachable';
 
 export interface Mailer {
   /** Tells what became of the mail in its first seconds. It never fails. */
