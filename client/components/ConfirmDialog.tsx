@@ -1,5 +1,6 @@
 import { palette } from '@recycling/contract';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -39,11 +40,14 @@ export function ConfirmDialog({
   write,
   children,
 }: Props): ReactElement {
+  const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const animation = useReducedMotion() ? 'none' : 'fade';
   const isOpening = useIsOpening();
   // A request cannot be called back, so its outcome must be seen.
   const canDismiss = !write?.isPending;
+  // After a lost reply, "Cancel" or "Keep it" would claim that nothing has happened.
+  const mayBeDone = write?.failure?.isRefusal === false;
 
   return (
     <Modal
@@ -77,7 +81,12 @@ export function ConfirmDialog({
                 onPress={() => onConfirm?.()}
               />
             )}
-            <Button look="secondary" label={dismissLabel} disabled={!canDismiss} onPress={onDismiss} />
+            <Button
+              look="secondary"
+              label={mayBeDone ? t('map.close') : dismissLabel}
+              disabled={!canDismiss}
+              onPress={onDismiss}
+            />
           </Card>
         </ScrollView>
       </KeyboardAvoidingView>

@@ -10,10 +10,8 @@ export function WriteDialog({
   ...dialog
 }: Omit<ComponentProps<typeof ConfirmDialog>, 'dismissLabel'>): ReactElement {
   const { t } = useTranslation();
-  // After a lost reply, "Cancel" would claim that nothing has happened.
-  const mayBeDone = dialog.write?.failure?.isRefusal === false;
   return (
-    <ConfirmDialog {...dialog} dismissLabel={t(mayBeDone ? 'map.close' : 'settings.cancel')}>
+    <ConfirmDialog {...dialog} dismissLabel={t('settings.cancel')}>
       {children}
       <NeedsConnection />
     </ConfirmDialog>

@@ -2,18 +2,21 @@ import { useEffect, useRef } from 'react';
 
 import { statusOf } from '@/rules/countdown';
 import { openCodesQuery } from '@/services/codeService';
-import { refreshHousehold } from '@/services/queryClient';
+import { queryClient, refreshHousehold } from '@/services/queryClient';
 import { useConnection } from '@/store/connection';
 
 import { useRead } from './useRead';
 import { useServerClock } from './useServerClock';
-import { useWeek } from './useWeek';
+import { useWeekStart } from './useWeek';
 
 const askAgainMs = 5000;
 
+// A read that hangs is left to time out, or its failure would never show.
+const askAgain = (): unknown => queryClient.isFetching({ queryKey: openCodesQuery.queryKey }) || refreshHousehold();
+
 /** No hub event marks Monday midnight or a code's expiry, so the household is read again at those times. */
 export function useClockRefresh(): void {
-  const { weekStart } = useWeek();
+  const weekStart = useWeekStart();
   const lastWeekStart = useRef(weekStart);
   useEffect(() => {
     if (lastWeekStart.current !== weekStart) refreshHousehold();
@@ -27,7 +30,7 @@ export function useClockRefresh(): void {
     if (!isOverdue || !isForeground) return;
     refreshHousehold();
     // The server's clock may be a moment behind ours.
-    const timer = isOnline ? setInterval(refreshHousehold, askAgainMs) : undefined;
+    const timer = isOnline ? setInterval(askAgain, askAgainMs) : undefined;
     return () => clearInterval(timer);
   }, [isOverdue, isOnline, isForeground]);
 }

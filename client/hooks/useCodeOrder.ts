@@ -1,6 +1,6 @@
 import type { DisposalCode } from '@recycling/contract';
 
-import { type CodePhase, isScannable } from '@/rules/codePhase';
+import { type CodePhase, isScannable, isUnread } from '@/rules/codePhase';
 import { useTrip } from '@/store/trip';
 
 import { useActiveCodes, usePhases } from './useCodes';
@@ -11,9 +11,10 @@ export interface CodeOrder {
   codes: DisposalCode[];
   phases: CodePhase[];
   index: number;
-  /** The closest codes on either side that can still be scanned, going round at the ends. */
+  /** The other codes that can still be scanned, from the one after this round to the one before it. */
+  others: DisposalCode[];
+  /** The code to offer for the next bag. */
   next: DisposalCode | undefined;
-  previous: DisposalCode | undefined;
 }
 
 export function useCodeOrder(shownId: string): CodeOrder {
@@ -26,5 +27,5 @@ export function useCodeOrder(shownId: string): CodeOrder {
   const scannable = (isOnSide: (at: number) => boolean): DisposalCode[] =>
     codes.filter((_code, at) => isOnSide(at) && isScannable(phases[at]));
   const others = [...scannable((at) => at > index), ...scannable((at) => at < index)];
-  return { isTrip, codes, phases, index, next: others.at(0), previous: others.at(-1) };
+  return { isTrip, codes, phases, index, others, next: others.find(isUnread) };
 }

@@ -2,11 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import type { CodeStatus, DisposalCode, Receipt } from '@recycling/contract';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 
-import { type CodePhase, isScannable, phaseOf } from '@/rules/codePhase';
+import { type CodePhase, isScannable, isUnread, phaseOf } from '@/rules/codePhase';
 import { statusOf } from '@/rules/countdown';
 import { dropOpenCodes, newestOf, oldestFirst } from '@/services/codeCache';
 import { historyQuery, openCodesQuery } from '@/services/codeService';
-import { useTrip } from '@/store/trip';
+import { isSetAside, useTrip } from '@/store/trip';
 
 import { type ListRead, type Read, usePagedRead, useRead } from './useRead';
 import { useServerClock } from './useServerClock';
@@ -28,14 +28,21 @@ export function useActiveCodes(): Read<DisposalCode[]> {
   return { ...read, data: useMemo(() => codes?.filter((_code, index) => isScannable(phases[index])), [codes, phases]) };
 }
 
-/** Codes that are set aside, and while the server cannot be asked, those whose time ran out unheard. */
-export function useWaitingCodes(): DisposalCode[] {
+/**
+ * `waiting` is the codes whose bag may be in a bin: set aside, or out of time after a passed check or while the server
+ * cannot be asked. `ended` is those that were set aside and have ended with no points, until the user has opened them.
+ */
+export function useAwaitedCodes(): Record<'waiting' | 'ended', DisposalCode[]> {
   const { data: codes = none, failure } = useRead(openCodesQuery);
-  const setAsideAt = useTrip((trip) => trip.setAsideAt);
   const phases = usePhases(codes);
-  return codes.filter(({ id, receipt }, index) =>
-    id in setAsideAt ? !receipt : failure !== undefined && phases[index] === 'unknown',
-  );
+  const inPhase = (isWanted: (phase: CodePhase | undefined, code: DisposalCode) => boolean): DisposalCode[] =>
+    codes.filter((code, index) => isWanted(phases[index], code));
+  return {
+    waiting: inPhase(
+      (phase, code) => phase === 'waiting' || (phase === 'unknown' && (failure !== undefined || !isUnread(code))),
+    ),
+    ended: inPhase((phase, { id }) => isSetAside(id) && (phase === 'expired' || phase === 'cancelled')),
+  };
 }
 
 /** The codes that count towards the household's limit, set aside or not. */

@@ -1,5 +1,5 @@
 import type { Category, DisposalCode } from '@recycling/contract';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { issueCode } from '@/services/codeService';
 import type { Failure } from '@/services/failures';
@@ -17,6 +17,8 @@ export interface NewCodes extends Order {
   isBusy: boolean;
   /** Some bags got their codes before a failure. */
   wasInterrupted: boolean;
+  /** The reply for the next bag was lost, so it may have a code. */
+  isNextUnknown: boolean;
   failure: Failure | undefined;
   make: (bags: Category[]) => void;
   /** Goes on from the bag that failed. */
@@ -28,10 +30,17 @@ export interface NewCodes extends Order {
 
 /** Makes a code for each bag in turn, and hands over the first. Each is a write of its own, so none is made twice. */
 export function useNewCodes(onReady: (first: DisposalCode) => void): NewCodes {
-  const issue = useWrite(issueCode);
   const [order, setOrder] = useState<Order>({ bags: [], made: [] });
   const [isDone, setIsDone] = useState(false);
-  const [wasInterrupted, setWasInterrupted] = useState(false);
+  const [stop, setStop] = useState<{ failure: Failure; at: number }>();
+
+  function adopt(code: DisposalCode): void {
+    setOrder(({ bags, made }) => {
+      const isNext = code.category === bags[made.length] && !made.some(({ id }) => id === code.id);
+      return { bags, made: isNext ? [...made, code] : made };
+    });
+  }
+  const issue = useWrite(issueCode, { onFoundDone: stop && adopt });
 
   function finish({ bags, made }: Order): void {
     setIsDone(true);
@@ -49,14 +58,21 @@ export function useNewCodes(onReady: (first: DisposalCode) => void): NewCodes {
     });
   }
 
-  if (issue.failure && order.made.length > 0 && !wasInterrupted) setWasInterrupted(true);
+  const { failure, reset } = issue;
+  const at = order.made.length;
+  if (failure && at > 0 && (stop?.failure.word !== failure.word || stop.at !== at)) setStop({ failure, at });
+  useEffect(() => {
+    // The failure is kept above. Resetting the write has it ask the server whether the lost try went through.
+    if (stop && failure) reset();
+  });
 
   const isBusy = issue.isPending || isDone;
   return {
     ...order,
     isBusy,
-    wasInterrupted,
-    failure: issue.failure,
+    wasInterrupted: stop !== undefined,
+    isNextUnknown: stop?.at === at && !stop.failure.isRefusal,
+    failure: stop?.failure ?? failure,
     make(bags) {
       if (isBusy) return;
       setOrder({ bags, made: [] });
@@ -64,6 +80,6 @@ export function useNewCodes(onReady: (first: DisposalCode) => void): NewCodes {
     },
     retry: () => proceed(order),
     settle: () => finish(order),
-    reset: issue.reset,
+    reset,
   };
 }

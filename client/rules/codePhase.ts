@@ -24,6 +24,9 @@ export const refusalOf = ({ lastScan }: DisposalCode): Refusal | undefined =>
 export const passedScanOf = ({ lastScan }: DisposalCode): LastScan | undefined =>
   lastScan?.result === 'ok' ? lastScan : undefined;
 
+/** No bin has let it pass, so it can be offered for a bag, printed and reminded of. */
+export const isUnread = (code: DisposalCode): boolean => !passedScanOf(code);
+
 /** A bin that was cut off can report a bag long after the code's expiry, unless the server has closed the code. */
 export const mayStillCount = (code: DisposalCode, now: number): boolean =>
   !code.receipt &&

@@ -1,14 +1,6 @@
-import { tz } from '@date-fns/tz';
 import type { Household } from '@recycling/contract';
+import { differenceInCalendarISOWeeks } from 'date-fns/differenceInCalendarISOWeeks';
 import { parseISO } from 'date-fns/parseISO';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-import { subWeeks } from 'date-fns/subWeeks';
-
-const inZone = (timeZone: string | undefined): { in?: ReturnType<typeof tz> } => (timeZone ? { in: tz(timeZone) } : {});
-
-/** Monday at midnight in the city, or on the phone until the city is known. */
-export const weekStartAt = (now: number, timeZone: string | undefined): number =>
-  startOfISOWeek(now, inZone(timeZone)).getTime();
 
 export interface Streak {
   weeks: number;
@@ -16,14 +8,12 @@ export interface Streak {
   needsBag: boolean;
 }
 
-/** The streak in the week that began at `weekStart`, however long ago the household was read. */
-export function streakIn(
-  weekStart: number,
+/** The streak at `time`, however long ago the household was read. Weeks are the phone's, since other zones need a polyfill on Hermes. */
+export function streakAt(
+  time: number,
   { currentStreakWeeks, lastActiveWeek }: Pick<Household, 'currentStreakWeeks' | 'lastActiveWeek'>,
-  timeZone: string | undefined,
 ): Streak {
-  const zone = inZone(timeZone);
-  const lastActive = lastActiveWeek === null ? 0 : parseISO(lastActiveWeek, zone).getTime();
-  const weeks = lastActive < subWeeks(weekStart, 1, zone).getTime() ? 0 : currentStreakWeeks;
-  return { weeks, needsBag: weeks > 0 && lastActive < weekStart };
+  const weeksAgo = lastActiveWeek === null ? Infinity : differenceInCalendarISOWeeks(time, parseISO(lastActiveWeek));
+  const weeks = weeksAgo > 1 ? 0 : currentStreakWeeks;
+  return { weeks, needsBag: weeks > 0 && weeksAgo === 1 };
 }

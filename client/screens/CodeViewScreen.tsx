@@ -25,12 +25,13 @@ export function CodeViewScreen({ navigation, route }: StackProps<'CodeView'>): R
   const { codeId } = route.params;
   const { read, phase, isNews, hasJustGoneIn } = useShownCode(codeId);
   const order = useCodeOrder(codeId);
-  const { isTrip, next, previous } = order;
+  const { isTrip, others, next } = order;
   const { data: code } = read;
 
   const show = (id: string): void => navigation.setParams({ codeId: id });
   const showSummary = (): void => navigation.popTo('TripSummary');
-  const onStep = next && previous && ((by: 1 | -1): void => show((by === 1 ? next : previous).id));
+  const [after, before] = [others.at(0), others.at(-1)];
+  const onStep = after && before && ((by: 1 | -1): void => show((by === 1 ? after : before).id));
 
   const whileScannable = code && (
     <>

@@ -12,11 +12,12 @@ import { printer } from '@/device/printer';
 import { useActiveCodes } from '@/hooks/useCodes';
 import { useWrite } from '@/hooks/useWrite';
 import type { StackProps } from '@/navigation/routes';
+import { isUnread } from '@/rules/codePhase';
 import { paperSheetOf } from '@/services/paperSheet';
 
 export function PaperCodesScreen({ navigation }: StackProps<'PaperCodes'>): ReactElement {
   const { t } = useTranslation();
-  const codes = useActiveCodes().data ?? [];
+  const codes = useActiveCodes().data?.filter(isUnread) ?? [];
   const output = useWrite(async (way: 'print' | 'send') => printer[way]?.(paperSheetOf(codes), t('paper.title')));
   const busyWay = output.isPending ? output.input : undefined;
 

@@ -2,6 +2,7 @@ import { calls, type Category, type CodeStatus, type DisposalCode, disposalCodeS
 
 import { failedWith } from '@/api/CallFailure';
 import { send } from '@/api/http';
+import { useTrip } from '@/store/trip';
 
 import { cachedQuery, type PagedQuery, pagedQuery, type Query } from './cachedQuery';
 import {
@@ -14,13 +15,25 @@ import {
   openCodes,
   openCodesKey,
 } from './codeCache';
+import { failureOf } from './failures';
 import { queryClient } from './queryClient';
 
 const isLost = (error: unknown): boolean => failedWith(error, 'not_found') || failedWith(error, 'app_too_old');
 
+function setInDoubt(id: string, isInDoubt: boolean): void {
+  const { inDoubt } = useTrip.getState();
+  if (inDoubt.includes(id) === isInDoubt) return;
+  useTrip.setState({ inDoubt: isInDoubt ? [...inDoubt, id] : inDoubt.filter((other) => other !== id) });
+}
+
+function acceptAnswer(code: DisposalCode): DisposalCode {
+  setInDoubt(code.id, false);
+  return cacheCode(code);
+}
+
 async function readCode(id: string): Promise<DisposalCode> {
   try {
-    return cacheCode(await send(calls.readCode, { params: { id } }));
+    return acceptAnswer(await send(calls.readCode, { params: { id } }));
   } catch (error) {
     if (isLost(error)) dropOpenCodes([id]);
     throw error;
@@ -30,7 +43,7 @@ async function readCode(id: string): Promise<DisposalCode> {
 /** A code that has left the active list is asked after, which is how a missed or late confirmation is found. */
 async function readOpenCodes(): Promise<DisposalCode[]> {
   const { items } = await send(calls.listCodes, { query: { status: 'active' } });
-  items.forEach(cacheCode);
+  items.forEach(acceptAnswer);
   const gone = openCodes().filter((code) => !code.receipt && !items.some(({ id }) => id === code.id));
   await Promise.all(
     gone.map(({ id }) =>
@@ -63,7 +76,9 @@ export function historyQuery(status: CodeStatus | undefined): PagedQuery<Disposa
 
 export async function issueCode(category: Category, idempotencyKey: string): Promise<DisposalCode> {
   try {
-    return cacheCode(await send(calls.issueCode, { body: { category }, idempotencyKey }));
+    const code = cacheCode(await send(calls.issueCode, { body: { category }, idempotencyKey }));
+    // The key was that of an earlier try, whose code has ended since.
+    return code.status === 'active' ? code : await issueCode(category, `after-${code.id}`);
   } catch (error) {
     if (failedWith(error, 'code_limit')) await queryClient.invalidateQueries({ queryKey: openCodesKey });
     throw error;
@@ -73,9 +88,13 @@ export async function issueCode(category: Category, idempotencyKey: string): Pro
 /** Answers with the code as it ended, which is used or expired if that happened first. */
 export async function cancelCode(id: string): Promise<DisposalCode> {
   try {
-    return cacheCode(await send(calls.cancelCode, { params: { id } }));
+    return acceptAnswer(await send(calls.cancelCode, { params: { id } }));
   } catch (error) {
     if (failedWith(error, 'code_used') || failedWith(error, 'code_expired')) return await readCode(id);
+    if (!failureOf(error).isRefusal) {
+      setInDoubt(id, true);
+      queryClient.invalidateQueries({ queryKey: openCodesKey });
+    }
     throw error;
   } finally {
     queryClient.invalidateQueries({ queryKey: historyKey });

@@ -2,6 +2,7 @@ import type { DisposalCode } from '@recycling/contract';
 import { t } from 'i18next';
 
 import { notifications } from '@/device/notifications';
+import { isUnread } from '@/rules/codePhase';
 import { serverNow } from '@/store/serverClock';
 
 // A whole day ahead falls at the hour when the code was made, so nobody is woken.
@@ -11,6 +12,7 @@ const leadMs = 24 * 60 * 60 * 1000;
 export function remindOf(codes: DisposalCode[]): void {
   notifications.setReminders(
     codes
+      .filter(isUnread)
       .map(({ id, category, expiresAt }) => ({
         codeId: id,
         title: t('codes.reminderTitle', { category: t(`categories.${category}.name`) }),

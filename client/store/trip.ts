@@ -12,10 +12,12 @@ const tripSchema = z.object({
   lastBags: z.array(categorySchema),
   /** When the resident said that a code's bag is in, by the code's id. */
   setAsideAt: z.record(z.string(), z.number()),
+  /** Codes whose cancel got no answer, and which have not been read since. */
+  inDoubt: z.array(z.string()),
 });
 type Trip = z.infer<typeof tripSchema>;
 
-export const noTrip: Trip = { codes: [], lastBags: [], setAsideAt: {} };
+export const noTrip: Trip = { codes: [], lastBags: [], setAsideAt: {}, inDoubt: [] };
 
 /** What this phone alone knows of the household's bags. It outlasts a restart, and ends with the household. */
 export const useTrip = create<Trip>(() => readStored(cacheStorage, 'trip', tripSchema) ?? noTrip);

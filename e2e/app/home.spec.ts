@@ -37,7 +37,7 @@ test('with no signal, the streak and the Active filter follow the clock, and his
   await phone.page.clock.fastForward(73 * hourMs);
   await expect(phone.button(/^Glass/)).toHaveCount(0);
   await phone.page.getByRole('radio', { name: 'Expired' }).click();
-  await expect(phone.button(/^Glass.*Expired$/)).toBeVisible();
+  await expect(phone.button(/^Glass.*Not known yet$/)).toBeVisible();
 
   await phone.tap('Back');
   await expect(phone.text('1 week streak')).toBeVisible();

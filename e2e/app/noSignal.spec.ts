@@ -65,7 +65,7 @@ test('a code turns expired on time while offline', async ({ city, phone }) => {
   await expect(phone.text(/^Expires in (9|10|11) min$/)).toBeVisible();
   await phone.page.clock.fastForward(11 * 60_000);
 
-  await expect(phone.text('Expired')).toBeVisible();
+  await expect(phone.text('Not known yet')).toBeVisible();
   await expect(phone.qr).toHaveCount(0);
 });
 

@@ -148,14 +148,21 @@ test('when a reply is lost halfway, the user sees which codes they have, and a r
   const ana = await city.owner();
   await phone.openAs(ana);
   let posts = 0;
+  let answerAgain: () => void;
+  const signalIsBack = new Promise<void>((resolve) => (answerAgain = resolve));
   await phone.page.route('**/codes', async (route) => {
+    const post = (posts += 1);
+    if (post > 2) await signalIsBack;
     const response = await route.fetch();
-    await ((posts += 1) === 2 ? route.abort() : route.fulfill({ response }));
+    await (post === 2 ? route.abort() : route.fulfill({ response }));
   });
 
   await chooseBags(phone, /^Paper/, /^Paper/, /^Paper/, /^Metal/, /^Metal/);
   await expect(phone.text('Codes are ready for 1 of 5 bags')).toBeVisible();
-  await expect(phone.text('No code yet')).toHaveCount(4);
+  await expect(phone.text(/^(Not known|No code) yet$/)).toHaveText(['Not known yet', ...Array(3).fill('No code yet')]);
+  answerAgain();
+  await expect(phone.text('Codes are ready for 2 of 5 bags')).toBeVisible();
+  await expect(phone.text('Not known yet')).toHaveCount(0);
   await phone.tap('Try again');
 
   await expect(phone.text('Bag 1 of 5')).toBeVisible();

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { usePhases } from '@/hooks/useCodes';
 import { useCountdown } from '@/hooks/useCountdown';
 import { formatMoment } from '@/locales/formats';
-import { type CodePhase, isScannable } from '@/rules/codePhase';
+import { type CodePhase, isScannable, passedScanOf } from '@/rules/codePhase';
 
 import { Icon } from '../Icon';
 import { IconSquare } from '../IconSquare';
@@ -35,6 +35,8 @@ export const CodeRow = memo(function CodeRow({ code, onOpen, showsStatus, action
   const [phase = code.status] = usePhases([code]);
   const countdown = useCountdown(code);
   const canScan = isScannable(phase);
+  const check = passedScanOf(code);
+  const status = check ? t('codes.wasRead', { bin: check.binName, moment: formatMoment(check.at) }) : countdown;
   const trailing =
     showsStatus || !canScan ? (
       <StatusPill phase={phase} />
@@ -45,7 +47,7 @@ export const CodeRow = memo(function CodeRow({ code, onOpen, showsStatus, action
     <Row
       isCard
       title={t(`categories.${code.category}.name`)}
-      hint={canScan ? countdown : endOf(code, phase, t)}
+      hint={canScan ? status : endOf(code, phase, t)}
       leading={<IconSquare category={code.category} />}
       trailing={trailing}
       action={canScan && action}

@@ -9,6 +9,7 @@ import { Pill } from '../Pill';
 const statusTones = {
   active: tones.info,
   waiting: tones.neutral,
+  unknown: tones.neutral,
   used: tones.good,
   counted: tones.good,
   expired: tones.warning,
@@ -17,6 +18,6 @@ const statusTones = {
 
 export function StatusPill({ phase }: { phase: CodePhase }): ReactElement {
   const { t } = useTranslation();
-  const status = phase === 'checked' ? 'active' : phase === 'unknown' ? 'expired' : phase;
+  const status = phase === 'checked' ? 'active' : phase;
   return <Pill label={t(`codes.status.${status}`)} tone={statusTones[status]} />;
 }

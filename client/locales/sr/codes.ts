@@ -10,6 +10,7 @@ export const codes = {
     expired: 'Istekao',
     cancelled: 'Otkazan',
     waiting: 'Čeka',
+    unknown: 'Još se ne zna',
     counted: 'Uračunat',
   },
   usedAt: 'Ubačeno: {{moment}}',
@@ -24,6 +25,8 @@ export const codes = {
   showIt: 'Prinesite kod skeneru na kontejneru',
   putItIn: 'Ubacite vreću',
   checkedBy: 'Kontejner {{bin}} je prihvatio ovaj kod.',
+  wasRead: 'Očitan: {{bin}}, {{moment}}. Da li je vreća ubačena?',
+  mayBeCancelled: 'Ovaj kod je možda otkazan: odgovor nije stigao. Provjerite uz vezu prije nego što ga upotrijebite.',
   bagIsIn: 'Vreća je ubačena',
   bagIsNotIn: 'Poništi: vreća nije ubačena',
   worksOffline: 'Nema veze, ali kod važi. Bodovi će se prikazati kasnije.',
@@ -35,7 +38,8 @@ export const codes = {
   cancel: 'Otkaži kod',
   cancelNamed: 'Otkaži kod: {{category}}',
   cancelQuestion: 'Otkazati ovaj kod?',
-  cancelWarning: 'Nijedan kontejner više neće primiti ovaj kod za {{object}}. Možete napraviti novi.',
+  cancelWarning:
+    'Nijedan kontejner više neće primiti ovaj kod za {{object}}. Ako je njegova vreća već u kontejneru, neće biti uračunata.',
   cancelAfterRead:
     'Kontejner {{bin}} je očitao ovaj kod. Ako je vreća već ubačena, nakon otkazivanja možda neće biti uračunata.',
   cancelYes: 'Da, otkaži',

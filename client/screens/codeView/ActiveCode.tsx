@@ -14,7 +14,9 @@ import { space } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useNearestBin } from '@/hooks/useNearestBin';
 import { useScreenHeight } from '@/hooks/useScreenHeight';
+import { formatMoment } from '@/locales/formats';
 import { passedScanOf, refusalOf } from '@/rules/codePhase';
+import { useTrip } from '@/store/trip';
 
 interface Props {
   code: DisposalCode;
@@ -29,14 +31,23 @@ export function ActiveCode({ code, isChecked, isCutOff, onStep }: Props): ReactE
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const refusal = refusalOf(code);
-  const check = isChecked ? passedScanOf(code) : undefined;
+  const check = passedScanOf(code);
+  const isInDoubt = useTrip(({ inDoubt }) => inDoubt.includes(code.id));
   const advice = useNearestBin(code.category, refusal?.binId);
   const isTight = useScreenHeight() === 'tight';
 
   return (
     <>
       {refusal && <RefusalNotice refusal={refusal} category={code.category} advice={advice} />}
-      {check && <CheckedBanner binName={check.binName} />}
+      {isInDoubt && <Notice tone="warning" text={t('codes.mayBeCancelled')} />}
+      {check && isChecked && <CheckedBanner binName={check.binName} />}
+      {check && !isChecked && (
+        <Notice
+          tone="warning"
+          icon="help-circle"
+          text={t('codes.wasRead', { bin: check.binName, moment: formatMoment(check.at) })}
+        />
+      )}
       <View style={styles.stage}>
         <Swipeable onSwipe={onStep}>
           {!refusal && !check && !isTight && (
@@ -47,8 +58,10 @@ export function ActiveCode({ code, isChecked, isCutOff, onStep }: Props): ReactE
           <ScanCode code={code} />
         </Swipeable>
       </View>
-      {(!isOnline || isCutOff) && <Notice tone="neutral" icon="cloud-offline" text={t('codes.worksOffline')} />}
-      <CodeFacts code={code} advice={check ? undefined : advice} />
+      {(!isOnline || isCutOff) && !isInDoubt && (
+        <Notice tone="neutral" icon="cloud-offline" text={t('codes.worksOffline')} />
+      )}
+      <CodeFacts code={code} advice={isChecked ? undefined : advice} />
     </>
   );
 }

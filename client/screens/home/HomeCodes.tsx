@@ -10,8 +10,9 @@ import { EmptyState } from '@/components/EmptyState';
 import { ReceiptRow } from '@/components/home/ReceiptRow';
 import { Loaded } from '@/components/Loaded';
 import { Section } from '@/components/Section';
-import { useUnendedCodes, useUnseenReceipts, useWaitingCodes } from '@/hooks/useCodes';
+import { useAwaitedCodes, useUnendedCodes, useUnseenReceipts } from '@/hooks/useCodes';
 import type { Read } from '@/hooks/useRead';
+import { isUnread } from '@/rules/codePhase';
 
 interface Props {
   active: Read<DisposalCode[]>;
@@ -24,7 +25,7 @@ interface Props {
 export function HomeCodes({ active, hasDisposals, onOpen, onPrint }: Props): ReactElement {
   const { t } = useTranslation();
   const receipts = useUnseenReceipts();
-  const waiting = useWaitingCodes();
+  const { waiting, ended } = useAwaitedCodes();
   const used = useUnendedCodes().length;
   const rows = (codes: DisposalCode[]): ReactElement[] =>
     codes.map((code) => <CodeRow key={code.id} code={code} onOpen={onOpen} />);
@@ -44,6 +45,7 @@ export function HomeCodes({ active, hasDisposals, onOpen, onPrint }: Props): Rea
       {receipts.map((receipt) => (
         <ReceiptRow key={receipt.codeId} receipt={receipt} onPress={() => onOpen(receipt.codeId)} />
       ))}
+      {rows(ended)}
       {!isOnlyWaiting && (
         <Section
           title={t('home.activeCodes')}
@@ -56,7 +58,9 @@ export function HomeCodes({ active, hasDisposals, onOpen, onPrint }: Props): Rea
               ) : (
                 <>
                   {rows(codes)}
-                  <Button look="link" icon="print-outline" label={t('paper.open')} onPress={onPrint} />
+                  {codes.some(isUnread) && (
+                    <Button look="link" icon="print-outline" label={t('paper.open')} onPress={onPrint} />
+                  )}
                 </>
               )
             }

@@ -15,8 +15,9 @@ import type { NewCodes } from '@/hooks/useNewCodes';
 /** New code after a limit or a lost signal has stopped it halfway through the bags. */
 export function PartlyMade({ newCodes, onBack }: { newCodes: NewCodes; onBack: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { bags, made, failure, isBusy, retry, settle } = newCodes;
-  const canRetry = !failure?.isRefusal;
+  const { bags, made, failure, isBusy, isNextUnknown, retry, settle } = newCodes;
+  const isShort = made.length < bags.length;
+  const canRetry = isShort && !failure?.isRefusal;
   const footer = (
     <>
       {canRetry && <Button icon="refresh" label={t('common.retry')} isBusy={isBusy} onPress={retry} />}
@@ -31,7 +32,7 @@ export function PartlyMade({ newCodes, onBack }: { newCodes: NewCodes; onBack: (
 
   return (
     <Screen title={t('codes.new')} onBack={onBack} footer={footer}>
-      {failure && <Notice tone="warning" text={failure.text} />}
+      {failure && isShort && <Notice tone="warning" text={failure.text} />}
       <Section title={t('trip.partlyMade', { made: made.length, total: bags.length })}>
         <RowGroup>
           {bags.map((category, index) => (
@@ -43,7 +44,10 @@ export function PartlyMade({ newCodes, onBack }: { newCodes: NewCodes; onBack: (
                 index < made.length ? (
                   <Pill icon="checkmark" label={t('trip.ready')} tone={tones.good} />
                 ) : (
-                  <Pill label={t('trip.notMade')} tone={tones.neutral} />
+                  <Pill
+                    label={t(isNextUnknown && index === made.length ? 'codes.status.unknown' : 'trip.notMade')}
+                    tone={tones.neutral}
+                  />
                 )
               }
             />
