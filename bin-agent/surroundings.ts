@@ -5,7 +5,7 @@ import type { ServerLink } from './serverLink';
 export type Answer = (reply: object) => void;
 
 /** Milliseconds. */
-export interface BinClock {
+interface BinClock {
   /** It outlasts a restart, but may be wrong, and may be set at any moment. */
   wall(): number;
   /** It runs evenly, from an unknown start. */

@@ -7,14 +7,13 @@ import { disposalCodeSchema, scanResultSchema } from '../records';
 import { managedBinSchema } from './records';
 import { daySchema } from './report';
 
-export const fewestSearchDigits = limits.referenceDigits;
 export const binHistoryDays = 14;
 
 const loggedResultSchema = z.enum([...scanResultSchema.options, 'unknown_token']);
 
 export const codeDigitsSchema = typedCodeSchema.regex(
-  new RegExp(`^\\d{${fewestSearchDigits},${limits.tokenDigits}}$`),
-  `must be the first ${fewestSearchDigits} or more digits under the QR code`,
+  new RegExp(`^\\d{${limits.referenceDigits},${limits.tokenDigits}}$`),
+  `must be the first ${limits.referenceDigits} or more digits under the QR code`,
 );
 
 const scanSearchSchema = z.object({

@@ -1,5 +1,5 @@
-import { tones } from '@recycling/contract';
-import { adminCalls, fewestSearchDigits, type FoundHousehold } from '@recycling/contract/admin';
+import { tones, limits } from '@recycling/contract';
+import { adminCalls, type FoundHousehold } from '@recycling/contract/admin';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocation, useNavigate } from 'react-router';
@@ -69,7 +69,7 @@ export function HouseholdsPage(): ReactElement {
       >
         <Labelled
           label={t('households.search.label')}
-          hint={t('households.search.hint', { digits: fewestSearchDigits })}
+          hint={t('households.search.hint', { digits: limits.referenceDigits })}
         >
           {(control) => (
             <input

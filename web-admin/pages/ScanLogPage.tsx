@@ -1,4 +1,5 @@
-import { adminCalls, fewestSearchDigits, type ScanSearch } from '@recycling/contract/admin';
+import { limits } from '@recycling/contract';
+import { adminCalls, type ScanSearch } from '@recycling/contract/admin';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,7 +23,7 @@ export function ScanLogPage(): ReactElement {
   return (
     <Page title={t('common.nav.scans')} hint={t('scans.hint')}>
       <div className="card pair" role="search">
-        <Labelled label={t('scans.code')} hint={t('scans.codeHint', { digits: fewestSearchDigits })}>
+        <Labelled label={t('scans.code')} hint={t('scans.codeHint', { digits: limits.referenceDigits })}>
           {(control) => (
             <input
               inputMode="numeric"
@@ -42,7 +43,7 @@ export function ScanLogPage(): ReactElement {
         </Labelled>
         <DayField label={t('oversight.day')} day={day} onChange={setDay} />
       </div>
-      {error && <p className="card empty">{t('scans.tooFewDigits', { digits: fewestSearchDigits })}</p>}
+      {error && <p className="card empty">{t('scans.tooFewDigits', { digits: limits.referenceDigits })}</p>}
       {!error && day !== null && <ScanTable search={{ binId, result, digits, day }} />}
     </Page>
   );

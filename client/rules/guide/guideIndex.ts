@@ -19,7 +19,7 @@ export interface Name {
   place: number;
 }
 
-export interface Hit {
+interface Hit {
   stem: string;
   /** 0 for the word in any of its forms, and more for an unfinished word or a typo. */
   doubt: number;
