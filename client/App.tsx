@@ -1,4 +1,5 @@
 import '@/locales/translator';
+import '@/services/forgetting';
 
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useId, useRef, useState } from 'react';
+import { useId, useRef } from 'react';
 
-import { Attempts } from '@/services/attempts';
+import { attemptsAt } from '@/services/attempts';
 import { type Failure, failureOf } from '@/services/failures';
 
 export interface Write<Input, Result> {
@@ -27,7 +27,7 @@ export function useWrite<Input, Result>(
   action: (input: Input, idempotencyKey: string) => Promise<Result>,
   { nameOf = (input) => JSON.stringify([input]), onFoundDone }: Options<Input, Result> = {},
 ): Write<Input, Result> {
-  const [attempts] = useState(() => new Attempts<Result>());
+  const attempts = attemptsAt(action);
   const isRunning = useRef(false);
 
   const { mutate, isPending, variables, error, reset } = useMutation({

@@ -68,3 +68,21 @@ test('a quiz that is edited under the user starts again, and then gives its scor
   expect(await screen.findByText('+5 points')).toBeOnTheScreen();
   expect(score.mock.calls).toMatchObject([[{ data: { answers: [0], version: 'b' } }]]);
 });
+
+test('a pass whose reply was lost shows its points when the quiz is opened again', async () => {
+  answer(calls.readQuiz, () => ({ id: 'q1', version: 'a', questions: [question] }));
+  await openEpisode();
+  await tap('Take quiz');
+  await screen.findByText('Glass');
+  await tap('Glass', 'radio');
+  await tap('See score');
+  await screen.findByText(/^No answer from the server/);
+  await tap('Back');
+  const score = jest.fn(() => ({ ...attempt, score: 1, total: 1, passed: true, pointsAwarded: 5 }));
+  answer(calls.attemptQuiz, score);
+
+  await tap('Take quiz');
+
+  expect(await screen.findByText('+5 points')).toBeOnTheScreen();
+  expect(score.mock.calls[0][0].headers['Idempotency-Replay']).toBe('only');
+});

@@ -6,6 +6,7 @@ import { Mistakes } from '@/components/learning/Mistakes';
 import { QuizScore } from '@/components/learning/QuizScore';
 import { Loaded } from '@/components/Loaded';
 import { Screen } from '@/components/Screen';
+import { showToast } from '@/device/toast';
 import { useQuiz } from '@/hooks/useLearning';
 import { useWrite } from '@/hooks/useWrite';
 import type { StackProps } from '@/navigation/routes';
@@ -20,7 +21,14 @@ export function QuizScreen({ navigation, route }: StackProps<'Quiz'>): ReactElem
   const [begunOn, setBegunOn] = useState<string>();
   // The first outcome stands: answers that have paid are shown, even if their reply was lost and others followed.
   const show = (scored: QuizOutcome): void => setOutcome((shown) => shown ?? scored);
-  const scoring = useWrite(attemptQuiz, { onFoundDone: (found) => found.attempt.pointsAwarded > 0 && show(found) });
+  const scoring = useWrite(attemptQuiz, {
+    onFoundDone(found) {
+      const points = found.attempt.pointsAwarded;
+      if (points === 0) return;
+      if (found.quiz.id === route.params.quizId) show(found);
+      else showToast(t('learning.foundPaid', { points }));
+    },
+  });
   const frame = { title: t('learning.quiz'), onBack: navigation.goBack };
 
   if (outcome) {

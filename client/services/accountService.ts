@@ -1,9 +1,11 @@
 import { type Account, calls, type Household } from '@recycling/contract';
+import { t } from 'i18next';
 
 import { endSignIn, send } from '@/api/http';
 import { sendUnlessDone } from '@/api/writes';
 import { invitation } from '@/device/invitation';
 import { secureStorage } from '@/device/secureStorage';
+import { showToast } from '@/device/toast';
 import { awaitPasscode, leavePasscodeStep } from '@/store/passcodeStep';
 import { setSession, useSession } from '@/store/session';
 
@@ -42,15 +44,21 @@ export function changeHousehold(change: (household: Household | null) => Househo
   queryClient.invalidateQueries({ queryKey: accountKey });
 }
 
-async function enterHousehold(entering: Promise<Household | undefined>): Promise<void> {
-  const household = await entering;
+/** With no household in the answer, the user has one already: the one that they asked for, or an earlier try's. */
+async function enterHousehold(
+  entering: Promise<Household | undefined>,
+  isAskedFor: (household: Household) => boolean,
+): Promise<void> {
+  const entered = await entering;
   invitation.forget();
-  if (household) changeHousehold(() => household);
-  else await queryClient.invalidateQueries({ queryKey: accountKey }, { throwOnError: true });
+  if (entered) return changeHousehold(() => entered);
+  await queryClient.invalidateQueries({ queryKey: accountKey }, { throwOnError: true });
+  const found = queryClient.getQueryData<Account>(accountKey)?.household;
+  if (found && !isAskedFor(found)) showToast(t('household.alreadyIn', { name: found.name }), 'warning');
 }
 
 export const createHousehold = (name: string): Promise<void> =>
-  enterHousehold(sendUnlessDone(calls.createHousehold, { body: { name } }));
+  enterHousehold(sendUnlessDone(calls.createHousehold, { body: { name } }), (found) => found.name === name);
 
 export const joinHousehold = (code: string): Promise<void> =>
-  enterHousehold(sendUnlessDone(calls.joinHousehold, { body: { code } }));
+  enterHousehold(sendUnlessDone(calls.joinHousehold, { body: { code } }), (found) => found.joinCode === code);

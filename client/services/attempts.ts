@@ -1,4 +1,5 @@
 import { CallFailure } from '@/api/CallFailure';
+import { useSession } from '@/store/session';
 
 import { failureOf } from './failures';
 
@@ -12,7 +13,7 @@ const newKey = (): string =>
   [Date.now(), Math.random(), Math.random()].map((part) => part.toString(36).replace('0.', '')).join('-');
 
 /** The tries at one kind of write whose outcome is not known, by name. */
-export class Attempts<Result> {
+class Attempts<Result> {
   private readonly unanswered = new Map<string, Unanswered<Result>>();
 
   get hasUnanswered(): boolean {
@@ -43,4 +44,13 @@ export class Attempts<Result> {
       onDone(result);
     }
   }
+}
+
+let byAction = new WeakMap<object, Attempts<unknown>>();
+useSession.subscribe(() => (byAction = new WeakMap()));
+
+/** These outlast the screen that made them, and end with the sign-in. */
+export function attemptsAt<Result>(action: (input: never, key: string) => Promise<Result>): Attempts<Result> {
+  if (!byAction.has(action)) byAction.set(action, new Attempts());
+  return byAction.get(action) as Attempts<Result>;
 }

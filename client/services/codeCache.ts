@@ -1,4 +1,4 @@
-import type { Account, DisposalCode, LastScan, Receipt } from '@recycling/contract';
+import type { DisposalCode, LastScan, Receipt } from '@recycling/contract';
 
 import { phaseOf } from '@/rules/codePhase';
 import { useScans } from '@/store/scans';
@@ -6,7 +6,7 @@ import { serverNow } from '@/store/serverClock';
 import { isSetAside, useTrip } from '@/store/trip';
 
 import type { Pages } from './cachedQuery';
-import { accountKey, queryClient, type ScopedKey } from './queryClient';
+import { isOwnHousehold, queryClient, type ScopedKey } from './queryClient';
 
 /** The open codes, oldest first: those that are active or await a bin's word, and those whose end is still news. */
 export const openCodesKey: ScopedKey = ['household', 'openCodes'];
@@ -47,8 +47,7 @@ function staysOpen(code: DisposalCode, wasOpen: boolean): boolean {
 
 /** Puts what the server said of a code on every screen that shows it. */
 export function cacheCode(told: DisposalCode): DisposalCode {
-  // A late reply must not follow the user out of a household.
-  if (told.householdId !== queryClient.getQueryData<Account>(accountKey)?.household?.id) return told;
+  if (!isOwnHousehold(told.householdId)) return told;
   const code = newestOf(told);
   const { id } = code;
   queryClient.setQueryData(codeKey(id), code);

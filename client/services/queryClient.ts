@@ -4,12 +4,8 @@ import type * as z from 'zod';
 
 import { failedWith } from '@/api/CallFailure';
 import { readStored, writeStored } from '@/device/storedJson';
-import { notifications } from '@/device/notifications';
-import { printer } from '@/device/printer';
-import { shareSheet } from '@/device/shareSheet';
 import { cacheStorage } from '@/device/cacheStorage';
 import { useSession } from '@/store/session';
-import { noTrip, useTrip } from '@/store/trip';
 
 /** What a read belongs to. `household` reads are dropped when the user's household changes. */
 export type ScopedKey = readonly ['account' | 'household' | 'city', ...string[]];
@@ -44,24 +40,9 @@ export async function refreshHousehold(): Promise<void> {
   await queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'city' });
 }
 
-function forgetHousehold(): void {
-  useTrip.setState(noTrip);
-  printer.forget();
-  notifications.setReminders([]);
-  notifications.clearTray();
-  shareSheet.forget();
-}
-
-let householdId: string | undefined;
-
-function followHousehold({ household }: Account): void {
-  if (householdId !== undefined && householdId !== household?.id) {
-    cacheStorage.removeUnder(storageKey(['household']));
-    queryClient.removeQueries({ queryKey: ['household'] });
-    forgetHousehold();
-  }
-  householdId = household?.id;
-}
+/** A late reply must not follow the user out of a household. */
+export const isOwnHousehold = (id: string): boolean =>
+  id === queryClient.getQueryData<Account>(accountKey)?.household?.id;
 
 const lastStored = new WeakMap<object, unknown>();
 
@@ -70,7 +51,6 @@ queryClient.getQueryCache().subscribe((event) => {
   const { data } = query.state;
   if (data === undefined || event.type === 'removed' || queryClient.getQueryCache().get(query.queryHash) !== query)
     return;
-  if (query.queryKey[0] === accountKey[0] && query.queryKey.length === 1) followHousehold(data as Account);
 
   const partToStore = query.meta?.partToStore as ((data: unknown) => unknown) | undefined;
   // A refetch that changed nothing leaves the same object, and needs no write.
@@ -81,8 +61,6 @@ queryClient.getQueryCache().subscribe((event) => {
 });
 
 useSession.subscribe(() => {
-  householdId = undefined;
   queryClient.clear();
   cacheStorage.removeUnder('cache/');
-  forgetHousehold();
 });

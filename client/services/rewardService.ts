@@ -1,11 +1,11 @@
-import { type Account, calls, limits, type Page, type Reward, type Voucher } from '@recycling/contract';
+import { calls, limits, type Page, type Reward, type Voucher } from '@recycling/contract';
 
 import { failedWith } from '@/api/CallFailure';
 import { send } from '@/api/http';
 import { changedTerms } from '@/rules/changedTerms';
 
 import { type Pages, pagedQuery } from './cachedQuery';
-import { accountKey, queryClient, refreshHousehold } from './queryClient';
+import { isOwnHousehold, queryClient, refreshHousehold } from './queryClient';
 
 export const rewardsQuery = pagedQuery(['city', 'rewards'], calls.listRewards.reply, (cursor) =>
   send(calls.listRewards, { query: { cursor } }),
@@ -30,8 +30,7 @@ export const vouchersQuery = pagedQuery(['household', 'vouchers'], calls.listVou
 
 /** Keeps a new voucher on the phone, even if the signal goes before the list is read again. */
 function cacheVoucher(voucher: Voucher): void {
-  // A late reply must not follow the user out of a household.
-  if (voucher.householdId !== queryClient.getQueryData<Account>(accountKey)?.household?.id) return;
+  if (!isOwnHousehold(voucher.householdId)) return;
   queryClient.setQueryData<Pages<Voucher>>(vouchersQuery.queryKey, (list) => {
     if (list?.pages.some(({ items }) => items.some(({ id }) => id === voucher.id))) return list;
     const [first = { items: [], nextCursor: null }, ...later] = list?.pages ?? [];

@@ -8,6 +8,7 @@ export const household = {
     removed: 'You were removed from your household. Its points and vouchers stay with it.',
     deleted: 'Your household was deleted, with its points and vouchers.',
   },
+  alreadyIn: 'You are already in {{name}}, from an earlier try. To change that, open Household in Settings.',
   namesake: 'Another member is called {{name}} too. Choose a name that tells you apart.',
   nameTaken: 'Another member has that name.',
   createTitle: 'Start a new one',

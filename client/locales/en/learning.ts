@@ -14,6 +14,7 @@ export const learning = {
   quiz: 'Quiz',
   question: 'Question {{position}} of {{total}}',
   changed: 'This quiz has changed, so it starts again with the new questions.',
+  foundPaid: 'Your last quiz went through: +{{points}} points.',
   seeScore: 'See score',
   passed: 'You passed',
   failed: 'Not quite',

@@ -8,6 +8,7 @@ export const household = {
     removed: 'Uklonjeni ste iz domaćinstva. Bodovi i vaučeri ostaju njemu.',
     deleted: 'Vaše domaćinstvo je obrisano, zajedno s bodovima i vaučerima.',
   },
+  alreadyIn: 'Već ste u domaćinstvu {{name}}, od ranijeg pokušaja. To mijenjate u Podešavanjima, pod Domaćinstvo.',
   namesake: 'Još jedan član se zove {{name}}. Izaberite ime po kojem će vas razlikovati.',
   nameTaken: 'Drugi član već ima to ime.',
   createTitle: 'Napravite novo',

@@ -14,6 +14,7 @@ export const learning = {
   quiz: 'Kviz',
   question: 'Pitanje {{position}} od {{total}}',
   changed: 'Ovaj kviz je izmijenjen, pa počinje ispočetka, s novim pitanjima.',
+  foundPaid: 'Vaš prethodni kviz je primljen: +{{points}} bodova.',
   seeScore: 'Vidi rezultat',
   passed: 'Položili ste',
   failed: 'Nije dovoljno',

@@ -23,7 +23,8 @@ interface Props {
 
 export function RegenerateDialog({ household, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const regeneration = useWrite(regenerateJoinCode);
+  // The dialog shows the code as it now is, so an earlier try that went through needs only to be ended.
+  const regeneration = useWrite(regenerateJoinCode, { onFoundDone() {} });
   return (
     <WriteDialog
       title={t('household.regenerateQuestion')}
