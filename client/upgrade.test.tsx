@@ -8,7 +8,7 @@ import { serverNow } from '@/store/serverClock';
 import { launch, tap } from '@/testing/launch';
 
 test('what release 0.1.0 stored on a phone opens whole, with no signal', async () => {
-  jest.useFakeTimers({ now: Date.parse('2027-01-07T10:00:00Z'), advanceTimers: true });
+  jest.useFakeTimers({ now: Date.parse('2027-01-07T10:00:00Z') });
   launch();
 
   expect(screen.getByText('21 points')).toBeOnTheScreen();

@@ -64,7 +64,7 @@ export function useShownCode(id: string): ShownCode {
   const needsLight = isWatched && isScannable(phase);
   useEffect(() => (needsLight ? holdScanLight() : undefined), [needsLight]);
 
-  const isOver = isNews || phase === 'expired' || phase === 'cancelled';
+  const isOver = isWatched && (isNews || phase === 'expired' || phase === 'cancelled');
   useEffect(() => {
     if (isOver) dropOpenCodes([id]);
   }, [id, isOver]);

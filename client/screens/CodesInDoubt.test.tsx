@@ -1,5 +1,5 @@
 import { calls } from '@recycling/contract';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { phone } from '@/testing/fakePhone';
 import { answer, resetServer, server } from '@/testing/fakeServer';
@@ -73,4 +73,18 @@ test('a key that brings back an ended code gives way to a new one', async () => 
   await tap(/Jars, bottles/);
 
   expect(await screen.findByRole('img', { name: 'QR code for glass' })).toBeOnTheScreen();
+});
+
+test('an overdue code on a hanging connection is left one read to time out, and then shows as not known', async () => {
+  const code = { ...activeCode('glass'), expiresAt: new Date(Date.now() + 3_600_000).toISOString() };
+  jest.useFakeTimers();
+  await launchAtHome([code]);
+  await screen.findByText('Glass');
+  answer(calls.listCodes, () => new Promise((_resolve, reject) => setTimeout(reject, 15_000)));
+
+  jest.setSystemTime(Date.now() + 2 * 3_600_000);
+
+  expect(await screen.findByText('Not known yet')).toBeOnTheScreen();
+  await cleanupAsync();
+  jest.useRealTimers();
 });

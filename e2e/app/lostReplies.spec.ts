@@ -24,7 +24,7 @@ async function family(city) {
   return { ana, marko, iva, id: (await ana.household()).id };
 }
 
-test('a purchase whose reply was lost is shown as done after "Not now", and the next is a new one', async ({
+test('a purchase whose reply was lost is shown as done after "Close", and the next is a new one', async ({
   city,
   phone,
 }) => {
@@ -36,7 +36,7 @@ test('a purchase whose reply was lost is shown as done after "Not now", and the 
   await phone.tap('Yes, redeem');
   await expect(phone.text(/^Trying again is safe/)).toBeVisible();
 
-  await phone.tap('Not now');
+  await phone.tap('Close');
   await expect(phone.text('Your purchase went through: A bun is in My vouchers.')).toBeVisible();
   await askForBun(phone);
   await phone.tap('Yes, redeem');
@@ -47,7 +47,7 @@ test('a purchase whose reply was lost is shown as done after "Not now", and the 
   await expect(phone.text(items[0].code)).toBeVisible();
 });
 
-test('a purchase that never arrived is not made behind "Not now"', async ({ city, phone }) => {
+test('a purchase that never arrived is not made behind "Close"', async ({ city, phone }) => {
   await offerBun(city);
   const ana = await ownerWith(city, 20);
   await openTab(phone, ana, 'Rewards');
@@ -56,7 +56,7 @@ test('a purchase that never arrived is not made behind "Not now"', async ({ city
   await phone.tap('Yes, redeem');
   await expect(phone.text(/^Trying again is safe/)).toBeVisible();
 
-  const [asked] = await Promise.all([phone.page.waitForResponse('**/redeem?*'), phone.tap('Not now')]);
+  const [asked] = await Promise.all([phone.page.waitForResponse('**/redeem?*'), phone.tap('Close')]);
 
   expect([asked.status(), (await ana.household()).points]).toEqual([404, 20]);
 });

@@ -54,7 +54,7 @@ for (const { name, points, retry } of [
     name: 'after backing out, with the outcome still unknown',
     points: 50,
     async retry(phone) {
-      await phone.tap('Not now');
+      await phone.tap('Close');
       await askForBun(phone);
       await phone.button('Yes, redeem').hover();
       await phone.page.unrouteAll({ behavior: 'wait' });
