@@ -65,7 +65,6 @@ export const rewardFieldsSchema = z.object({
   validDays: wholeNumber(1, 3650),
   perHousehold: wholeNumber(1, 1000).nullish(),
 });
-export type RewardFields = z.infer<typeof rewardFieldsSchema>;
 
 /** A language that is empty or left out shows another's text. */
 function translated(text: z.ZodString, mayBeEmpty = false): z.ZodType<Translated, Translated> {

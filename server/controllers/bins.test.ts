@@ -138,3 +138,14 @@ test('the operator sees that a replaced key is being tried, until the bin has it
   await new StandInBin(() => city.url, items[0].key, bin.id).check('1');
   await expect.poll(refusals).toEqual([null, null]);
 });
+
+test('the operator also sees a retired bin call, since it may still hold bags', async () => {
+  const { city, bin } = await twoBins();
+  const operator = await signInOperator(city);
+  await operator.call(adminCalls.retireBin, { params: bin, body: { retired: true } });
+
+  expect((await bin.confirm('1')).status).toBe(401);
+
+  const firstBin = async () => (await operator.call(adminCalls.listAllBins)).items[0];
+  await expect.poll(firstBin).toMatchObject({ retired: true, keyRefusedAt: '2027-01-06T10:00:00.000Z' });
+});

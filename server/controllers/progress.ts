@@ -3,7 +3,7 @@ import { latestCityStats } from '../models/cityStats';
 import { bagTimesOf } from '../models/disposals';
 import { pageOfEntries } from '../models/ledgerPages';
 import { bandOf, bandWindowMs } from '../rules/band';
-import { periodOfWeek } from '../rules/periods';
+import { lastPeriod, periodOfWeek } from '../rules/periods';
 import { isoTimeOrNull } from '../rules/time';
 import { weekOf, weeksUpTo } from '../rules/weeks';
 import type { Controller } from './shared/controller';
@@ -17,7 +17,7 @@ export const listPoints: Controller<'listPoints'> = async ({ database }, { calle
 
 export const readBand: Controller<'readBand'> = async ({ database, clock, settings }, { caller: { householdId } }) => {
   const now = clock();
-  const disposals = await bagTimesOf(database.read, { householdId, after: now - bandWindowMs });
+  const disposals = await bagTimesOf(database.read, { householdId, ...lastPeriod(bandWindowMs, now) });
   const city = await latestCityStats(database.read, { week: weekOf(now, settings.cityTimeZone) });
   return { band: bandOf(disposals.length, city) };
 };
@@ -26,13 +26,14 @@ export const readAchievements: Controller<'readAchievements'> = async (context, 
   const { read } = context.database;
   const { cityTimeZone } = context.settings;
   const weeks = weeksUpTo(weekOf(context.clock(), cityTimeZone), calendarWeeks);
-  const after = periodOfWeek(weeks.at(-1) ?? '', cityTimeZone).start - 1;
-  const times = await bagTimesOf(read, { householdId, after });
+  const { start } = periodOfWeek(weeks.at(-1) ?? '', cityTimeZone);
+  const { end } = periodOfWeek(weeks[0] ?? '', cityTimeZone);
+  const times = await bagTimesOf(read, { householdId, start, end });
   const badges = await badgesOf(read, { householdId });
   return {
     weeks: weeks.map((week) => {
-      const { start, end } = periodOfWeek(week, cityTimeZone);
-      return { week, disposals: times.filter(({ at }) => at >= start && at < end).length };
+      const period = periodOfWeek(week, cityTimeZone);
+      return { week, disposals: times.filter(({ at }) => at >= period.start && at < period.end).length };
     }),
     badges: badges.map((badge) => ({ ...badgeView(badge), earnedAt: isoTimeOrNull(badge.earnedAt) })),
   };

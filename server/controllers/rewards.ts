@@ -5,6 +5,7 @@ import { postEntry } from '../models/pointEntries';
 import { findOffer, type OfferedReward, pageOfOffers, takeFromStock } from '../models/rewards';
 import { type AddressedVoucher, addVoucher, countPurchases, pageOfVouchers, storedVoucher } from '../models/vouchers';
 import { found, Refusal } from '../refusal';
+import { lastPeriod } from '../rules/periods';
 import { requireMeans } from '../rules/spending';
 import { dayMs, isoTime, isoTimeOrNull } from '../rules/time';
 import { titleOf } from '../rules/titles';
@@ -62,7 +63,7 @@ async function requireWithinLimit(tx: Queries, householdId: string, reward: Offe
   const { id: rewardId, perHousehold } = reward;
   if (!perHousehold) return;
   const days = limits.rewardLimitDays;
-  if ((await countPurchases(tx, { householdId, rewardId, after: now - days * dayMs })) >= perHousehold) {
+  if ((await countPurchases(tx, { householdId, rewardId, ...lastPeriod(days * dayMs, now) })) >= perHousehold) {
     throw new Refusal('reward_limit', `A household can buy at most ${perHousehold} of this in any ${days} days.`);
   }
 }

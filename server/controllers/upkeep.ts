@@ -5,12 +5,13 @@ import { disposalHistogram, saveCityStats } from '../models/cityStats';
 import { latestErasure, personalTables, settleErasures } from '../models/erasures';
 import { perishables, pruneBatch, readPruningClock, setPruningClock } from '../models/pruning';
 import { bandWindowMs, summariseCity } from '../rules/band';
+import { lastPeriod } from '../rules/periods';
 import { hourMs } from '../rules/time';
 import { weekOf } from '../rules/weeks';
 
 export async function refreshCityStats({ database, clock, settings }: Context): Promise<void> {
   const now = clock();
-  const summary = summariseCity(await database.report((db) => disposalHistogram(db, now - bandWindowMs)));
+  const summary = summariseCity(await database.report((db) => disposalHistogram(db, lastPeriod(bandWindowMs, now))));
   await database.write((tx) =>
     saveCityStats(tx, { ...summary, week: weekOf(now, settings.cityTimeZone), computedAt: now }),
   );

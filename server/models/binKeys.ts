@@ -22,16 +22,20 @@ export async function keylessBinIds(db: Queries): Promise<string[]> {
   return (await keyless.orderBy('sortOrder').execute()).map(({ id }) => id);
 }
 
-/** The old keys are remembered, to tell whose they were when one is tried. */
+/** Keys that end are remembered, to tell whose they were when one is tried. */
+export function rememberKeys(tx: Queries, bins: KeyHolder[]): Promise<void> {
+  const ending = bins.flatMap(({ id, keyHash }) => (keyHash === null ? [] : [{ keyHash, binId: id }]));
+  return insertRows(tx, 'replaced_bin_keys', ending);
+}
+
 export async function saveBinKeys(tx: Queries, bins: (KeyHolder & { newKeyHash: string })[]): Promise<void> {
-  const replaced = bins.flatMap(({ id, keyHash }) => (keyHash === null ? [] : [{ keyHash, binId: id }]));
-  await insertRows(tx, 'replaced_bin_keys', replaced);
+  await rememberKeys(tx, bins);
   await patchRows(
     tx,
     'bins',
     bins.map(({ id, newKeyHash }) => ({ id, keyHash: newKeyHash })),
   );
-  if (replaced.length < bins.length) await reviseBinList(tx);
+  if (bins.some(({ keyHash }) => keyHash === null)) await reviseBinList(tx);
 }
 
 export const findBinByReplacedKey = preparedOne((db, { keyHash }: { keyHash: string }) =>

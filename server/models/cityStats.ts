@@ -4,10 +4,11 @@ import type { Queries } from '../database/database';
 import { preparedOne } from '../database/prepared';
 import type { CityStatsRow } from '../database/tables';
 import type { Histogram } from '../rules/band';
-import { bagsAfter } from './disposals';
+import type { Period } from '../rules/periods';
+import { bagsIn } from './disposals';
 
-export function disposalHistogram(db: Queries, after: number): Promise<Histogram> {
-  const perHousehold = bagsAfter(db, after)
+export function disposalHistogram(db: Queries, period: Period): Promise<Histogram> {
+  const perHousehold = bagsIn(db, period)
     .select((eb) => eb.fn.countAll<number>().as('disposals'))
     // As an expression, so that SQLite reads the recent rows by time rather than all rows by household.
     .groupBy(sql`"householdId" || ''`);

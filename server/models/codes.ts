@@ -16,7 +16,7 @@ type DisposalFacts = Pick<DisposalRow, 'binId' | 'weightGrams' | 'pointsAwarded'
 export type CodeWithDisposal = CodeRow & (DisposalFacts | Record<keyof DisposalFacts, null>);
 
 /** The contract's `codeStatusAt`, in SQL. */
-const statusAt = (now: number): Expression<CodeStatus> =>
+export const statusAt = (now: number): Expression<CodeStatus> =>
   sql`case when codes.status = 'active' and codes."expiresAt" not between ${now} and ${latestSoundExpiry(now)}
     then 'expired' else codes.status end`;
 

@@ -3,6 +3,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Queries } from '../database/database';
 import { prepared, preparedOne } from '../database/prepared';
 import type { DisposalRow, Tables } from '../database/tables';
+import type { Period } from '../rules/periods';
 
 export const addDisposal = prepared((db, disposal: DisposalRow) => db.insertInto('disposals').values(disposal));
 
@@ -17,18 +18,22 @@ export function countedBags(db: Queries): SelectQueryBuilder<Tables, 'disposals'
     .where(sql<boolean>`not exists (select 1 from take_backs where take_backs."codeId" = disposals."codeId")`);
 }
 
-export function bagsAfter(db: Queries, after: number): SelectQueryBuilder<Tables, 'disposals', object> {
-  return countedBags(db).where('verifiedAt', '>', after);
+export function bagsIn(db: Queries, { start, end }: Period): SelectQueryBuilder<Tables, 'disposals', object> {
+  return countedBags(db).where('verifiedAt', '>=', start).where('verifiedAt', '<', end);
 }
 
 /** Reached through the entries, which lie together by household. An index would cost each confirmation a page. */
-export const bagTimesOf = prepared((db, { householdId, after }: { householdId: string; after: number }) =>
-  bagsAfter(db, after)
+export const bagTimesOf = prepared((db, { householdId, ...period }: { householdId: string } & Period) =>
+  bagsIn(db, period)
     .select('verifiedAt as at')
     .where(
       'codeId',
       'in',
-      db.selectFrom('point_entries').select('refId').where('householdId', '=', householdId).where('at', '>', after),
+      db
+        .selectFrom('point_entries')
+        .select('refId')
+        .where('householdId', '=', householdId)
+        .where('at', '>=', period.start),
     ),
 );
 

@@ -4,6 +4,7 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { Queries } from '../database/database';
 import { prepared, preparedOne } from '../database/prepared';
 import type { Tables, VoucherRow } from '../database/tables';
+import type { Period } from '../rules/periods';
 import { readPage } from './paging';
 
 export const addVoucher = prepared((db, voucher: VoucherRow) => db.insertInto('vouchers').values(voucher));
@@ -46,13 +47,14 @@ export function pageOfVouchers(
 
 export async function countPurchases(
   db: Queries,
-  { householdId, rewardId, after }: { householdId: string; rewardId: string; after: number },
+  { householdId, rewardId, start, end }: { householdId: string; rewardId: string } & Period,
 ): Promise<number> {
   const { count } = await db
     .selectFrom('vouchers')
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .where('householdId', '=', householdId)
-    .where('issuedAt', '>', after)
+    .where('issuedAt', '>=', start)
+    .where('issuedAt', '<', end)
     .where('rewardId', '=', rewardId)
     .executeTakeFirstOrThrow();
   return count;

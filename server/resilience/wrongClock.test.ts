@@ -4,6 +4,8 @@ import { expect, test } from 'vitest';
 
 import { pruneOldRows, pruningTime } from '../controllers/upkeep';
 import { dayMs, hourMs } from '../rules/time';
+import { weighedBag } from '../testing/corrections';
+import { addReward } from '../testing/offers';
 import { signInOperator } from '../testing/staff';
 import { TestCity } from '../testing/testCity';
 
@@ -60,4 +62,18 @@ test('pruning catches up with a clock that stays where it jumped to', async () =
   expect(await scansIn(city)).toHaveLength(1);
   await upkeep(city);
   expect(await scansIn(city)).toEqual([]);
+});
+
+test('what was dated far ahead weighs on no band, flag or limit of a reward', async () => {
+  const city = await TestCity.start();
+  const [owner, bin, operator] = [await city.owner(), await city.bin(), await signInOperator(city)];
+  const params = { id: await addReward(city, { cost: 10, perHousehold: 1 }) };
+  city.now += 100 * dayMs;
+  for (const grams of [1500, 1500, 1500, 1, 1, 1]) await weighedBag(owner, bin, grams);
+  await owner.call(calls.redeemReward, { params });
+  city.now -= 100 * dayMs;
+
+  expect(await owner.call(calls.readBand)).toEqual({ band: 'getting_started' });
+  expect((await operator.call(adminCalls.readDashboard)).flags).toEqual([]);
+  expect((await owner.attempt(calls.redeemReward, { params })).status).toBe(201);
 });

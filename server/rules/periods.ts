@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { LRUCache } from 'lru-cache';
 
-import { isoTime, minuteMs } from './time';
+import { dayMs, isoTime, minuteMs } from './time';
 
 /** Days of the city, both included. */
 export interface Days {
@@ -17,6 +17,12 @@ export interface Period {
   start: number;
   end: number;
 }
+
+/** A bag can be dated up to a day ahead, by its code. Anything later comes from a clock that was wrong. */
+export const latestSoundTime = (now: number): number => now + dayMs;
+
+/** The `ms` before `now`, without what a wrong clock has dated far ahead. */
+export const lastPeriod = (ms: number, now: number): Period => ({ start: now - ms + 1, end: latestSoundTime(now) });
 
 function daysFrom(first: string, days: number, timeZone: string): Period {
   const start = parseISO(first, { in: tz(timeZone) });

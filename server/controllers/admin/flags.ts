@@ -9,14 +9,14 @@ import {
   daysOfLightBins,
   householdsAmong,
   householdsNearLimit,
-  lightBagsAfter,
+  lightBagsIn,
   type WatchedRow,
 } from '../../models/admin/evidence';
 import { bagTimesOf } from '../../models/disposals';
 import { found } from '../../refusal';
 import { weeklyLimitOf } from '../../rules/codeLimits';
 import { crowds, lightHabits } from '../../rules/flags';
-import { dayOf, periodOfDay } from '../../rules/periods';
+import { dayOf, lastPeriod, periodOfDay } from '../../rules/periods';
 import { dayMs, isoTime, isoTimeOrNull } from '../../rules/time';
 
 const mostNamed = 20;
@@ -33,17 +33,22 @@ function byId<Row extends { id: string }>(rows: Row[]): (id: string) => Row {
 /** What looks wrong, latest first. `db` must be one snapshot. */
 export async function findFlags(db: Queries, settings: Settings, now: number): Promise<Flag[]> {
   const timeZone = settings.cityTimeZone;
-  const firstDay = dayOf(now - flagRules.days * dayMs, timeZone);
+  const week = lastPeriod(flagRules.days * dayMs, now);
+  const days = { from: dayOf(week.start, timeZone), to: dayOf(week.end, timeZone) };
   // From a midnight, so that the bags and their bins' totals cover the same time.
-  const after = periodOfDay(firstDay, timeZone).start - 1;
+  const period = { start: periodOfDay(days.from, timeZone).start, end: periodOfDay(days.to, timeZone).end };
 
-  const light = (await lightBagsAfter(db, after)).map((bag) => ({ ...bag, day: dayOf(bag.at, timeZone) }));
-  const habits = lightHabits(light, await daysOfLightBins(db, after, firstDay)).slice(0, flagRules.mostOfAKind);
-  const crowded = crowds(await crowdedFirstBags(db, after)).slice(0, flagRules.mostOfAKind);
-  const deleted = await binsOfDeletedHouseholds(db, firstDay);
+  const light = (await lightBagsIn(db, period)).map((bag) => ({ ...bag, day: dayOf(bag.at, timeZone) }));
+  const habits = lightHabits(light, await daysOfLightBins(db, period, days)).slice(0, flagRules.mostOfAKind);
+  const crowded = crowds(await crowdedFirstBags(db, period)).slice(0, flagRules.mostOfAKind);
+  const deleted = await binsOfDeletedHouseholds(db, days);
   const atLimit = [];
-  for (const { id, at } of await householdsNearLimit(db, now - flagRules.days * dayMs)) {
-    const { length: bags } = await bagTimesOf(db, { householdId: id, after: at - flagRules.days * dayMs });
+  for (const { id, at } of await householdsNearLimit(db, week)) {
+    const { length: bags } = await bagTimesOf(db, {
+      householdId: id,
+      start: at - flagRules.days * dayMs + 1,
+      end: week.end,
+    });
     // With none, they have all been taken back.
     if (bags > 0) atLimit.push({ householdId: id, at, bags });
   }

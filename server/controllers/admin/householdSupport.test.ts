@@ -304,6 +304,16 @@ describe('an erasure', () => {
     expect((await log()).map((row) => row.note)).toEqual([note, 'Reported by vesna@example.org', '', '']);
   });
 
+  test('leaves the notes that are older than the account', async () => {
+    const { city, operator, ana, params, log } = await start();
+    await operator.call(adminCalls.pauseHousehold, { params, body: { paused: true, note: 'Empty bags' } });
+    city.now += 1000;
+
+    await (await city.memberWith(ana)).call(calls.deleteAccount);
+
+    expect(await log()).toMatchObject([{ action: 'paused', note: 'Empty bags' }]);
+  });
+
   test('takes a household only with its last member, and only if the operator was told so', async () => {
     const { city, operator, ana, params, log, buy } = await start();
     await buy();

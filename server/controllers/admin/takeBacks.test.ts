@@ -163,3 +163,14 @@ test('take-backs that race each other, purchases, new bags and a deletion take e
   expect(left + sumOf(taken, 'points') + 15 * report.vouchersIssued).toBe(160);
   expect(await brokenInvariants(city.context.database)).toEqual([]);
 });
+
+test("a span also takes a thief's backdated report that was refused, and then counted", async () => {
+  const { city, operator, owner, bin, takeBack } = await start();
+  const code = await owner.call(calls.cancelCode, { params: await owner.issue() });
+  city.now += 2 * dayMs;
+  await bin.confirm(code.token, { secondsAgo: (2 * dayMs) / 1000 });
+  await operator.call(adminCalls.countBag, { params: code, body: { note } });
+
+  const span = { binId: bin.id, from: isoTime(city.now - hourMs), to: isoTime(city.now) };
+  expect(await takeBack(span)).toEqual({ bags: 1, points: 10 });
+});

@@ -157,3 +157,19 @@ test('a dismissed bag leaves the list with no points, and can still be counted',
   expect(tally([await count(params), await count(params), await dismiss()])).toEqual({ 204: 2, code_used: 1 });
   expect((await owner.household()).points).toBe(10);
 });
+
+test('bags that a clock that ran ahead has cost are listed, and count in the present week', async () => {
+  const { city, owner, bin, list, count } = await start();
+  const issuedBefore = await owner.issue();
+  city.now += 100 * dayMs;
+  await bin.confirm(issuedBefore.token, { secondsAgo: 1 });
+  const issuedMeanwhile = await owner.issue();
+  city.now -= 100 * dayMs - hourMs;
+  await bin.confirm(issuedMeanwhile.token, { secondsAgo: 1 });
+
+  expect((await list()).map(({ at }) => at)).toEqual(Array(2).fill(isoTime(city.now)));
+  for (const code of [issuedBefore, issuedMeanwhile]) expect((await count(code)).status).toBe(204);
+
+  expect(await owner.household()).toMatchObject({ points: 20, currentStreakWeeks: 1, lastActiveWeek: '2027-W01' });
+  expect(await brokenInvariants(city.context.database)).toEqual([]);
+});

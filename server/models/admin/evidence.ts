@@ -4,14 +4,15 @@ import { sql } from 'kysely';
 import type { Queries } from '../../database/database';
 import type { HouseholdRow } from '../../database/tables';
 import type { BinDay, FirstBag, LightBag } from '../../rules/flags';
+import type { Days, Period } from '../../rules/periods';
 import { minuteMs } from '../../rules/time';
-import { bagsAfter } from '../disposals';
+import { bagsIn } from '../disposals';
 import { allCategories } from './report';
 
 // Each query has an index of its own, which an ordinary bag does not touch.
 
-export function lightBagsAfter(db: Queries, after: number): Promise<Omit<LightBag, 'day'>[]> {
-  return bagsAfter(db, after)
+export function lightBagsIn(db: Queries, period: Period): Promise<Omit<LightBag, 'day'>[]> {
+  return bagsIn(db, period)
     .select((eb) => ['householdId', 'binId', 'verifiedAt as at', eb.ref('weightGrams').$notNull().as('grams')])
     .where('weightGrams', '<', sql.lit(flagRules.lightGrams))
     .orderBy('verifiedAt')
@@ -19,36 +20,39 @@ export function lightBagsAfter(db: Queries, after: number): Promise<Omit<LightBa
 }
 
 /** The totals of the bins that have taken a light bag. */
-export function daysOfLightBins(db: Queries, after: number, firstDay: string): Promise<BinDay[]> {
-  const bins = bagsAfter(db, after).select('binId').where('weightGrams', '<', sql.lit(flagRules.lightGrams));
+export function daysOfLightBins(db: Queries, period: Period, days: Days): Promise<BinDay[]> {
+  const bins = bagsIn(db, period).select('binId').where('weightGrams', '<', sql.lit(flagRules.lightGrams));
   return db
     .selectFrom('bag_totals')
     .select(['binId', 'day', allCategories('Bags').as('bags'), allCategories('Grams').as('grams')])
-    .where('day', '>=', firstDay)
+    .where('day', '>=', days.from)
+    .where('day', '<=', days.to)
     .where('binId', 'in', bins)
     .orderBy('day')
     .execute();
 }
 
 /** Households' first bags, by bin and time, but for those with too few others around them to be part of a crowd. */
-export async function crowdedFirstBags(db: Queries, after: number): Promise<FirstBag[]> {
+export async function crowdedFirstBags(db: Queries, { start, end }: Period): Promise<FirstBag[]> {
   const reach = sql.lit(flagRules.crowdMinutes * minuteMs);
   const { rows } = await sql<FirstBag>`
     select "householdId", "binId", at from (
       select d."householdId", "binId", "verifiedAt" as at,
         count(*) over (partition by "binId" order by "verifiedAt" range between ${reach} preceding and ${reach} following) as near
       from household_badges b cross join disposals d
-      where "badgeId" = 'first-disposal' and "earnedAt" > ${after} and d."codeId" = b."codeId"
+      where "badgeId" = 'first-disposal' and "earnedAt" >= ${start} and "earnedAt" < ${end}
+        and d."codeId" = b."codeId"
         and not exists (select 1 from take_backs t where t."codeId" = d."codeId")
     ) firsts where near >= ${flagRules.crowdHouseholds} order by "binId", at`.execute(db);
   return rows;
 }
 
-export function householdsNearLimit(db: Queries, after: number): Promise<{ id: string; at: number }[]> {
+export function householdsNearLimit(db: Queries, { start, end }: Period): Promise<{ id: string; at: number }[]> {
   return db
     .selectFrom('households')
     .select((eb) => ['id', eb.ref('nearLimitAt').$notNull().as('at')])
-    .where('nearLimitAt', '>', after)
+    .where('nearLimitAt', '>=', start)
+    .where('nearLimitAt', '<', end)
     .orderBy('nearLimitAt', 'desc')
     .limit(flagRules.mostOfAKind)
     .execute();
@@ -56,12 +60,13 @@ export function householdsNearLimit(db: Queries, after: number): Promise<{ id: s
 
 export function binsOfDeletedHouseholds(
   db: Queries,
-  firstDay: string,
+  days: Days,
 ): Promise<{ binId: string; bags: number; day: string }[]> {
   return db
     .selectFrom('deleted_bags')
     .select((eb) => ['binId', eb.fn.sum<number>('bags').as('bags'), eb.fn.max('day').as('day')])
-    .where('day', '>=', firstDay)
+    .where('day', '>=', days.from)
+    .where('day', '<=', days.to)
     .groupBy('binId')
     .having((eb) => eb.fn.sum('bags'), '>', flagRules.deletedBags)
     .orderBy('bags', 'desc')

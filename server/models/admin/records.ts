@@ -2,6 +2,7 @@ import type { PartnerFields } from '@recycling/contract';
 
 import type { Queries } from '../../database/database';
 import type { RewardRow, Tables } from '../../database/tables';
+import { lockBins, rememberKeys } from '../binKeys';
 
 type Ordered = 'bins' | 'episodes' | 'guide_entries';
 type Retirable = 'bins' | 'episodes' | 'partners' | 'rewards';
@@ -36,13 +37,15 @@ export async function lockRecords(tx: Queries): Promise<void> {
 }
 
 /** Null brings the record back. Returns undefined if there is none. */
-export function saveRetirement(
+export async function saveRetirement(
   tx: Queries,
   table: Retirable,
   id: string,
   retiredAt: number | null,
 ): Promise<{ id: string } | undefined> {
-  const change = table === 'bins' && retiredAt !== null ? { retiredAt, keyHash: null } : { retiredAt };
+  const endsKey = table === 'bins' && retiredAt !== null;
+  if (endsKey) await rememberKeys(tx, await lockBins(tx, [id]));
+  const change = endsKey ? { retiredAt, keyHash: null } : { retiredAt };
   return tx.updateTable(table).set(change).where('id', '=', id).returning('id').executeTakeFirst();
 }
 

@@ -23,11 +23,13 @@ export async function logStaffAction(
  * Empties the notes that may name someone who is being erased: those on their household, those on any other in whose
  * log they appear, and any that holds their address. Who did what, and when, stays.
  */
-export async function eraseStaffNotes(tx: Queries, { id, email, householdId }: UserRow): Promise<void> {
+export async function eraseStaffNotes(tx: Queries, { id, email, householdId, createdAt }: UserRow): Promise<void> {
   const notes = tx.updateTable('staff_actions').set({ note: '' });
   const loggedIn = tx.selectFrom('staff_actions').select('householdId').where('userId', '=', id);
-  await notes.where('householdId', '=', householdId ?? '').execute();
-  await notes.where('householdId', 'in', loggedIn).execute();
+  // Or joining with a new account and deleting it would wipe what staff have noted of a cheat.
+  const sinceSignUp = notes.where('at', '>=', createdAt);
+  await sinceSignUp.where('householdId', '=', householdId ?? '').execute();
+  await sinceSignUp.where('householdId', 'in', loggedIn).execute();
   // Spelt as the index of notes with addresses spells it.
   await notes.where(sql<boolean>`note like '%@%' and replace(lower(note), ${email}, '') <> lower(note)`).execute();
 }

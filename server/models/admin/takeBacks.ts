@@ -1,10 +1,10 @@
-import { sql } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Queries } from '../../database/database';
 import { prepared, preparedOne } from '../../database/prepared';
 import type { Tables } from '../../database/tables';
 import type { Period } from '../../rules/periods';
-import { countedBags } from '../disposals';
+import { bagsIn, countedBags } from '../disposals';
 
 export interface BagOwner {
   codeId: string;
@@ -17,14 +17,13 @@ export function findBagOwner(db: Queries, codeId: string): Promise<BagOwner | un
 
 /** Also those that were only reported in the period, since whoever holds a stolen key can claim any age for a bag. */
 export function bagsOfBin(db: Queries, binId: string, { start, end }: Period): Promise<BagOwner[]> {
-  const bags = countedBags(db).select(['codeId', 'householdId']).where('binId', '=', binId);
+  const ofBin = (bags: ReturnType<typeof countedBags>): SelectQueryBuilder<Tables, 'disposals', BagOwner> =>
+    bags.select(['codeId', 'householdId']).where('binId', '=', binId);
   const reported = sql<string>`(
     select "codeId" from scans
-    where at >= ${start} and at < ${end} and "binId" = ${binId} and kind = 'disposal' and result = 'ok')`;
-  return bags
-    .where('verifiedAt', '>=', start)
-    .where('verifiedAt', '<', end)
-    .union(bags.where('codeId', 'in', reported))
+    where at >= ${start} and at < ${end} and "binId" = ${binId} and kind = 'disposal' and result <> 'already_used')`;
+  return ofBin(bagsIn(db, { start, end }))
+    .union(ofBin(countedBags(db)).where('codeId', 'in', reported))
     .execute();
 }
 

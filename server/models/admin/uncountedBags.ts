@@ -3,6 +3,8 @@ import { type UncountedBag, uncountedResults } from '@recycling/contract/admin';
 import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Queries } from '../../database/database';
+import { latestSoundTime } from '../../rules/periods';
+import { statusAt } from '../codes';
 import { readPage } from '../paging';
 
 export type RefusedBag = Omit<UncountedBag, 'at' | 'householdBags'> & { at: number; reportedAt: number };
@@ -15,14 +17,17 @@ const isRefusedBag = (scans: string): Expression<boolean> =>
 
 /** The first report of a bag on each code that has expired or was cancelled, while the scan log holds it. */
 function refusedBags(db: Queries, now: number): RefusedBags {
+  // A time from a clock that ran far ahead gives way to the nearest one that can be true.
+  const bagTime = sql`case when coalesce(s."bagAt", s.at) <= ${latestSoundTime(now)} then coalesce(s."bagAt", s.at)
+    when s.at <= ${now} then s.at when codes."expiresAt" <= ${now} then codes."expiresAt" else ${now} end`;
   // Cross joins, so that SQLite starts from the few refused bags.
   const bags = sql<RefusedBag>`(
-    select s."codeId" as id, s.at as "reportedAt", coalesce(s."bagAt", s.at) as at, s."binId", b.name as "binName",
-      s."weightGrams", s.result, c.category, c."householdId", h.name as "householdName",
-      case c.status when 'cancelled' then 'cancelled' else 'expired' end as status
-    from scans s cross join codes c cross join households h cross join bins b
-    where ${isRefusedBag('s')} and c.id = s."codeId" and h.id = c."householdId" and b.id = s."binId"
-      and (c.status in ('expired', 'cancelled') or (c.status = 'active' and c."expiresAt" < ${now}))
+    select s."codeId" as id, s.at as "reportedAt", ${bagTime} as at, s."binId", b.name as "binName",
+      s."weightGrams", s.result, codes.category, codes."householdId", h.name as "householdName",
+      case codes.status when 'cancelled' then 'cancelled' else 'expired' end as status
+    from scans s cross join codes cross join households h cross join bins b
+    where ${isRefusedBag('s')} and codes.id = s."codeId" and h.id = codes."householdId" and b.id = s."binId"
+      and ${statusAt(now)} in ('expired', 'cancelled')
       and not exists (
         select 1 from scans earlier
         where earlier."codeId" = s."codeId" and ${isRefusedBag('earlier')} and (earlier.at, earlier.id) < (s.at, s.id))
