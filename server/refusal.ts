@@ -15,3 +15,6 @@ export function found<Found>(record: Found | undefined, what: string): Found {
   if (record === undefined) throw new Refusal('not_found', `No such ${what}.`);
   return record;
 }
+
+/** For `Idempotency-Replay: only`. */
+export const notDone = (): Refusal => new Refusal('not_done', 'No request with this key has succeeded.');

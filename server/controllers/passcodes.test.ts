@@ -1,9 +1,12 @@
 import { randomInt } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { calls } from '@recycling/contract';
 import { adminCalls } from '@recycling/contract/admin';
 import { expect, test, vi } from 'vitest';
 
+import { Lanes } from '../lanes';
+import { longGuessPauseMs } from '../rules/allowances';
 import { dayMs, hourMs, minuteMs } from '../rules/time';
 import { Caller } from '../testing/caller';
 import { signInOperator, signInStaff } from '../testing/staff';
@@ -13,6 +16,12 @@ vi.mock('node:crypto', async (original) => {
   const crypto = await original<typeof import('node:crypto')>();
   return { ...crypto, randomInt: vi.fn(crypto.randomInt) };
 });
+
+vi.mock('node:timers/promises', async (original) => {
+  const timers = await original<typeof import('node:timers/promises')>();
+  return { ...timers, setTimeout: vi.fn(timers.setTimeout) };
+});
+const realSleep = vi.mocked(sleep).getMockImplementation()!;
 
 const email = 'ana@example.com';
 const from = (city: TestCity, address: string) => city.visitor.withHeaders({ 'X-Forwarded-For': address });
@@ -200,6 +209,38 @@ test("guesses at long passcodes are slowed, and a stranger's cannot crowd out th
   // A lower bound, which no busy machine can fail.
   expect(performance.now() - startedAt).toBeGreaterThan(judged * 95);
   expect(judged).toBeGreaterThanOrEqual(11);
+});
+
+test.each([
+  ['many networks of one /48', (index: number) => `2001:db8:1:${index}::1`, email],
+  ["the resident's own network, at someone else's address", () => '198.51.100.1', 'other@example.org'],
+])('long guesses from %s do not hold up a sign-in', async (_what, networkOf, guessedAt) => {
+  const city = await TestCity.start();
+  const resident = from(city, '198.51.100.1');
+  await statuses(5, () => verify(resident, 'wrong'));
+  await ask(resident);
+  const long = await city.latestPasscode(email);
+  // Each judged guess keeps its place until the test lets it go.
+  const pauses: (() => void)[] = [];
+  vi.mocked(sleep).mockImplementation((ms, value, options) =>
+    ms === longGuessPauseMs ? new Promise((end) => pauses.push(() => end(value))) : realSleep(ms, value, options),
+  );
+  const entered = vi.spyOn(Lanes.prototype, 'enter');
+  const turnsTaken = (key: string) => entered.mock.calls.filter(([each]) => each.startsWith(key)).length;
+  const body = { email: guessedAt, passcode: '0'.repeat(12) };
+  const flood = Array.from({ length: 10 }, (_, index) => from(city, networkOf(index)).attempt(calls.signIn, { body }));
+  const patiently = { timeout: 20_000 };
+  await expect.poll(() => [turnsTaken(`${guessedAt} 0`), pauses.length], patiently).toEqual([10, 1]);
+
+  const signingIn = verify(resident, long);
+  await expect.poll(() => turnsTaken(`${email} 2 198.51`), patiently).toBe(1);
+  pauses.shift()!();
+
+  expect(await signingIn).toBe(200);
+  vi.mocked(sleep).mockReset();
+  entered.mockRestore();
+  for (const end of pauses) end();
+  await Promise.all(flood);
 });
 
 test('wrong passcodes for ever new addresses stop at the limit of their network, whose residents still sign in', async () => {

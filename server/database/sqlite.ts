@@ -41,7 +41,12 @@ export async function openSqlite(file: string): Promise<Database> {
   return {
     // The writer's cache outlasts commits, but a read must never see a group that is not yet durable.
     read: queriesOver((text, parameters) => {
- try { return (writer.inTransaction ? onReader : onWriter)(text, parameters); } catch (error) { return damage.rethrow(error); } }),
+      try {
+        return (writer.inTransaction ? onReader : onWriter)(text, parameters);
+      } catch (error) {
+        return damage.rethrow(error);
+      }
+    }),
     async report(work) {
       const thread = openSqliteThread(file, true);
       try {

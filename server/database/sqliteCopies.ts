@@ -39,7 +39,11 @@ async function writeCopy(source: string, copy: string): Promise<void> {
  * Writes a consistent, self-contained and checked copy of `source`, which may be in use, beside `target`, and hands its
  * path to `place`. Whatever fails, no partial copy is left.
  */
-export async function withCopy<Result>(source: string, target: string, place: (copy: string) => Result): Promise<Result> {
+export async function withCopy<Result>(
+  source: string,
+  target: string,
+  place: (copy: string) => Result,
+): Promise<Result> {
   if (!existsSync(source)) throw new Error(`There is no database at ${source}.`);
   const copy = `${target}.${process.pid}.unfinished`;
   const damaged = (): Error => new Error(`${source} is damaged, so it was not copied. Go back to an earlier backup.`);

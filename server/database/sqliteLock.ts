@@ -15,7 +15,9 @@ export function lockForServing(file: string): () => void {
   } catch (error) {
     lock.close();
     if (!(error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY')) throw error;
-    throw new Error(`Another server is using ${file}. Stop it first: several servers need PostgreSQL.`, { cause: error });
+    throw new Error(`Another server is using ${file}. Stop it first: several servers need PostgreSQL.`, {
+      cause: error,
+    });
   }
   return () => lock.close();
 }

@@ -11,7 +11,7 @@ export function queriesOver(run: RunSql): Queries {
   const driver = new DummyDriver();
   const connection = {
     executeQuery: async <Row>(query: { sql: string; parameters: readonly unknown[] }) =>
-      run(query.sql, query.parameters) as QueryResult<Row> ,
+      run(query.sql, query.parameters) as QueryResult<Row>,
     streamQuery: (): never => {
       throw new Error('Read long results page by page.');
     },

@@ -11,20 +11,23 @@ import { auditedDisposals, looseLimits, ServerFleet } from '../testing/serverFle
 import { prepareGrounds } from '../testing/testCity';
 import { postgresUrl, throwAwayDatabase } from '../testing/throwAwayDatabase';
 
-test.runIf(postgresUrl)('of servers that start together on an empty database, one creates it and all serve', async () => {
-  const [{ env }, empty] = await Promise.all([prepareGrounds(), throwAwayDatabase()]);
-  onTestFinished(empty.drop);
+test.runIf(postgresUrl)(
+  'of servers that start together on an empty database, one creates it and all serve',
+  async () => {
+    const [{ env }, empty] = await Promise.all([prepareGrounds(), throwAwayDatabase()]);
+    onTestFinished(empty.drop);
 
-  const servers = await atOnce(4, async () => {
-    const server = await startServerProcess(['serve'], { ...env, DATABASE_URL: empty.url });
-    onTestFinished(async () => void (await server.stop()));
-    return server;
-  });
+    const servers = await atOnce(4, async () => {
+      const server = await startServerProcess(['serve'], { ...env, DATABASE_URL: empty.url });
+      onTestFinished(async () => void (await server.stop()));
+      return server;
+    });
 
-  const verbs = servers.map((server) => /(\w+) the database/.exec(server.output())?.[1]);
-  expect(verbs.sort()).toEqual(['Created', 'Using', 'Using', 'Using']);
-  for (const { url } of servers) expect((await fetch(`${url}/health`)).status).toBe(200);
-});
+    const verbs = servers.map((server) => /(\w+) the database/.exec(server.output())?.[1]);
+    expect(verbs.sort()).toEqual(['Created', 'Using', 'Using', 'Using']);
+    for (const { url } of servers) expect((await fetch(`${url}/health`)).status).toBe(200);
+  },
+);
 
 test('a database that is opened many times in one instant is created once', async () => {
   const empty = await throwAwayDatabase();

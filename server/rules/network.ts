@@ -8,3 +8,9 @@ export function networkOf(given = ''): string {
   const address = ipaddr.process(bare);
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
+
+/** A network and the two wider blocks that hold it: an IPv4 /24 and /16, or an IPv6 /48 and /32. */
+export function blocksOf(network: string): string[] {
+  const separator = network.includes(':') ? ':' : '.';
+  return [4, 3, 2].map((parts) => network.split(separator, parts).join(separator));
+}

@@ -3,7 +3,7 @@ import type { Call } from '@recycling/contract';
 import type { Context } from '../../context';
 import { insideTransaction } from '../../database/database';
 import { claimStaffWrite, saveStaffReply } from '../../models/admin/staffWrites';
-import { Refusal } from '../../refusal';
+import { notDone, Refusal } from '../../refusal';
 import { seal, unseal } from '../../sealing';
 import { digest } from '../../secrets';
 import type { Callers } from '../shared/callers';
@@ -43,7 +43,7 @@ export function oncePerKey(call: Call, controller: ControllerOf<Call>): Controll
         throw new Refusal('key_reused', 'A call with this Idempotency-Key and another body has succeeded.');
       }
 
-      if (replayOnly) throw new Refusal('not_done', 'No request with this key has succeeded.');
+      if (replayOnly) throw notDone();
 
       const reply = await run();
       // Sealed, since a reply may hold a bin's key, which a copy of the database must not give away.

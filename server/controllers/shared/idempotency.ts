@@ -1,6 +1,6 @@
 import type { Queries } from '../../database/database';
 import { addIdempotencyKey, findIdempotencyKey } from '../../models/idempotencyKeys';
-import { Refusal } from '../../refusal';
+import { notDone } from '../../refusal';
 import { digest } from '../../secrets';
 import type { Callers } from './callers';
 
@@ -21,7 +21,7 @@ export async function createOnce(
   const keyHash = digest(householdId, user.id, purpose, idempotencyKey);
   const earlier = await findIdempotencyKey(tx, { keyHash });
   if (earlier) return earlier.recordId;
-  if (replayOnly) throw new Refusal('not_done', 'No request with this key has succeeded.');
+  if (replayOnly) throw notDone();
 
   const recordId = await create();
   await addIdempotencyKey(tx, { keyHash, householdId, recordId, createdAt: now });

@@ -8,8 +8,9 @@ import type { Tables } from '../../database/tables';
 import { Lanes } from '../../lanes';
 import { addPasscode, erasePasscodes, livePasscodes } from '../../models/passcodes';
 import { takeHitBack } from '../../models/rateWindows';
-import { Refusal } from '../../refusal';
+import { notDone, Refusal } from '../../refusal';
 import { longGuessPauseMs, reviewerAllowances, wrongPasscodeAllowances } from '../../rules/allowances';
+import { blocksOf } from '../../rules/network';
 import { digest, newId } from '../../secrets';
 import { foreseeRefusal, refundAllowances, spendAllowances } from './allowances';
 import type { Callers } from './callers';
@@ -27,8 +28,6 @@ interface Attempt {
 type Admit<Admission> = (tx: Queries, replaced: string | undefined, announce: Announce) => Promise<Admission>;
 
 export const wrongPasscode = (): Refusal => new Refusal('invalid_passcode', 'The passcode is wrong or has expired.');
-
-const notDone = (): Refusal => new Refusal('not_done', 'No request with this key has succeeded.');
 
 const repeatHashOf = ({ body, idempotencyKey = '' }: Attempt): string =>
   digest(body.email, body.passcode, idempotencyKey);
@@ -65,18 +64,20 @@ async function spend<Admission extends { token: string }>(
 }
 
 const guessesOfNetwork = new Lanes(1, 10);
-const guessesAtAddress = new Lanes(1, 1000);
+const guessesOfMany = new Lanes(1, 1000);
 
 /**
- * No count refuses a long passcode, so guesses at one address are slowed instead. Networks take turns, so that its
- * owner waits for one guess from each of the others at most.
+ * No count refuses a long passcode, so guesses at one address are slowed instead. A right one must wait too, or a
+ * guesser would not need to. Networks take turns within their block, and blocks with each other, so that a stranger
+ * who holds thousands of neighbouring networks puts only one guess ahead of the owner's.
  */
 async function judgeSlowly({ caller, body }: Attempt, isRight: () => Promise<boolean>): Promise<boolean> {
+  caller.giveWay();
   const places = [];
   try {
-    places.push(await guessesOfNetwork.enter(`${body.email} ${caller.network}`));
-    caller.giveWay();
-    places.push(await guessesAtAddress.enter(body.email));
+    for (const [width, block] of [...blocksOf(caller.network), 'anywhere'].entries()) {
+      places.push(await (width === 0 ? guessesOfNetwork : guessesOfMany).enter(`${body.email} ${width} ${block}`));
+    }
     return (await isRight()) || (await sleep(longGuessPauseMs, false));
   } finally {
     for (const leave of places) leave();
