@@ -26,11 +26,15 @@ export class Outbox {
   private storing: Promise<unknown> = Promise.resolve();
   private sending: Promise<void> | undefined;
   private lastTrouble = '';
+  private failures = 0;
 
   constructor(
     private readonly around: Surroundings,
     private readonly line: LineWatch,
-  ) {}
+  ) {
+    // Or one lost reply after an outage would cost the longest pause.
+    line.on('back', () => (this.failures = 0));
+  }
 
   get waiting(): Confirmation[] {
     return [...this.parcels].map(({ confirmation }) => confirmation);
@@ -85,26 +89,20 @@ export class Outbox {
   }
 
   private async sendAll(): Promise<void> {
-    for (let failures = 0; this.parcels.size > 0 && !this.around.stop.aborted;) {
-      try {
-        await this.sendOldest();
-        failures = 0;
-      } catch (error) {
-        await this.pauseAfter(error as CallFailed, failures);
-        failures += 1;
-      }
+    while (this.parcels.size > 0 && !this.around.stop.aborted) {
+      await this.sendOldest().catch((failure: CallFailed) => this.pauseAfter(failure));
     }
     this.sending = undefined;
   }
 
-  private async pauseAfter({ message, retryAfterMs, isVerdict }: CallFailed, earlierFailures: number): Promise<void> {
+  private async pauseAfter({ message, retryAfterMs, isVerdict }: CallFailed): Promise<void> {
     const { stop, tell } = this.around;
     if (stop.aborted) return;
     if (message !== this.lastTrouble) tell(`A confirmation waits and will be sent again. ${message}`);
     this.lastTrouble = message;
     if (!isVerdict && !this.line.isDown) void this.line.probe();
     if (retryAfterMs > 0) await sleep(retryAfterMs, undefined, { signal: stop }).catch(() => undefined);
-    await this.line.pause(pauseMs(earlierFailures));
+    await this.line.pause(pauseMs(this.failures++));
   }
 
   private async sendOldest(): Promise<void> {
@@ -126,6 +124,7 @@ export class Outbox {
     });
 
     this.lastTrouble = '';
+    this.failures = 0;
     this.parcels.delete(parcel);
     parcel.answer(reply);
     // Another bin that shares the folder stored it, and may well take this category.

@@ -99,10 +99,12 @@ test('the weekly limit is a setting, which the factor multiplies, and codes from
 test('100 codes an hour in all, and pages list each of them once, newest first', async () => {
   const city = await TestCity.start();
   const owner = await city.owner();
+  // So that neither passes the limit on a user's writes.
+  const member = await city.memberWith(owner);
   const issued = [];
   for (let count = 0; count < 100; count += 1) {
     city.now += count % 2;
-    issued.unshift((await cancel(owner, await owner.issue())).body.id);
+    issued.unshift((await cancel(member, await owner.issue())).body.id);
   }
   expect(await ask(owner)).toMatchObject({ status: 429, body: { message: 'The limit is 100 codes an hour.' } });
 

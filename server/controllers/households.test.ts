@@ -89,7 +89,7 @@ test('a removed member keeps their sign-in, loses the household at once, and can
   expect(new Set(hub.events.map(([name]) => name))).toEqual(new Set(['householdChanged']));
 });
 
-test('the owner can leave only after handing over, and leaving keeps the code', async () => {
+test('the owner can leave only after handing over, and leaving replaces the code', async () => {
   const { city, owner, member, id, joinCode, remove } = await family();
   const stranger = await city.signIn();
   const handOver = (to: Resident) =>
@@ -100,7 +100,9 @@ test('the owner can leave only after handing over, and leaving keeps the code', 
   expect((await handOver(member)).body.ownerId).toBe(member.user.id);
   expect((await remove(owner, owner)).status).toBe(204);
 
-  expect(await member.household()).toMatchObject({ joinCode, members: [{ id: member.user.id, role: 'owner' }] });
+  const left = await member.household();
+  expect(left.members).toMatchObject([{ id: member.user.id, role: 'owner' }]);
+  expect(left.joinCode).not.toBe(joinCode);
 });
 
 test('deleting the household frees and tells its members', async () => {
