@@ -8,12 +8,11 @@ import { postgresUrl } from '../testing/throwAwayDatabase';
 // The same rows, read without their lock.
 vi.mock(import('../models/households'), async (importOriginal) => {
   const households = await importOriginal();
-  const { findCodeByToken } = await import('../models/codes');
   return {
     ...households,
     lockHousehold: households.findHousehold,
-    async lockHouseholdOfToken(db, token) {
-      const code = await findCodeByToken(db, token);
+    async lockHouseholdOfToken(db, { token }) {
+      const code = await db.selectFrom('codes').select('householdId').where('token', '=', token).executeTakeFirst();
       return code && households.findHousehold(db, { id: code.householdId });
     },
   };
