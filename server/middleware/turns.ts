@@ -1,4 +1,6 @@
 import type { Socket } from 'node:net';
+import { performance } from 'node:perf_hooks';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { ErrorRequestHandler, Request, RequestHandler } from 'express';
 
@@ -11,8 +13,18 @@ const longestTurnMs = 1000;
 /** More waiting calls than any app makes at once. Such a queue is served with rests, which leave the server idle. */
 const longQueue = 12;
 const restMs = 10;
+const mostRests = 10;
 const mostPipelined = 32;
 const longestStallMs = 30_000;
+
+/** Lasts until the server has had time to spare. Node accepts one connection a round, so new callers need short rounds. */
+async function rest(): Promise<void> {
+  for (let count = 0; count < mostRests; count += 1) {
+    const before = performance.eventLoopUtilization();
+    await sleep(restMs);
+    if (performance.eventLoopUtilization(before).utilization < 0.5) return;
+  }
+}
 
 /** Serves each caller a few calls at a time, so that one who floods the server waits alone. */
 export class Turns {
@@ -30,7 +42,7 @@ export class Turns {
       clearTimeout(overrun);
       // SQLite answers without letting go of the event loop, so other callers are heard only in this gap.
       if (this.lanes.waitingIn(caller) < longQueue) setImmediate(leave);
-      else setTimeout(leave, restMs);
+      else void rest().then(leave);
     };
   }
 
