@@ -40,7 +40,7 @@ test('check 10: Band privacy', async ({ city, phone }) => {
   await expect.poll(() => frames.join()).toContain(own.id);
   await expect(phone.page.getByRole('img', { name: /: 4 disposals$/ })).toBeVisible();
   await phone.tap(/^Points history/);
-  await expect(phone.text('Disposal')).toHaveCount(4);
+  await expect(phone.text('+10')).toHaveCount(4);
   const replies = await Promise.all(finished.map(replyTo));
 
   const households = await Promise.all(neighbours.map((neighbour) => neighbour.household()));
