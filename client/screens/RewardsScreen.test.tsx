@@ -61,7 +61,7 @@ test('a household whose points outrun its bags is told how many are missing', as
     ...account,
     household: { ...account.household, points: 25, spendable: 0, overspent: 15 },
   }));
-  await act(async () => server.hub.pointsChanged({ points: 25 }));
+  act(() => void server.hub.pointsChanged({ points: 25 }));
   await tap('Rewards', 'tab');
 
   expect(await screen.findByRole('button', { name: '2 more bags' })).toBeDisabled();
@@ -80,7 +80,7 @@ test('an open voucher is followed to the later page where it went on being used'
     if (params.status === 'issued') return pageOf([]);
     return params.cursor ? pageOf([ended]) : { items: [{ ...ended, id: 'v2' }], nextCursor: '1_a' };
   });
-  await act(async () => server.hub.householdChanged({}));
+  act(() => void server.hub.householdChanged({}));
 
   expect(await screen.findByText('Test bakery has taken this voucher.')).toBeOnTheScreen();
 });
