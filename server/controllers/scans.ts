@@ -66,7 +66,7 @@ async function settleScan(
   const logged = { id: newId(), at: now, binId: bin.id, kind, weightGrams };
   await noteScanFrom(tx, bin, now);
   if (!household || !code) {
-    await logScan(tx, { ...logged, result: 'unknown_token', codeId: null, bagAt: null });
+    await logScan(tx, { result: 'unknown_token', codeId: null, bagAt: null, ...logged });
     return undefined;
   }
 
@@ -74,7 +74,7 @@ async function settleScan(
   const scan = { kind, arrivedAt: now, accepted: splitCategories(bin.categories), named, secondsAgo };
   const result = judgeScan(code, scan);
   const at = scanTime(code, scan);
-  await logScan(tx, { ...logged, result, codeId, bagAt: kind === 'disposal' ? at : null });
+  await logScan(tx, { result, codeId, bagAt: kind === 'disposal' ? at : null, ...logged });
 
   if (result === 'ok' && kind === 'disposal') {
     await spendCode(tx, { id: codeId });

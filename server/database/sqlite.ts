@@ -29,6 +29,8 @@ export async function openSqlite(file: string): Promise<Database> {
   writer.pragma('synchronous = full');
   writer.pragma('secure_delete = on');
   writer.pragma('temp_store = memory');
+  // 64 MB, so that the households and the upper pages of a large city's indexes stay in memory.
+  writer.pragma('cache_size = -65536');
   writer.pragma('busy_timeout = 0');
   const reader = new Sqlite(file, { readonly: true });
   const [onWriter, onReader] = [statementRunner(writer), statementRunner(reader)];

@@ -1,7 +1,8 @@
-import { CompiledQuery, PostgresAdapter } from 'kysely';
+import { CompiledQuery } from 'kysely';
 
 import type { Queries } from '../database/database';
 import type { Tables } from '../database/tables';
+import { isPostgres } from '../migrations/statements';
 
 // These statements are written as text: the query builder takes longer over many values than the database does.
 
@@ -38,10 +39,10 @@ async function runForRows(
     groups.set(columns, group);
     group.push(given.map(([, value]) => value));
   }
-  const isPostgres = tx.getExecutor().adapter instanceof PostgresAdapter;
+  const isNumbered = isPostgres(tx);
   for (const [columns, group] of groups) {
     let number = 0;
-    const values = group.map((row) => `(${row.map(() => (isPostgres ? `$${++number}` : '?')).join()})`).join();
+    const values = group.map((row) => `(${row.map(() => (isNumbered ? `$${++number}` : '?')).join()})`).join();
     await tx.executeQuery(CompiledQuery.raw(statement(columns.split(','), values), group.flat()));
   }
 }

@@ -1,4 +1,4 @@
-import type { Expression, UpdateQueryBuilder } from 'kysely';
+import type { Expression, SelectQueryBuilder } from 'kysely';
 
 import type { Queries } from '../database/database';
 import { prepared, preparedOne } from '../database/prepared';
@@ -6,21 +6,16 @@ import type { HouseholdRow, Tables } from '../database/tables';
 import { noteErasure } from './erasures';
 import { wordRowsOf } from '../rules/nameSearch';
 import { insertRows } from './batches';
+import { isPostgres } from '../migrations/statements';
 import type { Streak } from '../rules/streak';
 
 /**
  * Every write to a household's records takes this lock first, so they happen one after another on any number of
- * servers. An update that changes nothing is the one row lock that both databases can express.
+ * servers. On SQLite a write has the whole database to itself already.
  */
-function lock(
-  db: Queries,
-  id: string | Expression<string>,
-): UpdateQueryBuilder<Tables, 'households', 'households', HouseholdRow> {
-  return db
-    .updateTable('households')
-    .set((eb) => ({ points: eb.ref('points') }))
-    .where('id', '=', id)
-    .returningAll();
+function lock(db: Queries, id: string | Expression<string>): SelectQueryBuilder<Tables, 'households', HouseholdRow> {
+  const household = db.selectFrom('households').selectAll().where('id', '=', id);
+  return isPostgres(db) ? household.forNoKeyUpdate() : household;
 }
 
 export const lockHousehold = preparedOne((db, { id }: { id: string }) => lock(db, id));

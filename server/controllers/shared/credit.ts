@@ -56,15 +56,15 @@ export async function creditBag(
   const week = weekOf(at, settings.cityTimeZone);
   const { streak, bonuses } = await streakWith(tx, household, week, weekOf(clock(), settings.cityTimeZone));
   const streakBonus = [...bonuses.values()].reduce((sum, points) => sum + points, 0);
-  const standing = { ...countBag(household, category), ...streak };
+  const standing = { id: householdId, ...countBag(household, category), ...streak };
   const disposal = { codeId, category, binId: bin.id, weightGrams, pointsAwarded: pointsPerDisposal, streakBonus };
 
   await addDisposal(tx, { householdId, scanId, week, verifiedAt: at, ...disposal });
-  await saveStanding(tx, { id: householdId, ...standing });
+  await saveStanding(tx, standing);
   const entry = { householdId, at: countedAt ?? at };
   const reason = countedAt === undefined ? 'disposal' : 'correction';
-  let points = await postEntry(tx, { ...entry, delta: pointsPerDisposal, reason, refId: codeId });
-  for (const [refId, delta] of bonuses) points = await postEntry(tx, { ...entry, delta, reason: 'streak', refId });
+  let points = await postEntry(tx, { delta: pointsPerDisposal, reason, refId: codeId, ...entry });
+  for (const [refId, delta] of bonuses) points = await postEntry(tx, { delta, reason: 'streak', refId, ...entry });
 
   const tally = tallyOf(standing);
   const badges = (await lockedBadgesOf(tx, { householdId })).filter(({ rule }) => meetsBadgeRule(rule, tally));
