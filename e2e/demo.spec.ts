@@ -92,7 +92,6 @@ test('a bag waits in a bin with no connection, outlasts its code, and then count
   await page.getByRole('button', { name: 'Scan the phone on this page' }).click();
   await expect(reply(page)).toContainText('reports it when its connection is back');
   await expect(held).toHaveText([/plastic · Centar/]);
-  await page.screenshot({ path: test.info().outputPath('held.png') });
   await page.getByRole('button', { name: '+1 week' }).click();
   await expect(phone.getByRole('button', { name: 'Cancel code' })).toBeHidden();
   await expect(phone.getByText('+10 points')).toHaveCount(0);
