@@ -6,9 +6,9 @@ import { backgroundCheckpoints } from './checkpoints';
 import { DamageWatch, type Database, type SignalListener } from './database';
 import { groupCommit } from './groupCommit';
 import { queriesOver, statementRunner } from './sqliteQueries';
+import { sqliteReports } from './sqliteReports';
 import { rewriteSqliteTables } from './sqliteRewrite';
 import { changeSqliteSchema } from './sqliteSchemaChange';
-import { openSqliteThread } from './sqliteThread';
 
 /** SQLite does not wait for the lock when two processes switch a new file to WAL together. */
 async function switchToWal(writer: Sqlite.Database): Promise<void> {
@@ -38,6 +38,7 @@ export async function openSqlite(file: string): Promise<Database> {
   const damage = new DamageWatch();
   const listeners: SignalListener[] = [];
   const checkpoints = backgroundCheckpoints(writer, file);
+  const reports = sqliteReports(file);
   const commits = groupCommit(writer, (signal) => listeners.forEach((listener) => listener.onSignal(signal)));
 
   return {
@@ -49,15 +50,7 @@ export async function openSqlite(file: string): Promise<Database> {
         return damage.rethrow(error);
       }
     }),
-    async report(work) {
-      const thread = openSqliteThread(file, true);
-      try {
-        await thread.run('begin');
-        return await work(queriesOver(thread.run)).catch(damage.rethrow);
-      } finally {
-        await thread.close();
-      }
-    },
+    report: (work) => reports.report(work).catch(damage.rethrow),
     write(work) {
       checkpoints.countWrite();
       return commits.write(work).catch(damage.rethrow);
@@ -72,7 +65,7 @@ export async function openSqlite(file: string): Promise<Database> {
     },
     async close() {
       await commits.idle();
-      await checkpoints.close();
+      await Promise.all([reports.close(), checkpoints.close()]);
       reader.close();
       writer.close();
     },
