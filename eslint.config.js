@@ -8,15 +8,16 @@ const sql = ['kysely', 'pg', 'better-sqlite3'];
 const pastControllers = ['imports', 'models', ...sql];
 
 /**
- * Each room's layers from the top down, as docs/architecture.md has them. A layer imports none above it, and none of
+ * Each workspace's layers from the top down, as docs/architecture.md has them. A layer imports none above it, and none of
  * the folders and packages in its list.
  */
-const rooms = {
+const workspaces = {
   contract: {},
   'bin-agent': {},
   server: {
     commands: sql,
     demo: sql,
+    service: sql,
     routes: [...pastControllers, 'rules'],
     hub: pastControllers,
     middleware: pastControllers,
@@ -29,6 +30,7 @@ const rooms = {
     migrations: ['express'],
     rules: [...sql, 'express'],
     config: [...sql, 'express'],
+    lib: [...sql, 'express'],
   },
   client: {
     navigation: ['api', 'axios'],
@@ -48,10 +50,10 @@ const rooms = {
 
 const folders = (names) => `^(@/|(\\.\\./)+)(${names.join('|')})(/|$)`;
 
-function restrict(files, barred = [], { otherRooms = Object.keys(rooms), barredWithTypes = [] } = {}) {
+function restrict(files, barred = [], { otherWorkspaces = Object.keys(workspaces), barredWithTypes = [] } = {}) {
   const message = 'Imports run one way: see docs/architecture.md.';
   const patterns = [
-    { regex: folders(otherRooms), message: 'Rooms share only @recycling/contract.' },
+    { regex: folders(otherWorkspaces), message: 'Workspaces share only @recycling/contract.' },
     { regex: folders(barred.filter((name) => !barredWithTypes.includes(name))), message, allowTypeImports: true },
     { regex: folders(barredWithTypes), message },
   ];
@@ -63,13 +65,13 @@ function restrict(files, barred = [], { otherRooms = Object.keys(rooms), barredW
   };
 }
 
-const layerRules = Object.entries(rooms).flatMap(([room, layers]) => [
-  restrict(`${room}/**/*.{ts,tsx}`),
+const layerRules = Object.entries(workspaces).flatMap(([workspace, layers]) => [
+  restrict(`${workspace}/**/*.{ts,tsx}`),
   ...Object.entries(layers).map(([layer, barred], depth) => {
     const above = Object.keys(layers).slice(0, depth);
     // What is stored must not depend on how files are read, even for a type.
     const barredWithTypes = above.filter((name) => name === 'imports');
-    return restrict(`${room}/${layer}/**/*.{ts,tsx}`, [...above, ...barred], { barredWithTypes });
+    return restrict(`${workspace}/${layer}/**/*.{ts,tsx}`, [...above, ...barred], { barredWithTypes });
   }),
 ]);
 
@@ -106,7 +108,7 @@ export default defineConfig([
 
   ...layerRules,
   // The one command starts the agent too, and the demo's stand-in bin runs on it.
-  restrict('server/{commands/main,demo/standInBins}.ts', sql, { otherRooms: ['contract', 'client', 'web-admin'] }),
+  restrict('server/{commands/main,demo/standInBins}.ts', sql, { otherWorkspaces: ['contract', 'client', 'web-admin'] }),
   {
     files: ['**/*.{ts,tsx}'],
     ignores: tests,

@@ -13,7 +13,7 @@ const env = { TZ: 'Pacific/Auckland' };
 
 /** Whether a file gets a throw-away database, itself or through test helpers. Only such a test is run on both kinds. */
 function usesDatabase(file: string, seen = new Set<string>()): boolean {
-  if (file.endsWith('throwAwayDatabase.ts')) return true;
+  if (file.endsWith('temporaryDatabase.ts')) return true;
   if (seen.has(file) || !existsSync(file)) return false;
   seen.add(file);
   const imports = [...readFileSync(file, 'utf8').matchAll(/from '(\.[^']+)'/g)];

@@ -174,7 +174,7 @@ describe('a wrong setup', () => {
       runCommand(['bin-agent', '--server', server, '--bin', 'b1', '--queue', folder], { BIN_KEY: 'k' });
 
     expect(await run('no address', queue)).toMatchObject({ code: 1, stderr: expect.stringMatching(/^--server: /) });
-    expect(await run(proxy.url, city.grounds.storage.url)).toMatchObject({
+    expect(await run(proxy.url, city.environment.storage.url)).toMatchObject({
       code: 1,
       stderr: expect.stringMatching(/^--queue: /),
     });

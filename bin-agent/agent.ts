@@ -3,11 +3,11 @@ import { v7 as timeOrderedId } from 'uuid';
 import { check } from './check';
 import { Heartbeats } from './heartbeats';
 import type { InputLine, Ref } from './inputLine';
-import { LineWatch } from './lineWatch';
+import { ConnectionMonitor } from './connectionMonitor';
 import { Outbox } from './outbox';
-import type { Answer, Surroundings } from './surroundings';
+import type { Answer, AgentDeps } from './agentDeps';
 
-export interface Conduct {
+export interface AgentOptions {
   checkTimeoutMs: number;
   onlineOnly: boolean;
 }
@@ -20,23 +20,23 @@ export class Agent {
   private checked: Promise<void> = Promise.resolve();
 
   private constructor(
-    private readonly around: Surroundings,
-    readonly line: LineWatch,
+    private readonly deps: AgentDeps,
+    readonly connection: ConnectionMonitor,
     private readonly onlineOnly: boolean,
   ) {
-    this.outbox = new Outbox(around, line);
-    this.heartbeats = new Heartbeats(around, line);
+    this.outbox = new Outbox(deps, connection);
+    this.heartbeats = new Heartbeats(deps, connection);
   }
 
   /** Takes up what an earlier run left, and answers that through `answerLeftover`. */
   static async start(
-    around: Surroundings,
-    { checkTimeoutMs, onlineOnly }: Conduct,
+    deps: AgentDeps,
+    { checkTimeoutMs, onlineOnly }: AgentOptions,
     answerLeftover: (ref: Ref | undefined) => Answer,
   ): Promise<Agent> {
-    const { folder, link, tell } = around;
-    const line = new LineWatch(around, checkTimeoutMs, await folder.categoriesOf(link.binId));
-    const agent = new Agent(around, line, onlineOnly);
+    const { folder, api: link, log: tell } = deps;
+    const line = new ConnectionMonitor(deps, checkTimeoutMs, await folder.readCategories(link.binId));
+    const agent = new Agent(deps, line, onlineOnly);
     for (const confirmation of await folder.leftovers((file) => tell(`Passing over ${file}, which is incomplete.`))) {
       agent.outbox.resume(confirmation, answerLeftover(confirmation.ref));
     }
@@ -45,8 +45,8 @@ export class Agent {
   }
 
   take({ ref, order }: InputLine, answer: Answer): void {
-    const { outbox, line, onlineOnly, checked } = this;
-    const { link } = this.around;
+    const { outbox, connection: line, onlineOnly, checked } = this;
+    const { api: link } = this.deps;
     if ('deposited' in order) {
       outbox.add({ ...order, ref, binId: link.binId, scanId: timeOrderedId() }, answer, checked);
     } else if ('scanned' in order) {
@@ -63,7 +63,7 @@ export class Agent {
     await this.checked;
     const kept = await this.outbox.finish();
     await this.heartbeats.finish();
-    await this.line.finish();
+    await this.connection.finish();
     return kept;
   }
 }

@@ -38,8 +38,8 @@ test('the agent answers as the page shows', async () => {
 test('the table of replies has every result, and each error under its real status', () => {
   const rows = [...page.matchAll(/^\| (\d{3}) +\| `(\w+)`/gm)];
 
-  for (const [, status, word] of rows) expect(Number(status), word).toBe(errorStatuses[word] ?? 200);
-  expect(rows.map(([, , word]) => word)).toEqual(
+  for (const [, status, code] of rows) expect(Number(status), code).toBe(errorStatuses[code] ?? 200);
+  expect(rows.map(([, , code]) => code)).toEqual(
     expect.arrayContaining([...scanResultSchema.options, ...calls.confirmDisposal.errors]),
   );
 });

@@ -4,34 +4,34 @@ import { calls, type Category, categoryNamedBy } from '@recycling/contract';
 import pRetry from 'p-retry';
 
 import type { Failure } from './inputLine';
-import type { LineWatch } from './lineWatch';
+import type { ConnectionMonitor } from './connectionMonitor';
 import type { Outbox } from './outbox';
-import type { CallFailed, ServerLink } from './serverLink';
+import type { CallFailed, ApiClient } from './apiClient';
 
 const ownBagWaitMs = 1000;
 const ownBagPollMs = 20;
 
 export interface Checker {
-  link: ServerLink;
-  line: LineWatch;
+  link: ApiClient;
+  line: ConnectionMonitor;
   outbox: Outbox;
   onlineOnly: boolean;
 }
 
-const lineIsDown: Failure = {
+const offlineError: Failure = {
   error: 'unavailable',
   message: 'The server is out of reach, and this names no category.',
 };
 
 /** It opens a flap and no more: the server judges the code when the bag is reported. */
-function decideAlone(token: string, accepted: Category[]): object | undefined {
+function decideOffline(token: string, accepted: Category[]): object | undefined {
   const category = categoryNamedBy(token);
   return category && { result: accepted.includes(category) ? 'ok' : 'category_mismatch', category, offline: true };
 }
 
-function askServer(link: ServerLink, token: string, deadline: AbortSignal): Promise<object> {
-  const mayPassSoon = ({ word, retryAfterMs }: CallFailed): boolean =>
-    word === 'unavailable' && retryAfterMs === 0 && !deadline.aborted;
+function askServer(link: ApiClient, token: string, deadline: AbortSignal): Promise<object> {
+  const mayPassSoon = ({ code, retryAfterMs }: CallFailed): boolean =>
+    code === 'unavailable' && retryAfterMs === 0 && !deadline.aborted;
   return pRetry(() => link.send(calls.checkCode, { body: { token, binId: link.binId } }, deadline), {
     retries: 3,
     minTimeout: 50,
@@ -55,9 +55,9 @@ export async function check(token: string, turn: Promise<unknown>, checker: Chec
   const accepted = (): Category[] | undefined => (onlineOnly ? undefined : line.categories);
   const alone = (): object | undefined => {
     const categories = accepted();
-    return categories && decideAlone(token, categories);
+    return categories && decideOffline(token, categories);
   };
-  if (line.isDown && accepted()) return alone() ?? lineIsDown;
+  if (line.isDown && accepted()) return alone() ?? offlineError;
 
   try {
     const verdict = await askServer(link, token, deadline);

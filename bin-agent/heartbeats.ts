@@ -1,9 +1,9 @@
 import { type BinStatus, calls, type Fill } from '@recycling/contract';
 
-import type { LineWatch } from './lineWatch';
-import type { CallFailed } from './serverLink';
-import type { Surroundings } from './surroundings';
-import { patientCallMs, withTimeLimit } from './timeLimit';
+import type { ConnectionMonitor } from './connectionMonitor';
+import type { CallFailed } from './apiClient';
+import type { AgentDeps } from './agentDeps';
+import { backgroundTimeoutMs, withTimeout } from './timeout';
 
 /** The city shows a bin as offline after 30 silent minutes, so several can be lost. */
 const beatEveryMs = 5 * 60_000;
@@ -23,8 +23,8 @@ export class Heartbeats {
   private retryMs = firstRetryMs;
 
   constructor(
-    private readonly around: Surroundings,
-    private readonly line: LineWatch,
+    private readonly deps: AgentDeps,
+    private readonly line: ConnectionMonitor,
   ) {}
 
   /** Says whether the server heard. They go one after another, so that an old status cannot overtake a new one. */
@@ -46,24 +46,24 @@ export class Heartbeats {
 
   private async save({ status, fill = this.unsaved?.fill }: State): Promise<void> {
     try {
-      await this.around.folder.save('status', status);
-      if (fill) await this.around.folder.save('fill', fill);
+      await this.deps.folder.save('status', status);
+      if (fill) await this.deps.folder.save('fill', fill);
       this.unsaved = undefined;
     } catch (error) {
       this.unsaved = { status, fill };
-      this.around.tell(`Cannot store the bin's status, so a restart will forget it: ${(error as Error).message}`);
+      this.deps.log(`Cannot store the bin's status, so a restart will forget it: ${(error as Error).message}`);
     }
   }
 
   private async send(): Promise<boolean> {
-    const { link, folder, stop, tell } = this.around;
+    const { api: link, folder, stop, log: tell } = this.deps;
     await this.saving;
     const body = {
       binId: link.binId,
       ...(this.unsaved ?? { status: await folder.status(), fill: await folder.fill() }),
     };
     try {
-      await withTimeLimit(patientCallMs, stop, (signal) => link.send(calls.reportHeartbeat, { body }, signal));
+      await withTimeout(backgroundTimeoutMs, stop, (signal) => link.send(calls.reportHeartbeat, { body }, signal));
       this.retryMs = firstRetryMs;
       this.beatAfter(beatEveryMs);
       return true;

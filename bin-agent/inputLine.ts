@@ -1,7 +1,7 @@
-import { calls, categories, type ErrorWord, idSchema, scannedTextSchema } from '@recycling/contract';
+import { calls, categories, type ErrorCode, idSchema, scannedTextSchema } from '@recycling/contract';
 import * as z from 'zod';
 
-const longestLine = 4096;
+const maxLineLength = 4096;
 
 const { category, weightGrams } = calls.confirmDisposal.body.shape;
 const refSchema = z.union([idSchema, z.number()], 'must be a number or 1 to 100 characters');
@@ -25,7 +25,7 @@ const orderSchemas = {
 type OrderName = keyof typeof orderSchemas;
 
 export interface Failure {
-  error: ErrorWord;
+  error: ErrorCode;
   message: string;
 }
 
@@ -53,8 +53,8 @@ function fieldsOf(text: string): object | undefined {
 
 /** What a line from the firmware asks for. */
 export function readInputLine(text: string, confirmOnScan: boolean): InputLine {
-  if (text.length > longestLine) {
-    return { order: { error: 'too_large', message: `The limit for a line is ${longestLine} characters.` } };
+  if (text.length > maxLineLength) {
+    return { order: { error: 'too_large', message: `The limit for a line is ${maxLineLength} characters.` } };
   }
   const fields = fieldsOf(text.trim());
   if (!fields) return { order: malformed('A line that begins with "{" must be a JSON object.') };

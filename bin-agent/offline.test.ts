@@ -18,7 +18,7 @@ async function installedAgent(flags: string[] = []) {
   const scene = await agentAtBin();
   const { city, owner, code, queue, proxy } = scene;
   const bin = await city.bin(['plastic', 'paper']);
-  const clocks = new BinClocks(join(city.grounds.storage.folder, 'clocks'));
+  const clocks = new BinClocks(join(city.environment.storage.folder, 'clocks'));
   const start = () => scene.startAgent({ bin, flags, ...clocks.setup });
   const agent = start();
   await expect.poll(() => existsSync(join(queue, 'settings')), patiently).toBe(true);
@@ -133,7 +133,7 @@ describe("a bag's age", () => {
 
 test('the one file runs far from any package', async () => {
   const { city, startAgent, code, points } = await agentAtBin();
-  const copy = join(city.grounds.storage.folder, 'bin-agent.mjs');
+  const copy = join(city.environment.storage.folder, 'bin-agent.mjs');
   await copyFile(packagePath('dist/bin-agent.mjs'), copy);
 
   const agent = startAgent({ program: [copy] }).write(code.token, { deposited: code.token });

@@ -6,7 +6,7 @@ import { v7 } from 'uuid';
 import { expect, test } from 'vitest';
 
 import { queuedIn } from '../server/testing/agentProcess';
-import type { Meddling } from '../server/testing/meddlingProxy';
+import type { Fault } from '../server/testing/faultProxy';
 import { agentAtBin, isDisposal, patiently } from './testing/agentAtBin';
 
 const ours = (status: number, error: string, headers = {}) => ({
@@ -57,7 +57,7 @@ test('SIGTERM keeps every line that was written, and files that a power cut tore
   expect(await points()).toBe(30);
 });
 
-test.for<Meddling>([
+test.for<Fault>([
   { status: 200, body: '<h1>Log in to our Wi-Fi</h1>' },
   { status: 200, body: '{"result":"welcome"}' },
   { status: 204, body: '' },

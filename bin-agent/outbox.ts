@@ -2,16 +2,16 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { calls } from '@recycling/contract';
 
-import type { LineWatch } from './lineWatch';
+import type { ConnectionMonitor } from './connectionMonitor';
 import type { Confirmation } from './queueFolder';
-import type { CallFailed } from './serverLink';
-import type { Answer, Surroundings } from './surroundings';
-import { patientCallMs, withTimeLimit } from './timeLimit';
+import type { CallFailed } from './apiClient';
+import type { Answer, AgentDeps } from './agentDeps';
+import { backgroundTimeoutMs, withTimeout } from './timeout';
 
 /** Random in part, so that a city's bins do not all return at once. */
 const pauseMs = (failures: number): number => Math.min(50 * 2 ** failures * (1 + Math.random()), 30_000);
 
-interface Parcel {
+interface QueuedBag {
   confirmation: Confirmation;
   answer: Answer;
   /** When the bag went in, by the monotonic clock, if that is known. */
@@ -22,27 +22,27 @@ interface Parcel {
 
 /** Sends confirmations one at a time, each until the server has judged it. */
 export class Outbox {
-  private readonly parcels = new Set<Parcel>();
+  private readonly queuedBags = new Set<QueuedBag>();
   private storing: Promise<unknown> = Promise.resolve();
   private sending: Promise<void> | undefined;
   private lastTrouble = '';
   private failures = 0;
 
   constructor(
-    private readonly around: Surroundings,
-    private readonly line: LineWatch,
+    private readonly deps: AgentDeps,
+    private readonly line: ConnectionMonitor,
   ) {
     // Or one lost reply after an outage would cost the longest pause.
     line.on('back', () => (this.failures = 0));
   }
 
   get waiting(): Confirmation[] {
-    return [...this.parcels].map(({ confirmation }) => confirmation);
+    return [...this.queuedBags].map(({ confirmation }) => confirmation);
   }
 
   /** Stores it at once, and sends it no sooner than `turn`. */
   add(bag: Confirmation, answer: Answer, turn: Promise<unknown>): void {
-    const { clock } = this.around;
+    const { clock } = this.deps;
     const confirmation = { ...bag, depositedAt: clock.wall() };
     const stored = this.storing.then(() => this.store(confirmation));
     this.storing = stored;
@@ -51,7 +51,7 @@ export class Outbox {
 
   /** Takes up one that an earlier run stored. */
   resume(confirmation: Confirmation, answer: Answer): void {
-    const { clock } = this.around;
+    const { clock } = this.deps;
     const ageMs = clock.wall() - (confirmation.depositedAt ?? Infinity);
     const since = ageMs >= 0 ? clock.monotonic() - ageMs : undefined;
     this.enqueue({ confirmation, answer, since, ready: Promise.resolve(true) });
@@ -65,7 +65,7 @@ export class Outbox {
   async finish(): Promise<number> {
     await this.sending;
     let kept = 0;
-    for (const { ready, answer } of this.parcels) {
+    for (const { ready, answer } of this.queuedBags) {
       if (await ready) kept += 1;
       else answer({ error: 'unavailable', message: 'It could be neither stored nor sent. Give this line again.' });
     }
@@ -74,29 +74,29 @@ export class Outbox {
 
   private async store(confirmation: Confirmation): Promise<boolean> {
     try {
-      await this.around.folder.add(confirmation);
+      await this.deps.folder.add(confirmation);
       return true;
     } catch (error) {
       // The bag is in, so a failed disk is no reason to drop it.
-      this.around.tell(`Cannot store a confirmation, so it is sent from memory: ${(error as Error).message}`);
+      this.deps.log(`Cannot store a confirmation, so it is sent from memory: ${(error as Error).message}`);
       return false;
     }
   }
 
-  private enqueue(parcel: Parcel): void {
-    this.parcels.add(parcel);
+  private enqueue(queued: QueuedBag): void {
+    this.queuedBags.add(queued);
     this.sending ??= this.sendAll();
   }
 
   private async sendAll(): Promise<void> {
-    while (this.parcels.size > 0 && !this.around.stop.aborted) {
+    while (this.queuedBags.size > 0 && !this.deps.stop.aborted) {
       await this.sendOldest().catch((failure: CallFailed) => this.pauseAfter(failure));
     }
     this.sending = undefined;
   }
 
   private async pauseAfter({ message, retryAfterMs, isVerdict }: CallFailed): Promise<void> {
-    const { stop, tell } = this.around;
+    const { stop, log: tell } = this.deps;
     if (stop.aborted) return;
     if (message !== this.lastTrouble) tell(`A confirmation waits and will be sent again. ${message}`);
     this.lastTrouble = message;
@@ -106,29 +106,29 @@ export class Outbox {
   }
 
   private async sendOldest(): Promise<void> {
-    const { link, folder, clock, stop, tell } = this.around;
-    const [parcel] = this.parcels;
-    if (!parcel) return;
-    await parcel.ready;
-    const { deposited: token, category, weightGrams, scanId, binId } = parcel.confirmation;
-    const secondsAgo = parcel.since === undefined ? undefined : Math.round(clock.monotonic() - parcel.since) / 1000;
+    const { api: link, folder, clock, stop, log: tell } = this.deps;
+    const [queued] = this.queuedBags;
+    if (!queued) return;
+    await queued.ready;
+    const { deposited: token, category, weightGrams, scanId, binId } = queued.confirmation;
+    const secondsAgo = queued.since === undefined ? undefined : Math.round(clock.monotonic() - queued.since) / 1000;
     const body = { token, binId: link.binId, category, weightGrams, scanId, secondsAgo };
 
-    const reply = await withTimeLimit(patientCallMs, stop, (signal) =>
+    const reply = await withTimeout(backgroundTimeoutMs, stop, (signal) =>
       link.send(calls.confirmDisposal, { body }, signal),
     ).catch((failure: CallFailed) => {
       if (failure.isFinal) return failure.answer;
       // To the back, so that one which the server chokes on holds up no other.
-      if (failure.word === 'internal' && this.parcels.delete(parcel)) this.parcels.add(parcel);
+      if (failure.code === 'internal' && this.queuedBags.delete(queued)) this.queuedBags.add(queued);
       throw failure;
     });
 
     this.lastTrouble = '';
     this.failures = 0;
-    this.parcels.delete(parcel);
-    parcel.answer(reply);
+    this.queuedBags.delete(queued);
+    queued.answer(reply);
     // Another bin that shares the folder stored it, and may well take this category.
     if (binId !== link.binId && 'result' in reply && reply.result === 'category_mismatch') return;
-    await folder.remove(parcel.confirmation).catch(({ message }: Error) => tell(`Cannot tidy the queue: ${message}`));
+    await folder.remove(queued.confirmation).catch(({ message }: Error) => tell(`Cannot tidy the queue: ${message}`));
   }
 }

@@ -100,7 +100,7 @@ export class QueueFolder {
     return fillSchema.safeParse(await this.read('fill', JSON.parse)).data;
   }
 
-  async categoriesOf(binId: string): Promise<Category[] | undefined> {
+  async readCategories(binId: string): Promise<Category[] | undefined> {
     const settings = settingsSchema.safeParse(await this.read('settings', JSON.parse)).data;
     return settings?.binId === binId ? settings.categories : undefined;
   }

@@ -8,11 +8,11 @@ import * as z from 'zod';
 import { Agent } from './agent';
 import { readInputLine, type Ref } from './inputLine';
 import { QueueFolder } from './queueFolder';
-import { type CallFailed, linkToServer } from './serverLink';
-import type { Answer } from './surroundings';
+import { type CallFailed, createApiClient } from './apiClient';
+import type { Answer } from './agentDeps';
 
 const quietMs = 200;
-const mostQuietWaits = 15;
+const maxQuietWaits = 15;
 
 const seconds = 'must be seconds, from 0.1 to 60';
 const optionsSchema = z.object({
@@ -45,7 +45,7 @@ async function readLines(stop: AbortSignal, onLine: (text: string, line: number)
   await Promise.race([ended, stop.aborted || once(stop, 'abort')]);
 
   // Lines that the firmware has written already are bags that are in.
-  for (let waits = 0, seen = -1; seen !== count && waits < mostQuietWaits; waits += 1) {
+  for (let waits = 0, seen = -1; seen !== count && waits < maxQuietWaits; waits += 1) {
     seen = count;
     await Promise.race([ended, sleep(quietMs)]);
   }
@@ -62,7 +62,7 @@ export async function serveFirmware(given: unknown, stopping: AbortController): 
   let denial: CallFailed | undefined;
   // The firmware has gone. What it wrote is still stored.
   process.stdout.on('error', () => stopping.abort());
-  const link = linkToServer({ server, binId, key: process.env.BIN_KEY?.trim() ?? '' }, (failure) => {
+  const link = createApiClient({ server, binId, key: process.env.BIN_KEY?.trim() ?? '' }, (failure) => {
     denial = failure;
     stopping.abort();
   });
@@ -70,11 +70,11 @@ export async function serveFirmware(given: unknown, stopping: AbortController): 
   const clock = { wall: () => Date.now(), monotonic: () => performance.now() };
 
   const agent = await Agent.start(
-    { link, folder, clock, stop: stopping.signal, tell },
+    { api: link, folder, clock, stop: stopping.signal, log: tell },
     { checkTimeoutMs: Math.round(options.checkTimeout * 1000), onlineOnly },
     (ref) => answerTo(null, ref),
   );
-  agent.line.on('back', () => void agent.heartbeats.beat());
+  agent.connection.on('back', () => void agent.heartbeats.beat());
   void agent.heartbeats.beat();
   await readLines(stopping.signal, (text, line) => {
     const input = readInputLine(text, options.confirmOnScan);

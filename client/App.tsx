@@ -1,14 +1,14 @@
 import '@/locales/translator';
-import '@/services/forgetting';
+import '@/services/cacheCleanup';
 
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { CrashGuard } from '@/components/CrashGuard';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { Toasts } from '@/components/Toasts';
 import { RootNavigator } from '@/navigation/RootNavigator';
-import { watchConnection } from '@/services/connectionService';
+import { watchConnection } from '@/services/connection';
 import { queryClient } from '@/services/queryClient';
 
 export function App(): ReactElement {
@@ -16,9 +16,9 @@ export function App(): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <QueryClientProvider client={queryClient}>
-        <CrashGuard>
+        <ErrorBoundary>
           <RootNavigator />
-        </CrashGuard>
+        </ErrorBoundary>
         <Toasts />
       </QueryClientProvider>
     </SafeAreaProvider>

@@ -2,7 +2,7 @@ import '@/testing/released/install';
 
 import { cleanupAsync, screen } from '@testing-library/react-native';
 
-import { guideQuery } from '@/services/cityService';
+import { guideQuery } from '@/services/city';
 import { usePreferences } from '@/store/preferences';
 import { serverNow } from '@/store/serverClock';
 import { launch, tap } from '@/testing/launch';

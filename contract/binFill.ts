@@ -26,6 +26,6 @@ export const reportedFillSchema = z
   .describe('Per cent by category. Without it, the last one holds.');
 
 /** Whether a bag of this category can go in now, by what the bin last reported. */
-export function takesNow(bin: Pick<Bin, 'status' | 'categories' | 'fullCategories'>, category: Category): boolean {
+export function acceptsNow(bin: Pick<Bin, 'status' | 'categories' | 'fullCategories'>, category: Category): boolean {
   return bin.status === 'online' && bin.categories.includes(category) && !bin.fullCategories.includes(category);
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import type { ErrorWord } from './errors';
+import type { ErrorCode } from './errors';
 import { limits } from './limits';
 
 /** Who may make a call. A `member` is a `user` who has a household. `staff` is an operator or a partner. */
@@ -15,7 +15,7 @@ export interface Call {
   query?: z.ZodObject;
   body?: z.ZodObject;
   /** For a body that may pass the usual limit. */
-  largestBodyKb?: number;
+  maxBodyKb?: number;
   /** The body is a file of at most this size. */
   uploadMb?: number;
   /** Honours an `Idempotency-Key` header. */
@@ -25,20 +25,20 @@ export interface Call {
   /** The reply is a file of one of these media types. */
   download?: readonly string[];
   /** The errors that are particular to this call. */
-  errors?: readonly ErrorWord[];
+  errors?: readonly ErrorCode[];
   /** The refusals that this write meets when it is repeated, and that mean it has been done. */
-  doneIf?: readonly ErrorWord[];
+  doneIf?: readonly ErrorCode[];
 }
 
 type PathNames<Path> = Path extends `${string}{${infer Name}}${infer Rest}` ? Name | PathNames<Rest> : never;
 type IfAny<Names, Then> = [Names] extends [never] ? unknown : Then;
 type Params<C extends Call> = IfAny<PathNames<C['path']>, { params: Record<PathNames<C['path']>, string> }>;
-interface RepeatHeaders {
+interface IdempotencyHeaders {
   idempotencyKey?: string;
   /** Asks what came of an earlier request with this key, and does nothing new: the answer is its reply, or `not_done`. */
   replayOnly?: boolean;
 }
-type Keyed<C extends Call> = C extends { idempotent: true } ? RepeatHeaders : unknown;
+type Keyed<C extends Call> = C extends { idempotent: true } ? IdempotencyHeaders : unknown;
 
 /** What a caller gives. */
 export type CallRequest<C extends Call> = Params<C> &
@@ -67,8 +67,8 @@ export interface HttpRequest {
 }
 
 /** A call as HTTP, in the shape that axios takes. */
-export function httpRequestOf<C extends Call>(call: C, request: CallRequest<C>): HttpRequest {
-  const { params, query, body, idempotencyKey, replayOnly } = request as RepeatHeaders & {
+export function toHttpRequest<C extends Call>(call: C, request: CallRequest<C>): HttpRequest {
+  const { params, query, body, idempotencyKey, replayOnly } = request as IdempotencyHeaders & {
     params?: Record<string, string>;
     query?: Record<string, unknown>;
     body?: unknown;
@@ -86,7 +86,7 @@ export function httpRequestOf<C extends Call>(call: C, request: CallRequest<C>):
 }
 
 /** Throws when an answer does not have the declared shape. */
-export function checkedReply<C extends Call>(call: C, answer: unknown): CallReply<C> {
+export function parseReply<C extends Call>(call: C, answer: unknown): CallReply<C> {
   return call.reply?.parse(answer) as CallReply<C>;
 }
 
@@ -95,7 +95,7 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-export function listOf<Item extends z.ZodType>(
+export function pageSchema<Item extends z.ZodType>(
   item: Item,
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
@@ -106,6 +106,6 @@ export const pageQuerySchema = z.object({
     .string()
     .regex(/^\d{1,15}_[\w-]{1,600}$/, 'must be the nextCursor of an earlier page')
     .optional(),
-  limit: z.coerce.number().int().min(1).max(limits.largestPageSize).default(limits.defaultPageSize),
+  limit: z.coerce.number().int().min(1).max(limits.maxPageSize).default(limits.defaultPageSize),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;

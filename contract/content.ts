@@ -16,7 +16,7 @@ const degrees = (limit: number): z.ZodNumber => {
 
 export const givenIdSchema = typedLine(1, 100);
 
-export const farthestBinKm = 100;
+export const maxBinDistanceKm = 100;
 
 export const binFieldsSchema = z.object({
   name: typedLine(1, 200),
@@ -31,11 +31,11 @@ export const binFieldsSchema = z.object({
 });
 export type BinFields = z.infer<typeof binFieldsSchema>;
 
-export const mostAliases = 60;
+export const maxAliases = 60;
 
 export const guideFieldsSchema = z.object({
   item: typedLine(1, 100),
-  aliases: z.array(typedLine(1, 100)).max(mostAliases, `must be at most ${mostAliases}`),
+  aliases: z.array(typedLine(1, 100)).max(maxAliases, `must be at most ${maxAliases}`),
   category: categorySchema.nullable(),
   note: typedLine(0, 500),
   language: languageSchema,
@@ -90,12 +90,12 @@ const pictureAddress = shortText(2000).refine(
   'must be empty, a path such as /pictures/jar.png, or an http(s) address',
 );
 
-function listOf<Item extends z.ZodType>(item: Item, least: number, most: number): z.ZodArray<Item> {
+function pageSchema<Item extends z.ZodType>(item: Item, least: number, most: number): z.ZodArray<Item> {
   const error = `must be a list of ${least} to ${most}`;
   return z.array(item, error).min(least, error).max(most, error);
 }
 
-export const episodeLimits = { slides: 50, questions: quizRules.mostQuestions, options: 10 } as const;
+export const episodeLimits = { slides: 50, questions: quizRules.maxQuestions, options: 10 } as const;
 
 const slideFieldsSchema = z.object(
   { text: translated(shortText(2000)), imageUrl: translated(pictureAddress, true) },
@@ -106,7 +106,7 @@ const questionFieldsSchema = z
   .object(
     {
       prompt: translated(shortText(500)),
-      options: listOf(translated(shortText(200)), 2, episodeLimits.options),
+      options: pageSchema(translated(shortText(200)), 2, episodeLimits.options),
       correctIndex: wholeNumber(0, episodeLimits.options - 1),
     },
     'must have a prompt, options and a correctIndex',
@@ -119,8 +119,11 @@ const questionFieldsSchema = z
 export const episodeFieldsSchema = z.object({
   title: translated(shortText(200)),
   durationMin: wholeNumber(1, 600),
-  slides: listOf(slideFieldsSchema, 1, episodeLimits.slides),
-  quiz: z.object({ questions: listOf(questionFieldsSchema, 1, episodeLimits.questions) }, 'must hold the questions'),
+  slides: pageSchema(slideFieldsSchema, 1, episodeLimits.slides),
+  quiz: z.object(
+    { questions: pageSchema(questionFieldsSchema, 1, episodeLimits.questions) },
+    'must hold the questions',
+  ),
 });
 export type EpisodeFields = z.infer<typeof episodeFieldsSchema>;
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { foldText, inLanguage, localeOf, textsIn } from '.';
+import { foldText, inLanguage, matchLocale, textsIn } from '.';
 import { toCyrillic } from './cyrillic';
 
 test.each([
@@ -53,7 +53,7 @@ test.each([
   [['ru-Cyrl', 'srn'], 'en'],
   [[], 'en'],
 ])('%j is shown %s', (tags, locale) => {
-  expect(localeOf(...tags)).toBe(locale);
+  expect(matchLocale(...tags)).toBe(locale);
 });
 
 test('only a text that is known to be in the local language turns Cyrillic', () => {

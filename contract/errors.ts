@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-/** Every stable error word, with the HTTP status that it travels under. */
+/** Every stable error code, with the HTTP status that it travels under. */
 export const errorStatuses = {
   bad_request: 400,
   bad_address: 400,
@@ -43,7 +43,7 @@ export const errorStatuses = {
   mail_unavailable: 503,
   unavailable: 503,
 } as const;
-export type ErrorWord = keyof typeof errorStatuses;
+export type ErrorCode = keyof typeof errorStatuses;
 
-// Any word passes, so that an installed app survives a server that has learnt a new one.
+// Any code passes, so that an installed app survives a server that has learnt a new one.
 export const errorSchema = z.object({ error: z.string(), message: z.string() }).meta({ id: 'Error' });

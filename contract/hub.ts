@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { receiptSchema, refusalSchema } from './records';
+import { receiptSchema, rejectionSchema } from './records';
 
 export const hubPath = '/hub';
 
@@ -11,7 +11,7 @@ export const hubEvents = {
   codeChecked: scanSchema,
   codeUsed: receiptSchema,
   pointsChanged: z.object({ points: z.int() }),
-  codeRejected: scanSchema.extend({ result: refusalSchema }),
+  codeRejected: scanSchema.extend({ result: rejectionSchema }),
   householdChanged: z.object({}),
 };
 export type HubEventName = keyof typeof hubEvents;

@@ -14,7 +14,7 @@ export * from './learning';
 export * from './limits';
 export * from './locales';
 export * from './mapTiles';
-export * from './newWords';
+export * from './unknownEnums';
 export * from './palette';
 export * from './position';
 export * from './records';

@@ -14,7 +14,7 @@ interface LanguageFacts {
 }
 
 /** Every language that the texts are written in. The first is for those whose own is not here. */
-export const languageFacts = {
+export const languageInfo = {
   en: {
     name: 'English',
     shortName: 'English',
@@ -33,8 +33,8 @@ export const languageFacts = {
   },
 } as const satisfies Record<string, LanguageFacts>;
 
-export type Language = keyof typeof languageFacts;
-export const languages = Object.keys(languageFacts) as [Language, ...Language[]];
+export type Language = keyof typeof languageInfo;
+export const languages = Object.keys(languageInfo) as [Language, ...Language[]];
 
 /** A record with one value for each language. */
 export const byLanguage = <Value>(valueOf: (language: Language) => Value): Record<Language, Value> =>

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { timeSchema } from './fields';
 
-export const quizRules = { points: 5, passPercent: 80, paidPassesPerHousehold: 10, mostQuestions: 50 } as const;
+export const quizRules = { points: 5, passPercent: 80, paidPassesPerHousehold: 10, maxQuestions: 50 } as const;
 
 export const episodeSchema = z
   .object({

@@ -16,7 +16,7 @@ export const limits = {
   referenceDigits: 8,
   joinCodeLength: 8,
   defaultPageSize: 50,
-  largestPageSize: 200,
+  maxPageSize: 200,
 } as const;
 
 export const pointsPerDisposal = 10;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { categorySchema, languageSchema, timeSchema } from './fields';
-import { orUnknown } from './newWords';
+import { orUnknown } from './unknownEnums';
 
 const roleSchema = orUnknown(z.enum(['owner', 'member']));
 
@@ -70,8 +70,8 @@ export const receiptSchema = z
   .meta({ id: 'Receipt' });
 export type Receipt = z.infer<typeof receiptSchema>;
 
-export const refusalSchema = z.enum(['already_used', 'expired', 'category_mismatch']);
-export const scanResultSchema = z.enum(['ok', ...refusalSchema.options]);
+export const rejectionSchema = z.enum(['already_used', 'expired', 'category_mismatch']);
+export const scanResultSchema = z.enum(['ok', ...rejectionSchema.options]);
 export type ScanResult = z.infer<typeof scanResultSchema>;
 
 const lastScanSchema = z

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { timeSchema } from './fields';
 import { pointsPerDisposal, spendingFactor } from './limits';
-import { orUnknown } from './newWords';
+import { orUnknown } from './unknownEnums';
 
 export const rewardSchema = z
   .object({

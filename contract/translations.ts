@@ -1,5 +1,5 @@
 import { type Language, languages } from './languages';
-import { inScript, type Locale, localeFacts } from './locales';
+import { inScript, type Locale, localeInfo } from './locales';
 
 /** An operator's text: one for everybody, or one for each language. */
 export type Translated = string | Partial<Record<Language, string>>;
@@ -7,6 +7,6 @@ export type Translated = string | Partial<Record<Language, string>>;
 /** A text for everybody is shown as it was written, since its language is not known. */
 export function inLanguage(text: Translated, locale: Locale): string {
   if (typeof text === 'string') return text;
-  const written = [localeFacts[locale].language, ...languages].find((language) => text[language]);
+  const written = [localeInfo[locale].language, ...languages].find((language) => text[language]);
   return written ? inScript(text[written] ?? '', written, locale) : '';
 }

@@ -3,9 +3,9 @@ import { lazy, type ReactElement } from 'react';
 import { Navigate, Route, Routes } from 'react-router';
 
 import { useSession } from './api/session';
-import { Loaded } from './components/Loaded';
+import { QueryBoundary } from './components/QueryBoundary';
 import { PhoneFrame } from './components/PhoneFrame';
-import { useRead } from './hooks/useCalls';
+import { useApiQuery } from './hooks/useApi';
 import { StaffContext } from './hooks/useStaff';
 import { DeskPage } from './pages/DeskPage';
 import { SignInPage } from './pages/SignInPage';
@@ -20,7 +20,7 @@ function SignedIn(): ReactElement {
     </PhoneFrame>
   );
   return (
-    <Loaded read={useRead(adminCalls.readStaff, {})}>
+    <QueryBoundary read={useApiQuery(adminCalls.readStaff, {})}>
       {(staff) => (
         <StaffContext value={staff}>
           {staff.isOperator ? (
@@ -33,7 +33,7 @@ function SignedIn(): ReactElement {
           )}
         </StaffContext>
       )}
-    </Loaded>
+    </QueryBoundary>
   );
 }
 

@@ -20,23 +20,23 @@ import { Brand } from './components/Brand';
 import { DialogHost } from './components/DialogHost';
 import { LanguageSwitch } from './components/LanguageSwitch';
 import { SignOut } from './components/SignOut';
-import { BinsPage } from './pages/BinsPage';
-import { CrewSheetPage } from './pages/CrewSheetPage';
+import { BinsPage } from './pages/bins/BinsPage';
+import { CrewSheetPage } from './pages/bins/CrewSheetPage';
 import { DeskPage } from './pages/DeskPage';
-import { EpisodesPage } from './pages/EpisodesPage';
-import { ExportsPage } from './pages/ExportsPage';
+import { EpisodesPage } from './pages/episodes/EpisodesPage';
+import { ExportsPage } from './pages/report/ExportsPage';
 import { GuidePage } from './pages/GuidePage';
-import { HouseholdPage } from './pages/HouseholdPage';
-import { HouseholdsPage } from './pages/HouseholdsPage';
+import { HouseholdPage } from './pages/households/HouseholdPage';
+import { HouseholdsPage } from './pages/households/HouseholdsPage';
 import { PartnersPage } from './pages/PartnersPage';
-import { ReportPage } from './pages/ReportPage';
+import { ReportPage } from './pages/report/ReportPage';
 import { RewardsPage } from './pages/RewardsPage';
-import { ScanLogPage } from './pages/ScanLogPage';
-import { UncountedBagsPage } from './pages/UncountedBagsPage';
+import { ScanLogPage } from './pages/scans/ScanLogPage';
+import { UncountedBagsPage } from './pages/bags/UncountedBagsPage';
 
 // These alone need the chart library.
-const BinPage = lazy(async () => ({ default: (await import('./pages/BinPage')).BinPage }));
-const DashboardPage = lazy(async () => ({ default: (await import('./pages/DashboardPage')).DashboardPage }));
+const BinPage = lazy(async () => ({ default: (await import('./pages/bins/BinPage')).BinPage }));
+const DashboardPage = lazy(async () => ({ default: (await import('./pages/dashboard/DashboardPage')).DashboardPage }));
 
 const pages = [
   { path: '/', label: 'dashboard', Icon: MdDashboard, Page: DashboardPage },

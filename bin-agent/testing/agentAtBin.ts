@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { calls, type DisposalCode } from '@recycling/contract';
 
 import { AgentProcess, type AgentSetup, queuedIn } from '../../server/testing/agentProcess';
-import { type MeddlingProxy, type Post, startMeddlingProxy } from '../../server/testing/meddlingProxy';
+import { type FaultProxy, type Post, startFaultProxy } from '../../server/testing/faultProxy';
 import type { Resident, StandInBin } from '../../server/testing/people';
 import { TestCity } from '../../server/testing/testCity';
 
@@ -17,7 +17,7 @@ interface Scene {
   bin: StandInBin;
   /** An active code for plastic. */
   code: DisposalCode;
-  proxy: MeddlingProxy;
+  proxy: FaultProxy;
   queue: string;
   startAgent(changes?: Partial<AgentSetup>): AgentProcess;
   queueFiles(): Promise<string[]>;
@@ -28,8 +28,8 @@ interface Scene {
 /** A real server, a household with a code, and a bin whose network the test controls. */
 export async function agentAtBin(): Promise<Scene> {
   const city = await TestCity.start();
-  const [owner, bin, proxy] = await Promise.all([city.owner(), city.bin(), startMeddlingProxy(() => city.url)]);
-  const queue = join(city.grounds.storage.folder, 'bin', 'queue');
+  const [owner, bin, proxy] = await Promise.all([city.owner(), city.bin(), startFaultProxy(() => city.url)]);
+  const queue = join(city.environment.storage.folder, 'bin', 'queue');
   return {
     city,
     owner,

@@ -17,14 +17,14 @@ test('a reply that arrives after a change of account is thrown away, and cannot 
     const reading = send(calls.readAccount, {});
     setSession({ token: 'second', userId: 'u2' });
 
-    await expect(reading).rejects.toMatchObject({ word: 'unauthorized' });
+    await expect(reading).rejects.toMatchObject({ code: 'unauthorized' });
     expect(useSession.getState().session.token).toBe('second');
   }
 });
 
 test('a reply of the wrong shape, such as a Wi-Fi portal, is a failure that may be retried', async () => {
   answer(calls.readAccount, () => '<html>Log in to continue</html>');
-  await expect(send(calls.readAccount, {})).rejects.toMatchObject({ word: 'internal', isRefusal: false });
+  await expect(send(calls.readAccount, {})).rejects.toMatchObject({ code: 'internal', isRefusal: false });
 });
 
 test('only a call made while the phone says offline can overrule it', async () => {

@@ -4,10 +4,10 @@ import {
   type CallRequest,
   calls,
   errorSchema,
-  httpRequestOf,
+  toHttpRequest,
   type Locale,
-  NewWordError,
-  readKnown,
+  UnknownEnumError,
+  parseTolerantly,
 } from '@recycling/contract';
 import { type AxiosResponse, create } from 'axios';
 
@@ -16,16 +16,16 @@ import { usePreferences } from '@/store/preferences';
 import { followServerClock } from '@/store/serverClock';
 import { setSession, useSession } from '@/store/session';
 
-import { CallFailure, failedWith } from './CallFailure';
+import { ApiError, hasErrorCode } from './ApiError';
 import { serverUrl } from './serverUrl';
 
 const http = create({ baseURL: serverUrl, timeout: 15_000, validateStatus: null });
 
-function failureOf({ status, data, headers }: AxiosResponse): CallFailure {
-  const word = errorSchema.safeParse(data).data?.error;
-  return new CallFailure(
-    word ?? 'internal',
-    word !== undefined && status < 500,
+function toApiError({ status, data, headers }: AxiosResponse): ApiError {
+  const code = errorSchema.safeParse(data).data?.error;
+  return new ApiError(
+    code ?? 'internal',
+    code !== undefined && status < 500,
     Number(headers['retry-after']) || undefined,
   );
 }
@@ -36,42 +36,42 @@ async function exchange<C extends Call>(
   language: Locale = usePreferences.getState().language,
 ): Promise<CallReply<C>> {
   const { session } = useSession.getState();
-  const { headers, ...rest } = httpRequestOf(call, request);
+  const { headers, ...rest } = toHttpRequest(call, request);
   headers['Accept-Language'] = language;
   if (session) headers.Authorization = `Bearer ${session.token}`;
 
   const wasOffline = !useConnection.getState().isOnline;
   const response = await http.request({ ...rest, headers }).catch(() => {
-    throw new CallFailure('unreachable');
+    throw new ApiError('unreachable');
   });
   // The phone's own idea of the network can lag behind. A reply from before the signal went proves nothing.
   if (wasOffline) useConnection.setState({ isOnline: true });
   // A late reply must not reach the next person who signs in.
-  if (session !== useSession.getState().session) throw new CallFailure('unauthorized');
+  if (session !== useSession.getState().session) throw new ApiError('unauthorized');
 
   if (response.status >= 300) {
-    const failure = failureOf(response);
+    const failure = toApiError(response);
     if (response.status === 401 && call.access !== 'anyone') setSession(null);
     throw failure;
   }
   try {
-    const reply = (call.reply && readKnown(call.reply, response.data)) as CallReply<C>;
+    const reply = (call.reply && parseTolerantly(call.reply, response.data)) as CallReply<C>;
     // A reply that may be cached can come back after a 304 with its old date.
     if (response.headers['cache-control'] === 'no-store') followServerClock(String(response.headers.date));
     return reply;
   } catch (error) {
-    throw new CallFailure(error instanceof NewWordError ? 'app_too_old' : 'internal');
+    throw new ApiError(error instanceof UnknownEnumError ? 'app_too_old' : 'internal');
   }
 }
 
-/** Makes a call of the contract and checks its reply. Throws only `CallFailure`. */
+/** Makes a call of the contract and checks its reply. Throws only `ApiError`. */
 export const send: typeof exchange = (call, request, ...rest) =>
-  exchange(call, request, ...rest).catch((failure: CallFailure) => {
+  exchange(call, request, ...rest).catch((failure: ApiError) => {
     if (!failure.isRefusal && call.idempotent && 'idempotencyKey' in (request as object)) {
       failure.wasDone = () =>
         exchange(call, Object.assign({ replayOnly: true }, request), ...rest).then(
           () => true,
-          (error: unknown) => (failedWith(error, 'not_done') ? false : Promise.reject(error)),
+          (error: unknown) => (hasErrorCode(error, 'not_done') ? false : Promise.reject(error)),
         );
     }
     throw failure;
@@ -80,6 +80,6 @@ export const send: typeof exchange = (call, request, ...rest) =>
 /** Ends a sign-in that this phone no longer uses. */
 export async function endSignIn(token: string): Promise<void> {
   const headers = { Authorization: `Bearer ${token}` };
-  const response = await http.request({ ...httpRequestOf(calls.signOut, {}), headers });
-  if (response.status !== calls.signOut.status && response.status !== 401) throw failureOf(response);
+  const response = await http.request({ ...toHttpRequest(calls.signOut, {}), headers });
+  if (response.status !== calls.signOut.status && response.status !== 401) throw toApiError(response);
 }

@@ -1,5 +1,5 @@
 import { HttpTransportType, HubConnectionBuilder, HubConnectionState, LogLevel } from '@microsoft/signalr';
-import { type HubArgument, type HubEventName, hubEvents, hubPath, readKnown } from '@recycling/contract';
+import { type HubArgument, type HubEventName, hubEvents, hubPath, parseTolerantly } from '@recycling/contract';
 
 import { serverUrl } from './serverUrl';
 
@@ -12,7 +12,7 @@ interface Hub {
 }
 
 const firstWaitMs = 500;
-const longestWaitMs = 20_000;
+const maxWaitMs = 20_000;
 
 /** Stays connected until closed. The client's own reconnect gives up, and never retries the first start. */
 export function openHub(token: string, handlers: HubHandlers, onLiveChange: (isLive: boolean) => void): Hub {
@@ -34,7 +34,7 @@ export function openHub(token: string, handlers: HubHandlers, onLiveChange: (isL
     if (isClosed) return;
     // The jitter keeps a whole city from returning at once after a restart.
     timer = setTimeout(connect, waitMs * (0.5 + Math.random() / 2));
-    waitMs = Math.min(waitMs * 2, longestWaitMs);
+    waitMs = Math.min(waitMs * 2, maxWaitMs);
   }
 
   function connect(): void {
@@ -49,13 +49,13 @@ export function openHub(token: string, handlers: HubHandlers, onLiveChange: (isL
   for (const name of Object.keys(hubEvents) as HubEventName[]) {
     connection.on(name, (argument: unknown) => {
       // The hub's client catches what a handler throws, so an event that cannot be read is passed over.
-      if (!isClosed) handlers[name](readKnown<unknown>(hubEvents[name], argument) as never);
+      if (!isClosed) handlers[name](parseTolerantly<unknown>(hubEvents[name], argument) as never);
     });
   }
   connection.onclose(() => {
     if (isClosed) return;
     // A connection that is dropped as soon as it is made keeps backing off.
-    if (Date.now() - liveSince > longestWaitMs) waitMs = firstWaitMs;
+    if (Date.now() - liveSince > maxWaitMs) waitMs = firstWaitMs;
     onLiveChange(false);
     retryLater();
   });

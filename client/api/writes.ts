@@ -1,6 +1,6 @@
 import type { Call, CallReply, CallRequest } from '@recycling/contract';
 
-import { failedWith } from './CallFailure';
+import { hasErrorCode } from './ApiError';
 import { send } from './http';
 
 /** For a write that may be a repeat. Answers with nothing when the server's refusal means that it has been done. */
@@ -11,7 +11,7 @@ export async function sendUnlessDone<C extends Call>(
   try {
     return await send(call, request);
   } catch (error) {
-    if (call.doneIf?.some((word) => failedWith(error, word))) return undefined;
+    if (call.doneIf?.some((code) => hasErrorCode(error, code))) return undefined;
     throw error;
   }
 }

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
-import type { Read } from '@/hooks/useRead';
+import type { ApiQuery } from '@/hooks/useApiQuery';
 
 import { Notice } from './Notice';
 
 /** Says so when what is shown comes from the cache because the server cannot be reached. */
-export function FreshnessNotice({ reads }: { reads: Read<unknown>[] }): ReactNode {
+export function FreshnessNotice({ reads }: { reads: ApiQuery<unknown>[] }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const shown = reads.filter(({ data }) => data !== undefined);

@@ -2,16 +2,16 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { pageColumn, space } from '@/constants/theme';
-import type { ListRead } from '@/hooks/useRead';
+import type { ApiListQuery } from '@/hooks/useApiQuery';
 
 import { FreshnessNotice } from './FreshnessNotice';
-import { Loaded } from './Loaded';
+import { QueryBoundary } from './QueryBoundary';
 import { PullToRefresh } from './PullToRefresh';
 import { type FrameProps, ScreenFrame } from './ScreenFrame';
 import { Spinner } from './Spinner';
 
 interface Props<Item> extends FrameProps {
-  read: ListRead<Item>;
+  read: ApiListQuery<Item>;
   renderItem: (item: Item) => ReactElement;
   /** Above the items, scrolling with them: filters or a search. */
   header?: ReactNode;
@@ -38,7 +38,7 @@ export function ListScreen<Item extends { id: string }>({
             {header}
           </View>
         }
-        ListEmptyComponent={<Loaded read={read}>{() => empty}</Loaded>}
+        ListEmptyComponent={<QueryBoundary read={read}>{() => empty}</QueryBoundary>}
         ListFooterComponent={read.isLoadingMore ? <Spinner /> : null}
         onEndReached={read.loadMore}
         onEndReachedThreshold={2}

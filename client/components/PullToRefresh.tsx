@@ -2,13 +2,13 @@ import { palette } from '@recycling/contract';
 import { type ReactElement, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
-import type { Read } from '@/hooks/useRead';
+import type { ApiQuery } from '@/hooks/useApiQuery';
 
 /** Spins for a pull alone, and not for a refetch that the user did not ask for. */
 export function PullToRefresh({
   reads,
   ...given
-}: { reads: Read<unknown>[] } & Partial<RefreshControlProps>): ReactElement {
+}: { reads: ApiQuery<unknown>[] } & Partial<RefreshControlProps>): ReactElement {
   const [isPulled, setIsPulled] = useState(false);
   async function refresh(): Promise<void> {
     setIsPulled(true);

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { pageColumn, space } from '@/constants/theme';
-import type { Read } from '@/hooks/useRead';
+import type { ApiQuery } from '@/hooks/useApiQuery';
 import { useScreenHeight } from '@/hooks/useScreenHeight';
 
 import { FreshnessNotice } from './FreshnessNotice';
@@ -11,7 +11,7 @@ import { type FrameProps, ScreenFrame } from './ScreenFrame';
 
 interface Props extends FrameProps {
   /** What the screen shows. A pull refreshes these, and a notice says when they are out of date. */
-  reads?: Read<unknown>[];
+  reads?: ApiQuery<unknown>[];
   children: ReactNode;
 }
 

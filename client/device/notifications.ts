@@ -4,13 +4,13 @@ import { Platform } from 'react-native';
 
 import { createSerialQueue } from './serialQueue';
 
-export interface CodeNotice {
+export interface CodeNotification {
   codeId: string;
   title: string;
   body: string;
 }
 
-export interface Reminder extends CodeNotice {
+export interface Reminder extends CodeNotification {
   inSeconds: number;
 }
 
@@ -55,7 +55,7 @@ export const notifications = {
   },
 
   /** A quiet one goes to the tray without covering the screen. */
-  show({ codeId, title, body }: CodeNotice, isQuiet: boolean): void {
+  show({ codeId, title, body }: CodeNotification, isQuiet: boolean): void {
     enqueue(async () =>
       (await load())?.scheduleNotificationAsync({
         content: { title, body, data: { codeId, isQuiet } },

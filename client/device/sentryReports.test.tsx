@@ -6,7 +6,7 @@ import * as Sentry from '@sentry/react-native';
 import { render, screen } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 
-import { CrashGuard } from '@/components/CrashGuard';
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 
 import { reportCrash, startCrashReports } from './sentryReports';
 
@@ -53,9 +53,9 @@ test('a screen that throws and an uncaught error are both reported', async () =>
   }
 
   render(
-    <CrashGuard>
+    <ErrorBoundary>
       <Broken />
-    </CrashGuard>,
+    </ErrorBoundary>,
   );
   expect(screen.getByText('This screen could not be shown')).toBeOnTheScreen();
   const [event] = await sentEvents();

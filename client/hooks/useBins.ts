@@ -3,14 +3,14 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { type Area, areaAround, areaOf, isOnePlace, nearestFirst, openingArea } from '@/rules/binMap';
 import { createBinSearch } from '@/rules/binSearch';
-import { binsQuery, cityQuery } from '@/services/cityService';
+import { binsQuery, cityQuery } from '@/services/city';
 
 import { usePosition } from './usePosition';
-import { type Read, useRead } from './useRead';
+import { type ApiQuery, useApiQuery } from './useApiQuery';
 
 /** A bin's status changes with no hub event, so the list is fetched again while it is watched. */
-export function useBins(isWatched: boolean): Read<Bin[]> {
-  const read = useRead({ ...binsQuery, enabled: isWatched, refetchInterval: binsQuery.staleTime });
+export function useBins(isWatched: boolean): ApiQuery<Bin[]> {
+  const read = useApiQuery({ ...binsQuery, enabled: isWatched, refetchInterval: binsQuery.staleTime });
   return { ...read, data: read.data?.items };
 }
 
@@ -47,7 +47,7 @@ export interface MapState {
 }
 
 export function useMapState(bins: Bin[]): MapState {
-  const { center: centre = prijedor, mapTiles: tiles } = useRead(cityQuery).data ?? {};
+  const { center: centre = prijedor, mapTiles: tiles } = useApiQuery(cityQuery).data ?? {};
   const { position, ask } = usePosition();
   const [view, setView] = useState<{ area?: Area; move: number }>({ move: 0 });
   const [chosenIds, setChosenIds] = useState(new Set<string>());

@@ -1,11 +1,11 @@
 import { useEffect, useRef } from 'react';
 
 import { statusOf } from '@/rules/countdown';
-import { openCodesQuery } from '@/services/codeService';
+import { openCodesQuery } from '@/services/codes';
 import { queryClient, refreshHousehold } from '@/services/queryClient';
 import { useConnection } from '@/store/connection';
 
-import { useRead } from './useRead';
+import { useApiQuery } from './useApiQuery';
 import { useServerClock } from './useServerClock';
 import { useWeekStart } from './useWeek';
 
@@ -23,7 +23,7 @@ export function useClockRefresh(): void {
     lastWeekStart.current = weekStart;
   }, [weekStart]);
 
-  const { data: codes } = useRead(openCodesQuery);
+  const { data: codes } = useApiQuery(openCodesQuery);
   const { isOnline, isForeground } = useConnection();
   const isOverdue = useServerClock((now) => codes?.some((code) => statusOf(code, now) !== code.status));
   useEffect(() => {

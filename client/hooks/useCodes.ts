@@ -5,10 +5,10 @@ import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { type CodePhase, isScannable, isUnread, phaseOf } from '@/rules/codePhase';
 import { statusOf } from '@/rules/countdown';
 import { dropOpenCodes, newestOf, oldestFirst } from '@/services/codeCache';
-import { historyQuery, openCodesQuery } from '@/services/codeService';
+import { historyQuery, openCodesQuery } from '@/services/codes';
 import { isSetAside, useTrip } from '@/store/trip';
 
-import { type ListRead, type Read, usePagedRead, useRead } from './useRead';
+import { type ApiListQuery, type ApiQuery, useApiInfiniteQuery, useApiQuery } from './useApiQuery';
 import { useServerClock } from './useServerClock';
 
 const none: DisposalCode[] = [];
@@ -21,8 +21,8 @@ export function usePhases(codes: DisposalCode[]): CodePhase[] {
 }
 
 /** The codes that can be shown to a bin, oldest first. */
-export function useActiveCodes(): Read<DisposalCode[]> {
-  const read = useRead(openCodesQuery);
+export function useActiveCodes(): ApiQuery<DisposalCode[]> {
+  const read = useApiQuery(openCodesQuery);
   const { data: codes } = read;
   const phases = usePhases(codes ?? none);
   return { ...read, data: useMemo(() => codes?.filter((_code, index) => isScannable(phases[index])), [codes, phases]) };
@@ -33,7 +33,7 @@ export function useActiveCodes(): Read<DisposalCode[]> {
  * cannot be asked. `ended` is those that were set aside and have ended with no points, until the user has opened them.
  */
 export function useAwaitedCodes(): Record<'waiting' | 'ended', DisposalCode[]> {
-  const { data: codes = none, failure } = useRead(openCodesQuery);
+  const { data: codes = none, failure } = useApiQuery(openCodesQuery);
   const phases = usePhases(codes);
   const inPhase = (isWanted: (phase: CodePhase | undefined, code: DisposalCode) => boolean): DisposalCode[] =>
     codes.filter((code, index) => isWanted(phases[index], code));
@@ -47,7 +47,7 @@ export function useAwaitedCodes(): Record<'waiting' | 'ended', DisposalCode[]> {
 
 /** The codes that count towards the household's limit, set aside or not. */
 export function useUnendedCodes(): DisposalCode[] {
-  const { data: codes = none } = useRead(openCodesQuery);
+  const { data: codes = none } = useApiQuery(openCodesQuery);
   return useWithStatus(codes, 'active');
 }
 
@@ -57,10 +57,10 @@ function useWithStatus(codes: DisposalCode[], status: CodeStatus | undefined): D
 }
 
 /** While the server cannot be asked, this is every code that the phone has. */
-export function useCodeHistory(status: CodeStatus | undefined): ListRead<DisposalCode> {
-  const read = usePagedRead(historyQuery(status));
-  const unfiltered = usePagedRead({ ...historyQuery(undefined), enabled: false }).data;
-  const open = useRead(openCodesQuery).data;
+export function useCodeHistory(status: CodeStatus | undefined): ApiListQuery<DisposalCode> {
+  const read = useApiInfiniteQuery(historyQuery(status));
+  const unfiltered = useApiInfiniteQuery({ ...historyQuery(undefined), enabled: false }).data;
+  const open = useApiQuery(openCodesQuery).data;
   const trip = useTrip((state) => state.codes);
   const isCutOff = read.failure !== undefined;
 
@@ -77,7 +77,7 @@ export function useCodeHistory(status: CodeStatus | undefined): ListRead<Disposa
 
 /** Confirmations that came while their code was not on the screen. They count as seen once this screen is left. */
 export function useUnseenReceipts(): Receipt[] {
-  const { data: codes } = useRead(openCodesQuery);
+  const { data: codes } = useApiQuery(openCodesQuery);
   const receipts = useMemo(() => codes?.flatMap((code) => code.receipt ?? []) ?? [], [codes]);
   const shown = useRef(receipts);
   useEffect(() => {

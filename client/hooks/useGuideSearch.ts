@@ -1,11 +1,11 @@
-import { type GuideEntry, inScript, type Locale, localeFacts } from '@recycling/contract';
+import { type GuideEntry, inScript, type Locale, localeInfo } from '@recycling/contract';
 import { use, useMemo } from 'react';
 
 import { createGuideSearch, type GuideMatch, type GuideSearch } from '@/rules/guide/guideSearch';
-import { guideQuery } from '@/services/cityService';
+import { guideQuery } from '@/services/city';
 import { usePreferences } from '@/store/preferences';
 
-import { type Read, useRead } from './useRead';
+import { type ApiQuery, useApiQuery } from './useApiQuery';
 
 /** The index outlives the results, which go whenever the field is emptied. */
 const searches = new WeakMap<GuideEntry[], Promise<GuideSearch>>();
@@ -26,13 +26,13 @@ function shownIn(locale: Locale, { entry, alias, standing }: GuideMatch): GuideM
 }
 
 /** It suspends while the index is built. */
-export function useGuideSearch(query: string): Read<GuideMatch[]> {
-  const read = useRead(guideQuery);
+export function useGuideSearch(query: string): ApiQuery<GuideMatch[]> {
+  const read = useApiQuery(guideQuery);
   const locale = usePreferences((preferences) => preferences.language);
   const entries = read.data?.items;
   const search = entries && use(searchOf(entries));
   const data = useMemo(
-    () => search?.(query, localeFacts[locale].language).map((match) => shownIn(locale, match)),
+    () => search?.(query, localeInfo[locale].language).map((match) => shownIn(locale, match)),
     [search, query, locale],
   );
   return { ...read, data };

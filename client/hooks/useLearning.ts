@@ -1,16 +1,16 @@
 import type { Episode, Quiz } from '@recycling/contract';
 import { useMemo } from 'react';
 
-import { episodesKey, episodesQuery, pictureAddress, quizQuery } from '@/services/learningService';
+import { episodesKey, episodesQuery, pictureAddress, quizQuery } from '@/services/learning';
 import { usePreferences } from '@/store/preferences';
 
-import { useFreshOnFocus } from './useFreshOnFocus';
-import { type Read, useRead } from './useRead';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
+import { type ApiQuery, useApiQuery } from './useApiQuery';
 
 /** Each `imageUrl` is a whole address, or empty. */
-export function useEpisodes(): Read<Episode[]> {
-  const read = useRead(episodesQuery(usePreferences().language));
-  useFreshOnFocus(episodesKey);
+export function useEpisodes(): ApiQuery<Episode[]> {
+  const read = useApiQuery(episodesQuery(usePreferences().language));
+  useRefetchOnFocus(episodesKey);
   const data = useMemo(
     () =>
       read.data?.items.map((episode) => ({
@@ -22,4 +22,4 @@ export function useEpisodes(): Read<Episode[]> {
   return { ...read, data };
 }
 
-export const useQuiz = (id: string): Read<Quiz> => useRead(quizQuery(id, usePreferences().language));
+export const useQuiz = (id: string): ApiQuery<Quiz> => useApiQuery(quizQuery(id, usePreferences().language));

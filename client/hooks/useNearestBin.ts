@@ -2,10 +2,10 @@ import type { Bin, Category } from '@recycling/contract';
 import { useEffect, useMemo, useState } from 'react';
 
 import { nearestWorkingBin } from '@/rules/nearestBin';
-import { binsQuery, cityQuery } from '@/services/cityService';
+import { binsQuery, cityQuery } from '@/services/city';
 
 import { usePosition } from './usePosition';
-import { useRead } from './useRead';
+import { useApiQuery } from './useApiQuery';
 import { useWatching } from './useWatching';
 
 const refreshEveryMs = 30_000;
@@ -22,8 +22,8 @@ export interface BinAdvice {
 /** Where to take a bag. Undefined until the bins are known, and after a refusal until they have been asked for again. */
 export function useNearestBin(category: Category, refusingBinId?: string): BinAdvice | undefined {
   // No hub event says that a bin has filled up.
-  const { data, refresh } = useRead({ ...binsQuery, refetchInterval: useWatching().isWatched && refreshEveryMs });
-  const centre = useRead(cityQuery).data?.center;
+  const { data, refresh } = useApiQuery({ ...binsQuery, refetchInterval: useWatching().isWatched && refreshEveryMs });
+  const centre = useApiQuery(cityQuery).data?.center;
   const { position } = usePosition();
 
   const [refreshedFor, setRefreshedFor] = useState<string>();

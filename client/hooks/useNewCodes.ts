@@ -1,11 +1,11 @@
 import type { Category, DisposalCode } from '@recycling/contract';
 import { useEffect, useState } from 'react';
 
-import { issueCode } from '@/services/codeService';
-import type { Failure } from '@/services/failures';
-import { startTrip } from '@/services/tripService';
+import { issueCode } from '@/services/codes';
+import type { ErrorDescription } from '@/services/errors';
+import { startTrip } from '@/services/trips';
 
-import { useWrite } from './useWrite';
+import { useApiMutation } from './useApiMutation';
 
 interface Order {
   bags: Category[];
@@ -19,7 +19,7 @@ export interface NewCodes extends Order {
   wasInterrupted: boolean;
   /** The reply for the next bag was lost, so it may have a code. */
   isNextUnknown: boolean;
-  failure: Failure | undefined;
+  failure: ErrorDescription | undefined;
   make: (bags: Category[]) => void;
   /** Goes on from the bag that failed. */
   retry: () => void;
@@ -32,7 +32,7 @@ export interface NewCodes extends Order {
 export function useNewCodes(onReady: (first: DisposalCode) => void): NewCodes {
   const [order, setOrder] = useState<Order>({ bags: [], made: [] });
   const [isDone, setIsDone] = useState(false);
-  const [stop, setStop] = useState<{ failure: Failure; at: number }>();
+  const [stop, setStop] = useState<{ failure: ErrorDescription; at: number }>();
 
   function adopt(code: DisposalCode): void {
     setOrder(({ bags, made }) => {
@@ -40,7 +40,7 @@ export function useNewCodes(onReady: (first: DisposalCode) => void): NewCodes {
       return { bags, made: isNext ? [...made, code] : made };
     });
   }
-  const issue = useWrite(issueCode, { onFoundDone: stop && adopt });
+  const issue = useApiMutation(issueCode, { onFoundDone: stop && adopt });
 
   function finish({ bags, made }: Order): void {
     setIsDone(true);
@@ -60,7 +60,7 @@ export function useNewCodes(onReady: (first: DisposalCode) => void): NewCodes {
 
   const { failure, reset } = issue;
   const at = order.made.length;
-  if (failure && at > 0 && (stop?.failure.word !== failure.word || stop.at !== at)) setStop({ failure, at });
+  if (failure && at > 0 && (stop?.failure.code !== failure.code || stop.at !== at)) setStop({ failure, at });
   useEffect(() => {
     // The failure is kept above. Resetting the write has it ask the server whether the lost try went through.
     if (stop && failure) reset();

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { notifications } from '@/device/notifications';
 import { localPushNotifier, type PushNotifier } from '@/services/pushNotifier';
-import { remindOf } from '@/services/reminders';
+import { scheduleReminders } from '@/services/reminders';
 import { useConnection } from '@/store/connection';
 import { choosePreference, usePreferences } from '@/store/preferences';
 import { useScans } from '@/store/scans';
@@ -35,7 +35,7 @@ export function useNotifications(openCode: (codeId: string) => void): void {
   }, [wantsNotifications]);
 
   useEffect(() => {
-    if (codes) remindOf(wantsNotifications ? codes : []);
+    if (codes) scheduleReminders(wantsNotifications ? codes : []);
   }, [codes, wantsNotifications, isAllowed, language]);
 
   useEffect(() => notifications.onOpen(openCode), [openCode]);

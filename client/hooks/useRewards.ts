@@ -1,14 +1,14 @@
 import { type Reward, type Voucher, voucherStatusAt } from '@recycling/contract';
 
-import { rewardsQuery, vouchersQuery } from '@/services/rewardService';
+import { rewardsQuery, vouchersQuery } from '@/services/rewards';
 
-import { useFreshOnFocus } from './useFreshOnFocus';
-import { type ListRead, usePagedRead } from './useRead';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
+import { type ApiListQuery, useApiInfiniteQuery } from './useApiQuery';
 import { useServerClock } from './useServerClock';
 
-export function useRewards(): ListRead<Reward> {
-  useFreshOnFocus(rewardsQuery.queryKey);
-  return usePagedRead(rewardsQuery);
+export function useRewards(): ApiListQuery<Reward> {
+  useRefetchOnFocus(rewardsQuery.queryKey);
+  return useApiInfiniteQuery(rewardsQuery);
 }
 
 const statusOf = ({ status, expiresAt }: Voucher, now: number): Voucher['status'] =>
@@ -19,6 +19,6 @@ export const useVoucherStatus = (voucher: Voucher): Voucher['status'] =>
   useServerClock((now) => statusOf(voucher, now));
 
 export function useReadyVoucherCount(): number {
-  const { data } = usePagedRead(vouchersQuery);
+  const { data } = useApiInfiniteQuery(vouchersQuery);
   return useServerClock((now) => data?.filter((voucher) => statusOf(voucher, now) === 'issued').length ?? 0);
 }

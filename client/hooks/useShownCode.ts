@@ -2,20 +2,20 @@ import type { DisposalCode } from '@recycling/contract';
 import { useEffect, useRef, useState } from 'react';
 
 import { vibrateFor } from '@/device/haptics';
-import { holdScanLight } from '@/device/scanLight';
+import { holdFullBrightness } from '@/device/brightness';
 import { type CodePhase, isScannable, refusalOf } from '@/rules/codePhase';
 import { dropOpenCodes, openCodes } from '@/services/codeCache';
-import { codeQuery } from '@/services/codeService';
+import { codeQuery } from '@/services/codes';
 import { refreshHousehold } from '@/services/queryClient';
 import { useConnection } from '@/store/connection';
 import { useScans } from '@/store/scans';
 
 import { usePhases } from './useCodes';
-import { type Read, useRead } from './useRead';
+import { type ApiQuery, useApiQuery } from './useApiQuery';
 import { useWatching } from './useWatching';
 
 interface ShownCode {
-  read: Read<DisposalCode>;
+  read: ApiQuery<DisposalCode>;
   phase: CodePhase | undefined;
   /** Its receipt has not been seen before. */
   isNews: boolean;
@@ -45,7 +45,10 @@ function useRefusalBuzz(code: DisposalCode | undefined): void {
 /** A code while Code view shows it: kept current, with the screen lit for the scanner. */
 export function useShownCode(id: string): ShownCode {
   const { isWatched, refetchInterval } = useWatching();
-  const read = useRead({ ...codeQuery(id), refetchInterval: ({ state }) => !state.data?.receipt && refetchInterval });
+  const read = useApiQuery({
+    ...codeQuery(id),
+    refetchInterval: ({ state }) => !state.data?.receipt && refetchInterval,
+  });
   const [phase] = usePhases(read.data ? [read.data] : []);
   const wasOpen = useWasTrue(
     id,
@@ -62,7 +65,7 @@ export function useShownCode(id: string): ShownCode {
   }, [id, isWatched]);
 
   const needsLight = isWatched && isScannable(phase);
-  useEffect(() => (needsLight ? holdScanLight() : undefined), [needsLight]);
+  useEffect(() => (needsLight ? holdFullBrightness() : undefined), [needsLight]);
 
   const isOver = isWatched && (isNews || phase === 'expired' || phase === 'cancelled');
   useEffect(() => {

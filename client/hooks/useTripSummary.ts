@@ -3,13 +3,13 @@ import { useEffect, useMemo } from 'react';
 
 import { isScannable } from '@/rules/codePhase';
 import { dropOpenCodes } from '@/services/codeCache';
-import { openCodesQuery } from '@/services/codeService';
+import { openCodesQuery } from '@/services/codes';
 import { refreshHousehold } from '@/services/queryClient';
-import { endTrip } from '@/services/tripService';
+import { endTrip } from '@/services/trips';
 import { useTrip } from '@/store/trip';
 
 import { usePhases } from './useCodes';
-import { useRead } from './useRead';
+import { useApiQuery } from './useApiQuery';
 import { useWatching } from './useWatching';
 
 interface TripSummary {
@@ -27,7 +27,7 @@ export function useTripSummary(): TripSummary {
     [codes],
   );
   const { refetchInterval } = useWatching();
-  useRead({ ...openCodesQuery, refetchInterval: receipts.length < codes.length && refetchInterval });
+  useApiQuery({ ...openCodesQuery, refetchInterval: receipts.length < codes.length && refetchInterval });
 
   const confirmedIds = receipts.map(({ codeId }) => codeId).join();
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { type Badge, inScript, type Locale, localeFacts } from '@recycling/contract';
+import { type Badge, inScript, type Locale, localeInfo } from '@recycling/contract';
 import { isSameYear } from 'date-fns/isSameYear';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -32,7 +32,7 @@ export function formatWeekStart(week: string): string {
 
 function withUnit(amount: number, unit: string): string {
   const locale = i18next.language as Locale;
-  return `${formatNumber(amount)} ${inScript(unit, localeFacts[locale].language, locale)}`;
+  return `${formatNumber(amount)} ${inScript(unit, localeInfo[locale].language, locale)}`;
 }
 
 export function formatMinutes(total: number): string {
@@ -50,7 +50,7 @@ export const formatWeight = (grams: number): string =>
   grams < 1000 ? withUnit(grams, 'g') : withUnit(grams / 1000, 'kg');
 
 /** Splits a code into groups of four, for reading aloud or typing. */
-export const groupsOf = (code: string): string[] => code.match(/.{1,4}/g) ?? [];
+export const splitIntoGroups = (code: string): string[] => code.match(/.{1,4}/g) ?? [];
 
 const isKnownBadge = (id: string): id is keyof typeof badges => Object.hasOwn(badges, id);
 

@@ -1,4 +1,4 @@
-import { type Locale, localeFacts, textsIn } from '@recycling/contract';
+import { type Locale, localeInfo, textsIn } from '@recycling/contract';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
@@ -20,7 +20,7 @@ function show(locale: Locale): void {
     i18next.addResourceBundle(locale, 'translation', textsIn(texts, locale));
   }
   i18next.changeLanguage(locale);
-  describePage(localeFacts[locale].tag, i18next.t('common.appName'));
+  describePage(localeInfo[locale].tag, i18next.t('common.appName'));
 }
 
 i18next

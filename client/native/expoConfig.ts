@@ -1,4 +1,4 @@
-import { languageFacts, languages, localeFacts, localeOf, locales, palette, textsIn } from '@recycling/contract';
+import { languageInfo, languages, localeInfo, matchLocale, locales, palette, textsIn } from '@recycling/contract';
 import type { ExpoConfig } from 'expo/config';
 
 import { texts } from '../locales/texts';
@@ -16,11 +16,11 @@ function buildNumber(): number {
 
 /** The name under the icon and the permission prompts, for each language that a phone may be set to. */
 function systemTexts(): ExpoConfig['locales'] {
-  const scripts = locales.map((locale) => localeFacts[locale].tag);
-  const neighbours = languages.flatMap((language) => languageFacts[language].serves.filter((tag) => tag !== language));
+  const scripts = locales.map((locale) => localeInfo[locale].tag);
+  const neighbours = languages.flatMap((language) => languageInfo[language].serves.filter((tag) => tag !== language));
   return Object.fromEntries(
     [...scripts, ...neighbours].map((tag) => {
-      const { shortName, whyLocation, whyMotion } = textsIn(texts, localeOf(tag)).system;
+      const { shortName, whyLocation, whyMotion } = textsIn(texts, matchLocale(tag)).system;
       const ios = {
         CFBundleDisplayName: shortName,
         NSLocationWhenInUseUsageDescription: whyLocation,

@@ -13,23 +13,27 @@ import { useClockRefresh } from '@/hooks/useClockRefresh';
 import { useHouseholdSync } from '@/hooks/useHouseholdSync';
 import { useNotifications } from '@/hooks/useNotifications';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { CodeViewScreen } from '@/screens/CodeViewScreen';
-import { NewCodeScreen } from '@/screens/NewCodeScreen';
-import { TripSummaryScreen } from '@/screens/TripSummaryScreen';
+import { CodeViewScreen } from '@/screens/codes/CodeViewScreen';
+import { NewCodeScreen } from '@/screens/codes/NewCodeScreen';
+import { TripSummaryScreen } from '@/screens/codes/TripSummaryScreen';
 
 import { lazyScreen } from './lazyScreen';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
 
-const CodesHistoryScreen = lazyScreen(async () => (await import('@/screens/CodesHistoryScreen')).CodesHistoryScreen);
-const PaperCodesScreen = lazyScreen(async () => (await import('@/screens/PaperCodesScreen')).PaperCodesScreen);
-const ProgressScreen = lazyScreen(async () => (await import('@/screens/ProgressScreen')).ProgressScreen);
-const PointsHistoryScreen = lazyScreen(async () => (await import('@/screens/PointsHistoryScreen')).PointsHistoryScreen);
-const EpisodeScreen = lazyScreen(async () => (await import('@/screens/EpisodeScreen')).EpisodeScreen);
-const QuizScreen = lazyScreen(async () => (await import('@/screens/QuizScreen')).QuizScreen);
-const VouchersScreen = lazyScreen(async () => (await import('@/screens/VouchersScreen')).VouchersScreen);
-const VoucherScreen = lazyScreen(async () => (await import('@/screens/VoucherScreen')).VoucherScreen);
-const HouseholdScreen = lazyScreen(async () => (await import('@/screens/HouseholdScreen')).HouseholdScreen);
+const CodesHistoryScreen = lazyScreen(
+  async () => (await import('@/screens/codes/CodesHistoryScreen')).CodesHistoryScreen,
+);
+const PaperCodesScreen = lazyScreen(async () => (await import('@/screens/codes/PaperCodesScreen')).PaperCodesScreen);
+const ProgressScreen = lazyScreen(async () => (await import('@/screens/progress/ProgressScreen')).ProgressScreen);
+const PointsHistoryScreen = lazyScreen(
+  async () => (await import('@/screens/progress/PointsHistoryScreen')).PointsHistoryScreen,
+);
+const EpisodeScreen = lazyScreen(async () => (await import('@/screens/learning/EpisodeScreen')).EpisodeScreen);
+const QuizScreen = lazyScreen(async () => (await import('@/screens/learning/QuizScreen')).QuizScreen);
+const VouchersScreen = lazyScreen(async () => (await import('@/screens/rewards/VouchersScreen')).VouchersScreen);
+const VoucherScreen = lazyScreen(async () => (await import('@/screens/rewards/VoucherScreen')).VoucherScreen);
+const HouseholdScreen = lazyScreen(async () => (await import('@/screens/households/HouseholdScreen')).HouseholdScreen);
 
 const Stack = createStackNavigator<StackRoutes>();
 const navigation = createNavigationContainerRef<StackRoutes>();

@@ -1,17 +1,17 @@
 import { Fragment, type ReactElement } from 'react';
 
-import { useRead } from '@/hooks/useRead';
-import { AccountLoadingScreen } from '@/screens/AccountLoadingScreen';
-import { NamesakePrompt } from '@/screens/household/NamesakePrompt';
-import { HouseholdSetupScreen } from '@/screens/HouseholdSetupScreen';
-import { SignInScreen } from '@/screens/SignInScreen';
-import { accountQuery } from '@/services/accountService';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { AccountLoadingScreen } from '@/screens/accounts/AccountLoadingScreen';
+import { NamesakePrompt } from '@/screens/households/NamesakePrompt';
+import { HouseholdSetupScreen } from '@/screens/households/HouseholdSetupScreen';
+import { SignInScreen } from '@/screens/accounts/SignInScreen';
+import { accountQuery } from '@/services/accounts';
 import { useSession } from '@/store/session';
 
 import { HouseholdNavigator } from './afterSignIn';
 
 function SignedIn(): ReactElement {
-  const account = useRead(accountQuery);
+  const account = useApiQuery(accountQuery);
   if (!account.data) return <AccountLoadingScreen account={account} />;
   const { household } = account.data;
   if (!household) return <HouseholdSetupScreen />;

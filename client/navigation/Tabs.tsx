@@ -2,16 +2,16 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { HomeScreen } from '@/screens/HomeScreen';
+import { HomeScreen } from '@/screens/home/HomeScreen';
 
 import { lazyScreen } from './lazyScreen';
 import type { TabRoutes } from './routes';
 import { TabBar, tabOptions } from './TabBar';
 
-const BinMapScreen = lazyScreen(async () => (await import('@/screens/BinMapScreen')).BinMapScreen);
-const LearnScreen = lazyScreen(async () => (await import('@/screens/LearnScreen')).LearnScreen);
-const RewardsScreen = lazyScreen(async () => (await import('@/screens/RewardsScreen')).RewardsScreen);
-const SettingsScreen = lazyScreen(async () => (await import('@/screens/SettingsScreen')).SettingsScreen);
+const BinMapScreen = lazyScreen(async () => (await import('@/screens/bins/BinMapScreen')).BinMapScreen);
+const LearnScreen = lazyScreen(async () => (await import('@/screens/learning/LearnScreen')).LearnScreen);
+const RewardsScreen = lazyScreen(async () => (await import('@/screens/rewards/RewardsScreen')).RewardsScreen);
+const SettingsScreen = lazyScreen(async () => (await import('@/screens/settings/SettingsScreen')).SettingsScreen);
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -1,4 +1,4 @@
-import { type Bin, categories, type Category, type Position, takesNow } from '@recycling/contract';
+import { type Bin, categories, type Category, type Position, acceptsNow } from '@recycling/contract';
 
 import { metresBetween } from './nearestBin';
 
@@ -41,7 +41,7 @@ export const takenBy = (bins: Bin[]): Category[] =>
 
 /** The categories that a place is meant to take, and that none of its bins takes now. */
 export const blockedAt = (bins: Bin[]): Category[] =>
-  takenBy(bins).filter((category) => !bins.some((bin) => takesNow(bin, category)));
+  takenBy(bins).filter((category) => !bins.some((bin) => acceptsNow(bin, category)));
 
 export const nearestFirst = (bins: Bin[], from: Position): Bin[] =>
   bins

@@ -13,12 +13,12 @@ import { statusOf } from './countdown';
  */
 export type CodePhase = CodeStatus | 'checked' | 'waiting' | 'unknown' | 'counted';
 
-export type Refusal = LastScan & { result: Exclude<LastScan['result'], 'ok'> };
+export type Rejection = LastScan & { result: Exclude<LastScan['result'], 'ok'> };
 
 const checkLastsMinutes = 10;
 
-export const refusalOf = ({ lastScan }: DisposalCode): Refusal | undefined =>
-  lastScan && lastScan.result !== 'ok' ? (lastScan as Refusal) : undefined;
+export const refusalOf = ({ lastScan }: DisposalCode): Rejection | undefined =>
+  lastScan && lastScan.result !== 'ok' ? (lastScan as Rejection) : undefined;
 
 /** The last bin to see this code let it pass, so the bag may be in. */
 export const passedScanOf = ({ lastScan }: DisposalCode): LastScan | undefined =>

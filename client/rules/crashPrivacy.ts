@@ -1,6 +1,6 @@
 import type { ErrorEvent } from '@sentry/react-native';
 
-const longestMessage = 500;
+const maxMessageLength = 500;
 
 const personal = [
   // A web address, or an e-mail address, plain or escaped.
@@ -12,7 +12,7 @@ const personal = [
 ];
 
 const scrub = (text: string | undefined): string | undefined =>
-  text && personal.reduce((rest, pattern) => rest.replace(pattern, '*'), text.slice(0, longestMessage));
+  text && personal.reduce((rest, pattern) => rest.replace(pattern, '*'), text.slice(0, maxMessageLength));
 
 /** A report says what failed and where in the code, and nothing of who or where the user is. */
 export function withoutPersonalData(event: ErrorEvent): ErrorEvent {

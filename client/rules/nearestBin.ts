@@ -1,4 +1,4 @@
-import { type Bin, type Category, type Position, takesNow } from '@recycling/contract';
+import { type Bin, type Category, type Position, acceptsNow } from '@recycling/contract';
 
 const metresPerDegree = 111_195;
 
@@ -16,7 +16,7 @@ export interface NearBin {
 export function nearestWorkingBin(bins: Bin[], category: Category, from: Position): NearBin | undefined {
   let nearest: NearBin | undefined;
   for (const bin of bins) {
-    if (!takesNow(bin, category)) continue;
+    if (!acceptsNow(bin, category)) continue;
     const metres = metresBetween(from, bin);
     if (!nearest || metres < nearest.metres) nearest = { bin, metres };
   }

@@ -15,7 +15,7 @@ interface QrDrawing {
 }
 
 /** As large as whole units allow in a square of side `room`. */
-export function qrDrawingOf(text: string, room: number): QrDrawing {
+export function drawQr(text: string, room: number): QrDrawing {
   const matrix = genMatrix(text, 'H');
   const allModules = matrix.length + 2 * borderModules;
   const moduleSide = Math.floor(room / allModules);

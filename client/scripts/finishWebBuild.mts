@@ -3,7 +3,7 @@ import { join, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress } from 'node:zlib';
 
-import { localeFacts, locales, palette, textsIn } from '@recycling/contract';
+import { localeInfo, locales, palette, textsIn } from '@recycling/contract';
 import sharp from 'sharp';
 
 import { texts } from '../locales/texts.js';
@@ -28,7 +28,7 @@ async function makeInstallable(folder: string): Promise<void> {
       scope: '/app/',
       name: common.appName,
       short_name: system.shortName,
-      lang: localeFacts[locale].tag,
+      lang: localeInfo[locale].tag,
       display: 'standalone',
       background_color: palette.green,
       theme_color: palette.green,

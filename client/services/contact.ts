@@ -1,7 +1,7 @@
 import type { CityContact } from '@recycling/contract';
 import { t } from 'i18next';
 
-import { cityQuery } from './cityService';
+import { cityQuery } from './city';
 import { queryClient } from './queryClient';
 
 const knownContact = (): CityContact | undefined =>

@@ -2,8 +2,8 @@ import { categoryTones, type DisposalCode, palette } from '@recycling/contract';
 import { t } from 'i18next';
 
 import { categoryDrawings } from '@/constants/categoryDrawings';
-import { formatMoment, groupsOf } from '@/locales/formats';
-import { qrDrawingOf } from '@/rules/qrDrawing';
+import { formatMoment, splitIntoGroups } from '@/locales/formats';
+import { drawQr } from '@/rules/qrDrawing';
 
 // Five codes fit one page of A4 or Letter. Nothing rests on a background colour, which printers leave out.
 const style = `
@@ -21,7 +21,7 @@ const style = `
 `;
 
 function qrOf(token: string): string {
-  const { path, moduleSide, edge, side } = qrDrawingOf(token, 100);
+  const { path, moduleSide, edge, side } = drawQr(token, 100);
   return `<svg viewBox="${edge} ${edge} ${side} ${side}" shape-rendering="crispEdges">
     <path d="${path}" stroke="black" stroke-width="${moduleSide}"/></svg>`;
 }
@@ -38,13 +38,13 @@ function slipOf({ category, token, expiresAt }: DisposalCode): string {
       <h2>${t(`categories.${category}.name`)}</h2>
     </div>
     ${qrOf(token)}
-    <p class="digits">${groupsOf(token.replace(/\D/g, '')).join(' ')}</p>
+    <p class="digits">${splitIntoGroups(token.replace(/\D/g, '')).join(' ')}</p>
     <p><b>${t('codes.validUntil', { moment: formatMoment(expiresAt) })}</b></p>
   </section>`;
 }
 
 /** The codes as HTML, one slip for each bag. It holds no name, since paper gets lost, and so no text of a user's. */
-export const paperSheetOf = (codes: DisposalCode[]): string => `<style>${style}</style>
+export const renderPaperSheet = (codes: DisposalCode[]): string => `<style>${style}</style>
   <div class="sheet">
     <h1>${t('paper.heading')}</h1>
     <p>${t('paper.steps')}</p>

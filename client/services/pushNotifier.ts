@@ -1,7 +1,7 @@
 import type { Receipt } from '@recycling/contract';
 import { t } from 'i18next';
 
-import { type CodeNotice, notifications } from '@/device/notifications';
+import { type CodeNotification, notifications } from '@/device/notifications';
 import { pointsOf } from '@/rules/codePhase';
 
 /** Where notifications come from. A push vendor would be another implementation of this. */
@@ -9,13 +9,13 @@ export interface PushNotifier {
   /** Answers whether the phone lets the app notify. */
   register(): Promise<boolean>;
   /** Returns a function that ends the subscription. */
-  onMessage(handler: (message: CodeNotice) => void): () => void;
+  onMessage(handler: (message: CodeNotification) => void): () => void;
 }
 
-const handlers = new Set<(message: CodeNotice) => void>();
+const handlers = new Set<(message: CodeNotification) => void>();
 
 /** Fed by the hub's `codeUsed`, so it fires only while the app is connected. */
-export const localPushNotifier: PushNotifier & { deliver(message: CodeNotice): void } = {
+export const localPushNotifier: PushNotifier & { deliver(message: CodeNotification): void } = {
   register: () => notifications.allow(t('settings.notifications')).catch(() => false),
   onMessage(handler) {
     handlers.add(handler);
@@ -24,7 +24,7 @@ export const localPushNotifier: PushNotifier & { deliver(message: CodeNotice): v
   deliver: (message) => handlers.forEach((handler) => handler(message)),
 };
 
-export function receiptNotice(receipt: Receipt): CodeNotice {
+export function receiptNotification(receipt: Receipt): CodeNotification {
   const { codeId, category, binName } = receipt;
   return {
     codeId,

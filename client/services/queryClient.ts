@@ -2,7 +2,7 @@ import type { Account } from '@recycling/contract';
 import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 import type * as z from 'zod';
 
-import { failedWith } from '@/api/CallFailure';
+import { hasErrorCode } from '@/api/ApiError';
 import { readStored, writeStored } from '@/device/storedJson';
 import { cacheStorage } from '@/device/cacheStorage';
 import { useSession } from '@/store/session';
@@ -15,7 +15,7 @@ export const accountKey: ScopedKey = ['account'];
 export const storageKey = (key: QueryKey): string => `cache/${useSession.getState().session?.userId}/${key.join('/')}`;
 
 function noticeLostHousehold(error: unknown): void {
-  if (!failedWith(error, 'no_household')) return;
+  if (!hasErrorCode(error, 'no_household')) return;
   queryClient.setQueryData<Account>(accountKey, (account) => account && { ...account, household: null });
   // The account says how it was lost.
   queryClient.invalidateQueries({ queryKey: accountKey });

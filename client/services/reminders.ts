@@ -9,7 +9,7 @@ import { serverNow } from '@/store/serverClock';
 const leadMs = 24 * 60 * 60 * 1000;
 
 /** Leaves a reminder for each of these active codes, and withdraws all others. */
-export function remindOf(codes: DisposalCode[]): void {
+export function scheduleReminders(codes: DisposalCode[]): void {
   notifications.setReminders(
     codes
       .filter(isUnread)

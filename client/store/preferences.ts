@@ -1,4 +1,4 @@
-import { localeOf, locales } from '@recycling/contract';
+import { matchLocale, locales } from '@recycling/contract';
 import { getLocales, type Locale as DeviceLocale } from 'expo-localization';
 import * as z from 'zod';
 import { create } from 'zustand';
@@ -19,7 +19,7 @@ const tagWithScript = ({ languageTag, languageCode, languageScriptCode }: Device
 
 /** These belong to the phone, and outlast a sign-out. */
 export const usePreferences = create<Preferences>(() => ({
-  language: localeOf(...getLocales().map(tagWithScript)),
+  language: matchLocale(...getLocales().map(tagWithScript)),
   wantsNotifications: true,
   ...readChoices(),
 }));

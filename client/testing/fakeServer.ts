@@ -3,7 +3,7 @@ import {
   type Call,
   type CallReply,
   errorStatuses,
-  type ErrorWord,
+  type ErrorCode,
   type HttpRequest,
   pathParameter,
 } from '@recycling/contract';
@@ -27,7 +27,7 @@ export function answer<C extends Call>(
   replies.set(call, async (request) => ({ status: call.status, data: await reply(request) }));
 }
 
-export function refuse(call: Call, error: ErrorWord): void {
+export function refuse(call: Call, error: ErrorCode): void {
   replies.set(call, () => ({ status: errorStatuses[error], data: { error, message: error } }));
 }
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { type Call, listOf, pageQuerySchema } from '../call';
+import { type Call, pageSchema, pageQuerySchema } from '../call';
 import { categorySchema, idSchema, timeSchema } from '../fields';
 import { daySchema } from './report';
 import { noteSchema } from './staffLog';
@@ -51,7 +51,7 @@ export const correctionCalls = {
     access: 'operator',
     query: pageQuerySchema.extend({ binId: idSchema.optional(), householdId: idSchema.optional() }),
     status: 200,
-    reply: listOf(uncountedBagSchema),
+    reply: pageSchema(uncountedBagSchema),
   },
   countBag: {
     ...settling,

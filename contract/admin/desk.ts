@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import type { Call } from '../call';
-import { accountCalls } from '../calls/account';
+import { accountCalls } from '../calls/accounts';
 import { typedCodeSchema } from '../fields';
 import { voucherSchema, voucherStatusSchema } from '../rewards';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { type Call, listOf, pageQuerySchema } from '../call';
+import { type Call, pageSchema, pageQuerySchema } from '../call';
 import { emailSchema } from '../emailAddress';
 import { idSchema, timeSchema, typedLine } from '../fields';
 import { disposalCodeSchema, householdSchema, pointEntrySchema, userSchema } from '../records';
@@ -59,7 +59,7 @@ export const managedHouseholdCalls = {
     access: 'operator',
     body: z.object({ text: typedLine(1, 254), cursor: pageQuerySchema.shape.cursor }),
     status: 200,
-    reply: listOf(foundHouseholdSchema).extend({
+    reply: pageSchema(foundHouseholdSchema).extend({
       resident: residentSchema.nullable().describe('The account with this address, if it has no household.'),
     }),
   },
@@ -73,19 +73,19 @@ export const managedHouseholdCalls = {
     ...paging,
     summary: "A household's ledger, newest first",
     path: '/admin/api/households/{id}/points',
-    reply: listOf(pointEntrySchema),
+    reply: pageSchema(pointEntrySchema),
   },
   listHouseholdCodes: {
     ...paging,
     summary: "A household's codes with their scans, newest first",
     path: '/admin/api/households/{id}/codes',
-    reply: listOf(managedCodeSchema),
+    reply: pageSchema(managedCodeSchema),
   },
   listHouseholdVouchers: {
     ...paging,
     summary: "A household's vouchers, newest first",
     path: '/admin/api/households/{id}/vouchers',
-    reply: listOf(managedVoucherSchema),
+    reply: pageSchema(managedVoucherSchema),
   },
   pauseHousehold: {
     ...acting,

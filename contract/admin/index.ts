@@ -9,7 +9,7 @@ import { scanLogCalls } from './scanLog';
 import { staffLogCalls } from './staffLog';
 
 export * from './corrections';
-export * from './crewJobs';
+export * from './crewTasks';
 export * from './dashboard';
 export * from './desk';
 export * from './files';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { fillSchema } from '../binFill';
-import { type Call, listOf } from '../call';
+import { type Call, pageSchema } from '../call';
 import {
   binFieldsSchema,
   episodeFieldsSchema,
@@ -23,7 +23,7 @@ const versionSeen = {
   version: z.string().max(100).optional().describe('As it was read. If that is no longer current, nothing is changed.'),
 };
 
-export const mostKeysAtOnce = 1000;
+export const maxKeysAtOnce = 1000;
 
 export const managedBinSchema = binSchema
   .extend({
@@ -64,10 +64,10 @@ const adding = { ...writing, method: 'post', status: 201, reply: z.object({ id: 
 const changing = { ...writing, method: 'put', status: 204 } as const;
 const editing = { ...changing, errors: ['record_changed'] } as const;
 const retiring = { ...changing, body: z.object({ retired: z.boolean() }) } as const;
-const wholeEpisode = { body: episodeFieldsSchema, largestBodyKb: 1024 } as const;
+const wholeEpisode = { body: episodeFieldsSchema, maxBodyKb: 1024 } as const;
 
 export const recordCalls = {
-  listAllBins: { ...listing, summary: 'All bins', path: '/admin/api/bins', reply: listOf(managedBinSchema) },
+  listAllBins: { ...listing, summary: 'All bins', path: '/admin/api/bins', reply: pageSchema(managedBinSchema) },
   addBin: {
     ...adding,
     summary: 'Add a bin',
@@ -97,19 +97,19 @@ export const recordCalls = {
     summary: 'Make a key for each of these bins, and end their old ones',
     path: '/admin/api/bin-keys',
     body: z.object({
-      binIds: z.array(idSchema).min(1).max(mostKeysAtOnce),
+      binIds: z.array(idSchema).min(1).max(maxKeysAtOnce),
       keyless: z.boolean().optional().describe('Refuse if any of them has a key.'),
     }),
     errors: ['record_changed'],
-    largestBodyKb: 128,
-    reply: listOf(binSchema.pick({ id: true, name: true, address: true }).extend({ key: z.string() })),
+    maxBodyKb: 128,
+    reply: pageSchema(binSchema.pick({ id: true, name: true, address: true }).extend({ key: z.string() })),
   },
 
   listPartners: {
     ...listing,
     summary: 'All partners',
     path: '/admin/api/partners',
-    reply: listOf(managedPartnerSchema),
+    reply: pageSchema(managedPartnerSchema),
   },
   addPartner: {
     ...adding,
@@ -135,7 +135,7 @@ export const recordCalls = {
     ...listing,
     summary: 'All rewards',
     path: '/admin/api/rewards',
-    reply: listOf(managedRewardSchema),
+    reply: pageSchema(managedRewardSchema),
   },
   addReward: { ...adding, summary: 'Add a reward', path: '/admin/api/rewards', body: rewardFieldsSchema },
   changeReward: {
@@ -150,7 +150,7 @@ export const recordCalls = {
     ...listing,
     summary: 'All episodes, with their quizzes and answers',
     path: '/admin/api/episodes',
-    reply: listOf(managedEpisodeSchema),
+    reply: pageSchema(managedEpisodeSchema),
   },
   addEpisode: { ...adding, ...wholeEpisode, summary: 'Add an episode', path: '/admin/api/episodes' },
   changeEpisode: {
@@ -170,7 +170,7 @@ export const recordCalls = {
     ...listing,
     summary: 'The guide',
     path: '/admin/api/guide',
-    reply: listOf(managedGuideEntrySchema),
+    reply: pageSchema(managedGuideEntrySchema),
   },
   addGuideEntry: { ...adding, summary: 'Add a guide entry', path: '/admin/api/guide', body: guideFieldsSchema },
   changeGuideEntry: {

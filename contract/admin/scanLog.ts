@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { type Call, listOf, pageQuerySchema } from '../call';
+import { type Call, pageSchema, pageQuerySchema } from '../call';
 import { categorySchema, idSchema, timeSchema, typedCodeSchema } from '../fields';
 import { limits } from '../limits';
 import { disposalCodeSchema, scanResultSchema } from '../records';
@@ -55,7 +55,9 @@ export const scanLogCalls = {
     access: 'operator',
     body: scanSearchSchema,
     status: 200,
-    reply: listOf(loggedScanSchema).extend({ codes: z.array(foundCodeSchema).describe('Those with these digits.') }),
+    reply: pageSchema(loggedScanSchema).extend({
+      codes: z.array(foundCodeSchema).describe('Those with these digits.'),
+    }),
   },
   readBin: {
     summary: 'A bin, with its counted bags and refused scans on each recent day',

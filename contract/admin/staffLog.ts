@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { type Call, listOf, pageQuerySchema } from '../call';
+import { type Call, pageSchema, pageQuerySchema } from '../call';
 import { idSchema, timeSchema, typedLine } from '../fields';
 
 export const noteSchema = typedLine(1, 500).describe('Why. It is kept in the staff log.');
@@ -42,6 +42,6 @@ export const staffLogCalls = {
     access: 'operator',
     query: pageQuerySchema.extend({ householdId: idSchema.optional() }),
     status: 200,
-    reply: listOf(loggedActionSchema),
+    reply: pageSchema(loggedActionSchema),
   },
 } as const satisfies Record<string, Call>;

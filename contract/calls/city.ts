@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { type Call, listOf } from '../call';
+import { type Call, pageSchema } from '../call';
 import { cityContactSchema } from '../contact';
 import { mapTilesSchema } from '../mapTiles';
 import { locales } from '../locales';
@@ -43,7 +43,7 @@ export const cityCalls = {
     path: '/bins',
     access: 'user',
     status: 200,
-    reply: listOf(binSchema),
+    reply: pageSchema(binSchema),
   },
   listGuide: {
     summary: 'The sorting guide, in every language',
@@ -51,6 +51,6 @@ export const cityCalls = {
     path: '/guide',
     access: 'user',
     status: 200,
-    reply: listOf(guideEntrySchema),
+    reply: pageSchema(guideEntrySchema),
   },
 } as const satisfies Record<string, Call>;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { type Call, listOf, pageQuerySchema } from '../call';
+import { type Call, pageSchema, pageQuerySchema } from '../call';
 import { categorySchema } from '../fields';
 import { codeStatusSchema, disposalCodeSchema } from '../records';
 
@@ -23,7 +23,7 @@ export const codeCalls = {
     access: 'member',
     query: pageQuerySchema.extend({ status: codeStatusSchema.optional() }),
     status: 200,
-    reply: listOf(disposalCodeSchema),
+    reply: pageSchema(disposalCodeSchema),
   },
   readCode: {
     summary: 'One code, with its receipt once used',

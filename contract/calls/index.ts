@@ -1,5 +1,5 @@
-import { accountCalls } from './account';
-import { binCalls } from './bin';
+import { accountCalls } from './accounts';
+import { binCalls } from './bins';
 import { cityCalls } from './city';
 import { codeCalls } from './codes';
 import { householdCalls } from './households';

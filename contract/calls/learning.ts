@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { type Call, listOf } from '../call';
+import { type Call, pageSchema } from '../call';
 import { idSchema } from '../fields';
 import { episodeSchema, quizAttemptSchema, quizRules, quizSchema } from '../learning';
 
@@ -11,7 +11,7 @@ export const learningCalls = {
     path: '/episodes',
     access: 'user',
     status: 200,
-    reply: listOf(episodeSchema),
+    reply: pageSchema(episodeSchema),
   },
   markWatched: {
     summary: 'Note that the user has watched an episode',
@@ -34,7 +34,7 @@ export const learningCalls = {
     path: '/quizzes/{id}/attempts',
     access: 'member',
     body: z.object({
-      answers: z.array(z.int().min(0)).max(quizRules.mostQuestions),
+      answers: z.array(z.int().min(0)).max(quizRules.maxQuestions),
       version: idSchema.optional().describe('The version of the quiz that the user saw.'),
     }),
     idempotent: true,

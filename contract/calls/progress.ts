@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import { type Call, listOf, pageQuerySchema } from '../call';
-import { orUnknown } from '../newWords';
+import { type Call, pageSchema, pageQuerySchema } from '../call';
+import { orUnknown } from '../unknownEnums';
 import { achievementsSchema, bandSchema, ledgerSideSchema, pointEntrySchema } from '../records';
 
 export const progressCalls = {
@@ -12,7 +12,7 @@ export const progressCalls = {
     access: 'member',
     query: pageQuerySchema.extend({ side: ledgerSideSchema.optional() }),
     status: 200,
-    reply: listOf(pointEntrySchema),
+    reply: pageSchema(pointEntrySchema),
   },
   readBand: {
     summary: "The household's band, and nothing of any other household",

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { type Call, listOf, pageQuerySchema } from '../call';
+import { type Call, pageSchema, pageQuerySchema } from '../call';
 import { idSchema } from '../fields';
 import { rewardSchema, voucherSchema, voucherStatusSchema } from '../rewards';
 
@@ -12,7 +12,7 @@ export const rewardCalls = {
     access: 'user',
     query: pageQuerySchema,
     status: 200,
-    reply: listOf(rewardSchema),
+    reply: pageSchema(rewardSchema),
   },
   redeemReward: {
     summary: 'Spend points on a reward',
@@ -48,6 +48,6 @@ export const rewardCalls = {
         .describe('`ended` is used or expired.'),
     }),
     status: 200,
-    reply: listOf(voucherSchema),
+    reply: pageSchema(voucherSchema),
   },
 } as const satisfies Record<string, Call>;

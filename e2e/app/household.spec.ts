@@ -6,7 +6,7 @@ import { phoneSizes, screenCheck } from './screenCheck';
 const dialog = (phone) => phone.page.getByRole('dialog');
 const confirm = (phone, name) => dialog(phone).getByRole('button', { name, exact: true }).click();
 const choose = (phone, name) => phone.page.getByRole('radio', { name, exact: true }).click();
-const rolesOf = async (resident) =>
+const findRoles = async (resident) =>
   Object.fromEntries((await resident.household()).members.map(({ displayName, role }) => [displayName, role]));
 
 async function family(city) {
@@ -103,7 +103,7 @@ test('an owner who deletes their account hands over, even if the first try fails
   await confirm(phone, 'Delete account');
 
   await expect(phone.field('E-mail')).toBeVisible();
-  expect(await rolesOf(iva)).toEqual({ iva: 'owner', marko: 'member' });
+  expect(await findRoles(iva)).toEqual({ iva: 'owner', marko: 'member' });
   expect(await phone.page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Kovač|ana@/);
 });
 
@@ -113,7 +113,7 @@ test('a member goes alone, and an owner can take the household along', async ({ 
   await phone.tap('Delete account');
   await confirm(phone, 'Delete account');
   await expect(phone.field('E-mail')).toBeVisible();
-  expect(await rolesOf(iva)).toEqual({ ana: 'owner', iva: 'member' });
+  expect(await findRoles(iva)).toEqual({ ana: 'owner', iva: 'member' });
 
   await openSettings(phone, ana);
   await phone.tap('Delete account');

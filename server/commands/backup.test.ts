@@ -7,8 +7,8 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { Caller } from '../testing/caller';
 import { runCommand, startServerProcess } from '../testing/commandLine';
 import { signInOperator } from '../testing/staff';
-import { prepareGrounds, TestCity } from '../testing/testCity';
-import { postgresUrl } from '../testing/throwAwayDatabase';
+import { prepareEnvironment, TestCity } from '../testing/testCity';
+import { postgresUrl } from '../testing/temporaryDatabase';
 
 function disposalsIn(file: string) {
   const connection = new Sqlite(file, { readonly: true });
@@ -21,9 +21,9 @@ async function backedUpCity() {
   const city = await TestCity.start({ RATE_LIMIT_FACTOR: '1000' });
   const [owner, bin] = [await city.owner(), await city.bin()];
   await owner.dispose(bin);
-  const at = (name: string) => join(city.grounds.storage.folder, name);
+  const at = (name: string) => join(city.environment.storage.folder, name);
   const backup = at('backups/first.sqlite');
-  expect((await runCommand(['backup', backup], city.grounds.env)).code).toBe(0);
+  expect((await runCommand(['backup', backup], city.environment.env)).code).toBe(0);
   return { city, owner, bin, at, backup };
 }
 
@@ -32,7 +32,7 @@ describe.skipIf(postgresUrl)('on SQLite', () => {
     const { city, owner, bin, at } = await backedUpCity();
     let finished = false;
     let confirmed = 1;
-    const backingUp = runCommand(['backup', at('backups/live.sqlite')], city.grounds.env).finally(
+    const backingUp = runCommand(['backup', at('backups/live.sqlite')], city.environment.env).finally(
       () => (finished = true),
     );
     for (; !finished; confirmed += 1) await owner.dispose(bin);
@@ -52,13 +52,13 @@ describe.skipIf(postgresUrl)('on SQLite', () => {
     const missing = await runCommand(['backup', at('none.sqlite')], { DATABASE_URL: at('wrong.sqlite') });
     expect([missing.code, missing.stderr]).toEqual([1, expect.stringContaining('There is no database')]);
     expect([existsSync(at('none.sqlite')), existsSync(at('wrong.sqlite'))]).toEqual([false, false]);
-    expect((await runCommand(['backup', backup], city.grounds.env)).stderr).toContain('exists already');
+    expect((await runCommand(['backup', backup], city.environment.env)).stderr).toContain('exists already');
   });
 
   test('restore refuses beside a running server, even when forced', async () => {
     const { city, owner, bin, backup } = await backedUpCity();
     await owner.dispose(bin);
-    const { code, stderr } = await runCommand(['restore', backup, '--force'], city.grounds.env);
+    const { code, stderr } = await runCommand(['restore', backup, '--force'], city.environment.env);
     expect([code, stderr]).toEqual([1, expect.stringContaining('Stop the server')]);
     expect((await owner.household()).points).toBe(20);
   });
@@ -81,9 +81,9 @@ describe.skipIf(postgresUrl)('on SQLite', () => {
   test('restore ends the sign-ins of staff, and lists the access that has come back', async () => {
     const { city, owner, bin, at } = await backedUpCity();
     const operator = await signInOperator(city, 'dismissed@example.org');
-    await runCommand(['backup', at('second.sqlite')], city.grounds.env);
+    await runCommand(['backup', at('second.sqlite')], city.environment.env);
 
-    const env = { ...city.grounds.env, DATABASE_URL: at('restored.sqlite') };
+    const env = { ...city.environment.env, DATABASE_URL: at('restored.sqlite') };
     const { stderr } = await runCommand(['restore', at('second.sqlite')], env);
 
     expect(stderr).toMatch(new RegExp(`Operators.*: dismissed@example.org\n.*: none\n.*Bins.*: ${bin.id}\n`));
@@ -112,7 +112,7 @@ describe.skipIf(postgresUrl)('on SQLite', () => {
 });
 
 test.runIf(postgresUrl)('on PostgreSQL, backup points to pg_dump', async () => {
-  const { env, storage } = await prepareGrounds();
+  const { env, storage } = await prepareEnvironment();
   expect(await runCommand(['backup', join(storage.folder, 'copy')], env)).toMatchObject({
     code: 1,
     stderr: expect.stringContaining('pg_dump'),

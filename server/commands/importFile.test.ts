@@ -5,10 +5,10 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { workbook } from '../imports/testing/files';
 import { runCommand } from '../testing/commandLine';
-import { throwAwayDatabase } from '../testing/throwAwayDatabase';
+import { temporaryDatabase } from '../testing/temporaryDatabase';
 
 async function setUp(content) {
-  const { url, folder, drop } = await throwAwayDatabase();
+  const { url, folder, drop } = await temporaryDatabase();
   onTestFinished(drop);
   await writeFile(join(folder, 'list'), content);
   return { folder, run: (...args) => runCommand(args, { DATABASE_URL: url }, folder) };

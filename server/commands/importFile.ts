@@ -3,12 +3,12 @@ import { buffer } from 'node:stream/consumers';
 
 import type { ImportOptions } from '@recycling/contract';
 
-import { openCityDatabase } from '../cityDatabase';
+import { openCityDatabase } from '../service/cityDatabase';
 import { readSettings } from '../config/settings';
 import { DatabaseMissing, openExistingDatabase } from '../database/open';
 import type { ImportResult, ReadFile } from '../imports/engine';
 import { type ImporterName, importers } from '../imports/importers';
-import { largestFileBytes } from '../imports/limits';
+import { maxFileBytes } from '../imports/limits';
 import { describeImport, progressBar } from './importOutput';
 import { tell, usingDatabase } from './terminal';
 
@@ -20,7 +20,7 @@ export interface ImportFlags extends Omit<ImportOptions, 'columns'> {
 
 /** Stops one byte past the limit, which is enough for a refusal. */
 function readBytes(path: string): Promise<Buffer> {
-  return buffer(createReadStream(path, { end: largestFileBytes })).catch((error: NodeJS.ErrnoException) => {
+  return buffer(createReadStream(path, { end: maxFileBytes })).catch((error: NodeJS.ErrnoException) => {
     throw new Error(`Cannot read ${path}: ${error.code === 'ENOENT' ? 'there is no such file.' : error.message}`);
   });
 }

@@ -1,19 +1,19 @@
 import { emailSchema } from '@recycling/contract';
 
-import { openCityDatabase } from '../cityDatabase';
+import { openCityDatabase } from '../service/cityDatabase';
 import { readSettings } from '../config/settings';
 import { openExistingDatabase } from '../database/open';
 import { allOperators, eraseOperator, saveOperator } from '../models/admin/staff';
 import { tell, usingDatabase } from './terminal';
 
-function addressOf(typed: string): string {
+function parseAddress(typed: string): string {
   const { data } = emailSchema.safeParse(typed);
   if (!data) throw new Error(`"${typed}" is not an e-mail address.`);
   return data;
 }
 
 export async function addOperator(typed: string): Promise<void> {
-  const email = addressOf(typed);
+  const email = parseAddress(typed);
   await usingDatabase(openCityDatabase(readSettings().databaseUrl, tell), (database) =>
     database.write((tx) => saveOperator(tx, email)),
   );
@@ -21,7 +21,7 @@ export async function addOperator(typed: string): Promise<void> {
 }
 
 export async function removeOperator(typed: string): Promise<void> {
-  const email = addressOf(typed);
+  const email = parseAddress(typed);
   const wasOperator = await usingDatabase(openExistingDatabase(readSettings().databaseUrl), (database) =>
     database.write((tx) => eraseOperator(tx, email)),
   );

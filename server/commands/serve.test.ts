@@ -5,13 +5,13 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { runCommand, startServerProcess } from '../testing/commandLine';
-import { prepareGrounds } from '../testing/testCity';
-import { postgresUrl, throwAwayDatabase } from '../testing/throwAwayDatabase';
+import { prepareEnvironment } from '../testing/testCity';
+import { postgresUrl, temporaryDatabase } from '../testing/temporaryDatabase';
 
 const mail = { SMTP_URL: 'smtp://127.0.0.1:1', MAIL_FROM: 'city@example.org' };
 
 async function emptyStorage() {
-  const storage = await throwAwayDatabase();
+  const storage = await temporaryDatabase();
   onTestFinished(storage.drop);
   return storage;
 }
@@ -50,7 +50,7 @@ test.each([['audit'], ['bins key b1']])('"%s" refuses a missing database', async
 });
 
 test('serve refuses a database from a newer version', async () => {
-  const { database, env } = await prepareGrounds();
+  const { database, env } = await prepareEnvironment();
   await database.write((tx) => sql`insert into schema_versions values (999)`.execute(tx));
   expect(await runCommand(['serve'], env)).toMatchObject({ code: 1, stderr: expect.stringContaining('newer version') });
 });

@@ -1,9 +1,9 @@
 import pino from 'pino';
 
-import { openServedDatabase } from '../cityDatabase';
+import { openServedDatabase } from '../service/cityDatabase';
 import { readSettings } from '../config/settings';
 import { smtpMailer } from '../mail/mailer';
-import { startService } from '../service';
+import { startService } from '../service/service';
 import { stopSignal, usingDatabase } from './terminal';
 
 export async function serve(): Promise<void> {

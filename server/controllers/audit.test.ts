@@ -26,10 +26,10 @@ async function cityWithHistory() {
 
 test('the command passes a sound ledger and fails a damaged one', async () => {
   const { city, damage } = await cityWithHistory();
-  expect(await runCommand(['audit'], city.grounds.env)).toMatchObject({ code: 0, stderr: '' });
+  expect(await runCommand(['audit'], city.environment.env)).toMatchObject({ code: 0, stderr: '' });
 
   await damage('update households set points = points - 1');
-  const { code, stdout, stderr } = await runCommand(['audit'], city.grounds.env);
+  const { code, stdout, stderr } = await runCommand(['audit'], city.environment.env);
   expect(code).toBe(1);
   expect(stdout).toMatch(/^BROKEN {2}Each household's balance/);
   expect(stderr).toMatch(/^The ledger breaks 1 of its \d+ invariants\.\n$/);

@@ -16,7 +16,7 @@ export interface Finding {
 
 export type Progress = (stage: string, done: number, of: number) => void;
 
-const mostOffenders = 5;
+const maxOffenders = 5;
 const householdsPerPage = 1000;
 
 function gather(
@@ -48,12 +48,12 @@ async function auditDays(db: Queries, bagsOf: Map<string, Bags>, progress: Progr
     const groups = await bagGroupsIn(db, period);
     // The adding up runs while the database works on the next query.
     const [found] = await Promise.all([
-      findOffenders(db, unfoundedBags(period), mostOffenders - unfounded.length),
+      findOffenders(db, unfoundedBags(period), maxOffenders - unfounded.length),
       nextTurn().then(() => groups.forEach((group) => gather(bagsOf, group))),
     ]);
     unfounded.push(...found);
     if (zone)
-      miscounted.push(...(await findOffenders(db, wrongTotals(db, day, zone), mostOffenders - miscounted.length)));
+      miscounted.push(...(await findOffenders(db, wrongTotals(db, day, zone), maxOffenders - miscounted.length)));
   }
 
   const founded = 'Each disposal has a code of its household and category that was used in time or counted';
@@ -80,7 +80,7 @@ async function auditHouseholds(db: Queries, bagsOf: Map<string, Bags>, progress:
       const id = (after = household.id);
       const history = { household, bags: bagsOf.get(id) as Bags, takenBack: takeBacks.get(id) ?? 0, badges };
       for (const { holds, offenders } of checks) {
-        if (offenders.length < mostOffenders && !holds(history)) offenders.push(id);
+        if (offenders.length < maxOffenders && !holds(history)) offenders.push(id);
       }
     }
   }
@@ -99,7 +99,7 @@ export function auditLedger(database: Database, progress: Progress = () => undef
     const checks = Object.entries(cityChecks);
     for (const [done, [invariant, offenders]] of checks.entries()) {
       progress('other checks', done, checks.length);
-      findings.push({ invariant, offenders: await findOffenders(db, offenders, mostOffenders) });
+      findings.push({ invariant, offenders: await findOffenders(db, offenders, maxOffenders) });
     }
     return findings;
   });

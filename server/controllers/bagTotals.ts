@@ -1,4 +1,4 @@
-import type { Context } from '../context';
+import type { Context } from '../lib/context';
 import { changeZoneOfTotals, daysWithBags, recountDay, zoneOfTotals } from '../models/bagTotals';
 
 const daysPerNotice = 30;

@@ -1,8 +1,8 @@
 import type { Database } from '../database/database';
 import { batchSize } from '../models/batches';
 import { type KeyHolder, lockBins, saveBinKeys } from '../models/binKeys';
-import { Refusal } from '../refusal';
-import { digest, randomSecret } from '../secrets';
+import { ApiError } from '../lib/apiError';
+import { digest, randomSecret } from '../lib/secrets';
 
 export type KeyedBin = Omit<KeyHolder, 'keyHash'> & { key: string };
 
@@ -16,7 +16,7 @@ export function replaceBinKeys(database: Database, binIds: string[]): Promise<Ke
       const inService = new Map((await lockBins(tx, batch)).map((bin) => [bin.id, bin]));
       const bins = batch.map((id) => {
         const bin = inService.get(id);
-        if (!bin) throw new Refusal('not_found', `No bin in service has the id "${id}".`);
+        if (!bin) throw new ApiError('not_found', `No bin in service has the id "${id}".`);
         const key = randomSecret('bin');
         return { ...bin, key, newKeyHash: digest(key) };
       });

@@ -67,12 +67,12 @@ test('the list is a 304 until what it shows changes', async () => {
 
 test('"bins key" prints a key alone, which the running server takes at once in place of the old', async () => {
   const { city, bin } = await twoBins();
-  const { stdout, code } = await runCommand(['bins', 'key', bin.id], city.grounds.env);
+  const { stdout, code } = await runCommand(['bins', 'key', bin.id], city.environment.env);
   expect([code, stdout]).toEqual([0, expect.stringMatching(/^\S+\n$/)]);
   const renewed = new StandInBin(() => city.url, stdout.trim(), bin.id);
   expect([(await renewed.check('1')).status, (await bin.check('1')).status]).toEqual([404, 401]);
 
-  expect(await runCommand(['bins', 'key', 'b9'], city.grounds.env)).toEqual({
+  expect(await runCommand(['bins', 'key', 'b9'], city.environment.env)).toEqual({
     code: 1,
     stdout: '',
     stderr: 'No bin in service has the id "b9".\n',
@@ -113,13 +113,13 @@ test('bins with no key are offline until "bins keys" gives each its own, and lea
   }
   expect(await statuses()).toEqual(['online', 'online', 'offline', 'offline']);
 
-  const rows = parse((await runCommand(['bins', 'keys'], city.grounds.env)).stdout, { columns: true });
+  const rows = parse((await runCommand(['bins', 'keys'], city.environment.env)).stdout, { columns: true });
 
   expect(rows).toMatchObject([{ id: 'n1', name: "'=Pijaca" }, { id: 'n2' }]);
   const bins = [bin, ...rows.map(({ id, key }) => new StandInBin(() => city.url, key, id))];
   for (const keyed of bins) expect((await keyed.check('1')).status).toBe(404);
   expect(await statuses()).toEqual(Array(4).fill('online'));
-  expect((await runCommand(['bins', 'keys', 'b1', 'b9'], city.grounds.env)).code).toBe(1);
+  expect((await runCommand(['bins', 'keys', 'b1', 'b9'], city.environment.env)).code).toBe(1);
   expect((await bin.check('1')).status).toBe(404);
 });
 

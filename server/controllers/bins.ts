@@ -1,9 +1,9 @@
-import type { Context } from '../context';
+import type { Context } from '../lib/context';
 import type { Queries } from '../database/database';
 import type { BinRow } from '../database/tables';
-import { binListVersion, binsInService, reviseBinList, saveBinState, saveLastSeen } from '../models/bins';
-import { Refusal } from '../refusal';
-import { fullCategoriesOf, isSilent, silenceCutoff } from '../rules/binStatus';
+import { binListVersion, binsInService, bumpBinListVersion, saveBinState, saveLastSeen } from '../models/bins';
+import { ApiError } from '../lib/apiError';
+import { listFullCategories, isSilent, silenceCutoff } from '../rules/binStatus';
 import { splitCategories } from '../rules/categoryList';
 import { minuteMs } from '../rules/time';
 import type { Callers } from './shared/callers';
@@ -11,12 +11,12 @@ import type { Controller } from './shared/controller';
 import { binView, wholeList } from './shared/views';
 
 export function requireOwnBin(bin: Callers['bin'], binId: string): void {
-  if (binId !== bin.id) throw new Refusal('wrong_bin', 'This key belongs to another bin than binId names.');
+  if (binId !== bin.id) throw new ApiError('wrong_bin', 'This key belongs to another bin than binId names.');
 }
 
 async function showChange(tx: Queries, id: string, state: Partial<BinRow>, now: number): Promise<void> {
   await saveBinState(tx, id, { ...state, updatedAt: now });
-  await reviseBinList(tx);
+  await bumpBinListVersion(tx);
 }
 
 /**
@@ -32,7 +32,7 @@ export async function noteScanFrom(tx: Queries, bin: Callers['bin'], now: number
 export const reportHeartbeat: Controller<'reportHeartbeat'> = ({ database, clock }, { caller: bin, body }) => {
   requireOwnBin(bin, body.binId);
   const report = { status: body.status, fill: body.fill ? JSON.stringify(body.fill) : bin.fill };
-  const areSameFull = fullCategoriesOf(bin).join() === fullCategoriesOf({ ...bin, ...report }).join();
+  const areSameFull = listFullCategories(bin).join() === listFullCategories({ ...bin, ...report }).join();
 
   return database.write(async (tx) => {
     const now = clock();

@@ -1,12 +1,12 @@
 import { guideEntries } from '../models/guide';
 import { probeDatabase } from '../models/health';
-import { Refusal } from '../refusal';
+import { ApiError } from '../lib/apiError';
 import type { Controller } from './shared/controller';
 import { guideEntryView, wholeList } from './shared/views';
 
 export const readHealth: Controller<'readHealth'> = async ({ database }) => {
   await probeDatabase(database.read);
-  if (database.hasMetDamage()) throw new Refusal('unavailable', 'The database is damaged. Restore a backup.');
+  if (database.isCorrupt()) throw new ApiError('unavailable', 'The database is damaged. Restore a backup.');
   return { status: 'ok' };
 };
 

@@ -1,31 +1,31 @@
 import type { DisposalCode } from '@recycling/contract';
 
 import type { Queries } from '../database/database';
-import { badgesOf } from '../models/badges';
+import { listBadges } from '../models/badges';
 import { addCode, closeCode, findCode, pageOfCodes, recentCodes } from '../models/codes';
 import { changeHousehold } from '../models/households';
-import { found, Refusal } from '../refusal';
-import { expiryOfCode } from '../rules/codeExpiry';
-import { admitCode, codeWindowMs } from '../rules/codeLimits';
-import { newId, randomToken } from '../secrets';
+import { orNotFound, ApiError } from '../lib/apiError';
+import { codeExpiresAt } from '../rules/codeExpiry';
+import { checkCodeLimits, codeWindowMs } from '../rules/codeLimits';
+import { newId, randomToken } from '../lib/secrets';
 import type { Controller } from './shared/controller';
 import { createOnce } from './shared/idempotency';
 import { householdChanged, requireNotPaused, writeAsMember } from './shared/membership';
 import { codeView, pageView } from './shared/views';
 
 async function loadCode(db: Queries, householdId: string, id: string, now: number): Promise<DisposalCode> {
-  const row = found(await findCode(db, { householdId, id }), 'code');
-  return codeView(row, row.status === 'used' ? await badgesOf(db, { householdId }) : [], now);
+  const row = orNotFound(await findCode(db, { householdId, id }), 'code');
+  return codeView(row, row.status === 'used' ? await listBadges(db, { householdId }) : [], now);
 }
 
 export const issueCode: Controller<'issueCode'> = (context, request) =>
-  writeAsMember(context, request.caller, async (tx, household, announce) => {
+  writeAsMember(context, request.caller, async (tx, household, publish) => {
     const householdId = household.id;
     const now = context.clock();
     const codeId = await createOnce(tx, request, 'code', now, async () => {
       requireNotPaused(household);
       const recent = await recentCodes(tx, { householdId, since: now - codeWindowMs + 1 });
-      if (admitCode(recent, context.settings, now).isNearLimit)
+      if (checkCodeLimits(recent, context.settings, now).isNearLimit)
         await changeHousehold(tx, householdId, { nearLimitAt: now });
 
       const id = newId();
@@ -37,9 +37,9 @@ export const issueCode: Controller<'issueCode'> = (context, request) =>
         token: randomToken(request.body.category),
         status: 'active',
         createdAt: now,
-        expiresAt: expiryOfCode(now),
+        expiresAt: codeExpiresAt(now),
       });
-      announce(householdChanged(householdId));
+      publish(householdChanged(householdId));
       return id;
     });
     return loadCode(tx, householdId, codeId, now);
@@ -48,7 +48,7 @@ export const issueCode: Controller<'issueCode'> = (context, request) =>
 export const listCodes: Controller<'listCodes'> = async ({ database, clock }, { caller: { householdId }, query }) => {
   const now = clock();
   const page = await pageOfCodes(database.read, householdId, query, now);
-  const badges = await badgesOf(database.read, { householdId });
+  const badges = await listBadges(database.read, { householdId });
   return pageView(page, (row) => codeView(row, badges, now));
 };
 
@@ -56,13 +56,13 @@ export const readCode: Controller<'readCode'> = ({ database, clock }, { caller, 
   loadCode(database.read, caller.householdId, params.id, clock());
 
 export const cancelCode: Controller<'cancelCode'> = (context, { caller, params }) =>
-  writeAsMember(context, caller, async (tx, household, announce) => {
+  writeAsMember(context, caller, async (tx, household, publish) => {
     const code = await loadCode(tx, household.id, params.id, context.clock());
-    if (code.status === 'used') throw new Refusal('code_used', 'A bin has confirmed this code already.');
-    if (code.status === 'expired') throw new Refusal('code_expired', 'This code has expired.');
+    if (code.status === 'used') throw new ApiError('code_used', 'A bin has confirmed this code already.');
+    if (code.status === 'expired') throw new ApiError('code_expired', 'This code has expired.');
     if (code.status === 'active') {
       await closeCode(tx, { id: code.id, status: 'cancelled' });
-      announce(householdChanged(household.id));
+      publish(householdChanged(household.id));
     }
     return { ...code, status: 'cancelled' };
   });

@@ -7,15 +7,15 @@ import { describe, expect, test } from 'vitest';
 
 import { addSignIn } from '../models/signIns';
 import { findOrAddUser } from '../models/users';
-import { digest, newId } from '../secrets';
-import { startService } from '../service';
+import { digest, newId } from '../lib/secrets';
+import { startService } from '../service/service';
 import { Caller } from '../testing/caller';
 import { runCommand } from '../testing/commandLine';
 import { addEpisode, rightAnswers } from '../testing/offers';
 import { TestCity } from '../testing/testCity';
-import { postgresUrl } from '../testing/throwAwayDatabase';
+import { postgresUrl } from '../testing/temporaryDatabase';
 import { auditLedger } from './audit';
-import { wipeErased } from './upkeep';
+import { wipeErased } from './maintenance';
 
 test("a member's quiz results go with their account, and the household keeps the points", async () => {
   const city = await TestCity.start();
@@ -43,7 +43,7 @@ describe.skipIf(postgresUrl)("in SQLite's files", () => {
   test('700 of 1,000 accounts are deleted, and no address or name is left in the file, its log or a new backup', async () => {
     const city = await TestCity.start();
     const { database } = city.context;
-    const { url, folder } = city.grounds.storage;
+    const { url, folder } = city.environment.storage;
     const marks = Array.from(
       { length: 1000 },
       (_, index) => `${index % 10 < 7 ? 'gone' : 'kept'}${(index * 7919) % 1000}x`,
@@ -64,7 +64,7 @@ describe.skipIf(postgresUrl)("in SQLite's files", () => {
     await inCrowds(gone(new Set(marks)), (phone) => phone.call(calls.deleteAccount));
     const backup = join(folder, 'backup.sqlite');
 
-    expect((await runCommand(['backup', backup], city.grounds.env)).code).toBe(0);
+    expect((await runCommand(['backup', backup], city.environment.env)).code).toBe(0);
     expect([gone(marksIn(backup)), marksIn(backup).size]).toEqual([[], 300]);
 
     expect(gone(marksIn(`${url}-wal`))).not.toEqual([]);
@@ -76,7 +76,7 @@ describe.skipIf(postgresUrl)("in SQLite's files", () => {
 
   test('a trace that deleting does not reach stays out of a backup, and goes when the server stops', async () => {
     const city = await TestCity.start();
-    const { url, folder } = city.grounds.storage;
+    const { url, folder } = city.environment.storage;
     const leaver = await city.signIn('gone1x@example.org');
     await city.signIn('kept1x@example.org');
     // Leaves the row's old bytes in its page, as SQLite does now and then by itself.
@@ -85,7 +85,7 @@ describe.skipIf(postgresUrl)("in SQLite's files", () => {
     careless.close();
     await leaver.call(calls.deleteAccount);
     await city.context.database.emptyLog();
-    await runCommand(['backup', join(folder, 'backup')], city.grounds.env);
+    await runCommand(['backup', join(folder, 'backup')], city.environment.env);
     expect([gone(marksIn(join(folder, 'backup'))), gone(marksIn(url))]).toEqual([[], ['gone1x']]);
 
     await (await startService(city.context)).stop();

@@ -1,15 +1,15 @@
 import { limits } from '@recycling/contract';
 
-import type { Context } from '../context';
-import type { Announce, Queries } from '../database/database';
+import type { Context } from '../lib/context';
+import type { Publish, Queries } from '../database/database';
 import type { HouseholdRow, UserRow } from '../database/tables';
 import { addHousehold, changeHousehold, findJoinCode, lockHousehold } from '../models/households';
-import { changeUser, membersOf } from '../models/users';
-import { Refusal } from '../refusal';
-import { wrongJoinCodeAllowances } from '../rules/allowances';
-import { freshStanding } from '../rules/newHousehold';
-import { newId } from '../secrets';
-import { refundAllowances, spendAllowances } from './shared/allowances';
+import { changeUser, listMembers } from '../models/users';
+import { ApiError } from '../lib/apiError';
+import { wrongJoinCodeLimits } from '../rules/rateLimits';
+import { initialTotals } from '../rules/newHousehold';
+import { newId } from '../lib/secrets';
+import { refundRateLimits, consumeRateLimits } from './shared/rateLimits';
 import type { Callers } from './shared/callers';
 import type { Controller } from './shared/controller';
 import { createOnce } from './shared/idempotency';
@@ -18,108 +18,108 @@ import { dissolveHousehold, householdChanged, requireMember, writeAsMember, writ
 import { householdView } from './shared/views';
 
 function requireNoHousehold(user: UserRow): void {
-  if (user.householdId !== null) throw new Refusal('already_in_household', 'Leave your household first.');
+  if (user.householdId !== null) throw new ApiError('already_in_household', 'Leave your household first.');
 }
 
 function requireOwner(household: HouseholdRow, caller: Callers['member']): void {
-  if (household.ownerId !== caller.user.id) throw new Refusal('owner_only', "Only the household's owner may do this.");
+  if (household.ownerId !== caller.user.id) throw new ApiError('owner_only', "Only the household's owner may do this.");
 }
 
-async function moveUser(tx: Queries, userId: string, householdId: string | null, announce: Announce): Promise<void> {
+async function moveUser(tx: Queries, userId: string, householdId: string | null, publish: Publish): Promise<void> {
   await changeUser(tx, userId, { householdId, departure: null });
-  announce({ kind: 'membership', userId, householdId });
+  publish({ kind: 'membership', userId, householdId });
 }
 
 /** A transaction on the household that the path names, which must be the caller's. */
 function manage<Result>(
   context: Context,
   { caller, params }: { caller: Callers['member']; params: { id: string } },
-  work: (tx: Queries, household: HouseholdRow, announce: Announce) => Promise<Result>,
+  work: (tx: Queries, household: HouseholdRow, publish: Publish) => Promise<Result>,
 ): Promise<Result> {
-  return writeAsMember(context, caller, (tx, household, announce) => {
-    if (params.id !== household.id) throw new Refusal('not_found', 'No such household.');
-    return work(tx, household, announce);
+  return writeAsMember(context, caller, (tx, household, publish) => {
+    if (params.id !== household.id) throw new ApiError('not_found', 'No such household.');
+    return work(tx, household, publish);
   });
 }
 
 export const createHousehold: Controller<'createHousehold'> = (context, { caller, body }) =>
-  writeAsUser(context, caller, async (tx, user, announce) => {
+  writeAsUser(context, caller, async (tx, user, publish) => {
     requireNoHousehold(user);
     const household: HouseholdRow = {
       id: newId(),
       name: body.name,
       joinCode: await unusedJoinCode(tx),
       ownerId: user.id,
-      ...freshStanding,
+      ...initialTotals,
       createdAt: context.clock(),
     };
     await addHousehold(tx, household);
-    await moveUser(tx, user.id, household.id, announce);
+    await moveUser(tx, user.id, household.id, publish);
     return householdView(context, tx, household);
   });
 
 export const joinHousehold: Controller<'joinHousehold'> = async (context, { caller, body }) => {
-  const allowances = wrongJoinCodeAllowances(caller.user.id, context.settings.rateLimitFactor);
-  const joined = await writeAsUser(context, caller, async (tx, user, announce) => {
+  const rateLimits = wrongJoinCodeLimits(caller.user.id, context.settings.rateLimitFactor);
+  const joined = await writeAsUser(context, caller, async (tx, user, publish) => {
     requireNoHousehold(user);
-    await spendAllowances(tx, allowances, context.clock());
+    await consumeRateLimits(tx, rateLimits, context.clock());
     const match = await findJoinCode(tx, { joinCode: body.code });
     const household = match && (await lockHousehold(tx, match));
     // Returned rather than thrown, so that the wrong try is stored. The code may have changed while we waited.
     if (household?.joinCode !== body.code) return undefined;
 
-    await refundAllowances(tx, allowances);
-    if ((await membersOf(tx, { householdId: household.id })).length >= limits.members) {
-      throw new Refusal('household_full', `A household has at most ${limits.members} members.`);
+    await refundRateLimits(tx, rateLimits);
+    if ((await listMembers(tx, { householdId: household.id })).length >= limits.members) {
+      throw new ApiError('household_full', `A household has at most ${limits.members} members.`);
     }
-    await moveUser(tx, user.id, household.id, announce);
-    announce(householdChanged(household.id));
+    await moveUser(tx, user.id, household.id, publish);
+    publish(householdChanged(household.id));
     return householdView(context, tx, household);
   });
-  if (!joined) throw new Refusal('not_found', 'No household with that code');
+  if (!joined) throw new ApiError('not_found', 'No household with that code');
   return joined;
 };
 
 export const regenerateJoinCode: Controller<'regenerateJoinCode'> = (context, request) =>
-  manage(context, request, async (tx, household, announce) => {
+  manage(context, request, async (tx, household, publish) => {
     requireOwner(household, request.caller);
     let changed = household;
     await createOnce(tx, request, 'household code', context.clock(), async () => {
       changed = await changeHousehold(tx, household.id, { joinCode: await unusedJoinCode(tx) });
-      announce(householdChanged(household.id));
+      publish(householdChanged(household.id));
       return household.id;
     });
     return householdView(context, tx, changed);
   });
 
 export const transferHousehold: Controller<'transferHousehold'> = (context, request) =>
-  manage(context, request, async (tx, household, announce) => {
+  manage(context, request, async (tx, household, publish) => {
     // A repeat comes from someone who is no longer the owner, and finds it done.
     if (household.ownerId === request.body.userId) return householdView(context, tx, household);
     requireOwner(household, request.caller);
     await requireMember(tx, household.id, request.body.userId);
-    announce(householdChanged(household.id));
+    publish(householdChanged(household.id));
     return householdView(context, tx, await changeHousehold(tx, household.id, { ownerId: request.body.userId }));
   });
 
 export const removeMember: Controller<'removeMember'> = (context, request) =>
-  manage(context, request, async (tx, household, announce) => {
+  manage(context, request, async (tx, household, publish) => {
     const { userId } = request.params;
     if (userId !== request.caller.user.id) {
       requireOwner(household, request.caller);
       await requireMember(tx, household.id, userId);
     } else if (userId === household.ownerId) {
-      throw new Refusal('owner_cannot_leave', 'Hand the household over, or delete it.');
+      throw new ApiError('owner_cannot_leave', 'Hand the household over, or delete it.');
     }
     await replaceSeenCodes(tx, household.id);
     // In this order, so that their app hears it and drops the household's data.
-    announce(householdChanged(household.id));
-    await moveUser(tx, userId, null, announce);
+    publish(householdChanged(household.id));
+    await moveUser(tx, userId, null, publish);
     await changeUser(tx, userId, { departure: userId === request.caller.user.id ? 'left' : 'removed' });
   });
 
 export const deleteHousehold: Controller<'deleteHousehold'> = (context, request) =>
-  manage(context, request, (tx, household, announce) => {
+  manage(context, request, (tx, household, publish) => {
     requireOwner(household, request.caller);
-    return dissolveHousehold(tx, household.id, announce);
+    return dissolveHousehold(tx, household.id, publish);
   });

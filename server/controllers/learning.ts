@@ -1,15 +1,15 @@
-import { inLanguage, localeFacts, type Translated } from '@recycling/contract';
+import { inLanguage, localeInfo, type Translated } from '@recycling/contract';
 
 import type { Queries } from '../database/database';
 import { addEpisodeView, episodesFor, findOfferedEpisode, findOfferedQuiz } from '../models/episodes';
 import { postEntry } from '../models/pointEntries';
 import { addAttempt, paidPasses, storedAttempt } from '../models/quizAttempts';
-import { found, Refusal } from '../refusal';
-import { quizAttemptAllowances } from '../rules/allowances';
+import { orNotFound, ApiError } from '../lib/apiError';
+import { quizAttemptLimits } from '../rules/rateLimits';
 import { isPass, pointsForPass, type Question, scoreAnswers } from '../rules/quiz';
 import { isoTime } from '../rules/time';
-import { digest, newId } from '../secrets';
-import { spendAllowances } from './shared/allowances';
+import { digest, newId } from '../lib/secrets';
+import { consumeRateLimits } from './shared/rateLimits';
 import type { Controller } from './shared/controller';
 import { createOnce } from './shared/idempotency';
 import { pointsChanged, writeAsMember, writeAsUser } from './shared/membership';
@@ -32,7 +32,7 @@ export const listEpisodes: Controller<'listEpisodes'> = async ({ database }, { c
       durationMin: row.durationMin,
       slides: (JSON.parse(row.slides) as { text: Translated; imageUrl: Translated }[]).map(({ text, imageUrl }) => ({
         text: inLanguage(text, language),
-        imageUrl: inLanguage(imageUrl, localeFacts[language].language),
+        imageUrl: inLanguage(imageUrl, localeInfo[language].language),
       })),
       quizId: row.quizId,
       watched: row.completedAt !== null,
@@ -41,12 +41,12 @@ export const listEpisodes: Controller<'listEpisodes'> = async ({ database }, { c
 
 export const markWatched: Controller<'markWatched'> = (context, { caller, params }) =>
   writeAsUser(context, caller, async (tx, user) => {
-    const episode = found(await findOfferedEpisode(tx, { id: params.id }), 'episode');
+    const episode = orNotFound(await findOfferedEpisode(tx, { id: params.id }), 'episode');
     await addEpisodeView(tx, { userId: user.id, episodeId: episode.id, completedAt: context.clock() });
   });
 
 export const readQuiz: Controller<'readQuiz'> = async ({ database }, { params: { id }, language }) => {
-  const { questions, version } = found(await offeredQuiz(database.read, id), 'quiz');
+  const { questions, version } = orNotFound(await offeredQuiz(database.read, id), 'quiz');
   return {
     id,
     version,
@@ -58,7 +58,7 @@ export const readQuiz: Controller<'readQuiz'> = async ({ database }, { params: {
 };
 
 export const attemptQuiz: Controller<'attemptQuiz'> = (context, request) =>
-  writeAsMember(context, request.caller, async (tx, { id: householdId }, announce) => {
+  writeAsMember(context, request.caller, async (tx, { id: householdId }, publish) => {
     const userId = request.caller.user.id;
     const quizId = request.params.id;
     const now = context.clock();
@@ -66,9 +66,9 @@ export const attemptQuiz: Controller<'attemptQuiz'> = (context, request) =>
     const isAsSeen = quiz !== undefined && quiz.version === (request.body.version ?? quiz.version);
 
     const attemptId = await createOnce(tx, request, `quiz ${quizId}`, now, async () => {
-      const { questions } = found(quiz, 'quiz');
-      if (!isAsSeen) throw new Refusal('quiz_changed', 'This quiz has changed. Read it again.');
-      await spendAllowances(tx, quizAttemptAllowances(userId, context.settings.rateLimitFactor), now);
+      const { questions } = orNotFound(quiz, 'quiz');
+      if (!isAsSeen) throw new ApiError('quiz_changed', 'This quiz has changed. Read it again.');
+      await consumeRateLimits(tx, quizAttemptLimits(userId, context.settings.rateLimitFactor), now);
       const id = newId();
       const score = scoreAnswers(questions, request.body.answers);
       const paid = await paidPasses(tx, { quizId, userId, householdId });
@@ -79,7 +79,7 @@ export const attemptQuiz: Controller<'attemptQuiz'> = (context, request) =>
       await addAttempt(tx, { id, userId, householdId, quizId, score, total: questions.length, pointsAwarded, at: now });
       if (pointsAwarded > 0) {
         const points = await postEntry(tx, { householdId, delta: pointsAwarded, reason: 'quiz', refId: id, at: now });
-        announce(pointsChanged(householdId, points));
+        publish(pointsChanged(householdId, points));
       }
       return id;
     });

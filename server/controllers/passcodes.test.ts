@@ -5,8 +5,8 @@ import { calls } from '@recycling/contract';
 import { adminCalls } from '@recycling/contract/admin';
 import { expect, test, vi } from 'vitest';
 
-import { Lanes } from '../lanes';
-import { longGuessPauseMs } from '../rules/allowances';
+import { KeyedSemaphore } from '../lib/keyedSemaphore';
+import { longGuessPauseMs } from '../rules/rateLimits';
 import { dayMs, hourMs, minuteMs } from '../rules/time';
 import { Caller } from '../testing/caller';
 import { signInOperator, signInStaff } from '../testing/staff';
@@ -103,7 +103,7 @@ test('the mail is in the language that the app asks for', async () => {
   for (const language of ['bs-BA', 'de, hr;q=0.8, en;q=0.5', 'en-GB', '*', 'sr-Cyrl']) {
     await ask(city.visitor.withHeaders({ 'Accept-Language': language }));
   }
-  expect(city.grounds.mailbox.letters.map(({ subject }) => subject.slice(7)).reverse()).toEqual([
+  expect(city.environment.mailbox.letters.map(({ subject }) => subject.slice(7)).reverse()).toEqual([
     'je vaš kod za prijavu',
     'je vaš kod za prijavu',
     'is your Recycling Rewards passcode',
@@ -115,7 +115,7 @@ test('the mail is in the language that the app asks for', async () => {
 test('with the mail server down it is a 503 that costs no send and no earlier passcode', async () => {
   const city = await TestCity.start();
   const passcode = await city.mailPasscode(email);
-  await city.grounds.mailbox.close();
+  await city.environment.mailbox.close();
   expect(await statuses(7, async () => (await ask(city.visitor)).status)).toEqual(Array(7).fill(503));
   expect(await verify(city.visitor, passcode)).toBe(200);
 });
@@ -172,7 +172,7 @@ test('five wrong passcodes, Resend, the right one: signed in', async () => {
 
   const long = await city.mailPasscode(email);
   expect(long).toMatch(/^\d{12}$/);
-  expect(city.grounds.mailbox.letters[0].text).toContain('longer than usual');
+  expect(city.environment.mailbox.letters[0].text).toContain('longer than usual');
   expect([await verify(city.visitor, '0'.repeat(12)), await verify(city.visitor, long)]).toEqual([401, 200]);
 
   city.now += hourMs;
@@ -214,7 +214,7 @@ test("guesses at long passcodes are slowed, and a stranger's cannot crowd out th
 test.each([
   ['many networks of one /48', (index: number) => `2001:db8:1:${index}::1`, email],
   ["the resident's own network, at someone else's address", () => '198.51.100.1', 'other@example.org'],
-])('long guesses from %s do not hold up a sign-in', async (_what, networkOf, guessedAt) => {
+])('long guesses from %s do not hold up a sign-in', async (_what, toNetwork, guessedAt) => {
   const city = await TestCity.start();
   const resident = from(city, '198.51.100.1');
   await statuses(5, () => verify(resident, 'wrong'));
@@ -225,10 +225,10 @@ test.each([
   vi.mocked(sleep).mockImplementation((ms, value, options) =>
     ms === longGuessPauseMs ? new Promise((end) => pauses.push(() => end(value))) : realSleep(ms, value, options),
   );
-  const entered = vi.spyOn(Lanes.prototype, 'enter');
+  const entered = vi.spyOn(KeyedSemaphore.prototype, 'enter');
   const turnsTaken = (key: string) => entered.mock.calls.filter(([each]) => each.startsWith(key)).length;
   const body = { email: guessedAt, passcode: '0'.repeat(12) };
-  const flood = Array.from({ length: 10 }, (_, index) => from(city, networkOf(index)).attempt(calls.signIn, { body }));
+  const flood = Array.from({ length: 10 }, (_, index) => from(city, toNetwork(index)).attempt(calls.signIn, { body }));
   const patiently = { timeout: 20_000 };
   await expect.poll(() => [turnsTaken(`${guessedAt} 0`), pauses.length], patiently).toEqual([10, 1]);
 
@@ -259,7 +259,7 @@ test("the reviewer's passcode signs in that one resident, never staff, and only 
 
   const city = await TestCity.start({ REVIEWER_EMAIL: 'Ana@example.com', REVIEWER_PASSCODE: passcode });
   await signInOperator(city, email);
-  await city.grounds.mailbox.close();
+  await city.environment.mailbox.close();
   expect((await ask(city.visitor)).status).toBe(202);
   expect(await statuses(2, () => verify(city.visitor, passcode))).toEqual([200, 200]);
   expect((await city.visitor.attempt(calls.signIn, { body: { email: 'b@example.com', passcode } })).status).toBe(401);

@@ -1,27 +1,27 @@
 import { limits, type Locale } from '@recycling/contract';
 
-import type { Context } from '../context';
+import type { Context } from '../lib/context';
 import { passcodeMail } from '../mail/passcodeMail';
 import { addPasscode, erasePasscodes } from '../models/passcodes';
-import { Refusal } from '../refusal';
-import { passcodeMailAllowances, wrongPasscodeAllowances } from '../rules/allowances';
+import { ApiError } from '../lib/apiError';
+import { passcodeMailLimits, wrongPasscodeLimits } from '../rules/rateLimits';
 import { lifetimes } from '../rules/lifetimes';
-import { digest, newId, randomDigits } from '../secrets';
-import { countHits, foreseeRefusal, keyOf, refundAllowances } from './shared/allowances';
+import { digest, newId, randomDigits } from '../lib/secrets';
+import { countHits, checkRateLimits, rateLimitKey, refundRateLimits } from './shared/rateLimits';
 import type { Callers } from './shared/callers';
 import type { Controller } from './shared/controller';
 
 async function mailPasscode(
   { database, clock, settings, mailer }: Context,
   email: string,
-  { network, giveWay }: Callers['anyone'],
+  { network, release }: Callers['anyone'],
   locale: Locale,
 ): Promise<void> {
   const now = clock();
   const factor = settings.rateLimitFactor;
-  const isGuessed = await foreseeRefusal(database.read, wrongPasscodeAllowances(email, network, factor), now);
+  const isGuessed = await checkRateLimits(database.read, wrongPasscodeLimits(email, network, factor), now);
   const digits = isGuessed ? limits.longPasscodeDigits : limits.passcodeDigits;
-  const { ofNetwork, ofAddress, trickle } = passcodeMailAllowances(email, network, digits, factor);
+  const { ofNetwork, ofAddress, trickle } = passcodeMailLimits(email, network, digits, factor);
 
   async function requireRoom(judge: typeof countHits, db = database.read): Promise<void> {
     const pastNetwork = await judge(db, [ofNetwork], now);
@@ -29,10 +29,10 @@ async function mailPasscode(
     const [pastAddress, pastTrickle] = [await judge(db, ofAddress, now), await judge(db, [trickle], now)];
     if (!pastAddress || !pastTrickle) return;
     const waitMs = Math.min(...[pastAddress, pastTrickle].map(({ retryAfterMs = 0 }) => retryAfterMs));
-    throw new Refusal('rate_limited', pastAddress.message, waitMs);
+    throw new ApiError('rate_limited', pastAddress.message, waitMs);
   }
 
-  await requireRoom(foreseeRefusal);
+  await requireRoom(checkRateLimits);
   const [id, passcode] = [newId(), randomDigits(digits)];
   // Stored first, since a slow mail server delivers what it has not yet answered for.
   await database.write(async (tx) => {
@@ -42,26 +42,26 @@ async function mailPasscode(
       emailHash: digest(email),
       passcodeHash: digest(email, passcode),
       expiresAt: now + lifetimes.passcode,
-      networkKey: keyOf(ofNetwork),
+      networkKey: rateLimitKey(ofNetwork),
       tokenHash: null,
     });
   });
 
-  giveWay();
+  release();
   const delivery = await mailer.send(email, passcodeMail(passcode, locale));
-  if (delivery === 'refused') throw new Refusal('bad_address', 'The mail server refuses this address. Check it.');
+  if (delivery === 'refused') throw new ApiError('bad_address', 'The mail server refuses this address. Check it.');
   if (delivery === 'unreachable') {
     await database.write(async (tx) => {
-      await refundAllowances(tx, [ofNetwork, ...ofAddress, trickle]);
+      await refundRateLimits(tx, [ofNetwork, ...ofAddress, trickle]);
       // Or it would push out a passcode that did arrive.
       await erasePasscodes(tx, 'id', id);
     });
-    throw new Refusal('mail_unavailable', 'The passcode could not be mailed. Try again.');
+    throw new ApiError('mail_unavailable', 'The passcode could not be mailed. Try again.');
   }
 }
 
 export const requestPasscode: Controller<'requestPasscode'> = (context, { body: { email }, caller, language }) =>
   mailPasscode(context, email, caller, language).catch((error: unknown) => {
     // The stores' reviewer needs no mail, and may have no mailbox.
-    if (!(error instanceof Refusal && email === context.settings.reviewer?.email)) throw error;
+    if (!(error instanceof ApiError && email === context.settings.reviewer?.email)) throw error;
   });

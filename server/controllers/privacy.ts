@@ -1,8 +1,8 @@
 import { recordsOfHousehold, recordsOfUser } from '../models/accountExport';
 import { privacyPage } from '../pages/privacyPage';
-import { exportAllowances } from '../rules/allowances';
+import { exportLimits } from '../rules/rateLimits';
 import { isoTime } from '../rules/time';
-import { foreseeRefusal, spendAllowances } from './shared/allowances';
+import { checkRateLimits, consumeRateLimits } from './shared/rateLimits';
 import type { Controller } from './shared/controller';
 
 export const readPrivacy: Controller<'readPrivacy'> = async ({ settings }, { query, language }) => ({
@@ -20,10 +20,10 @@ export const exportAccount: Controller<'exportAccount'> = async (
   { database, clock, settings },
   { caller: { user } },
 ) => {
-  const allowances = exportAllowances(user.id, settings.rateLimitFactor);
-  const refusal = await foreseeRefusal(database.read, allowances, clock());
+  const rateLimits = exportLimits(user.id, settings.rateLimitFactor);
+  const refusal = await checkRateLimits(database.read, rateLimits, clock());
   if (refusal) throw refusal;
-  await database.write((tx) => spendAllowances(tx, allowances, clock()));
+  await database.write((tx) => consumeRateLimits(tx, rateLimits, clock()));
 
   const records = await database.report(async (db) => ({
     exportedAt: clock(),

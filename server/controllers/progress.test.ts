@@ -5,7 +5,7 @@ import { dayMs } from '../rules/time';
 import type { Resident } from '../testing/people';
 import { TestCity } from '../testing/testCity';
 import { auditLedger } from './audit';
-import { refreshCityStats } from './upkeep';
+import { refreshCityStats } from './maintenance';
 
 async function disposingAt(...times: string[]) {
   const city = await TestCity.start();

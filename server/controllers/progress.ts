@@ -1,11 +1,11 @@
-import { badgesOf } from '../models/badges';
+import { listBadges } from '../models/badges';
 import { latestCityStats } from '../models/cityStats';
-import { bagTimesOf } from '../models/disposals';
-import { pageOfEntries } from '../models/ledgerPages';
-import { bandOf, bandWindowMs } from '../rules/band';
+import { listBagTimes } from '../models/disposals';
+import { pageOfEntries } from '../models/pointHistory';
+import { pickBand, bandWindowMs } from '../rules/band';
 import { lastPeriod, periodOfWeek } from '../rules/periods';
 import { isoTimeOrNull } from '../rules/time';
-import { weekOf, weeksUpTo } from '../rules/weeks';
+import { toIsoWeek, weeksUpTo } from '../rules/weeks';
 import type { Controller } from './shared/controller';
 import { pointEntryView } from './shared/pointEntryView';
 import { badgeView, pageView } from './shared/views';
@@ -17,19 +17,19 @@ export const listPoints: Controller<'listPoints'> = async ({ database }, { calle
 
 export const readBand: Controller<'readBand'> = async ({ database, clock, settings }, { caller: { householdId } }) => {
   const now = clock();
-  const disposals = await bagTimesOf(database.read, { householdId, ...lastPeriod(bandWindowMs, now) });
-  const city = await latestCityStats(database.read, { week: weekOf(now, settings.cityTimeZone) });
-  return { band: bandOf(disposals.length, city) };
+  const disposals = await listBagTimes(database.read, { householdId, ...lastPeriod(bandWindowMs, now) });
+  const city = await latestCityStats(database.read, { week: toIsoWeek(now, settings.cityTimeZone) });
+  return { band: pickBand(disposals.length, city) };
 };
 
 export const readAchievements: Controller<'readAchievements'> = async (context, { caller: { householdId } }) => {
   const { read } = context.database;
   const { cityTimeZone } = context.settings;
-  const weeks = weeksUpTo(weekOf(context.clock(), cityTimeZone), calendarWeeks);
+  const weeks = weeksUpTo(toIsoWeek(context.clock(), cityTimeZone), calendarWeeks);
   const { start } = periodOfWeek(weeks.at(-1) ?? '', cityTimeZone);
   const { end } = periodOfWeek(weeks[0] ?? '', cityTimeZone);
-  const times = await bagTimesOf(read, { householdId, start, end });
-  const badges = await badgesOf(read, { householdId });
+  const times = await listBagTimes(read, { householdId, start, end });
+  const badges = await listBadges(read, { householdId });
   return {
     weeks: weeks.map((week) => {
       const period = periodOfWeek(week, cityTimeZone);

@@ -4,12 +4,12 @@ import type { Queries } from '../database/database';
 import { postEntry } from '../models/pointEntries';
 import { findOffer, type OfferedReward, pageOfOffers, takeFromStock } from '../models/rewards';
 import { type AddressedVoucher, addVoucher, countPurchases, pageOfVouchers, storedVoucher } from '../models/vouchers';
-import { found, Refusal } from '../refusal';
+import { orNotFound, ApiError } from '../lib/apiError';
 import { lastPeriod } from '../rules/periods';
-import { requireMeans } from '../rules/spending';
+import { requireSpendable } from '../rules/spending';
 import { dayMs, isoTime, isoTimeOrNull } from '../rules/time';
-import { titleOf } from '../rules/titles';
-import { digest, newId } from '../secrets';
+import { readTitle } from '../rules/titles';
+import { digest, newId } from '../lib/secrets';
 import type { Controller } from './shared/controller';
 import { createOnce } from './shared/idempotency';
 import { pointsChanged, requireNotPaused, writeAsMember } from './shared/membership';
@@ -17,7 +17,7 @@ import { pageView } from './shared/views';
 import { unusedVoucherCode } from './shared/voucherCodes';
 
 /** Stands for all that a buyer agrees to. The stock is no part of that. */
-const versionOf = ({ partnerId, title, titles, cost, validDays }: OfferedReward): string =>
+const hashVersion = ({ partnerId, title, titles, cost, validDays }: OfferedReward): string =>
   digest(JSON.stringify([partnerId, title, titles, cost, validDays])).slice(0, 12);
 
 function voucherView(row: AddressedVoucher, now: number, language: Locale): Voucher {
@@ -32,7 +32,7 @@ function voucherView(row: AddressedVoucher, now: number, language: Locale): Vouc
     issuedAt: isoTime(row.issuedAt),
     expiresAt: isoTime(row.expiresAt),
     usedAt: isoTimeOrNull(row.usedAt),
-    title: inLanguage(titleOf(row), language),
+    title: inLanguage(readTitle(row), language),
     partner,
     partnerAddress,
     cost,
@@ -42,7 +42,7 @@ function voucherView(row: AddressedVoucher, now: number, language: Locale): Vouc
 export const listRewards: Controller<'listRewards'> = async ({ database }, { query, language }) =>
   pageView(await pageOfOffers(database.read, query), (row) => {
     const { id, partnerId, partner, partnerAddress = '', cost, stock, validDays, perHousehold, retiredAt } = row;
-    const title = inLanguage(titleOf(row), language);
+    const title = inLanguage(readTitle(row), language);
     const active = retiredAt === null;
     return {
       id,
@@ -55,7 +55,7 @@ export const listRewards: Controller<'listRewards'> = async ({ database }, { que
       validDays,
       perHousehold,
       active,
-      version: versionOf(row),
+      version: hashVersion(row),
     };
   });
 
@@ -64,12 +64,12 @@ async function requireWithinLimit(tx: Queries, householdId: string, reward: Offe
   if (!perHousehold) return;
   const days = limits.rewardLimitDays;
   if ((await countPurchases(tx, { householdId, rewardId, ...lastPeriod(days * dayMs, now) })) >= perHousehold) {
-    throw new Refusal('reward_limit', `A household can buy at most ${perHousehold} of this in any ${days} days.`);
+    throw new ApiError('reward_limit', `A household can buy at most ${perHousehold} of this in any ${days} days.`);
   }
 }
 
 export const redeemReward: Controller<'redeemReward'> = (context, request) =>
-  writeAsMember(context, request.caller, async (tx, household, announce) => {
+  writeAsMember(context, request.caller, async (tx, household, publish) => {
     const householdId = household.id;
     const rewardId = request.params.id;
     const now = context.clock();
@@ -78,15 +78,15 @@ export const redeemReward: Controller<'redeemReward'> = (context, request) =>
       requireNotPaused(household);
       // Taken first, so that the terms below are read under the reward's lock. A refusal puts it back.
       const wasInStock = await takeFromStock(tx, rewardId);
-      const offer = found(await findOffer(tx, rewardId), 'reward');
+      const offer = orNotFound(await findOffer(tx, rewardId), 'reward');
       const { partnerId, partner, title, titles, cost, validDays } = offer;
-      if (!wasInStock) throw new Refusal('out_of_stock', 'Out of stock');
-      if (cost !== (request.query.cost ?? cost)) throw new Refusal('cost_changed', `This now costs ${cost} points.`);
-      if (request.query.version && request.query.version !== versionOf(offer)) {
-        throw new Refusal('reward_changed', 'This reward has changed. Read it again.');
+      if (!wasInStock) throw new ApiError('out_of_stock', 'Out of stock');
+      if (cost !== (request.query.cost ?? cost)) throw new ApiError('cost_changed', `This now costs ${cost} points.`);
+      if (request.query.version && request.query.version !== hashVersion(offer)) {
+        throw new ApiError('reward_changed', 'This reward has changed. Read it again.');
       }
       await requireWithinLimit(tx, householdId, offer, now);
-      requireMeans(household, cost);
+      requireSpendable(household, cost);
 
       const id = newId();
       await addVoucher(tx, {
@@ -105,7 +105,7 @@ export const redeemReward: Controller<'redeemReward'> = (context, request) =>
         usedAt: null,
       });
       const balance = await postEntry(tx, { householdId, delta: -cost, reason: 'redeem', refId: id, at: now });
-      announce(pointsChanged(householdId, balance));
+      publish(pointsChanged(householdId, balance));
       return id;
     });
     return voucherView(await storedVoucher(tx, voucherId), now, request.language);

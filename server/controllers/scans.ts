@@ -7,17 +7,17 @@ import {
   type ScanResult,
 } from '@recycling/contract';
 
-import type { Context } from '../context';
-import type { Announce, Queries } from '../database/database';
+import type { Context } from '../lib/context';
+import type { Publish, Queries } from '../database/database';
 import { closeCode, findCodeByToken, saveLastScan, spendCode } from '../models/codes';
 import { findDisposal } from '../models/disposals';
 import { lockHouseholdOfToken } from '../models/households';
 import { logScan } from '../models/scans';
-import { Refusal } from '../refusal';
+import { ApiError } from '../lib/apiError';
 import { splitCategories } from '../rules/categoryList';
-import { believableWeight, isAheadOfClock, isSameShowing, judgeScan, type Scan, scanTime } from '../rules/scan';
+import { plausibleWeight, isAheadOfClock, isRepeatedRead, judgeScan, type Scan, scanTime } from '../rules/scan';
 import { isoTime } from '../rules/time';
-import { newId } from '../secrets';
+import { newId } from '../lib/secrets';
 import { noteScanFrom, requireOwnBin } from './bins';
 import type { Callers } from './shared/callers';
 import type { Controller } from './shared/controller';
@@ -36,33 +36,33 @@ interface Verdict {
 }
 
 /** Tells the household now, and keeps it for a phone that asks later. */
-async function showScan(
+async function publishScan(
   tx: Queries,
   { householdId, codeId }: { householdId: string; codeId: string },
   lastScan: LastScan,
-  announce: Announce,
+  publish: Publish,
 ): Promise<void> {
   await saveLastScan(tx, { id: codeId, lastScan: JSON.stringify(lastScan) });
   const { result, binId, binName } = lastScan;
   const scan = { codeId, binId, binName };
-  if (result === 'ok') announce({ kind: 'event', householdId, name: 'codeChecked', argument: scan });
-  else announce({ kind: 'event', householdId, name: 'codeRejected', argument: { ...scan, result } });
+  if (result === 'ok') publish({ kind: 'event', householdId, name: 'codeChecked', argument: scan });
+  else publish({ kind: 'event', householdId, name: 'codeRejected', argument: { ...scan, result } });
 }
 
 /** Judges, logs and acts on a scan. An unknown token is returned rather than thrown, so that the log keeps its row. */
-async function settleScan(
+async function processScan(
   context: Context,
   tx: Queries,
   kind: Scan['kind'],
   { caller: bin, body }: ScanRequest,
-  announce: Announce,
+  publish: Publish,
 ): Promise<Verdict | undefined> {
   const { token, category: named, secondsAgo, scanId = null } = body;
   const household = isToken(token) ? await lockHouseholdOfToken(tx, { token }) : undefined;
   // Read under the lock, so that a scan or cancel that came first shows.
   const code = household && (await findCodeByToken(tx, { token, binId: bin.id }));
   const now = context.clock();
-  const weightGrams = believableWeight(body.weightGrams);
+  const weightGrams = plausibleWeight(body.weightGrams);
   const logged = { id: newId(), at: now, binId: bin.id, kind, weightGrams };
   await noteScanFrom(tx, bin, now);
   if (!household || !code) {
@@ -78,7 +78,7 @@ async function settleScan(
 
   if (result === 'ok' && kind === 'disposal') {
     await spendCode(tx, { id: codeId });
-    await creditBag(context, tx, household, { codeId, category, bin, weightGrams, scanId, at }, announce);
+    await creditBag(context, tx, household, { codeId, category, bin, weightGrams, scanId, at }, publish);
     return { result, category };
   }
 
@@ -86,19 +86,19 @@ async function settleScan(
   if (bag?.binId === bin.id) {
     const sameScan = scanId !== null && scanId === bag.scanId;
     // The bin is repeating itself, which is no news to the household.
-    if (sameScan || isSameShowing(bag.verifiedAt, at)) return { result, category, sameScan };
+    if (sameScan || isRepeatedRead(bag.verifiedAt, at)) return { result, category, sameScan };
   }
   // A bin has now been told so, and neither a late report nor a clock that is set back may revive the code.
   if (result === 'expired' && !isAheadOfClock(code, now)) await closeCode(tx, { id: codeId, status: 'expired' });
   const lastScan = { kind, result, binId: bin.id, binName: bin.name, at: isoTime(at) };
-  await showScan(tx, { householdId: household.id, codeId }, lastScan, announce);
+  await publishScan(tx, { householdId: household.id, codeId }, lastScan, publish);
   return { result, category };
 }
 
 async function receiveScan(context: Context, kind: Scan['kind'], request: ScanRequest): Promise<Verdict> {
   requireOwnBin(request.caller, request.body.binId);
-  const verdict = await context.database.write((tx, announce) => settleScan(context, tx, kind, request, announce));
-  if (!verdict) throw new Refusal('unknown_token', 'No code has this token.');
+  const verdict = await context.database.write((tx, publish) => processScan(context, tx, kind, request, publish));
+  if (!verdict) throw new ApiError('unknown_token', 'No code has this token.');
   return verdict;
 }
 

@@ -9,7 +9,7 @@ import { addReward } from '../testing/offers';
 import type { Resident, StandInBin } from '../testing/people';
 import { signInOperator } from '../testing/staff';
 import { TestCity } from '../testing/testCity';
-import { postgresUrl } from '../testing/throwAwayDatabase';
+import { postgresUrl } from '../testing/temporaryDatabase';
 
 const days = 12 * 7;
 const monday = Date.parse('2027-01-04T06:00:00Z');

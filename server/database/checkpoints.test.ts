@@ -2,13 +2,13 @@ import { statSync } from 'node:fs';
 
 import { expect, test } from 'vitest';
 
-import { prepareGrounds } from '../testing/testCity';
-import { postgresUrl } from '../testing/throwAwayDatabase';
+import { prepareEnvironment } from '../testing/testCity';
+import { postgresUrl } from '../testing/temporaryDatabase';
 
 test.skipIf(postgresUrl)(
   "under steady writes SQLite's log starts over, and a report keeps its snapshot meanwhile",
   async () => {
-    const { database, storage } = await prepareGrounds();
+    const { database, storage } = await prepareEnvironment();
     const logBytes = () => statSync(`${storage.url}-wal`).size;
     let written = 0;
     const addRow = () =>
@@ -45,7 +45,7 @@ test.skipIf(postgresUrl)(
 );
 
 test.skipIf(postgresUrl)('a log of many cuts is emptied, once no long read needs it', async () => {
-  const { database, storage } = await prepareGrounds();
+  const { database, storage } = await prepareEnvironment();
   const logBytes = () => statSync(`${storage.url}-wal`).size;
   const picture = { id: 'large', type: 'image/png', bytes: Buffer.alloc(20e6, 1) };
 

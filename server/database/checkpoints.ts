@@ -8,12 +8,12 @@ import { openSqliteThread, type SqliteThread } from './sqliteThread';
 const checkpoint = 'pragma wal_checkpoint(passive)';
 /** Many, so that a page that is written again and again is copied once. */
 const writesPerCheckpoint = 3000;
-const longestGapMs = 60_000;
-const mostPasses = 8;
+const maxGapMs = 60_000;
+const maxPasses = 8;
 const fewPages = 300;
 /** Cutting 256 MB off a file stops the server for half a second. */
 const bytesPerCut = 8 * 2 ** 20;
-const mostMisses = 6;
+const maxMisses = 6;
 const cutPauseMs = 20;
 
 export interface Checkpoints {
@@ -38,7 +38,7 @@ export function backgroundCheckpoints(writer: Sqlite.Database, file: string): Ch
   async function catchUp(): Promise<void> {
     thread ??= openSqliteThread(file, false);
     let copied = 0;
-    for (let pass = 1; pass <= mostPasses; pass += 1) {
+    for (let pass = 1; pass <= maxPasses; pass += 1) {
       const [{ log, checkpointed }] = (await thread.run(checkpoint)).rows as [{ log: number; checkpointed: number }];
       // A long read still needs the rest of the log, or another process is copying it.
       if (log < 0 || log - checkpointed > fewPages) return;
@@ -69,10 +69,10 @@ export function backgroundCheckpoints(writer: Sqlite.Database, file: string): Ch
   return {
     countWrite() {
       writes += 1;
-      if (writes >= writesPerCheckpoint || performance.now() - lastEndedAt > longestGapMs) void copyLog();
+      if (writes >= writesPerCheckpoint || performance.now() - lastEndedAt > maxGapMs) void copyLog();
     },
     async emptyLog(commit) {
-      for (let misses = 0; misses < mostMisses && logBytes() > 0; await sleep(cutPauseMs * 2 ** misses)) {
+      for (let misses = 0; misses < maxMisses && logBytes() > 0; await sleep(cutPauseMs * 2 ** misses)) {
         await copyLog();
         const bytes = logBytes();
         if (bytes > bytesPerCut) {

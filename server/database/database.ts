@@ -10,23 +10,23 @@ export type HouseholdEvent = {
 }[HubEventName];
 
 /** News for the hubs of all servers. */
-export type Signal =
+export type HubMessage =
   | HouseholdEvent
   | { kind: 'membership'; userId: string; householdId: string | null }
   /** Without a `tokenHash`, all of the user's sign-ins have ended. */
   | { kind: 'signedOut'; userId: string; tokenHash?: string };
 
 /** Queues a signal, which goes out once the transaction is durable and never if it is undone. */
-export type Announce = (signal: Signal) => void;
+export type Publish = (signal: HubMessage) => void;
 
-export interface SignalListener {
-  onSignal(signal: Signal): void;
+export interface HubMessageListener {
+  onMessage(signal: HubMessage): void;
   /** While it is not connected, signals are missed. */
   onConnected(connected: boolean): void;
 }
 
 /** It must wait for nothing but `tx`: on SQLite any other wait stalls every writer. It may be run again. */
-export type Write<Result> = (tx: Queries, announce: Announce) => Promise<Result>;
+export type Write<Result> = (tx: Queries, publish: Publish) => Promise<Result>;
 
 export interface Database {
   /** For quick reads of committed data. */
@@ -42,14 +42,14 @@ export interface Database {
   /** On SQLite, wipes every trace of these tables' deleted rows from the file. Writes wait meanwhile. */
   rewriteTables(tables: readonly (keyof Tables)[]): Promise<void>;
   /** Whether a query has met a damaged page since the database was opened. */
-  hasMetDamage(): boolean;
-  listen(listener: SignalListener): Promise<void>;
+  isCorrupt(): boolean;
+  listen(listener: HubMessageListener): Promise<void>;
   close(): Promise<void>;
 }
 
 /** A `Database` whose reads and writes are all part of `tx`, so that several use cases can share one commit. */
-export function insideTransaction(database: Database, tx: Queries, announce: Announce): Database {
-  return { ...database, read: tx, report: (work) => work(tx), write: (work) => work(tx, announce) };
+export function insideTransaction(database: Database, tx: Queries, publish: Publish): Database {
+  return { ...database, read: tx, report: (work) => work(tx), write: (work) => work(tx, publish) };
 }
 
 /** The database is full, locked or out of reach. The same call may succeed later. */
@@ -60,14 +60,14 @@ export class DatabaseUnavailable extends Error {
 }
 
 /** Part of what is stored cannot be read. Only a restore mends that, so bins keep their bags as in any outage. */
-export class DatabaseDamaged extends DatabaseUnavailable {}
+export class DatabaseCorrupt extends DatabaseUnavailable {}
 
 /** Passes on the failures of one database's queries, and remembers damage among them. */
-export class DamageWatch {
-  hasMetDamage = false;
+export class CorruptionMonitor {
+  isCorrupt = false;
 
   readonly rethrow = (error: unknown): never => {
-    this.hasMetDamage ||= error instanceof DatabaseDamaged;
+    this.isCorrupt ||= error instanceof DatabaseCorrupt;
     throw error;
   };
 }

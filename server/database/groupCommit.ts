@@ -2,11 +2,11 @@ import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promi
 
 import type Sqlite from 'better-sqlite3';
 
-import { DatabaseUnavailable, type Signal, type Write } from './database';
+import { DatabaseUnavailable, type HubMessage, type Write } from './database';
 import { queriesOver, statementRunner } from './sqliteQueries';
 
 /** Bounds how long one commit keeps the event loop. */
-const largestGroup = 64;
+const maxGroup = 64;
 const lockWaitMs = 10_000;
 const lockPollMs = 2;
 
@@ -25,7 +25,7 @@ export interface GroupCommit {
  * The writes that arrive together share a commit, and so one flush to disk. Each has a savepoint of
  * its own. No caller hears anything, not even a refusal, until the commit is durable.
  */
-export function groupCommit(connection: Sqlite.Database, publish: (signal: Signal) => void): GroupCommit {
+export function groupCommit(connection: Sqlite.Database, publish: (signal: HubMessage) => void): GroupCommit {
   const run = statementRunner(connection);
   const tx = queriesOver(run);
   const waiting: Job[] = [];
@@ -48,7 +48,7 @@ export function groupCommit(connection: Sqlite.Database, publish: (signal: Signa
 
   /** Returns what to do once the commit is durable. */
   async function attempt(job: Job): Promise<() => void> {
-    const signals: Signal[] = [];
+    const signals: HubMessage[] = [];
     run('savepoint job');
     try {
       const result = await job.work(tx, (signal) => signals.push(signal));
@@ -81,13 +81,13 @@ export function groupCommit(connection: Sqlite.Database, publish: (signal: Signa
 
   /** Waits for as long as each turn of the event loop brings more writes. A lone write waits one turn. */
   async function gather(): Promise<void> {
-    for (let seen = 0; seen < waiting.length && seen < largestGroup; await nextTurn()) seen = waiting.length;
+    for (let seen = 0; seen < waiting.length && seen < maxGroup; await nextTurn()) seen = waiting.length;
   }
 
   async function drain(): Promise<void> {
     while (waiting.length > 0) {
       await gather();
-      for (const settle of await commit(waiting.splice(0, largestGroup))) settle();
+      for (const settle of await commit(waiting.splice(0, maxGroup))) settle();
     }
     draining = undefined;
   }

@@ -2,15 +2,15 @@ import { Kysely, PostgresDialect, sql } from 'kysely';
 import pRetry from 'p-retry';
 import pg from 'pg';
 
-import { DamageWatch, type Database, type Queries, type Signal } from './database';
+import { CorruptionMonitor, type Database, type Queries, type HubMessage } from './database';
 import { postgresPool } from './postgresPool';
-import { receiveSignals, sendSignals } from './postgresSignals';
+import { receiveHubMessages, sendHubMessages } from './postgresPubSub';
 
 const deadlockDetected = '40P01';
 const schemaLock = 7_201_447;
 
 export function openPostgres(url: string): Database {
-  const damage = new DamageWatch();
+  const damage = new CorruptionMonitor();
   const connect = (options: pg.PoolConfig): Queries =>
     new Kysely({ dialect: new PostgresDialect({ pool: postgresPool(url, options, damage) }) });
   // The timeouts turn a silent database into a 503, and free the locks of a server that has frozen.
@@ -25,9 +25,9 @@ export function openPostgres(url: string): Database {
       pRetry(
         () =>
           quick.transaction().execute(async (tx) => {
-            const signals: Signal[] = [];
+            const signals: HubMessage[] = [];
             const result = await work(tx, (signal) => signals.push(signal));
-            await sendSignals(tx, signals);
+            await sendHubMessages(tx, signals);
             return result;
           }),
         {
@@ -44,8 +44,8 @@ export function openPostgres(url: string): Database {
     // PostgreSQL's files are its own to clean.
     emptyLog: async () => undefined,
     rewriteTables: async () => undefined,
-    hasMetDamage: () => damage.hasMetDamage,
-    listen: (listener) => receiveSignals(url, listener, closing.signal),
+    isCorrupt: () => damage.isCorrupt,
+    listen: (listener) => receiveHubMessages(url, listener, closing.signal),
     async close() {
       closing.abort();
       await Promise.all([quick.destroy(), slow.destroy()]);

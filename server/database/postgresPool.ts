@@ -1,15 +1,15 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
-import { type DamageWatch, DatabaseDamaged, DatabaseUnavailable } from './database';
+import { type CorruptionMonitor, DatabaseCorrupt, DatabaseUnavailable } from './database';
 import { statementName } from './prepared';
 
 /** Connection lost, resources exhausted, shutting down, a system fault, or a standby that takes no writes. */
-const passingFault = /^(08|53|57|58|25006|25P03)/;
+const transientError = /^(08|53|57|58|25006|25P03)/;
 
 function postgresFailure(error: unknown): unknown {
-  if (error instanceof pg.DatabaseError && /^XX00[12]$/.test(error.code ?? '')) return new DatabaseDamaged(error);
-  const isOurs = error instanceof pg.DatabaseError && !passingFault.test(error.code ?? '');
+  if (error instanceof pg.DatabaseError && /^XX00[12]$/.test(error.code ?? '')) return new DatabaseCorrupt(error);
+  const isOurs = error instanceof pg.DatabaseError && !transientError.test(error.code ?? '');
   return isOurs ? error : new DatabaseUnavailable(error as Error);
 }
 
@@ -23,17 +23,17 @@ export function connectionOptions(url: string): pg.ClientConfig {
 }
 
 /** pg waits for the database to answer its goodbye, which behind a dead network would keep the process from ending. */
-export function hangUpAfterGoodbye({ connection: { stream } }: pg.Client): void {
+export function closeSocketOnEnd({ connection: { stream } }: pg.Client): void {
   stream.once('finish', () => stream.destroy());
 }
 
 /** A pool that keeps the plans of prepared queries, and tells an outage from a fault in a query. */
-export function postgresPool(url: string, options: pg.PoolConfig, damage: DamageWatch): PostgresPool {
+export function postgresPool(url: string, options: pg.PoolConfig, damage: CorruptionMonitor): PostgresPool {
   const pool = new pg.Pool({ ...connectionOptions(url), ...options });
   // A dropped connection also fails the query that meets it. Unheard, these events would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
-  pool.on('connect', hangUpAfterGoodbye);
+  pool.on('connect', closeSocketOnEnd);
 
   return {
     async connect() {

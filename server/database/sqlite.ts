@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import pRetry from 'p-retry';
 
 import { backgroundCheckpoints } from './checkpoints';
-import { DamageWatch, type Database, type SignalListener } from './database';
+import { CorruptionMonitor, type Database, type HubMessageListener } from './database';
 import { groupCommit } from './groupCommit';
 import { queriesOver, statementRunner } from './sqliteQueries';
 import { sqliteReports } from './sqliteReports';
@@ -35,11 +35,11 @@ export async function openSqlite(file: string): Promise<Database> {
   const reader = new Sqlite(file, { readonly: true });
   const [onWriter, onReader] = [statementRunner(writer), statementRunner(reader)];
 
-  const damage = new DamageWatch();
-  const listeners: SignalListener[] = [];
+  const damage = new CorruptionMonitor();
+  const listeners: HubMessageListener[] = [];
   const checkpoints = backgroundCheckpoints(writer, file);
   const reports = sqliteReports(file);
-  const commits = groupCommit(writer, (signal) => listeners.forEach((listener) => listener.onSignal(signal)));
+  const commits = groupCommit(writer, (signal) => listeners.forEach((listener) => listener.onMessage(signal)));
 
   return {
     // The writer's cache outlasts commits, but a read must never see a group that is not yet durable.
@@ -58,7 +58,7 @@ export async function openSqlite(file: string): Promise<Database> {
     changeSchema: (work) => changeSqliteSchema(file, work),
     emptyLog: () => checkpoints.emptyLog(() => commits.write((tx) => sql`pragma user_version = 0`.execute(tx))),
     rewriteTables: (tables) => rewriteSqliteTables(file, tables).catch(damage.rethrow),
-    hasMetDamage: () => damage.hasMetDamage,
+    isCorrupt: () => damage.isCorrupt,
     async listen(listener) {
       listeners.push(listener);
       listener.onConnected(true);

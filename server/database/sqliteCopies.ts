@@ -6,7 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 
 import { pendingMigrations, schemaVersion } from '../migrations/migrate';
-import { DatabaseDamaged } from './database';
+import { DatabaseCorrupt } from './database';
 import { queriesOver } from './sqliteQueries';
 import { openSqliteThread } from './sqliteThread';
 
@@ -49,16 +49,16 @@ export async function withCopy<Result>(
   const damaged = (): Error => new Error(`${source} is damaged, so it was not copied. Go back to an earlier backup.`);
   try {
     await writeCopy(source, copy).catch((error: Error) => {
-      throw error instanceof DatabaseDamaged ? damaged() : new Error(`Cannot copy ${source}: ${error.message}`);
+      throw error instanceof DatabaseCorrupt ? damaged() : new Error(`Cannot copy ${source}: ${error.message}`);
     });
-    if (!isSound(copy)) throw damaged();
+    if (!passesIntegrityCheck(copy)) throw damaged();
     return place(copy);
   } finally {
     rmSync(copy, { force: true });
   }
 }
 
-function isSound(file: string): boolean {
+function passesIntegrityCheck(file: string): boolean {
   const connection = new Sqlite(file, { readonly: true });
   try {
     return connection.pragma('quick_check(1)', { simple: true }) === 'ok';

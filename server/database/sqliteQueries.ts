@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { DummyDriver, Kysely, type QueryResult, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-import { DatabaseDamaged, DatabaseUnavailable, type Queries } from './database';
+import { DatabaseCorrupt, DatabaseUnavailable, type Queries } from './database';
 
 type RunSql = (sql: string, parameters: readonly unknown[]) => QueryResult<unknown> | Promise<QueryResult<unknown>>;
 
@@ -28,12 +28,12 @@ export function queriesOver(run: RunSql): Queries {
   });
 }
 
-const passingFault = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM|PROTOCOL)/;
+const transientError = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM|PROTOCOL)/;
 
 export function sqliteFailure(error: unknown): unknown {
   if (!(error instanceof Sqlite.SqliteError)) return error;
-  if (/^SQLITE_(CORRUPT|NOTADB)/.test(error.code)) return new DatabaseDamaged(error);
-  return passingFault.test(error.code) ? new DatabaseUnavailable(error) : error;
+  if (/^SQLITE_(CORRUPT|NOTADB)/.test(error.code)) return new DatabaseCorrupt(error);
+  return transientError.test(error.code) ? new DatabaseUnavailable(error) : error;
 }
 
 export function statementRunner(

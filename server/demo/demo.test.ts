@@ -14,13 +14,13 @@ import { latestCityStats } from '../models/cityStats';
 import { pageOfOffers, takeFromStock } from '../models/rewards';
 import { dayMs } from '../rules/time';
 import { Caller } from '../testing/caller';
-import { throwAwayDatabase } from '../testing/throwAwayDatabase';
+import { temporaryDatabase } from '../testing/temporaryDatabase';
 import { brokenInvariants } from '../testing/corrections';
 import { startDemo } from './demo';
 import { demoCalls } from './demoCalls';
 
 async function scratchFolder() {
-  const { folder, drop } = await throwAwayDatabase();
+  const { folder, drop } = await temporaryDatabase();
   onTestFinished(drop);
   return folder;
 }

@@ -4,16 +4,16 @@ import type { Duplex } from 'node:stream';
 import { hubPath } from '@recycling/contract';
 import { WebSocketServer } from 'ws';
 
-import type { Context } from '../context';
+import type { Context } from '../lib/context';
 import { identifyUser } from '../controllers/shared/callers';
-import { bearerOf } from '../middleware/access';
+import { readBearerToken } from '../middleware/access';
 import { type ErrorReply, errorReply } from '../middleware/errors';
-import { Refusal } from '../refusal';
-import { hubConnectionsPerUser } from '../rules/allowances';
-import { Audience, type Listener } from './audience';
+import { ApiError } from '../lib/apiError';
+import { hubConnectionsPerUser } from '../rules/rateLimits';
+import { Subscribers, type Subscriber } from './subscribers';
 import { HubConnection } from './connection';
 
-const largestMessageBytes = 4096;
+const maxMessageBytes = 4096;
 const retryAfterMs = 30_000;
 
 function refuseUpgrade(socket: Duplex, { status, headers, body }: ErrorReply): void {
@@ -24,37 +24,37 @@ function refuseUpgrade(socket: Duplex, { status, headers, body }: ErrorReply): v
 
 /** Serves the SignalR hub on `server`, and returns what closes it. */
 export async function attachHub(server: Server, context: Context): Promise<() => void> {
-  const sockets = new WebSocketServer({ noServer: true, clientTracking: false, maxPayload: largestMessageBytes });
-  const audience = new Audience();
+  const sockets = new WebSocketServer({ noServer: true, clientTracking: false, maxPayload: maxMessageBytes });
+  const subscribers = new Subscribers();
   const most = hubConnectionsPerUser(context.settings.rateLimitFactor);
   let hearsSignals = false;
 
   // A phone that stayed connected while signals were missed would never refetch, and might outlive its revocation.
   function setHearing(connected: boolean): void {
     hearsSignals = connected;
-    if (!connected) audience.dismissAll('The server is restarting.');
+    if (!connected) subscribers.dismissAll('The server is restarting.');
   }
 
   async function accept(request: IncomingMessage, socket: Duplex, head: Buffer): Promise<void> {
     const [path, query] = (request.url ?? '').split('?');
-    if (path !== hubPath) throw new Refusal('not_found', `The hub is at ${hubPath}.`);
+    if (path !== hubPath) throw new ApiError('not_found', `The hub is at ${hubPath}.`);
     // A browser cannot give a WebSocket a header.
-    const token = bearerOf(request) || (new URLSearchParams(query).get('access_token') ?? '');
+    const token = readBearerToken(request) || (new URLSearchParams(query).get('access_token') ?? '');
     const { user, tokenHash } = await identifyUser(context, token);
-    if (!hearsSignals) throw new Refusal('unavailable', 'The hub is not ready. Try again.', retryAfterMs);
-    if (audience.connectionsOf(user.id) >= most) {
-      throw new Refusal('rate_limited', `The limit is ${most} hub connections for each user.`, retryAfterMs);
+    if (!hearsSignals) throw new ApiError('unavailable', 'The hub is not ready. Try again.', retryAfterMs);
+    if (subscribers.connectionsOf(user.id) >= most) {
+      throw new ApiError('rate_limited', `The limit is ${most} hub connections for each user.`, retryAfterMs);
     }
 
     sockets.handleUpgrade(request, socket, head, (webSocket) => {
       // Asked again now that signals reach this listener, so that a removal or sign-out in between is not missed.
       const connection = new HubConnection(webSocket, async () => {
         const { user: current } = await identifyUser(context, token);
-        if (listener.householdId === undefined) audience.move(listener, current.householdId);
+        if (listener.householdId === undefined) subscribers.move(listener, current.householdId);
       });
-      const listener: Listener = { connection, userId: user.id, tokenHash };
-      audience.add(listener);
-      webSocket.on('close', () => audience.remove(listener));
+      const listener: Subscriber = { connection, userId: user.id, tokenHash };
+      subscribers.add(listener);
+      webSocket.on('close', () => subscribers.remove(listener));
     });
   }
 
@@ -62,7 +62,7 @@ export async function attachHub(server: Server, context: Context): Promise<() =>
     socket.on('error', () => socket.destroy());
     accept(request, socket, head).catch((error: unknown) => refuseUpgrade(socket, errorReply(error, context.log)));
   });
-  await context.database.listen({ onSignal: (signal) => audience.deliver(signal), onConnected: setHearing });
+  await context.database.listen({ onMessage: (signal) => subscribers.deliver(signal), onConnected: setHearing });
 
   return () => setHearing(false);
 }

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { versionOfBinList } from '../controllers/bins';
 import { binsInService } from '../models/bins';
 import { guideEntries } from '../models/guide';
-import { prepareGrounds, TestCity } from '../testing/testCity';
+import { prepareEnvironment, TestCity } from '../testing/testCity';
 import { read } from './testing/files';
 
 const withIds = (...rows) => ['id,name,lat,lon,categories,status', ...rows].join('\n');
@@ -13,7 +13,7 @@ const numbered = (count, name = 'Bin') =>
   withIds(...Array.from({ length: count }, (_, i) => `b${i},${name} ${i},45,17,glass,`));
 
 async function setUp() {
-  const { database } = await prepareGrounds();
+  const { database } = await prepareEnvironment();
   return {
     database,
     apply: async (file, options = {}, now = 1) =>
@@ -97,7 +97,7 @@ test('a bin that no import made is matched by name and position, and phones hear
   const resident = await city.owner();
   const versions = [await versionOfBinList(city.context)];
   for (const row of ['bin 1,44.98,16.71,paper', 'New,45,17,metal', 'New,45,17,metal']) {
-    await (await read('bins', withoutIds(row))).apply(city.grounds.database, city.now);
+    await (await read('bins', withoutIds(row))).apply(city.environment.database, city.now);
     versions.push(await versionOfBinList(city.context));
   }
   expect((await resident.call(calls.listBins)).items).toMatchObject([{ id, categories: ['paper'] }, { name: 'New' }]);

@@ -4,12 +4,12 @@ import type { ImportReport } from '@recycling/contract';
 
 import type { Database, Queries } from '../database/database';
 import { claimImport, importRevision, saveImportedRecords } from '../models/imports';
-import { Refusal } from '../refusal';
+import { ApiError } from '../lib/apiError';
 import type { ImportKind, ImportRequest, OnProgress, Reading, Writer } from './kind';
 import { requireSmallFile } from './limits';
 import { loadKnown } from './match';
-import { longestReportList, type Plan, planImport } from './plan';
-import { eachInTurns, inBatches } from './turns';
+import { maxReportListLength, type Plan, planImport } from './plan';
+import { forEachYielding, inBatches } from './batches';
 import { BadFile, FileTooLarge, message, quoted, wordingFor } from './wording/message';
 
 export interface ImportResult {
@@ -34,7 +34,7 @@ async function withoutRepeatedIds<Fields>(reading: Reading<Fields>): Promise<Rea
   const lines = new Map<string, number>();
   const { badRows } = reading;
   const entries: Reading<Fields>['entries'] = [];
-  await eachInTurns(reading.entries, (entry) => {
+  await forEachYielding(reading.entries, (entry) => {
     const { id, line } = entry;
     if (id !== undefined && lines.has(id)) {
       badRows.push({ line, fault: message('repeated', { column: 'id', text: quoted(id), line: lines.get(id) ?? 0 }) });
@@ -76,7 +76,7 @@ export async function readImport<Fields extends object>(
   const say = wordingFor(locale);
   function refuse(error: unknown): never {
     if (!(error instanceof BadFile)) throw error;
-    throw new Refusal(error instanceof FileTooLarge ? 'too_large' : 'bad_request', say(error.told));
+    throw new ApiError(error instanceof FileTooLarge ? 'too_large' : 'bad_request', say(error.told));
   }
   async function read(): Promise<Reading<Fields>> {
     requireSmallFile(bytes);
@@ -107,7 +107,7 @@ export async function readImport<Fields extends object>(
         outcome,
         counts,
         changes: changes.map((change) => ({ ...change, label: say(change.label) })),
-        badRows: badRows.slice(0, longestReportList).map(({ line, fault }) => ({ line, message: say(fault) })),
+        badRows: badRows.slice(0, maxReportListLength).map(({ line, fault }) => ({ line, message: say(fault) })),
         notes: [...notes, ...plan.notes, ...(plan.writer.notes ?? [])].map(say),
       },
       items: () => entries.map(({ fields }, index) => (kind.showsIds ? { id: ids[index], ...fields } : fields)),

@@ -7,7 +7,7 @@ import type { CityRecord } from '../models/batches';
 import { importedRecordsAfter } from '../models/imports';
 import { digest, fingerprints } from './fingerprints';
 import type { Entry, ImportKind } from './kind';
-import { eachInTurns, eachStored } from './turns';
+import { forEachYielding, eachStored } from './batches';
 
 /** A record that is stored now, or that an import once wrote, or both. */
 export interface Known<Fields> {
@@ -47,7 +47,7 @@ export function statedFields<Fields extends object>({ fields, unstated }: Entry<
 
 async function groupBy<Item>(items: Item[], keyOf: (item: Item) => string | undefined): Promise<Map<string, Item[]>> {
   const groups = new Map<string, Item[]>();
-  await eachInTurns(items, (item) => {
+  await forEachYielding(items, (item) => {
     const key = keyOf(item);
     if (key !== undefined && !groups.get(key)?.push(item)) groups.set(key, [item]);
   });
@@ -68,13 +68,13 @@ export async function matchEntries<Fields extends object>(
     Object.assign(match, { id, known: known.get(id) });
     taken.add(id);
   };
-  await eachInTurns(entries, (entry) => {
+  await forEachYielding(entries, (entry) => {
     const match = { entry, identity: digest(kind.identity(entry.fields)), id: '', known: undefined };
     if (entry.id !== undefined) settle(match, entry.id);
     matches.push(match);
   });
   // A record that was stored as 7 is still the one that now reads 007, unless the file has a 7 too.
-  await eachInTurns(matches, (match) => {
+  await forEachYielding(matches, (match) => {
     const former = match.entry.idValue ?? /^0+(\d+)$/.exec(match.id)?.[1];
     if (former && !match.known && known.has(former) && !taken.has(former)) settle(match, former);
   });
@@ -90,7 +90,7 @@ export async function matchEntries<Fields extends object>(
     const records = await groupBy([...known.values()], (record) =>
       taken.has(record.id) ? undefined : recordKey(record),
     );
-    await eachInTurns([...(await groupBy(open, entryKey))], ([key, group]) => {
+    await forEachYielding([...(await groupBy(open, entryKey))], ([key, group]) => {
       const candidates = records.get(key) ?? [];
       if (onlyEqualNumbers && candidates.length !== group.length) return;
       candidates.sort((a, b) => place(a) - place(b));
@@ -120,7 +120,7 @@ export async function matchEntries<Fields extends object>(
 
   // A made id follows from the record, so that a preview shows the id that applying will give.
   const tries = new Map<string, number>();
-  await eachInTurns(matches, (match) => {
+  await forEachYielding(matches, (match) => {
     while (!match.id) {
       const attempt = (tries.get(match.identity) ?? 0) + 1;
       tries.set(match.identity, attempt);

@@ -6,10 +6,10 @@ import type { ImportedRecordRow } from '../database/tables';
 import { digest, type Fingerprints, fingerprints } from './fingerprints';
 import type { Entry, ImportKind, OnProgress, Writes } from './kind';
 import { type Known, type Match, matchEntries, statedFields } from './match';
-import { eachInTurns } from './turns';
+import { forEachYielding } from './batches';
 import { type Message, message, quoted } from './wording/message';
 
-export const longestReportList = 1000;
+export const maxReportListLength = 1000;
 
 export interface Plan<Fields> extends Writes<Fields> {
   /** The id of each entry. */
@@ -36,7 +36,7 @@ const differing = <Fields extends object>(fields: Partial<Fields>, from: Fields)
 /** The file's records share out the places that they already hold, in the file's order. Others do not move. */
 async function placesFor<Fields>(matches: Match<Fields>[], known: Map<string, Known<Fields>>): Promise<() => number> {
   const held: number[] = [];
-  await eachInTurns(matches, (match) => match.known?.stored && held.push(match.known.stored.sortOrder));
+  await forEachYielding(matches, (match) => match.known?.stored && held.push(match.known.stored.sortOrder));
   const places = Float64Array.from(held).sort();
   let last = -1;
   for (const { stored } of known.values()) last = Math.max(last, stored?.sortOrder ?? last);
@@ -53,9 +53,9 @@ async function twinWarnings<Fields extends object>(
   const newcomers = matches.filter(({ entry, known }) => entry.id !== undefined && !known);
   if (newcomers.length === 0 || known.size === 0) return [];
   const inFile = new Set<string>();
-  await eachInTurns(matches, ({ id }) => inFile.add(id));
+  await forEachYielding(matches, ({ id }) => inFile.add(id));
   const omitted = new Map<string, string>();
-  await eachInTurns([...known.values()], ({ id, stored }) => {
+  await forEachYielding([...known.values()], ({ id, stored }) => {
     if (stored && !inFile.has(id)) omitted.set(digest(kind.identity(stored.fields)), id);
   });
   const [first, ...others] = newcomers.filter(({ identity }) => omitted.has(identity));
@@ -94,14 +94,14 @@ export async function planImport<Fields extends object>(
   const nextPlace = await placesFor(matches, known);
   let editedSince = 0;
 
-  await eachInTurns(matches, ({ entry, id, identity, known: { stored, imported } = {} }, index) => {
+  await forEachYielding(matches, ({ entry, id, identity, known: { stored, imported } = {} }, index) => {
     const stated = statedFields(entry);
     const lastStated = JSON.parse(imported?.stated ?? '{}') as Fingerprints<Fields>;
     const prints = fingerprints(stated);
     const news = pick(stated, (name) => prints[name] !== lastStated[name]);
     const hasNews = Object.keys(news).length > 0;
     const list = (action: 'add' | 'change', fields: Plan<Fields>['changes'][number]['fields']): void => {
-      if (plan.changes.length === longestReportList) return;
+      if (plan.changes.length === maxReportListLength) return;
       plan.changes.push({ line: entry.line, id, label: kind.label(entry.fields), action, fields });
     };
 

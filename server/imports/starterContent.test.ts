@@ -4,9 +4,9 @@ import { calls } from '@recycling/contract';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
-import { openCityDatabase } from '../cityDatabase';
+import { openCityDatabase } from '../service/cityDatabase';
 import { guideEntries } from '../models/guide';
-import { prepareGrounds, TestCity } from '../testing/testCity';
+import { prepareEnvironment, TestCity } from '../testing/testCity';
 import { read } from './testing/files';
 
 async function entriesAfterStart(url) {
@@ -36,7 +36,7 @@ test('a new city has an episode for each category, in both languages, with pictu
     const { format, width, height } = await sharp(await (await fetch(city.url + imageUrl)).arrayBuffer()).metadata();
     expect([format, width / height]).toEqual(['png', 4 / 3]);
   }
-  for (const row of await city.grounds.database.read.selectFrom('episodes').selectAll().execute()) {
+  for (const row of await city.environment.database.read.selectFrom('episodes').selectAll().execute()) {
     const [title, slides, questions] = [row.title, row.slides, row.questions].map((text) => JSON.parse(text));
     const texts = [
       title,
@@ -50,13 +50,13 @@ test('a new city has an episode for each category, in both languages, with pictu
 });
 
 test('what the operator deleted stays deleted at the next start', async () => {
-  const { database, storage } = await prepareGrounds();
+  const { database, storage } = await prepareEnvironment();
   await database.write((tx) => tx.deleteFrom('guide_entries').execute());
   expect(await entriesAfterStart(storage.url)).toEqual([]);
 });
 
 test('after a crash that left only the schema, two servers starting together load it once', async () => {
-  const { database, storage } = await prepareGrounds();
+  const { database, storage } = await prepareEnvironment();
   const whole = await guideEntries(database.read);
   for (const table of ['guide_entries', 'imported_records', 'imports']) {
     await database.write((tx) => tx.deleteFrom(table).execute());
@@ -66,7 +66,7 @@ test('after a crash that left only the schema, two servers starting together loa
 
 /** A database whose guide is the one that 0.1.0 began with. */
 async function withEarlierGuide() {
-  const { database, storage } = await prepareGrounds();
+  const { database, storage } = await prepareEnvironment();
   const fresh = await guideEntries(database.read);
   await database.write(async (tx) => {
     await tx.deleteFrom('guide_entries').execute();

@@ -6,7 +6,7 @@ import { packagePath } from '../config/paths';
 import type { Database, Queries } from '../database/database';
 import { addGuideEntries, changeGuideEntries } from '../models/guide';
 import { claimImport } from '../models/imports';
-import { type Growth, growthOfGuide } from '../rules/guideGrowth';
+import { type GuideUpgrade, planGuideUpgrade } from '../rules/guideUpgrade';
 import { guideIdentity } from '../rules/names';
 import { readImport } from './engine';
 import { digest } from './fingerprints';
@@ -22,13 +22,13 @@ async function readGuide(path: string): Promise<GuideFields[]> {
   return entries.map(({ fields }) => fields);
 }
 
-async function growthIn(db: Queries): Promise<Growth> {
+async function growthIn(db: Queries): Promise<GuideUpgrade> {
   const current = await readGuide('content/guide.csv');
   const known = [...(await loadKnown(db, kind)).values()];
   if (known.length === 0) return { whole: current.map((fields) => ({ id: undefined, fields })), amended: [] };
 
   const imported = new Map(known.flatMap(({ id, imported }) => (imported ? [[imported.identity, id]] : [])));
-  return growthOfGuide({
+  return planGuideUpgrade({
     earlier: await readGuide('content/earlier/guide-0.1.0.csv'),
     current,
     stored: known.flatMap(({ stored }) => stored ?? []),

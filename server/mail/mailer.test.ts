@@ -3,8 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { calls } from '@recycling/contract';
 import { expect, test } from 'vitest';
 
-import { fussyHabits, signInCrowd, smtpRefusal } from '../testing/launchDay';
-import { cityWithMail } from '../testing/mailHabits';
+import { strictMailServer, signInCrowd, smtpRefusal } from '../testing/launchDay';
+import { cityWithMail } from '../testing/mailServer';
 
 const email = 'ana@example.com';
 
@@ -57,7 +57,7 @@ test('a mail server that turns a connection away as busy is asked again after a 
 });
 
 test('launch day: a crowd behind three addresses, each past its limit, signs in through a fussy mail server', async () => {
-  const { city, mailbox } = await cityWithMail(fussyHabits(20), { RATE_LIMIT_FACTOR: '0.05' });
+  const { city, mailbox } = await cityWithMail(strictMailServer(20), { RATE_LIMIT_FACTOR: '0.05' });
   const failures = await signInCrowd(city.visitor, mailbox, { residents: 60, atOnce: 12 });
   expect(failures).toEqual([]);
 });

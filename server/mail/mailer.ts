@@ -21,7 +21,7 @@ export interface Mailer {
 
 const answerWithinMs = 4000;
 const firstPauseMs = 5000;
-const mostPending = 5000;
+const maxPending = 5000;
 
 /** SMTP_URL's query can set each. A host that is away shows before the answer is due, and a slow one gets its time. */
 const defaults = {
@@ -89,7 +89,7 @@ export function smtpMailer(smtpUrl: string, from: string, log: Logger): Mailer {
 
   return {
     send: (to, mail) =>
-      new Promise((answer) => (pending.size < mostPending ? send(to, mail, answer) : answer('unreachable'))),
+      new Promise((answer) => (pending.size < maxPending ? send(to, mail, answer) : answer('unreachable'))),
     close() {
       for (const ending of pending) ending.abort();
       transport.close();

@@ -4,7 +4,7 @@ import { type Access, type Call, calls } from '@recycling/contract';
 import type { Request } from 'express';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 
-import type { Context } from '../context';
+import type { Context } from '../lib/context';
 import {
   type Callers,
   identifyBin,
@@ -13,21 +13,21 @@ import {
   identifyStaff,
   identifyUser,
 } from '../controllers/shared/callers';
-import { Refusal } from '../refusal';
-import { binPostsPerMinute, staffWritesPerMinute, userWritesPerMinute } from '../rules/allowances';
-import { networkOf } from '../rules/network';
+import { ApiError } from '../lib/apiError';
+import { binPostsPerMinute, staffWritesPerMinute, userWritesPerMinute } from '../rules/rateLimits';
+import { toNetwork } from '../rules/network';
 import { minuteMs } from '../rules/time';
 
-interface Admitted {
+interface Authorized {
   caller: Partial<Callers[Access]>;
   /** Calls of one lane take turns. */
-  lane: string;
+  queueKey: string;
 }
 
 /** Finds who makes a call and counts it against their limit, or refuses them. */
-export type Gate = (call: Call, request: Request) => Promise<Admitted>;
+export type Authorizer = (call: Call, request: Request) => Promise<Authorized>;
 
-export function bearerOf({ headers }: IncomingMessage): string {
+export function readBearerToken({ headers }: IncomingMessage): string {
   return /^bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
 }
 
@@ -36,45 +36,45 @@ function perMinute(most: number, what: string): (key: string) => Promise<unknown
   const counts = new RateLimiterMemory({ points: most, duration: minuteMs / 1000 });
   return (key) =>
     counts.consume(key).catch(({ msBeforeNext }: RateLimiterRes) => {
-      throw new Refusal('rate_limited', `The limit is ${most} ${what}.`, Math.min(msBeforeNext, minuteMs));
+      throw new ApiError('rate_limited', `The limit is ${most} ${what}.`, Math.min(msBeforeNext, minuteMs));
     });
 }
 
 /** They only erase, and a thief who has used up the limit must not keep the owner from them. */
 const uncounted: Call[] = [calls.signOut, calls.signOutOthers, calls.deleteAccount];
 
-export function createGate(context: Context): Gate {
+export function createAuthorizer(context: Context): Authorizer {
   const factor = context.settings.rateLimitFactor;
   const countBinPost = perMinute(binPostsPerMinute(factor), 'posts a minute for each bin');
   const countUserWrite = perMinute(userWritesPerMinute(factor), 'writing calls a minute for each user');
   const countStaffWrite = perMinute(staffWritesPerMinute(factor), 'writing calls a minute for each of the staff');
 
   return async (call, request) => {
-    const token = bearerOf(request);
+    const token = readBearerToken(request);
     const isCounted = call.method !== 'get' && !uncounted.includes(call);
     switch (call.access) {
       case 'anyone': {
-        const network = networkOf(request.ip);
-        return { caller: { network }, lane: `${call.path} ${network}` };
+        const network = toNetwork(request.ip);
+        return { caller: { network }, queueKey: `${call.path} ${network}` };
       }
       case 'user':
       case 'member': {
         const caller = await (call.access === 'user' ? identifyUser : identifyMember)(context, token);
         if (isCounted) await countUserWrite(caller.user.id);
-        return { caller, lane: `user ${caller.user.id}` };
+        return { caller, queueKey: `user ${caller.user.id}` };
       }
       case 'staff':
       case 'operator': {
         const caller = await (call.access === 'staff' ? identifyStaff : identifyOperator)(context, token);
         if (isCounted) await countStaffWrite(caller.email);
-        return { caller, lane: `staff ${caller.email}` };
+        return { caller, queueKey: `staff ${caller.email}` };
       }
       case 'bin': {
         const caller = await identifyBin(context, token);
         // Apart, so that a queue that is being emptied shuts no flap.
-        const lane = `${call === calls.confirmDisposal ? 'confirmations' : 'bin'} ${caller.id}`;
-        await countBinPost(lane);
-        return { caller, lane };
+        const queueKey = `${call === calls.confirmDisposal ? 'confirmations' : 'bin'} ${caller.id}`;
+        await countBinPost(queueKey);
+        return { caller, queueKey };
       }
     }
   };

@@ -4,7 +4,7 @@ import { connect } from 'node:net';
 import { calls } from '@recycling/contract';
 import { expect, test, vi } from 'vitest';
 
-import { Lanes } from '../lanes';
+import { KeyedSemaphore } from '../lib/keyedSemaphore';
 import { savePicture } from '../models/admin/pictures';
 import { addEpisode, rightAnswers } from '../testing/offers';
 import { TestCity } from '../testing/testCity';
@@ -69,13 +69,13 @@ function heldUntilReleased() {
 }
 
 test('a lane that is full refuses at once, and serves those who wait in order', async () => {
-  const lanes = new Lanes(1, 2);
-  const leave = await lanes.enter('a');
+  const semaphore = new KeyedSemaphore(1, 2);
+  const leave = await semaphore.enter('a');
   const served = [];
-  const waiting = [1, 2].map((place) => lanes.enter('a').then((next) => (served.push(place), next)));
+  const waiting = [1, 2].map((place) => semaphore.enter('a').then((next) => (served.push(place), next)));
 
-  await expect(lanes.enter('a')).rejects.toMatchObject({ word: 'rate_limited' });
-  await lanes.enter('b');
+  await expect(semaphore.enter('a')).rejects.toMatchObject({ code: 'rate_limited' });
+  await semaphore.enter('b');
   leave();
   leave();
   const next = await waiting[0];

@@ -3,7 +3,7 @@ import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 
 import type { Settings } from '../config/settings';
-import type { Clock } from '../context';
+import type { Clock } from '../lib/context';
 
 export const securityHeaders = ({ mapTiles }: Settings): RequestHandler =>
   helmet({

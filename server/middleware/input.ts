@@ -1,23 +1,23 @@
-import { type Call, idSchema, type Locale, localeOf } from '@recycling/contract';
+import { type Call, idSchema, type Locale, matchLocale } from '@recycling/contract';
 import express, { type Request, type Response } from 'express';
 import * as z from 'zod';
 
-import { Refusal } from '../refusal';
+import { ApiError } from '../lib/apiError';
 
 const usualBodyKb = 16;
 
 type BodyReader = (request: Request, response: Response) => Promise<unknown>;
 
-function bodyReader({ uploadMb, largestBodyKb = usualBodyKb }: Call): BodyReader {
-  const limit = uploadMb ? `${uploadMb} MB` : `${largestBodyKb} KB`;
+function bodyReader({ uploadMb, maxBodyKb = usualBodyKb }: Call): BodyReader {
+  const limit = uploadMb ? `${uploadMb} MB` : `${maxBodyKb} KB`;
   // Whatever the Content-Type: small firmware often sends none, and each call takes one kind of body.
   const parse = (uploadMb ? express.raw : express.json)({ limit, type: () => true });
   return (request, response) =>
     new Promise((resolve, reject) => {
       parse(request, response, (error?: { status?: number }) => {
         if (!error) resolve(request.body ?? (uploadMb ? Buffer.alloc(0) : {}));
-        else if (error.status === 413) reject(new Refusal('too_large', `The limit for a body is ${limit}.`));
-        else reject(new Refusal('bad_request', `body: must be ${uploadMb ? 'a file' : 'a JSON object'}`));
+        else if (error.status === 413) reject(new ApiError('too_large', `The limit for a body is ${limit}.`));
+        else reject(new ApiError('bad_request', `body: must be ${uploadMb ? 'a file' : 'a JSON object'}`));
       });
     });
 }
@@ -26,14 +26,14 @@ function validated<Output>(schema: z.ZodType<Output>, given: unknown, part: stri
   const { data, error } = schema.safeParse(given);
   if (!error) return data;
   const faults = error.issues.slice(0, 5).map(({ path, message }) => `${path.join('.') || part}: ${message}`);
-  throw new Refusal('bad_request', faults.join('; '));
+  throw new ApiError('bad_request', faults.join('; '));
 }
 
 const paramsSchema = z.record(z.string(), idSchema);
 const idempotencyKeySchema = z.string().min(1).max(255).optional();
 
 const localeAskedFor = (request: Request): Locale =>
-  request.headers['accept-language'] ? localeOf(...request.acceptsLanguages()) : localeOf();
+  request.headers['accept-language'] ? matchLocale(...request.acceptsLanguages()) : matchLocale();
 
 /** Reads the parts of a request that `call` declares, checked against its schemas. */
 export function inputReader(call: Call): (request: Request, response: Response) => Promise<Record<string, unknown>> {

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { everyRow } from '../testing/everyRow';
 import { TestCity } from '../testing/testCity';
-import { postgresUrl } from '../testing/throwAwayDatabase';
+import { postgresUrl } from '../testing/temporaryDatabase';
 import { changeChecks } from './checks';
 
 const categories = "'plastic', 'paper', 'glass', 'metal'";
@@ -20,7 +20,7 @@ async function cityWithABag() {
   const city = await TestCity.start();
   const [owner, bin] = await Promise.all([city.owner(), city.bin()]);
   const code = await owner.dispose(bin);
-  const { database } = city.grounds;
+  const { database } = city.environment;
   const change = (statement) => database.write((tx) => statement.execute(tx));
   return { database, code, change, before: await everyRow(database) };
 }

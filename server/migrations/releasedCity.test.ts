@@ -17,12 +17,12 @@ import { everyRow } from '../testing/everyRow';
 import { StandInBin } from '../testing/people';
 import { placeReleasedCity, readRecording, releasedFile, releasedPath } from '../testing/releasedCity';
 import { TestCity } from '../testing/testCity';
-import { postgresUrl, type ThrowAway } from '../testing/throwAwayDatabase';
+import { postgresUrl, type TemporaryDatabase } from '../testing/temporaryDatabase';
 
 const recording = await readRecording(postgresUrl ? 'postgres' : 'sqlite');
 const { now, tokens, binKeys } = recording;
 
-const openCity = (fill = ({ url }: ThrowAway) => placeReleasedCity(url)) => TestCity.start({}, { fill, now });
+const openCity = (fill = ({ url }: TemporaryDatabase) => placeReleasedCity(url)) => TestCity.start({}, { fill, now });
 
 const as = (city: TestCity, who: keyof typeof tokens) => new Caller(() => city.url, tokens[who]);
 
@@ -58,7 +58,7 @@ async function expectSameAnswers(city: TestCity, answers = recording.answers) {
 }
 
 async function expectAuditToPass(city: TestCity) {
-  const { code, stdout } = await runCommand(['audit'], city.grounds.env);
+  const { code, stdout } = await runCommand(['audit'], city.environment.env);
   expect(code, stdout).toBe(0);
 }
 
@@ -164,7 +164,7 @@ describe.skipIf(postgresUrl)('on SQLite', () => {
   test("the agent sends the bags and the status that 0.1.0's agent left", async () => {
     const city = await openCity();
     const boris = as(city, 'boris');
-    const queue = join(city.grounds.storage.folder, 'queue');
+    const queue = join(city.environment.storage.folder, 'queue');
     await cp(releasedPath('queue'), queue, { recursive: true });
     const queued = (await readdir(queue)).filter((name) => name.endsWith('.json'));
     const waiting = (await boris.call(calls.listCodes, { query: { status: 'active' } })).items;

@@ -8,12 +8,12 @@ import { openSqlite } from '../database/sqlite';
 import { Caller } from '../testing/caller';
 import { placeReleasedCity, readRecording } from '../testing/releasedCity';
 import { TestCity } from '../testing/testCity';
-import { postgresUrl, type ThrowAway } from '../testing/throwAwayDatabase';
+import { postgresUrl, type TemporaryDatabase } from '../testing/temporaryDatabase';
 
 const { now, tokens } = await readRecording(postgresUrl ? 'postgres' : 'sqlite');
 
 test("an encoded domain of 0.1.0 keeps its account, and deleted members' quiz results go", async () => {
-  async function fill({ url }: ThrowAway) {
+  async function fill({ url }: TemporaryDatabase) {
     await placeReleasedCity(url);
     const released = postgresUrl ? openPostgres(url) : await openSqlite(url);
     await released.write(async (tx) => {

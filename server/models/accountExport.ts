@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Queries } from '../database/database';
 import type { UserRow } from '../database/tables';
 import { findHousehold } from './households';
-import { membersOf } from './users';
+import { listMembers } from './users';
 
 type Rows = Record<string, unknown>[];
 
@@ -48,5 +48,5 @@ export async function recordsOfHousehold(db: Queries, id: string): Promise<Recor
     vouchers: db.selectFrom('vouchers').select(voucherColumns).where(isOurs),
     staffActions: db.selectFrom('staff_actions').select(staffActionColumns).where(isOurs).where('userId', 'is', null),
   });
-  return { ...household, joinCode: undefined, members: await membersOf(db, { householdId: id }), ...records };
+  return { ...household, joinCode: undefined, members: await listMembers(db, { householdId: id }), ...records };
 }

@@ -20,11 +20,11 @@ function besideAwards(
     .orderBy('sortOrder') as unknown as SelectQueryBuilder<Tables, 'badges' | 'household_badges', Badge>;
 }
 
-export const badgesOf = prepared<{ householdId: string }, HouseholdBadge>((db, { householdId }) =>
+export const listBadges = prepared<{ householdId: string }, HouseholdBadge>((db, { householdId }) =>
   besideAwards(db, householdId).select(['codeId', 'earnedAt']),
 );
 
-export const lockedBadgesOf = prepared((db, { householdId }: { householdId: string }) =>
+export const listLockedBadges = prepared((db, { householdId }: { householdId: string }) =>
   besideAwards(db, householdId).where('earnedAt', 'is', null),
 );
 

@@ -4,7 +4,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Queries } from '../database/database';
 import { prepared } from '../database/prepared';
 import type { BagTotalsRow } from '../database/tables';
-import { dayOf, periodOfDay } from '../rules/periods';
+import { toCityDay, periodOfDay } from '../rules/periods';
 import { countedBags } from './disposals';
 
 // Reports read these totals, since a large city's month has near a million bags.
@@ -66,7 +66,7 @@ export async function daysWithBags(db: Queries, timeZone: string): Promise<strin
         (select min(day) from deleted_bags where day > ${day}) as deleted,
         (select min(day) from bag_totals where day > ${day}) as total`.execute(db);
     const [next] = rows
-      .flatMap(({ at, deleted, total }) => [at === null ? null : dayOf(at, timeZone), deleted, total])
+      .flatMap(({ at, deleted, total }) => [at === null ? null : toCityDay(at, timeZone), deleted, total])
       .filter((found) => found !== null)
       .sort();
     if (next === undefined) return days;

@@ -2,7 +2,7 @@ import type { Queries } from '../database/database';
 import { preparedOne } from '../database/prepared';
 import type { BinRow } from '../database/tables';
 import { insertRows, patchRows } from './batches';
-import { reviseBinList } from './bins';
+import { bumpBinListVersion } from './bins';
 
 export type KeyHolder = Pick<BinRow, 'id' | 'name' | 'address' | 'keyHash'>;
 
@@ -35,7 +35,7 @@ export async function saveBinKeys(tx: Queries, bins: (KeyHolder & { newKeyHash: 
     'bins',
     bins.map(({ id, newKeyHash }) => ({ id, keyHash: newKeyHash })),
   );
-  if (bins.some(({ keyHash }) => keyHash === null)) await reviseBinList(tx);
+  if (bins.some(({ keyHash }) => keyHash === null)) await bumpBinListVersion(tx);
 }
 
 export const findBinByReplacedKey = preparedOne((db, { keyHash }: { keyHash: string }) =>

@@ -1,7 +1,7 @@
 import type { Queries } from '../database/database';
 import { prepared, preparedOne } from '../database/prepared';
 import type { BinRow } from '../database/tables';
-import { newId } from '../secrets';
+import { newId } from '../lib/secrets';
 import { insertRows } from './batches';
 
 export const findBinByKey = preparedOne((db, { keyHash }: { keyHash: string }) =>
@@ -15,16 +15,16 @@ export function binsInService(db: Queries): Promise<BinRow[]> {
   return db.selectFrom('bins').selectAll().where('retiredAt', 'is', null).orderBy('sortOrder').orderBy('id').execute();
 }
 
-type NewBin = Omit<BinRow, keyof typeof unheardBin>;
-const unheardBin = { fill: '{}', keyHash: null, keyRefusedAt: null, lastSeenAt: null, retiredAt: null };
+type NewBin = Omit<BinRow, keyof typeof newBinState>;
+const newBinState = { fill: '{}', keyHash: null, keyRefusedAt: null, lastSeenAt: null, retiredAt: null };
 
 export async function addBins(tx: Queries, bins: NewBin[]): Promise<void> {
   await insertRows(
     tx,
     'bins',
-    bins.map((bin) => ({ ...unheardBin, ...bin })),
+    bins.map((bin) => ({ ...newBinState, ...bin })),
   );
-  await reviseBinList(tx);
+  await bumpBinListVersion(tx);
 }
 
 export const saveLastSeen = prepared((db, { id, lastSeenAt }: { id: string; lastSeenAt: number }) =>
@@ -40,7 +40,7 @@ export async function saveBinState(
 }
 
 /** Every write that changes what `GET /bins` shows must call this, or phones keep the old list. */
-export async function reviseBinList(tx: Queries): Promise<void> {
+export async function bumpBinListVersion(tx: Queries): Promise<void> {
   await tx.updateTable('revisions').set({ value: newId() }).where('name', '=', 'bins').execute();
 }
 

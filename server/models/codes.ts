@@ -1,4 +1,4 @@
-import { type CodeStatus, latestSoundExpiry, type Page, type PageQuery } from '@recycling/contract';
+import { type CodeStatus, latestPlausibleExpiry, type Page, type PageQuery } from '@recycling/contract';
 import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Queries } from '../database/database';
@@ -17,7 +17,7 @@ export type CodeWithDisposal = CodeRow & (DisposalFacts | Record<keyof DisposalF
 
 /** The contract's `codeStatusAt`, in SQL. */
 export const statusAt = (now: number): Expression<CodeStatus> =>
-  sql`case when codes.status = 'active' and codes."expiresAt" not between ${now} and ${latestSoundExpiry(now)}
+  sql`case when codes.status = 'active' and codes."expiresAt" not between ${now} and ${latestPlausibleExpiry(now)}
     then 'expired' else codes.status end`;
 
 function codesOf(db: Queries, householdId: string): SelectQueryBuilder<Tables, 'codes', CodeWithDisposal> {

@@ -1,7 +1,7 @@
 import type { Queries } from '../database/database';
 import { prepared } from '../database/prepared';
 import type { Tables } from '../database/tables';
-import { dayOf } from '../rules/periods';
+import { toCityDay } from '../rules/periods';
 import { zoneOfTotals } from './bagTotals';
 import { countedBags } from './disposals';
 
@@ -37,12 +37,12 @@ export async function foldIntoDeletedTotals(tx: Queries, householdId: string): P
     .where('codeId', 'in', tx.selectFrom('codes').select('id').where('householdId', '=', householdId))
     .execute();
   for (const { verifiedAt, binId, category, weightGrams } of bags) {
-    await addBags(tx, { day: dayOf(verifiedAt, timeZone), binId, category, bags: 1, grams: weightGrams ?? 0 });
+    await addBags(tx, { day: toCityDay(verifiedAt, timeZone), binId, category, bags: 1, grams: weightGrams ?? 0 });
   }
 
   const vouchers = tx.selectFrom('vouchers').select(['partnerId', 'issuedAt', 'usedAt']);
   for (const { partnerId, issuedAt, usedAt } of await vouchers.where('householdId', '=', householdId).execute()) {
-    await addVouchers(tx, { day: dayOf(issuedAt, timeZone), partnerId, issued: 1, used: 0 });
-    if (usedAt !== null) await addVouchers(tx, { day: dayOf(usedAt, timeZone), partnerId, issued: 0, used: 1 });
+    await addVouchers(tx, { day: toCityDay(issuedAt, timeZone), partnerId, issued: 1, used: 0 });
+    if (usedAt !== null) await addVouchers(tx, { day: toCityDay(usedAt, timeZone), partnerId, issued: 0, used: 1 });
   }
 }

@@ -23,7 +23,7 @@ export function bagsIn(db: Queries, { start, end }: Period): SelectQueryBuilder<
 }
 
 /** Reached through the entries, which lie together by household. An index would cost each confirmation a page. */
-export const bagTimesOf = prepared((db, { householdId, ...period }: { householdId: string } & Period) =>
+export const listBagTimes = prepared((db, { householdId, ...period }: { householdId: string } & Period) =>
   bagsIn(db, period)
     .select('verifiedAt as at')
     .where(
@@ -37,7 +37,7 @@ export const bagTimesOf = prepared((db, { householdId, ...period }: { householdI
     ),
 );
 
-export async function bagWeeksOf(db: Queries, householdId: string): Promise<string[]> {
+export async function listBagWeeks(db: Queries, householdId: string): Promise<string[]> {
   const rows = await db
     .selectFrom('codes')
     .innerJoin('disposals', 'disposals.codeId', 'codes.id')

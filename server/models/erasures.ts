@@ -1,6 +1,6 @@
 import type { Queries } from '../database/database';
 import type { Tables } from '../database/tables';
-import { newId } from '../secrets';
+import { newId } from '../lib/secrets';
 
 /** The tables that hold residents' addresses and names. */
 export const personalTables: (keyof Tables)[] = ['users', 'households', 'household_words', 'staff_actions'];

@@ -59,9 +59,9 @@ export function changeHousehold(
   return tx.updateTable('households').set(change).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
 }
 
-type Standing = Streak & Pick<HouseholdRow, 'id' | 'disposalCount' | 'categoriesSeen'>;
+type HouseholdTotals = Streak & Pick<HouseholdRow, 'id' | 'disposalCount' | 'categoriesSeen'>;
 
-export const saveStanding = prepared((db, { id, ...standing }: Standing) =>
+export const saveHouseholdTotals = prepared((db, { id, ...standing }: HouseholdTotals) =>
   db.updateTable('households').set(standing).where('id', '=', id),
 );
 

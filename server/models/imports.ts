@@ -1,6 +1,6 @@
 import type { Queries } from '../database/database';
 import type { ImportedRecordRow } from '../database/tables';
-import { newId } from '../secrets';
+import { newId } from '../lib/secrets';
 import { batchSize, insertRows } from './batches';
 
 /** It changes with every import of that kind, and is undefined before the first. */

@@ -1,16 +1,16 @@
 import { idSchema, type Page, type PageQuery } from '@recycling/contract';
 import { type SelectQueryBuilder, sql } from 'kysely';
 
-import { Refusal } from '../refusal';
+import { ApiError } from '../lib/apiError';
 
 // Encoded, because an imported record's id may hold characters that a URL does not.
 export const cursorAfter = (time: unknown, id: string): string =>
   `${String(time)}_${Buffer.from(id).toString('base64url')}`;
 
-export function positionOf(cursor: string): { time: number; id: string } {
+export function parseCursor(cursor: string): { time: number; id: string } {
   const [, time, encodedId = ''] = /^(\d+)_(.+)$/.exec(cursor) ?? [];
   const { data: id } = idSchema.safeParse(Buffer.from(encodedId, 'base64url').toString());
-  if (id === undefined) throw new Refusal('bad_request', 'cursor: must be the nextCursor of an earlier page');
+  if (id === undefined) throw new ApiError('bad_request', 'cursor: must be the nextCursor of an earlier page');
   return { time: Number(time), id };
 }
 
@@ -23,7 +23,7 @@ export async function readPage<Schema, From extends keyof Schema, Row extends { 
 ): Promise<Page<Row>> {
   const time = sql.ref(`${table}.${timeColumn}`);
   const id = sql.ref(`${table}.id`);
-  const after = cursor === undefined ? undefined : positionOf(cursor);
+  const after = cursor === undefined ? undefined : parseCursor(cursor);
 
   const rows = (await (after ? query.where(sql<boolean>`(${time}, ${id}) < (${after.time}, ${after.id})`) : query)
     .orderBy(time, 'desc')

@@ -1,6 +1,6 @@
 import type { Queries } from '../database/database';
 import type { Tables } from '../database/tables';
-import { goodPasscodes } from '../rules/allowances';
+import { maxValidPasscodes } from '../rules/rateLimits';
 import { clockSlackMs, lifetimes } from '../rules/lifetimes';
 
 export async function addPasscode(tx: Queries, passcode: Tables['passcodes']): Promise<void> {
@@ -16,7 +16,7 @@ export function livePasscodes(db: Queries, emailHash: string, now: number): Prom
     .where((eb) => eb.between('expiresAt', now, now + lifetimes.passcode + clockSlackMs))
     .orderBy('expiresAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(goodPasscodes)
+    .limit(maxValidPasscodes)
     .execute();
 }
 

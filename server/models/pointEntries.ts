@@ -1,8 +1,8 @@
 import type { Queries } from '../database/database';
 import { prepared, preparedOne } from '../database/prepared';
 import type { PointEntryRow } from '../database/tables';
-import { found } from '../refusal';
-import { newId } from '../secrets';
+import { orNotFound } from '../lib/apiError';
+import { newId } from '../lib/secrets';
 
 const addEntry = prepared((db, entry: PointEntryRow) => db.insertInto('point_entries').values(entry));
 
@@ -27,7 +27,7 @@ export async function postEntry(tx: Queries, entry: Omit<PointEntryRow, 'id'>, f
   if (delta !== 0) await addEntry(tx, { id: newId(), ...entry });
   const earned = reason === 'redeem' ? 0 : delta;
   const byBags = reason === 'quiz' ? 0 : earned - forgone;
-  return found(await moveBalance(tx, { id, delta, earned, byBags }), 'household').points;
+  return orNotFound(await moveBalance(tx, { id, delta, earned, byBags }), 'household').points;
 }
 
 /** Points by ISO week. */

@@ -27,7 +27,7 @@ export function lockUser(tx: Queries, id: string): Promise<UserRow | undefined> 
     .executeTakeFirst();
 }
 
-export const membersOf = prepared((db, { householdId }: { householdId: string }) =>
+export const listMembers = prepared((db, { householdId }: { householdId: string }) =>
   db.selectFrom('users').select(['id', 'displayName']).where('householdId', '=', householdId).orderBy('id'),
 );
 

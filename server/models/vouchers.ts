@@ -60,7 +60,7 @@ export async function countPurchases(
   return count;
 }
 
-export function unusedVouchersOf(db: Queries, householdId: string): Promise<{ id: string }[]> {
+export function listUnusedVouchers(db: Queries, householdId: string): Promise<{ id: string }[]> {
   return db
     .selectFrom('vouchers')
     .select('id')

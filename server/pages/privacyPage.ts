@@ -2,7 +2,7 @@ import {
   type CityContact,
   limits,
   type Locale,
-  localeFacts,
+  localeInfo,
   locales,
   palette,
   telephoneUrl,
@@ -45,7 +45,7 @@ export function privacyPage(locale: Locale, { name, email, phone }: CityContact)
     escape(text).replace(/{{(\w+)}}/g, (_all, blank: string) => `${blanks[blank]}`);
 
   const choices = locales.map((each) => {
-    const { tag, shortName } = localeFacts[each];
+    const { tag, shortName } = localeInfo[each];
     return `<a href="?language=${each}" lang="${tag}"${each === locale ? ' aria-current="page"' : ''}>${shortName}</a>`;
   });
   const sections = Object.entries(texts.sections).map(
@@ -53,7 +53,7 @@ export function privacyPage(locale: Locale, { name, email, phone }: CityContact)
       `<h2 id="${id}">${title}</h2>\n<ul>${lines.map((line) => `<li>${filled(line)}</li>`).join('\n')}</ul>`,
   );
   return `<!doctype html>
-<html lang="${localeFacts[locale].tag}">
+<html lang="${localeInfo[locale].tag}">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">

@@ -8,7 +8,7 @@ import { expect, test } from 'vitest';
 import { runCommand } from '../testing/commandLine';
 import { ServerFleet } from '../testing/serverFleet';
 import { TestCity } from '../testing/testCity';
-import { postgresUrl } from '../testing/throwAwayDatabase';
+import { postgresUrl } from '../testing/temporaryDatabase';
 
 function damage(file: string, table: string) {
   const connection = new Sqlite(file);
@@ -24,7 +24,7 @@ test.skipIf(postgresUrl).each(['disposals', 'scans_by_code'])(
   'with a damaged page of %s, backup fails and says so, and /health does once a call has met it',
   async (table) => {
     const fleet = await ServerFleet.start();
-    const { storage, env } = fleet.grounds;
+    const { storage, env } = fleet.environment;
     const [owner, bin] = [await fleet.owner(), await fleet.bin()];
     await owner.dispose(bin);
     const { token } = await owner.issue();

@@ -2,33 +2,33 @@ import { calls } from '@recycling/contract';
 import { sql } from 'kysely';
 import { describe, expect, test, vi } from 'vitest';
 
-import { layDatabaseCable } from '../testing/databaseCable';
+import { startDatabaseProxy } from '../testing/databaseProxy';
 import { listenToHub } from '../testing/hubListener';
 import { atOnce, tally } from '../testing/races';
 import { RushHour } from '../testing/rushHour';
 import { auditedDisposals, looseLimits, ServerFleet } from '../testing/serverFleet';
-import { prepareGrounds } from '../testing/testCity';
-import { postgresUrl } from '../testing/throwAwayDatabase';
+import { prepareEnvironment } from '../testing/testCity';
+import { postgresUrl } from '../testing/temporaryDatabase';
 
 const patiently = { timeout: 40_000, interval: 100 };
 
 async function fleetOnCable() {
-  const grounds = await prepareGrounds();
-  const cable = await layDatabaseCable(grounds.storage.url);
-  const fleet = await ServerFleet.start({ ...looseLimits, DATABASE_URL: cable.url }, grounds);
-  return { cable, fleet };
+  const environment = await prepareEnvironment();
+  const proxy = await startDatabaseProxy(environment.storage.url);
+  const fleet = await ServerFleet.start({ ...looseLimits, DATABASE_URL: proxy.url }, environment);
+  return { proxy, fleet };
 }
 
 describe.runIf(postgresUrl)('PostgreSQL', { timeout: 120_000 }, () => {
   test.for(['cut', 'silent'] as const)(
     'behind a %s cable is a 503, and both servers recover unaided',
     async (state) => {
-      const { cable, fleet } = await fleetOnCable();
+      const { proxy, fleet } = await fleetOnCable();
       const [owner, bin] = await Promise.all([fleet.owner(), fleet.bin()]);
       const { token } = await owner.issue();
       const oldHubs = await atOnce(2, (index) => listenToHub(fleet.at(index, owner)));
 
-      cable.set(state);
+      proxy.set(state);
       const answers = await Promise.all([
         atOnce(2, () => bin.confirm(token)),
         atOnce(2, () => owner.attempt(calls.readAccount)),
@@ -39,7 +39,7 @@ describe.runIf(postgresUrl)('PostgreSQL', { timeout: 120_000 }, () => {
       // Phones must reconnect and refetch, since events are missed meanwhile.
       for (const { connection } of oldHubs) await expect.poll(() => connection.state, patiently).toBe('Disconnected');
 
-      cable.set('whole');
+      proxy.set('whole');
       const hubs = await atOnce(2, (index) => vi.waitFor(() => listenToHub(fleet.at(index, owner)), patiently));
       expect((await bin.confirm(token)).body).toEqual({ result: 'ok' });
       for (const { events } of hubs) {
@@ -49,7 +49,7 @@ describe.runIf(postgresUrl)('PostgreSQL', { timeout: 120_000 }, () => {
   );
 
   test('that drops its connections again and again under load loses and doubles nothing', async () => {
-    const { cable, fleet } = await fleetOnCable();
+    const { proxy, fleet } = await fleetOnCable();
     const rush = await RushHour.begin(fleet);
     const asOnShutdown = sql`
       select pg_terminate_backend(pid) from pg_stat_activity
@@ -58,11 +58,11 @@ describe.runIf(postgresUrl)('PostgreSQL', { timeout: 120_000 }, () => {
     for (let round = 0; round < 4; round += 1) {
       await rush.forMore(20);
       const before = rush.setbacks.unavailable;
-      cable.set('cut');
+      proxy.set('cut');
       await expect.poll(() => rush.setbacks.unavailable, patiently).toBeGreaterThan(before);
-      cable.set('whole');
+      proxy.set('whole');
       await rush.forMore(20);
-      await asOnShutdown.execute(fleet.grounds.database.read);
+      await asOnShutdown.execute(fleet.environment.database.read);
     }
 
     const acknowledged = await rush.end();
@@ -71,10 +71,10 @@ describe.runIf(postgresUrl)('PostgreSQL', { timeout: 120_000 }, () => {
   });
 
   test.for(['cut', 'silent'] as const)('behind a %s cable does not keep a server from stopping', async (state) => {
-    const { cable, fleet } = await fleetOnCable();
+    const { proxy, fleet } = await fleetOnCable();
     await fleet.owner();
 
-    cable.set(state);
+    proxy.set(state);
 
     expect(await fleet.stopOldest('SIGTERM')).toBe(0);
   });

@@ -7,9 +7,9 @@ import { expect, test } from 'vitest';
 import { BinClocks } from '../../bin-agent/testing/binClocks';
 import { auditLedger } from '../controllers/audit';
 import { dayMs, hourMs, minuteMs } from '../rules/time';
-import { randomToken } from '../secrets';
+import { randomToken } from '../lib/secrets';
 import { AgentProcess, queuedIn } from '../testing/agentProcess';
-import { startMeddlingProxy } from '../testing/meddlingProxy';
+import { startFaultProxy } from '../testing/faultProxy';
 import type { Resident } from '../testing/people';
 import { TestCity } from '../testing/testCity';
 
@@ -43,8 +43,8 @@ const mishaps = [
 ];
 
 async function streetBin(city: TestCity, mishap: (typeof mishaps)[number], random: () => number) {
-  const [bin, proxy] = await Promise.all([city.bin(), startMeddlingProxy(() => city.url)]);
-  const queue = join(city.grounds.storage.folder, `queue-${bin.id}`);
+  const [bin, proxy] = await Promise.all([city.bin(), startFaultProxy(() => city.url)]);
+  const queue = join(city.environment.storage.folder, `queue-${bin.id}`);
   const clocks = new BinClocks(`${queue}.clocks`);
   let clockErrorMs = mishap.clockErrorMs ?? 0;
   clocks.setWallBy(clockErrorMs);

@@ -9,7 +9,7 @@ import { listenToHub } from '../testing/hubListener';
 import { RushHour } from '../testing/rushHour';
 import { auditedDisposals, looseLimits, ServerFleet } from '../testing/serverFleet';
 import { TestCity } from '../testing/testCity';
-import { postgresUrl } from '../testing/throwAwayDatabase';
+import { postgresUrl } from '../testing/temporaryDatabase';
 
 const patiently = { timeout: 30_000 };
 
@@ -20,7 +20,7 @@ describe.skipIf(postgresUrl)('SQLite', () => {
     // SQLite takes a limit below the present size to mean that size. This shares a commit with calls that may fail.
     const limitPages = (most: number) =>
       vi.waitFor(
-        () => city.grounds.database.write((tx) => sql`pragma max_page_count = ${sql.lit(most)}`.execute(tx)),
+        () => city.environment.database.write((tx) => sql`pragma max_page_count = ${sql.lit(most)}`.execute(tx)),
         patiently,
       );
 
@@ -48,7 +48,7 @@ describe.skipIf(postgresUrl)('SQLite', () => {
         execFileSync('prlimit', [`--pid=${fleet.servers[0].child.pid}`, `--fsize=${bytes}:`]);
 
       // Room for two and a half of the commit's pages.
-      limitFiles(statSync(`${fleet.grounds.storage.url}-wal`).size + 10_000);
+      limitFiles(statSync(`${fleet.environment.storage.url}-wal`).size + 10_000);
       const refused = await bin.confirm(code.token);
 
       expect([refused.status, refused.body.error]).toEqual([503, 'unavailable']);

@@ -4,11 +4,11 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { AgentProcess, queuedIn } from '../testing/agentProcess';
-import { type Meddling, startMeddlingProxy } from '../testing/meddlingProxy';
+import { type Fault, startFaultProxy } from '../testing/faultProxy';
 import { atOnce } from '../testing/races';
 import { auditedDisposals, looseLimits, ServerFleet } from '../testing/serverFleet';
 
-const mishaps: Meddling[] = [
+const mishaps: Fault[] = [
   'drop the request',
   'drop the reply',
   'cut the reply short',
@@ -19,10 +19,10 @@ test('through a lossy network the agent gets 200 scans credited exactly once', {
   const fleet = await ServerFleet.start(looseLimits);
   const [bin, owners] = await Promise.all([fleet.bin(), atOnce(40, () => fleet.owner())]);
   const codes = (await Promise.all(owners.map((owner) => atOnce(5, () => owner.issue())))).flat();
-  const proxy = await startMeddlingProxy(() => fleet.url);
-  const dice = fc.sample(fc.noBias(fc.nat(11)), { seed: 3, numRuns: 1000 });
-  proxy.meddle = ({ path }) => (path === '/bin/disposals' && mishaps[dice.pop()]) || 'pass';
-  const queue = join(fleet.grounds.storage.folder, 'queue');
+  const proxy = await startFaultProxy(() => fleet.url);
+  const random = fc.sample(fc.noBias(fc.nat(11)), { seed: 3, numRuns: 1000 });
+  proxy.meddle = ({ path }) => (path === '/bin/disposals' && mishaps[random.pop()]) || 'pass';
+  const queue = join(fleet.environment.storage.folder, 'queue');
 
   const agent = new AgentProcess({ server: proxy.url, bin, queue });
   agent.write(...codes.map(({ token }) => ({ deposited: token })));

@@ -3,7 +3,7 @@ import { expect, test, vi } from 'vitest';
 import { races } from '../testing/races';
 import { looseLimits } from '../testing/serverFleet';
 import { TestCity } from '../testing/testCity';
-import { postgresUrl } from '../testing/throwAwayDatabase';
+import { postgresUrl } from '../testing/temporaryDatabase';
 
 // The same rows, read without their lock.
 vi.mock(import('../models/households'), async (importOriginal) => {

@@ -8,13 +8,13 @@ import { StandInBin } from '../testing/people';
 import { atOnce } from '../testing/races';
 import { RushHour } from '../testing/rushHour';
 import { auditedDisposals, looseLimits, ServerFleet } from '../testing/serverFleet';
-import { prepareGrounds } from '../testing/testCity';
-import { postgresUrl, throwAwayDatabase } from '../testing/throwAwayDatabase';
+import { prepareEnvironment } from '../testing/testCity';
+import { postgresUrl, temporaryDatabase } from '../testing/temporaryDatabase';
 
 test.runIf(postgresUrl)(
   'of servers that start together on an empty database, one creates it and all serve',
   async () => {
-    const [{ env }, empty] = await Promise.all([prepareGrounds(), throwAwayDatabase()]);
+    const [{ env }, empty] = await Promise.all([prepareEnvironment(), temporaryDatabase()]);
     onTestFinished(empty.drop);
 
     const servers = await atOnce(4, async () => {
@@ -30,7 +30,7 @@ test.runIf(postgresUrl)(
 );
 
 test('a database that is opened many times in one instant is created once', async () => {
-  const empty = await throwAwayDatabase();
+  const empty = await temporaryDatabase();
   onTestFinished(empty.drop);
   const verbs = [];
 
@@ -41,7 +41,7 @@ test('a database that is opened many times in one instant is created once', asyn
 });
 
 test.skipIf(postgresUrl)('a new SQLite file that someone else is just setting up is waited for', async () => {
-  const empty = await throwAwayDatabase();
+  const empty = await temporaryDatabase();
   onTestFinished(empty.drop);
   const rival = new Sqlite(empty.url).exec('begin immediate');
   setImmediate(() => rival.close());
@@ -64,7 +64,7 @@ test('commands write and audit beside busy servers, which see the change at once
 
   for (let round = 0; round < 3; round += 1) {
     const [outcome] = await Promise.all([
-      runCommand(['bins', 'key', bin.id], fleet.grounds.env),
+      runCommand(['bins', 'key', bin.id], fleet.environment.env),
       auditedDisposals(fleet),
     ]);
     expect(outcome).toMatchObject({ code: 0, stderr: '' });

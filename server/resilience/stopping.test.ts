@@ -22,7 +22,7 @@ test('20 SIGKILLs under load lose no acknowledged disposal and double none', { t
   expect(await auditedDisposals(fleet)).toEqual(acknowledged);
   expect(rush.setbacks.unanswered).toBeGreaterThan(0);
   // A repeat that made a second code would have left it active.
-  const codes = await fleet.grounds.database.read.selectFrom('codes').select('id').execute();
+  const codes = await fleet.environment.database.read.selectFrom('codes').select('id').execute();
   expect(codes).toHaveLength(acknowledged.length);
 });
 

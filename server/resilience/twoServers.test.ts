@@ -5,7 +5,7 @@ import { type HubListener, listenToHub } from '../testing/hubListener';
 import { freshEmail } from '../testing/people';
 import { atOnce, tally } from '../testing/races';
 import { ServerFleet } from '../testing/serverFleet';
-import { postgresUrl } from '../testing/throwAwayDatabase';
+import { postgresUrl } from '../testing/temporaryDatabase';
 
 const patiently = { timeout: 20_000 };
 const namesHeard = (hub: HubListener) => () => hub.events.map(([name]) => name);

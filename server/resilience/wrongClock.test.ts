@@ -2,7 +2,7 @@ import { calls } from '@recycling/contract';
 import { adminCalls } from '@recycling/contract/admin';
 import { expect, test } from 'vitest';
 
-import { pruneOldRows, pruningTime } from '../controllers/upkeep';
+import { pruneOldRows, pruningTime } from '../controllers/maintenance';
 import { dayMs, hourMs } from '../rules/time';
 import { weighedBag } from '../testing/corrections';
 import { addReward } from '../testing/offers';
@@ -12,7 +12,7 @@ import { TestCity } from '../testing/testCity';
 const email = 'ana@example.com';
 const yearMs = 365 * dayMs;
 
-async function upkeep({ context }: TestCity, { atStart = false } = {}) {
+async function maintenance({ context }: TestCity, { atStart = false } = {}) {
   await pruneOldRows(context, new AbortController().signal, await pruningTime(context, !atStart));
 }
 const scansIn = ({ context }: TestCity) => context.database.read.selectFrom('scans').selectAll().execute();
@@ -24,11 +24,11 @@ test.each([
   const city = await TestCity.start();
   const [owner, bin, operator] = [await city.owner(), await city.bin(), await signInOperator(city)];
   await owner.dispose(bin);
-  await upkeep(city);
+  await maintenance(city);
 
   city.now += errorMs;
-  await upkeep(city, { atStart: true });
-  for (let hour = 0; hour < 3; hour += 1) await upkeep(city);
+  await maintenance(city, { atStart: true });
+  for (let hour = 0; hour < 3; hour += 1) await maintenance(city);
   await owner.attempt(calls.readAccount);
   const operatorMeanwhile = await signInOperator(city);
   for (let count = 0; count < 6; count += 1) {
@@ -37,7 +37,7 @@ test.each([
   }
   const passcode = await city.latestPasscode(email);
   city.now -= errorMs;
-  await upkeep(city, { atStart: true });
+  await maintenance(city, { atStart: true });
 
   expect(await scansIn(city)).toHaveLength(1);
   expect((await owner.household()).points).toBe(10);
@@ -58,9 +58,9 @@ test('pruning catches up with a clock that stays where it jumped to', async () =
   await city.context.database.write((tx) => tx.updateTable('pruning_clock').set({ at: city.now }).execute());
   city.now += 10 * dayMs;
 
-  await upkeep(city, { atStart: true });
+  await maintenance(city, { atStart: true });
   expect(await scansIn(city)).toHaveLength(1);
-  await upkeep(city);
+  await maintenance(city);
   expect(await scansIn(city)).toEqual([]);
 });
 

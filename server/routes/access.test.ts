@@ -103,7 +103,7 @@ test('every call meets malformed input with a 4xx', async () => {
         400,
         'bad_request',
       ]);
-      expect(await answerTo(path, { body: filled('x'.repeat((call.largestBodyKb ?? 16) * 1024)) })).toEqual([
+      expect(await answerTo(path, { body: filled('x'.repeat((call.maxBodyKb ?? 16) * 1024)) })).toEqual([
         name,
         413,
         'too_large',

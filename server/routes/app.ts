@@ -4,14 +4,14 @@ import compression from 'compression';
 import express, { type Express, type Router } from 'express';
 
 import { packagePath } from '../config/paths';
-import type { Context } from '../context';
+import type { Context } from '../lib/context';
 import { identifyUser } from '../controllers/shared/callers';
 import { negotiation } from '../hub/protocol';
-import { bearerOf, createGate } from '../middleware/access';
-import { answerErrors } from '../middleware/errors';
+import { readBearerToken, createAuthorizer } from '../middleware/access';
+import { errorHandler } from '../middleware/errors';
 import { crossOrigin, dateHeader, securityHeaders } from '../middleware/headers';
-import { oneReplyAtATime, paceRefusals, Turns } from '../middleware/turns';
-import { Refusal } from '../refusal';
+import { oneReplyAtATime, throttleErrors, FairQueue } from '../middleware/fairQueue';
+import { ApiError } from '../lib/apiError';
 import { adminRoutes } from './adminRoutes';
 import { appRoutes } from './appRoutes';
 import { mountCalls } from './mount';
@@ -19,14 +19,14 @@ import { openApiDocument } from './openApi';
 import { webBuild } from './webBuild';
 
 function noSuchCall(): never {
-  throw new Refusal('not_found', 'No such call. /openapi.json lists them all.');
+  throw new ApiError('not_found', 'No such call. /openapi.json lists them all.');
 }
 
 /** `demo` is mounted at /demo, and is not open to other origins. */
 export function createApp(context: Context, demo?: Router): Express {
   const app = express();
-  const turns = new Turns(context.settings.rateLimitFactor);
-  const doors = { gate: createGate(context), turns };
+  const queue = new FairQueue(context.settings.rateLimitFactor);
+  const guards = { authorize: createAuthorizer(context), queue };
   const compress = compression();
   app.set('trust proxy', context.settings.trustProxy);
   app.disable('x-powered-by');
@@ -37,12 +37,12 @@ export function createApp(context: Context, demo?: Router): Express {
   // Only reads have replies that are worth compressing.
   app.use((request, response, next) => (request.method === 'GET' ? compress(request, response, next) : next()));
 
-  mountCalls(app, context, doors, calls, appRoutes);
-  mountCalls(app, context, doors, adminCalls, adminRoutes);
+  mountCalls(app, context, guards, calls, appRoutes);
+  mountCalls(app, context, guards, adminCalls, adminRoutes);
 
-  app.use((request, _response, next) => turns.pace(request).then(next));
+  app.use((request, _response, next) => queue.pace(request).then(next));
   app.post(`${hubPath}/negotiate`, async (request, response) => {
-    await identifyUser(context, bearerOf(request));
+    await identifyUser(context, readBearerToken(request));
     response.json(negotiation());
   });
 
@@ -59,6 +59,6 @@ export function createApp(context: Context, demo?: Router): Express {
   app.get('/', (_request, response) => response.redirect('/app/'));
 
   app.use(noSuchCall);
-  app.use(paceRefusals(turns), answerErrors(context.log));
+  app.use(throttleErrors(queue), errorHandler(context.log));
   return app;
 }

@@ -1,6 +1,6 @@
 import type { calls } from '@recycling/contract';
 
-import * as account from '../controllers/account';
+import * as account from '../controllers/accounts';
 import { listBins, readBinSettings, reportHeartbeat, versionOfBinList } from '../controllers/bins';
 import * as city from '../controllers/city';
 import * as codes from '../controllers/codes';

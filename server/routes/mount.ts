@@ -4,22 +4,22 @@ import { pipeline } from 'node:stream/promises';
 import { type Call, pathParameter } from '@recycling/contract';
 import type { IRouter, Request, Response } from 'express';
 
-import type { Context } from '../context';
+import type { Context } from '../lib/context';
 import { oncePerKey } from '../controllers/admin/oncePerKey';
-import type { ControllerOf, Download } from '../controllers/shared/controller';
-import type { Gate } from '../middleware/access';
+import type { CallController, Download } from '../controllers/shared/controller';
+import type { Authorizer } from '../middleware/access';
 import { inputReader } from '../middleware/input';
-import type { Turns } from '../middleware/turns';
+import type { FairQueue } from '../middleware/fairQueue';
 
 /** A read that is the same for every caller and that `versionOf` can vouch for without doing it. */
 interface Versioned<C extends Call> {
   versionOf(context: Context): Promise<string>;
-  controller: ControllerOf<C>;
+  controller: CallController<C>;
 }
 
 /** The type demands a controller for every call. */
 export type Routes<Calls extends Record<string, Call>> = {
-  [Name in keyof Calls]: ControllerOf<Calls[Name]> | Versioned<Calls[Name]>;
+  [Name in keyof Calls]: CallController<Calls[Name]> | Versioned<Calls[Name]>;
 };
 
 type Reply = (request: Request, response: Response, run: () => Promise<unknown>) => Promise<void>;
@@ -70,7 +70,7 @@ function versionedReply(versionOf: () => Promise<string>): Reply {
 export function mountCalls<Calls extends Record<string, Call>>(
   router: IRouter,
   context: Context,
-  { gate, turns }: { gate: Gate; turns: Turns },
+  { authorize, queue }: { authorize: Authorizer; queue: FairQueue },
   calls: Calls,
   routes: Routes<Calls>,
 ): void {
@@ -82,14 +82,14 @@ export function mountCalls<Calls extends Record<string, Call>>(
     const readInput = inputReader(call);
 
     router[call.method](call.path.replace(pathParameter, ':$1'), async (request, response) => {
-      const { caller, lane } = await gate(call, request);
+      const { caller, queueKey } = await authorize(call, request);
       const input = await readInput(request, response);
-      const giveWay = await turns.take(lane);
-      input.caller = call.access === 'anyone' ? { ...caller, giveWay } : caller;
+      const release = await queue.take(queueKey);
+      input.caller = call.access === 'anyone' ? { ...caller, release } : caller;
       // The turn ends before a download is sent, which goes at the caller's pace.
       const run = (): Promise<unknown> =>
-        controller(context, input as Parameters<typeof controller>[1]).finally(giveWay);
-      await reply(request, response, run).finally(giveWay);
+        controller(context, input as Parameters<typeof controller>[1]).finally(release);
+      await reply(request, response, run).finally(release);
     });
   }
 }

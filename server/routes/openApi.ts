@@ -3,7 +3,7 @@ import {
   type Call,
   errorSchema,
   errorStatuses,
-  type ErrorWord,
+  type ErrorCode,
   idSchema,
   pathParameter,
 } from '@recycling/contract';
@@ -12,7 +12,7 @@ import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObj
 
 import { version } from '../../package.json';
 
-const access: Record<Access, { scheme?: string; errors: ErrorWord[] }> = {
+const access: Record<Access, { scheme?: string; errors: ErrorCode[] }> = {
   anyone: { errors: [] },
   user: { scheme: 'signInToken', errors: ['unauthorized'] },
   member: { scheme: 'signInToken', errors: ['unauthorized', 'no_household'] },
@@ -24,19 +24,19 @@ const access: Record<Access, { scheme?: string; errors: ErrorWord[] }> = {
 const json = (schema: z.ZodType) => ({ 'application/json': { schema } });
 const file = (types: readonly string[]) => Object.fromEntries(types.map((type) => [type, {}]));
 
-function operationOf(operationId: string, call: Call): ZodOpenApiOperationObject {
+function describeOperation(operationId: string, call: Call): ZodOpenApiOperationObject {
   const ids = [...call.path.matchAll(pathParameter)].map(([, name]) => [name, idSchema]);
   const body = call.uploadMb ? file(['application/octet-stream']) : call.body && json(call.body);
   const reply = call.download ? file(call.download) : call.reply && json(call.reply);
   const { scheme, errors: accessErrors } = access[call.access];
-  const errors = new Set<ErrorWord>([...accessErrors, ...(call.errors ?? []), 'unavailable']);
+  const errors = new Set<ErrorCode>([...accessErrors, ...(call.errors ?? []), 'unavailable']);
   if (body || call.query || call.idempotent || ids.length > 0) errors.add('bad_request');
   if (body) errors.add('too_large');
   if (ids.length > 0) errors.add('not_found');
 
-  const refusals = [...errors].map((word) => {
-    const sharingStatus = [...errors].filter((other) => errorStatuses[other] === errorStatuses[word]);
-    return [errorStatuses[word], { description: sharingStatus.join(', '), content: json(errorSchema) }];
+  const refusals = [...errors].map((code) => {
+    const sharingStatus = [...errors].filter((other) => errorStatuses[other] === errorStatuses[code]);
+    return [errorStatuses[code], { description: sharingStatus.join(', '), content: json(errorSchema) }];
   });
   return {
     operationId,
@@ -55,7 +55,7 @@ function operationOf(operationId: string, call: Call): ZodOpenApiOperationObject
 export function openApiDocument(calls: Record<string, Call>): object {
   const paths: ZodOpenApiPathsObject = {};
   for (const [name, call] of Object.entries(calls)) {
-    paths[call.path] = { ...paths[call.path], [call.method]: operationOf(name, call) };
+    paths[call.path] = { ...paths[call.path], [call.method]: describeOperation(name, call) };
   }
   const schemes = Object.values(access).flatMap(({ scheme }) =>
     scheme ? [[scheme, { type: 'http', scheme: 'bearer' }]] : [],

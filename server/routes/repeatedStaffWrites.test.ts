@@ -3,7 +3,7 @@ import { adminCalls } from '@recycling/contract/admin';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 
-import { pruneOldRows } from '../controllers/upkeep';
+import { pruneOldRows } from '../controllers/maintenance';
 import { lifetimes } from '../rules/lifetimes';
 import { Caller } from '../testing/caller';
 import { everyRow } from '../testing/everyRow';

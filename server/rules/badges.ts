@@ -20,7 +20,7 @@ interface Tally {
   streak: number;
 }
 
-export function tallyOf(household: BagCount & { bestStreakWeeks: number }): Tally {
+export function badgeProgress(household: BagCount & { bestStreakWeeks: number }): Tally {
   const { disposalCount, categoriesSeen, bestStreakWeeks } = household;
   return { disposals: disposalCount, categories: splitCategories(categoriesSeen).length, streak: bestStreakWeeks };
 }

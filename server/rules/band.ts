@@ -5,7 +5,7 @@ import { dayMs } from './time';
 export const bandWindowMs = 28 * dayMs;
 
 /** With fewer households than this, real percentiles would tell of a neighbour. */
-const fewestHouseholds = 10;
+const minHouseholds = 10;
 const smallCityThresholds = { p33: 2, p66: 5 };
 
 /** How many households made each number of disposals, in rising order of disposals. */
@@ -41,8 +41,8 @@ export function summariseCity(histogram: Histogram): CitySummary {
   };
 }
 
-export function bandOf(disposals: number, city: CitySummary | undefined): Band {
-  const { p33, p66 } = city && city.households >= fewestHouseholds ? city : smallCityThresholds;
+export function pickBand(disposals: number, city: CitySummary | undefined): Band {
+  const { p33, p66 } = city && city.households >= minHouseholds ? city : smallCityThresholds;
   if (disposals < p33) return 'getting_started';
   return disposals > p66 ? 'leading' : 'on_par';
 }

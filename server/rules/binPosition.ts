@@ -1,10 +1,13 @@
-import { farthestBinKm, type Position } from '@recycling/contract';
+import { maxBinDistanceKm, type Position } from '@recycling/contract';
 import { getDistance } from 'geolib';
 
 /** How far from the centre it is, if no bin of this city can stand there. */
-export function misplacement({ lat, lon }: Position, center: Position): { km: number; isSwapped: boolean } | undefined {
+export function checkBinPosition(
+  { lat, lon }: Position,
+  center: Position,
+): { km: number; isSwapped: boolean } | undefined {
   const kmAway = (position: Position): number => getDistance(position, center) / 1000;
   const km = kmAway({ lat, lon });
-  if (km <= farthestBinKm) return undefined;
-  return { km: Math.ceil(km), isSwapped: kmAway({ lat: lon, lon: lat }) <= farthestBinKm };
+  if (km <= maxBinDistanceKm) return undefined;
+  return { km: Math.ceil(km), isSwapped: kmAway({ lat: lon, lon: lat }) <= maxBinDistanceKm };
 }

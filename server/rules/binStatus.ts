@@ -18,7 +18,7 @@ interface BinState {
   lastSeenAt: number | null;
 }
 
-export function fullCategoriesOf({ categories, fill }: Pick<BinState, 'categories' | 'fill'>): Category[] {
+export function listFullCategories({ categories, fill }: Pick<BinState, 'categories' | 'fill'>): Category[] {
   const percents = JSON.parse(fill) as Fill;
   return splitCategories(categories).filter((category) => (percents[category] ?? 0) >= fullFromPercent);
 }
@@ -26,6 +26,6 @@ export function fullCategoriesOf({ categories, fill }: Pick<BinState, 'categorie
 /** A bin with no key can confirm nothing, so nobody should be sent there. */
 export function binStatusAt(bin: BinState, now: number): BinStatus {
   if (bin.keyHash === null || isSilent(bin.lastSeenAt, now)) return 'offline';
-  const isFull = fullCategoriesOf(bin).length === splitCategories(bin.categories).length;
+  const isFull = listFullCategories(bin).length === splitCategories(bin.categories).length;
   return bin.status === 'online' && isFull ? 'full' : bin.status;
 }

@@ -1,6 +1,6 @@
 import { flagRules } from '@recycling/contract/admin';
 
-import { groupBy, sumOf } from './groups';
+import { groupBy, sumOf } from './collections';
 import { minuteMs } from './time';
 
 export interface FirstBag {
@@ -22,7 +22,7 @@ export interface BinDay {
 }
 
 /** If more households than this have had nothing but light bags at a bin, its scale has broken. */
-const mostAtSoundScale = 2;
+const maxAtWorkingScale = 2;
 
 /** Those of one bin's light bags that its scale does not explain. */
 function unexplained(light: LightBag[], days: BinDay[]): (LightBag & { usualGrams: number })[] {
@@ -39,14 +39,14 @@ function unexplained(light: LightBag[], days: BinDay[]): (LightBag & { usualGram
   const since = new Set(light.filter(({ day }) => day > lastSound).map(({ householdId }) => householdId));
   const usualGrams = Math.round(sumOf(weighed, 'grams') / sumOf(weighed, 'bags'));
   return light
-    .filter(({ day }) => day <= lastSound || since.size <= mostAtSoundScale)
+    .filter(({ day }) => day <= lastSound || since.size <= maxAtWorkingScale)
     .map((bag) => ({ ...bag, usualGrams }));
 }
 
-type LightHabit = FirstBag & { bags: number; heaviestGrams: number; usualGrams: number };
+type LightBagHousehold = FirstBag & { bags: number; heaviestGrams: number; usualGrams: number };
 
 /** Households with several bags of next to no weight, each with its latest. Worst first. `days` are in order. */
-export function lightHabits(light: LightBag[], days: BinDay[]): LightHabit[] {
+export function findLightBagHouseholds(light: LightBag[], days: BinDay[]): LightBagHousehold[] {
   const daysOf = groupBy(days, ({ binId }) => binId);
   const suspect = [...groupBy(light, ({ binId }) => binId)]
     .flatMap(([binId, bags]) => unexplained(bags, daysOf.get(binId) ?? []))
@@ -57,7 +57,7 @@ export function lightHabits(light: LightBag[], days: BinDay[]): LightHabit[] {
     .sort((first, second) => second.bags - first.bags);
 }
 
-interface Crowd {
+interface FirstBagCluster {
   binId: string;
   since: number;
   at: number;
@@ -65,15 +65,15 @@ interface Crowd {
 }
 
 /** Runs of first bags at one bin, from `bags` in order of bin and time. Runs that overlap are one. Largest first. */
-export function crowds(bags: FirstBag[]): Crowd[] {
-  const found: Crowd[] = [];
+export function findFirstBagClusters(bags: FirstBag[]): FirstBagCluster[] {
+  const found: FirstBagCluster[] = [];
   let nextUnclaimed = 0;
   for (const [last, { binId, at }] of bags.entries()) {
     const first = last - flagRules.crowdHouseholds + 1;
     const opener = bags[first];
     if (opener?.binId !== binId || at - opener.at > flagRules.crowdMinutes * minuteMs) continue;
     if (first >= nextUnclaimed) found.push({ binId, since: opener.at, at, householdIds: [] });
-    const crowd = found.at(-1) as Crowd;
+    const crowd = found.at(-1) as FirstBagCluster;
     crowd.at = at;
     crowd.householdIds.push(...bags.slice(Math.max(first, nextUnclaimed), last + 1).map((bag) => bag.householdId));
     nextUnclaimed = last + 1;

@@ -2,7 +2,7 @@ import { type Category, pointsPerDisposal } from '@recycling/contract';
 
 import type { HouseholdRow } from '../database/tables';
 import type { Ledger } from '../models/histories';
-import { meetsBadgeRule, tallyOf } from './badges';
+import { meetsBadgeRule, badgeProgress } from './badges';
 import { extendStreak, noStreak, replayStreak } from './streak';
 
 /** What a household's disposals come to. */
@@ -56,7 +56,7 @@ function creditsAgree({ household, bags }: History): boolean {
 }
 
 function badgesAgree({ household, bags, badges }: History): boolean {
-  const tally = tallyOf(household);
+  const tally = badgeProgress(household);
   const earned = household.badgeIds.split(',');
   return (
     tally.disposals === bags.count &&

@@ -1,7 +1,7 @@
 import { noStreak } from './streak';
 
 /** What a household has before its first bag. */
-export const freshStanding = {
+export const initialTotals = {
   points: 0,
   lifetimePoints: 0,
   bagPoints: 0,

@@ -19,10 +19,10 @@ export interface Period {
 }
 
 /** A bag can be dated up to a day ahead, by its code. Anything later comes from a clock that was wrong. */
-export const latestSoundTime = (now: number): number => now + dayMs;
+export const latestPlausibleTime = (now: number): number => now + dayMs;
 
 /** The `ms` before `now`, without what a wrong clock has dated far ahead. */
-export const lastPeriod = (ms: number, now: number): Period => ({ start: now - ms + 1, end: latestSoundTime(now) });
+export const lastPeriod = (ms: number, now: number): Period => ({ start: now - ms + 1, end: latestPlausibleTime(now) });
 
 function daysFrom(first: string, days: number, timeZone: string): Period {
   const start = parseISO(first, { in: tz(timeZone) });
@@ -58,7 +58,7 @@ export function calendarName(pattern: string): (time: number, timeZone: string) 
 }
 
 /** Such as 2027-01-31. These sort as text. */
-export const dayOf = calendarName('yyyy-MM-dd');
+export const toCityDay = calendarName('yyyy-MM-dd');
 
 export function daysOfWeek(week: string): Days {
   const { start, end } = periodOfWeek(week, 'UTC');

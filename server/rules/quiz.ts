@@ -1,6 +1,6 @@
 import { quizRules, type Translated } from '@recycling/contract';
 
-import { Refusal } from '../refusal';
+import { ApiError } from '../lib/apiError';
 
 export interface Question {
   prompt: Translated;
@@ -11,7 +11,7 @@ export interface Question {
 export function scoreAnswers(questions: Question[], answers: number[]): number {
   const fits = ({ options }: Question, index: number): boolean => (answers[index] ?? Infinity) < options.length;
   if (answers.length !== questions.length || !questions.every(fits)) {
-    throw new Refusal('bad_request', `answers: must choose one option for each of the ${questions.length} questions`);
+    throw new ApiError('bad_request', `answers: must choose one option for each of the ${questions.length} questions`);
   }
   return questions.filter(({ correctIndex }, index) => answers[index] === correctIndex).length;
 }

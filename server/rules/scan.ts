@@ -2,7 +2,7 @@ import {
   type Category,
   type CodeStatus,
   codeStatusAt,
-  latestSoundExpiry,
+  latestPlausibleExpiry,
   limits,
   type ScanResult,
 } from '@recycling/contract';
@@ -15,7 +15,7 @@ const ageSlackMs = 10 * minuteMs;
 /** How long a passed check keeps its code good, while the bag goes in. */
 export const checkGraceMs = 10 * minuteMs;
 /** Scanners read a code several times in one showing. */
-const showingMs = minuteMs;
+const repeatedReadMs = minuteMs;
 
 export interface ScannedCode {
   status: CodeStatus;
@@ -44,7 +44,8 @@ export function scanTime({ createdAt, checkedAt }: ScannedCode, { kind, arrivedA
 }
 
 /** The code or the clock is wrong, and only time will tell which. */
-export const isAheadOfClock = ({ expiresAt }: ScannedCode, now: number): boolean => expiresAt > latestSoundExpiry(now);
+export const isAheadOfClock = ({ expiresAt }: ScannedCode, now: number): boolean =>
+  expiresAt > latestPlausibleExpiry(now);
 
 /** The time by which the code's expiry is judged. */
 function judgedAt(code: ScannedCode, scan: Scan): number {
@@ -65,9 +66,9 @@ export function judgeScan(code: ScannedCode, scan: Scan): ScanResult {
   return isTaken && (scan.named ?? code.category) === code.category ? 'ok' : 'category_mismatch';
 }
 
-export const isSameShowing = (bagAt: number, scanAt: number): boolean => Math.abs(scanAt - bagAt) <= showingMs;
+export const isRepeatedRead = (bagAt: number, scanAt: number): boolean => Math.abs(scanAt - bagAt) <= repeatedReadMs;
 
 /** A faulty scale costs no points: its reading is dropped. */
-export function believableWeight(grams: number | null | undefined): number | null {
+export function plausibleWeight(grams: number | null | undefined): number | null {
   return typeof grams === 'number' && grams >= 0 && grams <= heaviestBagGrams ? Math.round(grams) : null;
 }

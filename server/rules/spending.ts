@@ -1,6 +1,6 @@
 import { bagsMissing, spendingFactor } from '@recycling/contract';
 
-import { Refusal } from '../refusal';
+import { ApiError } from '../lib/apiError';
 
 interface Earnings {
   points: number;
@@ -9,7 +9,7 @@ interface Earnings {
 }
 
 /** Partners pay for rewards, so other points buy only as much again as bags have earned. */
-export function spendingRoom({ points, lifetimePoints, bagPoints }: Earnings): {
+export function spendablePoints({ points, lifetimePoints, bagPoints }: Earnings): {
   spendable: number;
   overspent: number;
 } {
@@ -17,13 +17,13 @@ export function spendingRoom({ points, lifetimePoints, bagPoints }: Earnings): {
   return { spendable: Math.max(left, 0), overspent: Math.max(-left, 0) };
 }
 
-export function requireMeans(household: Earnings, cost: number): void {
+export function requireSpendable(household: Earnings, cost: number): void {
   if (household.points < cost) {
-    throw new Refusal('insufficient_points', `This costs ${cost} points, and the household has ${household.points}.`);
+    throw new ApiError('insufficient_points', `This costs ${cost} points, and the household has ${household.points}.`);
   }
-  const missing = bagsMissing(cost, spendingRoom(household));
+  const missing = bagsMissing(cost, spendablePoints(household));
   if (missing > 0) {
-    throw new Refusal(
+    throw new ApiError(
       'bags_needed',
       `A household may spend twice what its bags have earned. Bags missing: ${missing}.`,
     );

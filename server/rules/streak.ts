@@ -16,7 +16,7 @@ export interface StreakStep {
 }
 
 const bonusPerWeek = 5;
-const mostPaidWeeks = 4;
+const maxPaidWeeks = 4;
 
 /** The streak as people see it in `week`: 0 once a whole week has been missed. */
 export function liveStreakWeeks({ currentStreakWeeks, lastActiveWeek }: Streak, week: string): number {
@@ -39,7 +39,7 @@ export function extendStreak(from: Streak, weeks: string[]): StreakStep {
     streak.currentStreakWeeks = length;
     streak.bestStreakWeeks = Math.max(streak.bestStreakWeeks, length);
     streak.lastActiveWeek = week;
-    if (length > 1) bonuses.set(week, bonusPerWeek * Math.min(length, mostPaidWeeks));
+    if (length > 1) bonuses.set(week, bonusPerWeek * Math.min(length, maxPaidWeeks));
   }
   return { streak, bonuses };
 }

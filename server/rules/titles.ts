@@ -11,5 +11,5 @@ export const titleColumns = (given: Translated): Required<TitleColumns> => ({
   titles: typeof given === 'string' ? null : JSON.stringify(given),
 });
 
-export const titleOf = ({ title, titles }: TitleColumns): Translated =>
+export const readTitle = ({ title, titles }: TitleColumns): Translated =>
   titles ? (JSON.parse(titles) as Translated) : title;

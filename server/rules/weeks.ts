@@ -10,7 +10,7 @@ const weekFormat = "RRRR-'W'II";
 const utc = { in: tz('UTC') };
 
 /** The ISO week, such as 2026-W53. These sort as text. */
-export const weekOf = calendarName(weekFormat);
+export const toIsoWeek = calendarName(weekFormat);
 
 const earlierWeeks = new LRUCache<string, string>({
   max: 1000,

@@ -1,4 +1,4 @@
-import { type Call, type CallReply, type CallRequest, checkedReply, httpRequestOf } from '@recycling/contract';
+import { type Call, type CallReply, type CallRequest, parseReply, toHttpRequest } from '@recycling/contract';
 
 export interface Answer {
   status: number;
@@ -34,7 +34,7 @@ export class Caller {
 
   /** Whatever the server answers. */
   attempt<C extends Call>(call: C, ...[request]: Given<C>): Promise<Answer> {
-    const { method, url, params = {}, data, headers } = httpRequestOf(call, (request ?? {}) as CallRequest<C>);
+    const { method, url, params = {}, data, headers } = toHttpRequest(call, (request ?? {}) as CallRequest<C>);
     const query = Object.entries(params).flatMap(([name, value]) =>
       value === undefined ? [] : [[name, String(value)]],
     );
@@ -49,6 +49,6 @@ export class Caller {
   async call<C extends Call>(call: C, ...request: Given<C>): Promise<CallReply<C>> {
     const { status, body } = await this.attempt(call, ...request);
     if (status !== call.status) throw new Error(`${call.method} ${call.path}: ${status} ${JSON.stringify(body)}`);
-    return checkedReply(call, body);
+    return parseReply(call, body);
   }
 }

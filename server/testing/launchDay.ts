@@ -9,7 +9,7 @@ import type { Caller } from './caller';
 export const smtpRefusal = (responseCode: number): Error => Object.assign(new Error('Not now'), { responseCode });
 
 /** A mail server that allows 3 connections, takes its time over each mail, and greylists every tenth address once. */
-export function fussyHabits(msPerMail: number): SMTPServerOptions {
+export function strictMailServer(msPerMail: number): SMTPServerOptions {
   const seen = new Set<string>();
   return {
     maxClients: 3,

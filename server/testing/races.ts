@@ -2,19 +2,19 @@ import { calls } from '@recycling/contract';
 import { expect } from 'vitest';
 
 import type { Answer } from './caller';
-import { behindGate } from './startingGate';
+import { behindBarrier } from './barrier';
 import type { TownWithDatabase } from './testCity';
 
 export function atOnce<Result>(count: number, start: (index: number) => Promise<Result>): Promise<Result[]> {
   return Promise.all(Array.from({ length: count }, (_, index) => start(index)));
 }
 
-const wordOf = ({ status, body }: Answer): string => body.result ?? body.error ?? String(status);
+const errorCode = ({ status, body }: Answer): string => body.result ?? body.error ?? String(status);
 
-/** How often each result, error word or bare status came. */
+/** How often each result, error code or bare status came. */
 export function tally(answers: Answer[]): Record<string, number> {
   const counts: Record<string, number> = {};
-  for (const word of answers.map(wordOf)) counts[word] = (counts[word] ?? 0) + 1;
+  for (const code of answers.map(errorCode)) counts[code] = (counts[code] ?? 0) + 1;
   return counts;
 }
 
@@ -24,7 +24,7 @@ export const races: Record<string, (town: TownWithDatabase) => Promise<void>> = 
     const [owner, bins] = await Promise.all([town.owner(), Promise.all([town.bin(), town.bin()])]);
     const { token } = await owner.issue();
 
-    const answers = await behindGate(town.grounds.database, 2, () =>
+    const answers = await behindBarrier(town.environment.database, 2, () =>
       Promise.all(bins.map((bin) => atOnce(50, (n) => bin.confirm(token, { scanId: `s${n}` })))),
     );
 
@@ -36,7 +36,7 @@ export const races: Record<string, (town: TownWithDatabase) => Promise<void>> = 
     const owner = await town.owner();
     const member = await town.memberWith(owner);
 
-    const answers = await behindGate(town.grounds.database, 6, () =>
+    const answers = await behindBarrier(town.environment.database, 6, () =>
       atOnce(40, (n) => (n % 4 < 2 ? owner : member).attempt(calls.issueCode, { body: { category: 'paper' } })),
     );
 
@@ -52,7 +52,7 @@ export const races: Record<string, (town: TownWithDatabase) => Promise<void>> = 
       const { id, token } = await owner.issue();
       const cancel = (): Promise<Answer> => owner.attempt(calls.cancelCode, { params: { id } });
       const scan = (): Promise<Answer> => bin.confirm(token);
-      const answers = await behindGate(town.grounds.database, 2, () =>
+      const answers = await behindBarrier(town.environment.database, 2, () =>
         Promise.all((round % 2 ? [cancel, scan] : [scan, cancel]).map((start) => start())),
       );
 
@@ -69,7 +69,7 @@ export const races: Record<string, (town: TownWithDatabase) => Promise<void>> = 
     const [owner, people] = await Promise.all([town.owner(), atOnce(15, () => town.signIn())]);
     const { joinCode } = await owner.household();
 
-    const answers = await behindGate(town.grounds.database, 10, () =>
+    const answers = await behindBarrier(town.environment.database, 10, () =>
       Promise.all(people.map((person) => person.attempt(calls.joinHousehold, { body: { code: joinCode } }))),
     );
 

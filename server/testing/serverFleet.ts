@@ -2,8 +2,8 @@ import { expect, onTestFinished } from 'vitest';
 
 import { runCommand, type ServerProcess, startServerProcess } from './commandLine';
 import { Resident } from './people';
-import { type Grounds, prepareGrounds, TownWithDatabase } from './testCity';
-import { postgresUrl } from './throwAwayDatabase';
+import { type TestEnvironment, prepareEnvironment, TownWithDatabase } from './testCity';
+import { postgresUrl } from './temporaryDatabase';
 
 /** For tests that make more calls than any household or bin may. */
 export const looseLimits = { RATE_LIMIT_FACTOR: '10000' };
@@ -15,16 +15,16 @@ export class ServerFleet extends TownWithDatabase {
   private turn = 0;
 
   private constructor(
-    grounds: Grounds,
+    environment: TestEnvironment,
     private readonly serverEnv: NodeJS.ProcessEnv,
   ) {
-    super(grounds);
+    super(environment);
   }
 
   /** It runs until the test ends. */
-  static async start(env: NodeJS.ProcessEnv = {}, given?: Grounds): Promise<ServerFleet> {
-    const grounds = given ?? (await prepareGrounds());
-    const fleet = new ServerFleet(grounds, { ...grounds.env, ...env });
+  static async start(env: NodeJS.ProcessEnv = {}, given?: TestEnvironment): Promise<ServerFleet> {
+    const environment = given ?? (await prepareEnvironment());
+    const fleet = new ServerFleet(environment, { ...environment.env, ...env });
     onTestFinished(async () => void (await Promise.all(fleet.servers.map((server) => server.stop('SIGKILL')))));
     await Promise.all(Array.from({ length: postgresUrl ? 2 : 1 }, () => fleet.addServer()));
     return fleet;
@@ -57,8 +57,8 @@ export class ServerFleet extends TownWithDatabase {
 }
 
 /** The ids of the codes that have been credited, once `audit` has vouched for the ledger. */
-export async function auditedDisposals({ grounds }: TownWithDatabase): Promise<string[]> {
-  expect(await runCommand(['audit'], grounds.env)).toMatchObject({ code: 0 });
-  const rows = await grounds.database.read.selectFrom('disposals').select('codeId').execute();
+export async function auditedDisposals({ environment }: TownWithDatabase): Promise<string[]> {
+  expect(await runCommand(['audit'], environment.env)).toMatchObject({ code: 0 });
+  const rows = await environment.database.read.selectFrom('disposals').select('codeId').execute();
   return rows.map(({ codeId }) => codeId).sort();
 }

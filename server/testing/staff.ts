@@ -12,7 +12,7 @@ export async function signInStaff(town: Town, email: string): Promise<Caller> {
 }
 
 export async function signInOperator(town: TownWithDatabase, email = freshEmail()): Promise<Caller> {
-  await town.grounds.database.write((tx) => saveOperator(tx, email));
+  await town.environment.database.write((tx) => saveOperator(tx, email));
   return signInStaff(town, email);
 }
 

@@ -2,21 +2,21 @@ import { categories, type Category } from '@recycling/contract';
 import pino from 'pino';
 import { onTestFinished } from 'vitest';
 
-import { openCityDatabase } from '../cityDatabase';
+import { openCityDatabase } from '../service/cityDatabase';
 import { readSettings } from '../config/settings';
-import type { Context } from '../context';
+import type { Context } from '../lib/context';
 import { replaceBinKey } from '../controllers/binKeys';
 import type { Database } from '../database/database';
 import { type Mailbox, openMailbox } from '../demo/mailbox';
 import { smtpMailer } from '../mail/mailer';
 import { addBins } from '../models/bins';
 import { joinCategories } from '../rules/categoryList';
-import { startService } from '../service';
+import { startService } from '../service/service';
 import { StandInBin, Town } from './people';
-import { type ThrowAway, throwAwayDatabase } from './throwAwayDatabase';
+import { type TemporaryDatabase, temporaryDatabase } from './temporaryDatabase';
 
-export interface Grounds {
-  storage: ThrowAway;
+export interface TestEnvironment {
+  storage: TemporaryDatabase;
   database: Database;
   mailbox: Mailbox;
   /** The settings with which a command or a server process reaches this database and mailbox. */
@@ -24,11 +24,11 @@ export interface Grounds {
 }
 
 /** Puts an earlier release's data into the empty database. */
-type Fill = (storage: ThrowAway) => Promise<unknown>;
+type Fill = (storage: TemporaryDatabase) => Promise<unknown>;
 
 /** A migrated throw-away database and an SMTP server, which last until the test ends. */
-export async function prepareGrounds(env: NodeJS.ProcessEnv = {}, fill?: Fill): Promise<Grounds> {
-  const storage = await throwAwayDatabase();
+export async function prepareEnvironment(env: NodeJS.ProcessEnv = {}, fill?: Fill): Promise<TestEnvironment> {
+  const storage = await temporaryDatabase();
   await fill?.(storage);
   const database = await openCityDatabase(storage.url, () => undefined);
   const mailbox = await openMailbox();
@@ -44,19 +44,19 @@ export async function prepareGrounds(env: NodeJS.ProcessEnv = {}, fill?: Fill): 
 export abstract class TownWithDatabase extends Town {
   private binCount = 0;
 
-  constructor(readonly grounds: Grounds) {
+  constructor(readonly environment: TestEnvironment) {
     super();
   }
 
   async latestPasscode(email: string): Promise<string> {
-    const letter = this.grounds.mailbox.letters.find(({ to }) => to === email);
+    const letter = this.environment.mailbox.letters.find(({ to }) => to === email);
     if (!letter) throw new Error(`No mail for ${email}`);
     return letter.passcode;
   }
 
   /** Adds a bin, named "Bin 1" and so on, with a key. */
   async bin(accepted: readonly Category[] = categories): Promise<StandInBin> {
-    const { database } = this.grounds;
+    const { database } = this.environment;
     const sortOrder = (this.binCount += 1);
     const id = `b${sortOrder}`;
     const place = { name: `Bin ${sortOrder}`, address: `Kozarska ${sortOrder}`, lat: 44.98, lon: 16.71 };
@@ -75,12 +75,12 @@ export class TestCity extends TownWithDatabase {
   readonly context: Context;
   private address = '';
 
-  private constructor(grounds: Grounds) {
-    super(grounds);
-    const settings = readSettings(grounds.env);
+  private constructor(environment: TestEnvironment) {
+    super(environment);
+    const settings = readSettings(environment.env);
     const log = pino({ level: 'trace' }, { write: (line) => this.logLines.push(line) });
     this.context = {
-      database: grounds.database,
+      database: environment.database,
       clock: () => this.now,
       settings,
       mailer: smtpMailer(settings.smtpUrl ?? '', settings.mailFrom ?? '', log),
@@ -90,7 +90,7 @@ export class TestCity extends TownWithDatabase {
 
   /** It runs until the test ends. */
   static async start(env: NodeJS.ProcessEnv = {}, past?: { fill: Fill; now: number }): Promise<TestCity> {
-    const city = new TestCity(await prepareGrounds(env, past?.fill));
+    const city = new TestCity(await prepareEnvironment(env, past?.fill));
     city.now = past?.now ?? city.now;
     const service = await startService(city.context);
     city.address = service.url;

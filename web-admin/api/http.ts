@@ -2,21 +2,21 @@ import {
   type Call,
   type CallReply,
   type CallRequest,
-  checkedReply,
+  parseReply,
   errorSchema,
-  httpRequestOf,
+  toHttpRequest,
 } from '@recycling/contract';
 import axios, { type AxiosResponse } from 'axios';
 
 import { useSession } from './session';
 
-/** `word` is the server's stable word, or `no_answer`. */
-export class Failure extends Error {
+/** `code` is the server's stable code, or `no_answer`. */
+export class ApiError extends Error {
   /** The field that was refused, which the server's message names first. */
   readonly field: string | undefined;
 
   constructor(
-    readonly word: string,
+    readonly code: string,
     message: string,
   ) {
     super(message);
@@ -24,16 +24,17 @@ export class Failure extends Error {
   }
 }
 
-const hasWord = (error: unknown, words: string[]): boolean => error instanceof Failure && words.includes(error.word);
+const hasErrorCode = (error: unknown, words: string[]): boolean =>
+  error instanceof ApiError && words.includes(error.code);
 
 /** After these, the write or an earlier try of it may or may not have happened. */
-export const leavesOutcomeOpen = (error: unknown): boolean =>
-  hasWord(error, ['no_answer', 'internal', 'unavailable', 'unauthorized', 'rate_limited']);
+export const isOutcomeUnknown = (error: unknown): boolean =>
+  hasErrorCode(error, ['no_answer', 'internal', 'unavailable', 'unauthorized', 'rate_limited']);
 
 /** What the person saw is no longer what is stored, through someone else's write or a lost one of their own. */
-export const meansOutOfDate = (error: unknown): boolean => hasWord(error, ['record_changed', 'key_reused']);
+export const isStale = (error: unknown): boolean => hasErrorCode(error, ['record_changed', 'key_reused']);
 
-const noAnswer = (): Failure => new Failure('no_answer', 'The server did not answer.');
+const noAnswer = (): ApiError => new ApiError('no_answer', 'The server did not answer.');
 
 export async function send<C extends Call>(
   call: C,
@@ -41,9 +42,9 @@ export async function send<C extends Call>(
   token = useSession.getState().token,
 ): Promise<AxiosResponse> {
   const { language } = useSession.getState();
-  const { headers, ...parts } = httpRequestOf(call, request);
+  const { headers, ...parts } = toHttpRequest(call, request);
   if (call.uploadMb && (parts.data as Blob).size > call.uploadMb * 2 ** 20) {
-    throw new Failure('too_large', `The file is larger than the limit of ${call.uploadMb} MB.`);
+    throw new ApiError('too_large', `The file is larger than the limit of ${call.uploadMb} MB.`);
   }
 
   const response = await axios({
@@ -58,14 +59,14 @@ export async function send<C extends Call>(
   const body: unknown = call.download ? await new Response(response.data).json().catch(() => null) : response.data;
   const { data } = errorSchema.safeParse(body);
   if (data?.error === 'unauthorized' && useSession.getState().token === token) useSession.setState({ token: null });
-  throw data ? new Failure(data.error, data.message) : noAnswer();
+  throw data ? new ApiError(data.error, data.message) : noAnswer();
 }
 
 /** A write cannot be sent without the key that `useWrite` gives it. */
 type Keyed<C> = C extends { idempotent: true } ? { idempotencyKey: string } : unknown;
 
-export async function ask<C extends Call>(call: C, request: CallRequest<C> & Keyed<C>): Promise<CallReply<C>> {
-  return checkedReply(call, (await send(call, request)).data);
+export async function callApi<C extends Call>(call: C, request: CallRequest<C> & Keyed<C>): Promise<CallReply<C>> {
+  return parseReply(call, (await send(call, request)).data);
 }
 
 export function saveFile(file: Blob, fileName: string): void {

@@ -1,4 +1,4 @@
-import { type Locale, localeOf } from '@recycling/contract';
+import { type Locale, matchLocale } from '@recycling/contract';
 import { QueryClient } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
@@ -21,7 +21,12 @@ const key = 'recycling-admin';
 
 export const useSession = create<Session>()(
   persist(
-    (): Session => ({ token: null, passcodeStep: null, tokensToEnd: [], language: localeOf(...navigator.languages) }),
+    (): Session => ({
+      token: null,
+      passcodeStep: null,
+      tokensToEnd: [],
+      language: matchLocale(...navigator.languages),
+    }),
     { name: key },
   ),
 );

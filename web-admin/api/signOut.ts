@@ -1,13 +1,13 @@
 import { adminCalls } from '@recycling/contract/admin';
 
-import { type Failure, send } from './http';
+import { type ApiError, send } from './http';
 import { useSession } from './session';
 
 async function endTokens(): Promise<void> {
   for (const token of useSession.getState().tokensToEnd) {
     const hasEnded = await send(adminCalls.signOutStaff, {}, token).then(
       () => true,
-      ({ word }: Failure) => word === 'unauthorized',
+      ({ code }: ApiError) => code === 'unauthorized',
     );
     if (hasEnded)
       useSession.setState(({ tokensToEnd }) => ({ tokensToEnd: tokensToEnd.filter((each) => each !== token) }));

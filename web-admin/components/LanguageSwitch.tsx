@@ -1,4 +1,4 @@
-import { localeFacts, locales } from '@recycling/contract';
+import { localeInfo, locales } from '@recycling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,10 +16,10 @@ export function LanguageSwitch(): ReactElement {
             key={language}
             type="button"
             className="quiet"
-            lang={localeFacts[language].tag}
+            lang={localeInfo[language].tag}
             onClick={() => useSession.setState({ language })}
           >
-            {localeFacts[language].shortName}
+            {localeInfo[language].shortName}
           </button>
         ))}
     </div>

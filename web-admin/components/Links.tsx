@@ -7,12 +7,12 @@ interface Named {
 }
 
 /** Tells two households with one name apart. The end of an id is random. */
-export const referenceOf = (householdId: string): string => `#${householdId.slice(-6)}`;
+export const shortReference = (householdId: string): string => `#${householdId.slice(-6)}`;
 
 export function HouseholdLink({ id, name }: Named): ReactElement {
   return (
     <Link className="record-link" to={`/households/${id}`}>
-      {name} <small>{referenceOf(id)}</small>
+      {name} <small>{shortReference(id)}</small>
     </Link>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Pages } from '../hooks/usePages';
-import { Loaded } from './Loaded';
+import { QueryBoundary } from './QueryBoundary';
 import { type Columns, Table } from './Table';
 
 interface Props<Row> {
@@ -16,7 +16,7 @@ interface Props<Row> {
 export function PagedTable<Row extends { id: string }>({ read, ...table }: Props<Row>): ReactElement {
   const { t } = useTranslation();
   return (
-    <Loaded read={read}>
+    <QueryBoundary read={read}>
       {({ pages }) => (
         <>
           <Table {...table} rows={pages.flatMap(({ items }) => items)} rowsAtATime={Infinity} />
@@ -27,6 +27,6 @@ export function PagedTable<Row extends { id: string }>({ read, ...table }: Props
           )}
         </>
       )}
-    </Loaded>
+    </QueryBoundary>
   );
 }

@@ -5,12 +5,12 @@ import { type ComponentType, type ReactElement, type ReactNode, useState } from 
 import { useTranslation } from 'react-i18next';
 import { MdAdd, MdUpload } from 'react-icons/md';
 
-import { ask } from '../api/http';
+import { callApi } from '../api/http';
 import { useDraft } from '../hooks/useDraft';
 import { FormDialog } from './form/FormDialog';
 import type { EditorProps, RecordArea } from './form/RecordForm';
 import { ImportDialog } from './imports/ImportDialog';
-import { Loaded } from './Loaded';
+import { QueryBoundary } from './QueryBoundary';
 import { Page } from './Page';
 import { type Columns, Table } from './Table';
 
@@ -56,7 +56,10 @@ export function RecordsPage<Row extends { id: string; retired?: boolean }>(props
     setDialog(
       <FormDialog
         title={t('records.question', { action: verbFor(row), name: nameOf(row) })}
-        action={{ label: verbFor(row), run: (_values, idempotencyKey) => ask(removal, { ...request, idempotencyKey }) }}
+        action={{
+          label: verbFor(row),
+          run: (_values, idempotencyKey) => callApi(removal, { ...request, idempotencyKey }),
+        }}
         onClose={close}
       >
         <p>{row.retired ? comebackOf?.(row) : t(`${area}.removal`)}</p>
@@ -100,7 +103,7 @@ export function RecordsPage<Row extends { id: string; retired?: boolean }>(props
   return (
     <Page title={title} hint={t(`${area}.hint`)} actions={actions}>
       {props.children}
-      <Loaded read={read}>
+      <QueryBoundary read={read}>
         {({ items }) => (
           <Table
             label={title}
@@ -109,7 +112,7 @@ export function RecordsPage<Row extends { id: string; retired?: boolean }>(props
             empty={t(`records.${items.length > 0 ? 'noMatch' : importKind ? 'emptyOrImport' : 'empty'}`, { add })}
           />
         )}
-      </Loaded>
+      </QueryBoundary>
       {editing && (
         <Editor area={area} record={editing.record} fetchLatest={fetchLatest} onClose={() => setEditing(undefined)} />
       )}

@@ -1,7 +1,7 @@
 import type { Call, CallReply, CallRequest, Page } from '@recycling/contract';
 import { type InfiniteData, useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
-import { ask } from '../api/http';
+import { callApi } from '../api/http';
 
 export type Pages<Reply> = UseInfiniteQueryResult<InfiniteData<Reply>>;
 
@@ -12,7 +12,7 @@ export function usePages<C extends Call>(call: C, request: CallRequest<C>): Page
   return useInfiniteQuery({
     queryKey: [call.path, request, 'pages'],
     queryFn: ({ pageParam: cursor }) =>
-      ask(call as Call, { ...(request as object), [part]: { ...given, cursor } }) as Promise<CallReply<C>>,
+      callApi(call as Call, { ...(request as object), [part]: { ...given, cursor } }) as Promise<CallReply<C>>,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
   });

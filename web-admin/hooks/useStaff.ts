@@ -1,4 +1,4 @@
-import { localeFacts } from '@recycling/contract';
+import { localeInfo } from '@recycling/contract';
 import type { Staff } from '@recycling/contract/admin';
 import { createContext, use } from 'react';
 
@@ -11,7 +11,7 @@ export const useStaff = (): Staff | undefined => use(StaffContext);
 /** Writes a time as the city's clocks show it. */
 export function useCityTime(): (time: string) => string {
   const language = useSession((session) => session.language);
-  const format = new Intl.DateTimeFormat(localeFacts[language].formats, {
+  const format = new Intl.DateTimeFormat(localeInfo[language].formats, {
     dateStyle: 'medium',
     timeStyle: 'short',
     timeZone: useStaff()?.timeZone,

@@ -1,15 +1,15 @@
 import i18next, { type ParseKeys, t } from 'i18next';
 import type * as z from 'zod';
 
-import { Failure } from '../api/http';
+import { ApiError } from '../api/http';
 
 /**
  * A failure in a clerk's words. The texts under `AREA.errors` come before those under `errors`, and in each the
- * refused field's name comes before the error's word.
+ * refused field's name comes before the error's code.
  */
 export function explain(error: Error | null | undefined, area?: string): string | undefined {
   if (!error) return undefined;
-  const names = error instanceof Failure ? [error.field, error.word].filter(Boolean) : [];
+  const names = error instanceof ApiError ? [error.field, error.code].filter(Boolean) : [];
   const keys = [`${area}.errors`, 'errors'].flatMap((group) => names.map((name) => `${group}.${name}`));
   return t([...keys, 'errors.other'] as ParseKeys[]);
 }
@@ -18,7 +18,7 @@ const isBlank = (value: unknown): boolean =>
   value && typeof value === 'object' ? Object.values(value).every(isBlank) : !String(value ?? '').trim();
 
 /** What a schema finds wrong, in a clerk's words. A schema of the admin's own may give a text's key as its message. */
-export function explainFault(issue: z.core.$ZodIssue): string {
+export function explainFieldError(issue: z.core.$ZodIssue): string {
   if (i18next.exists(issue.message)) return t(issue.message as ParseKeys);
   if (issue.code === 'too_small' || issue.code === 'too_big') {
     const isSmall = issue.code === 'too_small';

@@ -1,4 +1,4 @@
-import { byCategory, type Category, inLanguage, localeOf, type Translated } from '@recycling/contract';
+import { byCategory, type Category, inLanguage, matchLocale, type Translated } from '@recycling/contract';
 import i18next, { t } from 'i18next';
 
 export const categoryNames = (): Record<Category, string> =>
@@ -6,4 +6,4 @@ export const categoryNames = (): Record<Category, string> =>
 
 export const formatNumber = (value: number): string => value.toLocaleString(i18next.language);
 
-export const inShownLanguage = (text: Translated): string => inLanguage(text, localeOf(i18next.language));
+export const inShownLanguage = (text: Translated): string => inLanguage(text, matchLocale(i18next.language));

@@ -1,4 +1,4 @@
-import { languageFacts, languages } from '@recycling/contract';
+import { languageInfo, languages } from '@recycling/contract';
 import { expect, test } from 'vitest';
 
 const linesOf = (texts: object, path = ''): [string, string][] =>
@@ -9,7 +9,7 @@ const linesIn = async (language: string) => linesOf(await import(`./${language}/
 const blanksOf = (text: string) => [...new Set(text.match(/(?<=\{\{)\w+/g))].filter((name) => name !== 'count').sort();
 
 test.each(languages)('%s has every text, with its blanks and each plural form', async (language) => {
-  const { pluralCategories } = new Intl.PluralRules(languageFacts[language].tag).resolvedOptions();
+  const { pluralCategories } = new Intl.PluralRules(languageInfo[language].tag).resolvedOptions();
   const wanted = (await linesIn(languages[0])).flatMap(([key, text]) => {
     if (key.endsWith('_one')) return [];
     const keys = key.endsWith('_other') ? pluralCategories.map((form) => key.replace(/other$/, form)) : [key];

@@ -1,4 +1,4 @@
-import { byLanguage, type Locale, localeFacts, textsIn } from '@recycling/contract';
+import { byLanguage, type Locale, localeInfo, textsIn } from '@recycling/contract';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
@@ -15,7 +15,7 @@ const folders = import.meta.glob<object>('./*/index.ts', { eager: true });
 const texts = byLanguage((language) => ({ ...folders[`./${language}/index.ts`] }));
 
 function show(locale: Locale): void {
-  document.documentElement.lang = localeFacts[locale].tag;
+  document.documentElement.lang = localeInfo[locale].tag;
   i18next.addResourceBundle(locale, 'translation', textsIn(texts, locale));
   void i18next.changeLanguage(locale);
 }

@@ -5,11 +5,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MdBlock, MdCheckCircle, MdConfirmationNumber, MdHelpOutline } from 'react-icons/md';
 
-import { ask, Failure } from '../api/http';
+import { callApi, ApiError } from '../api/http';
 import { ErrorNotice } from '../components/ErrorNotice';
 import { OneFieldForm } from '../components/form/OneFieldForm';
 import { NarrowPage } from '../components/NarrowPage';
-import { useWrite } from '../hooks/useCalls';
+import { useApiMutation } from '../hooks/useApi';
 import { useCityTime, useStaff } from '../hooks/useStaff';
 import { explain } from '../locales/explain';
 
@@ -31,18 +31,18 @@ function FoundVoucher({ found, onNext }: { found: DeskVoucher; onNext: () => voi
   const { t } = useTranslation();
   const cityTime = useCityTime();
   const { code, title, partner, status, expiresAt } = found;
-  const marking = useWrite(
-    (_: void, idempotencyKey) => ask(adminCalls.markVoucherUsed, { body: { code }, idempotencyKey }),
+  const marking = useApiMutation(
+    (_: void, idempotencyKey) => callApi(adminCalls.markVoucherUsed, { body: { code }, idempotencyKey }),
     {
       attemptName: `desk ${code}`,
       resends: 2,
     },
   );
-  const refusal = marking.error instanceof Failure ? refusals[marking.error.word] : undefined;
+  const refusal = marking.error instanceof ApiError ? refusals[marking.error.code] : undefined;
   // Another till was first: this tells when.
   const { data: latest } = useQuery({
     queryKey: [adminCalls.lookUpVoucher.path, code],
-    queryFn: () => ask(adminCalls.lookUpVoucher, { body: { code } }),
+    queryFn: () => callApi(adminCalls.lookUpVoucher, { body: { code } }),
     enabled: refusal === 'used',
     gcTime: 0,
   });
@@ -89,7 +89,7 @@ export function DeskPage(): ReactElement {
   const partners = useStaff()?.partners.join(', ');
   const [code, setCode] = useState('');
   const lookUp = useMutation({
-    mutationFn: () => ask(adminCalls.lookUpVoucher, { body: { code } }),
+    mutationFn: () => callApi(adminCalls.lookUpVoucher, { body: { code } }),
     onSuccess: () => setCode(''),
   });
 

@@ -1,4 +1,4 @@
-import { byLanguage, languageFacts, tones } from '@recycling/contract';
+import { byLanguage, languageInfo, tones } from '@recycling/contract';
 import { adminCalls, type ManagedGuideEntry } from '@recycling/contract/admin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +8,10 @@ import { type EditorProps, RecordForm } from '../components/form/RecordForm';
 import { CategoryPill, Pill } from '../components/Pill';
 import { RecordsPage } from '../components/RecordsPage';
 import { NameAndDetail } from '../components/Table';
-import { useRead } from '../hooks/useCalls';
+import { useApiQuery } from '../hooks/useApi';
 import { categoryNames } from '../locales/formats';
 
-const languageNames = byLanguage((language) => languageFacts[language].shortName);
+const languageNames = byLanguage((language) => languageInfo[language].shortName);
 
 const firstFew = (aliases: string[]): string => aliases.slice(0, 5).join(', ') + (aliases.length > 5 ? ', …' : '');
 
@@ -42,7 +42,7 @@ export function GuidePage(): ReactElement {
   return (
     <RecordsPage<ManagedGuideEntry>
       area="guide"
-      read={useRead(adminCalls.listGuideEntries, {})}
+      read={useApiQuery(adminCalls.listGuideEntries, {})}
       nameOf={({ item }) => item}
       detailsOf={({ aliases }) => aliases}
       columns={{

@@ -8,7 +8,7 @@ import { type EditorProps, RecordForm } from '../components/form/RecordForm';
 import { Pill, RetiredPill } from '../components/Pill';
 import { RecordsPage } from '../components/RecordsPage';
 import { NameAndDetail } from '../components/Table';
-import { useRead } from '../hooks/useCalls';
+import { useApiQuery } from '../hooks/useApi';
 
 function PartnerEditor(props: EditorProps<ManagedPartner>): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ export function PartnersPage(): ReactElement {
   return (
     <RecordsPage<ManagedPartner>
       area="partners"
-      read={useRead(adminCalls.listPartners, {})}
+      read={useApiQuery(adminCalls.listPartners, {})}
       nameOf={({ name }) => name}
       detailsOf={({ category, address = '', emails }) => [category, address, ...emails]}
       columns={{

@@ -8,17 +8,17 @@ import { NumberField, SelectField } from '../components/form/fields';
 import { FormDialog } from '../components/form/FormDialog';
 import { type EditorProps, RecordForm } from '../components/form/RecordForm';
 import { perLanguage, TranslatedField } from '../components/form/TranslatedField';
-import { Loaded } from '../components/Loaded';
+import { QueryBoundary } from '../components/QueryBoundary';
 import { Pill, RetiredPill } from '../components/Pill';
 import { RecordsPage } from '../components/RecordsPage';
 import { NameAndDetail } from '../components/Table';
-import { useRead } from '../hooks/useCalls';
+import { useApiQuery } from '../hooks/useApi';
 import { formatNumber, inShownLanguage } from '../locales/formats';
 
 function RewardEditor(props: EditorProps<ManagedReward>): ReactElement {
   const { t } = useTranslation();
   return (
-    <Loaded read={useRead(adminCalls.listPartners, {})}>
+    <QueryBoundary read={useApiQuery(adminCalls.listPartners, {})}>
       {({ items }) => {
         const partners = items.filter(({ id, retired }) => !retired || id === props.record?.partnerId);
         return partners.length === 0 ? (
@@ -57,7 +57,7 @@ function RewardEditor(props: EditorProps<ManagedReward>): ReactElement {
           </RecordForm>
         );
       }}
-    </Loaded>
+    </QueryBoundary>
   );
 }
 
@@ -75,7 +75,7 @@ export function RewardsPage(): ReactElement {
   return (
     <RecordsPage<ManagedReward>
       area="rewards"
-      read={useRead(adminCalls.listAllRewards, {})}
+      read={useApiQuery(adminCalls.listAllRewards, {})}
       nameOf={({ titles }) => inShownLanguage(titles)}
       detailsOf={({ partner, titles }) => [partner, ...languages.map((language) => inLanguage(titles, language))]}
       columns={{

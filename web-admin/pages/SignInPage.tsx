@@ -4,17 +4,17 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ask } from '../api/http';
+import { callApi } from '../api/http';
 import { useSession } from '../api/session';
 import { OneFieldForm } from '../components/form/OneFieldForm';
 import { NarrowPage } from '../components/NarrowPage';
 import { PhoneFrame } from '../components/PhoneFrame';
-import { useRead, useWrite } from '../hooks/useCalls';
+import { useApiQuery, useApiMutation } from '../hooks/useApi';
 
 const awaitPasscode = (email: string): void => void useSession.setState({ passcodeStep: { email, since: Date.now() } });
 
 const mailPasscode = (email: string): Promise<void> =>
-  ask(calls.requestPasscode, { body: { email } }).then(() => awaitPasscode(email));
+  callApi(calls.requestPasscode, { body: { email } }).then(() => awaitPasscode(email));
 
 function AddressStep({ email, onType }: { email: string; onType: (email: string) => void }): ReactElement {
   const { t } = useTranslation();
@@ -43,9 +43,9 @@ function PasscodeStep({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
   const [passcode, setPasscode] = useState('');
   const mailing = useMutation({ mutationFn: () => mailPasscode(email) });
-  const signing = useWrite(async (_input: void, idempotencyKey) => {
+  const signing = useApiMutation(async (_input: void, idempotencyKey) => {
     mailing.reset();
-    const { token } = await ask(adminCalls.signInStaff, { body: { email, passcode }, idempotencyKey });
+    const { token } = await callApi(adminCalls.signInStaff, { body: { email, passcode }, idempotencyKey });
     useSession.setState({ token, passcodeStep: null });
   });
 
@@ -81,7 +81,7 @@ export function SignInPage(): ReactElement {
   const step = useSession(({ passcodeStep }) => passcodeStep);
   const [email, setEmail] = useState(step?.email ?? '');
   const [openedAt] = useState(Date.now);
-  const { phone, email: address } = useRead(calls.readCity, {}).data?.contact ?? {};
+  const { phone, email: address } = useApiQuery(calls.readCity, {}).data?.contact ?? {};
   const ways = [phone, address].filter(Boolean).join(', ');
   return (
     <PhoneFrame>

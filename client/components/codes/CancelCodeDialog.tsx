@@ -2,7 +2,7 @@ import type { DisposalCode } from '@recycling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Write } from '@/hooks/useWrite';
+import type { ApiMutation } from '@/hooks/useApiMutation';
 import { passedScanOf } from '@/rules/codePhase';
 
 import { ConfirmDialog } from '../ConfirmDialog';
@@ -10,7 +10,7 @@ import { Notice } from '../Notice';
 
 interface Props {
   code: DisposalCode;
-  cancel: Write<string, DisposalCode>;
+  cancel: ApiMutation<string, DisposalCode>;
   /** Is given the code as it ended, or nothing if the user kept it. */
   onClose: (ended?: DisposalCode) => void;
 }

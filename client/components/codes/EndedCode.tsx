@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { useContact } from '@/hooks/useContact';
 import { useServerClock } from '@/hooks/useServerClock';
-import { formatMoment, groupsOf } from '@/locales/formats';
+import { formatMoment, splitIntoGroups } from '@/locales/formats';
 import { type CodePhase, mayStillCount, refusalOf } from '@/rules/codePhase';
 
 import { AppText } from '../AppText';
@@ -55,7 +55,9 @@ export function EndedCode({ code, phase, isNews, children }: Props): ReactElemen
           {children}
           <AppText variant="hint" centered>
             {withContact(
-              t('codes.reference', { digits: groupsOf(code.token.slice(0, limits.referenceDigits)).join('\u00A0') }),
+              t('codes.reference', {
+                digits: splitIntoGroups(code.token.slice(0, limits.referenceDigits)).join('\u00A0'),
+              }),
             )}
           </AppText>
         </View>

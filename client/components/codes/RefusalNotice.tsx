@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BinAdvice } from '@/hooks/useNearestBin';
-import type { Refusal } from '@/rules/codePhase';
+import type { Rejection } from '@/rules/codePhase';
 
 import { Notice } from '../Notice';
 
 interface Props {
-  refusal: Refusal;
+  refusal: Rejection;
   category: Category;
   advice?: BinAdvice;
 }

@@ -4,20 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { space } from '@/constants/theme';
-import { groupsOf } from '@/locales/formats';
+import { splitIntoGroups } from '@/locales/formats';
 
 import { AppText } from '../AppText';
 import { QrSymbol } from './QrSymbol';
 
-const largestSide = 400;
+const maxSide = 400;
 
 /** The QR over its digits. */
 export const ScanCode = memo(function ScanCode({ code: { token, category } }: { code: DisposalCode }): ReactElement {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   // The white border may reach into the gutters of the white page.
-  const room = Math.min(width - 2 * space.small, Math.max(height * 0.48, 200), largestSide);
-  const groups = groupsOf(token);
+  const room = Math.min(width - 2 * space.small, Math.max(height * 0.48, 200), maxSide);
+  const groups = splitIntoGroups(token);
 
   return (
     <View style={styles.code}>

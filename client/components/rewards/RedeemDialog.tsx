@@ -2,7 +2,7 @@ import type { Reward, Voucher } from '@recycling/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Write } from '@/hooks/useWrite';
+import type { ApiMutation } from '@/hooks/useApiMutation';
 import { changedTerms } from '@/rules/changedTerms';
 
 import { AppText } from '../AppText';
@@ -12,7 +12,7 @@ interface Props {
   /** As the list has it now. */
   reward: Reward;
   /** Outlives the dialog, so that a later try after a lost reply still has the same idempotency key. */
-  redeem: Write<Reward, Voucher>;
+  redeem: ApiMutation<Reward, Voucher>;
   /** Is given the voucher, or nothing if the user backed out. */
   onClose: (voucher?: Voucher) => void;
 }
@@ -20,7 +20,7 @@ interface Props {
 export function RedeemDialog({ reward, redeem, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { failure } = redeem;
-  const haveTermsChanged = changedTerms.includes(failure?.word ?? '');
+  const haveTermsChanged = changedTerms.includes(failure?.code ?? '');
   // The terms change on the screen only together with the words that say so.
   const [asked, setAsked] = useState(reward);
   const shown = haveTermsChanged ? reward : asked;

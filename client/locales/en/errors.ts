@@ -4,7 +4,7 @@ export const errors = {
   waitHours_one: 'Too many tries. Try again in {{count}} hour.',
   waitHours_other: 'Too many tries. Try again in {{count}} hours.',
   contact: 'Contact: {{ways}}',
-  words: {
+  codes: {
     bad_address: 'No mail can be sent there. Check the address.',
     unreachable: 'No answer from the server. Check your connection and try again.',
     internal: 'Something went wrong. Please try again.',

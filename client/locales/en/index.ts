@@ -6,7 +6,7 @@ import { common } from './common';
 import { errors } from './errors';
 import { guide } from './guide';
 import { home } from './home';
-import { household } from './household';
+import { household } from './households';
 import { learning } from './learning';
 import { map } from './map';
 import { paper } from './paper';

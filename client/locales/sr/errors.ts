@@ -6,7 +6,7 @@ export const errors = {
   waitHours_few: 'Previše pokušaja. Pokušajte ponovo za {{count}} sata.',
   waitHours_other: 'Previše pokušaja. Pokušajte ponovo za {{count}} sati.',
   contact: 'Kontakt: {{ways}}',
-  words: {
+  codes: {
     bad_address: 'Na tu adresu se ne može poslati poruka. Provjerite adresu.',
     unreachable: 'Server se ne javlja. Provjerite vezu i pokušajte ponovo.',
     internal: 'Nešto nije u redu. Pokušajte ponovo.',

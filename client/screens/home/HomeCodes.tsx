@@ -8,14 +8,14 @@ import { Card } from '@/components/Card';
 import { CodeRow } from '@/components/codes/CodeRow';
 import { EmptyState } from '@/components/EmptyState';
 import { ReceiptRow } from '@/components/home/ReceiptRow';
-import { Loaded } from '@/components/Loaded';
+import { QueryBoundary } from '@/components/QueryBoundary';
 import { Section } from '@/components/Section';
 import { useAwaitedCodes, useUnendedCodes, useUnseenReceipts } from '@/hooks/useCodes';
-import type { Read } from '@/hooks/useRead';
+import type { ApiQuery } from '@/hooks/useApiQuery';
 import { isUnread } from '@/rules/codePhase';
 
 interface Props {
-  active: Read<DisposalCode[]>;
+  active: ApiQuery<DisposalCode[]>;
   hasDisposals: boolean;
   onOpen: (codeId: string) => void;
   onPrint: () => void;
@@ -51,7 +51,7 @@ export function HomeCodes({ active, hasDisposals, onOpen, onPrint }: Props): Rea
           title={t('home.activeCodes')}
           aside={used > 0 && <AppText variant="hint">{t('common.outOf', { used, most: limits.activeCodes })}</AppText>}
         >
-          <Loaded read={active}>
+          <QueryBoundary read={active}>
             {(codes) =>
               codes.length === 0 ? (
                 empty
@@ -64,7 +64,7 @@ export function HomeCodes({ active, hasDisposals, onOpen, onPrint }: Props): Rea
                 </>
               )
             }
-          </Loaded>
+          </QueryBoundary>
         </Section>
       )}
       {waiting.length > 0 && <Section title={t('codes.ended.waiting.title')}>{rows(waiting)}</Section>}

@@ -7,12 +7,12 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { openLink } from '@/device/links';
-import { useRead } from '@/hooks/useRead';
-import { cityQuery } from '@/services/cityService';
+import { useApiQuery } from '@/hooks/useApiQuery';
+import { cityQuery } from '@/services/city';
 
 export function CityContact(): ReactNode {
   const { t } = useTranslation();
-  const { name, phone, email } = useRead(cityQuery).data?.contact ?? {};
+  const { name, phone, email } = useApiQuery(cityQuery).data?.contact ?? {};
   if (!phone && !email) return null;
   return (
     <Section title={t('settings.contact')}>

@@ -3,17 +3,17 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
-import { WriteDialog } from '@/components/WriteDialog';
-import { useWrite } from '@/hooks/useWrite';
-import { deleteAccount } from '@/services/profileService';
+import { MutationDialog } from '@/components/MutationDialog';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { deleteAccount } from '@/services/profile';
 
-import { HeirChoice } from '../household/HeirChoice';
+import { HeirChoice } from '../households/HeirChoice';
 
 const forEveryone = 'everyone';
 
 export function DeleteAccountDialog({ account, onClose }: { account: Account; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const deletion = useWrite(deleteAccount);
+  const deletion = useApiMutation(deleteAccount);
   const [choice, setChoice] = useState<string>();
   const { user, household } = account;
   const isOwner = household?.ownerId === user.id;
@@ -30,7 +30,7 @@ export function DeleteAccountDialog({ account, onClose }: { account: Account; on
     { value: forEveryone, label: t('settings.deleteForEveryone') },
   ];
   return (
-    <WriteDialog
+    <MutationDialog
       isDestructive
       title={t('settings.deleteQuestion')}
       message={t(`settings.deleteWarning.${standing}`)}
@@ -41,6 +41,6 @@ export function DeleteAccountDialog({ account, onClose }: { account: Account; on
     >
       {mustChoose && <HeirChoice options={options} chosen={choice} onChoose={setChoice} />}
       {deleteHousehold && <Notice tone="warning" text={t('household.deleteWarning')} />}
-    </WriteDialog>
+    </MutationDialog>
   );
 }

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { WriteDialog } from '@/components/WriteDialog';
-import { useWrite } from '@/hooks/useWrite';
-import { signOutOthers } from '@/services/profileService';
+import { MutationDialog } from '@/components/MutationDialog';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { signOutOthers } from '@/services/profile';
 
 export function SignOutOthersDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const signingOut = useWrite<void, void>(signOutOthers);
+  const signingOut = useApiMutation<void, void>(signOutOthers);
   return (
-    <WriteDialog
+    <MutationDialog
       title={t('settings.signOutOthersQuestion')}
       message={t('settings.signOutOthersWarning')}
       confirmLabel={t('settings.signOutOthersConfirm')}

@@ -8,12 +8,12 @@ import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
-import { useWrite } from '@/hooks/useWrite';
-import { downloadMyData, openPrivacyPage } from '@/services/privacyService';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import { downloadMyData, openPrivacyPage } from '@/services/privacy';
 
 export function YourData(): ReactElement {
   const { t } = useTranslation();
-  const download = useWrite<void, void>(downloadMyData);
+  const download = useApiMutation<void, void>(downloadMyData);
   return (
     <Section title={t('settings.data')}>
       <RowGroup>

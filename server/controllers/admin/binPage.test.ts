@@ -1,5 +1,5 @@
 import { calls } from '@recycling/contract';
-import { adminCalls, crewJobsOf } from '@recycling/contract/admin';
+import { adminCalls, listCrewTasks } from '@recycling/contract/admin';
 import { expect, test } from 'vitest';
 
 import { minuteMs } from '../../rules/time';
@@ -63,7 +63,7 @@ test('the bins to visit are those that are full in any part, silent, out of orde
   await operator.call(adminCalls.retireBin, { params: returned, body: { retired: false } });
 
   const jobs = async () =>
-    (await operator.call(adminCalls.readDashboard)).binsInTrouble.map((bin) => `${bin.id} ${crewJobsOf(bin)}`);
+    (await operator.call(adminCalls.readDashboard)).binsInTrouble.map((bin) => `${bin.id} ${listCrewTasks(bin)}`);
 
   await expect
     .poll(jobs, { timeout: 20_000 })

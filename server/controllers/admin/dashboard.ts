@@ -1,12 +1,12 @@
-import { crewJobsOf, dashboardRules } from '@recycling/contract/admin';
+import { listCrewTasks, dashboardRules } from '@recycling/contract/admin';
 
-import { pausedHouseholds } from '../../models/admin/evidence';
-import { countHouseholds } from '../../models/admin/figures';
+import { pausedHouseholds } from '../../models/admin/flags';
+import { countHouseholds } from '../../models/admin/dashboard';
 import { bagsByCategory } from '../../models/admin/report';
 import { countUncountedBags } from '../../models/admin/uncountedBags';
 import { binsInService } from '../../models/bins';
 import { daysOfWeek } from '../../rules/periods';
-import { weekOf, weeksUpTo } from '../../rules/weeks';
+import { toIsoWeek, weeksUpTo } from '../../rules/weeks';
 import type { AdminController } from '../shared/controller';
 import { findFlags, watchedView } from './flags';
 import { binCondition, managedBinView } from './views';
@@ -14,7 +14,7 @@ import { binCondition, managedBinView } from './views';
 export const readDashboard: AdminController<'readDashboard'> = ({ database, clock, settings }) =>
   database.report(async (db) => {
     const now = clock();
-    const newestFirst = weeksUpTo(weekOf(now, settings.cityTimeZone), dashboardRules.weeks);
+    const newestFirst = weeksUpTo(toIsoWeek(now, settings.cityTimeZone), dashboardRules.weeks);
     const weeks = [];
     for (const week of newestFirst) {
       const days = daysOfWeek(week);
@@ -26,7 +26,7 @@ export const readDashboard: AdminController<'readDashboard'> = ({ database, cloc
       households: await countHouseholds(db, newestFirst[dashboardRules.activeWeeks - 1] ?? ''),
       binsInService: bins.length,
       binsInTrouble: bins
-        .filter((bin) => crewJobsOf(binCondition(bin, now)).length > 0)
+        .filter((bin) => listCrewTasks(binCondition(bin, now)).length > 0)
         .map((bin) => managedBinView(bin, now)),
       uncountedBags: await countUncountedBags(db, now),
       flags: await findFlags(db, settings, now),

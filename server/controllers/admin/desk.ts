@@ -5,9 +5,9 @@ import type { Queries } from '../../database/database';
 import type { VoucherRow } from '../../database/tables';
 import { lockHousehold } from '../../models/households';
 import { changeVoucher, findVoucherByCode } from '../../models/vouchers';
-import { found, Refusal } from '../../refusal';
+import { orNotFound, ApiError } from '../../lib/apiError';
 import { isoTime, isoTimeOrNull } from '../../rules/time';
-import { titleOf } from '../../rules/titles';
+import { readTitle } from '../../rules/titles';
 import type { Callers } from '../shared/callers';
 import type { AdminController } from '../shared/controller';
 import { householdChanged } from '../shared/membership';
@@ -16,12 +16,12 @@ import { householdChanged } from '../shared/membership';
 async function voucherAtDesk(db: Queries, caller: Callers['staff'], code: string): Promise<VoucherRow> {
   const voucher = await findVoucherByCode(db, { code });
   const isTheirs = caller.isOperator || caller.partners.some(({ id }) => id === voucher?.partnerId);
-  return found(isTheirs ? voucher : undefined, 'voucher');
+  return orNotFound(isTheirs ? voucher : undefined, 'voucher');
 }
 
 function deskView(voucher: VoucherRow, now: number, language: Locale): DeskVoucher {
   const { code, partner, expiresAt, usedAt } = voucher;
-  const title = inLanguage(titleOf(voucher), language);
+  const title = inLanguage(readTitle(voucher), language);
   const status = voucherStatusAt(usedAt !== null, expiresAt, now);
   return { code, title, partner, status, expiresAt: isoTime(expiresAt), usedAt: isoTimeOrNull(usedAt) };
 }
@@ -32,16 +32,16 @@ export const lookUpVoucher: AdminController<'lookUpVoucher'> = async (
 ) => deskView(await voucherAtDesk(database.read, caller, body.code), clock(), language);
 
 export const markVoucherUsed: AdminController<'markVoucherUsed'> = ({ database, clock }, { caller, body, language }) =>
-  database.write(async (tx, announce) => {
+  database.write(async (tx, publish) => {
     await lockHousehold(tx, { id: (await voucherAtDesk(tx, caller, body.code)).householdId });
     // Read again under the lock, so that a use or a change of code that came first shows.
     const voucher = await voucherAtDesk(tx, caller, body.code);
     const now = clock();
     const { status } = deskView(voucher, now, language);
-    if (status === 'used') throw new Refusal('voucher_used', 'This voucher has been used already.');
-    if (status === 'expired') throw new Refusal('voucher_expired', 'This voucher has expired.');
+    if (status === 'used') throw new ApiError('voucher_used', 'This voucher has been used already.');
+    if (status === 'expired') throw new ApiError('voucher_expired', 'This voucher has expired.');
 
     await changeVoucher(tx, voucher.id, { usedAt: now });
-    announce(householdChanged(voucher.householdId));
+    publish(householdChanged(voucher.householdId));
     return deskView({ ...voucher, usedAt: now }, now, language);
   });

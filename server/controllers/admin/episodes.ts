@@ -1,7 +1,7 @@
-import { addEpisodes, changeEpisodes, episodeOf } from '../../models/admin/episodes';
+import { addEpisodes, changeEpisodes, toEpisode } from '../../models/admin/episodes';
 import { allInOrder, findRecord, nextSortOrder } from '../../models/admin/records';
-import { found } from '../../refusal';
-import { newId } from '../../secrets';
+import { orNotFound } from '../../lib/apiError';
+import { newId } from '../../lib/secrets';
 import type { AdminController } from '../shared/controller';
 import { wholeList } from '../shared/views';
 import { retiring, saveForm } from './records';
@@ -10,7 +10,7 @@ import { episodeVersion, requireVersion } from './versions';
 export const listAllEpisodes: AdminController<'listAllEpisodes'> = async ({ database }) =>
   wholeList(
     (await allInOrder(database.read, 'episodes')).map((row) => {
-      const { quizId, ...fields } = episodeOf(row);
+      const { quizId, ...fields } = toEpisode(row);
       return { id: row.id, ...fields, version: episodeVersion(row), retired: row.retiredAt !== null };
     }),
   );
@@ -25,7 +25,7 @@ export const addEpisode: AdminController<'addEpisode'> = ({ database }, { body: 
 /** The quiz keeps its id, so that an edit does not make it pay a second time. */
 export const changeEpisode: AdminController<'changeEpisode'> = (context, { params, body: { version, ...fields } }) =>
   saveForm(context, async (tx) => {
-    requireVersion(version, episodeVersion(found(await findRecord(tx, 'episodes', params.id), 'episode')));
+    requireVersion(version, episodeVersion(orNotFound(await findRecord(tx, 'episodes', params.id), 'episode')));
     await changeEpisodes(tx, [{ id: params.id, fields }]);
   });
 

@@ -3,21 +3,21 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { type Locale, voucherStatusAt } from '@recycling/contract';
 import { type ExportQuery, exportTypes } from '@recycling/contract/admin';
 
-import type { Context } from '../../context';
+import type { Context } from '../../lib/context';
 import type { Database } from '../../database/database';
 import { disposalsAfter, type Place, type RowsAfter, vouchersAfter } from '../../models/admin/exportRows';
-import { Refusal } from '../../refusal';
-import { dayOf, type Period, periodOfDay } from '../../rules/periods';
+import { ApiError } from '../../lib/apiError';
+import { toCityDay, type Period, periodOfDay } from '../../rules/periods';
 import type { AdminController, Download } from '../shared/controller';
-import { csvOf } from './exports/csv';
+import { writeCsv } from './exports/csv';
 import type { Cell, Columns, ExportTable } from './exports/table';
-import { xlsxOf } from './exports/xlsx';
+import { writeXlsx } from './exports/xlsx';
 
 const rowsPerPage = 500;
 const pagesPerSnapshot = 40;
 
 /** No snapshot is held while the caller takes the rows, so a slow download cannot make the database's log grow. */
-async function* pagesOf<Row>(
+async function* readPages<Row>(
   database: Database,
   rowsAfter: RowsAfter<Row>,
   { start, end }: Period,
@@ -43,7 +43,7 @@ function download<Row>(
   rowsAfter: RowsAfter<Row>,
   columns: Columns<Row & Place>,
 ): Download {
-  if (from && to && to < from) throw new Refusal('bad_request', 'to: must not be before the first day');
+  if (from && to && to < from) throw new ApiError('bad_request', 'to: must not be before the first day');
   const period = {
     start: from ? periodOfDay(from, cityTimeZone).start : 0,
     end: to ? periodOfDay(to, cityTimeZone).end : clock() + 1,
@@ -51,7 +51,7 @@ function download<Row>(
   const cells = Object.values(columns);
 
   async function* pages(): AsyncGenerator<Cell[][]> {
-    for await (const page of pagesOf(database, rowsAfter, period)) {
+    for await (const page of readPages(database, rowsAfter, period)) {
       yield page.map((row) => cells.map((cell) => cell(row)));
       await nextTurn();
     }
@@ -59,8 +59,8 @@ function download<Row>(
   const table = { name, columns: Object.keys(columns), pages: pages() };
   return {
     type: exportTypes[format],
-    fileName: `${[name, from, 'to', to ?? dayOf(clock(), cityTimeZone)].filter(Boolean).join('-')}.${format}`,
-    content: format === 'csv' ? csvOf(table) : xlsxOf(table, cityTimeZone, language),
+    fileName: `${[name, from, 'to', to ?? toCityDay(clock(), cityTimeZone)].filter(Boolean).join('-')}.${format}`,
+    content: format === 'csv' ? writeCsv(table) : writeXlsx(table, cityTimeZone, language),
   };
 }
 

@@ -11,15 +11,15 @@ import {
   householdsNearLimit,
   lightBagsIn,
   type WatchedRow,
-} from '../../models/admin/evidence';
-import { bagTimesOf } from '../../models/disposals';
-import { found } from '../../refusal';
-import { weeklyLimitOf } from '../../rules/codeLimits';
-import { crowds, lightHabits } from '../../rules/flags';
-import { dayOf, lastPeriod, periodOfDay } from '../../rules/periods';
+} from '../../models/admin/flags';
+import { listBagTimes } from '../../models/disposals';
+import { orNotFound } from '../../lib/apiError';
+import { scaledWeeklyLimit } from '../../rules/codeLimits';
+import { findFirstBagClusters, findLightBagHouseholds } from '../../rules/flags';
+import { toCityDay, lastPeriod, periodOfDay } from '../../rules/periods';
 import { dayMs, isoTime, isoTimeOrNull } from '../../rules/time';
 
-const mostNamed = 20;
+const maxNamed = 20;
 
 export function watchedView({ id, name, createdAt, codesPausedAt }: WatchedRow): WatchedHousehold {
   return { id, name, createdAt: isoTime(createdAt), pausedAt: isoTimeOrNull(codesPausedAt) };
@@ -27,24 +27,24 @@ export function watchedView({ id, name, createdAt, codesPausedAt }: WatchedRow):
 
 function byId<Row extends { id: string }>(rows: Row[]): (id: string) => Row {
   const index = new Map(rows.map((row) => [row.id, row]));
-  return (id) => found(index.get(id), 'record');
+  return (id) => orNotFound(index.get(id), 'record');
 }
 
 /** What looks wrong, latest first. `db` must be one snapshot. */
 export async function findFlags(db: Queries, settings: Settings, now: number): Promise<Flag[]> {
   const timeZone = settings.cityTimeZone;
   const week = lastPeriod(flagRules.days * dayMs, now);
-  const days = { from: dayOf(week.start, timeZone), to: dayOf(week.end, timeZone) };
+  const days = { from: toCityDay(week.start, timeZone), to: toCityDay(week.end, timeZone) };
   // From a midnight, so that the bags and their bins' totals cover the same time.
   const period = { start: periodOfDay(days.from, timeZone).start, end: periodOfDay(days.to, timeZone).end };
 
-  const light = (await lightBagsIn(db, period)).map((bag) => ({ ...bag, day: dayOf(bag.at, timeZone) }));
-  const habits = lightHabits(light, await daysOfLightBins(db, period, days)).slice(0, flagRules.mostOfAKind);
-  const crowded = crowds(await crowdedFirstBags(db, period)).slice(0, flagRules.mostOfAKind);
+  const light = (await lightBagsIn(db, period)).map((bag) => ({ ...bag, day: toCityDay(bag.at, timeZone) }));
+  const habits = findLightBagHouseholds(light, await daysOfLightBins(db, period, days)).slice(0, flagRules.mostOfAKind);
+  const crowded = findFirstBagClusters(await crowdedFirstBags(db, period)).slice(0, flagRules.mostOfAKind);
   const deleted = await binsOfDeletedHouseholds(db, days);
   const atLimit = [];
   for (const { id, at } of await householdsNearLimit(db, week)) {
-    const { length: bags } = await bagTimesOf(db, {
+    const { length: bags } = await listBagTimes(db, {
       householdId: id,
       start: at - flagRules.days * dayMs + 1,
       end: week.end,
@@ -53,7 +53,7 @@ export async function findFlags(db: Queries, settings: Settings, now: number): P
     if (bags > 0) atLimit.push({ householdId: id, at, bags });
   }
 
-  const named = crowded.flatMap(({ householdIds }) => householdIds.slice(0, mostNamed));
+  const named = crowded.flatMap(({ householdIds }) => householdIds.slice(0, maxNamed));
   const householdIds = [...named, ...[...habits, ...atLimit].map(({ householdId }) => householdId)];
   const household = byId((await householdsAmong(db, householdIds)).map(watchedView));
   const bin = byId(
@@ -69,7 +69,7 @@ export async function findFlags(db: Queries, settings: Settings, now: number): P
       return { kind: 'light_bags', id: `light ${householdId}`, at: isoTime(at), ...evidence };
     }),
     ...atLimit.map(({ householdId, at, bags }): Flag => {
-      const evidence = { household: household(householdId), bags, limit: weeklyLimitOf(settings) };
+      const evidence = { household: household(householdId), bags, limit: scaledWeeklyLimit(settings) };
       return { kind: 'weekly_limit', id: `limit ${householdId}`, at: isoTime(at), ...evidence };
     }),
     ...crowded.map(({ binId, since, at, householdIds: ids }): Flag => {
@@ -77,7 +77,7 @@ export async function findFlags(db: Queries, settings: Settings, now: number): P
         bin: bin(binId),
         since: isoTime(since),
         count: ids.length,
-        households: ids.slice(0, mostNamed).map(household),
+        households: ids.slice(0, maxNamed).map(household),
       };
       return { kind: 'new_households', id: `new ${ids[0]}`, at: isoTime(at), ...evidence };
     }),

@@ -3,9 +3,9 @@ import type { GuideFields } from '@recycling/contract';
 import type { Queries } from '../../database/database';
 import { eraseGuideEntry, findRecord, nextSortOrder } from '../../models/admin/records';
 import { addGuideEntries, changeGuideEntries, guideEntries } from '../../models/guide';
-import { found, Refusal } from '../../refusal';
+import { orNotFound, ApiError } from '../../lib/apiError';
 import { guideIdentity } from '../../rules/names';
-import { newId } from '../../secrets';
+import { newId } from '../../lib/secrets';
 import type { AdminController } from '../shared/controller';
 import { guideEntryView, wholeList } from '../shared/views';
 import { saveForm } from './records';
@@ -15,7 +15,7 @@ import { guideEntryVersion, requireVersion } from './versions';
 async function requireNoTwin(db: Queries, id: string, fields: GuideFields): Promise<void> {
   const identity = guideIdentity(fields);
   if ((await guideEntries(db)).some((row) => row.id !== id && guideIdentity(guideEntryView(row)) === identity)) {
-    throw new Refusal('bad_request', 'item: is already in the guide');
+    throw new ApiError('bad_request', 'item: is already in the guide');
   }
 }
 
@@ -41,11 +41,11 @@ export const changeGuideEntry: AdminController<'changeGuideEntry'> = (
   { params: { id }, body: { version, ...fields } },
 ) =>
   saveForm(context, async (tx) => {
-    requireVersion(version, guideEntryVersion(found(await findRecord(tx, 'guide_entries', id), 'guide entry')));
+    requireVersion(version, guideEntryVersion(orNotFound(await findRecord(tx, 'guide_entries', id), 'guide entry')));
     await requireNoTwin(tx, id, fields);
     await changeGuideEntries(tx, [{ id, fields }]);
   });
 
 export const deleteGuideEntry: AdminController<'deleteGuideEntry'> = async ({ database }, { params }) => {
-  found(await database.write((tx) => eraseGuideEntry(tx, params.id)), 'guide entry');
+  orNotFound(await database.write((tx) => eraseGuideEntry(tx, params.id)), 'guide entry');
 };

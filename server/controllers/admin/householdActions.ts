@@ -1,11 +1,11 @@
-import type { Context } from '../../context';
+import type { Context } from '../../lib/context';
 import type { Queries } from '../../database/database';
 import type { HouseholdRow } from '../../database/tables';
 import { findVoucherHolder } from '../../models/admin/residents';
-import { type Deed, logStaffAction } from '../../models/admin/staffLog';
+import { type StaffActionInput, logStaffAction } from '../../models/admin/staffLog';
 import { changeHousehold, lockHousehold } from '../../models/households';
 import { changeVoucher, storedVoucher } from '../../models/vouchers';
-import { found, Refusal } from '../../refusal';
+import { orNotFound, ApiError } from '../../lib/apiError';
 import type { Callers } from '../shared/callers';
 import type { AdminController } from '../shared/controller';
 import { householdChanged, requireMember } from '../shared/membership';
@@ -16,13 +16,13 @@ function actOnHousehold(
   { database, clock }: Context,
   { caller, body }: { caller: Callers['operator']; body: { note?: string } },
   householdId: string,
-  work: (tx: Queries, household: HouseholdRow) => Promise<Deed | undefined>,
+  work: (tx: Queries, household: HouseholdRow) => Promise<StaffActionInput | undefined>,
 ): Promise<void> {
-  return database.write(async (tx, announce) => {
-    const deed = await work(tx, found(await lockHousehold(tx, { id: householdId }), 'household'));
+  return database.write(async (tx, publish) => {
+    const deed = await work(tx, orNotFound(await lockHousehold(tx, { id: householdId }), 'household'));
     if (!deed) return;
     await logStaffAction(tx, { ...deed, householdId, at: clock(), operator: caller.email, note: body.note ?? '' });
-    announce(householdChanged(householdId));
+    publish(householdChanged(householdId));
   });
 }
 
@@ -44,12 +44,12 @@ export const changeOwner: AdminController<'changeOwner'> = (context, request) =>
   });
 
 export const reopenVoucher: AdminController<'reopenVoucher'> = async (context, request) => {
-  const { id, householdId } = found(await findVoucherHolder(context.database.read, request.params.id), 'voucher');
+  const { id, householdId } = orNotFound(await findVoucherHolder(context.database.read, request.params.id), 'voucher');
   return actOnHousehold(context, request, householdId, async (tx) => {
     const { usedAt } = await storedVoucher(tx, id);
     if (usedAt === null) return undefined;
     if (usedAt !== Date.parse(request.body.usedAt)) {
-      throw new Refusal('record_changed', 'This voucher has been used again since.');
+      throw new ApiError('record_changed', 'This voucher has been used again since.');
     }
     // The desk has seen its code, and so has any member who left while it read as used.
     await changeVoucher(tx, id, { usedAt: null, code: await unusedVoucherCode(tx) });

@@ -3,12 +3,12 @@ import { adminCalls } from '@recycling/contract/admin';
 import { describe, expect, test } from 'vitest';
 
 import { addHousehold } from '../../models/households';
-import { freshStanding } from '../../rules/newHousehold';
+import { initialTotals } from '../../rules/newHousehold';
 import { hourMs } from '../../rules/time';
 import { runCommand } from '../../testing/commandLine';
 import { everyRow } from '../../testing/everyRow';
 import { smtpRefusal } from '../../testing/launchDay';
-import { cityWithMail } from '../../testing/mailHabits';
+import { cityWithMail } from '../../testing/mailServer';
 import { addReward } from '../../testing/offers';
 import { signInOperator } from '../../testing/staff';
 import { TestCity } from '../../testing/testCity';
@@ -69,7 +69,7 @@ describe('the search', () => {
       for (let index = 0; index < 120; index += 1) {
         const name = ['Marković home', 'Marko and Marković, home', 'Marko'][index % 3];
         await addHousehold(tx, {
-          ...freshStanding,
+          ...initialTotals,
           id: `h${index}`,
           name,
           joinCode: `J${index}`,
@@ -209,7 +209,7 @@ describe('an action', () => {
     await change('Ana@New.example');
     await change('ana@new.example');
 
-    expect(city.grounds.mailbox.letters.filter(({ passcode }) => !passcode)).toMatchObject([
+    expect(city.environment.mailbox.letters.filter(({ passcode }) => !passcode)).toMatchObject([
       { to: 'ana@example.org', text: expect.stringMatching(/to ana@new\.example[^]+Grad mijenja/) },
     ]);
     expect((await city.visitor.attempt(calls.signIn, { body: { email: 'ana@example.org', passcode } })).status).toBe(
@@ -225,7 +225,7 @@ describe('an action', () => {
     const { city, mailbox } = await cityWithMail({
       onRcptTo: (_to, _session, done) => done(isGone ? smtpRefusal(550) : null),
     });
-    city.grounds.mailbox = mailbox;
+    city.environment.mailbox = mailbox;
     const { operator, ana, log } = await start(city);
     isGone = true;
 
@@ -237,7 +237,7 @@ describe('an action', () => {
 
   test('changes no address while the old one cannot be told', async () => {
     const { city, operator, ana, log } = await start();
-    await city.grounds.mailbox.close();
+    await city.environment.mailbox.close();
 
     const body = { email: 'ana@new.example', note };
     expect((await operator.attempt(adminCalls.changeAddress, { params: ana.user, body })).status).toBe(503);
@@ -332,6 +332,6 @@ describe('an erasure', () => {
     expect((await everyRow(city.context.database)).match(new RegExp(`\\bkova[cč]|ana@|${params.id}`, 'gi'))).toBeNull();
     expect(await log()).toMatchObject([{ action: 'household_erased', operator: 'clerk@example.org', note }]);
     expect(await operator.call(adminCalls.readReport)).toMatchObject({ bags: 1, vouchersIssued: 1 });
-    expect((await runCommand(['audit'], city.grounds.env)).code).toBe(0);
+    expect((await runCommand(['audit'], city.environment.env)).code).toBe(0);
   });
 });

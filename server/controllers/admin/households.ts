@@ -4,11 +4,11 @@ import type { ManagedCode } from '@recycling/contract/admin';
 import { pageOfSettledCodes, type ScanOfCode, scansOfCodes, type SettledCode } from '../../models/admin/householdCodes';
 import { residentsWith } from '../../models/admin/residents';
 import { findHousehold } from '../../models/households';
-import { pageOfEntries } from '../../models/ledgerPages';
+import { pageOfEntries } from '../../models/pointHistory';
 import { pageOfVouchers } from '../../models/vouchers';
-import { found } from '../../refusal';
+import { orNotFound } from '../../lib/apiError';
 import { isoTime, isoTimeOrNull } from '../../rules/time';
-import { titleOf } from '../../rules/titles';
+import { readTitle } from '../../rules/titles';
 import type { AdminController } from '../shared/controller';
 import { pointEntryView } from '../shared/pointEntryView';
 import { householdView, pageView } from '../shared/views';
@@ -20,7 +20,7 @@ const scansPerCode = 6;
 
 export const readHousehold: AdminController<'readHousehold'> = async (context, { params }) => {
   const { read } = context.database;
-  const household = found(await findHousehold(read, params), 'household');
+  const household = orNotFound(await findHousehold(read, params), 'household');
   const { joinCode: _joinCode, ...view } = await householdView(context, read, household);
   const members = await residentsWith(read, 'householdId', household.id);
   return { ...view, pausedAt: isoTimeOrNull(household.codesPausedAt), members: members.map(residentView) };
@@ -79,7 +79,7 @@ export const listHouseholdCodes: AdminController<'listHouseholdCodes'> = async (
 export const listHouseholdVouchers: AdminController<'listHouseholdVouchers'> = async ({ database, clock }, request) =>
   pageView(await pageOfVouchers(database.read, request.params.id, request.query, clock()), (row) => ({
     id: row.id,
-    title: inLanguage(titleOf(row), request.language),
+    title: inLanguage(readTitle(row), request.language),
     partner: row.partner,
     codeEnd: row.code.slice(-voucherCodeEnd),
     status: voucherStatusAt(row.usedAt !== null, row.expiresAt, clock()),

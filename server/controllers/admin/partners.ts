@@ -2,9 +2,9 @@ import type { Queries } from '../../database/database';
 import { allPartners, changePartnerFields, findRecord } from '../../models/admin/records';
 import { addMissingPartners } from '../../models/admin/rewards';
 import { allPartnerAddresses, savePartnerAddresses } from '../../models/admin/staff';
-import { found, Refusal } from '../../refusal';
+import { orNotFound, ApiError } from '../../lib/apiError';
 import { nameKey } from '../../rules/names';
-import { newId } from '../../secrets';
+import { newId } from '../../lib/secrets';
 import type { AdminController } from '../shared/controller';
 import { wholeList } from '../shared/views';
 import { retiring, saveForm } from './records';
@@ -22,7 +22,7 @@ async function emailsByPartner(db: Queries): Promise<Map<string, string[]>> {
 async function requireFreeName(db: Queries, name: string): Promise<void> {
   const wanted = nameKey(name);
   if ((await allPartners(db)).some((partner) => nameKey(partner.name) === wanted)) {
-    throw new Refusal('name_taken', 'name: another partner has it, perhaps a retired one');
+    throw new ApiError('name_taken', 'name: another partner has it, perhaps a retired one');
   }
 }
 
@@ -49,7 +49,7 @@ export const addPartner: AdminController<'addPartner'> = (context, { body: { ema
 export const changePartner: AdminController<'changePartner'> = (context, { params: { id }, body }) =>
   saveForm(context, async (tx) => {
     const { emails, version, ...fields } = body;
-    const before = found(await findRecord(tx, 'partners', id), 'partner');
+    const before = orNotFound(await findRecord(tx, 'partners', id), 'partner');
     requireVersion(version, partnerVersion(before, (await emailsByPartner(tx)).get(id) ?? []));
     // Twins that are stored already can still be edited.
     if (nameKey(fields.name) !== nameKey(before.name)) await requireFreeName(tx, fields.name);

@@ -1,22 +1,22 @@
 import { hash } from 'node:crypto';
 
-import { httpRequestOf } from '@recycling/contract';
+import { toHttpRequest } from '@recycling/contract';
 import { adminCalls, pictureTypes } from '@recycling/contract/admin';
 import { LRUCache } from 'lru-cache';
 
 import { findPicture, savePicture } from '../../models/admin/pictures';
-import { found, Refusal } from '../../refusal';
+import { orNotFound, ApiError } from '../../lib/apiError';
 import type { AdminController } from '../shared/controller';
 
 export const uploadPicture: AdminController<'uploadPicture'> = async ({ database }, { body: bytes }) => {
   const { fileTypeFromBuffer } = await import('file-type');
   const detected = await fileTypeFromBuffer(bytes);
   const type = pictureTypes.find((allowed) => allowed === detected?.mime);
-  if (!type) throw new Refusal('bad_request', 'The file is not a PNG, JPEG or WebP picture.');
+  if (!type) throw new ApiError('bad_request', 'The file is not a PNG, JPEG or WebP picture.');
 
   const id = hash('sha256', bytes, 'base64url');
   await database.write((tx) => savePicture(tx, { id, type, bytes }));
-  return { imageUrl: httpRequestOf(adminCalls.readPicture, { params: { id } }).url };
+  return { imageUrl: toHttpRequest(adminCalls.readPicture, { params: { id } }).url };
 };
 
 /** Slow readers of a picture share one copy of it. An id is the hash of the bytes, so none goes stale. */
@@ -26,7 +26,8 @@ const beingRead = new LRUCache<string, { type: string; bytes: Uint8Array }>({
 });
 
 export const readPicture: AdminController<'readPicture'> = async ({ database }, { params }) => {
-  const { type, bytes } = beingRead.get(params.id) ?? found(await findPicture(database.read, params.id), 'picture');
+  const { type, bytes } =
+    beingRead.get(params.id) ?? orNotFound(await findPicture(database.read, params.id), 'picture');
   beingRead.set(params.id, { type, bytes });
   return { type, isPermanent: true, content: [bytes] };
 };

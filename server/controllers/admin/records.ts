@@ -1,7 +1,7 @@
-import type { Context } from '../../context';
+import type { Context } from '../../lib/context';
 import type { Queries } from '../../database/database';
 import { lockRecords, saveRetirement } from '../../models/admin/records';
-import { found } from '../../refusal';
+import { orNotFound } from '../../lib/apiError';
 
 /** One transaction, which no other form's save can come between. */
 export function saveForm<Result>({ database }: Context, work: (tx: Queries) => Promise<Result>): Promise<Result> {
@@ -20,7 +20,7 @@ export function retiring(
 ): Retiring {
   return ({ database, clock }, { params, body }) =>
     database.write(async (tx) => {
-      found(await saveRetirement(tx, table, params.id, body.retired ? clock() : null), 'record');
+      orNotFound(await saveRetirement(tx, table, params.id, body.retired ? clock() : null), 'record');
       await after?.(tx);
     });
 }

@@ -1,16 +1,16 @@
 import { foldText } from '@recycling/contract';
 
-import type { Context } from '../../context';
-import type { Announce, Queries } from '../../database/database';
+import type { Context } from '../../lib/context';
+import type { Publish, Queries } from '../../database/database';
 import type { HouseholdRow, UserRow } from '../../database/tables';
 import { addressMail } from '../../mail/addressMail';
 import { endAllSignIns, residentsWith, saveAddress } from '../../models/admin/residents';
-import { type Deed, logStaffAction } from '../../models/admin/staffLog';
+import { type StaffActionInput, logStaffAction } from '../../models/admin/staffLog';
 import { lockHousehold } from '../../models/households';
 import { erasePasscodes } from '../../models/passcodes';
-import { findUser, lockUser, membersOf } from '../../models/users';
-import { found, Refusal } from '../../refusal';
-import { digest } from '../../secrets';
+import { findUser, lockUser, listMembers } from '../../models/users';
+import { orNotFound, ApiError } from '../../lib/apiError';
+import { digest } from '../../lib/secrets';
 import type { Callers } from '../shared/callers';
 import type { AdminController } from '../shared/controller';
 import { eraseAccount } from '../shared/erasure';
@@ -26,8 +26,8 @@ type Work = (
   tx: Queries,
   user: UserRow,
   household: HouseholdRow | undefined,
-  announce: Announce,
-) => Promise<Deed | undefined>;
+  publish: Publish,
+) => Promise<StaffActionInput | undefined>;
 
 /** Does `work` under the locks of the resident and their household, and logs what it did. */
 function actOnResident(
@@ -35,10 +35,10 @@ function actOnResident(
   { caller, params, body }: NotedRequest,
   work: Work,
 ): Promise<void> {
-  return database.write(async (tx, announce) => {
-    const user = found(await lockUser(tx, params.id), 'resident');
+  return database.write(async (tx, publish) => {
+    const user = orNotFound(await lockUser(tx, params.id), 'resident');
     const household = user.householdId === null ? undefined : await lockHousehold(tx, { id: user.householdId });
-    const deed = await work(tx, user, household, announce);
+    const deed = await work(tx, user, household, publish);
     if (!deed) return;
     const householdId = deed.action === 'household_erased' ? null : user.householdId;
     await logStaffAction(tx, { ...deed, householdId, at: clock(), operator: caller.email, note: body.note });
@@ -47,35 +47,35 @@ function actOnResident(
 
 async function requireFreeAddress(db: Queries, email: string): Promise<void> {
   if ((await residentsWith(db, 'email', email)).length > 0) {
-    throw new Refusal('address_taken', 'Another account has this address.');
+    throw new ApiError('address_taken', 'Another account has this address.');
   }
 }
 
 export const changeAddress: AdminController<'changeAddress'> = async (context, request) => {
   const { email } = request.body;
-  const before = found(await findUser(context.database.read, request.params), 'resident');
+  const before = orNotFound(await findUser(context.database.read, request.params), 'resident');
   if (before.email === email) return;
   await requireFreeAddress(context.database.read, email);
   // The mail goes first, so that no outage lets an account change hands unannounced.
   const delivery = await context.mailer.send(before.email, addressMail(email));
-  if (delivery === 'unreachable') throw new Refusal('mail_unavailable', 'The old address cannot be mailed just now.');
+  if (delivery === 'unreachable') throw new ApiError('mail_unavailable', 'The old address cannot be mailed just now.');
 
-  await actOnResident(context, request, async (tx, user, household, announce) => {
+  await actOnResident(context, request, async (tx, user, household, publish) => {
     if (user.email === email) return undefined;
-    if (user.email !== before.email) throw new Refusal('record_changed', 'The address has been changed meanwhile.');
+    if (user.email !== before.email) throw new ApiError('record_changed', 'The address has been changed meanwhile.');
     await requireFreeAddress(tx, email);
     await saveAddress(tx, user.id, email);
     await erasePasscodes(tx, 'emailHash', digest(user.email));
-    if (household) announce(householdChanged(household.id));
+    if (household) publish(householdChanged(household.id));
     return { action: delivery === 'refused' ? 'address_changed_unmailed' : 'address_changed', userId: user.id };
   });
 };
 
 export const endSignIns: AdminController<'endSignIns'> = (context, request) =>
-  actOnResident(context, request, async (tx, user, _household, announce) => {
+  actOnResident(context, request, async (tx, user, _household, publish) => {
     await endAllSignIns(tx, user.id);
     await erasePasscodes(tx, 'emailHash', digest(user.email));
-    announce({ kind: 'signedOut', userId: user.id });
+    publish({ kind: 'signedOut', userId: user.id });
     return { action: 'sign_ins_ended', userId: user.id };
   });
 
@@ -83,16 +83,16 @@ const isNamedIn = (note: string, { email, displayName }: UserRow): boolean =>
   [email, displayName].some((name) => ` ${foldText(note)} `.includes(` ${foldText(name)} `));
 
 export const eraseResident: AdminController<'eraseResident'> = (context, request) =>
-  actOnResident(context, request, async (tx, user, household, announce) => {
+  actOnResident(context, request, async (tx, user, household, publish) => {
     const { note, withHousehold } = request.body;
     if (isNamedIn(note, user)) {
-      throw new Refusal(
+      throw new ApiError(
         'note_names_resident',
         'The note outlives the account, so it must not hold its name or address.',
       );
     }
-    const isLastMember = household !== undefined && (await membersOf(tx, { householdId: household.id })).length === 1;
-    if (isLastMember !== withHousehold) throw new Refusal('record_changed', "The household's members have changed.");
-    await eraseAccount(tx, user, announce, {});
+    const isLastMember = household !== undefined && (await listMembers(tx, { householdId: household.id })).length === 1;
+    if (isLastMember !== withHousehold) throw new ApiError('record_changed', "The household's members have changed.");
+    await eraseAccount(tx, user, publish, {});
     return { action: isLastMember ? 'household_erased' : 'account_erased' };
   });

@@ -1,8 +1,8 @@
 import { allRewards, findRecord } from '../../models/admin/records';
 import { addRewards, shiftRewards } from '../../models/admin/rewards';
-import { found } from '../../refusal';
-import { titleColumns, titleOf } from '../../rules/titles';
-import { newId } from '../../secrets';
+import { orNotFound } from '../../lib/apiError';
+import { titleColumns, readTitle } from '../../rules/titles';
+import { newId } from '../../lib/secrets';
 import type { AdminController } from '../shared/controller';
 import { wholeList } from '../shared/views';
 import { retiring, saveForm } from './records';
@@ -13,14 +13,14 @@ export const listAllRewards: AdminController<'listAllRewards'> = async ({ databa
     (await allRewards(database.read)).map((row) => {
       const { retiredAt, partnerRetiredAt, createdAt, stockShifts, ...terms } = row;
       const state = { retired: retiredAt !== null, partnerRetired: partnerRetiredAt !== null };
-      return { ...terms, ...state, titles: titleOf(row), version: rewardVersion(row) };
+      return { ...terms, ...state, titles: readTitle(row), version: rewardVersion(row) };
     }),
   );
 
 export const addReward: AdminController<'addReward'> = ({ database, clock }, { body }) =>
   database.write(async (tx) => {
     const id = newId();
-    found(await findRecord(tx, 'partners', body.partnerId), 'partner');
+    orNotFound(await findRecord(tx, 'partners', body.partnerId), 'partner');
     await addRewards(tx, [{ id, ...body, ...titleColumns(body.title), retiredAt: null, createdAt: clock() }]);
     return { id };
   });
@@ -28,8 +28,8 @@ export const addReward: AdminController<'addReward'> = ({ database, clock }, { b
 export const changeReward: AdminController<'changeReward'> = (context, { params: { id }, body }) =>
   saveForm(context, async (tx) => {
     const { stock, stockShown, version, ...terms } = body;
-    requireVersion(version, rewardVersion(found(await findRecord(tx, 'rewards', id), 'reward')));
-    found(await findRecord(tx, 'partners', terms.partnerId), 'partner');
+    requireVersion(version, rewardVersion(orNotFound(await findRecord(tx, 'rewards', id), 'reward')));
+    orNotFound(await findRecord(tx, 'partners', terms.partnerId), 'partner');
     // By the difference, so that what was redeemed while the form was open stays gone.
     await shiftRewards(tx, [{ id, ...terms, ...titleColumns(terms.title), stock: stock - stockShown }]);
   });

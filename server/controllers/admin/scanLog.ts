@@ -3,8 +3,8 @@ import { binHistoryDays } from '@recycling/contract/admin';
 
 import { bagsOnDay, findBin, refusalsIn } from '../../models/admin/binDays';
 import { codesBeginningWith, pageOfScans } from '../../models/admin/scanLog';
-import { found } from '../../refusal';
-import { dayOf, periodOfDay } from '../../rules/periods';
+import { orNotFound } from '../../lib/apiError';
+import { toCityDay, periodOfDay } from '../../rules/periods';
 import { isoTime, isoTimeOrNull } from '../../rules/time';
 import type { AdminController } from '../shared/controller';
 import { pageView, wholeList } from '../shared/views';
@@ -38,10 +38,10 @@ export const searchScans: AdminController<'searchScans'> = ({ database, clock, s
 
 export const readBin: AdminController<'readBin'> = async ({ database, clock, settings }, { params }) => {
   const db = database.read;
-  const bin = found(await findBin(db, params.id), 'bin');
+  const bin = orNotFound(await findBin(db, params.id), 'bin');
   const days = [];
   for (let time = clock(); days.length < binHistoryDays;) {
-    const day = dayOf(time, settings.cityTimeZone);
+    const day = toCityDay(time, settings.cityTimeZone);
     const period = periodOfDay(day, settings.cityTimeZone);
     days.unshift({ day, bags: await bagsOnDay(db, bin.id, day), refused: await refusalsIn(db, bin.id, period) });
     time = period.start - 1;

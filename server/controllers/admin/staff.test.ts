@@ -6,13 +6,13 @@ import { runCommand } from '../../testing/commandLine';
 import { everyRow } from '../../testing/everyRow';
 import { signInOperator, signInPartner, signInStaff } from '../../testing/staff';
 import { TestCity } from '../../testing/testCity';
-import { pruneOldRows } from '../upkeep';
+import { pruneOldRows } from '../maintenance';
 
 const statusOf = async (caller) => (await caller.attempt(adminCalls.readStaff)).status;
 
 test('the commands name and remove an operator beside a running server', async () => {
   const city = await TestCity.start();
-  const run = (...args) => runCommand(['operators', ...args], city.grounds.env);
+  const run = (...args) => runCommand(['operators', ...args], city.environment.env);
   expect(await run('add', 'nobody')).toMatchObject({ code: 1, stderr: '"nobody" is not an e-mail address.\n' });
   expect((await run('add', ' Ana@Example.org')).code).toBe(0);
   expect((await run('list')).stdout).toBe('ana@example.org\n');

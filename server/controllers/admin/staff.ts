@@ -1,16 +1,22 @@
 import type { Staff } from '@recycling/contract/admin';
 
-import type { Context } from '../../context';
-import { addStaffSignIn, endStaffSignIns, rolesOf, type StaffRoles } from '../../models/admin/staff';
-import { Refusal } from '../../refusal';
-import { dayOf } from '../../rules/periods';
-import { digest, randomSecret } from '../../secrets';
+import type { Context } from '../../lib/context';
+import { addStaffSignIn, endStaffSignIns, findRoles, type StaffRoles } from '../../models/admin/staff';
+import { ApiError } from '../../lib/apiError';
+import { toCityDay } from '../../rules/periods';
+import { digest, randomSecret } from '../../lib/secrets';
 import type { AdminController } from '../shared/controller';
 import { withPasscode, wrongPasscode } from '../shared/passcodeCheck';
 
 function staffView({ settings, clock }: Context, { email, isOperator, partners }: StaffRoles): Staff {
   const timeZone = settings.cityTimeZone;
-  return { email, isOperator, partners: partners.map(({ name }) => name), timeZone, today: dayOf(clock(), timeZone) };
+  return {
+    email,
+    isOperator,
+    partners: partners.map(({ name }) => name),
+    timeZone,
+    today: toCityDay(clock(), timeZone),
+  };
 }
 
 export const signInStaff: AdminController<'signInStaff'> = (context, request) =>
@@ -18,8 +24,8 @@ export const signInStaff: AdminController<'signInStaff'> = (context, request) =>
     const { email } = request.body;
     if (replaced !== undefined && (await endStaffSignIns(tx, 'tokenHash', replaced)) === 0) throw wrongPasscode();
     // Asked only once the passcode is right, so that nobody but an address's owner learns whether it is staff.
-    const roles = await rolesOf(tx, email);
-    if (!roles) throw new Refusal('forbidden', "This address is neither an operator's nor a partner's.");
+    const roles = await findRoles(tx, email);
+    if (!roles) throw new ApiError('forbidden', "This address is neither an operator's nor a partner's.");
     const token = randomSecret('staff');
     await addStaffSignIn(tx, { tokenHash: digest(token), email, createdAt: context.clock() });
     return { token, staff: staffView(context, roles) };

@@ -2,7 +2,7 @@ import { calls } from '@recycling/contract';
 import { adminCalls } from '@recycling/contract/admin';
 import { expect, test } from 'vitest';
 
-import { sumOf } from '../../rules/groups';
+import { sumOf } from '../../rules/collections';
 import { dayMs, hourMs, isoTime } from '../../rules/time';
 import { brokenInvariants, cancelledBag } from '../../testing/corrections';
 import { listenToHub } from '../../testing/hubListener';

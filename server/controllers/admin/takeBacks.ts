@@ -1,6 +1,6 @@
 import { adminCalls, type BinSpan } from '@recycling/contract/admin';
 
-import type { Context } from '../../context';
+import type { Context } from '../../lib/context';
 import type { Queries } from '../../database/database';
 import type { HouseholdRow } from '../../database/tables';
 import { findRecord } from '../../models/admin/records';
@@ -9,23 +9,23 @@ import { addTakeBack, type BagOwner, bagsOfBin, findBagOwner, findCountedBag } f
 import { addToTotals } from '../../models/bagTotals';
 import { lockHouseholds } from '../../models/households';
 import { postEntry } from '../../models/pointEntries';
-import { found, Refusal } from '../../refusal';
-import { dayOf, type Period, periodOfDay } from '../../rules/periods';
+import { orNotFound, ApiError } from '../../lib/apiError';
+import { toCityDay, type Period, periodOfDay } from '../../rules/periods';
 import type { AdminController } from '../shared/controller';
 import { householdChanged, pointsChanged } from '../shared/membership';
 import { plannedFirst } from './oncePerKey';
 
-function periodOf(moment: string, timeZone: string): Period {
+function toPeriod(moment: string, timeZone: string): Period {
   const time = Date.parse(moment);
   return moment.includes('T') ? { start: time, end: time + 1 } : periodOfDay(moment, timeZone);
 }
 
 function bagsIn({ database, settings }: Context, { binId, from, to }: BinSpan): Promise<BagOwner[]> {
-  const { start } = periodOf(from, settings.cityTimeZone);
-  const { end } = periodOf(to, settings.cityTimeZone);
-  if (end <= start) throw new Refusal('bad_request', 'to: must not be before the start');
+  const { start } = toPeriod(from, settings.cityTimeZone);
+  const { end } = toPeriod(to, settings.cityTimeZone);
+  if (end <= start) throw new ApiError('bad_request', 'to: must not be before the start');
   return database.report(async (db) => {
-    found(await findRecord(db, 'bins', binId), 'bin');
+    orNotFound(await findRecord(db, 'bins', binId), 'bin');
     return bagsOfBin(db, binId, { start, end });
   });
 }
@@ -47,7 +47,7 @@ async function takeBag(
   const at = clock();
   const points = Math.min(bag.pointsAwarded, balance);
   await addTakeBack(tx, { codeId, points, at });
-  await addToTotals(tx, { ...bag, day: dayOf(bag.verifiedAt, settings.cityTimeZone) }, -1);
+  await addToTotals(tx, { ...bag, day: toCityDay(bag.verifiedAt, settings.cityTimeZone) }, -1);
   const entry = { householdId, delta: 0 - points, reason: 'correction', refId: codeId, at } as const;
   return postEntry(tx, entry, bag.pointsAwarded - points);
 }
@@ -58,14 +58,14 @@ export const takeBack: AdminController<'takeBack'> = plannedFirst(
     const { clock } = context;
     const { codeId, note } = body;
     const bags = codeId
-      ? [found(await findBagOwner(context.database.read, codeId), 'bag')]
+      ? [orNotFound(await findBagOwner(context.database.read, codeId), 'bag')]
       : await bagsIn(context, body as BinSpan);
     const logged = codeId
       ? ({ action: 'bag_taken_back', subjectId: codeId } as const)
       : ({ action: 'bags_taken_back', subjectId: body.binId } as const);
 
     return ({ database }) =>
-      database.write(async (tx, announce) => {
+      database.write(async (tx, publish) => {
         const households = await lockHouseholds(
           tx,
           bags.map(({ householdId }) => householdId),
@@ -84,8 +84,8 @@ export const takeBack: AdminController<'takeBack'> = plannedFirst(
 
         for (const { id: householdId, points } of touched) {
           await logStaffAction(tx, { householdId, at: clock(), operator: caller.email, note, ...logged });
-          announce(pointsChanged(householdId, points));
-          announce(householdChanged(householdId));
+          publish(pointsChanged(householdId, points));
+          publish(householdChanged(householdId));
         }
         return taken;
       });

@@ -1,27 +1,27 @@
 import type { BinRow, EpisodeRow, GuideRow, RewardRow, Tables } from '../../database/tables';
-import { Refusal } from '../../refusal';
-import { digest } from '../../secrets';
+import { ApiError } from '../../lib/apiError';
+import { digest } from '../../lib/secrets';
 
 // A version is a digest of what a record's form can change, so an import changes it as a form does.
 // What changes by itself is left out: a bin's status, and the stock that purchases take.
 
-const versionOf = (...fields: unknown[]): string => digest(JSON.stringify(fields)).slice(0, 16);
+const hashVersion = (...fields: unknown[]): string => digest(JSON.stringify(fields)).slice(0, 16);
 
 export const binVersion = ({ name, address, lat, lon, categories }: BinRow): string =>
-  versionOf(name, address, lat, lon, categories);
+  hashVersion(name, address, lat, lon, categories);
 
 export const partnerVersion = ({ name, category, address }: Tables['partners'], emails: string[]): string =>
-  versionOf(name, category, address, emails);
+  hashVersion(name, category, address, emails);
 
 export const rewardVersion = (row: RewardRow): string =>
-  versionOf(row.partnerId, row.title, row.titles, row.cost, row.stockShifts, row.validDays, row.perHousehold);
+  hashVersion(row.partnerId, row.title, row.titles, row.cost, row.stockShifts, row.validDays, row.perHousehold);
 
 export const episodeVersion = ({ title, durationMin, slides, questions }: EpisodeRow): string =>
-  versionOf(title, durationMin, slides, questions);
+  hashVersion(title, durationMin, slides, questions);
 
-export const guideEntryVersion = ({ id, sortOrder, ...fields }: GuideRow): string => versionOf(fields);
+export const guideEntryVersion = ({ id, sortOrder, ...fields }: GuideRow): string => hashVersion(fields);
 
-export const recordChanged = (): Refusal => new Refusal('record_changed', 'This has changed since it was read.');
+export const recordChanged = (): ApiError => new ApiError('record_changed', 'This has changed since it was read.');
 
 /** A caller that names no version overwrites whatever is there. */
 export function requireVersion(seen: string | undefined, current: string): void {

@@ -2,7 +2,7 @@ import type { Fill } from '@recycling/contract';
 import type { BinCondition, ManagedBin } from '@recycling/contract/admin';
 
 import type { BinRow } from '../../database/tables';
-import { binStatusAt, fullCategoriesOf, isSilent } from '../../rules/binStatus';
+import { binStatusAt, listFullCategories, isSilent } from '../../rules/binStatus';
 import { isoTimeOrNull } from '../../rules/time';
 import { binView } from '../shared/views';
 import { binVersion } from './versions';
@@ -12,7 +12,7 @@ export function binCondition(row: BinRow, now: number): BinCondition {
   return {
     retired: row.retiredAt !== null,
     status: binStatusAt(row, now),
-    fullCategories: fullCategoriesOf(row),
+    fullCategories: listFullCategories(row),
     hasKey: row.keyHash !== null,
     isSilent: isSilent(row.lastSeenAt, now),
     keyRefusedAt: isoTimeOrNull(row.keyRefusedAt),

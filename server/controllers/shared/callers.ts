@@ -1,17 +1,17 @@
-import type { Context } from '../../context';
+import type { Context } from '../../lib/context';
 import type { BinRow, UserRow } from '../../database/tables';
-import { findStaffSignIn, rolesOf, type StaffRoles } from '../../models/admin/staff';
+import { findStaffSignIn, findRoles, type StaffRoles } from '../../models/admin/staff';
 import { findBinByReplacedKey } from '../../models/binKeys';
 import { findBinByKey, saveBinState } from '../../models/bins';
 import { findSignIn, touchSignIn } from '../../models/signIns';
-import { Refusal } from '../../refusal';
+import { ApiError } from '../../lib/apiError';
 import { lifetimes } from '../../rules/lifetimes';
 import { hourMs, minuteMs } from '../../rules/time';
-import { digest } from '../../secrets';
+import { digest } from '../../lib/secrets';
 
 export interface Callers {
-  /** `giveWay` lets the network's next call begin, before this one waits for something slow. */
-  anyone: { network: string; giveWay(): void };
+  /** `release` lets the network's next call begin, before this one waits for something slow. */
+  anyone: { network: string; release(): void };
   user: { user: UserRow; tokenHash: string };
   member: { user: UserRow; householdId: string };
   bin: Pick<BinRow, 'id' | 'name' | 'categories' | 'status' | 'fill' | 'lastSeenAt'>;
@@ -19,8 +19,8 @@ export interface Callers {
   operator: Callers['staff'];
 }
 
-export const signInRequired = (): Refusal => new Refusal('unauthorized', 'Sign in, and send the token as a bearer.');
-export const householdRequired = (): Refusal => new Refusal('no_household', 'Create or join a household first.');
+export const signInRequired = (): ApiError => new ApiError('unauthorized', 'Sign in, and send the token as a bearer.');
+export const householdRequired = (): ApiError => new ApiError('no_household', 'Create or join a household first.');
 
 export async function identifyUser({ database, clock, log }: Context, token: string): Promise<Callers['user']> {
   const now = clock();
@@ -58,7 +58,7 @@ export async function identifyBin(context: Context, key: string): Promise<Caller
   // Only a key that the bin once had is noted, so that a stranger cannot make a bin look broken.
   const former = await findBinByReplacedKey(database.read, { keyHash });
   if (former && Math.abs(clock() - (former.keyRefusedAt ?? 0)) >= minuteMs) noteKeyRefusal(context, former.id, clock());
-  throw new Refusal('unauthorized', "The bin's key is missing, wrong or has been replaced.");
+  throw new ApiError('unauthorized', "The bin's key is missing, wrong or has been replaced.");
 }
 
 export async function identifyStaff({ database, clock }: Context, token: string): Promise<Callers['staff']> {
@@ -66,13 +66,13 @@ export async function identifyStaff({ database, clock }: Context, token: string)
   const signIn = await findStaffSignIn(database.read, tokenHash, clock() - lifetimes.staffSignIn);
   // One from a clock that ran ahead would outlast its week.
   const isGood = signIn && signIn.createdAt <= clock() + hourMs;
-  const roles = isGood && (await rolesOf(database.read, signIn.email));
+  const roles = isGood && (await findRoles(database.read, signIn.email));
   if (!roles) throw signInRequired();
   return { ...roles, tokenHash };
 }
 
 export async function identifyOperator(context: Context, token: string): Promise<Callers['operator']> {
   const staff = await identifyStaff(context, token);
-  if (!staff.isOperator) throw new Refusal('forbidden', "Only the city's operators may do this.");
+  if (!staff.isOperator) throw new ApiError('forbidden', "Only the city's operators may do this.");
   return staff;
 }

@@ -1,18 +1,18 @@
 import { type Category, pointsPerDisposal } from '@recycling/contract';
 
-import type { Context } from '../../context';
-import type { Announce, Queries } from '../../database/database';
+import type { Context } from '../../lib/context';
+import type { Publish, Queries } from '../../database/database';
 import type { HouseholdRow } from '../../database/tables';
-import { awardBadge, lockedBadgesOf } from '../../models/badges';
+import { awardBadge, listLockedBadges } from '../../models/badges';
 import { addToTotals } from '../../models/bagTotals';
-import { addDisposal, bagWeeksOf } from '../../models/disposals';
-import { saveStanding } from '../../models/households';
+import { addDisposal, listBagWeeks } from '../../models/disposals';
+import { saveHouseholdTotals } from '../../models/households';
 import { bonusesPaidTo, postEntry } from '../../models/pointEntries';
-import { countBag, meetsBadgeRule, tallyOf } from '../../rules/badges';
-import { dayOf } from '../../rules/periods';
+import { countBag, meetsBadgeRule, badgeProgress } from '../../rules/badges';
+import { toCityDay } from '../../rules/periods';
 import { extendStreak, isInOrder, replayStreak, type StreakStep } from '../../rules/streak';
 import { isoTime } from '../../rules/time';
-import { weekOf } from '../../rules/weeks';
+import { toIsoWeek } from '../../rules/weeks';
 import { pointsChanged } from './membership';
 
 export interface Bag {
@@ -31,7 +31,7 @@ export interface Bag {
 async function streakWith(tx: Queries, household: HouseholdRow, week: string, thisWeek: string): Promise<StreakStep> {
   if (isInOrder(household, week, thisWeek)) return extendStreak(household, [week]);
 
-  const { streak, bonuses } = replayStreak([...(await bagWeeksOf(tx, household.id)), week], thisWeek);
+  const { streak, bonuses } = replayStreak([...(await listBagWeeks(tx, household.id)), week], thisWeek);
   const paid = await bonusesPaidTo(tx, household.id);
   const lacking = [...bonuses].map(([bonusWeek, due]) => [bonusWeek, due - (paid.get(bonusWeek) ?? 0)] as const);
   return {
@@ -50,29 +50,29 @@ export async function creditBag(
   tx: Queries,
   household: HouseholdRow,
   { codeId, category, bin, weightGrams, scanId, at, countedAt }: Bag,
-  announce: Announce,
+  publish: Publish,
 ): Promise<void> {
   const householdId = household.id;
-  const week = weekOf(at, settings.cityTimeZone);
-  const { streak, bonuses } = await streakWith(tx, household, week, weekOf(clock(), settings.cityTimeZone));
+  const week = toIsoWeek(at, settings.cityTimeZone);
+  const { streak, bonuses } = await streakWith(tx, household, week, toIsoWeek(clock(), settings.cityTimeZone));
   const streakBonus = [...bonuses.values()].reduce((sum, points) => sum + points, 0);
-  const standing = { id: householdId, ...countBag(household, category), ...streak };
+  const totals = { id: householdId, ...countBag(household, category), ...streak };
   const disposal = { codeId, category, binId: bin.id, weightGrams, pointsAwarded: pointsPerDisposal, streakBonus };
 
   await addDisposal(tx, { householdId, scanId, week, verifiedAt: at, ...disposal });
-  await saveStanding(tx, standing);
+  await saveHouseholdTotals(tx, totals);
   const entry = { householdId, at: countedAt ?? at };
   const reason = countedAt === undefined ? 'disposal' : 'correction';
   let points = await postEntry(tx, { delta: pointsPerDisposal, reason, refId: codeId, ...entry });
   for (const [refId, delta] of bonuses) points = await postEntry(tx, { delta, reason: 'streak', refId, ...entry });
 
-  const tally = tallyOf(standing);
-  const badges = (await lockedBadgesOf(tx, { householdId })).filter(({ rule }) => meetsBadgeRule(rule, tally));
+  const tally = badgeProgress(totals);
+  const badges = (await listLockedBadges(tx, { householdId })).filter(({ rule }) => meetsBadgeRule(rule, tally));
   for (const { id } of badges) await awardBadge(tx, { householdId, badgeId: id, codeId, earnedAt: at });
   // Last, since the bin's other confirmations wait for this row until the commit.
-  await addToTotals(tx, { day: dayOf(at, settings.cityTimeZone), ...disposal }, 1);
+  await addToTotals(tx, { day: toCityDay(at, settings.cityTimeZone), ...disposal }, 1);
 
   const receipt = { binName: bin.name, usedAt: isoTime(at), badges, ...disposal };
-  announce({ kind: 'event', householdId, name: 'codeUsed', argument: receipt });
-  announce(pointsChanged(householdId, points));
+  publish({ kind: 'event', householdId, name: 'codeUsed', argument: receipt });
+  publish(pointsChanged(householdId, points));
 }

@@ -1,12 +1,12 @@
-import type { Announce, Queries } from '../../database/database';
+import type { Publish, Queries } from '../../database/database';
 import type { UserRow } from '../../database/tables';
 import { eraseStaffNotes } from '../../models/admin/staffLog';
 import { changeHousehold, lockHousehold } from '../../models/households';
 import { erasePasscodes } from '../../models/passcodes';
 import { eraseQuizResults } from '../../models/quizAttempts';
-import { eraseUser, membersOf } from '../../models/users';
-import { Refusal } from '../../refusal';
-import { digest } from '../../secrets';
+import { eraseUser, listMembers } from '../../models/users';
+import { ApiError } from '../../lib/apiError';
+import { digest } from '../../lib/secrets';
 import { replaceSeenCodes } from './joinCodes';
 import { dissolveHousehold, householdChanged, requireMember } from './membership';
 
@@ -16,35 +16,35 @@ interface Succession {
   deleteHousehold?: boolean;
 }
 
-async function quitHousehold(tx: Queries, user: UserRow, announce: Announce, succession: Succession): Promise<void> {
+async function quitHousehold(tx: Queries, user: UserRow, publish: Publish, succession: Succession): Promise<void> {
   const { heir, deleteHousehold } = succession;
   const household = user.householdId === null ? undefined : await lockHousehold(tx, { id: user.householdId });
   if (!household) return;
   if (household.ownerId === user.id) {
     if (heir === undefined) {
-      const members = await membersOf(tx, { householdId: household.id });
-      if (members.length === 1 || deleteHousehold) return dissolveHousehold(tx, household.id, announce);
-      throw new Refusal('owner_has_members', 'Hand the household over first, or delete it for everyone.');
+      const members = await listMembers(tx, { householdId: household.id });
+      if (members.length === 1 || deleteHousehold) return dissolveHousehold(tx, household.id, publish);
+      throw new ApiError('owner_has_members', 'Hand the household over first, or delete it for everyone.');
     }
     await requireMember(tx, household.id, heir);
     await changeHousehold(tx, household.id, { ownerId: heir });
   }
   await replaceSeenCodes(tx, household.id);
-  announce(householdChanged(household.id));
+  publish(householdChanged(household.id));
 }
 
 /** Erases a user, whose row `tx` holds, and all that is theirs alone. */
 export async function eraseAccount(
   tx: Queries,
   user: UserRow,
-  announce: Announce,
+  publish: Publish,
   succession: Succession,
 ): Promise<void> {
   if (succession.heir !== undefined && (succession.deleteHousehold || succession.heir === user.id)) {
-    throw new Refusal('bad_request', 'heir: must be another member, of a household that is not deleted');
+    throw new ApiError('bad_request', 'heir: must be another member, of a household that is not deleted');
   }
-  announce({ kind: 'signedOut', userId: user.id });
-  await quitHousehold(tx, user, announce, succession);
+  publish({ kind: 'signedOut', userId: user.id });
+  await quitHousehold(tx, user, publish, succession);
   await erasePasscodes(tx, 'emailHash', digest(user.email));
   await eraseQuizResults(tx, user.id);
   await eraseStaffNotes(tx, user);

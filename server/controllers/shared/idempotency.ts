@@ -1,7 +1,7 @@
 import type { Queries } from '../../database/database';
 import { addIdempotencyKey, findIdempotencyKey } from '../../models/idempotencyKeys';
-import { notDone } from '../../refusal';
-import { digest } from '../../secrets';
+import { notDone } from '../../lib/apiError';
+import { digest } from '../../lib/secrets';
 import type { Callers } from './callers';
 
 /**

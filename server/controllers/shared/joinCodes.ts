@@ -2,7 +2,7 @@ import { limits } from '@recycling/contract';
 
 import type { Queries } from '../../database/database';
 import { changeHousehold, findJoinCode } from '../../models/households';
-import { randomReadableCode } from '../../secrets';
+import { randomReadableCode } from '../../lib/secrets';
 import { replaceVoucherCodes } from './voucherCodes';
 
 export async function unusedJoinCode(tx: Queries): Promise<string> {

@@ -1,11 +1,11 @@
-import type { Context } from '../../context';
-import type { Announce, HouseholdEvent, Queries } from '../../database/database';
+import type { Context } from '../../lib/context';
+import type { Publish, HouseholdEvent, Queries } from '../../database/database';
 import type { HouseholdRow, UserRow } from '../../database/tables';
 import { foldIntoDeletedTotals } from '../../models/deletedTotals';
 import { eraseHousehold, lockHousehold } from '../../models/households';
 import { eraseOrphanedAttempts } from '../../models/quizAttempts';
-import { changeUser, findUser, lockUser, membersOf } from '../../models/users';
-import { found, Refusal } from '../../refusal';
+import { changeUser, findUser, lockUser, listMembers } from '../../models/users';
+import { orNotFound, ApiError } from '../../lib/apiError';
 import { type Callers, householdRequired, signInRequired } from './callers';
 
 export function householdChanged(householdId: string): HouseholdEvent {
@@ -18,19 +18,19 @@ export function pointsChanged(householdId: string, points: number): HouseholdEve
 
 export function requireNotPaused({ codesPausedAt }: HouseholdRow): void {
   if (codesPausedAt !== null)
-    throw new Refusal('codes_paused', 'The city has paused new codes and rewards for this household.');
+    throw new ApiError('codes_paused', 'The city has paused new codes and rewards for this household.');
 }
 
 /** One transaction that holds the caller's user row. */
 export function writeAsUser<Result>(
   { database }: Context,
   caller: Callers['user'],
-  work: (tx: Queries, user: UserRow, announce: Announce) => Promise<Result>,
+  work: (tx: Queries, user: UserRow, publish: Publish) => Promise<Result>,
 ): Promise<Result> {
-  return database.write(async (tx, announce) => {
+  return database.write(async (tx, publish) => {
     const user = await lockUser(tx, caller.user.id);
     if (!user) throw signInRequired();
-    return work(tx, user, announce);
+    return work(tx, user, publish);
   });
 }
 
@@ -38,29 +38,29 @@ export function writeAsUser<Result>(
 export function writeAsMember<Result>(
   { database }: Context,
   caller: Callers['member'],
-  work: (tx: Queries, household: HouseholdRow, announce: Announce) => Promise<Result>,
+  work: (tx: Queries, household: HouseholdRow, publish: Publish) => Promise<Result>,
 ): Promise<Result> {
-  return database.write(async (tx, announce) => {
+  return database.write(async (tx, publish) => {
     const household = await lockHousehold(tx, { id: caller.householdId });
     const user = await findUser(tx, { id: caller.user.id });
     if (!household || user?.householdId !== household.id) throw householdRequired();
-    return work(tx, household, announce);
+    return work(tx, household, publish);
   });
 }
 
 export async function requireMember(tx: Queries, householdId: string, userId: string): Promise<void> {
-  const members = await membersOf(tx, { householdId });
-  found(
+  const members = await listMembers(tx, { householdId });
+  orNotFound(
     members.find(({ id }) => id === userId),
     'member',
   );
 }
 
-export async function dissolveHousehold(tx: Queries, householdId: string, announce: Announce): Promise<void> {
-  announce(householdChanged(householdId));
-  for (const { id } of await membersOf(tx, { householdId })) {
+export async function dissolveHousehold(tx: Queries, householdId: string, publish: Publish): Promise<void> {
+  publish(householdChanged(householdId));
+  for (const { id } of await listMembers(tx, { householdId })) {
     await changeUser(tx, id, { departure: 'deleted' });
-    announce({ kind: 'membership', userId: id, householdId: null });
+    publish({ kind: 'membership', userId: id, householdId: null });
   }
   await foldIntoDeletedTotals(tx, householdId);
   await eraseHousehold(tx, householdId);

@@ -2,17 +2,17 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { limits } from '@recycling/contract';
 
-import type { Context } from '../../context';
-import type { Announce, Queries } from '../../database/database';
+import type { Context } from '../../lib/context';
+import type { Publish, Queries } from '../../database/database';
 import type { Tables } from '../../database/tables';
-import { Lanes } from '../../lanes';
+import { KeyedSemaphore } from '../../lib/keyedSemaphore';
 import { addPasscode, erasePasscodes, livePasscodes } from '../../models/passcodes';
 import { takeHitBack } from '../../models/rateWindows';
-import { notDone, Refusal } from '../../refusal';
-import { longGuessPauseMs, reviewerAllowances, wrongPasscodeAllowances } from '../../rules/allowances';
-import { blocksOf } from '../../rules/network';
-import { digest, newId } from '../../secrets';
-import { foreseeRefusal, refundAllowances, spendAllowances } from './allowances';
+import { notDone, ApiError } from '../../lib/apiError';
+import { longGuessPauseMs, reviewerLimits, wrongPasscodeLimits } from '../../rules/rateLimits';
+import { toNetworkBlocks } from '../../rules/network';
+import { digest, newId } from '../../lib/secrets';
+import { checkRateLimits, refundRateLimits, consumeRateLimits } from './rateLimits';
 import type { Callers } from './callers';
 
 interface Attempt {
@@ -25,16 +25,16 @@ interface Attempt {
 }
 
 /** Makes a sign-in. `replaced` is the hash of the token that an earlier try got, and whose reply was lost. */
-type Admit<Admission> = (tx: Queries, replaced: string | undefined, announce: Announce) => Promise<Admission>;
+type Admit<Admission> = (tx: Queries, replaced: string | undefined, publish: Publish) => Promise<Admission>;
 
-export const wrongPasscode = (): Refusal => new Refusal('invalid_passcode', 'The passcode is wrong or has expired.');
+export const wrongPasscode = (): ApiError => new ApiError('invalid_passcode', 'The passcode is wrong or has expired.');
 
-const repeatHashOf = ({ body, idempotencyKey = '' }: Attempt): string =>
+const hashRepeat = ({ body, idempotencyKey = '' }: Attempt): string =>
   digest(body.email, body.passcode, idempotencyKey);
 
 async function findPasscode(db: Queries, attempt: Attempt, now: number): Promise<Tables['passcodes'] | undefined> {
   const { email, passcode } = attempt.body;
-  const [first, repeated] = [digest(email, passcode), repeatHashOf(attempt)];
+  const [first, repeated] = [digest(email, passcode), hashRepeat(attempt)];
   const live = await livePasscodes(db, digest(email), now);
   return live.find(({ passcodeHash, tokenHash }) => passcodeHash === (tokenHash === null ? first : repeated));
 }
@@ -42,7 +42,7 @@ async function findPasscode(db: Queries, attempt: Attempt, now: number): Promise
 /** Ends all of the address's passcodes and admits, if the passcode is good. */
 async function spend<Admission extends { token: string }>(
   tx: Queries,
-  announce: Announce,
+  publish: Publish,
   attempt: Attempt,
   now: number,
   admit: Admit<Admission>,
@@ -55,16 +55,16 @@ async function spend<Admission extends { token: string }>(
 
   // They led to a sign-in, so their network gets them back.
   for (const { networkKey: key } of ended) if (key !== null && key === used.networkKey) await takeHitBack(tx, { key });
-  const admission = await admit(tx, used.tokenHash ?? undefined, announce);
+  const admission = await admit(tx, used.tokenHash ?? undefined, publish);
   if (attempt.idempotencyKey !== undefined) {
-    const forRepeat = { passcodeHash: repeatHashOf(attempt), tokenHash: digest(admission.token), networkKey: null };
+    const forRepeat = { passcodeHash: hashRepeat(attempt), tokenHash: digest(admission.token), networkKey: null };
     await addPasscode(tx, { ...used, ...forRepeat, id: newId() });
   }
   return admission;
 }
 
-const guessesOfNetwork = new Lanes(1, 10);
-const guessesOfMany = new Lanes(1, 1000);
+const guessesOfNetwork = new KeyedSemaphore(1, 10);
+const guessesOfMany = new KeyedSemaphore(1, 1000);
 
 /**
  * No count refuses a long passcode, so guesses at one address are slowed instead. A right one must wait too, or a
@@ -72,10 +72,10 @@ const guessesOfMany = new Lanes(1, 1000);
  * who holds thousands of neighbouring networks puts only one guess ahead of the owner's.
  */
 async function judgeSlowly({ caller, body }: Attempt, isRight: () => Promise<boolean>): Promise<boolean> {
-  caller.giveWay();
+  caller.release();
   const places = [];
   try {
-    for (const [width, block] of [...blocksOf(caller.network), 'anywhere'].entries()) {
+    for (const [width, block] of [...toNetworkBlocks(caller.network), 'anywhere'].entries()) {
       places.push(await (width === 0 ? guessesOfNetwork : guessesOfMany).enter(`${body.email} ${width} ${block}`));
     }
     return (await isRight()) || (await sleep(longGuessPauseMs, false));
@@ -92,25 +92,25 @@ export async function withPasscode<Admission extends { token: string }>(
 ): Promise<Admission> {
   const { email, passcode } = attempt.body;
   const isLong = passcode.length >= limits.longPasscodeDigits;
-  const allowances = isLong ? [] : wrongPasscodeAllowances(email, attempt.caller.network, settings.rateLimitFactor);
+  const rateLimits = isLong ? [] : wrongPasscodeLimits(email, attempt.caller.network, settings.rateLimitFactor);
   const isFixed = attempt.fixedPasscode !== undefined && digest(passcode) === digest(attempt.fixedPasscode);
 
   if (isLong) {
     const isRight = async (): Promise<boolean> => isFixed || !!(await findPasscode(database.read, attempt, clock()));
     if (!(await judgeSlowly(attempt, isRight))) throw wrongPasscode();
   }
-  const refusal = await foreseeRefusal(database.read, allowances, clock());
+  const refusal = await checkRateLimits(database.read, rateLimits, clock());
   if (refusal) throw refusal;
 
-  const admission = await database.write(async (tx, announce) => {
+  const admission = await database.write(async (tx, publish) => {
     if (isFixed) {
-      await spendAllowances(tx, reviewerAllowances, clock());
-      return admit(tx, undefined, announce);
+      await consumeRateLimits(tx, reviewerLimits, clock());
+      return admit(tx, undefined, publish);
     }
     // Counted before it is judged, so that guesses sent at once cannot outrun the limit.
-    await spendAllowances(tx, allowances, clock());
-    const admitted = await spend(tx, announce, attempt, clock(), admit);
-    if (admitted) await refundAllowances(tx, allowances);
+    await consumeRateLimits(tx, rateLimits, clock());
+    const admitted = await spend(tx, publish, attempt, clock(), admit);
+    if (admitted) await refundRateLimits(tx, rateLimits);
     return admitted;
   });
   if (!admission) throw wrongPasscode();

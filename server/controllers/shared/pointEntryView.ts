@@ -1,8 +1,8 @@
 import { inLanguage, type Locale, type PointEntry, type Translated } from '@recycling/contract';
 
-import type { ExplainedEntry } from '../../models/ledgerPages';
+import type { ExplainedEntry } from '../../models/pointHistory';
 import { isoTime } from '../../rules/time';
-import { titleOf } from '../../rules/titles';
+import { readTitle } from '../../rules/titles';
 
 export function pointEntryView(row: ExplainedEntry, language: Locale): PointEntry {
   const { id, householdId, delta, reason, refId, title, titles, episodeTitle } = row;
@@ -15,7 +15,7 @@ export function pointEntryView(row: ExplainedEntry, language: Locale): PointEntr
     at: isoTime(row.at),
     category: row.category ?? undefined,
     binName: row.binName ?? undefined,
-    reward: title === null ? undefined : inLanguage(titleOf({ title, titles }), language),
+    reward: title === null ? undefined : inLanguage(readTitle({ title, titles }), language),
     episode: episodeTitle === null ? undefined : inLanguage(JSON.parse(episodeTitle) as Translated, language),
   };
 }

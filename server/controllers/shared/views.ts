@@ -11,19 +11,19 @@ import {
   type User,
 } from '@recycling/contract';
 
-import type { Context } from '../../context';
+import type { Context } from '../../lib/context';
 import type { Queries } from '../../database/database';
 import type { BinRow, GuideRow, HouseholdRow, UserRow } from '../../database/tables';
 import type { HouseholdBadge } from '../../models/badges';
 import type { CodeWithDisposal } from '../../models/codes';
-import { bagWeeksOf } from '../../models/disposals';
-import { membersOf } from '../../models/users';
-import { binStatusAt, fullCategoriesOf } from '../../rules/binStatus';
+import { listBagWeeks } from '../../models/disposals';
+import { listMembers } from '../../models/users';
+import { binStatusAt, listFullCategories } from '../../rules/binStatus';
 import { splitCategories } from '../../rules/categoryList';
 import { isMisdated, liveStreakWeeks, replayStreak } from '../../rules/streak';
-import { spendingRoom } from '../../rules/spending';
+import { spendablePoints } from '../../rules/spending';
 import { isoTime, isoTimeOrNull } from '../../rules/time';
-import { weekOf } from '../../rules/weeks';
+import { toIsoWeek } from '../../rules/weeks';
 
 // Rows as callers see them. Each view lists its fields, so that a new column cannot leak.
 
@@ -36,9 +36,9 @@ export function userView(user: UserRow, household: HouseholdRow | undefined): Us
 }
 
 export async function householdView({ clock, settings }: Context, db: Queries, row: HouseholdRow): Promise<Household> {
-  const members = await membersOf(db, { householdId: row.id });
-  const thisWeek = weekOf(clock(), settings.cityTimeZone);
-  const streak = isMisdated(row, thisWeek) ? replayStreak(await bagWeeksOf(db, row.id), thisWeek).streak : row;
+  const members = await listMembers(db, { householdId: row.id });
+  const thisWeek = toIsoWeek(clock(), settings.cityTimeZone);
+  const streak = isMisdated(row, thisWeek) ? replayStreak(await listBagWeeks(db, row.id), thisWeek).streak : row;
   return {
     id: row.id,
     name: row.name,
@@ -46,7 +46,7 @@ export async function householdView({ clock, settings }: Context, db: Queries, r
     ownerId: row.ownerId,
     points: row.points,
     lifetimePoints: row.lifetimePoints,
-    ...spendingRoom(row),
+    ...spendablePoints(row),
     currentStreakWeeks: liveStreakWeeks(streak, thisWeek),
     bestStreakWeeks: row.bestStreakWeeks,
     lastActiveWeek: streak.lastActiveWeek,
@@ -103,7 +103,7 @@ export function binView(row: BinRow, now: number): Bin {
     lat,
     lon,
     categories: splitCategories(row.categories),
-    fullCategories: fullCategoriesOf(row),
+    fullCategories: listFullCategories(row),
     status: binStatusAt(row, now),
     updatedAt: isoTime(row.updatedAt),
   };

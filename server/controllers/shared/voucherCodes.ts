@@ -1,8 +1,8 @@
 import { voucherCodeLength } from '@recycling/contract';
 
 import type { Queries } from '../../database/database';
-import { changeVoucher, findVoucherByCode, unusedVouchersOf } from '../../models/vouchers';
-import { randomReadableCode } from '../../secrets';
+import { changeVoucher, findVoucherByCode, listUnusedVouchers } from '../../models/vouchers';
+import { randomReadableCode } from '../../lib/secrets';
 
 export async function unusedVoucherCode(tx: Queries): Promise<string> {
   const code = randomReadableCode(voucherCodeLength);
@@ -10,7 +10,7 @@ export async function unusedVoucherCode(tx: Queries): Promise<string> {
 }
 
 export async function replaceVoucherCodes(tx: Queries, householdId: string): Promise<void> {
-  for (const { id } of await unusedVouchersOf(tx, householdId)) {
+  for (const { id } of await listUnusedVouchers(tx, householdId)) {
     await changeVoucher(tx, id, { code: await unusedVoucherCode(tx) });
   }
 }

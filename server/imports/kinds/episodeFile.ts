@@ -4,8 +4,8 @@ import * as z from 'zod';
 import type { EpisodeWithQuizId } from '../../models/admin/episodes';
 import { readJsonList } from '../jsonList';
 import type { Entry, OnProgress, Reading } from '../kind';
-import { attempt, faultOf } from '../tables/cells';
-import { eachInTurns } from '../turns';
+import { attempt, describeFault } from '../tables/cells';
+import { forEachYielding } from '../batches';
 import { BadRow, type Message, message, quoted } from '../wording/message';
 
 const optionalId = z
@@ -46,7 +46,7 @@ function readEpisode(given: unknown): Omit<Entry<EpisodeWithQuizId>, 'line'> {
   const { data, error } = episodeSchema.safeParse(given, { reportInput: true });
   if (error) {
     throw new BadRow('faults', {
-      faults: error.issues.slice(0, 5).map((issue) => faultOf(issue, fieldAt(issue.path))),
+      faults: error.issues.slice(0, 5).map((issue) => describeFault(issue, fieldAt(issue.path))),
     });
   }
   const { id, title, durationMin, slides, quiz, quizId = quiz.id } = data;
@@ -62,7 +62,7 @@ export async function readEpisodes(
 ): Promise<Reading<EpisodeWithQuizId>> {
   const reading: Reading<EpisodeWithQuizId> = { entries: [], badRows: [], notes: [] };
   const objects = readJsonList(bytes, encoding);
-  await eachInTurns(objects, ({ line, read }, index) => {
+  await forEachYielding(objects, ({ line, read }, index) => {
     const given = read();
     attempt(reading, line, () => {
       try {

@@ -24,7 +24,7 @@ async function setUp() {
   return {
     resident,
     apply: async (...episodes) =>
-      (await (await read('episodes', list(...episodes))).apply(city.grounds.database, 1)).report,
+      (await (await read('episodes', list(...episodes))).apply(city.environment.database, 1)).report,
     imported: async () => (await resident.call(calls.listEpisodes)).items.slice(4),
   };
 }

@@ -4,13 +4,13 @@ import type { Queries } from '../../database/database';
 import {
   addEpisodes,
   changeEpisodes,
-  episodeOf,
+  toEpisode,
   episodesAfter,
   type EpisodeWithQuizId,
 } from '../../models/admin/episodes';
 import { nameKey } from '../../rules/names';
 import type { ImportKind, Writes } from '../kind';
-import { eachStored } from '../turns';
+import { eachStored } from '../batches';
 import { BadFile, message, quoted } from '../wording/message';
 import { readEpisodes } from './episodeFile';
 
@@ -48,7 +48,7 @@ export function episodesKind({ encoding }: ImportOptions): ImportKind<EpisodeWit
         questions: quiz.questions.length,
       }),
     storedAfter: async (db, after) =>
-      (await episodesAfter(db, after)).map((row) => ({ id: row.id, sortOrder: row.sortOrder, fields: episodeOf(row) })),
+      (await episodesAfter(db, after)).map((row) => ({ id: row.id, sortOrder: row.sortOrder, fields: toEpisode(row) })),
     async writerFor(db, writes) {
       await requireOwnQuizzes(db, writes);
       return { add: addEpisodes, change: changeEpisodes };

@@ -2,8 +2,8 @@ import type { Queries } from '../../database/database';
 import type { Tables } from '../../database/tables';
 import { addMissingPartners, partnersAfter, patchPartners } from '../../models/admin/rewards';
 import { nameKey } from '../../rules/names';
-import { newId } from '../../secrets';
-import { eachInTurns, eachStored, inBatches } from '../turns';
+import { newId } from '../../lib/secrets';
+import { forEachYielding, eachStored, inBatches } from '../batches';
 import { type Message, message, quoted } from '../wording/message';
 
 type Partner = Tables['partners'];
@@ -47,7 +47,7 @@ export async function findPartners(db: Queries | undefined, rewards: Naming[]): 
     idsAsSpelt.set(name, partner.id);
     return partner.id;
   }
-  await eachInTurns(rewards, ({ partner, address }) => {
+  await forEachYielding(rewards, ({ partner, address }) => {
     const id = partner && idOf(partner);
     if (id && address) addresses.set(id, address);
   });

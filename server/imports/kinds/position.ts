@@ -1,7 +1,7 @@
-import { farthestBinKm, type Position } from '@recycling/contract';
+import { maxBinDistanceKm, type Position } from '@recycling/contract';
 import { isSexagesimal, sexagesimalToDecimal } from 'geolib';
 
-import { misplacement } from '../../rules/binPosition';
+import { checkBinPosition } from '../../rules/binPosition';
 import { BadRow, message, quoted } from '../wording/message';
 
 /** "44.98", "44,98", "44.98° N" or 44°58'51"N. Degrees never have thousands, so a comma is a decimal one. */
@@ -35,8 +35,8 @@ export function readPosition(cells: { lat?: string; lon?: string; position?: str
 }
 
 export function requireNearCity(position: Position, center: Position): void {
-  const { km, isSwapped } = misplacement(position, center) ?? {};
+  const { km, isSwapped } = checkBinPosition(position, center) ?? {};
   if (!km) return;
-  const values = { ...position, km, limit: farthestBinKm };
+  const values = { ...position, km, limit: maxBinDistanceKm };
   throw isSwapped ? new BadRow('swapped', { fault: message('farAway', values) }) : new BadRow('farAway', values);
 }

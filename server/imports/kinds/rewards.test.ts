@@ -10,7 +10,7 @@ const table = (...rows) => ['id;partner;title;cost;stock;validDays', ...rows].jo
 
 async function setUp() {
   const city = await TestCity.start();
-  const { database } = city.grounds;
+  const { database } = city.environment;
   const resident = await city.owner();
   return {
     city,

@@ -2,7 +2,7 @@ import { type ImportOptions, inLanguage } from '@recycling/contract';
 
 import { addRewards, rewardsAfter, shiftRewards } from '../../models/admin/rewards';
 import { nameKey } from '../../rules/names';
-import { titleColumns, titleOf } from '../../rules/titles';
+import { titleColumns, readTitle } from '../../rules/titles';
 import type { ImportKind } from '../kind';
 import { readTable } from '../tables/table';
 import { message } from '../wording/message';
@@ -40,7 +40,7 @@ export function rewardsKind(options: ImportOptions): ImportKind<Fields> {
         ({ id, partner, partnerAddress, cost, stock, validDays, perHousehold, ...titles }) => ({
           id,
           sortOrder: 0,
-          fields: { partner, address: partnerAddress, title: titleOf(titles), cost, stock, validDays, perHousehold },
+          fields: { partner, address: partnerAddress, title: readTitle(titles), cost, stock, validDays, perHousehold },
         }),
       ),
     settle,

@@ -43,7 +43,7 @@ export const yesOrNo = wordReader({
 });
 
 /** A schema says what is wrong in English. Other languages say it from the kind of fault and its limit. */
-export function faultOf(issue: z.core.$ZodIssue, column: NonNullable<Message['values']>[string]): Message {
+export function describeFault(issue: z.core.$ZodIssue, column: NonNullable<Message['values']>[string]): Message {
   const told = (key: Message['key'], limit: unknown = 0): Message =>
     message(key, { column, reason: issue.message, limit: Number(limit) });
   if (issue.input === '') return told('blank');
@@ -56,7 +56,9 @@ export function faultOf(issue: z.core.$ZodIssue, column: NonNullable<Message['va
 export function checked<Value>(schema: z.ZodType<Value>, value: unknown, column = ''): Value {
   const { data, error } = schema.safeParse(value, { reportInput: true });
   if (!error) return data;
-  throw new BadRow('faults', { faults: error.issues.map((issue) => faultOf(issue, column || String(issue.path[0]))) });
+  throw new BadRow('faults', {
+    faults: error.issues.map((issue) => describeFault(issue, column || String(issue.path[0]))),
+  });
 }
 
 /** Reads an option that stands in for a cell. */

@@ -8,9 +8,9 @@ import { type Grid, type GridBatch, type GridRow, tidyCell, topRows, widestRow }
 
 const delimiters = { ',': 'commas', ';': 'semicolons', '\t': 'tabs', '|': 'bars' } as const;
 const sliceBytes = 32 * 1024;
-const longestRow = 64 * 1024;
+const maxRowLength = 64 * 1024;
 /** A spreadsheet may save every row that it has, used or not. */
-const mostLines = 2 ** 20 + 1;
+const maxLines = 2 ** 20 + 1;
 const lineBreaks = /\r\n|\r|\n/g;
 
 const lenient: Options = {
@@ -19,7 +19,7 @@ const lenient: Options = {
   relax_quotes: true,
   ltrim: true,
   skip_empty_lines: true,
-  max_record_size: longestRow,
+  max_record_size: maxRowLength,
   ignore_last_delimiters: widestRow,
 };
 
@@ -52,7 +52,7 @@ async function* rowsOf(utf8: Buffer, delimiter: string): AsyncGenerator<GridBatc
         if (share < 1) parser.write(slice, done);
         else parser.end(slice, done);
       });
-      if (currentLine() > mostLines + 1) throw tooManyRows();
+      if (currentLine() > maxLines + 1) throw tooManyRows();
       if (rows.length > 0) yield { rows, share };
       rows = [];
     }

@@ -9,11 +9,11 @@ import { tooManyRows } from '../limits';
 import { BadFile, FileTooLarge, message, quoted } from '../wording/message';
 import { type Grid, type GridRow, tidyCell, topRows, widestRow } from './grid';
 
-const largestUnpackedMb = 80;
-const largestHeapMb = 256;
-const longestReadMs = 30_000;
+const maxUnpackedMb = 80;
+const maxHeapMb = 256;
+const maxReadMs = 30_000;
 const limits = {
-  largestUnpacked: largestUnpackedMb * 2 ** 20,
+  largestUnpacked: maxUnpackedMb * 2 ** 20,
   mostRows: importLimits.rows + topRows,
   widestRow,
   batchSize,
@@ -40,21 +40,21 @@ type SentSheet = Omit<ReadSheet, 'rows'> & { batches: string[] };
 async function readSheets(file: SheetJob['file']): Promise<SentSheet[]> {
   const thread = new Worker(new URL('./sheetThread.js', import.meta.url), {
     workerData: { file, limits } satisfies SheetJob,
-    resourceLimits: { maxOldGenerationSizeMb: largestHeapMb },
+    resourceLimits: { maxOldGenerationSizeMb: maxHeapMb },
   });
   let sheets: SentSheet[] | PassedLimit;
   try {
-    [sheets] = await once(thread, 'message', { signal: AbortSignal.timeout(longestReadMs) });
+    [sheets] = await once(thread, 'message', { signal: AbortSignal.timeout(maxReadMs) });
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;
     if (code === 'ERR_WORKER_OUT_OF_MEMORY') throw new FileTooLarge('tooManyCells');
-    if (code === 'ABORT_ERR') throw new FileTooLarge('tooSlow', { limit: longestReadMs / 1000 });
+    if (code === 'ABORT_ERR') throw new FileTooLarge('tooSlow', { limit: maxReadMs / 1000 });
     throw new BadFile(typeof file === 'string' ? 'damagedGeoJson' : 'damagedWorkbook');
   } finally {
     await thread.terminate();
   }
   if (sheets === 'rows') throw tooManyRows();
-  if (sheets === 'size') throw new FileTooLarge('unpacksTooLarge', { limit: largestUnpackedMb });
+  if (sheets === 'size') throw new FileTooLarge('unpacksTooLarge', { limit: maxUnpackedMb });
   return sheets;
 }
 

@@ -3,7 +3,7 @@ import { importLimits, type ImportOptions } from '@recycling/contract';
 import type { Entry, OnProgress, Reading } from '../kind';
 import { tooManyRows } from '../limits';
 import { decode } from '../text';
-import { eachInTurns } from '../turns';
+import { forEachYielding } from '../batches';
 import { BadFile, BadRow, message } from '../wording/message';
 import { attempt } from './cells';
 import { delimitedGrids } from './delimited';
@@ -88,7 +88,7 @@ export async function readTable<Column extends string, Fields>(
   let above: GridRow | undefined;
 
   for await (const batch of header.grid.batches()) {
-    await eachInTurns(batch.rows, (row) => {
+    await forEachYielding(batch.rows, (row) => {
       if (row.line <= header.row.line || repeatsHeader(row)) return;
       if (row.isHidden) return void passedOver.hiddenRows.push(row.line);
       if (!row.fault && isOnlyMargin(row, used)) return void passedOver.marginRows.push(row.line);
@@ -103,7 +103,7 @@ export async function readTable<Column extends string, Fields>(
     const [line] = passedOver[key];
     if (line) notes.push(message(key, { count: passedOver[key].length, line }));
   }
-  await eachInTurns(rows, ({ line, cells, idValue }, index) => {
+  await forEachYielding(rows, ({ line, cells, idValue }, index) => {
     attempt(reading, line, () => reading.entries.push({ line, idValue, ...shape.readRow(cells, line) }));
     onProgress('Checking', index + 1, rows.length);
   });

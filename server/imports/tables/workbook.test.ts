@@ -2,7 +2,7 @@ import ExcelJS from 'exceljs';
 import { expect, test } from 'vitest';
 
 import { binsInService } from '../../models/bins';
-import { prepareGrounds } from '../../testing/testCity';
+import { prepareEnvironment } from '../../testing/testCity';
 import { read, tryFile } from '../testing/files';
 
 async function sheetOf(rows, shape) {
@@ -80,7 +80,7 @@ test('a number keeps its value under any format, and a date is no number', async
 });
 
 test('an id that was stored as 7 and now reads 007 is the same bin, unless the file has both', async () => {
-  const { database } = await prepareGrounds();
+  const { database } = await prepareEnvironment();
   const apply = async (file) => (await (await read('bins', file)).apply(database, 1)).report;
   const csv = (...ids) => [binHeader, ...ids.map((id) => [id, `Bin ${id}`, 45, 17, 'glass'])].join('\n');
   await apply(csv('7'));

@@ -1,4 +1,4 @@
-import { categories, refusalSchema } from '@recycling/contract';
+import { categories, rejectionSchema } from '@recycling/contract';
 import { sql } from 'kysely';
 
 import type { Queries } from '../../database/database';
@@ -21,7 +21,7 @@ export async function refusalsIn(db: Queries, binId: string, { start, end }: Per
     .select((eb) => eb.fn.countAll<number>().as('count'))
     // Both, so that each word is a range in the index of refused scans.
     .where('result', '<>', sql.lit('ok'))
-    .where('result', 'in', [...refusalSchema.options, 'unknown_token'])
+    .where('result', 'in', [...rejectionSchema.options, 'unknown_token'])
     .where('at', '>=', start)
     .where('at', '<', end)
     .where('binId', '=', binId)

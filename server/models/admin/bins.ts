@@ -3,7 +3,7 @@ import type { BinFields } from '@recycling/contract';
 import type { Queries } from '../../database/database';
 import { joinCategories, splitCategories } from '../../rules/categoryList';
 import { batchSize, type CityRecord, patchRows, type RecordChange } from '../batches';
-import { addBins, reviseBinList } from '../bins';
+import { addBins, bumpBinListVersion } from '../bins';
 
 /** One page of all bins, retired ones included. */
 export async function binRecordsAfter(db: Queries, after: string): Promise<CityRecord<BinFields>[]> {
@@ -35,5 +35,5 @@ export async function changeBinRecords(tx: Queries, changes: RecordChange<BinFie
     updatedAt: Object.keys(fields).length > 0 ? now : undefined,
   }));
   await patchRows(tx, 'bins', patches);
-  await reviseBinList(tx);
+  await bumpBinListVersion(tx);
 }

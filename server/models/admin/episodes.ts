@@ -7,7 +7,7 @@ import { batchSize, type CityRecord, insertRows, patchRows, type RecordChange } 
 /** Without a `quizId`, a new episode's quiz takes the episode's id. */
 export type EpisodeWithQuizId = EpisodeFields & { quizId?: string };
 
-export function episodeOf({ title, durationMin, slides, quizId, questions }: EpisodeRow): EpisodeWithQuizId {
+export function toEpisode({ title, durationMin, slides, quizId, questions }: EpisodeRow): EpisodeWithQuizId {
   const quiz = { questions: JSON.parse(questions) };
   return { title: JSON.parse(title), durationMin, slides: JSON.parse(slides), quizId, quiz };
 }

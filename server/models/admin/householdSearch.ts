@@ -3,7 +3,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Database, Queries } from '../../database/database';
 import type { HouseholdRow, Tables } from '../../database/tables';
-import { cursorAfter, positionOf } from '../paging';
+import { cursorAfter, parseCursor } from '../paging';
 
 const lastCharacter = '\u{10FFFF}';
 const commonFrom = 5000;
@@ -39,7 +39,7 @@ export async function pageOfNamed(database: Database, words: string[], page: Pag
 
 async function walk(db: Queries, words: string[], rarest: number, { cursor, limit }: PageQuery): Promise<Page<string>> {
   // The cursor holds which word is walked, in place of a time, and the last row's household and word.
-  const after = cursor === undefined ? undefined : positionOf(cursor);
+  const after = cursor === undefined ? undefined : parseCursor(cursor);
   const walkedIndex = after?.time ?? rarest;
   const walked = words[walkedIndex] ?? lastCharacter;
   let names = namesWith(db, walked).select(['word', 'householdId', 'words']);

@@ -9,7 +9,7 @@ export interface StaffRoles {
 }
 
 /** Undefined for an address that has no role. */
-export async function rolesOf(db: Queries, email: string): Promise<StaffRoles | undefined> {
+export async function findRoles(db: Queries, email: string): Promise<StaffRoles | undefined> {
   const operator = await db.selectFrom('operators').select('email').where('email', '=', email).executeTakeFirst();
   const partners = await db
     .selectFrom('partner_addresses')
@@ -67,6 +67,6 @@ export async function savePartnerAddresses(tx: Queries, partnerId: string, email
   const before = await tx.deleteFrom('partner_addresses').where('partnerId', '=', partnerId).returningAll().execute();
   for (const email of new Set(emails)) await tx.insertInto('partner_addresses').values({ email, partnerId }).execute();
   for (const { email } of before.filter((address) => !emails.includes(address.email))) {
-    if (!(await rolesOf(tx, email))?.isOperator) await endStaffSignIns(tx, 'email', email);
+    if (!(await findRoles(tx, email))?.isOperator) await endStaffSignIns(tx, 'email', email);
   }
 }

@@ -3,15 +3,15 @@ import { sql } from 'kysely';
 
 import type { Queries } from '../../database/database';
 import type { StaffActionRow, UserRow } from '../../database/tables';
-import { newId } from '../../secrets';
+import { newId } from '../../lib/secrets';
 import { readPage } from '../paging';
 
 /** What was done, and to whom or what. */
-export type Deed = Pick<StaffActionRow, 'action'> & Partial<Pick<StaffActionRow, 'userId' | 'subjectId'>>;
+export type StaffActionInput = Pick<StaffActionRow, 'action'> & Partial<Pick<StaffActionRow, 'userId' | 'subjectId'>>;
 
 export async function logStaffAction(
   tx: Queries,
-  action: Deed & Pick<StaffActionRow, 'householdId' | 'at' | 'operator' | 'note'>,
+  action: StaffActionInput & Pick<StaffActionRow, 'householdId' | 'at' | 'operator' | 'note'>,
 ): Promise<void> {
   await tx
     .insertInto('staff_actions')

@@ -3,7 +3,7 @@ import { type UncountedBag, uncountedResults } from '@recycling/contract/admin';
 import { type Expression, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Queries } from '../../database/database';
-import { latestSoundTime } from '../../rules/periods';
+import { latestPlausibleTime } from '../../rules/periods';
 import { statusAt } from '../codes';
 import { readPage } from '../paging';
 
@@ -18,7 +18,7 @@ const isRefusedBag = (scans: string): Expression<boolean> =>
 /** The first report of a bag on each code that has expired or was cancelled, while the scan log holds it. */
 function refusedBags(db: Queries, now: number): RefusedBags {
   // A time from a clock that ran far ahead gives way to the nearest one that can be true.
-  const bagTime = sql`case when coalesce(s."bagAt", s.at) <= ${latestSoundTime(now)} then coalesce(s."bagAt", s.at)
+  const bagTime = sql`case when coalesce(s."bagAt", s.at) <= ${latestPlausibleTime(now)} then coalesce(s."bagAt", s.at)
     when s.at <= ${now} then s.at when codes."expiresAt" <= ${now} then codes."expiresAt" else ${now} end`;
   // Cross joins, so that SQLite starts from the few refused bags.
   const bags = sql<RefusedBag>`(
@@ -69,7 +69,7 @@ export async function countUncountedBags(db: Queries, now: number): Promise<numb
 }
 
 /** How many such bags a household has had, settled or not, and how many of them on cancelled codes. */
-export function refusedBagsOf(
+export function listRefusedBags(
   db: Queries,
   householdId: string,
   now: number,

@@ -4,11 +4,11 @@ import { type DefaultValues, type FieldValues, FormProvider, get, type Path, use
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
-import { Failure, meansOutOfDate } from '../../api/http';
-import { useWrite } from '../../hooks/useCalls';
+import { ApiError, isStale } from '../../api/http';
+import { useApiMutation } from '../../hooks/useApi';
 import { explain } from '../../locales/explain';
 import { ErrorNotice } from '../ErrorNotice';
-import { checkedBy } from './checkedBy';
+import { schemaResolver } from './schemaResolver';
 
 interface Action<Values> {
   label: string;
@@ -36,9 +36,9 @@ interface Props<Values extends FieldValues> {
 function useQuestionBeforeLeaving(isUnsaved: boolean): void {
   useEffect(() => {
     if (!isUnsaved) return;
-    const ask = (event: Event): void => event.preventDefault();
-    addEventListener('beforeunload', ask);
-    return () => removeEventListener('beforeunload', ask);
+    const callApi = (event: Event): void => event.preventDefault();
+    addEventListener('beforeunload', callApi);
+    return () => removeEventListener('beforeunload', callApi);
   }, [isUnsaved]);
 }
 
@@ -47,11 +47,11 @@ export function FormDialog<Values extends FieldValues>(props: Props<Values>): Re
   const { t } = useTranslation();
   const dialog = useRef<HTMLDialogElement>(null);
   const titleId = useId();
-  const form = useForm<Values>({ defaultValues: initial, resolver: schema && checkedBy(schema) });
+  const form = useForm<Values>({ defaultValues: initial, resolver: schema && schemaResolver(schema) });
   const { isDirty, isSubmitting, errors } = form.formState;
-  const write = useWrite(async (values: Values, key) => props.action?.run(values, key), { attemptName });
+  const write = useApiMutation(async (values: Values, key) => props.action?.run(values, key), { attemptName });
   // Sent again as it stands, it would be refused again or done twice.
-  const action = meansOutOfDate(write.error) ? undefined : props.action;
+  const action = isStale(write.error) ? undefined : props.action;
   // Such as a picture on its way, which a save now would leave out.
   const isBusy = useIsMutating() > 0 || isSubmitting;
   const isUnsaved = isDirty || Boolean(unsavedNotice);
@@ -63,7 +63,7 @@ export function FormDialog<Values extends FieldValues>(props: Props<Values>): Re
       await write.mutateAsync(values);
       if (!action?.staysOpen) dialog.current?.close();
     } catch (error) {
-      const field = error instanceof Failure && error.field;
+      const field = error instanceof ApiError && error.field;
       const name = field && get(values, field) !== undefined ? (field as Path<Values>) : 'root';
       form.setError(name, { message: explain(error as Error, area) }, { shouldFocus: true });
     }

@@ -13,7 +13,7 @@ interface Props {
   children: (control: ControlProps) => ReactNode;
 }
 
-export function Fault({ message }: { message?: string }): ReactElement | null {
+export function FieldErrorText({ message }: { message?: string }): ReactElement | null {
   return message ? <small className="fault">{message}</small> : null;
 }
 
@@ -23,7 +23,7 @@ export function Labelled({ label, hint, fault, children }: Props): ReactElement 
     <div className="field">
       <label htmlFor={id}>{label}</label>
       {children({ id, 'aria-describedby': `${id}-note`, 'aria-invalid': Boolean(fault) })}
-      <div id={`${id}-note`}>{fault ? <Fault message={fault} /> : hint && <small>{hint}</small>}</div>
+      <div id={`${id}-note`}>{fault ? <FieldErrorText message={fault} /> : hint && <small>{hint}</small>}</div>
     </div>
   );
 }

@@ -4,11 +4,11 @@ import { type DefaultValues, type FieldValues, useFormContext, useFormState, use
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
-import { ask, meansOutOfDate } from '../../api/http';
+import { callApi, isStale } from '../../api/http';
 import { useDraft } from '../../hooks/useDraft';
 import { FormDialog } from './FormDialog';
 import { type Merged, mergeEdits } from './mergeEdits';
-import { ConflictsContext } from './useFault';
+import { ConflictsContext } from './useFieldError';
 
 export type RecordArea = 'bins' | 'partners' | 'rewards' | 'episodes' | 'guide';
 
@@ -64,9 +64,9 @@ export function RecordForm<Row extends { id: string; version: string }, Values e
   async function run(typed: Values, idempotencyKey: string): Promise<void> {
     const body = { ...(bodyOf?.(typed, seen) ?? typed), version: seen?.version };
     try {
-      await ask(seen ? change : add, { params: seen, body, idempotencyKey });
+      await callApi(seen ? change : add, { params: seen, body, idempotencyKey });
     } catch (error) {
-      const latest = seen && meansOutOfDate(error) && (await fetchLatest(seen.id));
+      const latest = seen && isStale(error) && (await fetchLatest(seen.id));
       if (latest)
         reopen({ ...mergeEdits(fieldsOf(seen), typed, fieldsOf(latest)), seen: latest, notice: 'forms.changed' });
       throw error;

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from './fields';
-import { Fault } from './Labelled';
-import { useFault } from './useFault';
+import { FieldErrorText } from './Labelled';
+import { useFieldError } from './useFieldError';
 
 /** A text for everybody becomes the first language's, which the app shows where another is empty. */
 export const perLanguage = (text: Translated): Record<Language, string> =>
@@ -24,7 +24,7 @@ export function TranslatedField({ name, label, rows }: { name: string; label: st
           />
         ))}
       </div>
-      <Fault message={useFault(name)} />
+      <FieldErrorText message={useFieldError(name)} />
     </div>
   );
 }

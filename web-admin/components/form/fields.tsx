@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Fault, Labelled } from './Labelled';
-import { useFault } from './useFault';
+import { FieldErrorText, Labelled } from './Labelled';
+import { useFieldError } from './useFieldError';
 
 interface FieldProps {
   name: string;
@@ -14,7 +14,7 @@ interface FieldProps {
 export function TextField({ name, rows, ...words }: FieldProps & { rows?: number }): ReactElement {
   const field = useFormContext().register(name);
   return (
-    <Labelled {...words} fault={useFault(name)}>
+    <Labelled {...words} fault={useFieldError(name)}>
       {(control) =>
         rows ? <textarea rows={rows} {...control} {...field} /> : <input autoComplete="off" {...control} {...field} />
       }
@@ -38,7 +38,7 @@ export function NumberField({ name, isDecimal, isOptional, ...words }: NumberPro
     isOptional && !String(typed ?? '').trim() ? null : (isDecimal ? decimalOf : wholeNumberOf)(typed);
   const field = useFormContext().register(name, { setValueAs: numberOf });
   return (
-    <Labelled {...words} fault={useFault(name)}>
+    <Labelled {...words} fault={useFieldError(name)}>
       {(control) => <input inputMode={isDecimal ? 'decimal' : 'numeric'} autoComplete="off" {...control} {...field} />}
     </Labelled>
   );
@@ -60,7 +60,7 @@ export function SelectField({ name, names, ...words }: FieldProps & { names: Rec
   const { t } = useTranslation();
   const { field } = useController({ name });
   return (
-    <Labelled {...words} fault={useFault(name, names)}>
+    <Labelled {...words} fault={useFieldError(name, names)}>
       {(control) => (
         <select
           {...control}
@@ -92,7 +92,7 @@ export function ChoicesField({ name, label, names }: FieldProps & { names: Recor
           </label>
         ))}
       </div>
-      <Fault message={useFault(name)} />
+      <FieldErrorText message={useFieldError(name)} />
     </fieldset>
   );
 }
@@ -105,7 +105,7 @@ export function LinesField({ name, ...words }: FieldProps): ReactElement {
   const [text, setText] = useState(lines.join('\n'));
   const faults: ({ message?: string } | undefined)[] = Array.isArray(fieldState.error) ? fieldState.error : [];
   const faulty = faults.findIndex(Boolean);
-  const listFault = useFault(name);
+  const listFault = useFieldError(name);
 
   function change(typed: string): void {
     setText(typed);

@@ -3,7 +3,7 @@ import { adminCalls, type ImportQuery } from '@recycling/contract/admin';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ask, Failure } from '../../api/http';
+import { callApi, ApiError } from '../../api/http';
 import { ErrorNotice } from '../ErrorNotice';
 import { FormDialog } from '../form/FormDialog';
 import { Labelled } from '../form/Labelled';
@@ -40,9 +40,9 @@ export function ImportDialog({ kind, onClose }: { kind: ImportQuery['kind']; onC
   async function run(): Promise<void> {
     const request = { query: { ...queryOf(given), kind, apply }, body: given.file ?? new Blob() };
     try {
-      setResult({ of: given, report: await ask(adminCalls.importFile, request) });
+      setResult({ of: given, report: await callApi(adminCalls.importFile, request) });
     } catch (error) {
-      if (!(error instanceof Failure && ['bad_request', 'too_large'].includes(error.word))) throw error;
+      if (!(error instanceof ApiError && ['bad_request', 'too_large'].includes(error.code))) throw error;
       // The server says what is wrong with a file in the clerk's words and language.
       setResult({ of: given, refusal: error.message });
     }

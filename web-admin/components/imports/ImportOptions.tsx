@@ -1,4 +1,4 @@
-import { byLanguage, categories, type Category, languageFacts } from '@recycling/contract';
+import { byLanguage, categories, type Category, languageInfo } from '@recycling/contract';
 import type { ImportQuery } from '@recycling/contract/admin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -110,7 +110,7 @@ export function ImportOptions(props: Props): ReactElement {
           <Labelled label={t('imports.language')}>
             {(control) => (
               <select {...control} onChange={({ target }) => onChange({ language: target.value || undefined })}>
-                <Options names={{ '': t('imports.noLanguage'), ...byLanguage((each) => languageFacts[each].name) }} />
+                <Options names={{ '': t('imports.noLanguage'), ...byLanguage((each) => languageInfo[each].name) }} />
               </select>
             )}
           </Labelled>

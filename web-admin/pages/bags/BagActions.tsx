@@ -2,7 +2,7 @@ import { adminCalls } from '@recycling/contract/admin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ask } from '../../api/http';
+import { callApi } from '../../api/http';
 import { NoteButton } from '../../components/NoteDialog';
 
 interface Props {
@@ -19,7 +19,7 @@ export function SettleBag({ codeId: id, subject, how }: Props & { how: 'countBag
       title={t(`bags.${how}.title`)}
       effect={`${subject}. ${t(`bags.${how}.effect`)}`}
       subject={subject}
-      run={(body, idempotencyKey) => ask(adminCalls[how], { params: { id }, body, idempotencyKey })}
+      run={(body, idempotencyKey) => callApi(adminCalls[how], { params: { id }, body, idempotencyKey })}
     />
   );
 }
@@ -27,7 +27,7 @@ export function SettleBag({ codeId: id, subject, how }: Props & { how: 'countBag
 export function TakeBagBack({ codeId, subject }: Props): ReactElement {
   const { t } = useTranslation();
   async function run({ note }: { note: string }, idempotencyKey: string): Promise<string> {
-    return t('bags.takenBack', await ask(adminCalls.takeBack, { body: { codeId, note }, idempotencyKey }));
+    return t('bags.takenBack', await callApi(adminCalls.takeBack, { body: { codeId, note }, idempotencyKey }));
   }
   return (
     <NoteButton
@@ -44,7 +44,7 @@ export function TakeBagBack({ codeId, subject }: Props): ReactElement {
 export function CountBinBags({ bin }: { bin: { id: string; name: string } }): ReactElement {
   const { t } = useTranslation();
   async function run(body: { note: string }, idempotencyKey: string): Promise<string> {
-    const { bags, left } = await ask(adminCalls.countBinBags, { params: bin, body, idempotencyKey });
+    const { bags, left } = await callApi(adminCalls.countBinBags, { params: bin, body, idempotencyKey });
     return t(left > 0 ? 'bags.countBin.doneBut' : 'bags.countBin.done', { bags, left });
   }
   return (

@@ -1,9 +1,9 @@
-import { adminCalls, type ManagedBin, mostKeysAtOnce } from '@recycling/contract/admin';
+import { adminCalls, type ManagedBin, maxKeysAtOnce } from '@recycling/contract/admin';
 import { stringify } from 'csv-stringify/browser/esm/sync';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ask, saveFile } from '../../api/http';
+import { callApi, saveFile } from '../../api/http';
 import { FormDialog } from '../../components/form/FormDialog';
 import { Labelled } from '../../components/form/Labelled';
 import { NameAndDetail, Table } from '../../components/Table';
@@ -11,7 +11,7 @@ import { NameAndDetail, Table } from '../../components/Table';
 /** Bins that were seen without a key must still have none, or a key that works would be ended unawares. */
 async function makeKeys(bins: ManagedBin[], idempotencyKey: string): Promise<{ key: string }[]> {
   const body = { binIds: bins.map(({ id }) => id), keyless: bins.every(({ hasKey }) => !hasKey) };
-  return (await ask(adminCalls.makeBinKeys, { body, idempotencyKey })).items;
+  return (await callApi(adminCalls.makeBinKeys, { body, idempotencyKey })).items;
 }
 
 export function KeyDialog({ bin, onClose }: { bin: ManagedBin; onClose: () => void }): ReactElement {
@@ -49,7 +49,7 @@ function saveKeys(keys: object[]): void {
 export function MissingKeysDialog({ keyless, onClose }: { keyless: ManagedBin[]; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const [keys, setKeys] = useState<object[]>();
-  const bins = keyless.slice(0, mostKeysAtOnce);
+  const bins = keyless.slice(0, maxKeysAtOnce);
 
   async function run(_values: object, attempt: string): Promise<void> {
     const made = await makeKeys(bins, attempt);
@@ -72,7 +72,7 @@ export function MissingKeysDialog({ keyless, onClose }: { keyless: ManagedBin[];
       ) : (
         <>
           <p>{t('bins.keys.allEffect')}</p>
-          {keyless.length > bins.length && <p>{t('bins.keys.firstOnly', { most: mostKeysAtOnce })}</p>}
+          {keyless.length > bins.length && <p>{t('bins.keys.firstOnly', { most: maxKeysAtOnce })}</p>}
           <Table
             label={t('bins.keys.allTitle')}
             rows={bins}

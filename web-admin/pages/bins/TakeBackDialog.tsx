@@ -4,7 +4,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ask } from '../../api/http';
+import { callApi } from '../../api/http';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { Labelled } from '../../components/form/Labelled';
 import { NoteDialog } from '../../components/NoteDialog';
@@ -37,12 +37,12 @@ export function TakeBackDialog({ bin, day, onClose }: Props): ReactElement {
       : undefined;
   const preview = useQuery({
     queryKey: [adminCalls.previewTakeBack.path, span],
-    queryFn: span ? () => ask(adminCalls.previewTakeBack, { body: span }) : skipToken,
+    queryFn: span ? () => callApi(adminCalls.previewTakeBack, { body: span }) : skipToken,
     gcTime: 0,
   });
 
   async function run({ note }: { note: string }, idempotencyKey: string): Promise<string> {
-    return t('bags.takenBack', await ask(adminCalls.takeBack, { body: { ...span, note }, idempotencyKey }));
+    return t('bags.takenBack', await callApi(adminCalls.takeBack, { body: { ...span, note }, idempotencyKey }));
   }
   function faultOf(end: keyof typeof typed): string | undefined {
     if (Number.isNaN(times[end])) return t('binPage.takeBack.noSuchTime');

@@ -5,8 +5,8 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { NumberField } from '../../components/form/fields';
-import { Fault } from '../../components/form/Labelled';
-import { useFault } from '../../components/form/useFault';
+import { FieldErrorText } from '../../components/form/Labelled';
+import { useFieldError } from '../../components/form/useFieldError';
 import { type EditorProps, RecordForm } from '../../components/form/RecordForm';
 import { perLanguage, TranslatedField } from '../../components/form/TranslatedField';
 import { PartList } from './PartList';
@@ -57,7 +57,7 @@ function Question({ name }: { name: string }): ReactElement {
           </>
         )}
       </PartList>
-      <Fault message={useFault(right.name) && t('episodes.markRight')} />
+      <FieldErrorText message={useFieldError(right.name) && t('episodes.markRight')} />
     </>
   );
 }

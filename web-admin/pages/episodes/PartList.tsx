@@ -3,8 +3,8 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MdAdd } from 'react-icons/md';
 
-import { Fault } from '../../components/form/Labelled';
-import { useFault } from '../../components/form/useFault';
+import { FieldErrorText } from '../../components/form/Labelled';
+import { useFieldError } from '../../components/form/useFieldError';
 
 interface Props {
   name: string;
@@ -58,7 +58,7 @@ export function PartList({ name, part, blank, most, onRemove, onSwap, children }
           {children(`${name}.${index}`, index)}
         </fieldset>
       ))}
-      <Fault message={useFault(name)} />
+      <FieldErrorText message={useFieldError(name)} />
       <button type="button" className="more" disabled={fields.length >= most} onClick={() => append(blank)}>
         <MdAdd aria-hidden /> {t(`episodes.parts.${part}.add`)}
       </button>

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ask } from '../../api/http';
+import { callApi } from '../../api/http';
 import { Labelled } from '../../components/form/Labelled';
 import { explain } from '../../locales/explain';
 
@@ -12,7 +12,7 @@ export function PictureField({ name, label }: { name: string; label: string }): 
   const { t } = useTranslation();
   const { field } = useController({ name });
   const upload = useMutation({
-    mutationFn: (body: File) => ask(adminCalls.uploadPicture, { body }),
+    mutationFn: (body: File) => callApi(adminCalls.uploadPicture, { body }),
     onSuccess: ({ imageUrl }) => field.onChange(imageUrl),
   });
   const limits = t('episodes.pictureLimits', {

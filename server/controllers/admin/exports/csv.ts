@@ -6,7 +6,7 @@ import type { ExportTable } from './table';
 const defuseAfterSemicolon = (text: string): string => text.replace(/;(?=[\s"]*[=+\-@])/g, ";'");
 
 /** For programs: fixed names, and times in UTC. */
-export async function* csvOf({ columns, pages }: ExportTable): AsyncGenerator<string> {
+export async function* writeCsv({ columns, pages }: ExportTable): AsyncGenerator<string> {
   // Without the byte order mark, Excel garbles č and ć.
   yield stringify([columns], { bom: true });
   const cast = { string: defuseAfterSemicolon, date: (time: Date) => time.toISOString() };

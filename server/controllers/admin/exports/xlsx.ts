@@ -7,7 +7,7 @@ import type { Worksheet } from 'exceljs';
 
 import { minuteMs } from '../../../rules/time';
 import type { Cell, ExportTable } from './table';
-import { exportWords } from './words';
+import { exportLabels } from './labels';
 
 /** A sheet holds 1,048,576 rows. */
 const rowsPerSheet = 1_000_000;
@@ -19,7 +19,7 @@ async function write(stream: PassThrough, table: ExportTable, timeZone: string, 
   const { name, columns, pages } = table;
   const { default: ExcelJS } = await import('exceljs');
   const book = new ExcelJS.stream.xlsx.WorkbookWriter({ stream, useStyles: true });
-  const words = textsIn(exportWords, locale);
+  const words = textsIn(exportLabels, locale);
 
   function addSheet(title: string): Worksheet {
     const sheet = book.addWorksheet(title, { views: [{ state: 'frozen', ySplit: 1 }] });
@@ -56,7 +56,7 @@ async function write(stream: PassThrough, table: ExportTable, timeZone: string, 
 }
 
 /** For people: headings in their language, and times on the city's clock. */
-export async function* xlsxOf(table: ExportTable, timeZone: string, locale: Locale): AsyncGenerator<Uint8Array> {
+export async function* writeXlsx(table: ExportTable, timeZone: string, locale: Locale): AsyncGenerator<Uint8Array> {
   const stream = new PassThrough();
   write(stream, table, timeZone, locale).catch((error: Error) => stream.destroy(error));
   yield* stream;

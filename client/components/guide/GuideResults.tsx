@@ -1,0 +1,70 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useGuideSearch } from '@/hooks/useGuideSearch';
+import type { GuideMatch } from '@/rules/guide/guideSearch';
+
+import { EmptyState } from '../EmptyState';
+import { QueryBoundary } from '../QueryBoundary';
+import { Row } from '../Row';
+import { RowGroup } from '../RowGroup';
+import { Section } from '../Section';
+import { type Choosing, GuideAnswer, GuideSign } from './GuideAnswer';
+
+const keyOf = ({ entry }: GuideMatch): string => `${entry.language} ${entry.item}`;
+
+function Matches({ matches, ...choosing }: Choosing & { matches: GuideMatch[] }): ReactElement {
+  const { t } = useTranslation();
+  const [accepted, setAccepted] = useState<string>();
+  const isAnswer = (match: GuideMatch): boolean => (accepted ? keyOf(match) === accepted : match.standing === 'answer');
+  const answers = matches.filter(isAnswer);
+  const others = matches.filter((match) => !isAnswer(match));
+  const isGuessing = answers.length === 0 && others.length > 0;
+  useAnnouncement(isGuessing ? t('guide.guesses') : t('guide.found', { count: answers.length }));
+
+  const cards = answers.map((match) => <GuideAnswer key={keyOf(match)} match={match} {...choosing} />);
+  const differ = new Set(answers.map(({ entry }) => entry.category)).size > 1;
+  return (
+    <>
+      {matches.length === 0 && (
+        <EmptyState icon="search-outline" title={t('guide.nothing')} hint={t('guide.nothingHint')} />
+      )}
+      {differ ? <Section title={t('guide.choice')}>{cards}</Section> : cards}
+      {others.length > 0 && (
+        <Section title={t(isGuessing ? 'guide.guesses' : 'guide.related')}>
+          <RowGroup>
+            {others.map((match) => {
+              const { item, category } = match.entry;
+              const bin = category ? t(`categories.${category}.name`) : t('guide.notForBins');
+              return (
+                <Row
+                  key={keyOf(match)}
+                  leading={<GuideSign category={category} />}
+                  title={item}
+                  hint={match.alias ? `${bin} · ${match.alias}` : bin}
+                  onPress={() => setAccepted(keyOf(match))}
+                />
+              );
+            })}
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}
+
+/** What the guide says to a query. A guess makes no code until it has been tapped, and so become the answer. */
+export function GuideResults({ query, ...choosing }: Choosing & { query: string }): ReactElement {
+  return (
+    <View aria-live="polite" style={styles.list}>
+      <QueryBoundary read={useGuideSearch(query)}>
+        {(matches) => <Matches key={query} matches={matches} {...choosing} />}
+      </QueryBoundary>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: space.gap } });

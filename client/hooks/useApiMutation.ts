@@ -1,0 +1,66 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useId, useRef } from 'react';
+
+import { attemptsAt } from '@/services/idempotencyKeys';
+import { type ErrorDescription, describeError } from '@/services/errors';
+
+export interface ApiMutation<Input, Result> {
+  /** Ignored while a run is under way. `onDone` is not called once the screen has closed. */
+  run: (input: Input, onDone?: (result: Result) => void) => void;
+  isPending: boolean;
+  /** The input of the latest run. */
+  input: Input | undefined;
+  failure: ErrorDescription | undefined;
+  /** The user has walked away from the failure. */
+  reset: () => void;
+}
+
+interface Options<Input, Result> {
+  /** Inputs of one name are tries at the same thing. By default, only equal inputs are. */
+  nameOf?: (input: Input) => string;
+  /** A try whose reply was lost, and which the user did not repeat, turns out to have gone through. */
+  onFoundDone?: (result: Result) => void;
+}
+
+/** A change on the server. A try keeps its idempotency key until its outcome is known, so a retry is safe. */
+export function useApiMutation<Input, Result>(
+  action: (input: Input, idempotencyKey: string) => Promise<Result>,
+  { nameOf = (input) => JSON.stringify([input]), onFoundDone }: Options<Input, Result> = {},
+): ApiMutation<Input, Result> {
+  const attempts = attemptsAt(action);
+  const isRunning = useRef(false);
+
+  const { mutate, isPending, variables, error, reset } = useMutation({
+    async mutationFn(input: Input) {
+      const name = nameOf(input);
+      if (onFoundDone) await attempts.askAfter(onFoundDone, name);
+      return attempts.make(name, (key) => action(input, key));
+    },
+    onSettled() {
+      isRunning.current = false;
+    },
+  });
+
+  // As a read of the household, this asks again on every hub event and when the signal returns.
+  useQuery({
+    queryKey: ['household', 'attempts', useId()],
+    queryFn: async () => (onFoundDone && (await attempts.askAfter(onFoundDone))) ?? null,
+    enabled: onFoundDone !== undefined && attempts.hasUnanswered && !isPending && !error,
+    staleTime: 0,
+    gcTime: 0,
+  });
+
+  return {
+    run(input, onDone) {
+      if (isRunning.current) return;
+      isRunning.current = true;
+      mutate(input, { onSuccess: (result) => onDone?.(result) });
+    },
+    isPending,
+    input: variables,
+    failure: error ? describeError(error) : undefined,
+    reset() {
+      if (!isRunning.current) reset();
+    },
+  };
+}

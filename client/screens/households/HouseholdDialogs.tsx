@@ -1,0 +1,109 @@
+import type { Household } from '@recycling/contract';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MutationDialog } from '@/components/MutationDialog';
+import { useApiMutation } from '@/hooks/useApiMutation';
+import {
+  deleteHousehold,
+  handOverHousehold,
+  leaveHousehold,
+  regenerateJoinCode,
+  removeMember,
+} from '@/services/households';
+
+import { HeirChoice } from './HeirChoice';
+
+export type Member = Household['members'][number];
+
+interface Props {
+  household: Household;
+  onClose: () => void;
+}
+
+export function RegenerateDialog({ household, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  // The dialog shows the code as it now is, so an earlier try that went through needs only to be ended.
+  const regeneration = useApiMutation(regenerateJoinCode, { onFoundDone() {} });
+  return (
+    <MutationDialog
+      title={t('household.regenerateQuestion')}
+      message={t('household.regenerateWarning', { code: household.joinCode })}
+      confirmLabel={t('household.regenerate')}
+      write={regeneration}
+      onConfirm={() => regeneration.run(household.id, onClose)}
+      onDismiss={onClose}
+    />
+  );
+}
+
+export function RemoveDialog({ household, member, onClose }: Props & { member: Member }): ReactElement {
+  const { t } = useTranslation();
+  const removal = useApiMutation(removeMember);
+  return (
+    <MutationDialog
+      isDestructive
+      title={t('household.removeQuestion', { name: member.displayName })}
+      message={t('household.removeWarning')}
+      confirmLabel={t('household.remove')}
+      write={removal}
+      onConfirm={() => removal.run({ id: household.id, userId: member.id }, onClose)}
+      onDismiss={onClose}
+    />
+  );
+}
+
+export function HandOverDialog({ household, others, onClose }: Props & { others: Member[] }): ReactElement {
+  const { t } = useTranslation();
+  const handOver = useApiMutation(handOverHousehold);
+  const [chosenId, setChosenId] = useState<string>();
+  const heir = others.find(({ id }) => id === chosenId);
+  return (
+    <MutationDialog
+      title={t('household.handOverQuestion')}
+      message={t('household.handOverWarning')}
+      confirmLabel={heir ? t('household.handOverTo', { name: heir.displayName }) : t('household.chooseHeir')}
+      write={handOver}
+      onConfirm={heir && (() => handOver.run({ id: household.id, userId: heir.id }, onClose))}
+      onDismiss={onClose}
+    >
+      <HeirChoice
+        options={others.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+        chosen={chosenId}
+        onChoose={setChosenId}
+      />
+    </MutationDialog>
+  );
+}
+
+export function LeaveDialog({ household, userId, onClose }: Props & { userId: string }): ReactElement {
+  const { t } = useTranslation();
+  const leaving = useApiMutation(leaveHousehold);
+  return (
+    <MutationDialog
+      isDestructive
+      title={t('household.leaveQuestion', { name: household.name })}
+      message={t('household.leaveWarning')}
+      confirmLabel={t('household.leave')}
+      write={leaving}
+      onConfirm={() => leaving.run({ id: household.id, userId })}
+      onDismiss={onClose}
+    />
+  );
+}
+
+export function DeleteDialog({ household, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const deletion = useApiMutation(deleteHousehold);
+  return (
+    <MutationDialog
+      isDestructive
+      title={t('household.deleteQuestion', { name: household.name })}
+      message={t('household.deleteWarning')}
+      confirmLabel={t('household.delete')}
+      write={deletion}
+      onConfirm={() => deletion.run(household.id)}
+      onDismiss={onClose}
+    />
+  );
+}

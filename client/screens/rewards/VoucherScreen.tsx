@@ -1,0 +1,24 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { VoucherTicket } from '@/components/rewards/VoucherTicket';
+import { Screen } from '@/components/Screen';
+import { useApiInfiniteQuery } from '@/hooks/useApiQuery';
+import type { StackProps } from '@/navigation/routes';
+import { vouchersQuery } from '@/services/rewards';
+
+export function VoucherScreen({ navigation, route }: StackProps<'Voucher'>): ReactElement {
+  const { t } = useTranslation();
+  const vouchers = useApiInfiniteQuery(vouchersQuery);
+  const opened = route.params.voucher;
+  // The list follows the hub: the partner may take the voucher, or its code may change, while it shows.
+  const listed = vouchers.data?.find(({ id }) => id === opened.id);
+  // Once it has ended, it may be pages further down.
+  const readOn = listed || vouchers.failure || vouchers.isLoadingMore ? undefined : vouchers.loadMore;
+  useEffect(() => void readOn?.(), [readOn]);
+  return (
+    <Screen title={t('vouchers.one')} onBack={navigation.goBack} reads={[vouchers]}>
+      <VoucherTicket voucher={listed ?? opened} />
+    </Screen>
+  );
+}

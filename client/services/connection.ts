@@ -1,0 +1,61 @@
+import { calls } from '@recycling/contract';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
+
+import { send } from '@/api/http';
+import { useConnection } from '@/store/connection';
+import { usePreferences } from '@/store/preferences';
+
+import { signOuts } from './accounts';
+import { watchedMarks } from './learning';
+import { queryClient, refreshHousehold } from './queryClient';
+
+const probeEveryMs = 5000;
+
+/** Calls back when the network returns or the app comes to the foreground. */
+export function onReturn(listener: () => void): () => void {
+  return useConnection.subscribe((now, before) => {
+    if ((now.isOnline && !before.isOnline) || (now.isForeground && !before.isForeground)) listener();
+  });
+}
+
+function flushOutboxes(): void {
+  signOuts.flush();
+  watchedMarks.flush();
+}
+
+/** Sends what has waited, and fetches whatever may have changed while the app was not listening. */
+export function catchUp(): void {
+  flushOutboxes();
+  refreshHousehold();
+  queryClient.refetchQueries({ queryKey: ['city'], type: 'active', stale: true }, { cancelRefetch: false });
+}
+
+export function watchConnection(): () => void {
+  const followNetwork = ({ isConnected }: NetworkState): void =>
+    useConnection.setState({ isOnline: isConnected !== false });
+  getNetworkStateAsync().then(followNetwork, console.warn);
+  const network = addNetworkStateListener(followNetwork);
+  const appState = AppState.addEventListener('change', (state) =>
+    useConnection.setState({ isForeground: state === 'active' }),
+  );
+  // A phone can go on saying "offline" after the network is back. Any answer overrules it.
+  const probe = setInterval(() => {
+    const { isOnline, isForeground } = useConnection.getState();
+    if (!isOnline && isForeground) send(calls.readHealth, {}).catch(() => undefined);
+  }, probeEveryMs);
+  flushOutboxes();
+  const stopCatchingUp = onReturn(catchUp);
+  // The server words some answers in the user's language.
+  const stopFollowingLanguage = usePreferences.subscribe((now, before) => {
+    if (now.language !== before.language) queryClient.invalidateQueries();
+  });
+
+  return () => {
+    network.remove();
+    appState.remove();
+    clearInterval(probe);
+    stopCatchingUp();
+    stopFollowingLanguage();
+  };
+}

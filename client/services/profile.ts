@@ -1,0 +1,50 @@
+import { type Account, calls } from '@recycling/contract';
+import { t } from 'i18next';
+
+import { hasErrorCode } from '@/api/ApiError';
+import { send } from '@/api/http';
+import { sendUnlessDone } from '@/api/writes';
+import { showToast } from '@/device/toast';
+import { setSession, useSession } from '@/store/session';
+
+import { describeError } from './errors';
+import { accountKey, queryClient } from './queryClient';
+
+export async function renameUser(displayName: string): Promise<void> {
+  const user = await send(calls.renameUser, { body: { displayName } });
+  queryClient.setQueryData<Account>(accountKey, (account) => account && { ...account, user });
+  queryClient.invalidateQueries({ queryKey: accountKey });
+}
+
+/** What becomes of a household whose owner goes while others are in it. */
+interface AccountDeletion {
+  heir?: string;
+  deleteHousehold: boolean;
+}
+
+const isSignedOut = (): Promise<boolean> =>
+  send(calls.readAccount, {}).then(
+    () => false,
+    (error: unknown) => hasErrorCode(error, 'unauthorized'),
+  );
+
+// A sign-in can end for other reasons, so its end means "deleted" only after a try that may have gone through.
+let sessionInDoubt: unknown;
+
+export async function deleteAccount(query: AccountDeletion): Promise<void> {
+  const { session } = useSession.getState();
+  try {
+    await (session === sessionInDoubt ? sendUnlessDone : send)(calls.deleteAccount, { query });
+  } catch (error) {
+    if (describeError(error).isRefusal) throw error;
+    sessionInDoubt = session;
+    if (!(await isSignedOut())) throw error;
+  }
+  setSession(null);
+  showToast(t('settings.deleted'));
+}
+
+export async function signOutOthers(): Promise<void> {
+  await send(calls.signOutOthers, {});
+  showToast(t('settings.othersSignedOut'));
+}

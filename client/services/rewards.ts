@@ -1,0 +1,59 @@
+import { calls, limits, type Page, type Reward, type Voucher } from '@recycling/contract';
+
+import { hasErrorCode } from '@/api/ApiError';
+import { send } from '@/api/http';
+import { changedTerms } from '@/rules/changedTerms';
+
+import { type Pages, pagedQuery } from './cachedQuery';
+import { isOwnHousehold, queryClient, refreshHousehold } from './queryClient';
+
+export const rewardsQuery = pagedQuery(['city', 'rewards'], calls.listRewards.reply, (cursor) =>
+  send(calls.listRewards, { query: { cursor } }),
+);
+
+async function readIssuedVouchers(cursor?: string): Promise<Voucher[]> {
+  const query = { status: 'issued', limit: limits.maxPageSize, cursor } as const;
+  const { items, nextCursor } = await send(calls.listVouchers, { query });
+  return nextCursor === null ? items : [...items, ...(await readIssuedVouchers(nextCursor))];
+}
+
+/** The first page starts with every voucher that can be used, so all of those are counted, and kept on the phone. */
+async function readVouchers(cursor: string | undefined): Promise<Page<Voucher>> {
+  const issued = cursor === undefined ? await readIssuedVouchers() : [];
+  const { items: ended, nextCursor } = await send(calls.listVouchers, { query: { status: 'ended', cursor } });
+  // One may have ended between the two reads.
+  const stillIssued = issued.filter((voucher) => !ended.some(({ id }) => id === voucher.id));
+  return { items: [...stillIssued, ...ended], nextCursor };
+}
+
+export const vouchersQuery = pagedQuery(['household', 'vouchers'], calls.listVouchers.reply, readVouchers);
+
+/** Keeps a new voucher on the phone, even if the signal goes before the list is read again. */
+function cacheVoucher(voucher: Voucher): void {
+  if (!isOwnHousehold(voucher.householdId)) return;
+  queryClient.setQueryData<Pages<Voucher>>(vouchersQuery.queryKey, (list) => {
+    if (list?.pages.some(({ items }) => items.some(({ id }) => id === voucher.id))) return list;
+    const [first = { items: [], nextCursor: null }, ...later] = list?.pages ?? [];
+    return {
+      pages: [{ ...first, items: [voucher, ...first.items] }, ...later],
+      pageParams: list?.pageParams ?? [undefined],
+    };
+  });
+}
+
+export async function redeemReward({ id, cost, version }: Reward, idempotencyKey: string): Promise<Voucher> {
+  let mustShowTerms = false;
+  try {
+    const voucher = await send(calls.redeemReward, { params: { id }, query: { cost, version }, idempotencyKey });
+    cacheVoucher(voucher);
+    return voucher;
+  } catch (error) {
+    mustShowTerms = changedTerms.some((code) => hasErrorCode(error, code));
+    throw error;
+  } finally {
+    // After a refusal or a lost reply too, the stock and balance on the screen are out of date.
+    refreshHousehold();
+    const offers = queryClient.invalidateQueries({ queryKey: rewardsQuery.queryKey });
+    if (mustShowTerms) await offers;
+  }
+}

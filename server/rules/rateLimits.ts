@@ -1,0 +1,80 @@
+import { lifetimes } from './lifetimes';
+import { dayMs, hourMs } from './time';
+
+/** So many hits within a window that opens at the first of them. */
+export interface RateLimit {
+  /** Names the limit to the caller who has passed it. */
+  what: string;
+  /** Whose hits count together. */
+  subject: string[];
+  max: number;
+  windowMs: number;
+}
+
+const scaled = (most: number, factor: number): number => Math.ceil(most * factor);
+
+export function passcodeMailLimits(
+  email: string,
+  network: string,
+  digits: number,
+  factor: number,
+): { ofNetwork: RateLimit; ofAddress: RateLimit[]; trickle: RateLimit } {
+  const hourly = (what: string, subject: string[], most: number): RateLimit => ({
+    what: `passcodes an hour ${what}`,
+    subject,
+    max: scaled(most, factor),
+    windowMs: hourMs,
+  });
+  return {
+    ofNetwork: hourly('from this network that lead to no sign-in', [network], 300),
+    ofAddress: [
+      hourly('for this e-mail address from this network', [email, network], 5),
+      hourly('for this e-mail address', [email], 20),
+    ],
+    // Left to an address that is past its own, so that its mailbox always holds a passcode that it can use.
+    trickle: { what: 'passcode at a time', subject: [email, String(digits)], max: 1, windowMs: lifetimes.passcode },
+  };
+}
+
+// With an address's wrong passcodes, these two set the odds of a guess. docs/rules.md works them out.
+export const maxValidPasscodes = 5;
+export const longGuessPauseMs = 100;
+
+/** No factor loosens an address's own: they are all that makes six digits enough. */
+export function wrongPasscodeLimits(email: string, network: string, factor: number): RateLimit[] {
+  return [
+    {
+      what: 'wrong passcodes an hour from this network',
+      subject: [network],
+      max: scaled(600, factor),
+      windowMs: hourMs,
+    },
+    { what: 'wrong passcodes an hour', subject: [email, network], max: 5, windowMs: hourMs },
+    { what: 'wrong passcodes a day for this e-mail address', subject: [email], max: 10, windowMs: dayMs },
+  ];
+}
+
+export const reviewerLimits: RateLimit[] = [
+  { what: 'sign-ins an hour for the reviewer', subject: [], max: 60, windowMs: hourMs },
+];
+
+export function wrongJoinCodeLimits(userId: string, factor: number): RateLimit[] {
+  return [{ what: 'wrong household codes an hour', subject: [userId], max: scaled(10, factor), windowMs: hourMs }];
+}
+
+export function quizAttemptLimits(userId: string, factor: number): RateLimit[] {
+  return [{ what: 'quiz attempts a day', subject: [userId], max: scaled(200, factor), windowMs: dayMs }];
+}
+
+export function exportLimits(userId: string, factor: number): RateLimit[] {
+  return [{ what: 'downloads of your data an hour', subject: [userId], max: scaled(10, factor), windowMs: hourMs }];
+}
+
+export const codesPerHour = (factor: number): number => scaled(100, factor);
+export const codesPerWeek = (limit: number, factor: number): number => scaled(limit, factor);
+export const binPostsPerMinute = (factor: number): number => scaled(600, factor);
+export const hubConnectionsPerUser = (factor: number): number => scaled(10, factor);
+export const userWritesPerMinute = (factor: number): number => scaled(120, factor);
+export const staffWritesPerMinute = (factor: number): number => scaled(600, factor);
+export const callsAtOnce = (factor: number): number => scaled(2, factor);
+export const callsWaiting = (factor: number): number => scaled(1000, factor);

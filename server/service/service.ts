@@ -1,0 +1,63 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import type { Router } from 'express';
+
+import type { Context } from '../lib/context';
+import { alignBagTotals } from '../controllers/bagTotals';
+import { isQuietHour, pruneOldRows, pruningTime, refreshCityStats, wipeErased } from '../controllers/maintenance';
+import { drain, listen, createHttpServer } from './httpServer';
+import { attachHub } from '../hub/hub';
+import { createApp } from '../routes/app';
+import { hourMs, minuteMs } from '../rules/time';
+
+export interface Service {
+  url: string;
+  /** Finishes the calls under way. The database stays open. */
+  stop(): Promise<void>;
+}
+
+async function runHourlyMaintenance(context: Context, stop: AbortSignal): Promise<void> {
+  const logFailure = (error: unknown): void => context.log.error(error, 'Hourly upkeep failed');
+  // Starting is no proof that time has passed.
+  for (let mayAdvance = false; !stop.aborted; mayAdvance = true) {
+    await pruningTime(context, mayAdvance)
+      .then((time) => pruneOldRows(context, stop, time))
+      .catch(logFailure);
+    await sleep(hourMs, undefined, { signal: stop }).catch(() => undefined);
+    if (!stop.aborted) await refreshCityStats(context).catch(logFailure);
+  }
+}
+
+async function runFileMaintenance(context: Context, stop: AbortSignal): Promise<void> {
+  const logFailure = (error: unknown): void => context.log.error(error, "The database's files were not cleaned");
+  while (await sleep(15 * minuteMs, true, { signal: stop }).catch(() => false)) {
+    if (isQuietHour(context)) await wipeErased(context).catch(logFailure);
+    await context.database.emptyLog().catch(logFailure);
+  }
+}
+
+/** The HTTP calls, the hub and the hourly upkeep. */
+export async function startService(context: Context, demo?: Router): Promise<Service> {
+  await alignBagTotals(context);
+  const server = createHttpServer(createApp(context, demo));
+  const closeHub = await attachHub(server, context);
+  // On a full disk the server still starts, and serves reads.
+  await refreshCityStats(context).catch((error: unknown) => context.log.error(error, 'City statistics are stale'));
+  const url = await listen(server, context.settings.host, context.settings.port);
+  const stopping = new AbortController();
+  const maintenance = Promise.all([
+    runHourlyMaintenance(context, stopping.signal),
+    runFileMaintenance(context, stopping.signal),
+  ]);
+
+  return {
+    url,
+    async stop() {
+      stopping.abort();
+      closeHub();
+      await Promise.all([drain(server), maintenance]);
+      context.mailer.close();
+      await wipeErased(context).catch((error: unknown) => context.log.error(error, 'Erased rows were not wiped'));
+    },
+  };
+}

@@ -1,0 +1,105 @@
+import { categoryTones, tones } from '@recycling/contract';
+import { adminCalls, type ManagedBin } from '@recycling/contract/admin';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MdKey } from 'react-icons/md';
+import { Link } from 'react-router';
+
+import { BinLink } from '../../components/Links';
+import { BinStatusPill, CategoryPill, Pill } from '../../components/Pill';
+import { RecordsPage } from '../../components/RecordsPage';
+import { useApiQuery } from '../../hooks/useApi';
+import { useCityTime } from '../../hooks/useStaff';
+import { BinEditor } from './BinEditor';
+import { KeyDialog, MissingKeysDialog } from './KeyDialogs';
+
+function Fullness({ bin: { categories, fill, fullCategories } }: { bin: ManagedBin }): ReactElement[] {
+  const { t } = useTranslation();
+  return categories.map((category) => {
+    const percent = fill[category];
+    if (percent === undefined) return <CategoryPill key={category} category={category} />;
+    const isFull = fullCategories.includes(category);
+    const facts = { category: t(`common.categories.${category}`), percent: Math.floor(percent) };
+    return (
+      <Pill key={category} tone={isFull ? tones.danger : categoryTones[category]}>
+        {t(isFull ? 'bins.fullAt' : 'bins.fill', facts)}
+      </Pill>
+    );
+  });
+}
+
+function KeyTrouble({ bin: { hasKey, keyRefusedAt } }: { bin: ManagedBin }): ReactNode {
+  const { t } = useTranslation();
+  const cityTime = useCityTime();
+  if (!hasKey) return <Pill tone={tones.warning}>{t('bins.keys.none')}</Pill>;
+  if (!keyRefusedAt) return null;
+  return (
+    <>
+      <Pill tone={tones.danger}>{t('bins.keys.refused')}</Pill>
+      <small>{cityTime(keyRefusedAt)}</small>
+    </>
+  );
+}
+
+export function BinsPage(): ReactElement {
+  const { t } = useTranslation();
+  const read = useApiQuery(adminCalls.listAllBins, {});
+  const keyless = read.data?.items.filter(({ hasKey, retired }) => !hasKey && !retired) ?? [];
+  const [dialog, setDialog] = useState<ReactNode>();
+  const close = (): void => setDialog(undefined);
+
+  return (
+    <RecordsPage<ManagedBin>
+      area="bins"
+      read={read}
+      nameOf={({ name }) => name}
+      detailsOf={({ id, address }) => [id, address]}
+      columns={{
+        [t('bins.bin')]: (bin) => (
+          <>
+            <BinLink {...bin} />
+            <small>{[bin.address, bin.id].filter(Boolean).join(' · ')}</small>
+          </>
+        ),
+        [t('bins.takes')]: (bin) => <Fullness bin={bin} />,
+        [t('common.status')]: (bin) => (
+          <>
+            <BinStatusPill bin={bin} />
+            {!bin.retired && <KeyTrouble bin={bin} />}
+          </>
+        ),
+      }}
+      moreActions={(bin) =>
+        !bin.retired && (
+          <button
+            type="button"
+            aria-label={t('bins.keys.newFor', { name: bin.name })}
+            onClick={() => setDialog(<KeyDialog bin={bin} onClose={close} />)}
+          >
+            {t('bins.keys.new')}
+          </button>
+        )
+      }
+      Editor={BinEditor}
+      removal={adminCalls.retireBin}
+      comebackOf={() => t('bins.comeback')}
+      importKind="bins"
+      links={
+        <Link className="quiet" to="/bins/crew-sheet">
+          {t('crew.title')}
+        </Link>
+      }
+    >
+      {keyless.length > 0 && (
+        <div className="to-do" style={{ color: tones.warning.ink, background: tones.warning.tint }}>
+          <MdKey aria-hidden />
+          <p>{t('bins.keys.keyless', { count: keyless.length })}</p>
+          <button type="button" onClick={() => setDialog(<MissingKeysDialog keyless={keyless} onClose={close} />)}>
+            {t('bins.keys.makeAll')}
+          </button>
+        </div>
+      )}
+      {dialog}
+    </RecordsPage>
+  );
+}

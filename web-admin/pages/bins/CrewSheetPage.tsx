@@ -1,0 +1,42 @@
+import { adminCalls, listCrewTasks } from '@recycling/contract/admin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BinLink } from '../../components/Links';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { Page } from '../../components/Page';
+import { PrintButton } from '../../components/PrintButton';
+import { Table } from '../../components/Table';
+import { useApiQuery } from '../../hooks/useApi';
+import { useCityTime } from '../../hooks/useStaff';
+import { useCrewTasks } from './useCrewTasks';
+
+export function CrewSheetPage(): ReactElement {
+  const { t } = useTranslation();
+  const cityTime = useCityTime();
+  const jobsOf = useCrewTasks();
+  const read = useApiQuery(adminCalls.listAllBins, {}, { isLive: true });
+  const hint = read.data ? t('crew.hint', { time: cityTime(new Date(read.dataUpdatedAt).toISOString()) }) : '';
+
+  return (
+    <Page title={t('crew.title')} hint={hint} actions={<PrintButton disabled={!read.data} />}>
+      <QueryBoundary read={read}>
+        {({ items }) => (
+          <Table
+            label={t('crew.title')}
+            rows={items.filter((bin) => listCrewTasks(bin).length > 0)}
+            rowsAtATime={Infinity}
+            columns={{
+              [t('crew.done')]: () => <span className="tick-box" />,
+              [t('bins.bin')]: BinLink,
+              [t('bins.id')]: ({ id }) => id,
+              [t('bins.address')]: ({ address, lat, lon }) => address || `${lat}, ${lon}`,
+              [t('crew.job')]: (bin) => jobsOf(bin).join(' · '),
+            }}
+            empty={t('crew.none')}
+          />
+        )}
+      </QueryBoundary>
+    </Page>
+  );
+}

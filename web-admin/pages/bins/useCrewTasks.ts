@@ -1,0 +1,16 @@
+import { type CrewTask, listCrewTasks, type ManagedBin } from '@recycling/contract/admin';
+import { useTranslation } from 'react-i18next';
+
+import { useCityTime } from '../../hooks/useStaff';
+
+/** Words for what the crew must do at a bin. */
+export function useCrewTasks(): (bin: ManagedBin) => string[] {
+  const { t } = useTranslation();
+  const cityTime = useCityTime();
+
+  function wordsFor(job: CrewTask, { fullCategories, lastSeenAt }: ManagedBin): string {
+    const categories = fullCategories.map((category) => t(`common.categories.${category}`)).join(', ');
+    return t(`crew.jobs.${job}`, { categories, time: lastSeenAt ? cityTime(lastSeenAt) : '' });
+  }
+  return (bin) => listCrewTasks(bin).map((job) => wordsFor(job, bin));
+}

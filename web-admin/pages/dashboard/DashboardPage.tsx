@@ -1,0 +1,92 @@
+import { categories, categoryTones } from '@recycling/contract';
+import { adminCalls, type Dashboard } from '@recycling/contract/admin';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Link } from 'react-router';
+
+import { DatedChart } from '../../components/DatedChart';
+import { BinLink, HouseholdLink } from '../../components/Links';
+import { QueryBoundary } from '../../components/QueryBoundary';
+import { Page } from '../../components/Page';
+import { BinStatusPill } from '../../components/Pill';
+import { Section } from '../../components/Section';
+import { Table } from '../../components/Table';
+import { useApiQuery } from '../../hooks/useApi';
+import { useCityTime } from '../../hooks/useStaff';
+import { useCrewTasks } from '../bins/useCrewTasks';
+import { Figures } from './Figures';
+import { Flags } from './Flags';
+
+function BinsToVisit({ bins }: { bins: Dashboard['binsInTrouble'] }): ReactElement {
+  const { t } = useTranslation();
+  const jobsOf = useCrewTasks();
+  const crewSheet = (
+    <Link className="quiet" to="/bins/crew-sheet">
+      {t('crew.title')}
+    </Link>
+  );
+  return (
+    <Section title={t('dashboard.toVisit')} actions={crewSheet}>
+      <Table
+        label={t('dashboard.toVisit')}
+        rows={bins}
+        rowsAtATime={10}
+        columns={{
+          [t('bins.bin')]: BinLink,
+          [t('bins.address')]: ({ address }) => address,
+          [t('common.status')]: (bin) => <BinStatusPill bin={bin} />,
+          [t('crew.job')]: (bin) => jobsOf(bin).join(' · '),
+        }}
+        empty={t('crew.none')}
+      />
+    </Section>
+  );
+}
+
+function Paused({ households }: { households: Dashboard['paused'] }): ReactElement {
+  const { t } = useTranslation();
+  const cityTime = useCityTime();
+  return (
+    <Section title={t('dashboard.paused')}>
+      <Table
+        label={t('dashboard.paused')}
+        rows={households}
+        rowsAtATime={10}
+        columns={{
+          [t('oversight.household')]: HouseholdLink,
+          [t('dashboard.pausedSince')]: ({ pausedAt }) => pausedAt && cityTime(pausedAt),
+        }}
+        empty=""
+      />
+    </Section>
+  );
+}
+
+export function DashboardPage(): ReactElement {
+  const { t } = useTranslation();
+  const series = categories.map((key) => ({
+    key,
+    name: t(`common.categories.${key}`),
+    colour: categoryTones[key].ink,
+  }));
+  return (
+    <Page title={t('common.nav.dashboard')} hint={t('dashboard.hint')}>
+      <QueryBoundary read={useApiQuery(adminCalls.readDashboard, {}, { isLive: true })}>
+        {(dashboard) => (
+          <>
+            <Figures {...dashboard} />
+            <DatedChart
+              title={t('dashboard.chart')}
+              rows={dashboard.weeks.map((week) => ({ ...week, day: week.firstDay }))}
+              series={series}
+              height={260}
+            />
+            <Flags flags={dashboard.flags} />
+            <BinsToVisit bins={dashboard.binsInTrouble} />
+            {dashboard.paused.length > 0 && <Paused households={dashboard.paused} />}
+          </>
+        )}
+      </QueryBoundary>
+    </Page>
+  );
+}

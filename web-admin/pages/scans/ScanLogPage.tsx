@@ -1,0 +1,50 @@
+import { limits } from '@recycling/contract';
+import { adminCalls, type ScanSearch } from '@recycling/contract/admin';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DayField, type TypedDay } from '../../components/form/DayField';
+import { Options } from '../../components/form/fields';
+import { Labelled } from '../../components/form/Labelled';
+import { Page } from '../../components/Page';
+import { useApiQuery } from '../../hooks/useApi';
+import { BinFilter } from '../bins/BinFilter';
+import { ScanTable } from './ScanTable';
+
+export function ScanLogPage(): ReactElement {
+  const { t } = useTranslation();
+  const [binId, setBinId] = useState<string | null>(null);
+  const [result, setResult] = useState<ScanSearch['result']>(null);
+  const [day, setDay] = useState<TypedDay>();
+  const [typed, setTyped] = useState('');
+  const bins = useApiQuery(adminCalls.listAllBins, {}).data?.items ?? [];
+  const { data: digits, error } = adminCalls.searchScans.body.shape.digits.safeParse(typed.trim() || null);
+
+  return (
+    <Page title={t('common.nav.scans')} hint={t('scans.hint')}>
+      <div className="card pair" role="search">
+        <Labelled label={t('scans.code')} hint={t('scans.codeHint', { digits: limits.referenceDigits })}>
+          {(control) => (
+            <input
+              inputMode="numeric"
+              autoComplete="off"
+              {...control}
+              onChange={({ target }) => setTyped(target.value)}
+            />
+          )}
+        </Labelled>
+        <BinFilter bins={bins} binId={binId} onChange={setBinId} />
+        <Labelled label={t('scans.result')}>
+          {(control) => (
+            <select {...control} onChange={({ target }) => setResult((target.value || null) as ScanSearch['result'])}>
+              <Options names={{ '': t('scans.anyResult'), ...t('scans.results', { returnObjects: true }) }} />
+            </select>
+          )}
+        </Labelled>
+        <DayField label={t('oversight.day')} day={day} onChange={setDay} />
+      </div>
+      {error && <p className="card empty">{t('scans.tooFewDigits', { digits: limits.referenceDigits })}</p>}
+      {!error && day !== null && <ScanTable search={{ binId, result, digits, day }} />}
+    </Page>
+  );
+}
