@@ -1,6 +1,3 @@
-import '@/locales/translator';
-import '@/services/cacheCleanup';
-
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,7 +8,10 @@ import { RootNavigator } from '@/navigation/RootNavigator';
 import { watchConnection } from '@/services/connection';
 import { queryClient } from '@/services/queryClient';
 
+import { startServices } from './startServices';
+
 export function App(): ReactElement {
+  startServices();
   useEffect(watchConnection, []);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

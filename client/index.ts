@@ -1,4 +1,4 @@
-import '@/device/prepare';
+import '@/device/polyfills';
 
 import { registerRootComponent } from 'expo';
 

@@ -1,3 +1,4 @@
+export * from './apiError';
 export * from './binFill';
 export * from './call';
 export * from './calls';

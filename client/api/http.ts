@@ -1,36 +1,29 @@
 import {
+  ApiError,
   type Call,
   type CallReply,
   type CallRequest,
   calls,
-  errorSchema,
-  toHttpRequest,
+  hasErrorCode,
+  isOutcomeUnknown,
   type Locale,
-  UnknownEnumError,
   parseTolerantly,
+  toApiError,
+  toHttpRequest,
+  UnknownEnumError,
 } from '@recycling/contract';
-import { type AxiosResponse, create } from 'axios';
+import { create } from 'axios';
 
 import { useConnection } from '@/store/connection';
 import { usePreferences } from '@/store/preferences';
-import { followServerClock } from '@/store/serverClock';
+import { syncServerClock } from '@/store/serverClock';
 import { setSession, useSession } from '@/store/session';
 
-import { ApiError, hasErrorCode } from './ApiError';
 import { serverUrl } from './serverUrl';
 
 const http = create({ baseURL: serverUrl, timeout: 15_000, validateStatus: null });
 
-function toApiError({ status, data, headers }: AxiosResponse): ApiError {
-  const code = errorSchema.safeParse(data).data?.error;
-  return new ApiError(
-    code ?? 'internal',
-    code !== undefined && status < 500,
-    Number(headers['retry-after']) || undefined,
-  );
-}
-
-async function exchange<C extends Call>(
+async function sendOnce<C extends Call>(
   call: C,
   request: CallRequest<C>,
   language: Locale = usePreferences.getState().language,
@@ -42,7 +35,7 @@ async function exchange<C extends Call>(
 
   const wasOffline = !useConnection.getState().isOnline;
   const response = await http.request({ ...rest, headers }).catch(() => {
-    throw new ApiError('unreachable');
+    throw new ApiError('no_answer');
   });
   // The phone's own idea of the network can lag behind. A reply from before the signal went proves nothing.
   if (wasOffline) useConnection.setState({ isOnline: true });
@@ -50,14 +43,13 @@ async function exchange<C extends Call>(
   if (session !== useSession.getState().session) throw new ApiError('unauthorized');
 
   if (response.status >= 300) {
-    const failure = toApiError(response);
     if (response.status === 401 && call.access !== 'anyone') setSession(null);
-    throw failure;
+    throw toApiError(response);
   }
   try {
     const reply = (call.reply && parseTolerantly(call.reply, response.data)) as CallReply<C>;
     // A reply that may be cached can come back after a 304 with its old date.
-    if (response.headers['cache-control'] === 'no-store') followServerClock(String(response.headers.date));
+    if (response.headers['cache-control'] === 'no-store') syncServerClock(String(response.headers.date));
     return reply;
   } catch (error) {
     throw new ApiError(error instanceof UnknownEnumError ? 'app_too_old' : 'internal');
@@ -65,11 +57,11 @@ async function exchange<C extends Call>(
 }
 
 /** Makes a call of the contract and checks its reply. Throws only `ApiError`. */
-export const send: typeof exchange = (call, request, ...rest) =>
-  exchange(call, request, ...rest).catch((failure: ApiError) => {
-    if (!failure.isRefusal && call.idempotent && 'idempotencyKey' in (request as object)) {
+export const send: typeof sendOnce = (call, request, ...rest) =>
+  sendOnce(call, request, ...rest).catch((failure: ApiError) => {
+    if (isOutcomeUnknown(failure) && call.idempotent && 'idempotencyKey' in (request as object)) {
       failure.wasDone = () =>
-        exchange(call, Object.assign({ replayOnly: true }, request), ...rest).then(
+        sendOnce(call, Object.assign({ replayOnly: true }, request), ...rest).then(
           () => true,
           (error: unknown) => (hasErrorCode(error, 'not_done') ? false : Promise.reject(error)),
         );
@@ -77,8 +69,14 @@ export const send: typeof exchange = (call, request, ...rest) =>
     throw failure;
   });
 
+/** For a write that may be a repeat. Returns nothing when the error code means that it is already done. */
+export const sendUnlessDone = <C extends Call>(call: C, request: CallRequest<C>): Promise<CallReply<C> | undefined> =>
+  send(call, request).catch((error) =>
+    hasErrorCode(error, ...(call.doneIf ?? [])) ? undefined : Promise.reject(error),
+  );
+
 /** Ends a sign-in that this phone no longer uses. */
-export async function endSignIn(token: string): Promise<void> {
+export async function revokeSession(token: string): Promise<void> {
   const headers = { Authorization: `Bearer ${token}` };
   const response = await http.request({ ...toHttpRequest(calls.signOut, {}), headers });
   if (response.status !== calls.signOut.status && response.status !== 401) throw toApiError(response);

@@ -46,7 +46,7 @@ test("with React Native's URL class, it retries the first start without end, the
   }
   await jest.advanceTimersByTimeAsync(5000);
   expect(sockets).toHaveLength(12);
-  hub.wake();
+  hub.reconnectNow();
   await jest.advanceTimersByTimeAsync(0);
 
   const socket = sockets[12];

@@ -7,7 +7,7 @@ export type HubHandlers = { [Name in HubEventName]: (argument: HubArgument<Name>
 
 interface Hub {
   /** Tries at once if the hub is down, without waiting out the backoff. */
-  wake: () => void;
+  reconnectNow: () => void;
   close: () => void;
 }
 
@@ -62,7 +62,7 @@ export function openHub(token: string, handlers: HubHandlers, onLiveChange: (isL
   connect();
 
   return {
-    wake() {
+    reconnectNow() {
       waitMs = firstWaitMs;
       connect();
     },

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-nativ
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, space } from '@/constants/theme';
-import { useIsOpening } from '@/hooks/useIsOpening';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 import { AppText } from './AppText';
@@ -24,7 +24,7 @@ interface Props {
   onDismiss: () => void;
   isDestructive?: boolean;
   /** The write that confirming starts, for its spinner and its failure. */
-  write?: { isPending: boolean; failure?: { text: string; isRefusal: boolean } };
+  write?: { isPending: boolean; failure?: { text: string; isOutcomeUnknown: boolean } };
   children?: ReactNode;
 }
 
@@ -43,11 +43,11 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const animation = useReducedMotion() ? 'none' : 'fade';
-  const isOpening = useIsOpening();
+  const isOpening = useDoubleTapGuard();
   // A request cannot be called back, so its outcome must be seen.
   const canDismiss = !write?.isPending;
   // After a lost reply, "Cancel" or "Keep it" would claim that nothing has happened.
-  const mayBeDone = write?.failure?.isRefusal === false;
+  const mayBeDone = write?.failure?.isOutcomeUnknown;
 
   return (
     <Modal

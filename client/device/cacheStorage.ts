@@ -17,7 +17,7 @@ export const cacheStorage = {
   write(key: string, value: string): void {
     database.runSync('insert or replace into shelf (key, value) values (?, ?)', key, value);
   },
-  removeUnder(prefix: string): void {
+  removeByPrefix(prefix: string): void {
     database.runSync('delete from shelf where instr(key, ?) = 1', prefix);
   },
 };

@@ -17,10 +17,10 @@ export async function readPositionIfAllowed(): Promise<Position | null> {
 }
 
 /** Prompts if the phone still lets the app ask. Unless `isWished`, only if the user has never been asked. */
-export async function askForLocation(isWished: boolean): Promise<void> {
+export async function askForLocation(isUserInitiated: boolean): Promise<void> {
   try {
     const { status } = await Location.getForegroundPermissionsAsync();
-    if (isWished || status === 'undetermined') await Location.requestForegroundPermissionsAsync();
+    if (isUserInitiated || status === 'undetermined') await Location.requestForegroundPermissionsAsync();
   } catch {
     // A browser that has no location counts as a refusal.
   }

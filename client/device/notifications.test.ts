@@ -6,7 +6,7 @@ import { notifications } from './notifications';
 
 test('a notification gets what its platform needs for a banner, unless it is a quiet one', async () => {
   const isAndroid = Platform.OS === 'android';
-  await notifications.allow('Codes');
+  await notifications.requestPermission('Codes');
   const importances = library.setNotificationChannelAsync.mock.calls.map(([, channel]) => channel.importance);
   expect(importances).toEqual(isAndroid ? [library.AndroidImportance.HIGH] : []);
 

@@ -37,7 +37,7 @@ async function load(): Promise<typeof ExpoNotifications | undefined> {
 
 export const notifications = {
   /** Whether they may be shown, asking the user at most once a launch. */
-  async allow(channelName: string): Promise<boolean> {
+  async requestPermission(channelName: string): Promise<boolean> {
     const library = await load();
     if (!library) return false;
     // Android shows its prompt only once a channel exists.

@@ -4,7 +4,7 @@ const isAllowed = (): boolean => globalThis.Notification?.permission === 'grante
 const worker = async (): Promise<ServiceWorkerRegistration | undefined> => navigator.serviceWorker?.getRegistration();
 
 export const notifications: typeof phoneNotifications = {
-  async allow() {
+  async requestPermission() {
     // Browsers hold it against a site that asks unprompted.
     if (navigator.userActivation?.isActive) await globalThis.Notification?.requestPermission();
     return isAllowed();

@@ -1,2 +1,4 @@
-/** A phone's app has no page around it. */
-export function describePage(_languageTag: string, _title: string): void {}
+// A phone's app has no page around it.
+export function setPageMetadata(_languageTag: string, _title: string): void {}
+
+export function registerServiceWorker(): void {}

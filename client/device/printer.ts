@@ -5,7 +5,7 @@ import { shareAsync } from 'expo-sharing';
 // A4 in points. iOS takes its margins from here, and Android from the sheet's own styles.
 const page = { width: 595, height: 842, margins: { top: 34, right: 34, bottom: 34, left: 34 } };
 
-const pageOf = (body: string): typeof page & { html: string } => ({
+const toPrintOptions = (body: string): typeof page & { html: string } => ({
   ...page,
   html: `<!doctype html><html><head><meta charset="utf-8"></head><body style="margin: 0">${body}</body></html>`,
 });
@@ -17,24 +17,24 @@ interface Printer {
   /** Left out where the print window is the way to a PDF. */
   send?(html: string, title: string): Promise<void>;
   /** Removes the last sheet, which must outlast the share sheet, since the chosen app may read it later. */
-  forget(): void;
+  clear(): void;
 }
 
 export const printer: Printer = {
   async print(html) {
     try {
-      await printAsync(pageOf(html));
+      await printAsync(toPrintOptions(html));
     } catch (error) {
       // iOS rejects when the user closes the print window.
       if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
     }
   },
   async send(html, title) {
-    const { uri } = await printToFileAsync(pageOf(html));
+    const { uri } = await printToFileAsync(toPrintOptions(html));
     await new File(uri).move(sentFile(), { overwrite: true });
     await shareAsync(sentFile().uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: title });
   },
-  forget() {
+  clear() {
     const file = sentFile();
     if (file.exists) file.delete();
   },

@@ -14,10 +14,10 @@ const style = `<style>
 
 export const printer: typeof phonePrinter = {
   async print(html) {
-    printer.forget();
+    printer.clear();
     // It stays afterwards, since some browsers draw the page only once `print` has returned.
     document.body.insertAdjacentHTML('beforeend', `<div id="${id}">${style}${html}</div>`);
     print();
   },
-  forget: () => document.getElementById(id)?.remove(),
+  clear: () => document.getElementById(id)?.remove(),
 };

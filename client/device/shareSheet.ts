@@ -21,11 +21,11 @@ async function share(kind: keyof typeof files, text: string, dialogTitle: string
 }
 
 export const shareSheet = {
-  offer: (text: string, title: string): Promise<boolean> => share('invitation', text, title),
+  shareText: (text: string, title: string): Promise<boolean> => share('invitation', text, title),
   saveMyData: (json: string, title: string): Promise<boolean> => share('myData', json, title),
 
   /** A file must outlast the sheet, since the chosen app may read it later. */
-  forget(): void {
+  clear(): void {
     for (const { name } of Object.values(files)) {
       const file = new File(Paths.cache, name);
       if (file.exists) file.delete();

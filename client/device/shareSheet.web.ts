@@ -2,7 +2,7 @@ import type { shareSheet as phoneShareSheet } from './shareSheet';
 
 // In a browser, expo-sharing cannot be given a file, so the browser's own sheet takes the text.
 export const shareSheet: typeof phoneShareSheet = {
-  offer: async (text, title) =>
+  shareText: async (text, title) =>
     'share' in navigator &&
     navigator.share({ text, title }).then(
       () => true,
@@ -13,5 +13,5 @@ export const shareSheet: typeof phoneShareSheet = {
     Object.assign(document.createElement('a'), { href, download: 'my-recycling-data.json' }).click();
     return true;
   },
-  forget() {},
+  clear() {},
 };

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useId, useRef } from 'react';
 
-import { attemptsAt } from '@/services/idempotencyKeys';
+import { getAttempts } from '@/services/idempotencyKeys';
 import { type ErrorDescription, describeError } from '@/services/errors';
 
 export interface ApiMutation<Input, Result> {
@@ -17,7 +17,7 @@ export interface ApiMutation<Input, Result> {
 
 interface Options<Input, Result> {
   /** Inputs of one name are tries at the same thing. By default, only equal inputs are. */
-  nameOf?: (input: Input) => string;
+  attemptId?: (input: Input) => string;
   /** A try whose reply was lost, and which the user did not repeat, turns out to have gone through. */
   onFoundDone?: (result: Result) => void;
 }
@@ -25,16 +25,16 @@ interface Options<Input, Result> {
 /** A change on the server. A try keeps its idempotency key until its outcome is known, so a retry is safe. */
 export function useApiMutation<Input, Result>(
   action: (input: Input, idempotencyKey: string) => Promise<Result>,
-  { nameOf = (input) => JSON.stringify([input]), onFoundDone }: Options<Input, Result> = {},
+  { attemptId = (input) => JSON.stringify([input]), onFoundDone }: Options<Input, Result> = {},
 ): ApiMutation<Input, Result> {
-  const attempts = attemptsAt(action);
+  const attempts = getAttempts(action);
   const isRunning = useRef(false);
 
   const { mutate, isPending, variables, error, reset } = useMutation({
     async mutationFn(input: Input) {
-      const name = nameOf(input);
-      if (onFoundDone) await attempts.askAfter(onFoundDone, name);
-      return attempts.make(name, (key) => action(input, key));
+      const name = attemptId(input);
+      if (onFoundDone) await attempts.resolveCompleted(onFoundDone, name);
+      return attempts.run(name, (key) => action(input, key));
     },
     onSettled() {
       isRunning.current = false;
@@ -44,7 +44,7 @@ export function useApiMutation<Input, Result>(
   // As a read of the household, this asks again on every hub event and when the signal returns.
   useQuery({
     queryKey: ['household', 'attempts', useId()],
-    queryFn: async () => (onFoundDone && (await attempts.askAfter(onFoundDone))) ?? null,
+    queryFn: async () => (onFoundDone && (await attempts.resolveCompleted(onFoundDone))) ?? null,
     enabled: onFoundDone !== undefined && attempts.hasUnanswered && !isPending && !error,
     staleTime: 0,
     gcTime: 0,

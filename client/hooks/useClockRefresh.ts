@@ -9,10 +9,11 @@ import { useApiQuery } from './useApiQuery';
 import { useServerClock } from './useServerClock';
 import { useWeekStart } from './useWeek';
 
-const askAgainMs = 5000;
+const pollEveryMs = 5000;
 
 // A read that hangs is left to time out, or its failure would never show.
-const askAgain = (): unknown => queryClient.isFetching({ queryKey: openCodesQuery.queryKey }) || refreshHousehold();
+const pollHousehold = (): unknown =>
+  queryClient.isFetching({ queryKey: openCodesQuery.queryKey }) || refreshHousehold();
 
 /** No hub event marks Monday midnight or a code's expiry, so the household is read again at those times. */
 export function useClockRefresh(): void {
@@ -30,7 +31,7 @@ export function useClockRefresh(): void {
     if (!isOverdue || !isForeground) return;
     refreshHousehold();
     // The server's clock may be a moment behind ours.
-    const timer = isOnline ? setInterval(askAgain, askAgainMs) : undefined;
+    const timer = isOnline ? setInterval(pollHousehold, pollEveryMs) : undefined;
     return () => clearInterval(timer);
   }, [isOverdue, isOnline, isForeground]);
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { binsQuery, cityQuery, guideQuery } from '@/services/city';
-import { followHub } from '@/services/hub';
+import { subscribeToHub } from '@/services/hub';
 import { queryClient } from '@/services/queryClient';
 import { vouchersQuery } from '@/services/rewards';
 import { useConnection } from '@/store/connection';
@@ -12,7 +12,7 @@ import { useApiInfiniteQuery } from './useApiQuery';
 /** Runs while the user is in a household: listens to the hub, and stocks up on what is needed with no signal. */
 export function useHouseholdSync(): void {
   const token = useSession((state) => state.session?.token);
-  useEffect(() => (token ? followHub(token) : undefined), [token]);
+  useEffect(() => (token ? subscribeToHub(token) : undefined), [token]);
   // Followed on every screen, so that a voucher which another member got is on this phone too.
   useApiInfiniteQuery(vouchersQuery);
 

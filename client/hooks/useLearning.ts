@@ -1,7 +1,7 @@
 import type { Episode, Quiz } from '@recycling/contract';
 import { useMemo } from 'react';
 
-import { episodesKey, episodesQuery, pictureAddress, quizQuery } from '@/services/learning';
+import { episodesKey, episodesQuery, resolveImageUrl, quizQuery } from '@/services/learning';
 import { usePreferences } from '@/store/preferences';
 
 import { useRefetchOnFocus } from './useRefetchOnFocus';
@@ -15,7 +15,7 @@ export function useEpisodes(): ApiQuery<Episode[]> {
     () =>
       read.data?.items.map((episode) => ({
         ...episode,
-        slides: episode.slides.map(({ text, imageUrl }) => ({ text, imageUrl: pictureAddress(imageUrl) })),
+        slides: episode.slides.map(({ text, imageUrl }) => ({ text, imageUrl: resolveImageUrl(imageUrl) })),
       })),
     [read.data],
   );

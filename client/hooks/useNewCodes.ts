@@ -71,7 +71,7 @@ export function useNewCodes(onReady: (first: DisposalCode) => void): NewCodes {
     ...order,
     isBusy,
     wasInterrupted: stop !== undefined,
-    isNextUnknown: stop?.at === at && !stop.failure.isRefusal,
+    isNextUnknown: stop?.at === at && stop.failure.isOutcomeUnknown,
     failure: stop?.failure ?? failure,
     make(bags) {
       if (isBusy) return;

@@ -5,7 +5,7 @@ import { notifications } from '@/device/notifications';
 import { localPushNotifier, type PushNotifier } from '@/services/pushNotifier';
 import { scheduleReminders } from '@/services/reminders';
 import { useConnection } from '@/store/connection';
-import { choosePreference, usePreferences } from '@/store/preferences';
+import { setPreference, usePreferences } from '@/store/preferences';
 import { useScans } from '@/store/scans';
 
 import { useActiveCodes } from './useCodes';
@@ -54,6 +54,6 @@ export function useNotificationSetting(): NotificationSetting {
   return {
     isOn,
     isBlocked: isOn && isAllowed === false,
-    set: (wantsNotifications) => choosePreference({ wantsNotifications }),
+    set: (wantsNotifications) => setPreference({ wantsNotifications }),
   };
 }

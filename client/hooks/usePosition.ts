@@ -7,14 +7,14 @@ import { askForLocation, readPositionIfAllowed } from '@/device/location';
 interface PositionState {
   /** Null when location is not allowed or is off, and undefined until that is known. */
   position: Position | null | undefined;
-  ask: (isWished: boolean) => Promise<void>;
+  ask: (isUserInitiated: boolean) => Promise<void>;
 }
 
 export function usePosition(): PositionState {
   const { data: position, refetch } = useQuery({ queryKey: ['position'], queryFn: readPositionIfAllowed });
   const ask = useCallback(
-    async (isWished: boolean) => {
-      await askForLocation(isWished);
+    async (isUserInitiated: boolean) => {
+      await askForLocation(isUserInitiated);
       await refetch();
     },
     [refetch],

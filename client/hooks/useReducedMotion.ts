@@ -1,10 +1,13 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
-// Asked once at launch, so that an animation knows before its first frame.
 const useMotion = create(() => ({ isReduced: false }));
-const follow = (isReduced: boolean): void => useMotion.setState({ isReduced });
-AccessibilityInfo.isReduceMotionEnabled().then(follow);
-AccessibilityInfo.addEventListener('reduceMotionChanged', follow);
+
+/** Started at launch, so that an animation knows the setting before its first frame. */
+export function watchReducedMotion(): void {
+  const update = (isReduced: boolean): void => useMotion.setState({ isReduced });
+  AccessibilityInfo.isReduceMotionEnabled().then(update);
+  AccessibilityInfo.addEventListener('reduceMotionChanged', update);
+}
 
 export const useReducedMotion = (): boolean => useMotion((motion) => motion.isReduced);

@@ -1,6 +1,6 @@
 import i18next, { t } from 'i18next';
 
-import { choosePreference } from '@/store/preferences';
+import { setPreference } from '@/store/preferences';
 
 import { en } from './en';
 import { formatDistance, formatMinutes, formatMoment, formatWeight } from './formats';
@@ -22,7 +22,7 @@ test('the local language has every English line, with the same blanks and all th
 });
 
 test('local plurals, dates and numbers', () => {
-  choosePreference({ language: 'sr' });
+  setPreference({ language: 'sr' });
   expect([1, 2, 5, 11, 21].map((count) => t('common.pointsUnit', { count }))).toEqual([
     'bod',
     'boda',
@@ -35,7 +35,7 @@ test('local plurals, dates and numbers', () => {
 });
 
 test('Cyrillic has its plurals, dates and units, and leaves a name as it was typed', () => {
-  choosePreference({ language: 'sr-Cyrl' });
+  setPreference({ language: 'sr-Cyrl' });
   expect([1, 2, 5].map((count) => t('common.pointsUnit', { count }))).toEqual(['бод', 'бода', 'бодова']);
   expect(formatMoment('2020-08-05T22:30:00Z')).toBe('6. авг 2020., 00:30');
   expect([formatWeight(1240), formatMinutes(4319), formatDistance(364)]).toEqual(['1,2 кг', '71 ч 59 мин', '360 м']);
@@ -43,7 +43,7 @@ test('Cyrillic has its plurals, dates and units, and leaves a name as it was typ
 });
 
 test('no Cyrillic text keeps a Latin word but these', () => {
-  choosePreference({ language: 'sr-Cyrl' });
+  setPreference({ language: 'sr-Cyrl' });
   const lines = linesOf(i18next.getResourceBundle('sr-Cyrl', 'translation'));
   const latin = lines.flatMap(
     ([, text]) => text.replace(/{{.*?}}|\$t\(.*?\)|\w+@[\w.]+/g, '').match(/\p{sc=Latin}+/gu) ?? [],
@@ -54,7 +54,7 @@ test('no Cyrillic text keeps a Latin word but these', () => {
 test("this year's dates name the day of the week", () => {
   const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-04T12:00:00Z'));
   expect(formatMoment('2027-01-06T13:05:00Z')).toBe('Wed 6 Jan, 14:05');
-  choosePreference({ language: 'sr' });
+  setPreference({ language: 'sr' });
   expect(formatMoment('2027-01-06T13:05:00Z')).toBe('sri 6. jan, 14:05');
   clock.mockRestore();
 });

@@ -2,7 +2,7 @@ import { type Locale, localeInfo, textsIn } from '@recycling/contract';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { describePage } from '@/device/page';
+import { setPageMetadata } from '@/device/page';
 import { usePreferences } from '@/store/preferences';
 
 import type { en } from './en';
@@ -15,25 +15,27 @@ declare module 'i18next' {
   }
 }
 
-function show(locale: Locale): void {
+function applyLocale(locale: Locale): void {
   if (!i18next.hasResourceBundle(locale, 'translation')) {
     i18next.addResourceBundle(locale, 'translation', textsIn(texts, locale));
   }
   i18next.changeLanguage(locale);
-  describePage(localeInfo[locale].tag, i18next.t('common.appName'));
+  setPageMetadata(localeInfo[locale].tag, i18next.t('common.appName'));
 }
 
-i18next
-  .use(initReactI18next)
-  .use(numberFormatter)
-  .init({
-    resources: {},
-    initAsync: false,
-    // React Native draws text as text, and a name such as "{{x}}" is not filled in again.
-    interpolation: { escapeValue: false, skipOnVariables: true, alwaysFormat: true },
-  });
+export function startTranslations(): void {
+  i18next
+    .use(initReactI18next)
+    .use(numberFormatter)
+    .init({
+      resources: {},
+      initAsync: false,
+      // React Native draws text as text, and a name such as "{{x}}" is not filled in again.
+      interpolation: { escapeValue: false, skipOnVariables: true, alwaysFormat: true },
+    });
 
-show(usePreferences.getState().language);
-usePreferences.subscribe((now, before) => {
-  if (now.language !== before.language) show(now.language);
-});
+  applyLocale(usePreferences.getState().language);
+  usePreferences.subscribe((now, before) => {
+    if (now.language !== before.language) applyLocale(now.language);
+  });
+}

@@ -1,12 +1,11 @@
 import { type Account, calls, type Household } from '@recycling/contract';
 import { t } from 'i18next';
 
-import { endSignIn, send } from '@/api/http';
-import { sendUnlessDone } from '@/api/writes';
+import { revokeSession, send, sendUnlessDone } from '@/api/http';
 import { invitation } from '@/device/invitation';
 import { secureStorage } from '@/device/secureStorage';
 import { showToast } from '@/device/toast';
-import { awaitPasscode, leavePasscodeStep } from '@/store/passcodeStep';
+import { setPasscodeStep, clearPasscodeStep } from '@/store/passcodeStep';
 import { setSession, useSession } from '@/store/session';
 
 import { cachedCall } from './cachedQuery';
@@ -17,25 +16,25 @@ export const accountQuery = cachedCall(accountKey, calls.readAccount, {});
 
 export async function requestPasscode(email: string): Promise<void> {
   await send(calls.requestPasscode, { body: { email } });
-  awaitPasscode(email, true);
+  setPasscodeStep(email, true);
 }
 
 export async function signIn(body: { email: string; passcode: string }, idempotencyKey: string): Promise<void> {
   const { token, user } = await send(calls.signIn, { body, idempotencyKey });
   setSession({ token, userId: user.id });
-  leavePasscodeStep();
+  clearPasscodeStep();
 }
 
-export const signOuts = createOutbox(secureStorage, () => 'signOuts', endSignIn);
+export const signOutOutbox = createOutbox(secureStorage, () => 'signOuts', revokeSession);
 
 /** Wipes the phone at once. The server is told as soon as it can be. */
 export function signOut(): void {
   const { session } = useSession.getState();
-  if (session) signOuts.add(session.token);
+  if (session) signOutOutbox.add(session.token);
   setSession(null);
 }
 
-export function changeHousehold(change: (household: Household | null) => Household | null): void {
+export function updateCachedHousehold(change: (household: Household | null) => Household | null): void {
   queryClient.setQueryData<Account>(
     accountKey,
     (account) => account && { ...account, household: change(account.household) },
@@ -50,8 +49,8 @@ async function enterHousehold(
   isAskedFor: (household: Household) => boolean,
 ): Promise<void> {
   const entered = await entering;
-  invitation.forget();
-  if (entered) return changeHousehold(() => entered);
+  invitation.clear();
+  if (entered) return updateCachedHousehold(() => entered);
   await queryClient.invalidateQueries({ queryKey: accountKey }, { throwOnError: true });
   const found = queryClient.getQueryData<Account>(accountKey)?.household;
   if (found && !isAskedFor(found)) showToast(t('household.alreadyIn', { name: found.name }), 'warning');

@@ -1,4 +1,3 @@
-// What a household left on the phone goes when the user loses that household, or signs out.
 import type { Account } from '@recycling/contract';
 
 import { cacheStorage } from '@/device/cacheStorage';
@@ -8,26 +7,36 @@ import { shareSheet } from '@/device/shareSheet';
 import { useSession } from '@/store/session';
 import { noTrip, useTrip } from '@/store/trip';
 
+import { clearAttempts } from './idempotencyKeys';
 import { accountKey, queryClient, storageKey } from './queryClient';
 
-let householdId: string | undefined;
-
-function forgetHousehold(): void {
-  householdId = undefined;
-  cacheStorage.removeUnder(storageKey(['household']));
+function clearHouseholdData(): void {
+  cacheStorage.removeByPrefix(storageKey(['household']));
   queryClient.removeQueries({ queryKey: ['household'] });
   useTrip.setState(noTrip);
-  printer.forget();
+  printer.clear();
   notifications.setReminders([]);
   notifications.clearTray();
-  shareSheet.forget();
+  shareSheet.clear();
 }
 
-queryClient.getQueryCache().subscribe(({ query }) => {
-  const account = query.queryKey[0] === accountKey[0] && queryClient.getQueryData<Account>(accountKey);
-  if (!account) return;
-  if (householdId !== undefined && householdId !== account.household?.id) forgetHousehold();
-  householdId = account.household?.id;
-});
+/** A household's data leaves the phone when the user loses that household, and all of the user's at sign-out. */
+export function startCacheCleanup(): void {
+  let householdId: string | undefined;
 
-useSession.subscribe(forgetHousehold);
+  queryClient.getQueryCache().subscribe(({ query }) => {
+    const account = query.queryKey[0] === accountKey[0] && queryClient.getQueryData<Account>(accountKey);
+    if (!account) return;
+    const previousId = householdId;
+    householdId = account.household?.id;
+    if (previousId !== undefined && previousId !== householdId) clearHouseholdData();
+  });
+
+  useSession.subscribe(() => {
+    householdId = undefined;
+    queryClient.clear();
+    cacheStorage.removeByPrefix('cache/');
+    clearAttempts();
+    clearHouseholdData();
+  });
+}

@@ -1,6 +1,13 @@
-import { calls, type Category, type CodeStatus, type DisposalCode, disposalCodeSchema } from '@recycling/contract';
+import {
+  calls,
+  type Category,
+  type CodeStatus,
+  type DisposalCode,
+  disposalCodeSchema,
+  hasErrorCode,
+  isOutcomeUnknown,
+} from '@recycling/contract';
 
-import { hasErrorCode } from '@/api/ApiError';
 import { send } from '@/api/http';
 import { useTrip } from '@/store/trip';
 
@@ -15,7 +22,6 @@ import {
   openCodes,
   openCodesKey,
 } from './codeCache';
-import { describeError } from './errors';
 import { queryClient } from './queryClient';
 
 const isLost = (error: unknown): boolean => hasErrorCode(error, 'not_found') || hasErrorCode(error, 'app_too_old');
@@ -91,7 +97,7 @@ export async function cancelCode(id: string): Promise<DisposalCode> {
     return acceptAnswer(await send(calls.cancelCode, { params: { id } }));
   } catch (error) {
     if (hasErrorCode(error, 'code_used') || hasErrorCode(error, 'code_expired')) return await readCode(id);
-    if (!describeError(error).isRefusal) {
+    if (isOutcomeUnknown(error)) {
       setInDoubt(id, true);
       queryClient.invalidateQueries({ queryKey: openCodesKey });
     }

@@ -6,36 +6,36 @@ import { send } from '@/api/http';
 import { useConnection } from '@/store/connection';
 import { usePreferences } from '@/store/preferences';
 
-import { signOuts } from './accounts';
-import { watchedMarks } from './learning';
+import { signOutOutbox } from './accounts';
+import { watchedOutbox } from './learning';
 import { queryClient, refreshHousehold } from './queryClient';
 
 const probeEveryMs = 5000;
 
 /** Calls back when the network returns or the app comes to the foreground. */
-export function onReturn(listener: () => void): () => void {
+export function onResume(listener: () => void): () => void {
   return useConnection.subscribe((now, before) => {
     if ((now.isOnline && !before.isOnline) || (now.isForeground && !before.isForeground)) listener();
   });
 }
 
 function flushOutboxes(): void {
-  signOuts.flush();
-  watchedMarks.flush();
+  signOutOutbox.flush();
+  watchedOutbox.flush();
 }
 
 /** Sends what has waited, and fetches whatever may have changed while the app was not listening. */
-export function catchUp(): void {
+export function resync(): void {
   flushOutboxes();
   refreshHousehold();
   queryClient.refetchQueries({ queryKey: ['city'], type: 'active', stale: true }, { cancelRefetch: false });
 }
 
 export function watchConnection(): () => void {
-  const followNetwork = ({ isConnected }: NetworkState): void =>
+  const onNetworkChange = ({ isConnected }: NetworkState): void =>
     useConnection.setState({ isOnline: isConnected !== false });
-  getNetworkStateAsync().then(followNetwork, console.warn);
-  const network = addNetworkStateListener(followNetwork);
+  getNetworkStateAsync().then(onNetworkChange, console.warn);
+  const network = addNetworkStateListener(onNetworkChange);
   const appState = AppState.addEventListener('change', (state) =>
     useConnection.setState({ isForeground: state === 'active' }),
   );
@@ -45,9 +45,9 @@ export function watchConnection(): () => void {
     if (!isOnline && isForeground) send(calls.readHealth, {}).catch(() => undefined);
   }, probeEveryMs);
   flushOutboxes();
-  const stopCatchingUp = onReturn(catchUp);
+  const stopResyncing = onResume(resync);
   // The server words some answers in the user's language.
-  const stopFollowingLanguage = usePreferences.subscribe((now, before) => {
+  const stopWatchingLanguage = usePreferences.subscribe((now, before) => {
     if (now.language !== before.language) queryClient.invalidateQueries();
   });
 
@@ -55,7 +55,7 @@ export function watchConnection(): () => void {
     network.remove();
     appState.remove();
     clearInterval(probe);
-    stopCatchingUp();
-    stopFollowingLanguage();
+    stopResyncing();
+    stopWatchingLanguage();
   };
 }

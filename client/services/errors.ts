@@ -1,35 +1,36 @@
-import { limits } from '@recycling/contract';
+import { ApiError, isOutcomeUnknown, limits } from '@recycling/contract';
 import { t } from 'i18next';
 
-import { ApiError } from '@/api/ApiError';
 import { errors } from '@/locales/en/errors';
 
 import { withContact } from './contact';
 
 export interface ErrorDescription {
-  /** The server's error code, or `unreachable`. */
+  /** The server's error code, or `no_answer`. */
   code: string;
   /** What to tell the user. */
   text: string;
-  /** The server said no, so trying the same again will not help. */
-  isRefusal: boolean;
+  /** The write may have gone through. Otherwise the server refused it, and a retry will not help. */
+  isOutcomeUnknown: boolean;
 }
 
-/** The failures whose texts say to ask the city. */
-const forTheCity = ['codes_paused', 'mail_unavailable'];
+/** The errors whose texts say to ask the city. */
+const codesWithContact = ['codes_paused', 'mail_unavailable'];
 
 const isExplained = (code: string): code is keyof typeof errors.codes => Object.hasOwn(errors.codes, code);
 
-export function describeError(error: unknown): ErrorDescription {
-  const { code, isRefusal, retryAfterSeconds } = error instanceof ApiError ? error : new ApiError('internal');
+function errorText({ code, retryAfterSeconds }: ApiError): string {
   if (code === 'rate_limited' && retryAfterSeconds) {
     const minutes = Math.ceil(retryAfterSeconds / 60);
-    const text =
-      minutes > 90
-        ? t('errors.waitHours', { count: Math.ceil(minutes / 60) })
-        : t('errors.waitMinutes', { count: minutes });
-    return { code, isRefusal, text };
+    return minutes > 90
+      ? t('errors.waitHours', { count: Math.ceil(minutes / 60) })
+      : t('errors.waitMinutes', { count: minutes });
   }
   const text = t(`errors.codes.${isExplained(code) ? code : 'internal'}`, { ...limits });
-  return { code, isRefusal, text: forTheCity.includes(code) ? withContact(text) : text };
+  return codesWithContact.includes(code) ? withContact(text) : text;
+}
+
+export function describeError(thrown: unknown): ErrorDescription {
+  const error = thrown instanceof ApiError ? thrown : new ApiError('internal');
+  return { code: error.code, text: errorText(error), isOutcomeUnknown: isOutcomeUnknown(error) };
 }

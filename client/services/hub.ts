@@ -5,9 +5,9 @@ import { showToast } from '@/device/toast';
 import { useConnection } from '@/store/connection';
 import { useScans } from '@/store/scans';
 
-import { changeHousehold } from './accounts';
+import { updateCachedHousehold } from './accounts';
 import { cacheReceipt, cacheScan, codeKey } from './codeCache';
-import { catchUp, onReturn } from './connection';
+import { resync, onResume } from './connection';
 import { localPushNotifier, receiptNotification } from './pushNotifier';
 import { accountKey, queryClient, refreshHousehold } from './queryClient';
 
@@ -27,7 +27,7 @@ const handlers: HubHandlers = {
     refreshHousehold();
   },
   pointsChanged({ points }) {
-    changeHousehold((household) => household && { ...household, points });
+    updateCachedHousehold((household) => household && { ...household, points });
     queryClient.invalidateQueries({ queryKey: ['household'] }, { cancelRefetch: false });
   },
   codeRejected({ codeId, ...refusal }) {
@@ -40,19 +40,19 @@ const handlers: HubHandlers = {
   householdChanged: refreshHousehold,
 };
 
-function followLive(isLive: boolean): void {
+function onLiveChange(isLive: boolean): void {
   useConnection.setState({ isLive });
-  if (isLive) catchUp();
+  if (isLive) resync();
   // The server also hangs up on someone who was removed or signed out.
   else queryClient.invalidateQueries({ queryKey: accountKey });
 }
 
 /** Keeps the household's screens current, until the returned function is called. */
-export function followHub(token: string): () => void {
-  const hub = openHub(token, handlers, followLive);
-  const stopWaking = onReturn(hub.wake);
+export function subscribeToHub(token: string): () => void {
+  const hub = openHub(token, handlers, onLiveChange);
+  const stopReconnecting = onResume(hub.reconnectNow);
   return () => {
-    stopWaking();
+    stopReconnecting();
     hub.close();
     useConnection.setState({ isLive: false });
   };

@@ -1,7 +1,4 @@
-import { ApiError } from '@/api/ApiError';
-import { useSession } from '@/store/session';
-
-import { describeError } from './errors';
+import { ApiError, isOutcomeUnknown } from '@recycling/contract';
 
 interface Unanswered<Result> {
   key: string;
@@ -21,7 +18,7 @@ class Attempts<Result> {
   }
 
   /** Only success ends a key that went unanswered: a later refusal, such as a rate limit, says nothing of that try. */
-  async make(name: string, write: (key: string) => Promise<Result>): Promise<Result> {
+  async run(name: string, write: (key: string) => Promise<Result>): Promise<Result> {
     const key = this.unanswered.get(name)?.key ?? newKey();
     try {
       const result = await write(key);
@@ -29,13 +26,13 @@ class Attempts<Result> {
       return result;
     } catch (error) {
       const wasDone = error instanceof ApiError ? error.wasDone : undefined;
-      if (!describeError(error).isRefusal) this.unanswered.set(name, { key, write, wasDone });
+      if (isOutcomeUnknown(error)) this.unanswered.set(name, { key, write, wasDone });
       throw error;
     }
   }
 
   /** Ends each try that the server has done, but for the one named. Repeating it then only fetches its result. */
-  async askAfter(onDone: (result: Result) => void, except?: string): Promise<void> {
+  async resolveCompleted(onDone: (result: Result) => void, except?: string): Promise<void> {
     for (const [name, { key, write, wasDone }] of [...this.unanswered]) {
       if (name === except || !(await wasDone?.())) continue;
       const result = await write(key);
@@ -47,10 +44,13 @@ class Attempts<Result> {
 }
 
 let byAction = new WeakMap<object, Attempts<unknown>>();
-useSession.subscribe(() => (byAction = new WeakMap()));
+
+export function clearAttempts(): void {
+  byAction = new WeakMap();
+}
 
 /** These outlast the screen that made them, and end with the sign-in. */
-export function attemptsAt<Result>(action: (input: never, key: string) => Promise<Result>): Attempts<Result> {
+export function getAttempts<Result>(action: (input: never, key: string) => Promise<Result>): Attempts<Result> {
   if (!byAction.has(action)) byAction.set(action, new Attempts());
   return byAction.get(action) as Attempts<Result>;
 }

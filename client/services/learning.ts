@@ -1,6 +1,13 @@
-import { calls, type Episode, type Locale, type Page, type Quiz, type QuizAttempt } from '@recycling/contract';
+import {
+  calls,
+  type Episode,
+  hasErrorCode,
+  type Locale,
+  type Page,
+  type Quiz,
+  type QuizAttempt,
+} from '@recycling/contract';
 
-import { hasErrorCode } from '@/api/ApiError';
 import { send } from '@/api/http';
 import { serverUrl } from '@/api/serverUrl';
 import { cacheStorage } from '@/device/cacheStorage';
@@ -18,10 +25,10 @@ export const episodesQuery = (language: Locale): Query<Page<Episode>> =>
 export const quizQuery = (id: string, language: Locale): Query<Quiz> =>
   cachedCall([...quizKey(id), language], calls.readQuiz, { params: { id } }, language);
 
-export const pictureAddress = (imageUrl: string): string =>
+export const resolveImageUrl = (imageUrl: string): string =>
   imageUrl.startsWith('/') ? serverUrl + imageUrl : imageUrl;
 
-export const watchedMarks = createOutbox(
+export const watchedOutbox = createOutbox(
   cacheStorage,
   () => storageKey(['watchedMarks']),
   async (id) => {

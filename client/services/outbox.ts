@@ -1,11 +1,10 @@
+import { isOutcomeUnknown } from '@recycling/contract';
 import * as z from 'zod';
 
 import { readStored, writeStored } from '@/device/storedJson';
 
-import { describeError } from './errors';
-
 interface Outbox {
-  /** Stores the errand, and tries it at once. */
+  /** Stores the item, and tries it at once. */
   add: (item: string) => void;
   /** Tries all that is stored. */
   flush: () => Promise<void>;
@@ -13,10 +12,10 @@ interface Outbox {
 
 const outboxSchema = z.array(z.string());
 
-/** For writes that nobody waits for, and that do no harm twice. Each is stored until the server has judged it. */
+/** For writes that nobody waits for, and that do no harm twice. Each is stored until the server has accepted or refused it. */
 export function createOutbox(
   storage: Parameters<typeof readStored>[0],
-  keyNow: () => string,
+  currentKey: () => string,
   deliver: (item: string) => Promise<unknown>,
 ): Outbox {
   const stored = (key: string): string[] => readStored(storage, key, outboxSchema) ?? [];
@@ -25,8 +24,7 @@ export function createOutbox(
     try {
       await deliver(item);
     } catch (error) {
-      const { isRefusal, code } = describeError(error);
-      if (!isRefusal || code === 'rate_limited') return;
+      if (isOutcomeUnknown(error)) return;
     }
     const left = stored(key);
     if (left.includes(item))
@@ -39,12 +37,12 @@ export function createOutbox(
 
   return {
     add(item) {
-      const key = keyNow();
+      const key = currentKey();
       writeStored(storage, key, [...new Set(stored(key)).add(item)]);
       attempt(key, item);
     },
     async flush() {
-      const key = keyNow();
+      const key = currentKey();
       await Promise.all(stored(key).map((item) => attempt(key, item)));
     },
   };

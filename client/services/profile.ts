@@ -1,13 +1,10 @@
-import { type Account, calls } from '@recycling/contract';
+import { type Account, calls, hasErrorCode, isOutcomeUnknown } from '@recycling/contract';
 import { t } from 'i18next';
 
-import { hasErrorCode } from '@/api/ApiError';
-import { send } from '@/api/http';
-import { sendUnlessDone } from '@/api/writes';
+import { send, sendUnlessDone } from '@/api/http';
 import { showToast } from '@/device/toast';
 import { setSession, useSession } from '@/store/session';
 
-import { describeError } from './errors';
 import { accountKey, queryClient } from './queryClient';
 
 export async function renameUser(displayName: string): Promise<void> {
@@ -36,7 +33,7 @@ export async function deleteAccount(query: AccountDeletion): Promise<void> {
   try {
     await (session === sessionInDoubt ? sendUnlessDone : send)(calls.deleteAccount, { query });
   } catch (error) {
-    if (describeError(error).isRefusal) throw error;
+    if (!isOutcomeUnknown(error) || hasErrorCode(error, 'unauthorized', 'rate_limited')) throw error;
     sessionInDoubt = session;
     if (!(await isSignedOut())) throw error;
   }

@@ -16,7 +16,7 @@ const handlers = new Set<(message: CodeNotification) => void>();
 
 /** Fed by the hub's `codeUsed`, so it fires only while the app is connected. */
 export const localPushNotifier: PushNotifier & { deliver(message: CodeNotification): void } = {
-  register: () => notifications.allow(t('settings.notifications')).catch(() => false),
+  register: () => notifications.requestPermission(t('settings.notifications')).catch(() => false),
   onMessage(handler) {
     handlers.add(handler);
     return () => handlers.delete(handler);

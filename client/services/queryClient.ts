@@ -1,8 +1,7 @@
-import type { Account } from '@recycling/contract';
+import { type Account, hasErrorCode } from '@recycling/contract';
 import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
 import type * as z from 'zod';
 
-import { hasErrorCode } from '@/api/ApiError';
 import { readStored, writeStored } from '@/device/storedJson';
 import { cacheStorage } from '@/device/cacheStorage';
 import { useSession } from '@/store/session';
@@ -14,7 +13,7 @@ export const accountKey: ScopedKey = ['account'];
 
 export const storageKey = (key: QueryKey): string => `cache/${useSession.getState().session?.userId}/${key.join('/')}`;
 
-function noticeLostHousehold(error: unknown): void {
+function handleNoHousehold(error: unknown): void {
   if (!hasErrorCode(error, 'no_household')) return;
   queryClient.setQueryData<Account>(accountKey, (account) => account && { ...account, household: null });
   // The account says how it was lost.
@@ -22,10 +21,10 @@ function noticeLostHousehold(error: unknown): void {
 }
 
 export const queryClient = new QueryClient({
-  queryCache: new QueryCache({ onError: noticeLostHousehold }),
-  mutationCache: new MutationCache({ onError: noticeLostHousehold }),
+  queryCache: new QueryCache({ onError: handleNoHousehold }),
+  mutationCache: new MutationCache({ onError: handleNoHousehold }),
   defaultOptions: {
-    // `connectionService` decides when to refetch, alike on a phone and the web.
+    // `watchConnection` decides when to refetch, alike on a phone and the web.
     queries: { networkMode: 'always', retry: false, staleTime: 10_000, refetchOnWindowFocus: false },
     // A paused write would fire long after the user has walked away.
     mutations: { networkMode: 'always', gcTime: 0 },
@@ -44,23 +43,21 @@ export async function refreshHousehold(): Promise<void> {
 export const isOwnHousehold = (id: string): boolean =>
   id === queryClient.getQueryData<Account>(accountKey)?.household?.id;
 
-const lastStored = new WeakMap<object, unknown>();
+/** Stores each cached query as its data changes. */
+export function persistQueries(): void {
+  const lastStored = new WeakMap<object, unknown>();
 
-queryClient.getQueryCache().subscribe((event) => {
-  const { query } = event;
-  const { data } = query.state;
-  if (data === undefined || event.type === 'removed' || queryClient.getQueryCache().get(query.queryHash) !== query)
-    return;
+  queryClient.getQueryCache().subscribe((event) => {
+    const { query } = event;
+    const { data } = query.state;
+    if (data === undefined || event.type === 'removed' || queryClient.getQueryCache().get(query.queryHash) !== query)
+      return;
 
-  const partToStore = query.meta?.partToStore as ((data: unknown) => unknown) | undefined;
-  // A refetch that changed nothing leaves the same object, and needs no write.
-  if (event.type === 'updated' && event.action.type === 'success' && partToStore && lastStored.get(query) !== data) {
-    lastStored.set(query, data);
-    writeStored(cacheStorage, storageKey(query.queryKey), partToStore(data));
-  }
-});
-
-useSession.subscribe(() => {
-  queryClient.clear();
-  cacheStorage.removeUnder('cache/');
-});
+    const partToStore = query.meta?.partToStore as ((data: unknown) => unknown) | undefined;
+    // A refetch that changed nothing leaves the same object, and needs no write.
+    if (event.type === 'updated' && event.action.type === 'success' && partToStore && lastStored.get(query) !== data) {
+      lastStored.set(query, data);
+      writeStored(cacheStorage, storageKey(query.queryKey), partToStore(data));
+    }
+  });
+}

@@ -1,6 +1,5 @@
-import { calls, limits, type Page, type Reward, type Voucher } from '@recycling/contract';
+import { calls, hasErrorCode, limits, type Page, type Reward, type Voucher } from '@recycling/contract';
 
-import { hasErrorCode } from '@/api/ApiError';
 import { send } from '@/api/http';
 import { changedTerms } from '@/rules/changedTerms';
 
@@ -48,7 +47,7 @@ export async function redeemReward({ id, cost, version }: Reward, idempotencyKey
     cacheVoucher(voucher);
     return voucher;
   } catch (error) {
-    mustShowTerms = changedTerms.some((code) => hasErrorCode(error, code));
+    mustShowTerms = hasErrorCode(error, ...changedTerms);
     throw error;
   } finally {
     // After a refusal or a lost reply too, the stock and balance on the screen are out of date.

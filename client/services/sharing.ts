@@ -12,16 +12,16 @@ async function copy(text: string, message: string): Promise<void> {
   else showToast(t('household.copyFailed', { text }), 'warning');
 }
 
-const invitationTo = ({ name, joinCode: code }: Household): string =>
+const invitationText = ({ name, joinCode: code }: Household): string =>
   t('household.invitation', { name, code, app: t('common.appName'), link: serverUrl + invitationPath(code) });
 
 export async function shareJoinCode(household: Household): Promise<void> {
-  const wasShared = await shareSheet.offer(invitationTo(household), t('household.share'));
+  const wasShared = await shareSheet.shareText(invitationText(household), t('household.share'));
   if (!wasShared) await copy(household.joinCode, t('household.copied'));
 }
 
 export const copyInvitation = (household: Household): Promise<void> =>
-  copy(invitationTo(household), t('household.invitationCopied'));
+  copy(invitationText(household), t('household.invitationCopied'));
 
 export async function showDirections(bin: Bin): Promise<void> {
   if (!(await openMapsApp(bin))) await copy(`${bin.lat}, ${bin.lon}`, t('map.positionCopied'));

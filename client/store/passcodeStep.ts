@@ -12,20 +12,20 @@ type PasscodeStep = z.infer<typeof stepSchema>;
 function storedStep(): PasscodeStep | undefined {
   const step = readStored(cacheStorage, key, stepSchema);
   if (!step || Math.abs(Date.now() - step.since) < limits.passcodeMinutes * 60_000) return step;
-  cacheStorage.removeUnder(key);
+  cacheStorage.removeByPrefix(key);
   return undefined;
 }
 
 /** Whose passcode is awaited. It is stored, since a phone may drop the app while its owner reads the mail. */
 export const usePasscodeStep = create<{ step: PasscodeStep | undefined }>(() => ({ step: storedStep() }));
 
-export function awaitPasscode(email: string, wasMailed: boolean): void {
+export function setPasscodeStep(email: string, wasMailed: boolean): void {
   const step = { email, wasMailed, since: Date.now() };
   writeStored(cacheStorage, key, step);
   usePasscodeStep.setState({ step });
 }
 
-export function leavePasscodeStep(): void {
-  cacheStorage.removeUnder(key);
+export function clearPasscodeStep(): void {
+  cacheStorage.removeByPrefix(key);
   usePasscodeStep.setState({ step: undefined });
 }

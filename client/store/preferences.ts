@@ -24,7 +24,7 @@ export const usePreferences = create<Preferences>(() => ({
   ...readChoices(),
 }));
 
-export function choosePreference(choice: Partial<Preferences>): void {
+export function setPreference(choice: Partial<Preferences>): void {
   writeStored(cacheStorage, 'preferences', { ...readChoices(), ...choice });
   usePreferences.setState(choice);
 }

@@ -11,7 +11,7 @@ let aheadMs = readStored(cacheStorage, 'clock', z.number()) ?? 0;
 /** The server's time in milliseconds, however wrong the phone's clock is. */
 export const serverNow = (): number => Date.now() + aheadMs;
 
-export function followServerClock(dateHeader: string): void {
+export function syncServerClock(dateHeader: string): void {
   const measured = Date.parse(dateHeader) + 500 - Date.now();
   if (Math.abs(measured - aheadMs) > noiseMs) {
     aheadMs = measured;

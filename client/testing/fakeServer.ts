@@ -47,6 +47,6 @@ export const hub = {
   openHub(_token: string, handlers: HubHandlers, onLiveChange: (isLive: boolean) => void): object {
     server.hub = handlers;
     onLiveChange(true);
-    return { wake() {}, close() {} };
+    return { reconnectNow() {}, close() {} };
   },
 };

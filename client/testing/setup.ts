@@ -30,15 +30,15 @@ notifyManager.setNotifyFunction((notify) => act(notify));
 configure({ asyncUtilTimeout: 30_000 });
 
 // The app's modules are not imported above, so that a test can fill the phone's storage before they read it.
-beforeAll(() => import('@/locales/translator'));
+beforeAll(async () => (await import('@/startServices')).startServices());
 
 afterEach(async () => {
   await cleanupAsync();
   const { setSession } = await import('@/store/session');
-  const { choosePreference } = await import('@/store/preferences');
+  const { setPreference } = await import('@/store/preferences');
   const { useConnection } = await import('@/store/connection');
   setSession(null);
-  choosePreference({ language: 'en', wantsNotifications: true });
+  setPreference({ language: 'en', wantsNotifications: true });
   useConnection.setState(useConnection.getInitialState());
   // Lets the device's queued calls finish before their record is wiped.
   await act(() => new Promise((resolve) => setTimeout(resolve)));

@@ -1,40 +1,19 @@
 import {
+  ApiError,
   type Call,
   type CallReply,
   type CallRequest,
+  hasErrorCode,
   parseReply,
-  errorSchema,
+  toApiError,
   toHttpRequest,
 } from '@recycling/contract';
 import axios, { type AxiosResponse } from 'axios';
 
 import { useSession } from './session';
 
-/** `code` is the server's stable code, or `no_answer`. */
-export class ApiError extends Error {
-  /** The field that was refused, which the server's message names first. */
-  readonly field: string | undefined;
-
-  constructor(
-    readonly code: string,
-    message: string,
-  ) {
-    super(message);
-    this.field = /^(\w+): /.exec(message)?.[1];
-  }
-}
-
-const hasErrorCode = (error: unknown, words: string[]): boolean =>
-  error instanceof ApiError && words.includes(error.code);
-
-/** After these, the write or an earlier try of it may or may not have happened. */
-export const isOutcomeUnknown = (error: unknown): boolean =>
-  hasErrorCode(error, ['no_answer', 'internal', 'unavailable', 'unauthorized', 'rate_limited']);
-
 /** What the person saw is no longer what is stored, through someone else's write or a lost one of their own. */
-export const isStale = (error: unknown): boolean => hasErrorCode(error, ['record_changed', 'key_reused']);
-
-const noAnswer = (): ApiError => new ApiError('no_answer', 'The server did not answer.');
+export const isStale = (error: unknown): boolean => hasErrorCode(error, 'record_changed', 'key_reused');
 
 export async function send<C extends Call>(
   call: C,
@@ -44,7 +23,10 @@ export async function send<C extends Call>(
   const { language } = useSession.getState();
   const { headers, ...parts } = toHttpRequest(call, request);
   if (call.uploadMb && (parts.data as Blob).size > call.uploadMb * 2 ** 20) {
-    throw new ApiError('too_large', `The file is larger than the limit of ${call.uploadMb} MB.`);
+    throw new ApiError('too_large', {
+      message: `The file is larger than the limit of ${call.uploadMb} MB.`,
+      status: 413,
+    });
   }
 
   const response = await axios({
@@ -53,16 +35,16 @@ export async function send<C extends Call>(
     responseType: call.download ? 'blob' : 'json',
     timeout: call.uploadMb || call.download ? 0 : 30_000,
     validateStatus: null,
-  }).catch(() => Promise.reject(noAnswer()));
+  }).catch(() => Promise.reject(new ApiError('no_answer')));
   if (response.status === call.status) return response;
 
   const body: unknown = call.download ? await new Response(response.data).json().catch(() => null) : response.data;
-  const { data } = errorSchema.safeParse(body);
-  if (data?.error === 'unauthorized' && useSession.getState().token === token) useSession.setState({ token: null });
-  throw data ? new ApiError(data.error, data.message) : noAnswer();
+  const error = toApiError({ ...response, data: body });
+  if (error.code === 'unauthorized' && useSession.getState().token === token) useSession.setState({ token: null });
+  throw error;
 }
 
-/** A write cannot be sent without the key that `useWrite` gives it. */
+/** A write cannot be sent without the key that `useApiMutation` gives it. */
 type Keyed<C> = C extends { idempotent: true } ? { idempotencyKey: string } : unknown;
 
 export async function callApi<C extends Call>(call: C, request: CallRequest<C> & Keyed<C>): Promise<CallReply<C>> {

@@ -1,6 +1,7 @@
+import { type ApiError } from '@recycling/contract';
 import { adminCalls } from '@recycling/contract/admin';
 
-import { type ApiError, send } from './http';
+import { send } from './http';
 import { useSession } from './session';
 
 async function endTokens(): Promise<void> {

@@ -1,8 +1,8 @@
-import type { Call, CallReply, CallRequest } from '@recycling/contract';
+import { type Call, type CallReply, type CallRequest, isOutcomeUnknown } from '@recycling/contract';
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { callApi, isOutcomeUnknown } from '../api/http';
+import { callApi } from '../api/http';
 import { queryClient } from '../api/session';
 import { keepUnfinished, randomKey, useUnfinished } from '../api/unfinished';
 

@@ -1,7 +1,6 @@
+import { ApiError } from '@recycling/contract';
 import i18next, { type ParseKeys, t } from 'i18next';
 import type * as z from 'zod';
-
-import { ApiError } from '../api/http';
 
 /**
  * A failure in a clerk's words. The texts under `AREA.errors` come before those under `errors`, and in each the

@@ -1,11 +1,11 @@
-import { tones } from '@recycling/contract';
+import { ApiError, tones } from '@recycling/contract';
 import { adminCalls, type DeskVoucher } from '@recycling/contract/admin';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MdBlock, MdCheckCircle, MdConfirmationNumber, MdHelpOutline } from 'react-icons/md';
 
-import { callApi, ApiError } from '../api/http';
+import { callApi } from '../api/http';
 import { ErrorNotice } from '../components/ErrorNotice';
 import { OneFieldForm } from '../components/form/OneFieldForm';
 import { NarrowPage } from '../components/NarrowPage';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsOpening } from '@/hooks/useIsOpening';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 
 import { Button } from '../Button';
 import { TileGrid } from '../TileGrid';
@@ -18,7 +18,7 @@ interface Props {
 export function StepButtons({ onPrevious, children }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={{ pointerEvents: useIsOpening() ? 'none' : 'auto' }}>
+    <View style={{ pointerEvents: useDoubleTapGuard() ? 'none' : 'auto' }}>
       <TileGrid>
         <Button look="secondary" label={t('learning.previous')} disabled={!onPrevious} onPress={() => onPrevious?.()} />
         {children}

@@ -25,8 +25,8 @@ export function RedeemDialog({ reward, redeem, onClose }: Props): ReactElement {
   const [asked, setAsked] = useState(reward);
   const shown = haveTermsChanged ? reward : asked;
   const { title, partner, cost, validDays } = shown;
-  const mayHaveGoneThrough = failure?.isRefusal === false;
-  const isRuledOut = failure?.isRefusal && !haveTermsChanged;
+  const mayHaveGoneThrough = failure?.isOutcomeUnknown;
+  const isRuledOut = failure && !mayHaveGoneThrough && !haveTermsChanged;
 
   function confirm(): void {
     setAsked(shown);

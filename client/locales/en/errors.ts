@@ -6,7 +6,7 @@ export const errors = {
   contact: 'Contact: {{ways}}',
   codes: {
     bad_address: 'No mail can be sent there. Check the address.',
-    unreachable: 'No answer from the server. Check your connection and try again.',
+    no_answer: 'No answer from the server. Check your connection and try again.',
     internal: 'Something went wrong. Please try again.',
     app_too_old: 'Update the app to see this.',
     invalid_passcode: 'Code invalid, resend?',

@@ -8,7 +8,7 @@ export const errors = {
   contact: 'Kontakt: {{ways}}',
   codes: {
     bad_address: 'Na tu adresu se ne može poslati poruka. Provjerite adresu.',
-    unreachable: 'Server se ne javlja. Provjerite vezu i pokušajte ponovo.',
+    no_answer: 'Server se ne javlja. Provjerite vezu i pokušajte ponovo.',
     internal: 'Nešto nije u redu. Pokušajte ponovo.',
     app_too_old: 'Ažurirajte aplikaciju da biste ovo vidjeli.',
     invalid_passcode: 'Kod nije važeći. Poslati novi?',

@@ -18,8 +18,8 @@ import { useApiMutation } from '@/hooks/useApiMutation';
 import { requestPasscode, signIn } from '@/services/accounts';
 import type { ErrorDescription } from '@/services/errors';
 import { openPrivacyPage } from '@/services/privacy';
-import { awaitPasscode, leavePasscodeStep, usePasscodeStep } from '@/store/passcodeStep';
-import { choosePreference } from '@/store/preferences';
+import { setPasscodeStep, clearPasscodeStep, usePasscodeStep } from '@/store/passcodeStep';
+import { setPreference } from '@/store/preferences';
 
 function MailFailure({ failure: { code, text } }: { failure: ErrorDescription }): ReactElement {
   const { t } = useTranslation();
@@ -52,10 +52,10 @@ function AddressStep({ address }: { address: FieldState }): ReactElement {
       <Button
         look="link"
         label={t('signIn.havePasscode')}
-        onPress={() => address.submit((email) => awaitPasscode(email, false))}
+        onPress={() => address.submit((email) => setPasscodeStep(email, false))}
       />
       <View style={styles.languages}>
-        <LanguageChips onChange={(language) => choosePreference({ language })} />
+        <LanguageChips onChange={(language) => setPreference({ language })} />
       </View>
     </>
   );
@@ -115,7 +115,7 @@ function PasscodeStep({ email, wasMailed }: { email: string; wasMailed: boolean 
           disabled={!isOnline}
           onPress={resend}
         />
-        <Button look="link" label={t('signIn.changeAddress')} onPress={leavePasscodeStep} />
+        <Button look="link" label={t('signIn.changeAddress')} onPress={clearPasscodeStep} />
       </View>
       <AppText variant="hint" centered>
         {withContact(t('signIn.noMail'))}

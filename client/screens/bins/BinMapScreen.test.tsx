@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Linking, Platform } from 'react-native';
 
-import { choosePreference } from '@/store/preferences';
+import { setPreference } from '@/store/preferences';
 import { location, phone } from '@/testing/fakePhone';
 import { answer } from '@/testing/fakeServer';
 import { launchAtHome, tap } from '@/testing/launch';
@@ -109,7 +109,7 @@ test('Android with no map key gets the list, which searches and speaks both lang
   expect(await screen.findByText('Ђаковићи 1')).toBeOnTheScreen();
   expect(screen.queryByText('Tukovi 1')).toBeNull();
 
-  act(() => choosePreference({ language: 'sr' }));
+  act(() => setPreference({ language: 'sr' }));
   fireEvent.changeText(search, 'nowhere');
   expect(await screen.findByText('Nema takvog kontejnera')).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ButtonPair } from '@/components/codes/ButtonPair';
 import { CancelCodeDialog } from '@/components/codes/CancelCodeDialog';
-import { useIsOpening } from '@/hooks/useIsOpening';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { cancelCode } from '@/services/codes';
 import { setAside } from '@/services/trips';
@@ -13,7 +13,7 @@ import { setAside } from '@/services/trips';
 /** Give it the code's id as its key: it appears under the finger that asked for the code, and ignores a double tap. */
 export function ActiveCodeButtons({ code }: { code: DisposalCode }): ReactElement {
   const { t } = useTranslation();
-  const isOpening = useIsOpening();
+  const isOpening = useDoubleTapGuard();
   const cancel = useApiMutation(cancelCode);
   const [isAsking, setIsAsking] = useState(false);
   return (

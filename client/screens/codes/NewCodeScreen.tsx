@@ -76,7 +76,7 @@ export function NewCodeScreen({ navigation }: StackProps<'NewCode'>): ReactEleme
       {!isOnline && <Notice tone="warning" icon="cloud-offline" text={t('codes.offline')} />}
       {isOnline && isAtLimit && <Notice tone="warning" text={t('errors.codes.code_limit', { ...limits })} />}
       {!isBlocked && failure && (
-        <Notice tone="danger" text={failure.text} onRetry={failure.isRefusal ? undefined : newCodes.retry} />
+        <Notice tone="danger" text={failure.text} onRetry={failure.isOutcomeUnknown ? newCodes.retry : undefined} />
       )}
 
       <Field

@@ -17,7 +17,7 @@ export function PartlyMade({ newCodes, onBack }: { newCodes: NewCodes; onBack: (
   const { t } = useTranslation();
   const { bags, made, failure, isBusy, isNextUnknown, retry, settle } = newCodes;
   const isShort = made.length < bags.length;
-  const canRetry = isShort && !failure?.isRefusal;
+  const canRetry = isShort && failure?.isOutcomeUnknown !== false;
   const footer = (
     <>
       {canRetry && <Button icon="refresh" label={t('common.retry')} isBusy={isBusy} onPress={retry} />}

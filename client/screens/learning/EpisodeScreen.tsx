@@ -11,7 +11,7 @@ import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
 import { useEpisodes } from '@/hooks/useLearning';
 import type { StackProps } from '@/navigation/routes';
-import { watchedMarks } from '@/services/learning';
+import { watchedOutbox } from '@/services/learning';
 
 export function EpisodeScreen({ navigation, route }: StackProps<'Episode'>): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function EpisodeScreen({ navigation, route }: StackProps<'Episode'>): Rea
   const isLast = position === total;
   const isNewlyWatched = isLast && episode?.watched === false;
   useEffect(() => {
-    if (isNewlyWatched) watchedMarks.add(episodeId);
+    if (isNewlyWatched) watchedOutbox.add(episodeId);
   }, [episodeId, isNewlyWatched]);
   const frame = { title: t('learning.episode'), onBack: navigation.goBack };
 

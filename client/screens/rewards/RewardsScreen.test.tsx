@@ -1,7 +1,7 @@
 import { calls } from '@recycling/contract';
 import { act, screen } from '@testing-library/react-native';
 
-import { choosePreference } from '@/store/preferences';
+import { setPreference } from '@/store/preferences';
 import { everythingCached, phone } from '@/testing/fakePhone';
 import { answer, refuse, server } from '@/testing/fakeServer';
 import { launchAtHome, tap } from '@/testing/launch';
@@ -50,7 +50,7 @@ test('a button that cannot redeem says why, in both languages', async () => {
   for (const name of ['Connect to redeem', '1 more point', 'Out of stock']) {
     expect(screen.getByRole('button', { name })).toBeDisabled();
   }
-  act(() => choosePreference({ language: 'sr' }));
+  act(() => setPreference({ language: 'sr' }));
   expect(await screen.findByRole('button', { name: 'Još 1 bod' })).toBeDisabled();
 });
 

@@ -24,7 +24,7 @@ export function RewardsScreen({ navigation }: TabProps<'Rewards'>): ReactNode {
   const rewards = useRewards();
   const ready = useReadyVoucherCount();
   const redeem = useApiMutation(redeemReward, {
-    nameOf: ({ id }) => id,
+    attemptId: ({ id }) => id,
     onFoundDone: ({ title }) => showToast(t('rewards.foundDone', { title })),
   });
   const [chosen, setChosen] = useState<Reward>();

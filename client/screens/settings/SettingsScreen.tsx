@@ -15,7 +15,7 @@ import { useNotificationSetting } from '@/hooks/useNotifications';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import type { TabProps } from '@/navigation/routes';
 import { accountQuery, signOut } from '@/services/accounts';
-import { choosePreference } from '@/store/preferences';
+import { setPreference } from '@/store/preferences';
 
 import { CityContact } from './CityContact';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
@@ -50,7 +50,7 @@ export function SettingsScreen({ navigation }: TabProps<'Settings'>): ReactNode 
         />
       </RowGroup>
       <Section title={t('settings.language')}>
-        <LanguageChips onChange={(language) => choosePreference({ language })} />
+        <LanguageChips onChange={(language) => setPreference({ language })} />
       </Section>
       <Section title={t('settings.account')}>
         <RowGroup>

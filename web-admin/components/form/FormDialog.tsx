@@ -1,10 +1,11 @@
+import { ApiError } from '@recycling/contract';
 import { useIsMutating } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useId, useRef } from 'react';
 import { type DefaultValues, type FieldValues, FormProvider, get, type Path, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
-import { ApiError, isStale } from '../../api/http';
+import { isStale } from '../../api/http';
 import { useApiMutation } from '../../hooks/useApi';
 import { explain } from '../../locales/explain';
 import { ErrorNotice } from '../ErrorNotice';

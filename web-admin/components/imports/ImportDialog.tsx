@@ -1,9 +1,9 @@
-import { importLimits, type ImportReport } from '@recycling/contract';
+import { ApiError, importLimits, type ImportReport } from '@recycling/contract';
 import { adminCalls, type ImportQuery } from '@recycling/contract/admin';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { callApi, ApiError } from '../../api/http';
+import { callApi } from '../../api/http';
 import { ErrorNotice } from '../ErrorNotice';
 import { FormDialog } from '../form/FormDialog';
 import { Labelled } from '../form/Labelled';

@@ -11,8 +11,3 @@ enableScreens();
 // Without a deadline, a list draws further rows only when the browser is idle. Chromium may then not call back after
 // an early scroll, and the list ends at its tenth row.
 InteractionManager.setDeadline(50);
-
-// Browsers offer service workers on https and localhost alone.
-if (!__DEV__ && 'serviceWorker' in navigator) {
-  addEventListener('load', () => navigator.serviceWorker.register('/app/serviceWorker.js').catch(console.warn));
-}

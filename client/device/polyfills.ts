@@ -1,0 +1,2 @@
+// Hermes has no plural rules of its own.
+import 'intl-pluralrules';

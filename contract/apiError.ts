@@ -1,0 +1,48 @@
+import { errorSchema } from './errors';
+
+interface Details {
+  message?: string;
+  /** Left out when no reply came from the server, or it could not be read. */
+  status?: number;
+  retryAfterSeconds?: number;
+}
+
+/** A failed call, as the app and the admin see it. `code` is the server's error code, or `no_answer`. */
+export class ApiError extends Error {
+  readonly status: number | undefined;
+  readonly retryAfterSeconds: number | undefined;
+  /** The field that was refused, which the server's message names first. */
+  readonly field: string | undefined;
+  /** On a keyed write whose outcome is unknown: asks the server whether it went through, and changes nothing. */
+  wasDone?: () => Promise<boolean>;
+
+  constructor(
+    readonly code: string,
+    { message = code, status, retryAfterSeconds }: Details = {},
+  ) {
+    super(message);
+    this.status = status;
+    this.retryAfterSeconds = retryAfterSeconds;
+    this.field = /^(\w+): /.exec(message)?.[1];
+  }
+}
+
+/** An error page of a proxy or a Wi-Fi portal is no answer from the server. */
+export function toApiError(reply: { status: number; data: unknown; headers: Record<string, unknown> }): ApiError {
+  const body = errorSchema.safeParse(reply.data).data;
+  if (!body) return new ApiError('no_answer');
+  const retryAfterSeconds = Number(reply.headers['retry-after']) || undefined;
+  return new ApiError(body.error, { message: body.message, status: reply.status, retryAfterSeconds });
+}
+
+export const hasErrorCode = (error: unknown, ...codes: string[]): boolean =>
+  error instanceof ApiError && codes.includes(error.code);
+
+/**
+ * The write, or an earlier try of it, may have gone through, so its idempotency key must be kept. A lapsed sign-in and
+ * a rate limit are refused before the key is looked up, and so say nothing of an earlier try.
+ */
+export function isOutcomeUnknown(error: unknown): boolean {
+  if (!(error instanceof ApiError)) return Boolean(error);
+  return error.status === undefined || error.status >= 500 || hasErrorCode(error, 'unauthorized', 'rate_limited');
+}
