@@ -1,44 +1,48 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
 
 const postgresUrl = process.env.TEST_POSTGRES_URL;
-if (!postgresUrl) {
-  console.warn('Skipped: the server tests on PostgreSQL. Set TEST_POSTGRES_URL to a throw-away cluster to run them.');
-}
 
 // Weeks must follow the city's zone, so the tests run far from it.
 const env = { TZ: 'Pacific/Auckland' };
 
-/** Whether a file gets a throw-away database, itself or through test helpers. Only such a test is run on both kinds. */
-function usesDatabase(file: string, seen = new Set<string>()): boolean {
-  if (file.endsWith('temporaryDatabase.ts')) return true;
+/** Whether a file imports `helper`, itself or through other files. */
+function reaches(file: string, helper: string, seen = new Set<string>()): boolean {
+  if (file === helper) return true;
   if (seen.has(file) || !existsSync(file)) return false;
   seen.add(file);
   const imports = [...readFileSync(file, 'utf8').matchAll(/from '(\.[^']+)'/g)];
-  return imports.some(([, path]) => usesDatabase(join(dirname(file), `${path}.ts`), seen));
+  return imports.some(([, path]) => reaches(join(dirname(file), `${path}.ts`), helper, seen));
 }
 
-const databaseTests = (): string[] =>
-  readdirSync('server', { recursive: true, encoding: 'utf8' })
-    .map((file) => join('server', file))
-    .filter((file) => file.endsWith('.test.ts') && usesDatabase(file));
+const testsReaching = (helper: string, folders: string[]): string[] =>
+  folders
+    .flatMap((folder) => readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((file) => join(folder, file)))
+    .filter((file) => file.endsWith('.test.ts') && reaches(file, helper));
 
-export default defineConfig({
-  test: {
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
-    projects: [
-      {
-        extends: true,
-        test: {
-          name: 'sqlite',
-          include: ['{server,contract,bin-agent,web-admin,e2e}/**/*.test.ts'],
-          env: { ...env, TEST_POSTGRES_URL: '' },
-        },
-      },
-      ...(postgresUrl ? [{ extends: true as const, test: { name: 'postgres', include: databaseTests(), env } }] : []),
-    ],
-  },
+/** `npm run test:quick` leaves out the tests that start the built command, and those that take long by design. */
+const slowTests = (): string[] => [
+  ...testsReaching('server/testing/commandLine.ts', ['server', 'bin-agent']),
+  'server/{resilience,demo}/**',
+  'e2e/**',
+];
+
+export default defineConfig(({ mode }) => {
+  const isQuick = mode === 'quick';
+  if (!postgresUrl && !isQuick) {
+    console.warn('Skipped: the server tests on PostgreSQL. Set TEST_POSTGRES_URL to a throw-away cluster to run them.');
+  }
+  const sqlite = {
+    name: 'sqlite',
+    include: ['{server,contract,bin-agent,web-admin,e2e}/**/*.test.ts'],
+    exclude: [...defaultExclude, ...(isQuick ? slowTests() : [])],
+    env: { ...env, TEST_POSTGRES_URL: '' },
+  };
+  const postgres = { name: 'postgres', include: testsReaching('server/testing/temporaryDatabase.ts', ['server']), env };
+  const projects = postgresUrl && !isQuick ? [sqlite, postgres] : [sqlite];
+  return {
+    test: { projects: projects.map((project) => ({ test: { testTimeout: 60_000, hookTimeout: 60_000, ...project } })) },
+  };
 });

@@ -159,7 +159,7 @@ describe('a whole file is refused', () => {
     ['unpacks to more', () => withSheetXml((xml) => xml + ' '.repeat(80 * 2 ** 20))],
   ])('past a limit: %s', async (message, make) => {
     await expect(read('bins', await make())).rejects.toMatchObject({
-      word: 'too_large',
+      code: 'too_large',
       message: expect.stringContaining(message),
     });
   });
