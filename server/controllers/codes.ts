@@ -1,4 +1,4 @@
-import type { DisposalCode } from '@recycling/contract';
+import type { calls, DisposalCode } from '@recycling/contract';
 
 import type { Queries } from '../database/database';
 import { listBadges } from '../models/badges';
@@ -8,8 +8,7 @@ import { orNotFound, ApiError } from '../lib/apiError';
 import { codeExpiresAt } from '../rules/codeExpiry';
 import { checkCodeLimits, codeWindowMs } from '../rules/codeLimits';
 import { newId, randomToken } from '../lib/secrets';
-import type { Controller } from './shared/controller';
-import { createOnce } from './shared/idempotency';
+import type { Controller, RecordController } from './shared/controller';
 import { householdChanged, requireNotPaused, writeAsMember } from './shared/membership';
 import { codeView, pageView } from './shared/views';
 
@@ -18,32 +17,32 @@ async function loadCode(db: Queries, householdId: string, id: string, now: numbe
   return codeView(row, row.status === 'used' ? await listBadges(db, { householdId }) : [], now);
 }
 
-export const issueCode: Controller<'issueCode'> = (context, request) =>
-  writeAsMember(context, request.caller, async (tx, household, publish) => {
+export const issueCode: RecordController<typeof calls.issueCode> = {
+  keyScope: () => 'code',
+  async create({ clock, settings }, { caller, body: { category } }, { tx, household, publish }) {
     const householdId = household.id;
-    const now = context.clock();
-    const codeId = await createOnce(tx, request, 'code', now, async () => {
-      requireNotPaused(household);
-      const recent = await recentCodes(tx, { householdId, since: now - codeWindowMs + 1 });
-      if (checkCodeLimits(recent, context.settings, now).isNearLimit)
-        await changeHousehold(tx, householdId, { nearLimitAt: now });
+    const now = clock();
+    requireNotPaused(household);
+    const recent = await recentCodes(tx, { householdId, since: now - codeWindowMs + 1 });
+    if (checkCodeLimits(recent, settings, now).isNearLimit)
+      await changeHousehold(tx, householdId, { nearLimitAt: now });
 
-      const id = newId();
-      await addCode(tx, {
-        id,
-        householdId,
-        createdBy: request.caller.user.id,
-        category: request.body.category,
-        token: randomToken(request.body.category),
-        status: 'active',
-        createdAt: now,
-        expiresAt: codeExpiresAt(now),
-      });
-      publish(householdChanged(householdId));
-      return id;
+    const id = newId();
+    await addCode(tx, {
+      id,
+      householdId,
+      createdBy: caller.user.id,
+      category,
+      token: randomToken(category),
+      status: 'active',
+      createdAt: now,
+      expiresAt: codeExpiresAt(now),
     });
-    return loadCode(tx, householdId, codeId, now);
-  });
+    publish(householdChanged(householdId));
+    return id;
+  },
+  load: ({ clock }, { caller }, db, id) => loadCode(db, caller.householdId, id, clock()),
+};
 
 export const listCodes: Controller<'listCodes'> = async ({ database, clock }, { caller: { householdId }, query }) => {
   const now = clock();

@@ -1,18 +1,17 @@
-import { limits } from '@recycling/contract';
+import { type calls, limits } from '@recycling/contract';
 
 import type { Context } from '../lib/context';
 import type { Publish, Queries } from '../database/database';
 import type { HouseholdRow, UserRow } from '../database/tables';
-import { addHousehold, changeHousehold, findJoinCode, lockHousehold } from '../models/households';
+import { addHousehold, changeHousehold, findHousehold, findJoinCode, lockHousehold } from '../models/households';
 import { changeUser, listMembers } from '../models/users';
-import { ApiError } from '../lib/apiError';
+import { ApiError, orNotFound } from '../lib/apiError';
 import { wrongJoinCodeLimits } from '../rules/rateLimits';
 import { initialTotals } from '../rules/newHousehold';
 import { newId } from '../lib/secrets';
 import { refundRateLimits, consumeRateLimits } from './shared/rateLimits';
 import type { Callers } from './shared/callers';
-import type { Controller } from './shared/controller';
-import { createOnce } from './shared/idempotency';
+import type { Controller, RecordController } from './shared/controller';
 import { replaceSeenCodes, unusedJoinCode } from './shared/joinCodes';
 import { dissolveHousehold, householdChanged, requireMember, writeAsMember, writeAsUser } from './shared/membership';
 import { householdView } from './shared/views';
@@ -80,17 +79,20 @@ export const joinHousehold: Controller<'joinHousehold'> = async (context, { call
   return joined;
 };
 
-export const regenerateJoinCode: Controller<'regenerateJoinCode'> = (context, request) =>
-  manage(context, request, async (tx, household, publish) => {
-    requireOwner(household, request.caller);
-    let changed = household;
-    await createOnce(tx, request, 'household code', context.clock(), async () => {
-      changed = await changeHousehold(tx, household.id, { joinCode: await unusedJoinCode(tx) });
-      publish(householdChanged(household.id));
-      return household.id;
-    });
-    return householdView(context, tx, changed);
-  });
+export const regenerateJoinCode: RecordController<typeof calls.regenerateJoinCode> = {
+  keyScope: () => 'household code',
+  async create(_context, _request, { tx, household, publish }) {
+    await changeHousehold(tx, household.id, { joinCode: await unusedJoinCode(tx) });
+    publish(householdChanged(household.id));
+    return household.id;
+  },
+  // The caller is checked here, so that a repeat is checked too. A refusal undoes the change.
+  async load(context, { caller, params }, db, id) {
+    const household = orNotFound(params.id === id ? await findHousehold(db, { id }) : undefined, 'household');
+    requireOwner(household, caller);
+    return householdView(context, db, household);
+  },
+};
 
 export const transferHousehold: Controller<'transferHousehold'> = (context, request) =>
   manage(context, request, async (tx, household, publish) => {

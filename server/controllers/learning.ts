@@ -1,4 +1,4 @@
-import { inLanguage, localeInfo, type Translated } from '@recycling/contract';
+import { type calls, inLanguage, localeInfo, type Translated } from '@recycling/contract';
 
 import type { Queries } from '../database/database';
 import { addEpisodeView, episodesFor, findOfferedEpisode, findOfferedQuiz } from '../models/episodes';
@@ -10,9 +10,8 @@ import { isPass, pointsForPass, type Question, scoreAnswers } from '../rules/qui
 import { isoTime } from '../rules/time';
 import { digest, newId } from '../lib/secrets';
 import { consumeRateLimits } from './shared/rateLimits';
-import type { Controller } from './shared/controller';
-import { createOnce } from './shared/idempotency';
-import { pointsChanged, writeAsMember, writeAsUser } from './shared/membership';
+import type { Controller, RecordController } from './shared/controller';
+import { pointsChanged, writeAsUser } from './shared/membership';
 import { wholeList } from './shared/views';
 
 /** The version stands for the questions, their order and their answers. */
@@ -57,44 +56,43 @@ export const readQuiz: Controller<'readQuiz'> = async ({ database }, { params: {
   };
 };
 
-export const attemptQuiz: Controller<'attemptQuiz'> = (context, request) =>
-  writeAsMember(context, request.caller, async (tx, { id: householdId }, publish) => {
-    const userId = request.caller.user.id;
-    const quizId = request.params.id;
-    const now = context.clock();
-    const quiz = await offeredQuiz(tx, quizId);
-    const isAsSeen = quiz !== undefined && quiz.version === (request.body.version ?? quiz.version);
+export const attemptQuiz: RecordController<typeof calls.attemptQuiz> = {
+  keyScope: ({ params }) => `quiz ${params.id}`,
+  async create({ clock, settings }, { caller, params: { id: quizId }, body }, { tx, publish }) {
+    const [userId, householdId] = [caller.user.id, caller.householdId];
+    const now = clock();
+    const { questions, version } = orNotFound(await offeredQuiz(tx, quizId), 'quiz');
+    if (version !== (body.version ?? version))
+      throw new ApiError('quiz_changed', 'This quiz has changed. Read it again.');
+    await consumeRateLimits(tx, quizAttemptLimits(userId, settings.rateLimitFactor), now);
+    const id = newId();
+    const score = scoreAnswers(questions, body.answers);
+    const paid = await paidPasses(tx, { quizId, userId, householdId });
+    const paidToUser = paid.filter((pass) => pass.userId === userId).length;
+    const paidToHousehold = paid.filter((pass) => pass.householdId === householdId).length;
+    const pointsAwarded = isPass(score, questions.length) ? pointsForPass(paidToUser, paidToHousehold) : 0;
 
-    const attemptId = await createOnce(tx, request, `quiz ${quizId}`, now, async () => {
-      const { questions } = orNotFound(quiz, 'quiz');
-      if (!isAsSeen) throw new ApiError('quiz_changed', 'This quiz has changed. Read it again.');
-      await consumeRateLimits(tx, quizAttemptLimits(userId, context.settings.rateLimitFactor), now);
-      const id = newId();
-      const score = scoreAnswers(questions, request.body.answers);
-      const paid = await paidPasses(tx, { quizId, userId, householdId });
-      const paidToUser = paid.filter((pass) => pass.userId === userId).length;
-      const paidToHousehold = paid.filter((pass) => pass.householdId === householdId).length;
-      const pointsAwarded = isPass(score, questions.length) ? pointsForPass(paidToUser, paidToHousehold) : 0;
-
-      await addAttempt(tx, { id, userId, householdId, quizId, score, total: questions.length, pointsAwarded, at: now });
-      if (pointsAwarded > 0) {
-        const points = await postEntry(tx, { householdId, delta: pointsAwarded, reason: 'quiz', refId: id, at: now });
-        publish(pointsChanged(householdId, points));
-      }
-      return id;
-    });
-
-    const { id, score, total, pointsAwarded, at } = await storedAttempt(tx, attemptId);
-    const correctIndexes = isAsSeen ? quiz.questions.map(({ correctIndex }) => correctIndex) : [];
+    await addAttempt(tx, { id, userId, householdId, quizId, score, total: questions.length, pointsAwarded, at: now });
+    if (pointsAwarded > 0) {
+      const points = await postEntry(tx, { householdId, delta: pointsAwarded, reason: 'quiz', refId: id, at: now });
+      publish(pointsChanged(householdId, points));
+    }
+    return id;
+  },
+  async load(_context, { caller, body }, db, id) {
+    const { quizId, score, total, pointsAwarded, at } = await storedAttempt(db, id);
+    const quiz = await offeredQuiz(db, quizId);
+    const isAsSeen = quiz !== undefined && quiz.version === (body.version ?? quiz.version);
     return {
       id,
-      userId,
+      userId: caller.user.id,
       quizId,
       score,
       total,
       passed: isPass(score, total),
       pointsAwarded,
       at: isoTime(at),
-      correctIndexes,
+      correctIndexes: isAsSeen ? quiz.questions.map(({ correctIndex }) => correctIndex) : [],
     };
-  });
+  },
+};

@@ -60,7 +60,7 @@ test('random issues, cancels, scans, retries and clock jumps agree with a model 
   const agrees = fc.asyncProperty(fc.array(step, { minLength: 30, maxLength: 60 }), async (steps) => {
     const owner = await city.owner();
     const model = new Model(city);
-    const issued: { id: string; token: string; key: string }[] = [];
+    const issued: { id: string; token: string; category: Category; key: string }[] = [];
     const issue = (category: Category, key: string) =>
       owner.attempt(calls.issueCode, { body: { category }, idempotencyKey: key });
 
@@ -74,7 +74,8 @@ test('random issues, cancels, scans, retries and clock jumps agree with a model 
         outcomes.add(status);
         if (status === 201) issued.push({ ...body, key: `key ${count}` });
       } else if (action === 'issue again') {
-        expect((await issue(category, issued[index].key)).body.id).toBe(issued[index].id);
+        const { body } = await issue(category, issued[index].key);
+        expect(body.id ?? body.error).toBe(category === issued[index].category ? issued[index].id : 'key_reused');
       } else if (action === 'cancel') {
         expect((await owner.attempt(calls.cancelCode, { params: { id: issued[index].id } })).status).toBe(
           model.cancel(index),

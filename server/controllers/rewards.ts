@@ -1,4 +1,4 @@
-import { inLanguage, type Locale, limits, type Voucher, voucherStatusAt } from '@recycling/contract';
+import { type calls, inLanguage, type Locale, limits, type Voucher, voucherStatusAt } from '@recycling/contract';
 
 import type { Queries } from '../database/database';
 import { postEntry } from '../models/pointEntries';
@@ -10,9 +10,8 @@ import { requireSpendable } from '../rules/spending';
 import { dayMs, isoTime, isoTimeOrNull } from '../rules/time';
 import { readTitle } from '../rules/titles';
 import { digest, newId } from '../lib/secrets';
-import type { Controller } from './shared/controller';
-import { createOnce } from './shared/idempotency';
-import { pointsChanged, requireNotPaused, writeAsMember } from './shared/membership';
+import type { Controller, RecordController } from './shared/controller';
+import { pointsChanged, requireNotPaused } from './shared/membership';
 import { pageView } from './shared/views';
 import { unusedVoucherCode } from './shared/voucherCodes';
 
@@ -68,48 +67,47 @@ async function requireWithinLimit(tx: Queries, householdId: string, reward: Offe
   }
 }
 
-export const redeemReward: Controller<'redeemReward'> = (context, request) =>
-  writeAsMember(context, request.caller, async (tx, household, publish) => {
+export const redeemReward: RecordController<typeof calls.redeemReward> = {
+  keyScope: ({ params }) => `reward ${params.id}`,
+  async create({ clock }, request, { tx, household, publish }) {
     const householdId = household.id;
     const rewardId = request.params.id;
-    const now = context.clock();
+    const now = clock();
+    requireNotPaused(household);
+    // Taken first, so that the terms below are read under the reward's lock. A refusal puts it back.
+    const wasInStock = await takeFromStock(tx, rewardId);
+    const offer = orNotFound(await findOffer(tx, rewardId), 'reward');
+    const { partnerId, partner, title, titles, cost, validDays } = offer;
+    if (!wasInStock) throw new ApiError('out_of_stock', 'Out of stock');
+    if (cost !== (request.query.cost ?? cost)) throw new ApiError('cost_changed', `This now costs ${cost} points.`);
+    if (request.query.version && request.query.version !== hashVersion(offer)) {
+      throw new ApiError('reward_changed', 'This reward has changed. Read it again.');
+    }
+    await requireWithinLimit(tx, householdId, offer, now);
+    requireSpendable(household, cost);
 
-    const voucherId = await createOnce(tx, request, `reward ${rewardId}`, now, async () => {
-      requireNotPaused(household);
-      // Taken first, so that the terms below are read under the reward's lock. A refusal puts it back.
-      const wasInStock = await takeFromStock(tx, rewardId);
-      const offer = orNotFound(await findOffer(tx, rewardId), 'reward');
-      const { partnerId, partner, title, titles, cost, validDays } = offer;
-      if (!wasInStock) throw new ApiError('out_of_stock', 'Out of stock');
-      if (cost !== (request.query.cost ?? cost)) throw new ApiError('cost_changed', `This now costs ${cost} points.`);
-      if (request.query.version && request.query.version !== hashVersion(offer)) {
-        throw new ApiError('reward_changed', 'This reward has changed. Read it again.');
-      }
-      await requireWithinLimit(tx, householdId, offer, now);
-      requireSpendable(household, cost);
-
-      const id = newId();
-      await addVoucher(tx, {
-        id,
-        rewardId,
-        partnerId,
-        householdId,
-        redeemedBy: request.caller.user.id,
-        code: await unusedVoucherCode(tx),
-        title,
-        titles,
-        partner,
-        cost,
-        issuedAt: now,
-        expiresAt: now + validDays * dayMs,
-        usedAt: null,
-      });
-      const balance = await postEntry(tx, { householdId, delta: -cost, reason: 'redeem', refId: id, at: now });
-      publish(pointsChanged(householdId, balance));
-      return id;
+    const id = newId();
+    await addVoucher(tx, {
+      id,
+      rewardId,
+      partnerId,
+      householdId,
+      redeemedBy: request.caller.user.id,
+      code: await unusedVoucherCode(tx),
+      title,
+      titles,
+      partner,
+      cost,
+      issuedAt: now,
+      expiresAt: now + validDays * dayMs,
+      usedAt: null,
     });
-    return voucherView(await storedVoucher(tx, voucherId), now, request.language);
-  });
+    const balance = await postEntry(tx, { householdId, delta: -cost, reason: 'redeem', refId: id, at: now });
+    publish(pointsChanged(householdId, balance));
+    return id;
+  },
+  load: async ({ clock }, { language }, db, id) => voucherView(await storedVoucher(db, id), clock(), language),
+};
 
 export const listVouchers: Controller<'listVouchers'> = async ({ database, clock }, request) => {
   const now = clock();

@@ -238,7 +238,17 @@ export interface Tables {
   /** One row: how far pruning believes the clock. */
   pruning_clock: { at: number };
   rate_windows: { key: string; hits: number; endsAt: number };
-  idempotency_keys: { keyHash: string; householdId: string; recordId: string; createdAt: number };
+  idempotency_keys: {
+    keyHash: string;
+    /** Null for staff. */
+    householdId: string | null;
+    requestHash: string | null;
+    /** JSON, encrypted with the `Idempotency-Key`. */
+    result: Uint8Array | null;
+    /** All that releases up to 0.2.0 kept of a resident's call, so such a key matches any body. */
+    recordId: string | null;
+    createdAt: number;
+  };
   households: HouseholdRow;
   codes: CodeRow;
   disposals: DisposalRow;
@@ -268,8 +278,6 @@ export interface Tables {
   /** Each folded word of a household's name, beside all of them. */
   household_words: { word: string; householdId: string; words: string };
   staff_sign_ins: { tokenHash: string; email: string; createdAt: number };
-  /** `reply` is sealed with the `Idempotency-Key`, of which only a hash is kept. */
-  staff_writes: { keyHash: string; requestHash: string; reply: Uint8Array | null; createdAt: number };
   /** A picture's id is the hash of its bytes. */
   pictures: { id: string; type: string; bytes: Uint8Array };
   imports: { kind: string; revision: string };

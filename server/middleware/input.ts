@@ -32,6 +32,16 @@ function validated<Output>(schema: z.ZodType<Output>, given: unknown, part: stri
 const paramsSchema = z.record(z.string(), idSchema);
 const idempotencyKeySchema = z.string().min(1).max(255).optional();
 
+function readIdempotencyHeaders(call: Call, request: Request): { idempotencyKey?: string; replayOnly: boolean } {
+  const idempotencyKey =
+    call.idempotent && validated(idempotencyKeySchema, request.get('Idempotency-Key'), 'Idempotency-Key');
+  const replay = request.get('Idempotency-Replay');
+  if (replay !== undefined && (replay.toLowerCase() !== 'only' || !idempotencyKey)) {
+    throw new ApiError('bad_request', 'Idempotency-Replay: must be "only", with a key that this call honours');
+  }
+  return { idempotencyKey, replayOnly: replay !== undefined };
+}
+
 const localeAskedFor = (request: Request): Locale =>
   request.headers['accept-language'] ? matchLocale(...request.acceptsLanguages()) : matchLocale();
 
@@ -44,9 +54,7 @@ export function inputReader(call: Call): (request: Request, response: Response) 
     body: call.body
       ? validated(call.body, await readBody(request, response), 'body')
       : call.uploadMb && (await readBody(request, response)),
-    idempotencyKey:
-      call.idempotent && validated(idempotencyKeySchema, request.get('Idempotency-Key'), 'Idempotency-Key'),
-    replayOnly: request.get('Idempotency-Replay') === 'only',
+    ...readIdempotencyHeaders(call, request),
     language: localeAskedFor(request),
   });
 }

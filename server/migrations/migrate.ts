@@ -7,6 +7,7 @@ import { addBagTimes } from './bagTimes';
 import { createBins } from './bins';
 import { addCorrections } from './corrections';
 import { addGuideGrowth } from './guideGrowth';
+import { mergeIdempotencyKeys } from './idempotency';
 import { createImports } from './imports';
 import { createLearning } from './learning';
 import { createLedger } from './ledger';
@@ -34,6 +35,8 @@ const migrations: Migration[] = [
   addStaffWrites,
   reviseSigningIn,
   addGuideGrowth,
+  // 0.3.0
+  mergeIdempotencyKeys,
 ];
 
 type Versioned = Kysely<{ schema_versions: { version: number } }>;

@@ -5,8 +5,8 @@ import { type Call, pathParameter } from '@recycling/contract';
 import type { IRouter, Request, Response } from 'express';
 
 import type { Context } from '../lib/context';
-import { oncePerKey } from '../controllers/admin/oncePerKey';
-import type { CallController, Download } from '../controllers/shared/controller';
+import type { CallController, Download, PlanningController, RecordController } from '../controllers/shared/controller';
+import { withIdempotency } from '../controllers/shared/idempotency';
 import type { Authorizer } from '../middleware/access';
 import { inputReader } from '../middleware/input';
 import type { FairQueue } from '../middleware/fairQueue';
@@ -17,10 +17,12 @@ interface Versioned<C extends Call> {
   controller: CallController<C>;
 }
 
+type Route<C extends Call> = C extends { idempotent: true; access: 'member' }
+  ? RecordController<C, unknown>
+  : CallController<C> | PlanningController<C> | Versioned<C>;
+
 /** The type demands a controller for every call. */
-export type Routes<Calls extends Record<string, Call>> = {
-  [Name in keyof Calls]: CallController<Calls[Name]> | Versioned<Calls[Name]>;
-};
+export type Routes<Calls extends Record<string, Call>> = { [Name in keyof Calls]: Route<Calls[Name]> };
 
 type Reply = (request: Request, response: Response, run: () => Promise<unknown>) => Promise<void>;
 
@@ -76,9 +78,9 @@ export function mountCalls<Calls extends Record<string, Call>>(
 ): void {
   for (const [name, route] of Object.entries(routes as Routes<Record<string, Call>>)) {
     const call = calls[name] as Call;
-    const isPlain = typeof route === 'function';
-    const controller = isPlain ? oncePerKey(call, route) : route.controller;
-    const reply = isPlain ? plainReply(call) : versionedReply(() => route.versionOf(context));
+    const isVersioned = 'versionOf' in route;
+    const controller = isVersioned ? route.controller : withIdempotency(call, route);
+    const reply = isVersioned ? versionedReply(() => route.versionOf(context)) : plainReply(call);
     const readInput = inputReader(call);
 
     router[call.method](call.path.replace(pathParameter, ':$1'), async (request, response) => {

@@ -13,7 +13,7 @@ test('/openapi.json is valid, needs no token, and describes every call', async (
   expect(issue.responses[201].content['application/json'].schema).toEqual({
     $ref: '#/components/schemas/DisposalCode',
   });
-  expect(issue.responses[409].description).toBe('code_limit');
+  expect(issue.responses[409].description).toBe('code_limit, key_reused');
   expect(body.components.schemas.DisposalCode.required).toContain('token');
   expect(body.components.schemas.DisposalCode.properties.category.enum).toEqual(categories);
   expect(body.components.schemas.Voucher.properties.status.enum).toEqual(['issued', 'used', 'expired']);

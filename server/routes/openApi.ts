@@ -32,6 +32,7 @@ function describeOperation(operationId: string, call: Call): ZodOpenApiOperation
   const errors = new Set<ErrorCode>([...accessErrors, ...(call.errors ?? []), 'unavailable']);
   if (body || call.query || call.idempotent || ids.length > 0) errors.add('bad_request');
   if (body) errors.add('too_large');
+  if (body && call.idempotent && scheme) errors.add('key_reused');
   if (ids.length > 0) errors.add('not_found');
 
   const refusals = [...errors].map((code) => {

@@ -173,16 +173,27 @@ test("a key is its sender's own, is not spent by a refusal, and fits one body", 
   expect((await use(operator, { code: (await voucher(town)).code })).body.error).toBe('key_reused');
 });
 
+test('a take-back that is repeated after its household has gone gets the first reply', async () => {
+  const { city, operator } = await start();
+  const owner = await city.owner();
+  const request = { body: { codeId: (await owner.dispose(await city.bin())).id, note }, idempotencyKey: 'k' };
+  const first = await operator.call(adminCalls.takeBack, request);
+  await owner.call(calls.deleteAccount);
+
+  expect(await operator.call(adminCalls.takeBack, request)).toEqual(first);
+  expect((await operator.attempt(adminCalls.takeBack, { ...request, idempotencyKey: 'other' })).status).toBe(404);
+});
+
 test("a stored reply gives no bin's key away, and goes with its key after a week", async () => {
   const { city, operator } = await start();
   const { database } = city.context;
-  const stored = () => database.read.selectFrom('staff_writes').select('reply').execute();
+  const stored = () => database.read.selectFrom('idempotency_keys').select('result').execute();
   const { key } = await operator.call(adminCalls.makeBinKey, {
     params: await city.bin(),
     idempotencyKey: 'my-own-key',
   });
 
-  expect(Buffer.from((await stored())[0].reply).toString()).not.toContain(key);
+  expect(Buffer.from((await stored())[0].result).toString()).not.toContain(key);
   expect(await everyRow(database)).not.toContain('my-own-key');
   city.now += lifetimes.idempotencyKey + 1;
   await pruneOldRows(city.context, new AbortController().signal);

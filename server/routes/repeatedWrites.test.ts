@@ -99,3 +99,29 @@ test.each(writesOf(calls).filter(([, { idempotent, access }]) => idempotent && a
     expect((await send(true)).body).toEqual(body);
   },
 );
+
+test("a resident's key fits one body, and its repeat gets the record as it now stands", async () => {
+  const owner = await (await TestCity.start()).owner();
+  const ask = (category) => owner.attempt(calls.issueCode, { body: { category }, idempotencyKey: 'k' });
+  const { body: code } = await ask('glass');
+  await owner.call(calls.cancelCode, { params: code });
+
+  expect(await ask('plastic')).toMatchObject({ status: 409, body: { error: 'key_reused' } });
+  expect(await ask('glass')).toMatchObject({ status: 201, body: { id: code.id, status: 'cancelled' } });
+});
+
+test.each([
+  [{ 'Idempotency-Replay': 'only' }, 'bad_request'],
+  [{ 'Idempotency-Replay': 'yes', 'Idempotency-Key': 'k' }, 'bad_request'],
+  [{ 'Idempotency-Replay': 'Only', 'Idempotency-Key': 'k' }, 'not_done'],
+])('%o spends nothing and cancels nothing', async (headers, error) => {
+  const city = await TestCity.start();
+  const [owner, request] = await ways.redeemReward[0](city);
+  const code = await owner.call(calls.issueCode, { body: { category: 'glass' } });
+  const asker = owner.withHeaders(headers);
+
+  expect((await asker.attempt(calls.redeemReward, request)).body.error).toBe(error);
+  expect((await asker.attempt(calls.cancelCode, { params: code })).body.error).toBe('bad_request');
+  expect((await owner.call(calls.listVouchers)).items).toEqual([]);
+  expect((await owner.call(calls.readCode, { params: code })).status).toBe('active');
+});

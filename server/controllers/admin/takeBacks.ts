@@ -1,4 +1,4 @@
-import { adminCalls, type BinSpan } from '@recycling/contract/admin';
+import type { adminCalls, BinSpan } from '@recycling/contract/admin';
 
 import type { Context } from '../../lib/context';
 import type { Queries } from '../../database/database';
@@ -11,9 +11,8 @@ import { lockHouseholds } from '../../models/households';
 import { postEntry } from '../../models/pointEntries';
 import { orNotFound, ApiError } from '../../lib/apiError';
 import { toCityDay, type Period, periodOfDay } from '../../rules/periods';
-import type { AdminController } from '../shared/controller';
+import type { AdminController, PlanningController } from '../shared/controller';
 import { householdChanged, pointsChanged } from '../shared/membership';
-import { plannedFirst } from './oncePerKey';
 
 function toPeriod(moment: string, timeZone: string): Period {
   const time = Date.parse(moment);
@@ -52,9 +51,8 @@ async function takeBag(
   return postEntry(tx, entry, bag.pointsAwarded - points);
 }
 
-export const takeBack: AdminController<'takeBack'> = plannedFirst(
-  adminCalls.takeBack,
-  async (context, { caller, body }) => {
+export const takeBack: PlanningController<typeof adminCalls.takeBack> = {
+  async plan(context, { caller, body }) {
     const { clock } = context;
     const { codeId, note } = body;
     const bags = codeId
@@ -90,4 +88,4 @@ export const takeBack: AdminController<'takeBack'> = plannedFirst(
         return taken;
       });
   },
-);
+};
