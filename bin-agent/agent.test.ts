@@ -59,7 +59,7 @@ describe('lines', () => {
   test('a confirmation does not overtake the check before it', async () => {
     const { startAgent, code, proxy } = await agentAtBin();
     let checks = 0;
-    proxy.meddle = ({ path }) => (path === '/bin/checks' && (checks += 1) < 3 ? 'drop the reply' : 'pass');
+    proxy.intercept = ({ path }) => (path === '/bin/checks' && (checks += 1) < 3 ? 'drop the reply' : 'pass');
 
     const agent = startAgent().write(code.token, { deposited: code.token });
 
@@ -74,7 +74,7 @@ describe('lines', () => {
 describe('a check', () => {
   test('passes confirmations that are stuck, and does not let their codes in again', async () => {
     const { startAgent, owner, code, proxy } = await agentAtBin();
-    proxy.meddle = (post) => (isDisposal(post) ? 'never answer' : 'pass');
+    proxy.intercept = (post) => (isDisposal(post) ? 'never answer' : 'pass');
     const agent = startAgent().write({ deposited: code.token });
 
     expect(await agent.ask((await owner.issue('glass')).token)).toEqual({ result: 'ok', category: 'glass' });
@@ -84,9 +84,9 @@ describe('a check', () => {
 
   test.for(['never answer', 'drop the request', { status: 200, body: '<h1>Log in to our Wi-Fi</h1>' }] as const)(
     'with --online-only fails clearly, and is not queued, when the network does %j',
-    async (fate) => {
+    async (fault) => {
       const { startAgent, code, proxy, queueFiles } = await agentAtBin();
-      proxy.meddle = ({ path }) => (path === '/bin/checks' ? fate : 'pass');
+      proxy.intercept = ({ path }) => (path === '/bin/checks' ? fault : 'pass');
       const agent = startAgent({ flags: ['--online-only'] });
 
       expect(await agent.ask(code.token)).toEqual({
@@ -100,7 +100,7 @@ describe('a check', () => {
   test('is not repeated against a Retry-After', async () => {
     const { startAgent, code, proxy } = await agentAtBin();
     const refusal = { error: 'rate_limited', message: 'Slow down.' };
-    proxy.meddle = () => ({ status: 429, headers: { 'Retry-After': '60' }, body: JSON.stringify(refusal) });
+    proxy.intercept = () => ({ status: 429, headers: { 'Retry-After': '60' }, body: JSON.stringify(refusal) });
 
     expect(await startAgent().ask(code.token)).toEqual(refusal);
     expect(proxy.posts.filter(({ path }) => path === '/bin/checks')).toHaveLength(1);
@@ -126,12 +126,12 @@ describe('a full bin', () => {
   test('reports each category, keeps that through a restart, and passes over a faulty sensor', async () => {
     const { startAgent, proxy, owner } = await agentAtBin();
     const fullOnMap = async () => (await owner.call(calls.listBins)).items[0].fullCategories;
-    proxy.meddle = () => 'drop the request';
+    proxy.intercept = () => 'drop the request';
     const first = startAgent();
     const line = '{"status": "online", "fill": {"plastic": 95, "paper": nan, "glass": 40, "metal": -1}}';
     expect(await first.ask(line)).toEqual({ status: 'online', fill: { plastic: 95, glass: 40 }, heard: false });
     await first.stop('SIGKILL');
-    proxy.meddle = () => 'pass';
+    proxy.intercept = () => 'pass';
 
     expect(await startAgent().ask({ status: 'online', fill: 'broken' })).toEqual({ status: 'online', heard: true });
 
@@ -140,10 +140,10 @@ describe('a full bin', () => {
 
   test('is reported once the network is back', async () => {
     const { startAgent, proxy, statusOnMap } = await agentAtBin();
-    proxy.meddle = () => 'drop the request';
+    proxy.intercept = () => 'drop the request';
     expect(await startAgent().ask({ status: 'full' })).toEqual({ status: 'full', heard: false });
 
-    proxy.meddle = () => 'pass';
+    proxy.intercept = () => 'pass';
 
     await expect.poll(statusOnMap, patiently).toBe('full');
   });

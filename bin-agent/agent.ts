@@ -12,7 +12,7 @@ export interface AgentOptions {
   onlineOnly: boolean;
 }
 
-/** All that a bin does on the network, whoever gives the orders. */
+/** All that a bin does on the network, for real firmware and for the demo. */
 export class Agent {
   readonly outbox: Outbox;
   readonly heartbeats: Heartbeats;
@@ -34,27 +34,27 @@ export class Agent {
     { checkTimeoutMs, onlineOnly }: AgentOptions,
     answerLeftover: (ref: Ref | undefined) => Answer,
   ): Promise<Agent> {
-    const { folder, api: link, log: tell } = deps;
-    const line = new ConnectionMonitor(deps, checkTimeoutMs, await folder.readCategories(link.binId));
-    const agent = new Agent(deps, line, onlineOnly);
-    for (const confirmation of await folder.leftovers((file) => tell(`Passing over ${file}, which is incomplete.`))) {
+    const { folder, api, log } = deps;
+    const connection = new ConnectionMonitor(deps, checkTimeoutMs, await folder.readCategories(api.binId));
+    const agent = new Agent(deps, connection, onlineOnly);
+    for (const confirmation of await folder.leftovers((file) => log(`Passing over ${file}, which is incomplete.`))) {
       agent.outbox.resume(confirmation, answerLeftover(confirmation.ref));
     }
-    void line.probe();
+    void connection.probe();
     return agent;
   }
 
-  take({ ref, order }: InputLine, answer: Answer): void {
-    const { outbox, connection: line, onlineOnly, checked } = this;
-    const { api: link } = this.deps;
-    if ('deposited' in order) {
-      outbox.add({ ...order, ref, binId: link.binId, scanId: timeOrderedId() }, answer, checked);
-    } else if ('scanned' in order) {
-      this.checked = check(order.scanned, checked, { link, line, outbox, onlineOnly }).then(answer);
-    } else if ('status' in order) {
-      void this.heartbeats.changeState(order).then((heard) => answer({ ...order, heard }));
+  take({ ref, command }: InputLine, answer: Answer): void {
+    const { outbox, connection, onlineOnly, checked } = this;
+    const { api } = this.deps;
+    if ('deposited' in command) {
+      outbox.add({ ...command, ref, binId: api.binId, scanId: timeOrderedId() }, answer, checked);
+    } else if ('scanned' in command) {
+      this.checked = check(command.scanned, checked, { api, connection, outbox, onlineOnly }).then(answer);
+    } else if ('status' in command) {
+      void this.heartbeats.changeState(command).then((heard) => answer({ ...command, heard }));
     } else {
-      this.checked = checked.then(() => answer(order));
+      this.checked = checked.then(() => answer(command));
     }
   }
 

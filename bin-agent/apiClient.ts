@@ -9,12 +9,12 @@ import {
   toHttpRequest,
 } from '@recycling/contract';
 
-import type { Failure } from './inputLine';
+import type { ErrorReply } from './inputLine';
 
 /** People are waiting for their points, so no header may park the queue for long. */
 const maxPauseMs = 15 * 60_000;
 
-export class CallFailed extends Error {
+export class RequestError extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
@@ -29,16 +29,16 @@ export class CallFailed extends Error {
   }
 
   /** Nothing works until someone mends the agent's key or bin id. */
-  get isDenial(): boolean {
+  get isAuthError(): boolean {
     return ['unauthorized', 'wrong_bin'].includes(this.code);
   }
 
   /** The server has answered, so the bin must not decide for itself. */
   get isVerdict(): boolean {
-    return this.isFinal || this.isDenial || this.code === 'rate_limited';
+    return this.isFinal || this.isAuthError || this.code === 'rate_limited';
   }
 
-  get answer(): Failure {
+  get answer(): ErrorReply {
     return { error: this.code, message: this.message };
   }
 }
@@ -49,7 +49,7 @@ export interface ApiClient {
   send<C extends Call>(call: C, request: CallRequest<C>, signal: AbortSignal): Promise<CallReply<C>>;
 }
 
-function pauseAskedFor(headers: Headers): number {
+function parseRetryAfter(headers: Headers): number {
   const asked = headers.get('Retry-After') ?? '';
   // A date is measured against the reply's own, since a bin's clock may be anywhere.
   const ms = /^\d+$/.test(asked) ? Number(asked) * 1000 : Date.parse(asked) - Date.parse(headers.get('Date') ?? '');
@@ -57,18 +57,18 @@ function pauseAskedFor(headers: Headers): number {
 }
 
 /** Only what the contract declares is believed: a captive portal or a proxy answers 200, 401 and 404 too. */
-function replyOf<C extends Call>(call: C, { status, headers, url }: Response, text: string): CallReply<C> {
-  let failure = new CallFailed(
+function parseResponse<C extends Call>(call: C, { status, headers, url }: Response, text: string): CallReply<C> {
+  let failure = new RequestError(
     status === errorStatuses.rate_limited ? 'rate_limited' : 'unavailable',
     `${url} answered ${status}, but not as the bin API does. Check --server and the network.`,
-    pauseAskedFor(headers),
+    parseRetryAfter(headers),
   );
   try {
     if (status === call.status) return parseReply(call, call.reply && JSON.parse(text));
     const { error, message } = errorSchema.parse(JSON.parse(text));
     const code = error as ErrorCode;
     if (errorStatuses[code] === status && code !== 'not_found') {
-      failure = new CallFailed(code, message, failure.retryAfterMs);
+      failure = new RequestError(code, message, failure.retryAfterMs);
     }
   } catch {
     // It is someone else's reply.
@@ -77,13 +77,18 @@ function replyOf<C extends Call>(call: C, { status, headers, url }: Response, te
 }
 
 export function createApiClient(
-  { server, binId, key, carry = fetch }: { server: string; binId: string; key: string; carry?: typeof fetch },
-  onDenial: (failure: CallFailed) => void,
+  {
+    server,
+    binId,
+    key,
+    fetch = globalThis.fetch,
+  }: { server: string; binId: string; key: string; fetch?: typeof globalThis.fetch },
+  onAuthError: (failure: RequestError) => void,
 ): ApiClient {
   async function send<C extends Call>(call: C, request: CallRequest<C>, signal: AbortSignal): Promise<CallReply<C>> {
-    if (!/^[!-~]+$/.test(key)) throw new CallFailed('unauthorized', 'BIN_KEY does not hold a key.');
+    if (!/^[!-~]+$/.test(key)) throw new RequestError('unauthorized', 'BIN_KEY does not hold a key.');
     const { method, url, data } = toHttpRequest(call, request);
-    const [response, text] = await carry(server + url, {
+    const [response, text] = await fetch(server + url, {
       method,
       headers: { Authorization: `Bearer ${key}`, 'Content-Type': 'application/json' },
       body: JSON.stringify(data),
@@ -92,16 +97,16 @@ export function createApiClient(
     })
       .then(async (head) => [head, await head.text()] as const)
       .catch(({ message, cause }: Error & { cause?: Error }) => {
-        throw new CallFailed('unavailable', `No answer from ${server}: ${cause?.message || message}`);
+        throw new RequestError('unavailable', `No answer from ${server}: ${cause?.message || message}`);
       });
-    return replyOf(call, response, text);
+    return parseResponse(call, response, text);
   }
 
   return {
     binId,
     send: (call, request, signal) =>
-      send(call, request, signal).catch((failure: CallFailed) => {
-        if (failure.isDenial) onDenial(failure);
+      send(call, request, signal).catch((failure: RequestError) => {
+        if (failure.isAuthError) onAuthError(failure);
         throw failure;
       }),
   };

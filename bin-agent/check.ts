@@ -3,22 +3,22 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { calls, type Category, categoryNamedBy } from '@recycling/contract';
 import pRetry from 'p-retry';
 
-import type { Failure } from './inputLine';
+import type { ErrorReply } from './inputLine';
 import type { ConnectionMonitor } from './connectionMonitor';
 import type { Outbox } from './outbox';
-import type { CallFailed, ApiClient } from './apiClient';
+import type { RequestError, ApiClient } from './apiClient';
 
 const ownBagWaitMs = 1000;
 const ownBagPollMs = 20;
 
-export interface Checker {
-  link: ApiClient;
-  line: ConnectionMonitor;
+export interface CheckDeps {
+  api: ApiClient;
+  connection: ConnectionMonitor;
   outbox: Outbox;
   onlineOnly: boolean;
 }
 
-const offlineError: Failure = {
+const offlineError: ErrorReply = {
   error: 'unavailable',
   message: 'The server is out of reach, and this names no category.',
 };
@@ -29,43 +29,43 @@ function decideOffline(token: string, accepted: Category[]): object | undefined 
   return category && { result: accepted.includes(category) ? 'ok' : 'category_mismatch', category, offline: true };
 }
 
-function askServer(link: ApiClient, token: string, deadline: AbortSignal): Promise<object> {
-  const mayPassSoon = ({ code, retryAfterMs }: CallFailed): boolean =>
+function askServer(api: ApiClient, token: string, deadline: AbortSignal): Promise<object> {
+  const mayPassSoon = ({ code, retryAfterMs }: RequestError): boolean =>
     code === 'unavailable' && retryAfterMs === 0 && !deadline.aborted;
-  return pRetry(() => link.send(calls.checkCode, { body: { token, binId: link.binId } }, deadline), {
+  return pRetry(() => api.send(calls.checkCode, { body: { token, binId: api.binId } }, deadline), {
     retries: 3,
     minTimeout: 50,
-    shouldRetry: ({ error }) => mayPassSoon(error as CallFailed),
+    shouldRetry: ({ error }) => mayPassSoon(error as RequestError),
   });
 }
 
 /** Answers a scan once it is this line's `turn`. The time that it may take runs from now. */
-export async function check(token: string, turn: Promise<unknown>, checker: Checker): Promise<object> {
-  const { link, line, outbox, onlineOnly } = checker;
-  const deadline = AbortSignal.timeout(line.checkTimeoutMs);
-  const ownBagDeadline = performance.now() + Math.min(ownBagWaitMs, line.checkTimeoutMs / 2);
+export async function check(token: string, turn: Promise<unknown>, checker: CheckDeps): Promise<object> {
+  const { api, connection, outbox, onlineOnly } = checker;
+  const deadline = AbortSignal.timeout(connection.checkTimeoutMs);
+  const ownBagDeadline = performance.now() + Math.min(ownBagWaitMs, connection.checkTimeoutMs / 2);
   // Until its confirmation gets through, the server would let the same code open the flap again.
   const isDeposited = outbox.holds(token);
   await turn;
   while (isDeposited && outbox.holds(token)) {
-    if (line.isDown || performance.now() > ownBagDeadline) return { result: 'already_used' };
+    if (connection.isDown || performance.now() > ownBagDeadline) return { result: 'already_used' };
     await sleep(ownBagPollMs);
   }
 
-  const accepted = (): Category[] | undefined => (onlineOnly ? undefined : line.categories);
-  const alone = (): object | undefined => {
+  const accepted = (): Category[] | undefined => (onlineOnly ? undefined : connection.categories);
+  const decideAlone = (): object | undefined => {
     const categories = accepted();
     return categories && decideOffline(token, categories);
   };
-  if (line.isDown && accepted()) return alone() ?? offlineError;
+  if (connection.isDown && accepted()) return decideAlone() ?? offlineError;
 
   try {
-    const verdict = await askServer(link, token, deadline);
-    line.learn(false);
+    const verdict = await askServer(api, token, deadline);
+    connection.setDown(false);
     return verdict;
   } catch (error) {
-    const { isVerdict, answer } = error as CallFailed;
-    line.learn(!isVerdict);
-    return isVerdict ? answer : (alone() ?? answer);
+    const { isVerdict, answer } = error as RequestError;
+    connection.setDown(!isVerdict);
+    return isVerdict ? answer : (decideAlone() ?? answer);
   }
 }

@@ -2,7 +2,7 @@ import { EventEmitter, once } from 'node:events';
 
 import { calls, type Category } from '@recycling/contract';
 
-import type { CallFailed } from './apiClient';
+import type { RequestError } from './apiClient';
 import type { AgentDeps } from './agentDeps';
 import { backgroundTimeoutMs, withTimeout } from './timeout';
 
@@ -12,7 +12,7 @@ const maxProbeGapMs = 10_000;
 
 /**
  * Knows whether the server answers in time for someone who stands at the bin. It finds out by asking for the bin's
- * settings, which so stay fresh. It emits `back` when a line that was down works again.
+ * settings, which also keeps them fresh. It emits `back` when the connection is restored.
  */
 export class ConnectionMonitor extends EventEmitter<{ back: [] }> {
   isDown = false;
@@ -30,7 +30,7 @@ export class ConnectionMonitor extends EventEmitter<{ back: [] }> {
   }
 
   /** Takes note of whether a call got its verdict in time. */
-  learn(isDown: boolean): void {
+  setDown(isDown: boolean): void {
     if (isDown === this.isDown || this.deps.stop.aborted) return;
     this.isDown = isDown;
     this.probeGapMs = firstProbeMs;
@@ -47,7 +47,7 @@ export class ConnectionMonitor extends EventEmitter<{ back: [] }> {
     return this.probing;
   }
 
-  /** Waits for `ms`, or until the line is back or the agent stops. */
+  /** Waits for `ms`, or until the connection is back or the agent stops. */
   async pause(ms: number): Promise<void> {
     await withTimeout(ms, this.deps.stop, (signal) => once(this, 'back', { signal })).catch(() => undefined);
   }
@@ -63,27 +63,25 @@ export class ConnectionMonitor extends EventEmitter<{ back: [] }> {
   }
 
   private async fetchSettings(): Promise<void> {
-    const { api: link, stop } = this.deps;
+    const { api, stop } = this.deps;
     this.probeGapMs = Math.min(this.probeGapMs * 2, maxProbeGapMs);
-    // A slow line counts as down, but its answer is still worth having.
+    // A slow connection counts as down, but its answer is still worth having.
     let isSlow = false;
-    const watch = setTimeout(() => this.learn((isSlow = true)), this.checkTimeoutMs);
-    const reply = await withTimeout(backgroundTimeoutMs, stop, (signal) => link.send(calls.readBinSettings, {}, signal))
-      .catch((failure: CallFailed) => failure)
+    const watch = setTimeout(() => this.setDown((isSlow = true)), this.checkTimeoutMs);
+    const reply = await withTimeout(backgroundTimeoutMs, stop, (signal) => api.send(calls.readBinSettings, {}, signal))
+      .catch((failure: RequestError) => failure)
       .finally(() => clearTimeout(watch));
 
-    this.learn(isSlow || (reply instanceof Error && !reply.isVerdict));
+    this.setDown(isSlow || (reply instanceof Error && !reply.isVerdict));
     if (!(reply instanceof Error)) await this.keep(reply.categories);
   }
 
   private async keep(categories: Category[]): Promise<void> {
-    const { folder, api: link, log: tell } = this.deps;
+    const { folder, api, log } = this.deps;
     if (categories.join() === this.categories?.join()) return;
     this.categories = categories;
     await folder
-      .save('settings', { binId: link.binId, categories })
-      .catch(({ message }: Error) =>
-        tell(`Cannot store the bin's settings, so a restart will forget them: ${message}`),
-      );
+      .save('settings', { binId: api.binId, categories })
+      .catch(({ message }: Error) => log(`Cannot store the bin's settings, so a restart will forget them: ${message}`));
   }
 }

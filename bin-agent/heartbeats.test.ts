@@ -9,11 +9,11 @@ import { agentAtBin } from './testing/agentAtBin';
 test('every five minutes a heartbeat keeps the bin on the map, as full as the firmware left it', async () => {
   const { city, bin, queue, statusOnMap } = await agentAtBin();
   const deps = {
-    link: createApiClient({ server: city.url, binId: bin.id, key: bin.key }, expect.unreachable),
+    api: createApiClient({ server: city.url, binId: bin.id, key: bin.key }, expect.unreachable),
     folder: await QueueFolder.open(queue),
     stop: new AbortController().signal,
     clock: { wall: Date.now, monotonic: Date.now },
-    tell: expect.unreachable,
+    log: expect.unreachable,
   };
   const heartbeats = new Heartbeats(deps, new ConnectionMonitor(deps, 5000, undefined));
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });

@@ -1,7 +1,7 @@
 import { type BinStatus, calls, type Fill } from '@recycling/contract';
 
 import type { ConnectionMonitor } from './connectionMonitor';
-import type { CallFailed } from './apiClient';
+import type { RequestError } from './apiClient';
 import type { AgentDeps } from './agentDeps';
 import { backgroundTimeoutMs, withTimeout } from './timeout';
 
@@ -24,7 +24,7 @@ export class Heartbeats {
 
   constructor(
     private readonly deps: AgentDeps,
-    private readonly line: ConnectionMonitor,
+    private readonly connection: ConnectionMonitor,
   ) {}
 
   /** Says whether the server heard. They go one after another, so that an old status cannot overtake a new one. */
@@ -56,21 +56,21 @@ export class Heartbeats {
   }
 
   private async send(): Promise<boolean> {
-    const { api: link, folder, stop, log: tell } = this.deps;
+    const { api, folder, stop, log } = this.deps;
     await this.saving;
     const body = {
-      binId: link.binId,
+      binId: api.binId,
       ...(this.unsaved ?? { status: await folder.status(), fill: await folder.fill() }),
     };
     try {
-      await withTimeout(backgroundTimeoutMs, stop, (signal) => link.send(calls.reportHeartbeat, { body }, signal));
+      await withTimeout(backgroundTimeoutMs, stop, (signal) => api.send(calls.reportHeartbeat, { body }, signal));
       this.retryMs = firstRetryMs;
       this.beatAfter(beatEveryMs);
       return true;
     } catch (error) {
-      const { message, retryAfterMs } = error as CallFailed;
-      if (!stop.aborted && this.retryMs === firstRetryMs) tell(`A heartbeat did not get through. ${message}`);
-      if (!this.line.isDown) void this.line.probe();
+      const { message, retryAfterMs } = error as RequestError;
+      if (!stop.aborted && this.retryMs === firstRetryMs) log(`A heartbeat did not get through. ${message}`);
+      if (!this.connection.isDown) void this.connection.probe();
       this.beatAfter(Math.max(this.retryMs, retryAfterMs));
       this.retryMs = Math.min(this.retryMs * 2, beatEveryMs);
       return false;

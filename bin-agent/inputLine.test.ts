@@ -2,26 +2,26 @@ import { expect, test } from 'vitest';
 
 import { readInputLine } from './inputLine';
 
-const orderOf = (text: string, confirmOnScan = false) => readInputLine(text, confirmOnScan).order;
+const parseCommand = (text: string, confirmOnScan = false) => readInputLine(text, confirmOnScan).command;
 
 test.for(['123', ' 123\t', ']Q1123', 'đQ1123', '\u0002123\u0003', '\ufeff123', '{"scanned": "]Q1123"}'])(
   '%j is a scan of 123',
   (text) => {
-    expect(orderOf(text)).toEqual({ scanned: '123' });
-    expect(orderOf(text, true)).toEqual({ deposited: '123' });
+    expect(parseCommand(text)).toEqual({ scanned: '123' });
+    expect(parseCommand(text, true)).toEqual({ deposited: '123' });
   },
 );
 
 test('a wrapped scan is only checked, whatever it says', () => {
   const scanned = '{"deposited":"123","weightGrams":nan}';
-  expect(orderOf(JSON.stringify({ scanned }))).toEqual({ scanned });
+  expect(parseCommand(JSON.stringify({ scanned }))).toEqual({ scanned });
 });
 
 test.for(['nan', '-nan', 'NaN', 'inf', '-Infinity', '', '1e999', '"ERR"', 'true', '{}', 'null'])(
   'a weight of %j is left out, and the bag still counts',
   (weight) => {
-    expect(orderOf(`{"deposited": "1", "weightGrams": ${weight}}`)).toEqual({ deposited: '1', weightGrams: null });
-    expect(orderOf(`{"weightGrams":${weight} , "deposited": "1"}`)).toEqual({ deposited: '1', weightGrams: null });
+    expect(parseCommand(`{"deposited": "1", "weightGrams": ${weight}}`)).toEqual({ deposited: '1', weightGrams: null });
+    expect(parseCommand(`{"weightGrams":${weight} , "deposited": "1"}`)).toEqual({ deposited: '1', weightGrams: null });
   },
 );
 
@@ -35,7 +35,7 @@ test.for([
   ['{"status": "tired"}', 'status: '],
   ['{"scanned": "1", "ref": []}', 'ref: '],
 ])('%j is refused, naming %j', ([text, cause]) => {
-  expect(orderOf(text)).toEqual({ error: 'bad_request', message: expect.stringContaining(cause) });
+  expect(parseCommand(text)).toEqual({ error: 'bad_request', message: expect.stringContaining(cause) });
 });
 
 test('a refusal keeps the ref', () => {
@@ -43,6 +43,6 @@ test('a refusal keeps the ref', () => {
 });
 
 test('a line may have 4,096 characters', () => {
-  expect(orderOf('1'.repeat(4096))).toHaveProperty('scanned');
-  expect(orderOf('1'.repeat(4097))).toMatchObject({ error: 'too_large' });
+  expect(parseCommand('1'.repeat(4096))).toHaveProperty('scanned');
+  expect(parseCommand('1'.repeat(4097))).toMatchObject({ error: 'too_large' });
 });

@@ -17,32 +17,32 @@ export const bagSchema = z.object({
   weightGrams: weightGrams.catch(null),
 });
 
-const orderSchemas = {
+const commandSchemas = {
   deposited: bagSchema,
   scanned: z.object({ scanned: scannedTextSchema }),
   status: calls.reportHeartbeat.body.omit({ binId: true }),
 };
-type OrderName = keyof typeof orderSchemas;
+type CommandName = keyof typeof commandSchemas;
 
-export interface Failure {
+export interface ErrorReply {
   error: ErrorCode;
   message: string;
 }
 
 export interface InputLine {
   ref?: Ref;
-  order: z.infer<(typeof orderSchemas)[OrderName]> | Failure;
+  command: z.infer<(typeof commandSchemas)[CommandName]> | ErrorReply;
 }
 
-const malformed = (message: string): Failure => ({ error: 'bad_request', message });
-const faultsOf = ({ issues }: z.ZodError): Failure =>
-  malformed(issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('; '));
+const badRequest = (message: string): ErrorReply => ({ error: 'bad_request', message });
+const toValidationError = ({ issues }: z.ZodError): ErrorReply =>
+  badRequest(issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('; '));
 
 // What printf makes of a sensor that has no reading, none of which is JSON.
 const sensors = ['weightGrams', ...categories].join('|');
 const missingReading = new RegExp(String.raw`("(?:${sensors})"\s*:)\s*(?:[+-]?(?:nan|inf|infinity)\s*)?(?=[,}])`, 'gi');
 
-function fieldsOf(text: string): object | undefined {
+function parseFields(text: string): object | undefined {
   if (!text.startsWith('{')) return { scanned: text };
   try {
     return JSON.parse(text.replace(missingReading, '$1null')) as object;
@@ -54,20 +54,20 @@ function fieldsOf(text: string): object | undefined {
 /** What a line from the firmware asks for. */
 export function readInputLine(text: string, confirmOnScan: boolean): InputLine {
   if (text.length > maxLineLength) {
-    return { order: { error: 'too_large', message: `The limit for a line is ${maxLineLength} characters.` } };
+    return { command: { error: 'too_large', message: `The limit for a line is ${maxLineLength} characters.` } };
   }
-  const fields = fieldsOf(text.trim());
-  if (!fields) return { order: malformed('A line that begins with "{" must be a JSON object.') };
+  const fields = parseFields(text.trim());
+  if (!fields) return { command: badRequest('A line that begins with "{" must be a JSON object.') };
 
   const reference = referenceSchema.safeParse(fields);
-  if (reference.error) return { order: faultsOf(reference.error) };
+  if (reference.error) return { command: toValidationError(reference.error) };
   const { ref } = reference.data;
 
-  const [name, ...others] = (Object.keys(orderSchemas) as OrderName[]).filter((key) => key in fields);
+  const [name, ...others] = (Object.keys(commandSchemas) as CommandName[]).filter((key) => key in fields);
   if (!name || others.length > 0) {
-    return { ref, order: malformed('A line must have exactly one of "scanned", "deposited" and "status".') };
+    return { ref, command: badRequest('A line must have exactly one of "scanned", "deposited" and "status".') };
   }
-  const { data: order, error } = orderSchemas[name].safeParse(fields);
-  if (error) return { ref, order: faultsOf(error) };
-  return { ref, order: confirmOnScan && 'scanned' in order ? { deposited: order.scanned } : order };
+  const { data: command, error } = commandSchemas[name].safeParse(fields);
+  if (error) return { ref, command: toValidationError(error) };
+  return { ref, command: confirmOnScan && 'scanned' in command ? { deposited: command.scanned } : command };
 }

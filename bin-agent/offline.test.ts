@@ -8,17 +8,17 @@ import { describe, expect, test } from 'vitest';
 import { packagePath } from '../server/config/paths';
 import { dayMs, hourMs, minuteMs } from '../server/rules/time';
 import { agentAtBin, isDisposal, patiently } from './testing/agentAtBin';
-import { BinClocks } from './testing/binClocks';
+import { FakeClocks } from './testing/fakeClocks';
 
 const namesNothing = '0'.repeat(32);
-const refusal = (status: number, error: string) => ({ status, body: JSON.stringify({ error, message: 'No.' }) });
+const errorReply = (status: number, error: string) => ({ status, body: JSON.stringify({ error, message: 'No.' }) });
 
 /** An agent for plastic and paper that has had its settings, on clocks that the test moves. */
-async function installedAgent(flags: string[] = []) {
+async function startInstalledAgent(flags: string[] = []) {
   const scene = await agentAtBin();
   const { city, owner, code, queue, proxy } = scene;
   const bin = await city.bin(['plastic', 'paper']);
-  const clocks = new BinClocks(join(city.environment.storage.folder, 'clocks'));
+  const clocks = new FakeClocks(join(city.environment.storage.folder, 'clocks'));
   const start = () => scene.startAgent({ bin, flags, ...clocks.setup });
   const agent = start();
   await expect.poll(() => existsSync(join(queue, 'settings')), patiently).toBe(true);
@@ -28,12 +28,12 @@ async function installedAgent(flags: string[] = []) {
     clocks.pass(ms);
   };
   const depositOffline = async () => {
-    proxy.meddle = () => 'drop the request';
+    proxy.intercept = () => 'drop the request';
     agent.write({ deposited: code.token });
     await expect.poll(() => proxy.posts.some(isDisposal), patiently).toBe(true);
   };
   const reconnectedBagTime = async () => {
-    proxy.meddle = () => 'pass';
+    proxy.intercept = () => 'pass';
     await expect.poll(scene.points, patiently).toBe(10);
     return Date.parse((await owner.call(calls.readCode, { params: { id: code.id } })).usedAt);
   };
@@ -45,11 +45,11 @@ describe('with no verdict', () => {
     'never answer',
     'drop the request',
     { status: 200, body: '<h1>Log in to our Wi-Fi</h1>' },
-    refusal(503, 'unavailable'),
-  ] as const)('as when the network does %j, the agent opens the right flap by itself', async (fate) => {
-    const { agent, proxy, owner, code, points } = await installedAgent(['--check-timeout', '0.5']);
+    errorReply(503, 'unavailable'),
+  ] as const)('as when the network does %j, the agent opens the right flap by itself', async (fault) => {
+    const { agent, proxy, owner, code, points } = await startInstalledAgent(['--check-timeout', '0.5']);
     const glass = await owner.issue('glass');
-    proxy.meddle = () => fate;
+    proxy.intercept = () => fault;
 
     expect(await agent.ask(code.token)).toEqual({ result: 'ok', category: 'plastic', offline: true });
     expect(await agent.ask(glass.token)).toEqual({ result: 'category_mismatch', category: 'glass', offline: true });
@@ -57,25 +57,25 @@ describe('with no verdict', () => {
     agent.write({ deposited: code.token });
     expect(await agent.ask(code.token)).toEqual({ result: 'already_used' });
 
-    // Once it knows that the line is down, it asks no more.
+    // Once it knows that the connection is down, it asks no more.
     expect(proxy.posts.filter(({ path, body }) => path === '/bin/checks' && body.token !== code.token)).toEqual([]);
     expect(await points()).toBe(0);
   });
 
   test('it keeps probing, and goes back to asking the server', async () => {
-    const { agent, proxy, code } = await installedAgent();
-    proxy.meddle = () => 'drop the request';
+    const { agent, proxy, code } = await startInstalledAgent();
+    proxy.intercept = () => 'drop the request';
     expect(await agent.ask(code.token)).toMatchObject({ offline: true });
 
-    proxy.meddle = () => 'pass';
+    proxy.intercept = () => 'pass';
 
     await expect.poll(() => agent.ask(code.token), patiently).toEqual({ result: 'ok', category: 'plastic' });
   });
 
   test('it knows its settings after a restart, but not those of another bin or of none', async () => {
-    const { agent, start, startAgent, proxy, code, queue } = await installedAgent();
+    const { agent, start, startAgent, proxy, code, queue } = await startInstalledAgent();
     await agent.stop('SIGKILL');
-    proxy.meddle = () => 'drop the request';
+    proxy.intercept = () => 'drop the request';
 
     expect(await start().ask(code.token)).toMatchObject({ result: 'ok', offline: true });
     expect(await startAgent().ask(code.token)).toMatchObject({ error: 'unavailable' });
@@ -84,19 +84,19 @@ describe('with no verdict', () => {
 });
 
 test.for([
-  [refusal(401, 'unauthorized'), 'unauthorized'],
-  [refusal(429, 'rate_limited'), 'rate_limited'],
+  [errorReply(401, 'unauthorized'), 'unauthorized'],
+  [errorReply(429, 'rate_limited'), 'rate_limited'],
   [{ status: 429, body: 'Too many requests' }, 'rate_limited'],
-] as const)('%j is a verdict, and the flap stays shut', async ([fate, error]) => {
-  const { agent, proxy, code } = await installedAgent();
-  proxy.meddle = () => fate;
+] as const)('%j is a verdict, and the flap stays shut', async ([fault, error]) => {
+  const { agent, proxy, code } = await startInstalledAgent();
+  proxy.intercept = () => fault;
 
   expect(await agent.ask(code.token)).toEqual({ error, message: expect.any(String) });
 });
 
 describe("a bag's age", () => {
   test('runs on the monotonic clock, so a clock that is set on reconnecting changes nothing', async () => {
-    const { city, clocks, pass, depositOffline, reconnectedBagTime } = await installedAgent();
+    const { city, clocks, pass, depositOffline, reconnectedBagTime } = await startInstalledAgent();
     pass(hourMs);
     const wentIn = city.now;
     await depositOffline();
@@ -107,7 +107,7 @@ describe("a bag's age", () => {
   });
 
   test('outlasts a restart', async () => {
-    const { city, agent, start, pass, depositOffline, reconnectedBagTime } = await installedAgent();
+    const { city, agent, start, pass, depositOffline, reconnectedBagTime } = await startInstalledAgent();
     pass(hourMs);
     const wentIn = city.now;
     await depositOffline();
@@ -119,7 +119,7 @@ describe("a bag's age", () => {
   });
 
   test('is left out when the stored time lies ahead', async () => {
-    const { city, agent, start, proxy, clocks, pass, depositOffline, reconnectedBagTime } = await installedAgent();
+    const { city, agent, start, proxy, clocks, pass, depositOffline, reconnectedBagTime } = await startInstalledAgent();
     await depositOffline();
     await agent.stop('SIGKILL');
     pass(hourMs);

@@ -4,7 +4,7 @@ import { calls } from '@recycling/contract';
 
 import type { ConnectionMonitor } from './connectionMonitor';
 import type { Confirmation } from './queueFolder';
-import type { CallFailed } from './apiClient';
+import type { RequestError } from './apiClient';
 import type { Answer, AgentDeps } from './agentDeps';
 import { backgroundTimeoutMs, withTimeout } from './timeout';
 
@@ -25,15 +25,15 @@ export class Outbox {
   private readonly queuedBags = new Set<QueuedBag>();
   private storing: Promise<unknown> = Promise.resolve();
   private sending: Promise<void> | undefined;
-  private lastTrouble = '';
+  private lastError = '';
   private failures = 0;
 
   constructor(
     private readonly deps: AgentDeps,
-    private readonly line: ConnectionMonitor,
+    private readonly connection: ConnectionMonitor,
   ) {
     // Or one lost reply after an outage would cost the longest pause.
-    line.on('back', () => (this.failures = 0));
+    connection.on('back', () => (this.failures = 0));
   }
 
   get waiting(): Confirmation[] {
@@ -90,45 +90,45 @@ export class Outbox {
 
   private async sendAll(): Promise<void> {
     while (this.queuedBags.size > 0 && !this.deps.stop.aborted) {
-      await this.sendOldest().catch((failure: CallFailed) => this.pauseAfter(failure));
+      await this.sendOldest().catch((failure: RequestError) => this.pauseAfter(failure));
     }
     this.sending = undefined;
   }
 
-  private async pauseAfter({ message, retryAfterMs, isVerdict }: CallFailed): Promise<void> {
-    const { stop, log: tell } = this.deps;
+  private async pauseAfter({ message, retryAfterMs, isVerdict }: RequestError): Promise<void> {
+    const { stop, log } = this.deps;
     if (stop.aborted) return;
-    if (message !== this.lastTrouble) tell(`A confirmation waits and will be sent again. ${message}`);
-    this.lastTrouble = message;
-    if (!isVerdict && !this.line.isDown) void this.line.probe();
+    if (message !== this.lastError) log(`A confirmation waits and will be sent again. ${message}`);
+    this.lastError = message;
+    if (!isVerdict && !this.connection.isDown) void this.connection.probe();
     if (retryAfterMs > 0) await sleep(retryAfterMs, undefined, { signal: stop }).catch(() => undefined);
-    await this.line.pause(pauseMs(this.failures++));
+    await this.connection.pause(pauseMs(this.failures++));
   }
 
   private async sendOldest(): Promise<void> {
-    const { api: link, folder, clock, stop, log: tell } = this.deps;
+    const { api, folder, clock, stop, log } = this.deps;
     const [queued] = this.queuedBags;
     if (!queued) return;
     await queued.ready;
     const { deposited: token, category, weightGrams, scanId, binId } = queued.confirmation;
     const secondsAgo = queued.since === undefined ? undefined : Math.round(clock.monotonic() - queued.since) / 1000;
-    const body = { token, binId: link.binId, category, weightGrams, scanId, secondsAgo };
+    const body = { token, binId: api.binId, category, weightGrams, scanId, secondsAgo };
 
     const reply = await withTimeout(backgroundTimeoutMs, stop, (signal) =>
-      link.send(calls.confirmDisposal, { body }, signal),
-    ).catch((failure: CallFailed) => {
+      api.send(calls.confirmDisposal, { body }, signal),
+    ).catch((failure: RequestError) => {
       if (failure.isFinal) return failure.answer;
       // To the back, so that one which the server chokes on holds up no other.
       if (failure.code === 'internal' && this.queuedBags.delete(queued)) this.queuedBags.add(queued);
       throw failure;
     });
 
-    this.lastTrouble = '';
+    this.lastError = '';
     this.failures = 0;
     this.queuedBags.delete(queued);
     queued.answer(reply);
     // Another bin that shares the folder stored it, and may well take this category.
-    if (binId !== link.binId && 'result' in reply && reply.result === 'category_mismatch') return;
-    await folder.remove(queued.confirmation).catch(({ message }: Error) => tell(`Cannot tidy the queue: ${message}`));
+    if (binId !== api.binId && 'result' in reply && reply.result === 'category_mismatch') return;
+    await folder.remove(queued.confirmation).catch(({ message }: Error) => log(`Cannot tidy the queue: ${message}`));
   }
 }

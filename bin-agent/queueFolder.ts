@@ -26,7 +26,7 @@ export type Confirmation = z.infer<typeof confirmationSchema>;
 
 const settingsSchema = calls.readBinSettings.reply.extend({ binId: idSchema });
 
-interface Notes {
+interface StateFiles {
   status: BinStatus;
   fill: Fill;
   settings: z.infer<typeof settingsSchema>;
@@ -84,11 +84,11 @@ export class QueueFolder {
     return confirmations;
   }
 
-  /** Replaces a note whole. The status is a bare word, and the others are JSON. */
-  async save<Name extends keyof Notes>(name: Name, note: Notes[Name]): Promise<void> {
-    const draft = join(this.path, `${name}.${process.pid}`);
-    await writeFile(draft, typeof note === 'string' ? note : JSON.stringify(note), flushed);
-    await rename(draft, join(this.path, name));
+  /** Replaces a state file atomically. The status is a bare word, and the others are JSON. */
+  async save<Name extends keyof StateFiles>(name: Name, value: StateFiles[Name]): Promise<void> {
+    const temporary = join(this.path, `${name}.${process.pid}`);
+    await writeFile(temporary, typeof value === 'string' ? value : JSON.stringify(value), flushed);
+    await rename(temporary, join(this.path, name));
     await flushFolder(this.path);
   }
 
@@ -105,7 +105,7 @@ export class QueueFolder {
     return settings?.binId === binId ? settings.categories : undefined;
   }
 
-  private read(name: keyof Notes, parse: (text: string) => unknown): Promise<unknown> {
+  private read(name: keyof StateFiles, parse: (text: string) => unknown): Promise<unknown> {
     return readFile(join(this.path, name), 'utf8')
       .then(parse)
       .catch(() => undefined);

@@ -8,7 +8,7 @@ import * as z from 'zod';
 import { Agent } from './agent';
 import { readInputLine, type Ref } from './inputLine';
 import { QueueFolder } from './queueFolder';
-import { type CallFailed, createApiClient } from './apiClient';
+import { type RequestError, createApiClient } from './apiClient';
 import type { Answer } from './agentDeps';
 
 const quietMs = 200;
@@ -27,9 +27,9 @@ const optionsSchema = z.object({
   confirmOnScan: z.boolean().default(false),
 });
 
-const flagOf = (option: string): string => `--${option.replace(/[A-Z]/g, '-$&').toLowerCase()}`;
+const toFlag = (option: string): string => `--${option.replace(/[A-Z]/g, '-$&').toLowerCase()}`;
 
-const tell = (message: string): void => void process.stderr.write(`${message}\n`);
+const log = (message: string): void => void process.stderr.write(`${message}\n`);
 
 const answerTo =
   (line: number | null, ref: Ref | undefined): Answer =>
@@ -56,21 +56,21 @@ async function readLines(stop: AbortSignal, onLine: (text: string, line: number)
 /** Runs the agent on standard input and output, until the input ends or `stopping` fires. */
 export async function serveFirmware(given: unknown, stopping: AbortController): Promise<void> {
   const { data: options, error } = optionsSchema.safeParse(given);
-  if (error) throw new Error(error.issues.map(({ path, message }) => `${flagOf(path.join())}: ${message}`).join('; '));
+  if (error) throw new Error(error.issues.map(({ path, message }) => `${toFlag(path.join())}: ${message}`).join('; '));
   const { server, bin: binId, onlineOnly } = options;
 
-  let denial: CallFailed | undefined;
+  let authError: RequestError | undefined;
   // The firmware has gone. What it wrote is still stored.
   process.stdout.on('error', () => stopping.abort());
-  const link = createApiClient({ server, binId, key: process.env.BIN_KEY?.trim() ?? '' }, (failure) => {
-    denial = failure;
+  const api = createApiClient({ server, binId, key: process.env.BIN_KEY?.trim() ?? '' }, (failure) => {
+    authError = failure;
     stopping.abort();
   });
   const folder = await QueueFolder.open(options.queue);
   const clock = { wall: () => Date.now(), monotonic: () => performance.now() };
 
   const agent = await Agent.start(
-    { api: link, folder, clock, stop: stopping.signal, log: tell },
+    { api, folder, clock, stop: stopping.signal, log },
     { checkTimeoutMs: Math.round(options.checkTimeout * 1000), onlineOnly },
     (ref) => answerTo(null, ref),
   );
@@ -82,7 +82,7 @@ export async function serveFirmware(given: unknown, stopping: AbortController): 
   });
 
   const kept = await agent.finish();
-  const queueNote = `Confirmations kept in ${folder.path} for the next start: ${kept}.`;
-  if (denial) throw new Error(`${denial.message} Check BIN_KEY and --bin ${binId}. ${queueNote}`);
-  if (kept > 0) tell(queueNote);
+  const queueSummary = `Confirmations kept in ${folder.path} for the next start: ${kept}.`;
+  if (authError) throw new Error(`${authError.message} Check BIN_KEY and --bin ${binId}. ${queueSummary}`);
+  if (kept > 0) log(queueSummary);
 }

@@ -3,13 +3,13 @@ import { join } from 'node:path';
 import { calls, type DisposalCode } from '@recycling/contract';
 
 import { AgentProcess, type AgentSetup, queuedIn } from '../../server/testing/agentProcess';
-import { type FaultProxy, type Post, startFaultProxy } from '../../server/testing/faultProxy';
+import { type FaultProxy, type ProxiedRequest, startFaultProxy } from '../../server/testing/faultProxy';
 import type { Resident, StandInBin } from '../../server/testing/people';
 import { TestCity } from '../../server/testing/testCity';
 
 export const patiently = { timeout: 20_000 };
 
-export const isDisposal = ({ path }: Post): boolean => path === '/bin/disposals';
+export const isDisposal = ({ path }: ProxiedRequest): boolean => path === '/bin/disposals';
 
 interface Scene {
   city: TestCity;

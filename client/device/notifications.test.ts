@@ -1,17 +1,17 @@
-import { Platform } from 'react-native';
+import { waitFor } from '@testing-library/react-native';
 
-import { notifications as library } from '@/testing/fakePhone';
+import { phone } from '@/testing/fakePhone';
 
 import { notifications } from './notifications';
 
-test('a notification gets what its platform needs for a banner, unless it is a quiet one', async () => {
-  const isAndroid = Platform.OS === 'android';
+test('a notification shows a banner, also after an upgrade, and a quiet one only goes to the tray', async () => {
+  // 0.1.0 made this channel, at an importance that shows no banner.
+  phone.channels.set('codes', 5);
   await notifications.requestPermission('Codes');
-  const importances = library.setNotificationChannelAsync.mock.calls.map(([, channel]) => channel.importance);
-  expect(importances).toEqual(isAndroid ? [library.AndroidImportance.HIGH] : []);
 
-  const [{ handleNotification }] = library.setNotificationHandler.mock.lastCall;
-  const behaviour = (isQuiet) => handleNotification({ request: { content: { data: { isQuiet } } } });
-  expect(await behaviour(false)).toMatchObject({ shouldShowBanner: true, shouldPlaySound: isAndroid });
-  expect(await behaviour(true)).toMatchObject({ shouldShowBanner: false, shouldPlaySound: false });
+  notifications.show({ codeId: 'a', title: 'Quiet', body: '' }, true);
+  notifications.show({ codeId: 'b', title: 'Loud', body: '' }, false);
+
+  await waitFor(() => expect(phone.banners).toEqual(['Loud']));
+  expect(phone.tray.map(({ content }) => content.title)).toEqual(['Quiet', 'Loud']);
 });

@@ -1,6 +1,7 @@
 // Stand-ins for the native modules, written from their types. The cache's SQL runs on a real SQLite.
 import Database from 'better-sqlite3';
-import type { NotificationRequestInput } from 'expo-notifications';
+import type { Notification, NotificationHandler, NotificationRequestInput } from 'expo-notifications';
+import { Platform } from 'react-native';
 
 const systemBrightness = 0.3;
 
@@ -9,6 +10,9 @@ const freshPhone = () => ({
   isKeptAwake: false,
   secrets: new Map<string, string>(),
   tray: [] as NotificationRequestInput[],
+  /** The titles of the notifications that covered the screen. */
+  banners: [] as unknown[],
+  channels: new Map<string, number>(),
   scheduled: [] as NotificationRequestInput[],
   files: new Map<string, string>(),
   clipboard: '',
@@ -119,16 +123,32 @@ export const network = {
   }),
 };
 
+const highImportance = 6;
+let notificationHandler: NotificationHandler | undefined;
+
+/** Android shows a banner only for a notification with sound, on a channel of high importance. */
+async function deliver(request: NotificationRequestInput): Promise<void> {
+  phone.tray.push(request);
+  const behaviour = await notificationHandler?.handleNotification({ request } as Notification);
+  const { channelId = '' } = (request.trigger ?? {}) as { channelId?: string };
+  const isAllowed =
+    Platform.OS !== 'android' || (behaviour?.shouldPlaySound && phone.channels.get(channelId) === highImportance);
+  if (behaviour?.shouldShowBanner && isAllowed) phone.banners.push(request.content.title);
+}
+
 export const notifications = {
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { HIGH: highImportance },
   SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(async () => null),
-  deleteNotificationChannelAsync: jest.fn(async () => {}),
+  setNotificationHandler: (handler: NotificationHandler) => void (notificationHandler = handler),
+  async setNotificationChannelAsync(id: string, { importance }: { importance: number }) {
+    // Android never raises the importance of a channel that exists.
+    phone.channels.set(id, Math.min(importance, phone.channels.get(id) ?? importance));
+  },
+  deleteNotificationChannelAsync: async (id: string) => void phone.channels.delete(id),
   getPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
   scheduleNotificationAsync: jest.fn(async (request: NotificationRequestInput) =>
-    (request.trigger && 'seconds' in request.trigger ? phone.scheduled : phone.tray).push(request),
+    request.trigger && 'seconds' in request.trigger ? phone.scheduled.push(request) : deliver(request),
   ),
   cancelAllScheduledNotificationsAsync: jest.fn(async () => (phone.scheduled = [])),
   dismissAllNotificationsAsync: jest.fn(async () => (phone.tray = [])),

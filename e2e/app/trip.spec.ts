@@ -1,9 +1,11 @@
 import { calls } from '@recycling/contract';
 
-import { type AgentOnLine, useAgentOnLine } from '../testing/agentOnLine';
+import { type AgentBehindProxy, useAgentBehindProxy } from '../testing/agentBehindProxy';
 import { expect, type Phone, test as base } from './phone';
 
-const test = base.extend<{ smartBin: AgentOnLine }>({ smartBin: ({ city }, use) => useAgentOnLine(city, use) });
+const test = base.extend<{ smartBin: AgentBehindProxy }>({
+  smartBin: ({ city }, use) => useAgentBehindProxy(city, use),
+});
 
 const threeBags = ['plastic', 'paper', 'glass'];
 const tiles = [/^Plastic/, /^Paper/, /^Glass/];
@@ -70,7 +72,7 @@ test('a trip through a bin with no line shows no points until the bin reports', 
   const ana = await city.owner();
   await phone.openAs(ana);
   await chooseBags(phone, /^Plastic/, /^Glass/);
-  smartBin.cutLine();
+  smartBin.disconnect();
 
   for (const category of ['plastic', 'glass']) {
     const token = await scanWhenShown(phone, category);
@@ -85,7 +87,7 @@ test('a trip through a bin with no line shows no points until the bin reports', 
   await expect(phone.button(/Waiting$/)).toHaveCount(2);
   await expect(phone.text('0 points')).toBeVisible();
 
-  smartBin.mendLine();
+  smartBin.reconnect();
 
   await expect(phone.text('20 points')).toBeVisible({ timeout: 45_000 });
   await expect(phone.button(/^\+10 points/)).toHaveCount(2);

@@ -201,13 +201,12 @@ test("guesses at long passcodes are slowed, and a stranger's cannot crowd out th
   const city = await TestCity.start();
   await statuses(5, () => verify(city.visitor, 'wrong'));
   const long = await city.mailPasscode(email);
-  const startedAt = performance.now();
+  vi.mocked(sleep).mockClear();
   const flood = Promise.all(Array.from({ length: 30 }, () => verify(from(city, '198.51.100.1'), '0'.repeat(12))));
 
   expect(await verify(city.visitor, long)).toBe(200);
   const judged = (await flood).filter((status) => status === 401).length;
-  // A lower bound, which no busy machine can fail.
-  expect(performance.now() - startedAt).toBeGreaterThan(judged * 95);
+  expect(vi.mocked(sleep).mock.calls.filter(([ms]) => ms === longGuessPauseMs)).toHaveLength(judged);
   expect(judged).toBeGreaterThanOrEqual(11);
 });
 

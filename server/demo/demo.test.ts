@@ -1,7 +1,7 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { get } from 'node:http';
-import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 
 import { expect, onTestFinished, test } from 'vitest';
@@ -97,17 +97,14 @@ test('/demo refuses a proxy, another host name and another site', async () => {
   }
 });
 
-const ownNetworkAddress = Object.values(networkInterfaces())
-  .flat()
-  .find((face) => face?.family === 'IPv4' && !face.internal)?.address;
-
-test.skipIf(!ownNetworkAddress)('opened to the local network, it serves the app there but not /demo', async () => {
-  const demo = await startDemo(
-    readSettings({ PORT: '0', HOST: ownNetworkAddress }),
-    await scratchFolder(),
-    () => undefined,
-  );
+test('a caller from the local network gets the app, but not /demo', async () => {
+  const demo = await startDemo(readSettings({ PORT: '0' }), await scratchFolder(), () => undefined);
   onTestFinished(demo.stop);
+  // The connection stays on loopback. Only the address that the server reads is changed.
+  const setAddress = ({ socket }) => Object.defineProperty(socket, 'remoteAddress', { value: '192.0.2.7' });
+  subscribe('net.server.socket', setAddress);
+  onTestFinished(() => void unsubscribe('net.server.socket', setAddress));
+
   expect(await statusOf(`${demo.url}/health`)).toBe(200);
-  expect(await statusOf(`${demo.url}/demo/state`, { Host: 'localhost' })).toBe(403);
+  expect(await statusOf(`${demo.url}/demo/state`)).toBe(403);
 });

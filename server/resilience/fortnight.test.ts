@@ -4,7 +4,7 @@ import { calls, categories, type DisposalCode } from '@recycling/contract';
 import seedrandom from 'seedrandom';
 import { expect, test } from 'vitest';
 
-import { BinClocks } from '../../bin-agent/testing/binClocks';
+import { FakeClocks } from '../../bin-agent/testing/fakeClocks';
 import { auditLedger } from '../controllers/audit';
 import { dayMs, hourMs, minuteMs } from '../rules/time';
 import { randomToken } from '../lib/secrets';
@@ -45,13 +45,13 @@ const mishaps = [
 async function streetBin(city: TestCity, mishap: (typeof mishaps)[number], random: () => number) {
   const [bin, proxy] = await Promise.all([city.bin(), startFaultProxy(() => city.url)]);
   const queue = join(city.environment.storage.folder, `queue-${bin.id}`);
-  const clocks = new BinClocks(`${queue}.clocks`);
+  const clocks = new FakeClocks(`${queue}.clocks`);
   let clockErrorMs = mishap.clockErrorMs ?? 0;
   clocks.setWallBy(clockErrorMs);
   const start = () => new AgentProcess({ server: proxy.url, bin, queue, ...clocks.setup });
   let agent = start();
   let isDown = false;
-  proxy.meddle = ({ path }) => {
+  proxy.intercept = ({ path }) => {
     if (isDown) return 'drop the request';
     return path === '/bin/disposals' && random() < 0.2 ? 'drop the reply' : 'pass';
   };

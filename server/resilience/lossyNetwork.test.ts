@@ -21,7 +21,7 @@ test('through a lossy network the agent gets 200 scans credited exactly once', {
   const codes = (await Promise.all(owners.map((owner) => atOnce(5, () => owner.issue())))).flat();
   const proxy = await startFaultProxy(() => fleet.url);
   const random = fc.sample(fc.noBias(fc.nat(11)), { seed: 3, numRuns: 1000 });
-  proxy.meddle = ({ path }) => (path === '/bin/disposals' && mishaps[random.pop()]) || 'pass';
+  proxy.intercept = ({ path }) => (path === '/bin/disposals' && mishaps[random.pop()]) || 'pass';
   const queue = join(fleet.environment.storage.folder, 'queue');
 
   const agent = new AgentProcess({ server: proxy.url, bin, queue });

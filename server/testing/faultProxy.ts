@@ -5,12 +5,10 @@ import { onTestFinished } from 'vitest';
 
 import { listen } from '../service/httpServer';
 
-/** The bin's one GET shows as a post with an empty body. */
-export interface Post {
+/** A GET has an empty body. */
+export interface ProxiedRequest {
   path: string;
   body: Record<string, unknown>;
-  /** By `performance.now()`. */
-  at: number;
 }
 
 export type Fault =
@@ -23,33 +21,38 @@ export type Fault =
 
 export interface FaultProxy {
   url: string;
-  posts: Post[];
-  /** Decides the fate of each post from now on. */
-  meddle: (post: Post) => Fault;
+  posts: ProxiedRequest[];
+  /** Chooses what happens to each request. */
+  intercept: (post: ProxiedRequest) => Fault;
 }
 
 /** The network between a bin and the server that `target` names, until the test ends. */
 export async function startFaultProxy(target: () => string): Promise<FaultProxy> {
-  const proxy: FaultProxy = { url: '', posts: [], meddle: () => 'pass' };
+  const proxy: FaultProxy = { url: '', posts: [], intercept: () => 'pass' };
 
-  async function carry(path: string, authorization: string, body: string, response: ServerResponse): Promise<unknown> {
-    const post = { path, body: JSON.parse(body || '{}'), at: performance.now() };
+  async function forward(
+    path: string,
+    authorization: string,
+    body: string,
+    response: ServerResponse,
+  ): Promise<unknown> {
+    const post = { path, body: JSON.parse(body || '{}') };
     proxy.posts.push(post);
-    const fate = proxy.meddle(post);
-    if (typeof fate === 'object') return response.writeHead(fate.status, fate.headers).end(fate.body);
-    if (fate === 'never answer') return undefined;
-    if (fate === 'drop the request') return response.destroy();
+    const fault = proxy.intercept(post);
+    if (typeof fault === 'object') return response.writeHead(fault.status, fault.headers).end(fault.body);
+    if (fault === 'never answer') return undefined;
+    if (fault === 'drop the request') return response.destroy();
 
     const answer = await fetch(target() + path, { headers: { authorization }, ...(body && { method: 'POST', body }) });
     const reply = await answer.text();
-    if (fate === 'drop the reply') return response.destroy();
+    if (fault === 'drop the reply') return response.destroy();
     response.writeHead(answer.status, Object.fromEntries(answer.headers));
-    return fate === 'pass' ? response.end(reply) : response.write(reply.slice(0, 5), () => response.destroy());
+    return fault === 'pass' ? response.end(reply) : response.write(reply.slice(0, 5), () => response.destroy());
   }
 
   const server = createServer((request, response) => {
     text(request)
-      .then((body) => carry(request.url ?? '', request.headers.authorization ?? '', body, response))
+      .then((body) => forward(request.url ?? '', request.headers.authorization ?? '', body, response))
       .catch(() => response.destroy());
   });
   proxy.url = await listen(server, '127.0.0.1', 0);

@@ -4,7 +4,7 @@ import { packagePath } from '../../server/config/paths';
 import type { AgentSetup } from '../../server/testing/agentProcess';
 
 /** The clocks of a bin that runs the agent as one file. */
-export class BinClocks {
+export class FakeClocks {
   private readonly leads = { wall: 0, monotonic: 0 };
 
   constructor(private readonly file: string) {

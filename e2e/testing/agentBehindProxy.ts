@@ -11,42 +11,45 @@ import { expect } from '@playwright/test';
 import { RunningAgent } from '../../server/testing/runningAgent';
 import type { DemoCity } from './demoCity';
 
-export interface AgentOnLine {
+export interface AgentBehindProxy {
   agent: RunningAgent;
-  cutLine(): void;
-  mendLine(): void;
+  disconnect(): void;
+  reconnect(): void;
 }
 
-/** The real agent in the sample bin that takes everything, on a line that can be cut, for as long as `use` runs. */
-export async function useAgentOnLine(city: DemoCity, use: (bin: AgentOnLine) => Promise<void>): Promise<void> {
+/** The real agent in the sample bin that takes everything, behind a TCP proxy that can be disconnected, for as long as `use` runs. */
+export async function useAgentBehindProxy(
+  city: DemoCity,
+  use: (bin: AgentBehindProxy) => Promise<void>,
+): Promise<void> {
   const sockets = new Set<Socket>();
-  let isCut = false;
-  const line = createServer((near) => {
-    if (isCut) return void near.destroy();
+  let isDisconnected = false;
+  const proxy = createServer((socket) => {
+    if (isDisconnected) return void socket.destroy();
     const { hostname, port } = new URL(city.url);
-    sockets.add(near);
-    pipeline(near, connect(Number(port), hostname), near, () => sockets.delete(near));
+    sockets.add(socket);
+    pipeline(socket, connect(Number(port), hostname), socket, () => sockets.delete(socket));
   });
-  await once(line.listen(0, '127.0.0.1'), 'listening');
+  await once(proxy.listen(0, '127.0.0.1'), 'listening');
 
   const queue = await mkdtemp(join(tmpdir(), 'recycling-queue-'));
-  const server = `http://127.0.0.1:${(line.address() as AddressInfo).port}`;
+  const server = `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`;
   const agent = new RunningAgent({ server, bin: await city.bin(), queue });
   try {
     await expect.poll(() => existsSync(join(queue, 'settings'))).toBe(true);
     await use({
       agent,
-      cutLine() {
-        isCut = true;
-        sockets.forEach((socket) => socket.destroy());
+      disconnect() {
+        isDisconnected = true;
+        for (const socket of sockets) socket.destroy();
       },
-      mendLine() {
-        isCut = false;
+      reconnect() {
+        isDisconnected = false;
       },
     });
   } finally {
     await agent.stop('SIGKILL');
-    line.close();
+    proxy.close();
     await rm(queue, { recursive: true, force: true });
   }
 }
