@@ -15,6 +15,7 @@ export * from './desk';
 export * from './files';
 export * from './flags';
 export * from './households';
+export * from './importLabels';
 export * from './records';
 export * from './report';
 export * from './scanLog';

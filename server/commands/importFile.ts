@@ -6,7 +6,7 @@ import type { ImportOptions } from '@recycling/contract';
 import { openCityDatabase } from '../service/cityDatabase';
 import { readSettings } from '../config/settings';
 import { DatabaseMissing, openExistingDatabase } from '../database/open';
-import type { ImportResult, ReadFile } from '../imports/engine';
+import type { ImportResult, PendingImport } from '../imports/engine';
 import { type ImporterName, importers } from '../imports/importers';
 import { maxFileBytes } from '../imports/limits';
 import { describeImport, progressBar } from './importOutput';
@@ -25,7 +25,7 @@ function readBytes(path: string): Promise<Buffer> {
   });
 }
 
-async function preview(file: ReadFile, databaseUrl: string): Promise<ImportResult> {
+async function preview(file: PendingImport, databaseUrl: string): Promise<ImportResult> {
   try {
     return await usingDatabase(openExistingDatabase(databaseUrl), file.preview);
   } catch (error) {

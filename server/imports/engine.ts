@@ -5,12 +5,13 @@ import type { ImportReport } from '@recycling/contract';
 import type { Database, Queries } from '../database/database';
 import { claimImport, importRevision, saveImportedRecords } from '../models/imports';
 import { ApiError } from '../lib/apiError';
-import type { ImportKind, ImportRequest, OnProgress, Reading, Writer } from './kind';
+import type { ImportKind, ImportRequest, OnProgress, ParsedFile, Writer } from './kind';
 import { requireSmallFile } from './limits';
-import { loadKnown } from './match';
+import { loadExisting } from './match';
 import { maxReportListLength, type Plan, planImport } from './plan';
 import { forEachYielding, inBatches } from './batches';
-import { BadFile, FileTooLarge, message, quoted, wordingFor } from './wording/message';
+import { createTranslator } from './locales/translator';
+import { FileError, FileTooLargeError, message, quoted } from './message';
 
 export interface ImportResult {
   report: ImportReport;
@@ -19,7 +20,7 @@ export interface ImportResult {
 }
 
 /** A file that has been read and checked, with no database yet involved. */
-export interface ReadFile {
+export interface PendingImport {
   /** Its bad rows keep it from being applied. */
   isStopped: boolean;
   /** Without a database, everything is new. */
@@ -30,20 +31,20 @@ export interface ReadFile {
   applyIfFirst(database: Database, now: number): Promise<void>;
 }
 
-async function withoutRepeatedIds<Fields>(reading: Reading<Fields>): Promise<Reading<Fields>> {
+async function rejectDuplicateIds<Fields>(parsed: ParsedFile<Fields>): Promise<ParsedFile<Fields>> {
   const lines = new Map<string, number>();
-  const { badRows } = reading;
-  const entries: Reading<Fields>['entries'] = [];
-  await forEachYielding(reading.entries, (entry) => {
+  const { badRows } = parsed;
+  const entries: ParsedFile<Fields>['entries'] = [];
+  await forEachYielding(parsed.entries, (entry) => {
     const { id, line } = entry;
     if (id !== undefined && lines.has(id)) {
-      badRows.push({ line, fault: message('repeated', { column: 'id', text: quoted(id), line: lines.get(id) ?? 0 }) });
+      badRows.push({ line, error: message('repeated', { column: 'id', text: quoted(id), line: lines.get(id) ?? 0 }) });
       return;
     }
     if (id !== undefined) lines.set(id, line);
     entries.push(entry);
   });
-  return { ...reading, entries, badRows: badRows.sort((a, b) => a.line - b.line) };
+  return { ...parsed, entries, badRows: badRows.sort((a, b) => a.line - b.line) };
 }
 
 type Prepared<Fields> = Plan<Fields> & { writer: Writer<Fields> };
@@ -68,34 +69,34 @@ async function write<Fields extends object>(
   await save(patches, (batch) => writer.change(tx, batch, now));
 }
 
-/** Throws a `Refusal` if the file cannot be used at all. */
-export async function readImport<Fields extends object>(
+/** Throws an `ApiError` if the file cannot be used at all. */
+export async function prepareImport<Fields extends object>(
   kind: ImportKind<Fields>,
   { bytes, options, locale, onProgress = () => undefined }: ImportRequest,
-): Promise<ReadFile> {
-  const say = wordingFor(locale);
-  function refuse(error: unknown): never {
-    if (!(error instanceof BadFile)) throw error;
-    throw new ApiError(error instanceof FileTooLarge ? 'too_large' : 'bad_request', say(error.told));
+): Promise<PendingImport> {
+  const translate = createTranslator(locale);
+  function rethrowAsApiError(error: unknown): never {
+    if (!(error instanceof FileError)) throw error;
+    throw new ApiError(error instanceof FileTooLargeError ? 'too_large' : 'bad_request', translate(error.detail));
   }
-  async function read(): Promise<Reading<Fields>> {
+  async function read(): Promise<ParsedFile<Fields>> {
     requireSmallFile(bytes);
-    const reading = await withoutRepeatedIds(await kind.read(bytes, onProgress));
-    if (reading.entries.length + reading.badRows.length === 0) throw new BadFile('noRecords');
-    return reading;
+    const parsed = await rejectDuplicateIds(await kind.read(bytes, onProgress));
+    if (parsed.entries.length + parsed.badRows.length === 0) throw new FileError('noRecords');
+    return parsed;
   }
 
-  const { entries, badRows, notes } = await read().catch(refuse);
+  const { entries, badRows, notes } = await read().catch(rethrowAsApiError);
   const isStopped = badRows.length > 0 && (!options.skipBadRows || entries.length === 0);
 
-  async function planFor(database: Database | undefined): Promise<Prepared<Fields>> {
+  async function prepare(database: Database | undefined): Promise<Prepared<Fields>> {
     const plan = await planImport(
       kind,
       entries,
-      database ? await loadKnown(database.read, kind) : new Map(),
+      database ? await loadExisting(database.read, kind) : new Map(),
       onProgress,
     );
-    return { ...plan, writer: await kind.writerFor(database?.read, plan).catch(refuse) };
+    return { ...plan, writer: await kind.createWriter(database?.read, plan).catch(rethrowAsApiError) };
   }
 
   function result(plan: Prepared<Fields>, outcome: ImportReport['outcome']): ImportResult {
@@ -106,9 +107,9 @@ export async function readImport<Fields extends object>(
       report: {
         outcome,
         counts,
-        changes: changes.map((change) => ({ ...change, label: say(change.label) })),
-        badRows: badRows.slice(0, maxReportListLength).map(({ line, fault }) => ({ line, message: say(fault) })),
-        notes: [...notes, ...plan.notes, ...(plan.writer.notes ?? [])].map(say),
+        changes: changes.map((change) => ({ ...change, label: translate(change.label) })),
+        badRows: badRows.slice(0, maxReportListLength).map(({ line, error }) => ({ line, message: translate(error) })),
+        notes: [...notes, ...plan.notes, ...(plan.writer.notes ?? [])].map(translate),
       },
       items: () => entries.map(({ fields }, index) => (kind.showsIds ? { id: ids[index], ...fields } : fields)),
     };
@@ -120,7 +121,7 @@ export async function readImport<Fields extends object>(
     revision: string | undefined,
     now: number,
   ): Promise<ImportResult | undefined> {
-    const plan = await planFor(database);
+    const plan = await prepare(database);
     // In the order of their keys, each page of a table is written once, and SQLite's undo log stays small.
     for (const rows of [plan.importedRecords, plan.additions, plan.patches]) {
       await nextTurn();
@@ -133,8 +134,8 @@ export async function readImport<Fields extends object>(
     });
   }
 
-  const preview: ReadFile['preview'] = async (database) =>
-    result(await planFor(database), isStopped ? 'stopped' : 'previewed');
+  const preview: PendingImport['preview'] = async (database) =>
+    result(await prepare(database), isStopped ? 'stopped' : 'previewed');
 
   return {
     isStopped,
@@ -148,7 +149,7 @@ export async function readImport<Fields extends object>(
     },
     async applyIfFirst(database, now) {
       const [bad] = badRows;
-      if (bad) throw new Error(`Line ${bad.line} of the ${kind.name} file: ${say(bad.fault)}`);
+      if (bad) throw new Error(`Line ${bad.line} of the ${kind.name} file: ${translate(bad.error)}`);
       await applyAt(database, undefined, now);
     },
   };

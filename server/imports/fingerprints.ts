@@ -1,16 +1,16 @@
 import { hash } from 'node:crypto';
 
-// An import remembers the last file only to tell what differs. Digests do that in less memory, and write faster.
+// The last file is stored only to find what has changed since. Digests do that in less memory, and write faster.
 
 export type Fingerprints<Fields> = { [Name in keyof Fields]?: Fields[Name] extends number ? number : string };
 
 export const digest = (text: string): string => hash('sha256', text, 'buffer').toString('base64url', 0, 9);
 
-/** A number stands for itself. */
+/** Numbers are kept as they are, so that the change in a reward's stock can be worked out. */
 export function fingerprints<Fields extends object>(fields: Partial<Fields>): Fingerprints<Fields> {
-  const prints = Object.entries(fields).map(([name, value]) => [
+  const digests = Object.entries(fields).map(([name, value]) => [
     name,
     typeof value === 'number' ? value : digest(JSON.stringify(value)),
   ]);
-  return Object.fromEntries(prints) as Fingerprints<Fields>;
+  return Object.fromEntries(digests) as Fingerprints<Fields>;
 }

@@ -1,17 +1,17 @@
 import type { Settings } from '../config/settings';
-import { type ReadFile, readImport } from './engine';
+import { type PendingImport, prepareImport } from './engine';
 import type { ImportRequest } from './kind';
 import { binsKind } from './kinds/bins';
 import { episodesKind } from './kinds/episodes';
 import { guideKind } from './kinds/guide';
 import { rewardsKind } from './kinds/rewards';
 
-/** The way in for the command line and the web admin alike. */
+/** Used by both the command line and the web admin. */
 export const importers = {
-  bins: (request, { cityCenter }) => readImport(binsKind(request.options, cityCenter), request),
-  rewards: (request) => readImport(rewardsKind(request.options), request),
-  episodes: (request) => readImport(episodesKind(request.options), request),
-  guide: (request) => readImport(guideKind(request.options), request),
-} satisfies Record<string, (request: ImportRequest, settings: Pick<Settings, 'cityCenter'>) => Promise<ReadFile>>;
+  bins: (request, { cityCenter }) => prepareImport(binsKind(request.options, cityCenter), request),
+  rewards: (request) => prepareImport(rewardsKind(request.options), request),
+  episodes: (request) => prepareImport(episodesKind(request.options), request),
+  guide: (request) => prepareImport(guideKind(request.options), request),
+} satisfies Record<string, (request: ImportRequest, settings: Pick<Settings, 'cityCenter'>) => Promise<PendingImport>>;
 
 export type ImporterName = keyof typeof importers;

@@ -3,7 +3,7 @@ import type { ImportOptions, Language, Locale } from '@recycling/contract';
 import type { Queries } from '../database/database';
 import type { CityRecord, RecordChange } from '../models/batches';
 import type { Fingerprints } from './fingerprints';
-import type { Message } from './wording/message';
+import type { Message } from './message';
 
 /** One record of a file. */
 export interface Entry<Fields> {
@@ -13,19 +13,19 @@ export interface Entry<Fields> {
   idValue?: string;
   /** What a new record would hold, defaults included. */
   fields: Fields;
-  /** The fields that the file is silent on. A stored record keeps its own. */
-  unstated: (keyof Fields)[];
+  /** The fields that the file leaves out. A stored record keeps its values for them. */
+  omitted: (keyof Fields)[];
 }
 
-export interface Reading<Fields> {
+export interface ParsedFile<Fields> {
   entries: Entry<Fields>[];
-  badRows: { line: number; fault: Message }[];
+  badRows: { line: number; error: Message }[];
   notes: Message[];
 }
 
 interface Patch<Fields> extends RecordChange<Fields> {
-  /** What `settle` took for the stored fields, which may have moved on by the time of writing. */
-  settledOn?: Fields;
+  /** The stored fields that `merge` saw. They may have changed by the time of writing. */
+  base?: Fields;
 }
 
 export interface Writes<Fields> {
@@ -47,31 +47,31 @@ export type OnProgress = (stage: 'Reading' | 'Checking' | 'Comparing' | 'Writing
 /** All that is particular to one kind of record. `Fields` must survive JSON. */
 export interface ImportKind<Fields extends object> {
   name: string;
-  /** Begins the ids that are made for records without one. */
+  /** The prefix of the ids that are generated for records without one. */
   idPrefix: string;
   /** Whether people use the ids, so that they are worth showing. */
   showsIds: boolean;
   /** Whether stored records have an order. If not, a new one's `sortOrder` is its place in the file. */
   isOrdered: boolean;
-  /** Throws a `BadFile` for a file that cannot be used at all. */
-  read(bytes: Uint8Array, onProgress: OnProgress): Promise<Reading<Fields>>;
+  /** Throws a `FileError` for a file that cannot be used at all. */
+  read(bytes: Uint8Array, onProgress: OnProgress): Promise<ParsedFile<Fields>>;
   /** What matches a record that has no id. Records that share it are told apart by their order. */
   identity(fields: Fields): string;
   /** For records whose texts are translated: what matches one in that language, if `identity` has not. */
   identityIn?(fields: Fields, language: Language): string;
   label(fields: Fields): Message;
   /** The next page of stored records, by id. */
-  storedAfter(db: Queries, id: string): Promise<CityRecord<Fields>[]>;
+  listStored(db: Queries, id: string): Promise<CityRecord<Fields>[]>;
   /** What to store for the fields that differ from the last import, where that is not simply what the file says. */
-  settle?(news: Partial<Fields>, lastStated: Fingerprints<Fields>, stored: Fields): Partial<Fields>;
-  /** Called for a preview too, which may have no database. Throws a `BadFile` for writes that cannot be made. */
-  writerFor(db: Queries | undefined, writes: Writes<Fields>): Promise<Writer<Fields>>;
+  merge?(updates: Partial<Fields>, lastImported: Fingerprints<Fields>, stored: Fields): Partial<Fields>;
+  /** Called for a preview too, which may have no database. Throws a `FileError` for writes that cannot be made. */
+  createWriter(db: Queries | undefined, writes: Writes<Fields>): Promise<Writer<Fields>>;
 }
 
 export interface ImportRequest {
   bytes: Uint8Array;
   options: ImportOptions;
-  /** The clerk's. Without it, messages are for the command line. */
+  /** The operator's language. Without it, messages are for the command line. */
   locale?: Locale;
   onProgress?: OnProgress;
 }

@@ -1,11 +1,11 @@
 import { importLimits } from '@recycling/contract';
 
-import { FileTooLarge } from './wording/message';
+import { FileTooLargeError } from './message';
 
 export const maxFileBytes = importLimits.megabytes * 2 ** 20;
 
 export function requireSmallFile(bytes: Uint8Array): void {
-  if (bytes.length > maxFileBytes) throw new FileTooLarge('tooManyBytes', { limit: importLimits.megabytes });
+  if (bytes.length > maxFileBytes) throw new FileTooLargeError('tooManyBytes', { limit: importLimits.megabytes });
 }
 
-export const tooManyRows = (): FileTooLarge => new FileTooLarge('tooManyRows', { limit: importLimits.rows });
+export const tooManyRows = (): FileTooLargeError => new FileTooLargeError('tooManyRows', { limit: importLimits.rows });

@@ -7,26 +7,26 @@ import type { CityRecord } from '../models/batches';
 import { importedRecordsAfter } from '../models/imports';
 import { digest, fingerprints } from './fingerprints';
 import type { Entry, ImportKind } from './kind';
-import { forEachYielding, eachStored } from './batches';
+import { forEachYielding, forEachStored } from './batches';
 
 /** A record that is stored now, or that an import once wrote, or both. */
-export interface Known<Fields> {
+export interface ExistingRecord<Fields> {
   id: string;
   stored?: CityRecord<Fields>;
   /** As the last file that held it had it: its identity's digest, and its stated fields' fingerprints as JSON. */
   imported?: { identity: string; stated: string };
 }
 
-export async function loadKnown<Fields extends object>(
+export async function loadExisting<Fields extends object>(
   db: Queries,
   kind: ImportKind<Fields>,
-): Promise<Map<string, Known<Fields>>> {
-  const known = new Map<string, Known<Fields>>();
-  await eachStored(
-    (after) => kind.storedAfter(db, after),
+): Promise<Map<string, ExistingRecord<Fields>>> {
+  const known = new Map<string, ExistingRecord<Fields>>();
+  await forEachStored(
+    (after) => kind.listStored(db, after),
     (stored) => known.set(stored.id, { id: stored.id, stored }),
   );
-  await eachStored(
+  await forEachStored(
     (after) => importedRecordsAfter(db, kind.name, after),
     ({ id, identity, stated }) => known.set(id, { id, stored: known.get(id)?.stored, imported: { identity, stated } }),
   );
@@ -37,52 +37,52 @@ export interface Match<Fields> {
   entry: Entry<Fields>;
   identity: string;
   id: string;
-  known: Known<Fields> | undefined;
+  known: ExistingRecord<Fields> | undefined;
 }
 
-export function statedFields<Fields extends object>({ fields, unstated }: Entry<Fields>): Partial<Fields> {
-  const stated = Object.entries(fields).filter(([name]) => !unstated.includes(name as keyof Fields));
+export function statedFields<Fields extends object>({ fields, omitted }: Entry<Fields>): Partial<Fields> {
+  const stated = Object.entries(fields).filter(([name]) => !omitted.includes(name as keyof Fields));
   return Object.fromEntries(stated) as Partial<Fields>;
 }
 
-async function groupBy<Item>(items: Item[], keyOf: (item: Item) => string | undefined): Promise<Map<string, Item[]>> {
+async function groupBy<Item>(items: Item[], toKey: (item: Item) => string | undefined): Promise<Map<string, Item[]>> {
   const groups = new Map<string, Item[]>();
   await forEachYielding(items, (item) => {
-    const key = keyOf(item);
+    const key = toKey(item);
     if (key !== undefined && !groups.get(key)?.push(item)) groups.set(key, [item]);
   });
   return groups;
 }
 
-const place = ({ stored }: Known<unknown>): number => stored?.sortOrder ?? Number.MAX_SAFE_INTEGER;
+const position = ({ stored }: ExistingRecord<unknown>): number => stored?.sortOrder ?? Number.MAX_SAFE_INTEGER;
 
 /** Gives each entry its record: the one with its id, else the one with its identity, else a new one. */
 export async function matchEntries<Fields extends object>(
   kind: ImportKind<Fields>,
   entries: Entry<Fields>[],
-  known: Map<string, Known<Fields>>,
+  known: Map<string, ExistingRecord<Fields>>,
 ): Promise<Match<Fields>[]> {
   const matches: Match<Fields>[] = [];
   const taken = new Set<string>();
-  const settle = (match: Match<Fields>, id: string): void => {
+  const assign = (match: Match<Fields>, id: string): void => {
     Object.assign(match, { id, known: known.get(id) });
     taken.add(id);
   };
   await forEachYielding(entries, (entry) => {
     const match = { entry, identity: digest(kind.identity(entry.fields)), id: '', known: undefined };
-    if (entry.id !== undefined) settle(match, entry.id);
+    if (entry.id !== undefined) assign(match, entry.id);
     matches.push(match);
   });
   // A record that was stored as 7 is still the one that now reads 007, unless the file has a 7 too.
   await forEachYielding(matches, (match) => {
     const former = match.entry.idValue ?? /^0+(\d+)$/.exec(match.id)?.[1];
-    if (former && !match.known && known.has(former) && !taken.has(former)) settle(match, former);
+    if (former && !match.known && known.has(former) && !taken.has(former)) assign(match, former);
   });
 
   /** Pairs the nth entry with the nth record among those that share a key. */
   async function pairUp(
     entryKey: (match: Match<Fields>) => string,
-    recordKey: (record: Known<Fields>) => string | undefined,
+    recordKey: (record: ExistingRecord<Fields>) => string | undefined,
     onlyEqualNumbers = false,
   ): Promise<void> {
     const open = matches.filter(({ id }) => !id);
@@ -93,8 +93,8 @@ export async function matchEntries<Fields extends object>(
     await forEachYielding([...(await groupBy(open, entryKey))], ([key, group]) => {
       const candidates = records.get(key) ?? [];
       if (onlyEqualNumbers && candidates.length !== group.length) return;
-      candidates.sort((a, b) => place(a) - place(b));
-      candidates.forEach(({ id }, index) => group[index] && settle(group[index], id));
+      candidates.sort((a, b) => position(a) - position(b));
+      candidates.forEach(({ id }, index) => group[index] && assign(group[index], id));
     });
   }
 
@@ -118,14 +118,14 @@ export async function matchEntries<Fields extends object>(
     }
   }
 
-  // A made id follows from the record, so that a preview shows the id that applying will give.
+  // A generated id is derived from the record, so that a preview shows the id that applying will give.
   const tries = new Map<string, number>();
   await forEachYielding(matches, (match) => {
     while (!match.id) {
-      const attempt = (tries.get(match.identity) ?? 0) + 1;
-      tries.set(match.identity, attempt);
-      const id = `${kind.idPrefix}-${hash('sha256', `${match.identity}\n${attempt}`).slice(0, 8)}`;
-      if (!taken.has(id) && !known.has(id)) settle(match, id);
+      const count = (tries.get(match.identity) ?? 0) + 1;
+      tries.set(match.identity, count);
+      const id = `${kind.idPrefix}-${hash('sha256', `${match.identity}\n${count}`).slice(0, 8)}`;
+      if (!taken.has(id) && !known.has(id)) assign(match, id);
     }
   });
   return matches;

@@ -5,16 +5,16 @@ import type { ImportReport } from '@recycling/contract';
 import type { ImportedRecordRow } from '../database/tables';
 import { digest, type Fingerprints, fingerprints } from './fingerprints';
 import type { Entry, ImportKind, OnProgress, Writes } from './kind';
-import { type Known, type Match, matchEntries, statedFields } from './match';
+import { type ExistingRecord, type Match, matchEntries, statedFields } from './match';
 import { forEachYielding } from './batches';
-import { type Message, message, quoted } from './wording/message';
+import { type Message, message, quoted } from './message';
 
 export const maxReportListLength = 1000;
 
 export interface Plan<Fields> extends Writes<Fields> {
   /** The id of each entry. */
   ids: string[];
-  /** What this file says of each record that has news, for the next import to compare with. */
+  /** Each record that differs from the last import, for the next import to compare with. */
   importedRecords: ImportedRecordRow[];
   changed: number;
   changes: (Omit<ImportReport['changes'][number], 'label'> & { label: Message })[];
@@ -33,8 +33,11 @@ function pick<Fields extends object>(
 const differing = <Fields extends object>(fields: Partial<Fields>, from: Fields): Partial<Fields> =>
   pick(fields, (name) => !isDeepStrictEqual(fields[name], from[name]));
 
-/** The file's records share out the places that they already hold, in the file's order. Others do not move. */
-async function placesFor<Fields>(matches: Match<Fields>[], known: Map<string, Known<Fields>>): Promise<() => number> {
+/** The file's records take the positions that they already hold, in the file's order. Other records do not move. */
+async function allocateSortOrders<Fields>(
+  matches: Match<Fields>[],
+  known: Map<string, ExistingRecord<Fields>>,
+): Promise<() => number> {
   const held: number[] = [];
   await forEachYielding(matches, (match) => match.known?.stored && held.push(match.known.stored.sortOrder));
   const places = Float64Array.from(held).sort();
@@ -45,23 +48,23 @@ async function placesFor<Fields>(matches: Match<Fields>[], known: Map<string, Kn
 }
 
 /** Giving ids to a list that had none would double it. Several records may share an identity, so it only warns. */
-async function twinWarnings<Fields extends object>(
+async function warnOfDuplicates<Fields extends object>(
   kind: ImportKind<Fields>,
   matches: Match<Fields>[],
-  known: Map<string, Known<Fields>>,
+  known: Map<string, ExistingRecord<Fields>>,
 ): Promise<Message[]> {
-  const newcomers = matches.filter(({ entry, known }) => entry.id !== undefined && !known);
-  if (newcomers.length === 0 || known.size === 0) return [];
+  const newRecords = matches.filter(({ entry, known }) => entry.id !== undefined && !known);
+  if (newRecords.length === 0 || known.size === 0) return [];
   const inFile = new Set<string>();
   await forEachYielding(matches, ({ id }) => inFile.add(id));
-  const omitted = new Map<string, string>();
+  const notInFile = new Map<string, string>();
   await forEachYielding([...known.values()], ({ id, stored }) => {
-    if (stored && !inFile.has(id)) omitted.set(digest(kind.identity(stored.fields)), id);
+    if (stored && !inFile.has(id)) notInFile.set(digest(kind.identity(stored.fields)), id);
   });
-  const [first, ...others] = newcomers.filter(({ identity }) => omitted.has(identity));
+  const [first, ...others] = newRecords.filter(({ identity }) => notInFile.has(identity));
   if (!first) return [];
-  const [added, stored] = [quoted(first.id), quoted(omitted.get(first.identity) ?? '')];
-  return [message('twins', { line: first.entry.line, added, stored, count: others.length + 1 })];
+  const [added, stored] = [quoted(first.id), quoted(notInFile.get(first.identity) ?? '')];
+  return [message('likelyDuplicates', { line: first.entry.line, added, stored, count: others.length + 1 })];
 }
 
 function keptIds<Fields>(matches: Match<Fields>[]): Message[] {
@@ -78,7 +81,7 @@ function keptIds<Fields>(matches: Match<Fields>[]): Message[] {
 export async function planImport<Fields extends object>(
   kind: ImportKind<Fields>,
   entries: Entry<Fields>[],
-  known: Map<string, Known<Fields>>,
+  known: Map<string, ExistingRecord<Fields>>,
   onProgress: OnProgress,
 ): Promise<Plan<Fields>> {
   const plan: Plan<Fields> = {
@@ -91,35 +94,35 @@ export async function planImport<Fields extends object>(
     notes: [],
   };
   const matches = await matchEntries(kind, entries, known);
-  const nextPlace = await placesFor(matches, known);
+  const nextSortOrder = await allocateSortOrders(matches, known);
   let editedSince = 0;
 
   await forEachYielding(matches, ({ entry, id, identity, known: { stored, imported } = {} }, index) => {
     const stated = statedFields(entry);
-    const lastStated = JSON.parse(imported?.stated ?? '{}') as Fingerprints<Fields>;
-    const prints = fingerprints(stated);
-    const news = pick(stated, (name) => prints[name] !== lastStated[name]);
-    const hasNews = Object.keys(news).length > 0;
+    const lastImported = JSON.parse(imported?.stated ?? '{}') as Fingerprints<Fields>;
+    const digests = fingerprints(stated);
+    const updates = pick(stated, (name) => digests[name] !== lastImported[name]);
+    const hasUpdates = Object.keys(updates).length > 0;
     const list = (action: 'add' | 'change', fields: Plan<Fields>['changes'][number]['fields']): void => {
       if (plan.changes.length === maxReportListLength) return;
       plan.changes.push({ line: entry.line, id, label: kind.label(entry.fields), action, fields });
     };
 
     plan.ids.push(id);
-    if (hasNews)
+    if (hasUpdates)
       plan.importedRecords.push({
         kind: kind.name,
         id,
         identity,
-        stated: JSON.stringify({ ...lastStated, ...prints }),
+        stated: JSON.stringify({ ...lastImported, ...digests }),
       });
     if (stored) {
-      const fields = differing(kind.settle?.(news, lastStated, stored.fields) ?? news, stored.fields);
+      const fields = differing(kind.merge?.(updates, lastImported, stored.fields) ?? updates, stored.fields);
       const names = Object.keys(fields) as (keyof Fields & string)[];
-      const place = nextPlace();
+      const place = nextSortOrder();
       const sortOrder = kind.isOrdered && place !== stored.sortOrder ? place : undefined;
       if (names.length > 0 || sortOrder !== undefined)
-        plan.patches.push({ id, sortOrder, fields, settledOn: kind.settle && stored.fields });
+        plan.patches.push({ id, sortOrder, fields, base: kind.merge && stored.fields });
       if (names.length > 0) {
         plan.changed += 1;
         list(
@@ -127,9 +130,9 @@ export async function planImport<Fields extends object>(
           names.map((name) => ({ name, from: stored.fields[name], to: fields[name] })),
         );
       }
-      if (Object.keys(differing(stated, stored.fields)).some((name) => !(name in news))) editedSince += 1;
-    } else if (hasNews) {
-      plan.additions.push({ id, sortOrder: kind.isOrdered ? nextPlace() : index, fields: entry.fields });
+      if (Object.keys(differing(stated, stored.fields)).some((name) => !(name in updates))) editedSince += 1;
+    } else if (hasUpdates) {
+      plan.additions.push({ id, sortOrder: kind.isOrdered ? nextSortOrder() : index, fields: entry.fields });
       list('add', []);
     } else {
       editedSince += 1;
@@ -139,6 +142,6 @@ export async function planImport<Fields extends object>(
 
   if (plan.patches.some(({ sortOrder }) => sortOrder !== undefined)) plan.notes.push(message('reordered'));
   if (editedSince > 0) plan.notes.push(message('editedSince', { count: editedSince }));
-  plan.notes.push(...keptIds(matches), ...(await twinWarnings(kind, matches, known)));
+  plan.notes.push(...keptIds(matches), ...(await warnOfDuplicates(kind, matches, known)));
   return plan;
 }

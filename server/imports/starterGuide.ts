@@ -8,11 +8,11 @@ import { addGuideEntries, changeGuideEntries } from '../models/guide';
 import { claimImport } from '../models/imports';
 import { type GuideUpgrade, planGuideUpgrade } from '../rules/guideUpgrade';
 import { guideIdentity } from '../rules/names';
-import { readImport } from './engine';
+import { prepareImport } from './engine';
 import { digest } from './fingerprints';
 import type { ImportKind } from './kind';
 import { guideKind } from './kinds/guide';
-import { loadKnown } from './match';
+import { loadExisting } from './match';
 
 const kind = guideKind({});
 
@@ -22,9 +22,9 @@ async function readGuide(path: string): Promise<GuideFields[]> {
   return entries.map(({ fields }) => fields);
 }
 
-async function growthIn(db: Queries): Promise<GuideUpgrade> {
+async function planUpgrade(db: Queries): Promise<GuideUpgrade> {
   const current = await readGuide('content/guide.csv');
-  const known = [...(await loadKnown(db, kind)).values()];
+  const known = [...(await loadExisting(db, kind)).values()];
   if (known.length === 0) return { whole: current.map((fields) => ({ id: undefined, fields })), amended: [] };
 
   const imported = new Map(known.flatMap(({ id, imported }) => (imported ? [[imported.identity, id]] : [])));
@@ -38,18 +38,18 @@ async function growthIn(db: Queries): Promise<GuideUpgrade> {
 
 /** Loads the starter guide, or grows an earlier one around what the city has made of it, and records `edition`. */
 export async function loadStarterGuide(database: Database, edition: string): Promise<void> {
-  const { whole, amended } = await growthIn(database.read);
+  const { whole, amended } = await planUpgrade(database.read);
   async function begin(tx: Queries): Promise<void> {
     if (await claimImport(tx, edition, undefined)) await changeGuideEntries(tx, amended);
   }
   if (whole.length === 0) return database.write(begin);
 
   // As an import, so that importing a copy of the file later leaves alone what has been edited since.
-  const entries = whole.map((entry, index) => ({ ...entry, line: index + 1, unstated: [] }));
-  const growing: ImportKind<GuideFields> = {
+  const entries = whole.map((entry, index) => ({ ...entry, line: index + 1, omitted: [] }));
+  const upgradeKind: ImportKind<GuideFields> = {
     ...kind,
     read: async () => ({ entries, badRows: [], notes: [] }),
-    writerFor: async () => ({ begin, add: addGuideEntries, change: changeGuideEntries }),
+    createWriter: async () => ({ begin, add: addGuideEntries, change: changeGuideEntries }),
   };
-  await (await readImport(growing, { bytes: new Uint8Array(), options: {} })).apply(database, Date.now());
+  await (await prepareImport(upgradeKind, { bytes: new Uint8Array(), options: {} })).apply(database, Date.now());
 }

@@ -21,7 +21,7 @@ test.each([
 test.each([
   ['16.71;44.98;glass', /Swapping latitude and longitude would mend it$/],
   ['45.9;16.71;glass', /is 103 km from CITY_CENTER, and the limit is 100 km$/],
-  ['4498083;16.71;glass', /lat must lie between -90 and 90/],
+  ['4498083;16.71;glass', /latitude must lie between -90 and 90/],
   ['44.980.830;16.71;glass', /"44.980.830" is not a number/],
   ['45;17;', /categories must name at least one/],
   ['45;17;staklo, tekstil', /"tekstil" is none of/],

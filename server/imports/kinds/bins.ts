@@ -11,13 +11,13 @@ import {
 
 import { addBinRecords, binRecordsAfter, changeBinRecords } from '../../models/admin/bins';
 import type { ImportKind } from '../kind';
-import { checked, readOption, wordReader, yesOrNo } from '../tables/cells';
-import { type Cells, readTable, type TableShape } from '../tables/table';
-import { BadRow, message, quoted } from '../wording/message';
+import { validate, readOption, enumParser, yesOrNo } from '../tables/cells';
+import { type Cells, readTable, type TableSchema } from '../tables/table';
+import { RowError, message, quoted } from '../message';
 import { categoryHeaders, categoryWords, readCategories } from './categoryWords';
 import { readPosition, requireNearCity } from './position';
 
-const vocabulary = {
+const headerAliases = {
   id: ['bin id', 'šifra', 'oznaka', 'id kontejnera', 'šifra kontejnera', 'oznaka kontejnera', 'feature id'],
   name: ['bin name', 'naziv', 'ime', 'naziv kontejnera', 'naziv lokacije', 'location name', 'lokacija', 'location'],
   address: ['street address', 'adresa', 'ulica i broj', 'ulica', 'street'],
@@ -48,9 +48,9 @@ const vocabulary = {
   status: ['stanje'],
   ...categoryWords,
 };
-type Column = keyof typeof vocabulary;
+type Column = keyof typeof headerAliases;
 
-const status = wordReader({
+const status = enumParser({
   online: ['active', 'working', 'aktivan', 'aktivno', 'radi', 'u funkciji', 'ispravan', 'dostupan', 'na mreži'],
   full: ['pun', 'puno', 'puna', 'popunjen'],
   offline: [
@@ -70,43 +70,43 @@ const status = wordReader({
 function readStatus(text: string): BinFields['status'] {
   const found = status.find(text);
   if (found) return found;
-  const fault = message('noneOf', {
+  const error = message('noneOf', {
     column: 'status',
     text: quoted(text),
     words: binFieldsSchema.shape.status.options,
   });
-  throw new BadRow('foreignStatus', { fault });
+  throw new RowError('unknownStatus', { error });
 }
 
-function categoriesOf(cells: Cells<Column>, fallback: Category[] | undefined): Category[] {
+function readBinCategories(cells: Cells<Column>, fallback: Category[] | undefined): Category[] {
   const ticked = categories.filter((category) => yesOrNo.read(category, cells[category] ?? '') === 'yes');
   const isSilent = !cells.categories && categories.every((category) => !cells[category]);
   return isSilent ? (fallback ?? []) : [...ticked, ...readCategories('categories', cells.categories ?? '')];
 }
 
-function binTable(options: ImportOptions, cityCenter: Position): TableShape<Column, BinFields> {
+function binTable(options: ImportOptions, cityCenter: Position): TableSchema<Column, BinFields> {
   const fallback = readOption(options.categories, (text) => readCategories('categories', text));
   return {
-    vocabulary,
+    headerAliases,
     numbers: ['lat', 'lon', ...categories],
-    lack(has) {
+    checkColumns(has) {
       if (!(has('lat') && has('lon')) && !has('position')) return message('noPosition');
       return fallback || has('categories') || categories.some(has) ? undefined : message('noCategories');
     },
     readRow(cells) {
       const position = readPosition(cells);
-      const fields = checked(binFieldsSchema, {
+      const fields = validate(binFieldsSchema, {
         name: cells.name || cells.address || cells.id || `${position.lat.toFixed(5)}, ${position.lon.toFixed(5)}`,
         address: cells.address ?? '',
         ...position,
-        categories: categoriesOf(cells, fallback),
+        categories: readBinCategories(cells, fallback),
         status: cells.status ? readStatus(cells.status) : 'online',
       });
       requireNearCity(position, cityCenter);
-      const unstated = (['name', 'address', 'status'] as const).filter((column) =>
+      const omitted = (['name', 'address', 'status'] as const).filter((column) =>
         column === 'address' ? cells.address === undefined : !cells[column],
       );
-      return { id: cells.id ? checked(givenIdSchema, cells.id, 'id') : undefined, fields, unstated };
+      return { id: cells.id ? validate(givenIdSchema, cells.id, 'id') : undefined, fields, omitted };
     },
   };
 }
@@ -122,7 +122,7 @@ export function binsKind(options: ImportOptions, cityCenter: Position): ImportKi
     identity: ({ name, lat, lon }) => `${foldText(name)}@${lat.toFixed(5)},${lon.toFixed(5)}`,
     label: ({ name, address, lat, lon, categories }) =>
       message('binLabel', { place: [name, address, `${lat}, ${lon}`].filter(Boolean).join(' · '), words: categories }),
-    storedAfter: binRecordsAfter,
-    writerFor: async () => ({ add: addBinRecords, change: changeBinRecords }),
+    listStored: binRecordsAfter,
+    createWriter: async () => ({ add: addBinRecords, change: changeBinRecords }),
   };
 }

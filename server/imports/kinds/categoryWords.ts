@@ -1,6 +1,6 @@
 import { categories, type Category, foldText } from '@recycling/contract';
 
-import { wordReader } from '../tables/cells';
+import { enumParser } from '../tables/cells';
 
 export const categoryWords: Record<Category, string[]> = {
   plastic: ['plastics', 'plastika', 'plastična ambalaža', 'plastični otpad', 'PET', 'PET ambalaža'],
@@ -22,12 +22,12 @@ export const categoryHeaders = [
   'frakcije',
 ];
 
-const category = wordReader(categoryWords);
-const everything = wordReader({ all: ['sve'] });
+const category = enumParser(categoryWords);
+const allCategories = enumParser({ all: ['sve'] });
 
 /** A list, however it is joined: "plastic,glass", "Papir i staklo", "metal / PET". */
 export function readCategories(column: string, text: string): Category[] {
-  if (everything.find(text)) return [...categories];
+  if (allCategories.find(text)) return [...categories];
   return text.split(/[,;|/+&]/).flatMap((part) => {
     const whole = category.find(part);
     if (whole) return whole;

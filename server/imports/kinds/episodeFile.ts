@@ -3,10 +3,10 @@ import * as z from 'zod';
 
 import type { EpisodeWithQuizId } from '../../models/admin/episodes';
 import { readJsonList } from '../jsonList';
-import type { Entry, OnProgress, Reading } from '../kind';
-import { attempt, describeFault } from '../tables/cells';
+import type { Entry, OnProgress, ParsedFile } from '../kind';
+import { collectRowError, describeIssue } from '../tables/cells';
 import { forEachYielding } from '../batches';
-import { BadRow, type Message, message, quoted } from '../wording/message';
+import { RowError, type Message, message, quoted } from '../message';
 
 const optionalId = z
   .union([givenIdSchema, z.int().transform(String), z.literal('')], 'must be a text of 1 to 100 characters')
@@ -35,7 +35,7 @@ const itemNames: Record<string, Message['key']> = {
 };
 
 /** Such as "question 2, option 1, sr". People count from 1. */
-const fieldAt = (path: PropertyKey[]): (Message | string)[] =>
+const describePath = (path: PropertyKey[]): (Message | string)[] =>
   path.flatMap<Message | string>((step, index) => {
     const list = itemNames[String(path[index - 1])];
     if (typeof step === 'number' && list) return message(list, { number: step + 1 });
@@ -45,40 +45,40 @@ const fieldAt = (path: PropertyKey[]): (Message | string)[] =>
 function readEpisode(given: unknown): Omit<Entry<EpisodeWithQuizId>, 'line'> {
   const { data, error } = episodeSchema.safeParse(given, { reportInput: true });
   if (error) {
-    throw new BadRow('faults', {
-      faults: error.issues.slice(0, 5).map((issue) => describeFault(issue, fieldAt(issue.path))),
+    throw new RowError('errors', {
+      errors: error.issues.slice(0, 5).map((issue) => describeIssue(issue, describePath(issue.path))),
     });
   }
   const { id, title, durationMin, slides, quiz, quizId = quiz.id } = data;
-  if (quiz.id && quiz.id !== quizId) throw new BadRow('otherQuizId', { id: quoted(quiz.id) });
+  if (quiz.id && quiz.id !== quizId) throw new RowError('otherQuizId', { id: quoted(quiz.id) });
   const fields = { title, durationMin, slides, quizId, quiz: { questions: quiz.questions } };
-  return { id, fields, unstated: quizId ? [] : ['quizId'] };
+  return { id, fields, omitted: quizId ? [] : ['quizId'] };
 }
 
 export async function readEpisodes(
   bytes: Uint8Array,
   encoding: string | undefined,
   onProgress: OnProgress,
-): Promise<Reading<EpisodeWithQuizId>> {
-  const reading: Reading<EpisodeWithQuizId> = { entries: [], badRows: [], notes: [] };
+): Promise<ParsedFile<EpisodeWithQuizId>> {
+  const parsed: ParsedFile<EpisodeWithQuizId> = { entries: [], badRows: [], notes: [] };
   const objects = readJsonList(bytes, encoding);
   await forEachYielding(objects, ({ line, read }, index) => {
     const given = read();
-    attempt(reading, line, () => {
+    collectRowError(parsed, line, () => {
       try {
-        reading.entries.push({ line, ...readEpisode(given) });
+        parsed.entries.push({ line, ...readEpisode(given) });
       } catch (error) {
-        if (!(error instanceof BadRow)) throw error;
+        if (!(error instanceof RowError)) throw error;
         const title = episodeFieldsSchema.shape.title.safeParse(given.title).data ?? '';
         const name = inLanguage(title, 'en') || optionalId.safeParse(given.id).data;
-        throw new BadRow('badEpisode', {
+        throw new RowError('badEpisode', {
           number: index + 1,
           title: name ? ` (${quoted(name)})` : '',
-          faults: error.told,
+          errors: error.detail,
         });
       }
     });
     onProgress('Checking', index + 1, objects.length);
   });
-  return reading;
+  return parsed;
 }

@@ -31,14 +31,15 @@ async function setUp() {
 
 test('an episode follows the starter ones, keeps its ids, and its quiz pays once though it is imported again', async () => {
   const { resident, apply, imported } = await setUp();
-  const attempt = (answer) => resident.call(calls.attemptQuiz, { params: { id: 'q1' }, body: { answers: [answer] } });
+  const collectRowError = (answer) =>
+    resident.call(calls.attemptQuiz, { params: { id: 'q1' }, body: { answers: [answer] } });
   await apply(episode({ quiz: { id: 'q1', questions: [question] } }));
   expect(await imported()).toMatchObject([{ id: 'e1', title: 'Cups', quizId: 'q1', slides: episode().slides }]);
-  expect(await attempt(1)).toMatchObject({ pointsAwarded: 5 });
+  expect(await collectRowError(1)).toMatchObject({ pointsAwarded: 5 });
 
   const changed = episode({ title: 'Mugs', quiz: { questions: [{ ...question, correctIndex: 0 }] } });
   expect((await apply(changed)).changes[0].fields.map(({ name }) => name)).toEqual(['title', 'quiz']);
-  expect(await attempt(0)).toMatchObject({ passed: true, pointsAwarded: 0 });
+  expect(await collectRowError(0)).toMatchObject({ passed: true, pointsAwarded: 0 });
   expect((await apply(changed)).counts).toMatchObject({ unchanged: 1 });
 });
 

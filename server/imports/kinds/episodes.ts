@@ -10,8 +10,8 @@ import {
 } from '../../models/admin/episodes';
 import { nameKey } from '../../rules/names';
 import type { ImportKind, Writes } from '../kind';
-import { eachStored } from '../batches';
-import { BadFile, message, quoted } from '../wording/message';
+import { forEachStored } from '../batches';
+import { FileError, message, quoted } from '../message';
 import { readEpisodes } from './episodeFile';
 
 /** Passes are paid by a quiz's id, so two episodes cannot share one. */
@@ -22,10 +22,11 @@ async function requireOwnQuizzes(
   const owners = new Map<string, string>();
   function claim(id: string, quizId: string): void {
     const owner = owners.get(quizId) ?? id;
-    if (owner !== id) throw new BadFile('sharedQuiz', { first: quoted(owner), second: quoted(id), id: quoted(quizId) });
+    if (owner !== id)
+      throw new FileError('sharedQuiz', { first: quoted(owner), second: quoted(id), id: quoted(quizId) });
     owners.set(quizId, id);
   }
-  await eachStored(
+  await forEachStored(
     async (after) => (db ? episodesAfter(db, after) : []),
     ({ id, quizId }) => claim(id, quizId),
   );
@@ -47,9 +48,9 @@ export function episodesKind({ encoding }: ImportOptions): ImportKind<EpisodeWit
         slides: slides.length,
         questions: quiz.questions.length,
       }),
-    storedAfter: async (db, after) =>
+    listStored: async (db, after) =>
       (await episodesAfter(db, after)).map((row) => ({ id: row.id, sortOrder: row.sortOrder, fields: toEpisode(row) })),
-    async writerFor(db, writes) {
+    async createWriter(db, writes) {
       await requireOwnQuizzes(db, writes);
       return { add: addEpisodes, change: changeEpisodes };
     },

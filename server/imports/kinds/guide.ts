@@ -3,13 +3,13 @@ import { type Category, type GuideFields, guideFieldsSchema, type ImportOptions 
 import { addGuideEntries, changeGuideEntries, guideRecordsAfter } from '../../models/guide';
 import { guideIdentity } from '../../rules/names';
 import type { ImportKind } from '../kind';
-import { checked, readOption, wordReader } from '../tables/cells';
-import { readTable, type TableShape } from '../tables/table';
-import { BadRow, message, quoted } from '../wording/message';
+import { validate, readOption, enumParser } from '../tables/cells';
+import { readTable, type TableSchema } from '../tables/table';
+import { RowError, message, quoted } from '../message';
 import { languageWords } from './languageWords';
 import { categoryHeaders, readCategories } from './categoryWords';
 
-const vocabulary = {
+const headerAliases = {
   item: ['predmet', 'stavka', 'pojam', 'naziv', 'name', 'otpad'],
   aliases: ['alias', 'synonyms', 'other names', 'sinonimi', 'drugi nazivi', 'ostali nazivi', 'alijasi'],
   category: categoryHeaders,
@@ -18,30 +18,30 @@ const vocabulary = {
   key: ['ključ'],
 };
 
-const language = wordReader(languageWords);
+const language = enumParser(languageWords);
 
-const nowhere = wordReader({ none: ['', '-', '–', '/', 'not for these bins', 'nije za ove kontejnere', 'nijedna'] });
+const noCategory = enumParser({ none: ['', '-', '–', '/', 'not for these bins', 'nije za ove kontejnere', 'nijedna'] });
 
 function readCategory(text: string): Category | null {
-  if (nowhere.find(text)) return null;
+  if (noCategory.find(text)) return null;
   const [category, another] = new Set(readCategories('category', text));
-  if (!category || another) throw new BadRow('severalCategories', { column: 'category', text: quoted(text) });
+  if (!category || another) throw new RowError('severalCategories', { column: 'category', text: quoted(text) });
   return category;
 }
 
-function guideTable(options: ImportOptions): TableShape<keyof typeof vocabulary, GuideFields> {
+function guideTable(options: ImportOptions): TableSchema<keyof typeof headerAliases, GuideFields> {
   const fallback = readOption(options.language, (text) => language.read('language', text));
   const lines = new Map<string, number>();
   return {
-    vocabulary,
+    headerAliases,
     numbers: [],
-    lack(has) {
+    checkColumns(has) {
       const column = (['item', 'category'] as const).find((name) => !has(name));
       if (column) return message('noColumn', { column });
       return fallback || has('language') ? undefined : message('noLanguage');
     },
     readRow(cells, line) {
-      const fields = checked(guideFieldsSchema, {
+      const fields = validate(guideFieldsSchema, {
         item: cells.item,
         aliases: [...new Set(cells.aliases?.split(/ ?[|;,] ?/))].filter(Boolean),
         category: readCategory(cells.category ?? ''),
@@ -50,12 +50,12 @@ function guideTable(options: ImportOptions): TableShape<keyof typeof vocabulary,
         ...(cells.key !== undefined && { key: cells.key }),
       });
       const earlier = lines.get(guideIdentity(fields));
-      if (earlier) throw new BadRow('repeated', { column: 'item', text: quoted(fields.item), line: earlier });
+      if (earlier) throw new RowError('repeated', { column: 'item', text: quoted(fields.item), line: earlier });
       lines.set(guideIdentity(fields), line);
       return {
         id: undefined,
         fields,
-        unstated: (['aliases', 'note'] as const).filter((name) => cells[name] === undefined),
+        omitted: (['aliases', 'note'] as const).filter((name) => cells[name] === undefined),
       };
     },
   };
@@ -71,7 +71,7 @@ export function guideKind(options: ImportOptions): ImportKind<GuideFields> {
     identity: guideIdentity,
     label: ({ item, language, category }) =>
       message(category ? 'guideLabel' : 'notForBinsLabel', { item, language, words: category ?? [] }),
-    storedAfter: guideRecordsAfter,
-    writerFor: async () => ({ add: addGuideEntries, change: changeGuideEntries }),
+    listStored: guideRecordsAfter,
+    createWriter: async () => ({ add: addGuideEntries, change: changeGuideEntries }),
   };
 }

@@ -3,28 +3,28 @@ import type { Tables } from '../../database/tables';
 import { addMissingPartners, partnersAfter, patchPartners } from '../../models/admin/rewards';
 import { nameKey } from '../../rules/names';
 import { newId } from '../../lib/secrets';
-import { forEachYielding, eachStored, inBatches } from '../batches';
-import { type Message, message, quoted } from '../wording/message';
+import { forEachYielding, forEachStored, inBatches } from '../batches';
+import { type Message, message, quoted } from '../message';
 
 type Partner = Tables['partners'];
-type Naming = { partner?: string; address?: string };
+type PartnerReference = { partner?: string; address?: string };
 
 interface Partners {
   notes: Message[];
-  idOf(name: string): string;
+  findOrAddId(name: string): string;
   save(tx: Queries): Promise<void>;
 }
 
-function noteOn(key: Message['key'], partners: Set<Partner>): Message[] {
+function listPartners(key: Message['key'], partners: Set<Partner>): Message[] {
   const names = [...partners].slice(0, 20).map(({ name }) => quoted(name));
   const count = partners.size - names.length;
   return names.length > 0 ? [message(key, { names: count > 0 ? message('andMore', { names, count }) : names })] : [];
 }
 
 /** Finds the partner that each reward names, or plans a new one, and plans to save the addresses that they give. */
-export async function findPartners(db: Queries | undefined, rewards: Naming[]): Promise<Partners> {
+export async function findPartners(db: Queries | undefined, rewards: PartnerReference[]): Promise<Partners> {
   const byName = new Map<string, Partner>();
-  await eachStored(
+  await forEachStored(
     async (after) => (db ? partnersAfter(db, after) : []),
     (partner) => {
       const key = nameKey(partner.name);
@@ -35,26 +35,26 @@ export async function findPartners(db: Queries | undefined, rewards: Naming[]): 
   const added = new Set<Partner>();
   const addresses = new Map<string, string>();
   const retired = new Set<Partner>();
-  const idsAsSpelt = new Map<string, string>();
-  function idOf(name: string): string {
-    const known = idsAsSpelt.get(name);
+  const idsByName = new Map<string, string>();
+  function findOrAddId(name: string): string {
+    const known = idsByName.get(name);
     if (known) return known;
     const key = nameKey(name);
     const partner = byName.get(key) ?? { id: newId(), name, category: '', retiredAt: null };
     if (!byName.has(key)) added.add(partner);
     if (partner.retiredAt !== null) retired.add(partner);
     byName.set(key, partner);
-    idsAsSpelt.set(name, partner.id);
+    idsByName.set(name, partner.id);
     return partner.id;
   }
   await forEachYielding(rewards, ({ partner, address }) => {
-    const id = partner && idOf(partner);
+    const id = partner && findOrAddId(partner);
     if (id && address) addresses.set(id, address);
   });
 
   return {
-    notes: [...noteOn('newPartners', added), ...noteOn('retiredPartners', retired)],
-    idOf,
+    notes: [...listPartners('newPartners', added), ...listPartners('retiredPartners', retired)],
+    findOrAddId,
     async save(tx) {
       for await (const batch of inBatches([...added])) await addMissingPartners(tx, batch);
       for await (const batch of inBatches([...addresses])) {

@@ -2,11 +2,11 @@ import { maxBinDistanceKm, type Position } from '@recycling/contract';
 import { isSexagesimal, sexagesimalToDecimal } from 'geolib';
 
 import { checkBinPosition } from '../../rules/binPosition';
-import { BadRow, message, quoted } from '../wording/message';
+import { RowError, message, quoted } from '../message';
 
 /** "44.98", "44,98", "44.98° N" or 44°58'51"N. Degrees never have thousands, so a comma is a decimal one. */
 function readDegrees(column: string, text: string): number {
-  if (!text) throw new BadRow('missing', { column });
+  if (!text) throw new RowError('missing', { column });
   const plain = text
     .slice(0, 60)
     .replace('º', '°')
@@ -19,18 +19,18 @@ function readDegrees(column: string, text: string): number {
   const [, number, side = ''] = /^([+-]?\d*\.?\d+(?:e[+-]?\d+)?) ?°? ?([NEW]?)$/i.exec(plain) ?? [];
   if (number) return (/w/i.test(side) ? -Math.abs(Number(number)) : Number(number)) || 0;
   if (plain.includes("'") && isSexagesimal(plain)) return sexagesimalToDecimal(plain);
-  throw new BadRow('notDegrees', { column, text: quoted(text) });
+  throw new RowError('notDegrees', { column, text: quoted(text) });
 }
 
 /** From two cells, or from one such as a map's "44.98, 16.71". */
 export function readPosition(cells: { lat?: string; lon?: string; position?: string }): Position {
   if (cells.lat || cells.lon || !cells.position) {
-    return { lat: readDegrees('latitude', cells.lat ?? ''), lon: readDegrees('longitude', cells.lon ?? '') };
+    return { lat: readDegrees('lat', cells.lat ?? ''), lon: readDegrees('lon', cells.lon ?? '') };
   }
   const { position } = cells;
   const pairs = [/ ?; ?/, ', ', ' ', ','].map((separator) => position.split(separator));
   const [lat, lon] = pairs.find((parts) => parts.length === 2) ?? [];
-  if (!lat || !lon) throw new BadRow('notPair', { column: 'position', text: quoted(position) });
+  if (!lat || !lon) throw new RowError('notPair', { column: 'position', text: quoted(position) });
   return readPosition({ lat, lon });
 }
 
@@ -38,5 +38,5 @@ export function requireNearCity(position: Position, center: Position): void {
   const { km, isSwapped } = checkBinPosition(position, center) ?? {};
   if (!km) return;
   const values = { ...position, km, limit: maxBinDistanceKm };
-  throw isSwapped ? new BadRow('swapped', { fault: message('farAway', values) }) : new BadRow('farAway', values);
+  throw isSwapped ? new RowError('swapped', { error: message('farAway', values) }) : new RowError('farAway', values);
 }

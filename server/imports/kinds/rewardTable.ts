@@ -11,10 +11,10 @@ import {
 import * as z from 'zod';
 
 import { nameKey } from '../../rules/names';
-import { checked, wordReader } from '../tables/cells';
-import type { Cells, TableShape } from '../tables/table';
+import { validate, enumParser } from '../tables/cells';
+import type { Cells, TableSchema } from '../tables/table';
 import { readWholeNumber } from '../tables/wholeNumber';
-import { BadRow, message, quoted } from '../wording/message';
+import { RowError, message, quoted } from '../message';
 import { languageWords } from './languageWords';
 
 const rowSchema = z.object({
@@ -35,7 +35,7 @@ const translatedTitles = Object.fromEntries(
 ) as Record<`title-${Language}`, string[]>;
 
 // prettier-ignore
-const vocabulary = {
+const headerAliases = {
   id: ['reward id', 'šifra', 'oznaka', 'šifra nagrade', 'id nagrade'],
   partner: ['partner name', 'business', 'company', 'naziv partnera', 'firma', 'preduzeće', 'poduzeće'],
   address: ['partner address', 'adresa partnera', 'adresa firme', 'adresa'],
@@ -46,36 +46,36 @@ const vocabulary = {
   validDays: ['days valid', 'valid for', 'validity', 'days', 'važi dana', 'vrijedi dana', 'dana važenja', 'rok važenja', 'važenje', 'važi', 'vrijedi', 'rok', 'trajanje', 'broj dana', 'dana', 'dani'],
   perHousehold: ['most per household', 'limit per household', 'po domaćinstvu', 'najviše po domaćinstvu', 'po kućanstvu'],
 };
-type Column = keyof typeof vocabulary;
+type Column = keyof typeof headerAliases;
 
 const pieces = /^(pieces?|pcs|kom(ada?)?)$/;
-const noLimit = wordReader({ none: ['', '-', '–', '/', 'no limit', 'unlimited', 'bez ograničenja', 'neograničeno'] });
+const noLimit = enumParser({ none: ['', '-', '–', '/', 'no limit', 'unlimited', 'bez ograničenja', 'neograničeno'] });
 
 export const rewardIdentity = ({ partner, title }: RewardRowFields, language = languages[0]): string =>
   `${nameKey(partner)}\n${nameKey(inLanguage(title, language))}`;
 
 /** The plain title serves each language that has none of its own. */
 function readTitle(cells: Cells<Column>): Translated {
-  const checkedTitle = (text: string): string => checked(rewardTitleSchema, text, 'title');
-  if (!languages.some((language) => cells[titleColumn(language)])) return checkedTitle(cells.title ?? '');
+  const validateTitle = (text: string): string => validate(rewardTitleSchema, text, 'title');
+  if (!languages.some((language) => cells[titleColumn(language)])) return validateTitle(cells.title ?? '');
   const titles = languages.map((language) => [language, cells[titleColumn(language)] || cells.title] as const);
-  return Object.fromEntries(titles.flatMap(([language, text]) => (text ? [[language, checkedTitle(text)]] : [])));
+  return Object.fromEntries(titles.flatMap(([language, text]) => (text ? [[language, validateTitle(text)]] : [])));
 }
 
-export function rewardTable(): TableShape<Column, RewardRowFields> {
+export function rewardTable(): TableSchema<Column, RewardRowFields> {
   const lines = new Map<string, number>();
   const addresses = new Map<string, { address: string; line: number }>();
 
   function requireOneAddress(partner: string, address: string, line: number): void {
     const earlier = addresses.get(nameKey(partner)) ?? { address, line };
-    if (nameKey(earlier.address) !== nameKey(address)) throw new BadRow('otherAddress', { line: earlier.line });
+    if (nameKey(earlier.address) !== nameKey(address)) throw new RowError('otherAddress', { line: earlier.line });
     addresses.set(nameKey(partner), earlier);
   }
 
   return {
-    vocabulary,
+    headerAliases,
     numbers: ['cost', 'stock', 'validDays', 'perHousehold'],
-    lack(has) {
+    checkColumns(has) {
       const hasTitles = languages.some((language) => has(titleColumn(language)));
       const required = ['partner', 'title', 'cost', 'stock', 'validDays'] as const;
       const column = required.find((name) => !has(name) && !(name === 'title' && hasTitles));
@@ -83,7 +83,7 @@ export function rewardTable(): TableShape<Column, RewardRowFields> {
     },
     readRow(cells, line) {
       const { id, partner, address, cost = '', stock = '', validDays = '', perHousehold } = cells;
-      const fields = checked(rowSchema, {
+      const fields = validate(rowSchema, {
         partner,
         ...(address && { address }),
         title: readTitle(cells),
@@ -97,11 +97,11 @@ export function rewardTable(): TableShape<Column, RewardRowFields> {
       const earlier = lines.get(rewardIdentity(fields));
       if (earlier && !id) {
         const text = quoted(inLanguage(fields.title, languages[0]));
-        throw new BadRow('repeatedWithoutId', { column: 'title', text, line: earlier });
+        throw new RowError('repeatedWithoutId', { column: 'title', text, line: earlier });
       }
       if (fields.address) requireOneAddress(fields.partner, fields.address, line);
       lines.set(rewardIdentity(fields), line);
-      return { id: id ? checked(givenIdSchema, id, 'id') : undefined, fields, unstated: [] };
+      return { id: id ? validate(givenIdSchema, id, 'id') : undefined, fields, omitted: [] };
     },
   };
 }

@@ -5,23 +5,23 @@ import { nameKey } from '../../rules/names';
 import { titleColumns, readTitle } from '../../rules/titles';
 import type { ImportKind } from '../kind';
 import { readTable } from '../tables/table';
-import { message } from '../wording/message';
+import { message } from '../message';
 import { findPartners } from './partners';
 import { rewardIdentity, type RewardRowFields as Fields, rewardTable } from './rewardTable';
 
 /** The stock moves by as much as the file's figure has, so what was redeemed stays gone. */
-function settle(
+function merge(
   { partner, stock, ...others }: Partial<Fields>,
   last: { stock?: number },
   stored: Fields,
 ): Partial<Fields> {
-  const settled: Partial<Fields> = others;
-  if (partner !== undefined && nameKey(partner) !== nameKey(stored.partner)) settled.partner = partner;
+  const merged: Partial<Fields> = others;
+  if (partner !== undefined && nameKey(partner) !== nameKey(stored.partner)) merged.partner = partner;
   if (stock !== undefined) {
     const redeemed = Math.max(0, (last.stock ?? 0) - stored.stock);
-    settled.stock = Math.max(0, stock - redeemed);
+    merged.stock = Math.max(0, stock - redeemed);
   }
-  return settled;
+  return merged;
 }
 
 export function rewardsKind(options: ImportOptions): ImportKind<Fields> {
@@ -35,7 +35,7 @@ export function rewardsKind(options: ImportOptions): ImportKind<Fields> {
     identityIn: rewardIdentity,
     label: ({ partner, title, cost, stock, validDays }) =>
       message('rewardLabel', { partner, title: inLanguage(title, 'en'), cost, stock, validDays }),
-    storedAfter: async (db, after) =>
+    listStored: async (db, after) =>
       (await rewardsAfter(db, after)).map(
         ({ id, partner, partnerAddress, cost, stock, validDays, perHousehold, ...titles }) => ({
           id,
@@ -43,12 +43,12 @@ export function rewardsKind(options: ImportOptions): ImportKind<Fields> {
           fields: { partner, address: partnerAddress, title: readTitle(titles), cost, stock, validDays, perHousehold },
         }),
       ),
-    settle,
-    async writerFor(db, { additions, patches }) {
+    merge,
+    async createWriter(db, { additions, patches }) {
       const partners = await findPartners(db, [
         ...additions.map(({ fields }) => fields),
-        ...patches.map(({ fields: { partner, address }, settledOn }) => ({
-          partner: partner ?? (address && settledOn?.partner),
+        ...patches.map(({ fields: { partner, address }, base }) => ({
+          partner: partner ?? (address && base?.partner),
           address,
         })),
       ]);
@@ -59,7 +59,7 @@ export function rewardsKind(options: ImportOptions): ImportKind<Fields> {
           // The app lists the newest first, which this makes the file's order.
           const rows = rewards.map(({ id, sortOrder, fields: { partner, address, title, ...terms } }) => ({
             id,
-            partnerId: partners.idOf(partner),
+            partnerId: partners.findOrAddId(partner),
             ...terms,
             ...titleColumns(title),
             retiredAt: null,
@@ -68,12 +68,12 @@ export function rewardsKind(options: ImportOptions): ImportKind<Fields> {
           await addRewards(tx, rows);
         },
         async change(tx, changes) {
-          const rows = changes.map(({ id, settledOn, fields: { partner, address, title, stock, ...terms } }) => ({
+          const rows = changes.map(({ id, base, fields: { partner, address, title, stock, ...terms } }) => ({
             id,
-            partnerId: partner && partners.idOf(partner),
+            partnerId: partner && partners.findOrAddId(partner),
             ...terms,
             ...(title && titleColumns(title)),
-            stock: stock === undefined || !settledOn ? undefined : stock - settledOn.stock,
+            stock: stock === undefined || !base ? undefined : stock - base.stock,
           }));
           // A row whose only news is its partner's address has nothing to set.
           await shiftRewards(

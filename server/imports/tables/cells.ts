@@ -1,63 +1,65 @@
 import type * as z from 'zod';
 
-import type { Reading } from '../kind';
-import { BadFile, BadRow, type Message, message, quoted } from '../wording/message';
+import type { ParsedFile } from '../kind';
+import { FileError, RowError, type Message, type MessageValue, message, quoted } from '../message';
 import { wordKey } from './header';
 
-/** Lists a `BadRow` that `work` throws. */
-export function attempt({ badRows }: Pick<Reading<unknown>, 'badRows'>, line: number, work: () => void): void {
+/** Runs `work`, and adds any `RowError` that it throws to the bad rows. */
+export function collectRowError(
+  { badRows }: Pick<ParsedFile<unknown>, 'badRows'>,
+  line: number,
+  work: () => void,
+): void {
   try {
     work();
   } catch (error) {
-    if (!(error instanceof BadRow)) throw error;
-    badRows.push({ line, fault: error.told });
+    if (!(error instanceof RowError)) throw error;
+    badRows.push({ line, error: error.detail });
   }
 }
 
-/** Returns the reader of a cell that holds one of a few words. Each meaning is also a word for itself. */
-export function wordReader<Meaning extends string>(words: Record<Meaning, string[]>): WordReader<Meaning> {
-  const all = Object.keys(words) as Meaning[];
-  const keyOf = (word: string): string => wordKey(word) || word;
-  const meanings = new Map(
-    all.flatMap((meaning) => [meaning, ...words[meaning]].map((word) => [keyOf(word), meaning])),
-  );
-  const find = (text: string): Meaning | undefined => meanings.get(text) ?? meanings.get(keyOf(text));
+/** Parses a cell that holds one of a few values, each written as itself or as one of its synonyms. */
+export function enumParser<Value extends string>(words: Record<Value, string[]>): EnumParser<Value> {
+  const all = Object.keys(words) as Value[];
+  const toKey = (word: string): string => wordKey(word) || word;
+  const values = new Map(all.flatMap((value) => [value, ...words[value]].map((word) => [toKey(word), value])));
+  const find = (text: string): Value | undefined => values.get(text) ?? values.get(toKey(text));
   return {
     find,
     read(column, text) {
-      const meaning = find(text);
-      if (!meaning) throw new BadRow('noneOf', { column, text: quoted(text), words: all });
-      return meaning;
+      const value = find(text);
+      if (!value) throw new RowError('noneOf', { column, text: quoted(text), words: all });
+      return value;
     },
   };
 }
 
-interface WordReader<Meaning> {
-  find(text: string): Meaning | undefined;
-  read(column: string, text: string): Meaning;
+interface EnumParser<Value> {
+  find(text: string): Value | undefined;
+  read(column: string, text: string): Value;
 }
 
-export const yesOrNo = wordReader({
+export const yesOrNo = enumParser({
   yes: ['y', 'true', '1', 'x', '+', '✓', '✔', 'da', 'd', 'tačno', 'točno', 'istina'],
   no: ['', 'n', 'false', '0', '-', '–', '/', 'ne', 'netačno', 'netočno'],
 });
 
-/** A schema says what is wrong in English. Other languages say it from the kind of fault and its limit. */
-export function describeFault(issue: z.core.$ZodIssue, column: NonNullable<Message['values']>[string]): Message {
-  const told = (key: Message['key'], limit: unknown = 0): Message =>
+/** A schema says what is wrong in English. Other languages say it from the kind of issue and its limit. */
+export function describeIssue(issue: z.core.$ZodIssue, column: MessageValue): Message {
+  const describe = (key: Message['key'], limit: unknown = 0): Message =>
     message(key, { column, reason: issue.message, limit: Number(limit) });
-  if (issue.input === '') return told('blank');
-  if (issue.code === 'custom' && issue.params?.longest) return told('tooLong', issue.params.longest);
-  if (issue.code === 'too_big') return told(issue.origin === 'string' ? 'tooLong' : 'tooBig', issue.maximum);
-  return issue.code === 'too_small' ? told('tooSmall', issue.minimum) : told('invalid');
+  if (issue.input === '') return describe('blank');
+  if (issue.code === 'custom' && issue.params?.longest) return describe('tooLong', issue.params.longest);
+  if (issue.code === 'too_big') return describe(issue.origin === 'string' ? 'tooLong' : 'tooBig', issue.maximum);
+  return issue.code === 'too_small' ? describe('tooSmall', issue.minimum) : describe('invalid');
 }
 
 /** Applies the rules that the admin's forms apply. */
-export function checked<Value>(schema: z.ZodType<Value>, value: unknown, column = ''): Value {
+export function validate<Value>(schema: z.ZodType<Value>, value: unknown, column = ''): Value {
   const { data, error } = schema.safeParse(value, { reportInput: true });
   if (!error) return data;
-  throw new BadRow('faults', {
-    faults: error.issues.map((issue) => describeFault(issue, column || String(issue.path[0]))),
+  throw new RowError('errors', {
+    errors: error.issues.map((issue) => describeIssue(issue, column || String(issue.path[0]))),
   });
 }
 
@@ -66,6 +68,6 @@ export function readOption<Value>(text: string | undefined, read: (text: string)
   try {
     return text === undefined ? undefined : read(text);
   } catch (error) {
-    throw error instanceof BadRow ? new BadFile('badOption', { fault: error.told }) : error;
+    throw error instanceof RowError ? new FileError('badOption', { error: error.detail }) : error;
   }
 }

@@ -3,8 +3,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CsvError, type Options, parse, type Parser } from 'csv-parse';
 
 import { tooManyRows } from '../limits';
-import { BadFile, message } from '../wording/message';
-import { type Grid, type GridBatch, type GridRow, tidyCell, topRows, widestRow } from './grid';
+import { FileError, message } from '../message';
+import { type Grid, type GridBatch, type GridRow, cleanCell, maxHeaderRow, maxColumns } from './grid';
 
 const delimiters = { ',': 'commas', ';': 'semicolons', '\t': 'tabs', '|': 'bars' } as const;
 const sliceBytes = 32 * 1024;
@@ -20,10 +20,10 @@ const lenient: Options = {
   ltrim: true,
   skip_empty_lines: true,
   max_record_size: maxRowLength,
-  ignore_last_delimiters: widestRow,
+  ignore_last_delimiters: maxColumns,
 };
 
-async function* rowsOf(utf8: Buffer, delimiter: string): AsyncGenerator<GridBatch> {
+async function* readRows(utf8: Buffer, delimiter: string): AsyncGenerator<GridBatch> {
   let rows: GridRow[] = [];
   let linesInRecords = 0;
   const currentLine = (): number => 1 + linesInRecords + parser.info.empty_lines;
@@ -32,11 +32,11 @@ async function* rowsOf(utf8: Buffer, delimiter: string): AsyncGenerator<GridBatc
     delimiter,
     on_record(record: string[]) {
       const line = currentLine();
-      const cells = record.map(tidyCell);
+      const cells = record.map(cleanCell);
       const wrapped = record.filter((cell) => /[\r\n]/.test(cell));
       // A lone quote reaches to the next one, and takes the rows between for its text.
       const hasSwallowedRows = wrapped.some((cell) => cell.startsWith('"') && cell.includes(delimiter));
-      if (cells.some(Boolean)) rows.push({ line, cells, fault: hasSwallowedRows ? 'openQuote' : undefined });
+      if (cells.some(Boolean)) rows.push({ line, cells, error: hasSwallowedRows ? 'openQuote' : undefined });
       linesInRecords += 1 + (wrapped.join().match(lineBreaks)?.length ?? 0);
       return null;
     },
@@ -46,21 +46,21 @@ async function* rowsOf(utf8: Buffer, delimiter: string): AsyncGenerator<GridBatc
   try {
     for (let start = 0; start < utf8.length; start += sliceBytes, await nextTurn()) {
       const slice = utf8.subarray(start, start + sliceBytes);
-      const share = (start + slice.length) / utf8.length;
+      const progress = (start + slice.length) / utf8.length;
       await new Promise<void>((resolve, reject) => {
         const done = (error?: Error | null): void => (error ? reject(error) : resolve());
-        if (share < 1) parser.write(slice, done);
+        if (progress < 1) parser.write(slice, done);
         else parser.end(slice, done);
       });
       if (currentLine() > maxLines + 1) throw tooManyRows();
-      if (rows.length > 0) yield { rows, share };
+      if (rows.length > 0) yield { rows, progress };
       rows = [];
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    if (rows.length > 0) yield { rows, share: 1 };
+    if (rows.length > 0) yield { rows, progress: 1 };
     const cause = message(error.code === 'CSV_MAX_RECORD_SIZE' ? 'longRow' : 'openQuote');
-    throw new BadFile('unreadableFrom', { line: currentLine(), cause });
+    throw new FileError('unreadableFrom', { line: currentLine(), cause });
   }
 }
 
@@ -69,22 +69,22 @@ export async function delimitedGrids(text: string, encoding: string): Promise<Gr
   await nextTurn();
   const utf8 = Buffer.from(text);
   const grids: Grid[] = [];
-  const faults: unknown[] = [];
+  const errors: unknown[] = [];
   for (const [delimiter, name] of Object.entries(delimiters)) {
     await nextTurn();
-    const batches = (): AsyncGenerator<GridBatch> => rowsOf(utf8, delimiter);
+    const batches = (): AsyncGenerator<GridBatch> => readRows(utf8, delimiter);
     try {
       const first = await batches().next();
-      const top = first.done ? [] : first.value.rows.slice(0, topRows);
+      const top = first.done ? [] : first.value.rows.slice(0, maxHeaderRow);
       grids.push({
         describe: (line) => message('readText', { encoding, delimiter: message(name), line }),
         top,
         batches,
       });
-    } catch (fault) {
-      faults.push(fault);
+    } catch (error) {
+      errors.push(error);
     }
   }
-  if (grids.length === 0) throw faults[0];
+  if (grids.length === 0) throw errors[0];
   return grids;
 }

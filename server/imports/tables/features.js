@@ -1,12 +1,12 @@
 /**
  * @import { GridRow } from './grid'
- * @import { ReadSheet, SheetJob } from './sheets'
+ * @import { Sheet, SheetJob } from './sheets'
  * @typedef {{ id?: unknown, properties?: Record<string, unknown>, geometry?: { type: string, coordinates: unknown[] } }} Feature
  */
 
 /** @returns {string} */
-function cellOf(/** @type {unknown} */ value) {
-  if (Array.isArray(value)) return value.map(cellOf).join(', ');
+function toCell(/** @type {unknown} */ value) {
+  if (Array.isArray(value)) return value.map(toCell).join(', ');
   return value && typeof value === 'object' ? JSON.stringify(value) : String(value ?? '');
 }
 
@@ -14,15 +14,15 @@ function cellOf(/** @type {unknown} */ value) {
  * A FeatureCollection as one table: the point and the properties are its columns, and its header is line 0.
  * @param {string} text
  * @param {SheetJob['limits']} limits
- * @returns {ReadSheet[]}
+ * @returns {Sheet[]}
  */
-export function sheetsOfGeoJson(text, { widestRow }) {
+export function readGeoJson(text, { maxColumns }) {
   /** @type {Feature[]} */
   const features = JSON.parse(text).features;
   /** @type {Set<string>} */
   const keys = new Set();
   for (const { properties } of features) for (const key of Object.keys(properties ?? {})) keys.add(key);
-  const names = [...keys].filter((name) => !/^(lat|lon)$/i.test(name)).slice(0, widestRow);
+  const names = [...keys].filter((name) => !/^(lat|lon)$/i.test(name)).slice(0, maxColumns);
   const takesOwnIds = !names.some((name) => /^id$/i.test(name)) && features.some(({ id }) => id !== undefined);
 
   /** @returns {Generator<GridRow>} */
@@ -33,7 +33,7 @@ export function sheetsOfGeoJson(text, { widestRow }) {
       const isLone = geometry?.type === 'MultiPoint' && geometry.coordinates.length === 1;
       const point = geometry?.type === 'Point' || isLone ? geometry.coordinates.flat() : undefined;
       const cells = [point?.[1], point?.[0], ...names.map((name) => properties?.[name]), ...(takesOwnIds ? [id] : [])];
-      yield { line: index + 1, cells: cells.map(cellOf), fault: point ? undefined : 'notPoint' };
+      yield { line: index + 1, cells: cells.map(toCell), error: point ? undefined : 'notPoint' };
     }
   }
   return [{ rows: rows() }];

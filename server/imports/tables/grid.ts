@@ -1,4 +1,4 @@
-import type { Message } from '../wording/message';
+import type { Message } from '../message';
 
 /** A row that is not empty. */
 export interface GridRow {
@@ -11,13 +11,13 @@ export interface GridRow {
   merged?: number[];
   isHidden?: boolean;
   /** Why its cells cannot be trusted. */
-  fault?: Message['key'];
+  error?: Message['key'];
 }
 
 export interface GridBatch {
   rows: GridRow[];
   /** How much of the file has been read, up to 1. */
-  share: number;
+  progress: number;
 }
 
 /** One way to see a file as rows: a sheet of a workbook, GeoJSON's features, or text split at one delimiter. */
@@ -31,11 +31,11 @@ export interface Grid {
   batches(): AsyncIterable<GridBatch>;
 }
 
-export const topRows = 50;
-export const widestRow = 1000;
+export const maxHeaderRow = 50;
+export const maxColumns = 1000;
 
-/** Without what copying from web pages and wrapping lines in a cell leave behind. */
-export const tidyCell = (text: string): string =>
+/** Removes the invisible characters and line breaks that pasted or wrapped text brings. */
+export const cleanCell = (text: string): string =>
   text
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
     .replace(/\s+/g, ' ')

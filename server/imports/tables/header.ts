@@ -1,15 +1,15 @@
 import { foldText, type ImportOptions } from '@recycling/contract';
 
-import { BadFile, type Message, message, quoted } from '../wording/message';
+import { FileError, type Message, message, quoted } from '../message';
 import type { Grid, GridRow } from './grid';
 
 /** For each column, the headers that mean it, best first. Case, diacritics, script and spaces do not count. */
-type Vocabulary<Column extends string> = Record<Column, string[]>;
+type HeaderAliases<Column extends string> = Record<Column, string[]>;
 
-export interface HeaderShape<Column extends string> {
-  vocabulary: Vocabulary<Column>;
-  /** A message, if these columns are not enough. */
-  lack(has: (column: Column) => boolean): Message | undefined;
+export interface HeaderSchema<Column extends string> {
+  headerAliases: HeaderAliases<Column>;
+  /** Returns a message if a required column is missing. */
+  checkColumns(has: (column: Column) => boolean): Message | undefined;
 }
 
 export interface Header<Column extends string> {
@@ -17,7 +17,7 @@ export interface Header<Column extends string> {
   row: GridRow;
   positions: Map<Column, number>;
   /** Two columns that mean the same, if there are any. */
-  clash?: Message;
+  conflict?: Message;
 }
 
 export const wordKey = (text: string): string => foldText(text).replaceAll(' ', '');
@@ -34,7 +34,7 @@ export const listHeaders = (row: GridRow): string => row.cells.filter(Boolean).s
 function readHeader<Column extends string>(
   grid: Grid,
   row: GridRow,
-  vocabulary: Vocabulary<Column>,
+  headerAliases: HeaderAliases<Column>,
   known: Set<string>,
   named: Record<string, string>,
 ): Header<Column> {
@@ -46,15 +46,15 @@ function readHeader<Column extends string>(
     namedKeys.includes(literalKeys[index] ?? '') ? '' : headerKey(cell, known),
   );
 
-  for (const column of Object.keys(vocabulary) as Column[]) {
+  for (const column of Object.keys(headerAliases) as Column[]) {
     const name = named[column];
     if (name === '') continue;
-    const [offered, wanted] = name === undefined ? [keys, vocabulary[column]] : [literalKeys, [literalKey(name)]];
+    const [offered, wanted] = name === undefined ? [keys, headerAliases[column]] : [literalKeys, [literalKey(name)]];
     const key = wanted.find((word) => offered.includes(word));
     if (key === undefined) continue;
     const [first, last] = [offered.indexOf(key), offered.lastIndexOf(key)];
     header.positions.set(column, first);
-    if (first !== last) header.clash = message('twoColumns', { first: first + 1, last: last + 1, column });
+    if (first !== last) header.conflict = message('twoColumns', { first: first + 1, last: last + 1, column });
   }
   return header;
 }
@@ -63,9 +63,9 @@ function readHeader<Column extends string>(
 function namedColumns(pairs: string[], columns: string[]): Record<string, string> {
   const named = pairs.map((pair) => {
     const [, field, header = ''] = /^([^=]+)=(.*)$/.exec(pair.trim()) ?? [];
-    if (!field) throw new BadFile('badNaming', { text: quoted(pair) });
+    if (!field) throw new FileError('badColumnOption', { text: quoted(pair) });
     const column = columns.find((each) => wordKey(each) === wordKey(field));
-    if (!column) throw new BadFile('unknownField', { text: quoted(field.trim()), known: columns });
+    if (!column) throw new FileError('unknownField', { text: quoted(field.trim()), known: columns });
     return [column, header.trim()];
   });
   return Object.fromEntries(named);
@@ -74,32 +74,39 @@ function namedColumns(pairs: string[], columns: string[]): Record<string, string
 /** The row, of all sheets or delimiters, that names the most columns. Titles above it are passed over. */
 export function findHeader<Column extends string>(
   allGrids: Grid[],
-  { vocabulary, lack }: HeaderShape<Column>,
+  { headerAliases, checkColumns }: HeaderSchema<Column>,
   { columns = [], sheet }: ImportOptions,
 ): Header<Column> {
   const sheetNames = (grids: Grid[]): string[] => grids.map((grid) => quoted(grid.sheet ?? ''));
-  const named = namedColumns(columns, Object.keys(vocabulary));
+  const named = namedColumns(columns, Object.keys(headerAliases));
   const grids = allGrids.filter((grid) =>
     sheet && grid.sheet ? grid.sheet.toLowerCase() === sheet.toLowerCase() : !grid.isHidden,
   );
-  if (grids.length === 0) throw new BadFile('noSuchSheet', { sheets: sheetNames(allGrids) });
+  if (grids.length === 0) throw new FileError('noSuchSheet', { sheets: sheetNames(allGrids) });
 
-  const keys = Object.entries<string[]>(vocabulary).map(([column, words]) => [column, [column, ...words].map(wordKey)]);
-  const folded = Object.fromEntries(keys) as Vocabulary<Column>;
+  const keys = Object.entries<string[]>(headerAliases).map(([column, words]) => [
+    column,
+    [column, ...words].map(wordKey),
+  ]);
+  const folded = Object.fromEntries(keys) as HeaderAliases<Column>;
   const known = new Set(Object.values<string[]>(folded).flat());
-  const lackOf = ({ positions }: Header<Column>): Message | undefined => lack((column) => positions.has(column));
+  const findMissing = ({ positions }: Header<Column>): Message | undefined =>
+    checkColumns((column) => positions.has(column));
   const filled = ({ row }: Header<Column>): number => row.cells.filter(Boolean).length;
   const ranked = grids
     .flatMap((grid) => grid.top.map((row) => readHeader(grid, row, folded, known, named)))
-    .map((header) => ({ header, fit: lackOf(header) ? 0 : 1, known: header.positions.size }))
+    .map((header) => ({ header, fit: findMissing(header) ? 0 : 1, known: header.positions.size }))
     .sort((a, b) => b.fit - a.fit || b.known - a.known || (a.known ? 0 : filled(b.header) - filled(a.header)));
   const header = ranked[0]?.header;
-  if (!header) throw new BadFile('empty');
+  if (!header) throw new FileError('empty');
 
   const absent = Object.entries(named).find(([column, name]) => name && !header.positions.has(column as Column));
-  const fault = absent ? message('noSuchHeader', { text: quoted(absent[1]) }) : (lackOf(header) ?? header.clash);
-  if (fault) throw new BadFile('withHeaders', { fault, line: header.row.line || 1, headers: listHeaders(header.row) });
+  const error = absent
+    ? message('noSuchHeader', { text: quoted(absent[1]) })
+    : (findMissing(header) ?? header.conflict);
+  if (error)
+    throw new FileError('withHeaders', { error, line: header.row.line || 1, headers: listHeaders(header.row) });
   const usableSheets = new Set(ranked.flatMap(({ header: { grid }, fit }) => (fit && grid.sheet ? grid : [])));
-  if (usableSheets.size > 1) throw new BadFile('severalSheets', { sheets: sheetNames([...usableSheets]) });
+  if (usableSheets.size > 1) throw new FileError('severalSheets', { sheets: sheetNames([...usableSheets]) });
   return header;
 }

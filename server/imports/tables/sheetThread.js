@@ -9,8 +9,8 @@ import { parentPort, workerData } from 'node:worker_threads';
 /** @type {SheetJob} */
 const { file, limits } = workerData;
 
-/** Text crosses to the other thread at once, where objects would hold it up. */
-function batchesOf(/** @type {Iterable<GridRow>} */ rows) {
+/** Strings reach the main thread at once, while cloning this many objects would block it. */
+function serializeBatches(/** @type {Iterable<GridRow>} */ rows) {
   const batches = [];
   let batch = [];
   for (const row of rows) {
@@ -23,8 +23,10 @@ function batchesOf(/** @type {Iterable<GridRow>} */ rows) {
 
 const sheets =
   typeof file === 'string'
-    ? (await import('./features.js')).sheetsOfGeoJson(file, limits)
-    : (await import('./workbook.js')).sheetsOfWorkbook(file, limits);
+    ? (await import('./features.js')).readGeoJson(file, limits)
+    : (await import('./workbook.js')).readWorkbook(file, limits);
 parentPort?.postMessage(
-  typeof sheets === 'string' ? sheets : sheets.map(({ rows, ...sheet }) => ({ ...sheet, batches: batchesOf(rows) })),
+  typeof sheets === 'string'
+    ? sheets
+    : sheets.map(({ rows, ...sheet }) => ({ ...sheet, batches: serializeBatches(rows) })),
 );

@@ -7,7 +7,7 @@ import { format, isDateFormat } from 'numfmt';
 /**
  * @import { CellObject, WorkSheet } from '@e965/xlsx'
  * @import { GridRow } from './grid'
- * @import { PassedLimit, ReadSheet, SheetJob } from './sheets'
+ * @import { ExceededLimit, Sheet, SheetJob } from './sheets'
  */
 
 /** Excel shows its plain date format as the reader's country does. */
@@ -15,7 +15,7 @@ const shortDate = { stored: 'm/d/yy', shown: 'd.m.yyyy.' };
 const daysFrom1900To1904 = 1462;
 
 /** At least so many of a part's rows are not empty. */
-function filledRows(/** @type {Uint8Array} */ part) {
+function countFilledRows(/** @type {Uint8Array} */ part) {
   const xml = Buffer.from(part.buffer, part.byteOffset, part.length);
   let count = 0;
   for (let at = xml.indexOf('</c></row>'); at >= 0; at = xml.indexOf('</c></row>', at + 1)) count += 1;
@@ -26,18 +26,18 @@ function filledRows(/** @type {Uint8Array} */ part) {
  * The workbook's XML alone and uncompressed, or the limit that it passes. No part outgrows its declared size.
  * @param {Uint8Array} bytes
  * @param {SheetJob['limits']} limits
- * @returns {Uint8Array | PassedLimit}
+ * @returns {Uint8Array | ExceededLimit}
  */
-function unpacked(bytes, { largestUnpacked, mostRows }) {
+function unzipXml(bytes, { maxUnpackedBytes, maxRows }) {
   let total = 0;
   const parts = unzipSync(bytes, {
     filter: ({ name, size, originalSize }) =>
-      /\.(xml|rels)$/.test(name) && (total += Math.max(size, originalSize)) <= largestUnpacked,
+      /\.(xml|rels)$/.test(name) && (total += Math.max(size, originalSize)) <= maxUnpackedBytes,
   });
-  if (total > largestUnpacked) return 'size';
+  if (total > maxUnpackedBytes) return 'size';
   if (!parts['[Content_Types].xml']) throw new Error('It is some other archive.');
   // Counted first, since parsing them takes ten times as long.
-  if (Object.values(parts).some((part) => filledRows(part) > mostRows)) return 'rows';
+  if (Object.values(parts).some((part) => countFilledRows(part) > maxRows)) return 'rows';
   return zipSync(parts, { level: 0 });
 }
 
@@ -47,7 +47,7 @@ function unpacked(bytes, { largestUnpacked, mostRows }) {
  * @param {number} dayShift
  * @returns {[string, string?]}
  */
-function textsOf(cell, dayShift) {
+function formatCell(cell, dayShift) {
   if (cell?.t === 'e') return [utils.format_cell(cell)];
   const pattern = cell?.z === shortDate.stored ? shortDate.shown : String(cell?.z ?? 'General');
   // In full: a narrow column shows a long id as 1.23457E+11.
@@ -59,11 +59,11 @@ function textsOf(cell, dayShift) {
 
 /**
  * @param {WorkSheet} sheet
- * @param {number} widestRow
+ * @param {number} maxColumns
  * @param {number} dayShift
  * @returns {Generator<GridRow>}
  */
-function* rowsOf(sheet, widestRow, dayShift) {
+function* readRows(sheet, maxColumns, dayShift) {
   /** @type {(CellObject[] | undefined)[]} */
   const data = sheet['!data'] ?? [];
   const waiting = (sheet['!merges'] ?? []).filter(({ s, e }) => e.r > s.r).sort((a, b) => b.s.r - a.s.r);
@@ -73,19 +73,19 @@ function* rowsOf(sheet, widestRow, dayShift) {
   for (const [index, own] of data.entries()) {
     if (!own?.some(({ v }) => v !== undefined)) continue;
     while ((waiting.at(-1)?.s.r ?? index) < index) merges.push(...waiting.splice(-1));
-    merges = merges.filter(({ s, e }) => e.r >= index && s.c < widestRow);
+    merges = merges.filter(({ s, e }) => e.r >= index && s.c < maxColumns);
 
-    const cells = own.slice(0, widestRow);
+    const cells = own.slice(0, maxColumns);
     for (const { s } of merges) cells[s.c] = data[s.r]?.[s.c] ?? { t: 'z' };
-    const texts = Array.from(cells, (cell) => textsOf(cell, dayShift));
+    const texts = Array.from(cells, (cell) => formatCell(cell, dayShift));
     const values = texts.flatMap(([shown, value = shown], column) => (value === shown ? [] : [[column, value]]));
-    const look = sheet['!rows']?.[index];
+    const rowInfo = sheet['!rows']?.[index];
     yield {
       line: index + 1,
       cells: texts.map(([shown]) => shown).slice(0, texts.findLastIndex(([shown, value]) => shown || value) + 1),
       values: values.length > 0 ? Object.fromEntries(values) : undefined,
       merged: merges.length > 0 ? merges.map(({ s }) => s.c) : undefined,
-      isHidden: look?.hidden || look?.hpt === 0 || undefined,
+      isHidden: rowInfo?.hidden || rowInfo?.hpt === 0 || undefined,
     };
   }
 }
@@ -93,10 +93,10 @@ function* rowsOf(sheet, widestRow, dayShift) {
 /**
  * @param {Uint8Array} bytes
  * @param {SheetJob['limits']} limits
- * @returns {ReadSheet[] | PassedLimit}
+ * @returns {Sheet[] | ExceededLimit}
  */
-export function sheetsOfWorkbook(bytes, limits) {
-  const archive = unpacked(bytes, limits);
+export function readWorkbook(bytes, limits) {
+  const archive = unzipXml(bytes, limits);
   if (typeof archive === 'string') return archive;
   // `cellStyles` brings the hidden rows. numfmt writes the texts, since this library fails on formats such as "d. mmmm".
   const wanted = { cellStyles: true, cellNF: true, cellText: false, cellHTML: false, cellFormula: false };
@@ -105,6 +105,6 @@ export function sheetsOfWorkbook(bytes, limits) {
   return SheetNames.map((sheet, index) => ({
     sheet,
     isHidden: Boolean(Workbook?.Sheets?.[index]?.Hidden),
-    rows: rowsOf(Sheets[sheet] ?? {}, limits.widestRow, dayShift),
+    rows: readRows(Sheets[sheet] ?? {}, limits.maxColumns, dayShift),
   }));
 }

@@ -1,23 +1,23 @@
-import ExcelJS from 'exceljs';
+import { parseRange, writeXlsx } from 'hucre';
 import { expect, test } from 'vitest';
 
 import { binsInService } from '../../models/bins';
 import { prepareEnvironment } from '../../testing/testCity';
 import { read, tryFile } from '../testing/files';
 
-async function sheetOf(rows, shape) {
-  const book = new ExcelJS.Workbook();
-  const sheet = book.addWorksheet('List');
-  sheet.addRows(rows);
-  shape(sheet, book);
-  return Buffer.from(await book.xlsx.writeBuffer());
+/** `formats` has a number format for a cell of the second row, by its column. */
+function writeSheet(rows, { merges = [], formats = {}, ...sheet }, ...otherSheets) {
+  const cells = new Map(Object.entries(formats).map(([column, numFmt]) => [`1,${column}`, { style: { numFmt } }]));
+  return writeXlsx({
+    sheets: [{ name: 'List', rows, cells, merges: merges.map(parseRange), ...sheet }, ...otherSheets],
+  });
 }
 
 const binHeader = ['id', 'name', 'lat', 'lon', 'categories', 'status'];
 
 test("a merged cell's value holds for each of its rows", async () => {
   const rows = [['Vodič'], ['Kategorija', 'Predmet'], ['staklo', 'Tegla'], [null, 'Flaša'], [null, 'Baterija']];
-  const file = await sheetOf(rows, (sheet) => ['A1:B1', 'A3:A4'].forEach((range) => sheet.mergeCells(range)));
+  const file = await writeSheet(rows, { merges: ['A1:B1', 'A3:A4'] });
   expect((await tryFile('guide', file, { language: 'sr' })).items).toMatchObject([
     { item: 'Tegla', category: 'glass' },
     { item: 'Flaša', category: 'glass' },
@@ -33,17 +33,17 @@ test('a header of two rows is one header, and a bin that spans two rows is one b
     [null, null, null, null, 'lijevo'],
   ];
   const merges = ['A1:A2', 'B1:C1', 'D1:D2', 'E1:E2', 'A3:A4', 'B3:B4', 'C3:C4', 'D3:D4'];
-  const file = await sheetOf(rows, (sheet) => merges.forEach((range) => sheet.mergeCells(range)));
+  const file = await writeSheet(rows, { merges });
   expect(await tryFile('bins', file)).toMatchObject({ items: [{ name: 'Pijaca', lat: 44.98 }], badRows: [] });
 });
 
 test('hidden rows are passed over and counted, though a value merged from one shows, and so is a hidden sheet', async () => {
   const header = ['partner', 'title', 'cost', 'stock', 'validDays'];
-  const file = await sheetOf([header, ['Kino', 'Lani', 1, 1, 1], [null, 'Karta', 1, 1, 1]], (sheet, book) => {
-    sheet.mergeCells('A2:A3');
-    sheet.getRow(2).hidden = true;
-    book.addWorksheet('Old', { state: 'hidden' }).addRows([header, ['Žito', 'Hljeb', 1, 1, 1]]);
-  });
+  const file = await writeSheet(
+    [header, ['Kino', 'Lani', 1, 1, 1], [null, 'Karta', 1, 1, 1]],
+    { merges: ['A2:A3'], rowDefs: new Map([[1, { hidden: true }]]) },
+    { name: 'Old', hidden: true, rows: [header, ['Žito', 'Hljeb', 1, 1, 1]] },
+  );
   expect(await tryFile('rewards', file)).toMatchObject({
     items: [{ partner: 'Kino', title: 'Karta' }],
     notes: expect.arrayContaining(['Hidden rows, passed over: 1, from line 2 on.']),
@@ -57,11 +57,10 @@ test.each([
   [123456789012, 'General', '123456789012'],
   [new Date('2027-05-01'), 'd. mmmm', '1. May'],
   [new Date('2027-05-01'), 'dd.mm.yyyy', '01.05.2027'],
-  [new Date('2027-05-01'), 'mm-dd-yy', '1.5.2027.'],
+  [new Date('2027-05-01'), 'm/d/yy', '1.5.2027.'],
 ])('%s formatted as %s is the text %s, while a rounded position keeps its digits', async (value, format, name) => {
-  const file = await sheetOf([binHeader, ['b1', value, 44.98083, 16.71333, 'glass']], (sheet) => {
-    sheet.getCell('B2').numFmt = format;
-    sheet.getCell('C2').numFmt = '0.0';
+  const file = await writeSheet([binHeader, ['b1', value, 44.98083, 16.71333, 'glass']], {
+    formats: { 1: format, 2: '0.0' },
   });
   expect((await tryFile('bins', file)).items).toMatchObject([{ name, lat: 44.98083 }]);
 });
@@ -72,7 +71,7 @@ test('a number keeps its value under any format, and a date is no number', async
     ['A', 'B', 20000, 1, 1],
     ['A', 'C', new Date('2027-05-01'), 1, 1],
   ];
-  const file = await sheetOf(rows, (sheet) => (sheet.getCell('C2').numFmt = '#,##0 "b."'));
+  const file = await writeSheet(rows, { formats: { 2: '#,##0 "b."' } });
   expect(await tryFile('rewards', file)).toMatchObject({
     items: [{ cost: 20000 }],
     badRows: [{ line: 3, message: expect.stringContaining('cost "2027-05-01" is not a whole number') }],
@@ -85,9 +84,7 @@ test('an id that was stored as 7 and now reads 007 is the same bin, unless the f
   const csv = (...ids) => [binHeader, ...ids.map((id) => [id, `Bin ${id}`, 45, 17, 'glass'])].join('\n');
   await apply(csv('7'));
 
-  const file = await sheetOf([binHeader, [7, 'Pijaca', 45, 17, 'glass']], (sheet) => {
-    sheet.getCell('A2').numFmt = '"K"000';
-  });
+  const file = await writeSheet([binHeader, [7, 'Pijaca', 45, 17, 'glass']], { formats: { 0: '"K"000' } });
   expect((await apply(file)).notes).toContain(
     'Records that keep the id they were stored with, such as "7" for "K007": 1.',
   );

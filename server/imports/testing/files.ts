@@ -1,10 +1,14 @@
 import { type ImportOptions, prijedor } from '@recycling/contract';
-import writeWorkbook from 'write-excel-file/node';
+import { writeXlsx } from 'hucre/xlsx';
 
-import type { ImportResult, ReadFile } from '../engine';
+import type { ImportResult, PendingImport } from '../engine';
 import { type ImporterName, importers } from '../importers';
 
-export function read(kind: ImporterName, file: string | Uint8Array, options: ImportOptions = {}): Promise<ReadFile> {
+export function read(
+  kind: ImporterName,
+  file: string | Uint8Array,
+  options: ImportOptions = {},
+): Promise<PendingImport> {
   return importers[kind]({ bytes: Buffer.from(file), options }, { cityCenter: prijedor });
 }
 
@@ -14,6 +18,6 @@ export async function tryFile(...args: Parameters<typeof read>): Promise<ImportR
   return { ...report, items: items() };
 }
 
-export function workbook(sheets: Record<string, (string | number | boolean | null)[][]>): Promise<Buffer> {
-  return writeWorkbook(Object.entries(sheets).map(([sheet, data]) => ({ sheet, data }))).toBuffer();
+export async function workbook(sheets: Record<string, (string | number | boolean | null)[][]>): Promise<Buffer> {
+  return Buffer.from(await writeXlsx({ sheets: Object.entries(sheets).map(([name, rows]) => ({ name, rows })) }));
 }

@@ -1,41 +1,20 @@
+import { importLabels } from '@recycling/contract/admin';
+
 const withReason = '{{column}} {{reason}}';
 
-/** For a clerk in the web admin. `commandLine.ts` has the texts that differ there. */
-export const english = {
-  /** What a `column`, or one of the `words`, is called. One that is not here keeps its name. */
-  names: {
-    id: 'Id',
-    name: 'Name',
-    address: 'Address',
-    lat: 'Latitude',
-    latitude: 'Latitude',
-    lon: 'Longitude',
-    longitude: 'Longitude',
-    position: 'Coordinates',
-    categories: 'Categories',
-    category: 'Category',
-    status: 'Status',
-    partner: 'Partner',
-    title: 'Title',
-    cost: 'Points',
-    stock: 'Stock',
-    validDays: 'Days valid',
-    perHousehold: 'Most per household',
-    item: 'Item',
-    aliases: 'Other names',
-    note: 'Note',
-    language: 'Language',
-    key: 'Key',
-  } as Record<string, string>,
+/** For the web admin. `commandLine.ts` has the texts that differ on the command line. */
+export const en = {
+  /** Translations of the `column` and `words` values. One that is not here is shown as it is. */
+  labels: importLabels.en as Record<string, string>,
 
-  tooManyBytes: 'The file is larger than the limit of {{limit}} MB. Split it.',
-  tooManyRows: 'The file has more than the limit of {{limit}} rows. Split it.',
+  tooManyBytes: 'The file is larger than the limit of {{limit, number}} MB. Split it.',
+  tooManyRows: 'The file has more than the limit of {{limit, number}} rows. Split it.',
   tooManyCells:
     'The file has more cells than can be read. Copy the table alone to a new one, or save it as "CSV UTF-8".',
   unpacksTooLarge:
-    'The workbook unpacks to more than the limit of {{limit}} MB. Copy the table alone to a new one, or save it as "CSV UTF-8".',
+    'The workbook unpacks to more than the limit of {{limit, number}} MB. Copy the table alone to a new one, or save it as "CSV UTF-8".',
   tooSlow:
-    'The file takes more than {{limit}} seconds to read. Copy the table alone to a new one, or save it as "CSV UTF-8".',
+    'The file takes more than {{limit, number}} seconds to read. Copy the table alone to a new one, or save it as "CSV UTF-8".',
   empty: 'The file is empty.',
   noRecords: 'The file holds no records.',
   oldWorkbook: 'This is an old XLS workbook, or one with a password. Save it as plain XLSX.',
@@ -50,15 +29,15 @@ export const english = {
   openQuote: 'a quotation mark is not closed',
   longRow: 'it is over 64 KB long, or a quotation mark is not closed',
   notJsonList: 'it must be a JSON list such as [{…}, {…}]',
-  deepJson: 'it nests more than {{limit}} deep',
-  notJson: 'it is not JSON ({{fault}} at column {{at}})',
+  deepJson: 'it nests more than {{limit, number}} deep',
+  notJson: 'it is not JSON ({{error}} at column {{at}})',
 
-  badNaming: 'A column is named as FIELD=HEADING, not as {{text}}.',
+  badColumnOption: 'A column is named as FIELD=HEADING, not as {{text}}.',
   unknownField: 'There is no column called {{text}}. There are {{known}}.',
-  badOption: '{{fault}}.',
+  badOption: '{{error}}.',
   noSuchSheet: 'There is no such sheet. The workbook has {{sheets}}.',
   severalSheets: 'Several sheets hold such a table: {{sheets}}. Type one under "Sheet".',
-  withHeaders: '{{fault}} The headers found, on line {{line}}, are {{headers}}.',
+  withHeaders: '{{error}} The headers found, on line {{line}}, are {{headers}}.',
   noSuchHeader: 'No column is headed {{text}}.',
   twoColumns: 'Columns {{first}} and {{last}} both mean {{column}}. Rename one.',
   noColumn: 'The file has no column for {{column}}: add one, or say under "Columns" how it is headed.',
@@ -67,7 +46,7 @@ export const english = {
   noLanguage: 'The file has no language column: add one, or choose the language of all its rows.',
   sharedQuiz: 'Episodes {{first}} and {{second}} both have the quizId {{id}}. Give each quiz its own.',
 
-  faults: '{{faults}}',
+  errors: '{{errors}}',
   missing: '{{column}} is missing',
   blank: withReason,
   tooLong: withReason,
@@ -75,21 +54,21 @@ export const english = {
   tooBig: withReason,
   invalid: withReason,
   noneOf: '{{column}} {{text}} is none of {{words}}',
-  foreignStatus: '{{fault}}. If that column is about something else, leave it out under "Columns"',
+  unknownStatus: '{{error}}. If that column is about something else, leave it out under "Columns"',
   notWhole: '{{column}} {{text}} is not a whole number, such as 20',
-  oneOrThousand: '{{column}} {{text}} could be {{few}} or {{few}}000. Write it with digits alone',
+  ambiguousNumber: '{{column}} {{text}} could be {{few}} or {{few}}000. Write it with digits alone',
   notDegrees: '{{column}} {{text}} is not a number of degrees, such as 44.9808',
   notPair: '{{column}} {{text}} is not a pair such as "44.9808, 16.7133"',
   notPoint: 'its geometry is not a point',
-  farAway: 'position {{lat}}, {{lon}} is {{km}} km from the centre of the city, and the limit is {{limit}} km',
-  swapped: '{{fault}}. Swapping latitude and longitude would mend it',
+  farAway: 'position {{lat}}, {{lon}} is {{km}} km from the centre of the city, and the limit is {{limit, number}} km',
+  swapped: '{{error}}. Swapping latitude and longitude would mend it',
   severalCategories: '{{column}} {{text}} must be one category, or empty',
   repeated: '{{column}} {{text}} is already on line {{line}}',
   repeatedWithoutId: '{{column}} {{text}} is already on line {{line}}. To keep both, give each an id',
   otherAddress: 'this partner has another address on line {{line}}',
   failedFormula: '{{column}} holds the spreadsheet error {{text}}',
   extraCells: 'it has more cells than the header. Put quotation marks around a value that holds the delimiter',
-  badEpisode: 'episode {{number}}{{title}}: {{faults}}',
+  badEpisode: 'episode {{number}}{{title}}: {{errors}}',
   otherQuizId: 'quizId must be the id of its quiz, {{id}}',
   slideNumber: 'slide {{number}}',
   questionNumber: 'question {{number}}',
@@ -104,11 +83,11 @@ export const english = {
   bars: 'bars',
   unusedColumns: 'Columns not used: {{headers}}.',
   hiddenRows: 'Hidden rows, passed over: {{count}}, from line {{line}} on.',
-  marginRows: 'Rows empty in every used column, and passed over: {{count}}, from line {{line}} on.',
+  blankRows: 'Rows empty in every used column, and passed over: {{count}}, from line {{line}} on.',
   keptIds: 'Records that keep the id they were stored with, such as {{stored}} for {{given}}: {{count}}.',
   reordered: 'The order changes to that of the file.',
   editedSince: 'Changed or deleted since the last import, and left so: {{count}}.',
-  twins:
+  likelyDuplicates:
     'Line {{line}} adds {{added}} beside {{stored}}, which looks the same. Lines like it: {{count}}. To change a record, use its stored id.',
   newPartners: 'New partners: {{names}}.',
   retiredPartners: 'Retired partners, whose rewards the app hides: {{names}}.',
@@ -121,4 +100,4 @@ export const english = {
   notForBinsLabel: '{{item}} · {{language}} · not for these bins',
 };
 
-export type Texts = typeof english;
+export type Texts = typeof en;

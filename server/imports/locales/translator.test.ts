@@ -1,14 +1,14 @@
 import { expect, test } from 'vitest';
 
 import { importers } from '../importers';
-import { english } from './english';
-import { local } from './local';
+import { en } from './en';
+import { sr } from './sr';
 
 const readIn = (locale, file) =>
   importers.bins({ bytes: Buffer.from(file), options: {}, locale }, { cityCenter: { lat: 44.98, lon: 16.71 } });
 
 test("a clerk's texts name no option or setting of the command line", () => {
-  expect(JSON.stringify([english, local])).not.toMatch(/--[a-z]|CITY_CENTER/);
+  expect(JSON.stringify([en, sr])).not.toMatch(/--[a-z]|CITY_CENTER/);
 });
 
 test.each([
@@ -23,3 +23,14 @@ test.each([
 test('so is a file that cannot be used', async () => {
   await expect(readIn('sr', 'naziv\nA')).rejects.toThrow(/^Nedostaje položaj.*zaglavlja "naziv"\.$/);
 });
+
+test.each(['{{line}}', '{{words}}', '$t(empty)', "$& $' $$", '<b>&'])(
+  'a cell that holds %s is quoted as it is',
+  async (cell) => {
+    const file = await readIn('en', `id,name,lat,lon,glass\n${cell},A,45,17,x\n${cell},B,45,17,x\n,C,45,17,${cell}`);
+    expect((await file.preview(undefined)).report.badRows.map(({ message }) => message)).toEqual([
+      `Id "${cell}" is already on line 2`,
+      `glass "${cell}" is none of yes, no`,
+    ]);
+  },
+);
