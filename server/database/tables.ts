@@ -30,11 +30,9 @@ export interface HouseholdRow {
   lifetimePoints: number;
   /** What its bags have earned, bonuses included, less all 10 points of each that was taken back. */
   bagPoints: number;
-  currentStreakWeeks: number;
   bestStreakWeeks: number;
+  /** The latest week with a bag, as of the last time that the streak was worked out. */
   lastActiveWeek: string | null;
-  /** 1 while a bag lies in a week that was ahead of the clock when the streak was last worked out. */
-  hasWeeksAhead: number;
   disposalCount: number;
   /** The categories disposed of so far, joined by commas. */
   categoriesSeen: string;
@@ -253,6 +251,8 @@ export interface Tables {
   codes: CodeRow;
   disposals: DisposalRow;
   point_entries: PointEntryRow;
+  /** The ISO weeks in which a household has a bag, and the streak bonus that each has been paid. */
+  active_weeks: { householdId: string; week: string; bonus: number };
   /** `points` is as much of the bag's 10 as the balance held. */
   take_backs: { codeId: string; points: number; at: number };
   dismissed_bags: { codeId: string };

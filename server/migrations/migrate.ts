@@ -17,6 +17,7 @@ import { reviseSigningIn } from './signingIn';
 import { addStaffLog } from './staffLog';
 import { addStaffWrites } from './staffWrites';
 import { isPostgres, type Migration } from './statements';
+import { addActiveWeeks } from './streaks';
 
 /** A database's version is the number of these that it has had. A released one never changes: append another. */
 const migrations: Migration[] = [
@@ -37,6 +38,7 @@ const migrations: Migration[] = [
   addGuideGrowth,
   // 0.3.0
   mergeIdempotencyKeys,
+  addActiveWeeks,
 ];
 
 type Versioned = Kysely<{ schema_versions: { version: number } }>;

@@ -31,3 +31,7 @@ export const listLockedBadges = prepared((db, { householdId }: { householdId: st
 export const awardBadge = prepared((db, award: Tables['household_badges']) =>
   db.insertInto('household_badges').values(award),
 );
+
+export function listBadgeRules(db: Queries): Promise<Pick<Badge, 'id' | 'rule'>[]> {
+  return db.selectFrom('badges').select(['id', 'rule']).execute();
+}

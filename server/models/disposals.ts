@@ -36,14 +36,3 @@ export const listBagTimes = prepared((db, { householdId, ...period }: { househol
         .where('at', '>=', period.start),
     ),
 );
-
-export async function listBagWeeks(db: Queries, householdId: string): Promise<string[]> {
-  const rows = await db
-    .selectFrom('codes')
-    .innerJoin('disposals', 'disposals.codeId', 'codes.id')
-    .select('week')
-    .distinct()
-    .where('codes.householdId', '=', householdId)
-    .execute();
-  return rows.map(({ week }) => week);
-}

@@ -7,7 +7,6 @@ import { noteErasure } from './erasures';
 import { wordRowsOf } from '../rules/nameSearch';
 import { insertRows } from './batches';
 import { isPostgres } from '../migrations/statements';
-import type { Streak } from '../rules/streak';
 
 /**
  * Every write to a household's records takes this lock first, so they happen one after another on any number of
@@ -59,10 +58,13 @@ export function changeHousehold(
   return tx.updateTable('households').set(change).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
 }
 
-type HouseholdTotals = Streak & Pick<HouseholdRow, 'id' | 'disposalCount' | 'categoriesSeen'>;
+type HouseholdTotals = Pick<
+  HouseholdRow,
+  'id' | 'bestStreakWeeks' | 'lastActiveWeek' | 'disposalCount' | 'categoriesSeen'
+>;
 
-export const saveHouseholdTotals = prepared((db, { id, ...standing }: HouseholdTotals) =>
-  db.updateTable('households').set(standing).where('id', '=', id),
+export const saveHouseholdTotals = prepared((db, { id, ...totals }: HouseholdTotals) =>
+  db.updateTable('households').set(totals).where('id', '=', id),
 );
 
 /** The schema deletes its records and frees its members. */

@@ -1,15 +1,27 @@
-import { limits, pointsPerDisposal, quizRules } from '@recycling/contract';
+import { categories, limits, quizRules } from '@recycling/contract';
 import { type RawBuilder, sql } from 'kysely';
 
 import type { Queries } from '../database/database';
-import type { Period } from '../rules/periods';
+import { parseBadgeRule } from '../rules/badges';
 import { checkGraceMs } from '../rules/scan';
+import { streakRules } from '../rules/streak';
 
-/** Selects, as `id`, the records that break an invariant. */
-type Offenders = RawBuilder<unknown>;
+// Bags are stored by time and entries by household. The checks sort one side to meet the other, since looking each row
+// up takes three times as long.
+
+/** A query whose rows have an `id`. */
+type Rows = RawBuilder<unknown>;
+
+/** Reads `rows` once, and has for each invariant the condition under which a row breaks it. */
+interface Check {
+  rows: Rows;
+  brokenIf: Record<string, RawBuilder<unknown>>;
+}
+
+export const noneOf = (invariant: string, rows: Rows): Check => ({ rows, brokenIf: { [invariant]: sql`true` } });
 
 /** Pairs each of the `causes` (id, householdId, delta) with one of the `entries`, and selects what is left over. */
-function oneToOne(causes: RawBuilder<unknown>, entries: RawBuilder<unknown>): Offenders {
+function unmatched(causes: Rows, entries: RawBuilder<unknown>): Rows {
   return sql`
     select id from (
       select causes.*, 1 as side from (${causes}) causes
@@ -18,67 +30,194 @@ function oneToOne(causes: RawBuilder<unknown>, entries: RawBuilder<unknown>): Of
     ) both_sides group by id, "householdId", delta having sum(side) <> 0`;
 }
 
-/** By invariant, the checks that take one query for the whole city. */
-export const cityChecks: Record<string, Offenders> = {
-  // In order and with a limit, or SQLite would not merge the two tables as it reads them.
-  'Each used code has a disposal': sql`
-    select id from codes where status = 'used' except select "codeId" from disposals order by 1 limit 100`,
-  'Take-backs and the corrections that take points match one to one': oneToOne(
-    sql`select t."codeId" as id, "householdId", -points as delta
-      from take_backs t cross join disposals d where d."codeId" = t."codeId" and points > 0`,
-    sql`delta < 0 and reason = 'correction'`,
-  ),
-  'A take-back takes no more than its bag earned': sql`
-    select "codeId" as id from take_backs where points > ${sql.lit(pointsPerDisposal)}`,
-  'Vouchers and redeem entries match one to one': oneToOne(
-    sql`select id, "householdId", -cost as delta from vouchers`,
-    sql`delta < 0 and reason = 'redeem'`,
-  ),
-  'Paid quiz attempts and quiz entries match one to one': oneToOne(
-    sql`select id, "householdId", "pointsAwarded" as delta from quiz_attempts
-      where "pointsAwarded" > 0 and "householdId" is not null`,
-    sql`reason = 'quiz'`,
-  ),
-  [`A quiz pays only for a pass, once for a user and ${quizRules.paidPassesPerHousehold} times for a household`]: sql`
-    with paid as (select * from quiz_attempts where "pointsAwarded" > 0)
-    select id from paid
-    where "pointsAwarded" <> ${sql.lit(quizRules.points)} or score * 100 < total * ${sql.lit(quizRules.passPercent)}
-    union all
-    select min(id) from paid where "userId" is not null group by "userId", "quizId" having count(*) > 1
-    union all
-    select min(id) from paid where "householdId" is not null
-    group by "householdId", "quizId" having count(*) > ${sql.lit(quizRules.paidPassesPerHousehold)}`,
-  [`Each household has its owner among at most ${limits.members} members`]: sql`
-    select h.id from households h
-    where not exists (select 1 from users u where u.id = h."ownerId" and u."householdId" = h.id)
-      or (select count(*) from users u where u."householdId" = h.id) > ${sql.lit(limits.members)}`,
-  'Deleted households used no more vouchers than they bought': sql`
-    select "partnerId" as id from deleted_vouchers group by "partnerId" having sum(used) > sum(issued)`,
+const isCredit = sql`reason in ('disposal', 'correction') and delta > 0`;
+const categoriesSeen = sql`(${sql.join(
+  categories.map((category) => sql`cast("categoriesSeen" like ${sql.lit(`%${category}%`)} as integer)`),
+  sql` + `,
+)})`;
+
+const householdTotals: Check = {
+  rows: sql`
+    select h.*, coalesce(balance, 0) as balance, coalesce(earned, 0) as earned, coalesce(credits, 0) as credits,
+      coalesce(bonuses, 0) as bonuses, coalesce(bags, 0) as bags, coalesce(kinds, 0) as kinds,
+      coalesce(awarded, 0) as awarded, coalesce("bagBonuses", 0) as "bagBonuses", coalesce(taken, 0) as taken
+    from households h
+    left join (
+      select "householdId", sum(delta) as balance, sum(delta) filter (where reason <> 'redeem') as earned,
+        count(*) filter (where ${isCredit}) as credits, sum(delta) filter (where reason = 'streak') as bonuses
+      from point_entries group by "householdId"
+    ) e on e."householdId" = h.id
+    left join (
+      select "householdId", count(*) as bags, count(distinct category) as kinds, sum("pointsAwarded") as awarded,
+        sum("streakBonus") as "bagBonuses"
+      from disposals group by "householdId"
+    ) d on d."householdId" = h.id
+    left join (
+      select "householdId", sum("pointsAwarded") as taken
+      from take_backs t cross join disposals d where d."codeId" = t."codeId" group by "householdId"
+    ) t on t."householdId" = h.id`,
+  brokenIf: {
+    "Each household's balance and lifetime points equal its entries, and neither is negative": sql`
+      points < 0 or points <> balance or "lifetimePoints" <> earned`,
+    "Each household's count of bags, categories and credits agrees with its disposals": sql`
+      "disposalCount" <> bags or ${categoriesSeen} <> kinds or credits <> bags`,
+    "Each household's bonus entries add up to the bonuses on its receipts": sql`bonuses <> "bagBonuses"`,
+    'What each household may spend follows from its bags, less those taken back': sql`
+      "bagPoints" <> awarded + bonuses - taken`,
+  },
 };
 
-/**
- * Selects the bags of a period that lack their code, or were neither in time nor counted. Ids rise with time, so a period's rows lie together
- * in each table and index that this reads.
- */
-export function unfoundedBags({ start, end }: Period): Offenders {
-  const correction = sql`select 1 from point_entries e where e."refId" = d."codeId" and e.reason <> 'streak'
-    and e.delta > 0 and e.reason = 'correction' and e."householdId" = d."householdId"`;
-  // A subquery, since for a join PostgreSQL would read all codes for every period.
-  return sql`
-    select d."codeId" as id from disposals d
-    where d."verifiedAt" >= ${start} and d."verifiedAt" < ${end} and not coalesce((
-      select case
-        when c."householdId" <> d."householdId" or c.category <> d.category or c.status = 'active' then false
-        when c.status = 'used' then d."verifiedAt" <= c."expiresAt" + ${sql.lit(checkGraceMs)}
-        else exists (${correction})
-      end from codes c where c.id = d."codeId"
-    ), false)`;
+// With an order, so that SQLite merges the two sides as it reads them.
+const unpaidBags = sql`
+  select id from (
+    select "codeId" as id, "householdId", "pointsAwarded" from disposals
+    except select "refId", "householdId", delta from point_entries where ${isCredit} order by 1, 2, 3 limit 100
+  ) unpaid
+  union all
+  select "refId" from point_entries
+  where reason = 'correction' and delta > 0 and (select status from codes where codes.id = "refId") = 'used'`;
+
+const unfoundedBags = sql`
+  select d."codeId" as id from disposals d left join codes c on c.id = d."codeId"
+  where case
+    when c.id is null or c."householdId" <> d."householdId" or c.category <> d.category or c.status = 'active' then true
+    when c.status = 'used' then d."verifiedAt" > c."expiresAt" + ${sql.lit(checkGraceMs)}
+    else not exists (select 1 from point_entries e where e."refId" = d."codeId" and e.reason <> 'streak'
+      and e.delta > 0 and e.reason = 'correction' and e."householdId" = d."householdId")
+  end`;
+
+const wrongWeeks = sql`
+  select "householdId" as id from (
+    select "householdId", week, 1 as filled, 0 as listed, 0 as unpaid from disposals
+    union all
+    select "householdId", week, 0, 1, bonus from active_weeks
+    union all
+    select "householdId", "refId", 0, 0, -delta from point_entries where reason = 'streak'
+  ) weeks group by "householdId", week having max(filled) <> max(listed) or sum(unpaid) <> 0`;
+
+/** Numbers the ISO weeks in sequence: the Mondays up to 4 January of the year, then the week within it. */
+const weekNumber = sql`((cast(substr(week, 1, 4) as integer) - 1) * 1461 / 4 - 12) / 7 + cast(substr(week, 7) as integer)`;
+
+/** All the bonuses of an unbroken run of so many weeks. */
+function bonusesOfRun(column: string): RawBuilder<number> {
+  const [length, step, cap] = [sql.ref(column), sql.lit(streakRules.bonusPerWeek), sql.lit(streakRules.maxPaidWeeks)];
+  return sql`${step} * case
+    when ${length} = 0 then 0
+    when ${length} <= ${cap} then ${length} * (${length} + 1) / 2 - 1
+    else ${cap} * (${cap} + 1) / 2 - 1 + (${length} - ${cap}) * ${cap} end`;
 }
 
-export async function findOffenders(db: Queries, offenders: Offenders, most: number): Promise<string[]> {
+// Weeks after the last active one were ahead of the clock, and may be paid in part or not at all.
+const wrongStreaks = sql`
+  with weeks as (
+    select "householdId", week, bonus, ${weekNumber} - row_number() over (order by "householdId", week) as run
+    from active_weeks
+  ), runs as (
+    select "householdId", count(*) as length, sum(bonus) as paid,
+      count(*) filter (where week <= "lastActiveWeek") as "pastLength",
+      coalesce(sum(bonus) filter (where week <= "lastActiveWeek"), 0) as "pastPaid"
+    from weeks cross join households h where h.id = "householdId" group by "householdId", run
+  )
+  select id from households h left join (
+    select "householdId", max(length) as longest, max("pastLength") as "pastLongest",
+      count(*) filter (where paid > ${bonusesOfRun('length')} or "pastPaid" <> ${bonusesOfRun('pastLength')}) as mispaid
+    from runs group by "householdId"
+  ) streaks on "householdId" = id
+  where mispaid > 0 or "bestStreakWeeks" not between coalesce("pastLongest", 0) and coalesce(longest, 0)
+    or ("lastActiveWeek" is not null
+      and not exists (select 1 from active_weeks w where w."householdId" = h.id and week = "lastActiveWeek"))`;
+
+/** A badge that is due but not awarded is no damage: a new badge comes with each household's next bag. */
+function unearnedBadges(badges: { id: string; rule: string }[]): Rows {
+  const progress = { disposals: sql`"disposalCount"`, categories: categoriesSeen, streak: sql`"bestStreakWeeks"` };
+  const earned = badges.flatMap(({ id, rule }) => {
+    const goal = parseBadgeRule(rule);
+    return goal ? sql`("badgeId" = ${id} and ${progress[goal.measure]} >= ${sql.lit(goal.least)})` : [];
+  });
+  return sql`select id from households join household_badges on "householdId" = id
+    where not (${sql.join([sql`false`, ...earned], sql` or `)})`;
+}
+
+const wrongQuizPayments = sql`
+  with paid as (select * from quiz_attempts where "pointsAwarded" > 0)
+  select id from paid
+  where "pointsAwarded" <> ${sql.lit(quizRules.points)} or score * 100 < total * ${sql.lit(quizRules.passPercent)}
+  union all
+  select min(id) from paid where "userId" is not null group by "userId", "quizId" having count(*) > 1
+  union all
+  select min(id) from paid where "householdId" is not null
+  group by "householdId", "quizId" having count(*) > ${sql.lit(quizRules.paidPassesPerHousehold)}`;
+
+export const ledgerChecks = (badges: { id: string; rule: string }[]): Check[] => [
+  householdTotals,
+  noneOf('Disposals, and disposal entries or the corrections that count a bag, match one to one', unpaidBags),
+  noneOf("Each household's weeks agree with its disposals and bonus entries", wrongWeeks),
+  noneOf("Each household's streak and bonuses agree with its weeks", wrongStreaks),
+  noneOf("Each household's badges agree with its disposals", unearnedBadges(badges)),
+  noneOf('Each disposal has a code of its household and category that was used in time or counted', unfoundedBags),
+  noneOf(
+    'Each used code has a disposal',
+    sql`select id from codes where status = 'used' except select "codeId" from disposals order by 1 limit 100`,
+  ),
+  noneOf(
+    'Take-backs and the corrections that take points match one to one',
+    unmatched(
+      sql`select t."codeId" as id, "householdId", -points as delta
+        from take_backs t cross join disposals d where d."codeId" = t."codeId" and points > 0`,
+      sql`delta < 0 and reason = 'correction'`,
+    ),
+  ),
+  noneOf(
+    'A take-back takes no more than its bag earned',
+    sql`select t."codeId" as id from take_backs t cross join disposals d
+      where d."codeId" = t."codeId" and points > "pointsAwarded"`,
+  ),
+  noneOf(
+    'Vouchers and redeem entries match one to one',
+    unmatched(sql`select id, "householdId", -cost as delta from vouchers`, sql`delta < 0 and reason = 'redeem'`),
+  ),
+  noneOf(
+    'Paid quiz attempts and quiz entries match one to one',
+    unmatched(
+      sql`select id, "householdId", "pointsAwarded" as delta from quiz_attempts
+        where "pointsAwarded" > 0 and "householdId" is not null`,
+      sql`reason = 'quiz'`,
+    ),
+  ),
+  noneOf(
+    `A quiz pays only for a pass, once for a user and ${quizRules.paidPassesPerHousehold} times for a household`,
+    wrongQuizPayments,
+  ),
+  noneOf(
+    `Each household has its owner among at most ${limits.members} members`,
+    sql`select h.id from households h
+      where not exists (select 1 from users u where u.id = h."ownerId" and u."householdId" = h.id)
+        or (select count(*) from users u where u."householdId" = h.id) > ${sql.lit(limits.members)}`,
+  ),
+  noneOf(
+    'Deleted households used no more vouchers than they bought',
+    sql`select "partnerId" as id from deleted_vouchers group by "partnerId" having sum(used) > sum(issued)`,
+  ),
+];
+
+export interface Finding {
+  invariant: string;
+  /** The ids of the first few records that break it. None means that it holds. */
+  offenders: string[];
+}
+
+export const maxOffenders = 5;
+
+export async function runCheck(db: Queries, { rows, brokenIf }: Check): Promise<Finding[]> {
+  const selections = Object.values(brokenIf).map(
+    (condition, index) => sql`
+      select * from (select ${sql.lit(index)} as broken, id from checked where ${condition} limit ${maxOffenders}) few`,
+  );
   // Materialised, or the limit would tempt PostgreSQL into a plan that is slow when there is no offender.
-  const found = sql<{
-    id: string;
-  }>`with offenders as materialized (${offenders}) select id from offenders limit ${most}`;
-  return (await found.execute(db)).rows.map(({ id }) => id);
+  const found = await sql<{ broken: number; id: string }>`
+    with checked as materialized (${rows}) ${sql.join(selections, sql` union all `)}`.execute(db);
+  return Object.keys(brokenIf).map((invariant, index) => ({
+    invariant,
+    offenders: found.rows.filter(({ broken }) => broken === index).map(({ id }) => id),
+  }));
 }

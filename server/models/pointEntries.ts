@@ -29,15 +29,3 @@ export async function postEntry(tx: Queries, entry: Omit<PointEntryRow, 'id'>, f
   const byBags = reason === 'quiz' ? 0 : earned - forgone;
   return orNotFound(await moveBalance(tx, { id, delta, earned, byBags }), 'household').points;
 }
-
-/** Points by ISO week. */
-export async function bonusesPaidTo(db: Queries, householdId: string): Promise<Map<string, number>> {
-  const weeks = await db
-    .selectFrom('point_entries')
-    .select((eb) => ['refId', eb.fn.sum<number>('delta').as('points')])
-    .where('householdId', '=', householdId)
-    .where('reason', '=', 'streak')
-    .groupBy('refId')
-    .execute();
-  return new Map(weeks.map(({ refId, points }) => [refId, points]));
-}

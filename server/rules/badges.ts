@@ -14,19 +14,24 @@ export function countBag({ disposalCount, categoriesSeen }: BagCount, category: 
   };
 }
 
-interface Tally {
+interface BadgeProgress {
   disposals: number;
   categories: number;
   streak: number;
 }
 
-export function badgeProgress(household: BagCount & { bestStreakWeeks: number }): Tally {
+export function badgeProgress(household: BagCount & { bestStreakWeeks: number }): BadgeProgress {
   const { disposalCount, categoriesSeen, bestStreakWeeks } = household;
   return { disposals: disposalCount, categories: splitCategories(categoriesSeen).length, streak: bestStreakWeeks };
 }
 
 /** A rule reads like `disposals>=10`. One that reads otherwise is never met. */
-export function meetsBadgeRule(rule: string, tally: Tally): boolean {
+export function parseBadgeRule(rule: string): { measure: keyof BadgeProgress; least: number } | undefined {
   const [, measure, least] = /^(disposals|categories|streak) *>= *(\d+)$/.exec(rule) ?? [];
-  return measure !== undefined && tally[measure as keyof Tally] >= Number(least);
+  return measure === undefined ? undefined : { measure: measure as keyof BadgeProgress, least: Number(least) };
+}
+
+export function meetsBadgeRule(rule: string, progress: BadgeProgress): boolean {
+  const goal = parseBadgeRule(rule);
+  return goal !== undefined && progress[goal.measure] >= goal.least;
 }

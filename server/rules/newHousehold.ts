@@ -1,11 +1,10 @@
-import { noStreak } from './streak';
-
 /** What a household has before its first bag. */
 export const initialTotals = {
   points: 0,
   lifetimePoints: 0,
   bagPoints: 0,
-  ...noStreak,
+  bestStreakWeeks: 0,
+  lastActiveWeek: null,
   disposalCount: 0,
   categoriesSeen: '',
   codesPausedAt: null,

@@ -3,14 +3,15 @@ import { type Category, pointsPerDisposal } from '@recycling/contract';
 import type { Context } from '../../lib/context';
 import type { Publish, Queries } from '../../database/database';
 import type { HouseholdRow } from '../../database/tables';
+import { readActiveWeeks, saveActiveWeek } from '../../models/activeWeeks';
 import { awardBadge, listLockedBadges } from '../../models/badges';
 import { addToTotals } from '../../models/bagTotals';
-import { addDisposal, listBagWeeks } from '../../models/disposals';
+import { addDisposal } from '../../models/disposals';
 import { saveHouseholdTotals } from '../../models/households';
-import { bonusesPaidTo, postEntry } from '../../models/pointEntries';
+import { postEntry } from '../../models/pointEntries';
 import { countBag, meetsBadgeRule, badgeProgress } from '../../rules/badges';
 import { toCityDay } from '../../rules/periods';
-import { extendStreak, isInOrder, replayStreak, type StreakStep } from '../../rules/streak';
+import { computeStreak } from '../../rules/streak';
 import { isoTime } from '../../rules/time';
 import { toIsoWeek } from '../../rules/weeks';
 import { pointsChanged } from './membership';
@@ -27,17 +28,32 @@ export interface Bag {
   countedAt?: number;
 }
 
-/** The streak with one more bag in `week`, and the bonuses that this leaves unpaid. */
-async function streakWith(tx: Queries, household: HouseholdRow, week: string, thisWeek: string): Promise<StreakStep> {
-  if (isInOrder(household, week, thisWeek)) return extendStreak(household, [week]);
+type StreakChange = Pick<HouseholdRow, 'bestStreakWeeks' | 'lastActiveWeek'> & { bonuses: Map<string, number> };
 
-  const { streak, bonuses } = replayStreak([...(await listBagWeeks(tx, household.id)), week], thisWeek);
-  const paid = await bonusesPaidTo(tx, household.id);
-  const lacking = [...bonuses].map(([bonusWeek, due]) => [bonusWeek, due - (paid.get(bonusWeek) ?? 0)] as const);
+/** Adds `week` to the household's weeks. Returns the bonuses now owed, which a late bag can raise in later weeks too. */
+async function addActiveWeek(
+  tx: Queries,
+  household: HouseholdRow,
+  week: string,
+  thisWeek: string,
+): Promise<StreakChange> {
+  const { id: householdId, bestStreakWeeks, lastActiveWeek } = household;
+  const bonuses = new Map<string, number>();
+  if (week === lastActiveWeek) return { bestStreakWeeks, lastActiveWeek, bonuses };
+
+  const paid = await readActiveWeeks(tx, householdId);
+  const streak = computeStreak([...paid.keys(), week], thisWeek);
+  for (const [dueWeek, bonus] of streak.bonuses) {
+    const owed = bonus - (paid.get(dueWeek) ?? 0);
+    if (owed <= 0) continue;
+    bonuses.set(dueWeek, owed);
+    await saveActiveWeek(tx, { householdId, week: dueWeek, bonus });
+  }
+  if (!paid.has(week) && !bonuses.has(week)) await saveActiveWeek(tx, { householdId, week, bonus: 0 });
   return {
-    // A best streak that ran into a week ahead has earned its badge, and stays.
-    streak: { ...streak, bestStreakWeeks: Math.max(streak.bestStreakWeeks, household.bestStreakWeeks) },
-    bonuses: new Map(lacking.filter(([, points]) => points > 0)),
+    bestStreakWeeks: Math.max(bestStreakWeeks, streak.bestStreakWeeks),
+    lastActiveWeek: streak.lastActiveWeek,
+    bonuses,
   };
 }
 
@@ -54,7 +70,7 @@ export async function creditBag(
 ): Promise<void> {
   const householdId = household.id;
   const week = toIsoWeek(at, settings.cityTimeZone);
-  const { streak, bonuses } = await streakWith(tx, household, week, toIsoWeek(clock(), settings.cityTimeZone));
+  const { bonuses, ...streak } = await addActiveWeek(tx, household, week, toIsoWeek(clock(), settings.cityTimeZone));
   const streakBonus = [...bonuses.values()].reduce((sum, points) => sum + points, 0);
   const totals = { id: householdId, ...countBag(household, category), ...streak };
   const disposal = { codeId, category, binId: bin.id, weightGrams, pointsAwarded: pointsPerDisposal, streakBonus };
@@ -66,8 +82,8 @@ export async function creditBag(
   let points = await postEntry(tx, { delta: pointsPerDisposal, reason, refId: codeId, ...entry });
   for (const [refId, delta] of bonuses) points = await postEntry(tx, { delta, reason: 'streak', refId, ...entry });
 
-  const tally = badgeProgress(totals);
-  const badges = (await listLockedBadges(tx, { householdId })).filter(({ rule }) => meetsBadgeRule(rule, tally));
+  const progress = badgeProgress(totals);
+  const badges = (await listLockedBadges(tx, { householdId })).filter(({ rule }) => meetsBadgeRule(rule, progress));
   for (const { id } of badges) await awardBadge(tx, { householdId, badgeId: id, codeId, earnedAt: at });
   // Last, since the bin's other confirmations wait for this row until the commit.
   await addToTotals(tx, { day: toCityDay(at, settings.cityTimeZone), ...disposal }, 1);

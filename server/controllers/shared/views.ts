@@ -14,13 +14,13 @@ import {
 import type { Context } from '../../lib/context';
 import type { Queries } from '../../database/database';
 import type { BinRow, GuideRow, HouseholdRow, UserRow } from '../../database/tables';
+import { readActiveWeeks } from '../../models/activeWeeks';
 import type { HouseholdBadge } from '../../models/badges';
 import type { CodeWithDisposal } from '../../models/codes';
-import { listBagWeeks } from '../../models/disposals';
 import { listMembers } from '../../models/users';
 import { binStatusAt, listFullCategories } from '../../rules/binStatus';
 import { splitCategories } from '../../rules/categoryList';
-import { isMisdated, liveStreakWeeks, replayStreak } from '../../rules/streak';
+import { computeStreak } from '../../rules/streak';
 import { spendablePoints } from '../../rules/spending';
 import { isoTime, isoTimeOrNull } from '../../rules/time';
 import { toIsoWeek } from '../../rules/weeks';
@@ -38,7 +38,7 @@ export function userView(user: UserRow, household: HouseholdRow | undefined): Us
 export async function householdView({ clock, settings }: Context, db: Queries, row: HouseholdRow): Promise<Household> {
   const members = await listMembers(db, { householdId: row.id });
   const thisWeek = toIsoWeek(clock(), settings.cityTimeZone);
-  const streak = isMisdated(row, thisWeek) ? replayStreak(await listBagWeeks(db, row.id), thisWeek).streak : row;
+  const streak = computeStreak((await readActiveWeeks(db, row.id)).keys(), thisWeek);
   return {
     id: row.id,
     name: row.name,
@@ -47,8 +47,8 @@ export async function householdView({ clock, settings }: Context, db: Queries, r
     points: row.points,
     lifetimePoints: row.lifetimePoints,
     ...spendablePoints(row),
-    currentStreakWeeks: liveStreakWeeks(streak, thisWeek),
-    bestStreakWeeks: row.bestStreakWeeks,
+    currentStreakWeeks: streak.currentStreakWeeks,
+    bestStreakWeeks: Math.max(row.bestStreakWeeks, streak.bestStreakWeeks),
     lastActiveWeek: streak.lastActiveWeek,
     createdAt: isoTime(row.createdAt),
     members: members.map(({ id, displayName }) => ({ id, displayName, role: roleOf(id, row) })),

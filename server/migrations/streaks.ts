@@ -1,0 +1,32 @@
+import { changeChecks } from './checks';
+import { type Migration, runStatements } from './statements';
+
+export const addActiveWeeks: Migration = async (db) => {
+  await changeChecks(db, 'households', [
+    {
+      postgresName: 'households_check1',
+      was: '"bestStreakWeeks" >= "currentStreakWeeks"',
+      becomes: '"bestStreakWeeks" >= 0',
+    },
+  ]);
+  await runStatements(
+    db,
+    `
+    alter table households drop column "currentStreakWeeks";
+    alter table households drop column "hasWeeksAhead";
+
+    create table active_weeks (
+      "householdId" text not null references households on delete cascade,
+      week text not null,
+      bonus integer not null check (bonus >= 0),
+      primary key ("householdId", week)
+    ) [clustered];
+    insert into active_weeks
+    select "householdId", week, sum(bonus) from (
+      select "householdId", week, 0 as bonus from disposals
+      union all
+      select "householdId", "refId", delta from point_entries where reason = 'streak'
+    ) weeks group by "householdId", week;
+    `,
+  );
+};
