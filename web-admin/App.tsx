@@ -20,7 +20,7 @@ function SignedIn(): ReactElement {
     </PhoneFrame>
   );
   return (
-    <QueryBoundary read={useApiQuery(adminCalls.readStaff, {})}>
+    <QueryBoundary query={useApiQuery(adminCalls.readStaff, {})}>
       {(staff) => (
         <StaffContext value={staff}>
           {staff.isOperator ? (

@@ -3,7 +3,7 @@ import './locales/translator';
 import './styles/base.css';
 import './styles/layout.css';
 import './styles/forms.css';
-import './styles/oversight.css';
+import './styles/pages.css';
 
 import { palette, tones } from '@recycling/contract';
 import { QueryClientProvider } from '@tanstack/react-query';

@@ -93,6 +93,7 @@ export const managedHouseholdCalls = {
     method: 'put',
     path: '/admin/api/households/{id}/paused',
     body: z.object({ paused: z.boolean(), note: noteSchema.optional() }),
+    errors: ['record_changed'],
   },
   changeOwner: {
     ...acting,
@@ -100,6 +101,7 @@ export const managedHouseholdCalls = {
     method: 'put',
     path: '/admin/api/households/{id}/owner',
     body: noted.extend({ userId: idSchema }),
+    errors: ['record_changed'],
   },
   reopenVoucher: {
     ...acting,

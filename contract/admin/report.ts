@@ -5,6 +5,10 @@ import { categorySchema } from '../fields';
 
 export const daySchema = z.iso.date('must be a date such as 2027-01-31').describe("A day in the city's time zone.");
 
+/** Compares two days, or two times. A range with an open end is never backwards. */
+export const isBackwards = <End extends string | number>(from?: End | null, to?: End | null): boolean =>
+  Boolean(from && to && to < from);
+
 const bags = { bags: z.int(), weightGrams: z.int() };
 const vouchers = { vouchersIssued: z.int(), vouchersUsed: z.int() };
 

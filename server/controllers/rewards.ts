@@ -9,15 +9,12 @@ import { lastPeriod } from '../rules/periods';
 import { requireSpendable } from '../rules/spending';
 import { dayMs, isoTime, isoTimeOrNull } from '../rules/time';
 import { readTitle } from '../rules/titles';
-import { digest, newId } from '../lib/secrets';
+import { newId } from '../lib/secrets';
 import type { Controller, RecordController } from './shared/controller';
 import { pointsChanged, requireNotPaused } from './shared/membership';
+import { rewardVersion } from './shared/versions';
 import { pageView } from './shared/views';
 import { unusedVoucherCode } from './shared/voucherCodes';
-
-/** Stands for all that a buyer agrees to. The stock is no part of that. */
-const hashVersion = ({ partnerId, title, titles, cost, validDays }: OfferedReward): string =>
-  digest(JSON.stringify([partnerId, title, titles, cost, validDays])).slice(0, 12);
 
 function voucherView(row: AddressedVoucher, now: number, language: Locale): Voucher {
   const { id, rewardId, householdId, redeemedBy, code, partner, partnerAddress = '', cost } = row;
@@ -54,7 +51,7 @@ export const listRewards: Controller<'listRewards'> = async ({ database }, { que
       validDays,
       perHousehold,
       active,
-      version: hashVersion(row),
+      version: rewardVersion(row),
     };
   });
 
@@ -80,7 +77,7 @@ export const redeemReward: RecordController<typeof calls.redeemReward> = {
     const { partnerId, partner, title, titles, cost, validDays } = offer;
     if (!wasInStock) throw new ApiError('out_of_stock', 'Out of stock');
     if (cost !== (request.query.cost ?? cost)) throw new ApiError('cost_changed', `This now costs ${cost} points.`);
-    if (request.query.version && request.query.version !== hashVersion(offer)) {
+    if (request.query.version && request.query.version !== rewardVersion(offer)) {
       throw new ApiError('reward_changed', 'This reward has changed. Read it again.');
     }
     await requireWithinLimit(tx, householdId, offer, now);

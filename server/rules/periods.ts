@@ -1,9 +1,11 @@
 import { tz } from '@date-fns/tz';
+import { isBackwards } from '@recycling/contract/admin';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { LRUCache } from 'lru-cache';
 
+import { ApiError } from '../lib/apiError';
 import { dayMs, isoTime, minuteMs } from './time';
 
 /** Days of the city, both included. */
@@ -30,6 +32,16 @@ function daysFrom(first: string, days: number, timeZone: string): Period {
 }
 
 export const periodOfDay = (day: string, timeZone: string): Period => daysFrom(day, 1, timeZone);
+
+/** The period of a call's `from` and `to`, both included. Each is a time, or a day that stands for all of it. */
+export function parsePeriod({ from, to }: Partial<Days>, timeZone: string): Period {
+  const parse = (moment: string): Period =>
+    moment.includes('T') ? { start: Date.parse(moment), end: Date.parse(moment) + 1 } : periodOfDay(moment, timeZone);
+  const start = from ? parse(from).start : 0;
+  const end = to ? parse(to).end : Number.MAX_SAFE_INTEGER;
+  if (isBackwards(start, end - 1)) throw new ApiError('bad_request', 'to: must not be before from');
+  return { start, end };
+}
 
 // Remembered, since each takes a millisecond and every household's calendar asks for the same twelve.
 const weekPeriods = new LRUCache<string, Period>({

@@ -46,7 +46,7 @@ export function NoteDialog<Shape extends z.ZodRawShape>(props: Props<Shape> & { 
   return (
     <FormDialog<Record<string, unknown>>
       title={title}
-      area="oversight"
+      area="helpdesk"
       schema={z.object<z.ZodRawShape>(shape)}
       initial={Object.fromEntries(Object.keys(shape).map((name) => [name, '']))}
       action={{ label, run, disabled }}
@@ -54,7 +54,7 @@ export function NoteDialog<Shape extends z.ZodRawShape>(props: Props<Shape> & { 
     >
       <p className={isFinal ? 'final' : undefined}>{effect}</p>
       {children}
-      <TextField name="note" label={t('oversight.note')} hint={noteHint ?? t('oversight.noteHint')} />
+      <TextField name="note" label={t('helpdesk.note')} hint={noteHint ?? t('helpdesk.noteHint')} />
     </FormDialog>
   );
 }

@@ -8,21 +8,21 @@ import { type Columns, Table } from './Table';
 
 interface Props<Row> {
   label: string;
-  read: Pages<Page<Row>>;
+  query: Pages<Page<Row>>;
   columns: Columns<Row>;
   empty: string;
 }
 
-export function PagedTable<Row extends { id: string }>({ read, ...table }: Props<Row>): ReactElement {
+export function PagedTable<Row extends { id: string }>({ query, ...table }: Props<Row>): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryBoundary read={read}>
+    <QueryBoundary query={query}>
       {({ pages }) => (
         <>
-          <Table {...table} rows={pages.flatMap(({ items }) => items)} rowsAtATime={Infinity} />
-          {read.hasNextPage && (
-            <button type="button" className="more" disabled={read.isFetching} onClick={() => read.fetchNextPage()}>
-              {t('oversight.showMore')}
+          <Table {...table} rows={pages.flatMap(({ items }) => items)} pageSize={Infinity} />
+          {query.hasNextPage && (
+            <button type="button" className="more" disabled={query.isFetching} onClick={() => query.fetchNextPage()}>
+              {t('helpdesk.showMore')}
             </button>
           )}
         </>

@@ -6,7 +6,7 @@ export function PrintButton({ disabled }: { disabled: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
     <button type="button" className="primary" disabled={disabled} onClick={() => print()}>
-      <MdPrint aria-hidden /> {t('oversight.print')}
+      <MdPrint aria-hidden /> {t('helpdesk.print')}
     </button>
   );
 }

@@ -16,16 +16,16 @@ import { type Columns, Table } from './Table';
 
 interface Props<Row> {
   area: RecordArea;
-  read: UseQueryResult<{ items: Row[] }>;
-  nameOf: (row: Row) => string;
+  query: UseQueryResult<{ items: Row[] }>;
+  getName: (row: Row) => string;
   /** What a search looks through, beside the name. */
-  detailsOf: (row: Row) => string[];
+  getSearchTerms: (row: Row) => string[];
   columns: Columns<Row>;
   Editor: ComponentType<EditorProps<Row>>;
   /** Deletes a record, or retires it and brings it back. */
   removal: Call;
   /** What bringing a retired one back does. */
-  comebackOf?: (row: Row) => string;
+  describeRestore?: (row: Row) => string;
   importKind?: ImportQuery['kind'];
   /** To related pages, beside the search. */
   links?: ReactNode;
@@ -35,40 +35,47 @@ interface Props<Row> {
 }
 
 export function RecordsPage<Row extends { id: string; retired?: boolean }>(props: Props<Row>): ReactElement {
-  const { area, read, nameOf, detailsOf, columns, Editor, removal, comebackOf, importKind, moreActions } = props;
+  const { area, query, getName, getSearchTerms, columns, Editor, removal, describeRestore, importKind, moreActions } =
+    props;
   const { t } = useTranslation();
-  const [editing, setEditing] = useState<{ record?: Row } | undefined>(useDraft<Row, unknown>(area).left);
+  const draft = useDraft<Row, unknown>(area);
+  const [editing, setEditing] = useState<{ record?: Row; loadedAt?: number } | undefined>(draft.restored);
   const [dialog, setDialog] = useState<ReactNode>();
   const [search, setSearch] = useState('');
   const close = (): void => setDialog(undefined);
   const [title, add] = [t(`common.nav.${area}`), t(`${area}.add`)];
-  const verbFor = (row: Row): string => t(`records.${row.retired ? 'bringBack' : removal.body ? 'retire' : 'delete'}`);
+  const removalLabel = (row: Row): string =>
+    t(`records.${row.retired ? 'bringBack' : removal.body ? 'retire' : 'delete'}`);
   const wanted = foldText(search);
   const matches = (row: Row): boolean =>
-    !wanted || foldText([nameOf(row), ...detailsOf(row)].join(' ')).includes(wanted);
+    !wanted || foldText([getName(row), ...getSearchTerms(row)].join(' ')).includes(wanted);
 
-  async function fetchLatest(wantedId: string): Promise<Row | undefined> {
-    return (await read.refetch({ throwOnError: true })).data?.items.find(({ id }) => id === wantedId);
+  async function reload(): Promise<void> {
+    const { data, isSuccess, dataUpdatedAt } = await query.refetch();
+    if (!isSuccess) return;
+    const record = data.items.find(({ id }) => id === editing?.record?.id);
+    draft.discard();
+    setEditing(record && { record, loadedAt: dataUpdatedAt });
   }
 
   function remove(row: Row): void {
     const request = { params: row, body: removal.body && { retired: !row.retired } };
     setDialog(
       <FormDialog
-        title={t('records.question', { action: verbFor(row), name: nameOf(row) })}
+        title={t('records.question', { action: removalLabel(row), name: getName(row) })}
         action={{
-          label: verbFor(row),
+          label: removalLabel(row),
           run: (_values, idempotencyKey) => callApi(removal, { ...request, idempotencyKey }),
         }}
         onClose={close}
       >
-        <p>{row.retired ? comebackOf?.(row) : t(`${area}.removal`)}</p>
+        <p>{row.retired ? describeRestore?.(row) : t(`${area}.removal`)}</p>
       </FormDialog>,
     );
   }
 
   const rowButton = (row: Row, action: string, onClick: () => void): ReactElement => (
-    <button type="button" aria-label={t('records.actionOn', { action, name: nameOf(row) })} onClick={onClick}>
+    <button type="button" aria-label={t('records.actionOn', { action, name: getName(row) })} onClick={onClick}>
       {action}
     </button>
   );
@@ -76,7 +83,7 @@ export function RecordsPage<Row extends { id: string; retired?: boolean }>(props
     <div className="row-actions">
       {moreActions?.(row)}
       {rowButton(row, t('records.edit'), () => setEditing({ record: row }))}
-      {rowButton(row, verbFor(row), () => remove(row))}
+      {rowButton(row, removalLabel(row), () => remove(row))}
     </div>
   );
 
@@ -103,7 +110,7 @@ export function RecordsPage<Row extends { id: string; retired?: boolean }>(props
   return (
     <Page title={title} hint={t(`${area}.hint`)} actions={actions}>
       {props.children}
-      <QueryBoundary read={read}>
+      <QueryBoundary query={query}>
         {({ items }) => (
           <Table
             label={title}
@@ -114,7 +121,13 @@ export function RecordsPage<Row extends { id: string; retired?: boolean }>(props
         )}
       </QueryBoundary>
       {editing && (
-        <Editor area={area} record={editing.record} fetchLatest={fetchLatest} onClose={() => setEditing(undefined)} />
+        <Editor
+          key={editing.loadedAt}
+          area={area}
+          record={editing.record}
+          onReload={editing.record && reload}
+          onClose={() => setEditing(undefined)}
+        />
       )}
       {dialog}
     </Page>

@@ -10,13 +10,13 @@ interface Props<Row> {
   columns: Columns<Row>;
   /** What to do when there are no rows. */
   empty: string;
-  rowsAtATime?: number;
+  pageSize?: number;
 }
 
 export function Table<Row extends { id: string }>(props: Props<Row>): ReactElement {
   const { t } = useTranslation();
-  const { label, rows, columns, empty, rowsAtATime = 50 } = props;
-  const [shown, setShown] = useState(rowsAtATime);
+  const { label, rows, columns, empty, pageSize = 50 } = props;
+  const [shown, setShown] = useState(pageSize);
   if (rows.length === 0) return <p className="card empty">{empty}</p>;
 
   return (
@@ -43,7 +43,7 @@ export function Table<Row extends { id: string }>(props: Props<Row>): ReactEleme
         </table>
       </div>
       {rows.length > shown && (
-        <button type="button" className="more" onClick={() => setShown(shown + rowsAtATime)}>
+        <button type="button" className="more" onClick={() => setShown(shown + pageSize)}>
           {t('common.showMore', { left: rows.length - shown })}
         </button>
       )}

@@ -4,11 +4,11 @@ import { useState } from 'react';
 
 import { callApi } from '../api/http';
 import { queryClient } from '../api/session';
-import { keepUnfinished, randomKey, useUnfinished } from '../api/unfinished';
+import { setInDraftStore, randomKey, useDraftStore } from '../api/drafts';
 
 const refreshMs = 30_000;
 
-/** A live read is made again twice a minute while its page shows. */
+/** A live query is refetched twice a minute while its page shows. */
 export function useApiQuery<C extends Call>(
   call: C,
   request: CallRequest<C>,
@@ -19,36 +19,36 @@ export function useApiQuery<C extends Call>(
 }
 
 interface MutationOptions {
-  /** Lets the attempt be taken up again after its component has gone. */
-  attemptName?: string;
-  /** How often it is sent again unasked while its outcome is open. */
-  resends?: number;
+  /** Names the stored idempotency key, so that a retry can follow after the component has unmounted. */
+  mutationName?: string;
+  /** Automatic retries while the outcome is unknown. */
+  retries?: number;
 }
 
 /**
- * Every write of the admin. Each try of one attempt gets the same `Idempotency-Key`, which ends once the outcome is
- * known. It settles when the lists on the page show that outcome.
+ * Every write of the admin. Retries share one `Idempotency-Key` until the outcome is known. It settles once the page's
+ * queries have been refetched.
  */
 export function useApiMutation<Input = void, Result = void>(
   send: (input: Input, idempotencyKey: string) => Promise<Result>,
-  { attemptName, resends = 0 }: MutationOptions = {},
+  { mutationName, retries = 0 }: MutationOptions = {},
 ): UseMutationResult<Result, Error, Input> & { isOutcomeOpen: boolean } {
   const [ownName] = useState(randomKey);
-  const name = attemptName ?? ownName;
-  const write = useMutation({
+  const name = mutationName ?? ownName;
+  const mutation = useMutation({
     gcTime: 0,
     mutationFn(input: Input) {
-      const key = useUnfinished.getState().keys[name] ?? randomKey();
-      keepUnfinished('keys', name, key);
+      const key = useDraftStore.getState().keys[name] ?? randomKey();
+      setInDraftStore('keys', name, key);
       return send(input, key);
     },
-    retry: (failures, error) => failures < resends && isOutcomeUnknown(error),
+    retry: (failures, error) => failures < retries && isOutcomeUnknown(error),
     async onSettled(_result, error) {
       const refreshed = queryClient.invalidateQueries();
       if (isOutcomeUnknown(error)) return;
       await refreshed;
-      keepUnfinished('keys', name, undefined);
+      setInDraftStore('keys', name, undefined);
     },
   });
-  return { ...write, isOutcomeOpen: useUnfinished(({ keys }) => keys[name] !== undefined) };
+  return { ...mutation, isOutcomeOpen: useDraftStore(({ keys }) => keys[name] !== undefined) };
 }

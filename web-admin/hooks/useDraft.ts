@@ -1,27 +1,27 @@
 import { useState } from 'react';
 
-import { type Draft, keepUnfinished, useUnfinished } from '../api/unfinished';
+import { type Draft, setInDraftStore, useDraftStore } from '../api/drafts';
 import { useStaff } from './useStaff';
 
-interface KeptDraft<Row, Values> {
+interface DraftHandle<Row, Values> {
   name: string;
   /** What was there when the component mounted. */
-  left: Draft<Row, Values> | undefined;
+  restored: Draft<Row, Values> | undefined;
   keep(draft: Draft<Row, Values>): void;
   discard(): void;
 }
 
 /** The unsaved form of an area. Whoever else signs in at this tab does not see it. */
-export function useDraft<Row, Values>(area: string): KeptDraft<Row, Values> {
+export function useDraft<Row, Values>(area: string): DraftHandle<Row, Values> {
   const name = `${useStaff()?.email} ${area}`;
-  const [left] = useState(() => useUnfinished.getState().drafts[name] as Draft<Row, Values> | undefined);
+  const [restored] = useState(() => useDraftStore.getState().drafts[name] as Draft<Row, Values> | undefined);
   return {
     name,
-    left,
-    keep: (draft) => keepUnfinished('drafts', name, draft),
+    restored,
+    keep: (draft) => setInDraftStore('drafts', name, draft),
     discard() {
-      keepUnfinished('drafts', name, undefined);
-      keepUnfinished('keys', name, undefined);
+      setInDraftStore('drafts', name, undefined);
+      setInDraftStore('keys', name, undefined);
     },
   };
 }

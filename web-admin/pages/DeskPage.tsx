@@ -11,10 +11,10 @@ import { OneFieldForm } from '../components/form/OneFieldForm';
 import { NarrowPage } from '../components/NarrowPage';
 import { useApiMutation } from '../hooks/useApi';
 import { useCityTime, useStaff } from '../hooks/useStaff';
-import { explain } from '../locales/explain';
+import { describeError } from '../locales/errorMessages';
 
 const refused = { tone: tones.danger, Icon: MdBlock };
-const looks = {
+const verdictStyles = {
   issued: { tone: tones.info, Icon: MdConfirmationNumber },
   unsure: { tone: tones.warning, Icon: MdHelpOutline },
   accepted: { tone: tones.good, Icon: MdCheckCircle },
@@ -22,9 +22,13 @@ const looks = {
   expired: refused,
   gone: refused,
 };
-type Verdict = keyof typeof looks;
+type Verdict = keyof typeof verdictStyles;
 
-const refusals: Record<string, Verdict> = { voucher_used: 'used', voucher_expired: 'expired', not_found: 'gone' };
+const verdictsByError: Record<string, Verdict> = {
+  voucher_used: 'used',
+  voucher_expired: 'expired',
+  not_found: 'gone',
+};
 
 // Each text is its element's only child. React can then replace it even after a browser has translated the page.
 function FoundVoucher({ found, onNext }: { found: DeskVoucher; onNext: () => void }): ReactElement {
@@ -34,11 +38,11 @@ function FoundVoucher({ found, onNext }: { found: DeskVoucher; onNext: () => voi
   const marking = useApiMutation(
     (_: void, idempotencyKey) => callApi(adminCalls.markVoucherUsed, { body: { code }, idempotencyKey }),
     {
-      attemptName: `desk ${code}`,
-      resends: 2,
+      mutationName: `desk ${code}`,
+      retries: 2,
     },
   );
-  const refusal = marking.error instanceof ApiError ? refusals[marking.error.code] : undefined;
+  const refusal = marking.error instanceof ApiError ? verdictsByError[marking.error.code] : undefined;
   // Another till was first: this tells when.
   const { data: latest } = useQuery({
     queryKey: [adminCalls.lookUpVoucher.path, code],
@@ -51,7 +55,7 @@ function FoundVoucher({ found, onNext }: { found: DeskVoucher; onNext: () => voi
   const isUnsure = marking.isOutcomeOpen && (marking.isError || status === 'used');
   const verdict = marking.isSuccess ? 'accepted' : (refusal ?? (isUnsure ? 'unsure' : status));
   const isOpen = verdict === 'issued' || verdict === 'unsure';
-  const { tone, Icon } = looks[verdict];
+  const { tone, Icon } = verdictStyles[verdict];
 
   return (
     <div className="card stack">
@@ -67,7 +71,7 @@ function FoundVoucher({ found, onNext }: { found: DeskVoucher; onNext: () => voi
         </p>
         <p className="hint">{t(usedAt ? 'desk.usedAt' : 'desk.validUntil', { time: cityTime(usedAt ?? expiresAt) })}</p>
       </div>
-      {isOpen && <ErrorNotice message={explain(marking.error, 'desk')} />}
+      {isOpen && <ErrorNotice message={describeError(marking.error, 'desk')} />}
       {/* It stays in place, so that a double tap cannot dismiss the verdict. */}
       <button
         type="button"
@@ -112,7 +116,7 @@ export function DeskPage(): ReactElement {
             spellCheck: false,
           }}
           onType={setCode}
-          write={lookUp}
+          mutation={lookUp}
         />
       )}
     </NarrowPage>

@@ -42,9 +42,9 @@ export function GuidePage(): ReactElement {
   return (
     <RecordsPage<ManagedGuideEntry>
       area="guide"
-      read={useApiQuery(adminCalls.listGuideEntries, {})}
-      nameOf={({ item }) => item}
-      detailsOf={({ aliases }) => aliases}
+      query={useApiQuery(adminCalls.listGuideEntries, {})}
+      getName={({ item }) => item}
+      getSearchTerms={({ aliases }) => aliases}
       columns={{
         [t('guide.item')]: ({ item, aliases }) => <NameAndDetail name={item} detail={firstFew(aliases)} />,
         [t('guide.goesIn')]: ({ category }) =>

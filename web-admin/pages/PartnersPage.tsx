@@ -37,9 +37,9 @@ export function PartnersPage(): ReactElement {
   return (
     <RecordsPage<ManagedPartner>
       area="partners"
-      read={useApiQuery(adminCalls.listPartners, {})}
-      nameOf={({ name }) => name}
-      detailsOf={({ category, address = '', emails }) => [category, address, ...emails]}
+      query={useApiQuery(adminCalls.listPartners, {})}
+      getName={({ name }) => name}
+      getSearchTerms={({ category, address = '', emails }) => [category, address, ...emails]}
       columns={{
         [t('partners.partner')]: ({ name, category }) => <NameAndDetail name={name} detail={category} />,
         [t('partners.address')]: ({ address }) => address,
@@ -49,7 +49,7 @@ export function PartnersPage(): ReactElement {
       }}
       Editor={PartnerEditor}
       removal={adminCalls.retirePartner}
-      comebackOf={() => t('partners.comeback')}
+      describeRestore={() => t('partners.comeback')}
     />
   );
 }

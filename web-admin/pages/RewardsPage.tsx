@@ -18,7 +18,7 @@ import { formatNumber, inShownLanguage } from '../locales/formats';
 function RewardEditor(props: EditorProps<ManagedReward>): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryBoundary read={useApiQuery(adminCalls.listPartners, {})}>
+    <QueryBoundary query={useApiQuery(adminCalls.listPartners, {})}>
       {({ items }) => {
         const partners = items.filter(({ id, retired }) => !retired || id === props.record?.partnerId);
         return partners.length === 0 ? (
@@ -31,8 +31,8 @@ function RewardEditor(props: EditorProps<ManagedReward>): ReactElement {
             {...props}
             schema={adminCalls.addReward.body}
             blank={{ title: perLanguage(''), validDays: 30 }}
-            valuesOf={(reward) => ({ ...reward, title: perLanguage(reward.titles) })}
-            bodyOf={(fields, seen) => ({ ...fields, stockShown: seen?.stock })}
+            toValues={(reward) => ({ ...reward, title: perLanguage(reward.titles) })}
+            toBody={(fields, seen) => ({ ...fields, stockShown: seen?.stock })}
             add={adminCalls.addReward}
             change={adminCalls.changeReward}
           >
@@ -75,9 +75,9 @@ export function RewardsPage(): ReactElement {
   return (
     <RecordsPage<ManagedReward>
       area="rewards"
-      read={useApiQuery(adminCalls.listAllRewards, {})}
-      nameOf={({ titles }) => inShownLanguage(titles)}
-      detailsOf={({ partner, titles }) => [partner, ...languages.map((language) => inLanguage(titles, language))]}
+      query={useApiQuery(adminCalls.listAllRewards, {})}
+      getName={({ titles }) => inShownLanguage(titles)}
+      getSearchTerms={({ partner, titles }) => [partner, ...languages.map((language) => inLanguage(titles, language))]}
       columns={{
         [t('rewards.reward')]: ({ titles, partner }) => (
           <NameAndDetail name={inShownLanguage(titles)} detail={partner} />
@@ -89,7 +89,7 @@ export function RewardsPage(): ReactElement {
       }}
       Editor={RewardEditor}
       removal={adminCalls.retireReward}
-      comebackOf={({ partnerRetired }) => t(partnerRetired ? 'rewards.returnWithoutPartner' : 'rewards.comeback')}
+      describeRestore={({ partnerRetired }) => t(partnerRetired ? 'rewards.returnWithoutPartner' : 'rewards.comeback')}
       importKind="rewards"
     />
   );

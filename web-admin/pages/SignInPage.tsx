@@ -11,16 +11,17 @@ import { NarrowPage } from '../components/NarrowPage';
 import { PhoneFrame } from '../components/PhoneFrame';
 import { useApiQuery, useApiMutation } from '../hooks/useApi';
 
-const awaitPasscode = (email: string): void => void useSession.setState({ passcodeStep: { email, since: Date.now() } });
+const showPasscodeStep = (email: string): void =>
+  void useSession.setState({ passcodeStep: { email, since: Date.now() } });
 
 const mailPasscode = (email: string): Promise<void> =>
-  callApi(calls.requestPasscode, { body: { email } }).then(() => awaitPasscode(email));
+  callApi(calls.requestPasscode, { body: { email } }).then(() => showPasscodeStep(email));
 
 function AddressStep({ email, onType }: { email: string; onType: (email: string) => void }): ReactElement {
   const { t } = useTranslation();
   const mailing = useMutation({ mutationFn: () => mailPasscode(email) });
   // What is no address gets the server's refusal, and no mail.
-  const skipMail = (): void => (emailSchema.safeParse(email).success ? awaitPasscode(email) : mailing.mutate());
+  const skipMail = (): void => (emailSchema.safeParse(email).success ? showPasscodeStep(email) : mailing.mutate());
   return (
     <>
       <OneFieldForm
@@ -30,7 +31,7 @@ function AddressStep({ email, onType }: { email: string; onType: (email: string)
         button={t('signIn.sendPasscode')}
         input={{ value: email, inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none' }}
         onType={onType}
-        write={mailing}
+        mutation={mailing}
       />
       <button type="button" className="quiet" onClick={skipMail}>
         {t('signIn.havePasscode')}
@@ -64,7 +65,7 @@ function PasscodeStep({ email }: { email: string }): ReactElement {
         button={t('signIn.title')}
         input={{ value: passcode, inputMode: 'numeric', autoComplete: 'one-time-code' }}
         onType={setPasscode}
-        write={{ ...signing, error: mailing.error ?? signing.error }}
+        mutation={{ ...signing, error: mailing.error ?? signing.error }}
       />
       <button type="button" className="quiet" disabled={mailing.isPending} onClick={resend}>
         {t('signIn.resend')}

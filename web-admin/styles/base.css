@@ -75,7 +75,7 @@ progress {
   white-space: nowrap;
 }
 .pill::first-letter,
-.fault::first-letter,
+.field-error::first-letter,
 legend::first-letter {
   text-transform: uppercase;
 }

@@ -96,7 +96,7 @@ fieldset {
 [aria-invalid='true'] {
   border-color: var(--danger);
 }
-.fault {
+.field-error {
   color: var(--danger);
 }
 .choice {

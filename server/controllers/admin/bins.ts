@@ -12,7 +12,7 @@ import { replaceBinKey, replaceBinKeys } from '../binKeys';
 import type { AdminController } from '../shared/controller';
 import { wholeList } from '../shared/views';
 import { retiring, saveForm } from './records';
-import { binVersion, recordChanged, requireVersion } from './versions';
+import { binVersion, recordChanged, requireVersion } from '../shared/versions';
 import { managedBinView } from './views';
 
 function requireValidPosition({ settings }: Context, { lat, lon }: Position): void {

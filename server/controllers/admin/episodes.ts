@@ -5,7 +5,7 @@ import { newId } from '../../lib/secrets';
 import type { AdminController } from '../shared/controller';
 import { wholeList } from '../shared/views';
 import { retiring, saveForm } from './records';
-import { episodeVersion, requireVersion } from './versions';
+import { episodeVersion, requireVersion } from '../shared/versions';
 
 export const listAllEpisodes: AdminController<'listAllEpisodes'> = async ({ database }) =>
   wholeList(

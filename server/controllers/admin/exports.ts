@@ -6,8 +6,7 @@ import { type ExportQuery, exportTypes } from '@recycling/contract/admin';
 import type { Context } from '../../lib/context';
 import type { Database } from '../../database/database';
 import { disposalsAfter, type Place, type RowsAfter, vouchersAfter } from '../../models/admin/exportRows';
-import { ApiError } from '../../lib/apiError';
-import { toCityDay, type Period, periodOfDay } from '../../rules/periods';
+import { toCityDay, type Period, parsePeriod } from '../../rules/periods';
 import type { AdminController, Download } from '../shared/controller';
 import { writeCsv } from './exports/csv';
 import type { Cell, Columns, ExportTable } from './exports/table';
@@ -43,11 +42,7 @@ function download<Row>(
   rowsAfter: RowsAfter<Row>,
   columns: Columns<Row & Place>,
 ): Download {
-  if (from && to && to < from) throw new ApiError('bad_request', 'to: must not be before the first day');
-  const period = {
-    start: from ? periodOfDay(from, cityTimeZone).start : 0,
-    end: to ? periodOfDay(to, cityTimeZone).end : clock() + 1,
-  };
+  const period = { ...parsePeriod({ from, to }, cityTimeZone), ...(!to && { end: clock() + 1 }) };
   const cells = Object.values(columns);
 
   async function* pages(): AsyncGenerator<Cell[][]> {

@@ -9,7 +9,7 @@ import { newId } from '../../lib/secrets';
 import type { AdminController } from '../shared/controller';
 import { guideEntryView, wholeList } from '../shared/views';
 import { saveForm } from './records';
-import { guideEntryVersion, requireVersion } from './versions';
+import { guideEntryVersion, requireVersion } from '../shared/versions';
 
 /** Two entries for one item could send it to two bins. */
 async function requireNoTwin(db: Queries, id: string, fields: GuideFields): Promise<void> {

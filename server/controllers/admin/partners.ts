@@ -8,7 +8,7 @@ import { newId } from '../../lib/secrets';
 import type { AdminController } from '../shared/controller';
 import { wholeList } from '../shared/views';
 import { retiring, saveForm } from './records';
-import { partnerVersion, requireVersion } from './versions';
+import { partnerVersion, requireVersion } from '../shared/versions';
 
 async function emailsByPartner(db: Queries): Promise<Map<string, string[]>> {
   const emails = new Map<string, string[]>();

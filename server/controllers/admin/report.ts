@@ -1,19 +1,13 @@
 import { categories } from '@recycling/contract';
 
 import { deletedBagsOn, sumsByBin, sumsByPartner } from '../../models/admin/report';
-import { ApiError } from '../../lib/apiError';
 import { sumOf } from '../../rules/collections';
-import { periodOfDay } from '../../rules/periods';
+import { parsePeriod } from '../../rules/periods';
 import type { AdminController } from '../shared/controller';
 
 export const readReport: AdminController<'readReport'> = async ({ database, settings }, { query }) => {
-  const { from = '1970-01-02', to = '9999-01-01' } = query;
-  if (query.from && query.to && to < from) throw new ApiError('bad_request', 'to: must not be before the first day');
-  const days = { from, to };
-  const period = {
-    start: periodOfDay(from, settings.cityTimeZone).start,
-    end: periodOfDay(to, settings.cityTimeZone).end,
-  };
+  const period = parsePeriod(query, settings.cityTimeZone);
+  const days = { from: query.from ?? '1970-01-02', to: query.to ?? '9999-01-01' };
 
   return database.report(async (db) => {
     const sums = await sumsByBin(db, days);

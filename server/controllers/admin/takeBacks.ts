@@ -10,22 +10,15 @@ import { addToTotals } from '../../models/bagTotals';
 import { lockHouseholds } from '../../models/households';
 import { postEntry } from '../../models/pointEntries';
 import { orNotFound, ApiError } from '../../lib/apiError';
-import { toCityDay, type Period, periodOfDay } from '../../rules/periods';
+import { toCityDay, parsePeriod } from '../../rules/periods';
 import type { AdminController, PlanningController } from '../shared/controller';
 import { householdChanged, pointsChanged } from '../shared/membership';
 
-function toPeriod(moment: string, timeZone: string): Period {
-  const time = Date.parse(moment);
-  return moment.includes('T') ? { start: time, end: time + 1 } : periodOfDay(moment, timeZone);
-}
-
 function bagsIn({ database, settings }: Context, { binId, from, to }: BinSpan): Promise<BagOwner[]> {
-  const { start } = toPeriod(from, settings.cityTimeZone);
-  const { end } = toPeriod(to, settings.cityTimeZone);
-  if (end <= start) throw new ApiError('bad_request', 'to: must not be before the start');
+  const period = parsePeriod({ from, to }, settings.cityTimeZone);
   return database.report(async (db) => {
     orNotFound(await findRecord(db, 'bins', binId), 'bin');
-    return bagsOfBin(db, binId, { start, end });
+    return bagsOfBin(db, binId, period);
   });
 }
 

@@ -5,7 +5,7 @@ import type { BinRow } from '../../database/tables';
 import { binStatusAt, listFullCategories, isSilent } from '../../rules/binStatus';
 import { isoTimeOrNull } from '../../rules/time';
 import { binView } from '../shared/views';
-import { binVersion } from './versions';
+import { binVersion } from '../shared/versions';
 
 /** Far cheaper than the whole view, for sifting a city's bins. */
 export function binCondition(row: BinRow, now: number): BinCondition {

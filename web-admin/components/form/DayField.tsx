@@ -2,7 +2,7 @@ import type { ReactElement, SyntheticEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { Labelled } from './Labelled';
+import { FormField } from './FormField';
 
 /** A day such as 2027-01-31, undefined while the field is empty, or null while it holds no real day. */
 export type TypedDay = string | undefined | null;
@@ -10,19 +10,19 @@ export type TypedDay = string | undefined | null;
 interface Props {
   label: string;
   hint?: string;
-  fault?: string;
+  error?: string;
   day: TypedDay;
   onChange: (day: TypedDay) => void;
 }
 
-export function DayField({ day, fault, onChange, ...words }: Props): ReactElement {
+export function DayField({ day, error, onChange, ...labels }: Props): ReactElement {
   const { t } = useTranslation();
   // The browser gives 30 February as an empty value, and fires no change for it.
   function read({ currentTarget: { value, validity } }: SyntheticEvent<HTMLInputElement>): void {
     onChange(value === '' && !validity.badInput ? undefined : (z.iso.date().safeParse(value).data ?? null));
   }
   return (
-    <Labelled {...words} fault={day === null ? t('forms.faults.day') : fault}>
+    <FormField {...labels} error={day === null ? t('forms.validation.day') : error}>
       {(control) => (
         <input
           type="date"
@@ -34,6 +34,6 @@ export function DayField({ day, fault, onChange, ...words }: Props): ReactElemen
           onBlur={read}
         />
       )}
-    </Labelled>
+    </FormField>
   );
 }

@@ -7,7 +7,7 @@ import type * as z from 'zod';
 
 import { isStale } from '../../api/http';
 import { useApiMutation } from '../../hooks/useApi';
-import { explain } from '../../locales/explain';
+import { describeError } from '../../locales/errorMessages';
 import { ErrorNotice } from '../ErrorNotice';
 import { schemaResolver } from './schemaResolver';
 
@@ -20,7 +20,7 @@ interface Action<Values> {
 
 interface Props<Values extends FieldValues> {
   title: string;
-  /** Whose texts explain a refusal. */
+  /** The group of texts that explains the server's errors. */
   area?: string;
   schema?: z.ZodType<Values, Values>;
   initial?: DefaultValues<Values>;
@@ -28,45 +28,48 @@ interface Props<Values extends FieldValues> {
   action?: Action<Values>;
   /** Says why `initial` holds what is not saved yet. */
   unsavedNotice?: string;
-  attemptName?: string;
+  mutationName?: string;
   isWide?: boolean;
+  /** Offered in place of the action once the record has changed. */
+  onReload?: () => void;
   onClose: () => void;
   children: ReactNode;
 }
 
-function useQuestionBeforeLeaving(isUnsaved: boolean): void {
+function useUnloadWarning(isUnsaved: boolean): void {
   useEffect(() => {
     if (!isUnsaved) return;
-    const callApi = (event: Event): void => event.preventDefault();
-    addEventListener('beforeunload', callApi);
-    return () => removeEventListener('beforeunload', callApi);
+    const askFirst = (event: Event): void => event.preventDefault();
+    addEventListener('beforeunload', askFirst);
+    return () => removeEventListener('beforeunload', askFirst);
   }, [isUnsaved]);
 }
 
 export function FormDialog<Values extends FieldValues>(props: Props<Values>): ReactElement {
-  const { title, area, schema, initial, unsavedNotice, attemptName, isWide, onClose, children } = props;
+  const { title, area, schema, initial, unsavedNotice, mutationName, isWide, onReload, onClose, children } = props;
   const { t } = useTranslation();
   const dialog = useRef<HTMLDialogElement>(null);
   const titleId = useId();
   const form = useForm<Values>({ defaultValues: initial, resolver: schema && schemaResolver(schema) });
   const { isDirty, isSubmitting, errors } = form.formState;
-  const write = useApiMutation(async (values: Values, key) => props.action?.run(values, key), { attemptName });
-  // Sent again as it stands, it would be refused again or done twice.
-  const action = isStale(write.error) ? undefined : props.action;
-  // Such as a picture on its way, which a save now would leave out.
+  const mutation = useApiMutation(async (values: Values, key) => props.action?.run(values, key), { mutationName });
+  // Resubmitting a stale form would be refused again, or add the record twice.
+  const action = isStale(mutation.error) ? undefined : props.action;
+  const canReload = onReload && isStale(mutation.error);
+  // A save during an upload would leave the picture out.
   const isBusy = useIsMutating() > 0 || isSubmitting;
   const isUnsaved = isDirty || Boolean(unsavedNotice);
   useEffect(() => dialog.current?.showModal(), []);
-  useQuestionBeforeLeaving(isUnsaved);
+  useUnloadWarning(isUnsaved);
 
   async function submit(values: Values): Promise<void> {
     try {
-      await write.mutateAsync(values);
+      await mutation.mutateAsync(values);
       if (!action?.staysOpen) dialog.current?.close();
     } catch (error) {
       const field = error instanceof ApiError && error.field;
       const name = field && get(values, field) !== undefined ? (field as Path<Values>) : 'root';
-      form.setError(name, { message: explain(error as Error, area) }, { shouldFocus: true });
+      form.setError(name, { message: describeError(error as Error, area) }, { shouldFocus: true });
     }
   }
   function closeIfAllowed(event: { preventDefault(): void }): void {
@@ -79,7 +82,7 @@ export function FormDialog<Values extends FieldValues>(props: Props<Values>): Re
     addEventListener('keydown', onKey);
     return () => removeEventListener('keydown', onKey);
   }, []);
-  const hasMarks = Object.keys(errors).length > 0;
+  const notice = errors.root?.message ?? (Object.keys(errors).length > 0 ? t('forms.fixFields') : unsavedNotice);
 
   return (
     <dialog
@@ -94,11 +97,16 @@ export function FormDialog<Values extends FieldValues>(props: Props<Values>): Re
           <h2 id={titleId}>{title}</h2>
           <div className="stack">{children}</div>
           <footer>
-            <ErrorNotice message={errors.root?.message ?? (hasMarks ? t('forms.mendFields') : unsavedNotice)} />
+            <ErrorNotice message={canReload ? t('forms.changed') : notice} />
             <div className="actions">
               <button type="button" disabled={isSubmitting} onClick={closeIfAllowed}>
-                {t(action && !(write.isError && write.isOutcomeOpen) ? 'forms.cancel' : 'forms.close')}
+                {t(action && !(mutation.isError && mutation.isOutcomeOpen) ? 'forms.cancel' : 'forms.close')}
               </button>
+              {canReload && (
+                <button type="button" onClick={onReload}>
+                  {t('forms.reload')}
+                </button>
+              )}
               {action && (
                 <button
                   className="primary"

@@ -1,35 +1,35 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { explain } from '../../locales/explain';
+import { describeError } from '../../locales/errorMessages';
 import { ErrorNotice } from '../ErrorNotice';
-import { Labelled } from './Labelled';
+import { FormField } from './FormField';
 
 interface Props {
-  /** Whose texts explain a refusal. */
+  /** The group of texts that explains the server's errors. */
   area: string;
   label: string;
   hint: string;
   button: string;
   input: ComponentProps<'input'>;
   onType: (text: string) => void;
-  write: { mutate(): void; isPending: boolean; error: Error | null };
+  mutation: { mutate(): void; isPending: boolean; error: Error | null };
 }
 
-export function OneFieldForm({ area, label, hint, button, input, onType, write }: Props): ReactElement {
+export function OneFieldForm({ area, label, hint, button, input, onType, mutation }: Props): ReactElement {
   return (
     <form
       className="card stack"
       noValidate
       onSubmit={(event) => {
         event.preventDefault();
-        write.mutate();
+        mutation.mutate();
       }}
     >
-      <Labelled label={label} hint={hint}>
+      <FormField label={label} hint={hint}>
         {(control) => <input autoFocus {...control} {...input} onChange={({ target }) => onType(target.value)} />}
-      </Labelled>
-      <ErrorNotice message={explain(write.error, area)} />
-      <button className="primary" disabled={write.isPending}>
+      </FormField>
+      <ErrorNotice message={describeError(mutation.error, area)} />
+      <button className="primary" disabled={mutation.isPending}>
         {button}
       </button>
     </form>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from './fields';
-import { FieldErrorText } from './Labelled';
+import { FieldErrorText } from './FormField';
 import { useFieldError } from './useFieldError';
 
 /** A text for everybody becomes the first language's, which the app shows where another is empty. */

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldErrorText, Labelled } from './Labelled';
+import { FieldErrorText, FormField } from './FormField';
 import { useFieldError } from './useFieldError';
 
 interface FieldProps {
@@ -11,21 +11,21 @@ interface FieldProps {
   hint?: string;
 }
 
-export function TextField({ name, rows, ...words }: FieldProps & { rows?: number }): ReactElement {
+export function TextField({ name, rows, ...labels }: FieldProps & { rows?: number }): ReactElement {
   const field = useFormContext().register(name);
   return (
-    <Labelled {...words} fault={useFieldError(name)}>
+    <FormField {...labels} error={useFieldError(name)}>
       {(control) =>
         rows ? <textarea rows={rows} {...control} {...field} /> : <input autoComplete="off" {...control} {...field} />
       }
-    </Labelled>
+    </FormField>
   );
 }
 
 // "1.000" is a thousand to a local clerk, and would be one to JavaScript.
-const wholeNumberOf = (typed: unknown): number =>
+const parseWholeNumber = (typed: unknown): number =>
   /^(\d+|\d{1,3}([ .,]\d{3})+)$/.test(String(typed).trim()) ? Number(String(typed).replace(/\D/g, '')) : NaN;
-const decimalOf = (typed: unknown): number => Number(String(typed).trim().replace(',', '.') || NaN);
+const parseDecimal = (typed: unknown): number => Number(String(typed).trim().replace(',', '.') || NaN);
 
 interface NumberProps extends FieldProps {
   isDecimal?: boolean;
@@ -33,14 +33,14 @@ interface NumberProps extends FieldProps {
   isOptional?: boolean;
 }
 
-export function NumberField({ name, isDecimal, isOptional, ...words }: NumberProps): ReactElement {
-  const numberOf = (typed: unknown): number | null =>
-    isOptional && !String(typed ?? '').trim() ? null : (isDecimal ? decimalOf : wholeNumberOf)(typed);
-  const field = useFormContext().register(name, { setValueAs: numberOf });
+export function NumberField({ name, isDecimal, isOptional, ...labels }: NumberProps): ReactElement {
+  const parse = (typed: unknown): number | null =>
+    isOptional && !String(typed ?? '').trim() ? null : (isDecimal ? parseDecimal : parseWholeNumber)(typed);
+  const field = useFormContext().register(name, { setValueAs: parse });
   return (
-    <Labelled {...words} fault={useFieldError(name)}>
+    <FormField {...labels} error={useFieldError(name)}>
       {(control) => <input inputMode={isDecimal ? 'decimal' : 'numeric'} autoComplete="off" {...control} {...field} />}
-    </Labelled>
+    </FormField>
   );
 }
 
@@ -52,31 +52,31 @@ export function Options({ names }: { names: Record<string, string> }): ReactElem
   ));
 }
 
-// No id has a control character.
-const unchosen = '\t';
+// No id has a control character, so this clashes with no option.
+const noChoice = '\t';
 
 /** The choice whose key is empty stands for null. While the value is undefined, nothing is chosen. */
-export function SelectField({ name, names, ...words }: FieldProps & { names: Record<string, string> }): ReactElement {
+export function SelectField({ name, names, ...labels }: FieldProps & { names: Record<string, string> }): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ name });
   return (
-    <Labelled {...words} fault={useFieldError(name, names)}>
+    <FormField {...labels} error={useFieldError(name)}>
       {(control) => (
         <select
           {...control}
           {...field}
-          value={field.value === undefined ? unchosen : (field.value ?? '')}
+          value={field.value === undefined ? noChoice : (field.value ?? '')}
           onChange={({ target }) => field.onChange(target.value || null)}
         >
           {field.value === undefined && (
-            <option value={unchosen} disabled>
+            <option value={noChoice} disabled>
               {t('forms.choose')}
             </option>
           )}
           <Options names={names} />
         </select>
       )}
-    </Labelled>
+    </FormField>
   );
 }
 
@@ -98,25 +98,27 @@ export function ChoicesField({ name, label, names }: FieldProps & { names: Recor
 }
 
 /** A list of texts, typed one to a line. */
-export function LinesField({ name, ...words }: FieldProps): ReactElement {
+export function LinesField({ name, ...labels }: FieldProps): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ name });
   const lines = field.value as string[];
   const [text, setText] = useState(lines.join('\n'));
-  const faults: ({ message?: string } | undefined)[] = Array.isArray(fieldState.error) ? fieldState.error : [];
-  const faulty = faults.findIndex(Boolean);
-  const listFault = useFieldError(name);
+  const lineErrors: ({ message?: string } | undefined)[] = Array.isArray(fieldState.error) ? fieldState.error : [];
+  const badLine = lineErrors.findIndex(Boolean);
+  const listError = useFieldError(name);
 
   function change(typed: string): void {
     setText(typed);
     field.onChange(typed.split('\n').filter((line) => line.trim()));
   }
   return (
-    <Labelled
-      {...words}
-      fault={faulty < 0 ? listFault : t('forms.lineFault', { line: lines[faulty], fault: faults[faulty]?.message })}
+    <FormField
+      {...labels}
+      error={
+        badLine < 0 ? listError : t('forms.lineError', { line: lines[badLine], error: lineErrors[badLine]?.message })
+      }
     >
       {(control) => <textarea rows={3} {...control} {...field} value={text} onChange={(e) => change(e.target.value)} />}
-    </Labelled>
+    </FormField>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { callApi } from '../../api/http';
 import { ErrorNotice } from '../ErrorNotice';
 import { FormDialog } from '../form/FormDialog';
-import { Labelled } from '../form/Labelled';
+import { FormField } from '../form/FormField';
 import { type ImportChoices, ImportOptions } from './ImportOptions';
 import { ImportSummary } from './ImportSummary';
 
@@ -54,10 +54,10 @@ export function ImportDialog({ kind, onClose }: { kind: ImportQuery['kind']; onC
   return (
     <FormDialog title={t(`imports.titles.${kind}`)} action={isDone ? undefined : action} isWide onClose={onClose}>
       <div className="stack" hidden={isDone}>
-        <Labelled
+        <FormField
           label={t('imports.file')}
           hint={t(`imports.formats.${kind}`)}
-          fault={isTooLarge ? t('imports.tooLarge', { limit: importLimits.megabytes }) : undefined}
+          error={isTooLarge ? t('imports.tooLarge', { limit: importLimits.megabytes }) : undefined}
         >
           {(control) => (
             <input
@@ -71,7 +71,7 @@ export function ImportDialog({ kind, onClose }: { kind: ImportQuery['kind']; onC
               onChange={({ target }) => give({ file: target.files?.[0] })}
             />
           )}
-        </Labelled>
+        </FormField>
         <ImportOptions kind={kind} choices={given} onChange={give} />
       </div>
       <div className="stack" ref={outcome}>

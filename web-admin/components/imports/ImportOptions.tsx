@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Options } from '../form/fields';
-import { Labelled } from '../form/Labelled';
+import { FormField } from '../form/FormField';
 
 export interface ImportChoices extends Partial<Pick<ImportQuery, 'encoding' | 'sheet' | 'language' | 'skipBadRows'>> {
   categories?: Category[];
@@ -49,7 +49,7 @@ function Headings({ kind, choices: { headings = {} }, onChange }: Props): ReactE
             const column = t(`imports.fields.${field}`);
             return (
               <div key={field}>
-                <Labelled label={column}>
+                <FormField label={column}>
                   {(control) => (
                     <input
                       {...control}
@@ -59,7 +59,7 @@ function Headings({ kind, choices: { headings = {} }, onChange }: Props): ReactE
                       onChange={({ target }) => give(field, target.value)}
                     />
                   )}
-                </Labelled>
+                </FormField>
                 {!required.includes(field) && (
                   <label className="choice">
                     <input
@@ -92,28 +92,28 @@ export function ImportOptions(props: Props): ReactElement {
   return (
     <>
       <div className="pair">
-        <Labelled label={t('imports.encoding')} hint={t('imports.encodingHint')}>
+        <FormField label={t('imports.encoding')} hint={t('imports.encodingHint')}>
           {(control) => (
             <select {...control} onChange={({ target }) => onChange({ encoding: target.value || undefined })}>
               <Options names={Object.fromEntries(encodingNames)} />
             </select>
           )}
-        </Labelled>
+        </FormField>
         {isTable && (
-          <Labelled label={t('imports.sheet')} hint={t('imports.sheetHint')}>
+          <FormField label={t('imports.sheet')} hint={t('imports.sheetHint')}>
             {(control) => (
               <input {...control} maxLength={100} onChange={({ target }) => onChange({ sheet: target.value })} />
             )}
-          </Labelled>
+          </FormField>
         )}
         {kind === 'guide' && (
-          <Labelled label={t('imports.language')}>
+          <FormField label={t('imports.language')}>
             {(control) => (
               <select {...control} onChange={({ target }) => onChange({ language: target.value || undefined })}>
                 <Options names={{ '': t('imports.noLanguage'), ...byLanguage((each) => languageInfo[each].name) }} />
               </select>
             )}
-          </Labelled>
+          </FormField>
         )}
       </div>
       {kind === 'bins' && (

@@ -23,7 +23,7 @@ export const bins = {
   },
   fill: '{{category}} {{percent}}%',
   fullAt: '{{category}} {{percent}}%, full',
-  overruled: {
+  override: {
     keyless: 'Whatever you choose, the app shows it as offline until it has a key.',
     silent: 'This bin has fallen silent. Whatever you choose, the app shows it as offline until it reports again.',
     full: 'This bin reports every category full. It cannot show as online until it reports room.',

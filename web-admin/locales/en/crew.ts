@@ -3,8 +3,8 @@ export const crew = {
   hint: 'The bins to empty or mend, as of {{time}}',
   none: 'No bin needs a visit.',
   done: 'Done',
-  job: 'To do',
-  jobs: {
+  task: 'To do',
+  tasks: {
     empty: 'Empty it',
     emptySome: 'Empty: {{categories}}',
     silent: 'Mend: silent since {{time}}',

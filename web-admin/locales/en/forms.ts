@@ -4,19 +4,18 @@ export const forms = {
   close: 'Close',
   choose: 'Choose…',
   discard: 'Discard what you have typed?',
-  mendFields: 'Not saved. Mend the marked fields.',
+  fixFields: 'Not saved. Correct the marked fields.',
   restored: 'This is as you left it. Save it to keep it.',
   changed:
-    'This has changed since you opened it, so it is not saved yet. The form now holds those changes and yours. Check it, then save again.',
-  changedToo: 'This was changed meanwhile too. Saving puts yours in its place.',
-  changedTo: 'Meanwhile this became “{{value}}”. Saving puts yours in its place.',
+    'Not saved: this record has changed since you opened it. Copy any text that you want to keep, then load the saved version and make your changes again.',
+  reload: 'Load the saved version',
   inLanguage: {
     en: '{{label}} in English',
     sr: '{{label}} in the local language',
   },
   emptyLanguage: 'Where one language is left empty, the app shows the other.',
-  lineFault: '“{{line}}”: {{fault}}',
-  faults: {
+  lineError: '“{{line}}”: {{error}}',
+  validation: {
     required: 'Fill this in.',
     choose: 'Choose one.',
     number: 'Type a number.',

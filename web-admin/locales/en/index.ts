@@ -12,7 +12,7 @@ export * from './forms';
 export * from './guide';
 export * from './households';
 export * from './imports';
-export * from './oversight';
+export * from './helpdesk';
 export * from './partners';
 export * from './records';
 export * from './report';

@@ -23,7 +23,7 @@ export const bins = {
   },
   fill: '{{category}} {{percent}}%',
   fullAt: '{{category}} {{percent}}%, puno',
-  overruled: {
+  override: {
     keyless: 'Šta god izabrali, aplikacija ga prikazuje kao van mreže dok ne dobije ključ.',
     silent:
       'Ovaj kontejner se ne javlja. Šta god izabrali, aplikacija ga prikazuje kao van mreže dok se ponovo ne javi.',

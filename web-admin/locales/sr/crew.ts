@@ -3,8 +3,8 @@ export const crew = {
   hint: 'Kontejneri za pražnjenje ili popravku, stanje: {{time}}',
   none: 'Nijedan kontejner ne treba obići.',
   done: 'Urađeno',
-  job: 'Zadatak',
-  jobs: {
+  task: 'Zadatak',
+  tasks: {
     empty: 'Isprazniti',
     emptySome: 'Isprazniti: {{categories}}',
     silent: 'Popraviti: ne javlja se od {{time}}',

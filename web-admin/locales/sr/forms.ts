@@ -4,19 +4,18 @@ export const forms = {
   close: 'Zatvori',
   choose: 'Izaberite…',
   discard: 'Odbaciti ono što ste upisali?',
-  mendFields: 'Nije sačuvano. Ispravite označena polja.',
+  fixFields: 'Nije sačuvano. Ispravite označena polja.',
   restored: 'Ovo je kako ste ostavili. Sačuvajte da biste zadržali izmjene.',
   changed:
-    'Ovo je u međuvremenu promijenjeno, pa još nije sačuvano. Obrazac sada sadrži i te i vaše izmjene. Provjerite ga, pa sačuvajte ponovo.',
-  changedToo: 'I ovo je u međuvremenu promijenjeno. Ako sačuvate, važi vaša izmjena.',
-  changedTo: 'U međuvremenu je ovdje upisano „{{value}}“. Ako sačuvate, važi vaša izmjena.',
+    'Nije sačuvano: ovaj zapis je u međuvremenu promijenjen. Kopirajte tekst koji želite zadržati, pa učitajte sačuvanu verziju i ponovite svoje izmjene.',
+  reload: 'Učitaj sačuvanu verziju',
   inLanguage: {
     en: '{{label}} na engleskom',
     sr: '{{label}} na našem jeziku',
   },
   emptyLanguage: 'Ako jedan jezik ostane prazan, aplikacija prikazuje drugi.',
-  lineFault: '„{{line}}“: {{fault}}',
-  faults: {
+  lineError: '„{{line}}“: {{error}}',
+  validation: {
     required: 'Popunite ovo polje.',
     choose: 'Izaberite jedno.',
     number: 'Upišite broj.',

@@ -22,9 +22,9 @@ export function UncountedBagsPage(): ReactElement {
   const binId = parameters.get('bin');
   const bins = useApiQuery(adminCalls.listAllBins, {}).data?.items ?? [];
   const bin = bins.find(({ id }) => id === binId);
-  const read = usePages(adminCalls.listUncountedBags, { query: { binId: binId ?? undefined } });
+  const query = usePages(adminCalls.listUncountedBags, { query: { binId: binId ?? undefined } });
 
-  function actionsOf({ id, householdName, binName, at }: UncountedBag): ReactElement {
+  function renderActions({ id, householdName, binName, at }: UncountedBag): ReactElement {
     const subject = `${householdName}, ${binName}, ${cityTime(at)}`;
     return (
       <div className="row-actions">
@@ -42,18 +42,18 @@ export function UncountedBagsPage(): ReactElement {
           onChange={(id) => setParameters(id ? { bin: id } : {}, { replace: true })}
         />
         {!bin && <small>{t('bags.chooseBin')}</small>}
-        {bin && Boolean(read.data?.pages[0]?.items.length) && <CountBinBags bin={bin} />}
+        {bin && Boolean(query.data?.pages[0]?.items.length) && <CountBinBags bin={bin} />}
       </div>
       <PagedTable
         label={t('common.nav.bags')}
-        read={read}
+        query={query}
         columns={{
           [t('bags.wentIn')]: (bag) => (
             <>
               <BinLink id={bag.binId} name={bag.binName} /> <small>{cityTime(bag.at)}</small>
             </>
           ),
-          [t('oversight.household')]: ({ householdId, householdName, householdBags }) => (
+          [t('helpdesk.household')]: ({ householdId, householdName, householdBags }) => (
             <>
               <HouseholdLink id={householdId} name={householdName} />
               <small>
@@ -66,11 +66,11 @@ export function UncountedBagsPage(): ReactElement {
           ),
           [t('bags.bag')]: ({ category, weightGrams: grams, result, status }) => (
             <>
-              <CategoryPill category={category} /> {grams !== null && t('oversight.grams', { grams })}
+              <CategoryPill category={category} /> {grams !== null && t('helpdesk.grams', { grams })}
               <small>{t(`bags.reasons.${result === 'expired' ? status : result}`)}</small>
             </>
           ),
-          [t('common.actions')]: actionsOf,
+          [t('common.actions')]: renderActions,
         }}
         empty={t('bags.none')}
       />

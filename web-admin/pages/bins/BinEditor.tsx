@@ -11,7 +11,7 @@ import { categoryNames } from '../../locales/formats';
 const formSchema = binFieldsSchema.extend({ id: givenIdSchema.or(z.literal('')) });
 
 /** Why the app would not show the status that is chosen here. */
-function overruledBy(bin: ManagedBin | undefined): 'keyless' | 'silent' | 'full' | undefined {
+function findStatusOverride(bin: ManagedBin | undefined): 'keyless' | 'silent' | 'full' | undefined {
   if (!bin?.hasKey) return 'keyless';
   if (bin.isSilent) return 'silent';
   return bin.fullCategories.length === bin.categories.length ? 'full' : undefined;
@@ -19,14 +19,14 @@ function overruledBy(bin: ManagedBin | undefined): 'keyless' | 'silent' | 'full'
 
 export function BinEditor(props: EditorProps<ManagedBin>): ReactElement {
   const { t } = useTranslation();
-  const overruled = overruledBy(props.record);
+  const override = findStatusOverride(props.record);
   return (
     <RecordForm
       {...props}
       schema={formSchema}
       blank={{ id: '', name: '', address: '', categories: [], status: 'online' }}
       // The status is sent only if chosen here, since the bin may have reported another since the form opened.
-      bodyOf={({ id, status, ...fields }, seen) => ({
+      toBody={({ id, status, ...fields }, seen) => ({
         ...fields,
         id: id || undefined,
         status: status === seen?.status ? undefined : status,
@@ -45,7 +45,7 @@ export function BinEditor(props: EditorProps<ManagedBin>): ReactElement {
         <SelectField
           name="status"
           label={t('common.status')}
-          hint={overruled && t(`bins.overruled.${overruled}`)}
+          hint={override && t(`bins.override.${override}`)}
           names={Object.fromEntries(binStatusSchema.options.map((status) => [status, t(`bins.statuses.${status}`)]))}
         />
         {!props.record && <TextField name="id" label={t('bins.givenId')} hint={t('bins.givenIdHint')} />}

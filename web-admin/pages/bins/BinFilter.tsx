@@ -2,7 +2,7 @@ import type { ManagedBin } from '@recycling/contract/admin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Labelled } from '../../components/form/Labelled';
+import { FormField } from '../../components/form/FormField';
 
 interface Props {
   bins: ManagedBin[];
@@ -13,15 +13,15 @@ interface Props {
 export function BinFilter({ bins, binId, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <Labelled label={t('bins.bin')}>
+    <FormField label={t('bins.bin')}>
       {(control) => (
         <select {...control} value={binId ?? ''} onChange={({ target }) => onChange(target.value || null)}>
-          <option value="">{t('oversight.anyBin')}</option>
+          <option value="">{t('helpdesk.anyBin')}</option>
           {bins.map(({ id, name }) => (
             <option key={id} value={id}>{`${name} (${id})`}</option>
           ))}
         </select>
       )}
-    </Labelled>
+    </FormField>
   );
 }

@@ -18,7 +18,7 @@ import { KeyDialog } from './KeyDialogs';
 import { TakeBackDialog } from './TakeBackDialog';
 import { ScanTable } from '../scans/ScanTable';
 
-function Fullness({ bin }: { bin: ManagedBin }): ReactElement {
+function FillLevels({ bin }: { bin: ManagedBin }): ReactElement {
   const { t } = useTranslation();
   const cityTime = useCityTime();
   return (
@@ -83,7 +83,7 @@ function BinDetails({ bin }: { bin: ManagedBin & { days: BinDay[] } }): ReactEle
       {bin.keyRefusedAt && <Warning>{t('binPage.keyRefused', { time: cityTime(bin.keyRefusedAt) })}</Warning>}
       {!bin.hasKey && !bin.retired && <Warning>{t('binPage.keyless')}</Warning>}
       <div className="third-and-rest">
-        <Fullness bin={bin} />
+        <FillLevels bin={bin} />
         <DatedChart
           title={t('binPage.days', { days: bin.days.length })}
           rows={bin.days}
@@ -94,7 +94,7 @@ function BinDetails({ bin }: { bin: ManagedBin & { days: BinDay[] } }): ReactEle
           height={220}
         />
       </div>
-      <Section title={t('bins.scans')} actions={<DayField label={t('oversight.day')} day={day} onChange={setDay} />}>
+      <Section title={t('bins.scans')} actions={<DayField label={t('helpdesk.day')} day={day} onChange={setDay} />}>
         {day !== null && <ScanTable search={{ binId: bin.id, result: null, digits: null, day }} />}
       </Section>
     </Page>
@@ -103,6 +103,6 @@ function BinDetails({ bin }: { bin: ManagedBin & { days: BinDay[] } }): ReactEle
 
 export function BinPage(): ReactElement {
   const [parameters] = useSearchParams();
-  const read = useApiQuery(adminCalls.readBin, { params: { id: parameters.get('id') || '-' } }, { isLive: true });
-  return <QueryBoundary read={read}>{(bin) => <BinDetails key={bin.id} bin={bin} />}</QueryBoundary>;
+  const query = useApiQuery(adminCalls.readBin, { params: { id: parameters.get('id') || '-' } }, { isLive: true });
+  return <QueryBoundary query={query}>{(bin) => <BinDetails key={bin.id} bin={bin} />}</QueryBoundary>;
 }

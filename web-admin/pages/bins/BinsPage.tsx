@@ -13,7 +13,7 @@ import { useCityTime } from '../../hooks/useStaff';
 import { BinEditor } from './BinEditor';
 import { KeyDialog, MissingKeysDialog } from './KeyDialogs';
 
-function Fullness({ bin: { categories, fill, fullCategories } }: { bin: ManagedBin }): ReactElement[] {
+function FillLevels({ bin: { categories, fill, fullCategories } }: { bin: ManagedBin }): ReactElement[] {
   const { t } = useTranslation();
   return categories.map((category) => {
     const percent = fill[category];
@@ -28,7 +28,7 @@ function Fullness({ bin: { categories, fill, fullCategories } }: { bin: ManagedB
   });
 }
 
-function KeyTrouble({ bin: { hasKey, keyRefusedAt } }: { bin: ManagedBin }): ReactNode {
+function KeyStatus({ bin: { hasKey, keyRefusedAt } }: { bin: ManagedBin }): ReactNode {
   const { t } = useTranslation();
   const cityTime = useCityTime();
   if (!hasKey) return <Pill tone={tones.warning}>{t('bins.keys.none')}</Pill>;
@@ -43,17 +43,17 @@ function KeyTrouble({ bin: { hasKey, keyRefusedAt } }: { bin: ManagedBin }): Rea
 
 export function BinsPage(): ReactElement {
   const { t } = useTranslation();
-  const read = useApiQuery(adminCalls.listAllBins, {});
-  const keyless = read.data?.items.filter(({ hasKey, retired }) => !hasKey && !retired) ?? [];
+  const query = useApiQuery(adminCalls.listAllBins, {});
+  const keyless = query.data?.items.filter(({ hasKey, retired }) => !hasKey && !retired) ?? [];
   const [dialog, setDialog] = useState<ReactNode>();
   const close = (): void => setDialog(undefined);
 
   return (
     <RecordsPage<ManagedBin>
       area="bins"
-      read={read}
-      nameOf={({ name }) => name}
-      detailsOf={({ id, address }) => [id, address]}
+      query={query}
+      getName={({ name }) => name}
+      getSearchTerms={({ id, address }) => [id, address]}
       columns={{
         [t('bins.bin')]: (bin) => (
           <>
@@ -61,11 +61,11 @@ export function BinsPage(): ReactElement {
             <small>{[bin.address, bin.id].filter(Boolean).join(' · ')}</small>
           </>
         ),
-        [t('bins.takes')]: (bin) => <Fullness bin={bin} />,
+        [t('bins.takes')]: (bin) => <FillLevels bin={bin} />,
         [t('common.status')]: (bin) => (
           <>
             <BinStatusPill bin={bin} />
-            {!bin.retired && <KeyTrouble bin={bin} />}
+            {!bin.retired && <KeyStatus bin={bin} />}
           </>
         ),
       }}
@@ -82,7 +82,7 @@ export function BinsPage(): ReactElement {
       }
       Editor={BinEditor}
       removal={adminCalls.retireBin}
-      comebackOf={() => t('bins.comeback')}
+      describeRestore={() => t('bins.comeback')}
       importKind="bins"
       links={
         <Link className="quiet" to="/bins/crew-sheet">

@@ -14,24 +14,24 @@ import { useCrewTasks } from './useCrewTasks';
 export function CrewSheetPage(): ReactElement {
   const { t } = useTranslation();
   const cityTime = useCityTime();
-  const jobsOf = useCrewTasks();
-  const read = useApiQuery(adminCalls.listAllBins, {}, { isLive: true });
-  const hint = read.data ? t('crew.hint', { time: cityTime(new Date(read.dataUpdatedAt).toISOString()) }) : '';
+  const describeTasks = useCrewTasks();
+  const query = useApiQuery(adminCalls.listAllBins, {}, { isLive: true });
+  const hint = query.data ? t('crew.hint', { time: cityTime(new Date(query.dataUpdatedAt).toISOString()) }) : '';
 
   return (
-    <Page title={t('crew.title')} hint={hint} actions={<PrintButton disabled={!read.data} />}>
-      <QueryBoundary read={read}>
+    <Page title={t('crew.title')} hint={hint} actions={<PrintButton disabled={!query.data} />}>
+      <QueryBoundary query={query}>
         {({ items }) => (
           <Table
             label={t('crew.title')}
             rows={items.filter((bin) => listCrewTasks(bin).length > 0)}
-            rowsAtATime={Infinity}
+            pageSize={Infinity}
             columns={{
               [t('crew.done')]: () => <span className="tick-box" />,
               [t('bins.bin')]: BinLink,
               [t('bins.id')]: ({ id }) => id,
               [t('bins.address')]: ({ address, lat, lon }) => address || `${lat}, ${lon}`,
-              [t('crew.job')]: (bin) => jobsOf(bin).join(' · '),
+              [t('crew.task')]: (bin) => describeTasks(bin).join(' · '),
             }}
             empty={t('crew.none')}
           />

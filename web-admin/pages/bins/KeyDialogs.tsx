@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { callApi, saveFile } from '../../api/http';
 import { FormDialog } from '../../components/form/FormDialog';
-import { Labelled } from '../../components/form/Labelled';
+import { FormField } from '../../components/form/FormField';
 import { NameAndDetail, Table } from '../../components/Table';
 
 /** Bins that were seen without a key must still have none, or a key that works would be ended unawares. */
@@ -17,8 +17,8 @@ async function makeKeys(bins: ManagedBin[], idempotencyKey: string): Promise<{ k
 export function KeyDialog({ bin, onClose }: { bin: ManagedBin; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const [key, setKey] = useState<string>();
-  const run = async (_values: object, attempt: string): Promise<void> =>
-    setKey((await makeKeys([bin], attempt))[0]?.key);
+  const run = async (_values: object, idempotencyKey: string): Promise<void> =>
+    setKey((await makeKeys([bin], idempotencyKey))[0]?.key);
   return (
     <FormDialog
       title={t('bins.keys.title', { name: bin.name })}
@@ -26,9 +26,9 @@ export function KeyDialog({ bin, onClose }: { bin: ManagedBin; onClose: () => vo
       onClose={onClose}
     >
       {key ? (
-        <Labelled label={t('bins.keys.label')} hint={t('bins.keys.shownOnce', { id: bin.id })}>
+        <FormField label={t('bins.keys.label')} hint={t('bins.keys.shownOnce', { id: bin.id })}>
           {(control) => <input readOnly autoFocus value={key} {...control} onFocus={({ target }) => target.select()} />}
-        </Labelled>
+        </FormField>
       ) : (
         <p>{t(bin.hasKey ? 'bins.keys.replacing' : 'bins.keys.first')}</p>
       )}
@@ -51,8 +51,8 @@ export function MissingKeysDialog({ keyless, onClose }: { keyless: ManagedBin[];
   const [keys, setKeys] = useState<object[]>();
   const bins = keyless.slice(0, maxKeysAtOnce);
 
-  async function run(_values: object, attempt: string): Promise<void> {
-    const made = await makeKeys(bins, attempt);
+  async function run(_values: object, idempotencyKey: string): Promise<void> {
+    const made = await makeKeys(bins, idempotencyKey);
     setKeys(made);
     saveKeys(made);
   }

@@ -1,18 +1,18 @@
 import { TZDate } from '@date-fns/tz';
-import { adminCalls, type BinSpan, type ManagedBin } from '@recycling/contract/admin';
+import { adminCalls, type BinSpan, isBackwards, type ManagedBin } from '@recycling/contract/admin';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { callApi } from '../../api/http';
 import { ErrorNotice } from '../../components/ErrorNotice';
-import { Labelled } from '../../components/form/Labelled';
+import { FormField } from '../../components/form/FormField';
 import { NoteDialog } from '../../components/NoteDialog';
 import { useStaff } from '../../hooks/useStaff';
-import { explain } from '../../locales/explain';
+import { describeError } from '../../locales/errorMessages';
 
 /** The start of a minute such as 2027-01-31T14:30 on the city's clocks, whatever zone this computer is in. */
-function timeOf(minute: string, timeZone: string): number {
+function parseCityTime(minute: string, timeZone: string): number {
   const [year = NaN, month = NaN, day = NaN, hours = NaN, minutes = NaN] = minute.split(/[-T:]/).map(Number);
   return new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime();
 }
@@ -30,7 +30,7 @@ export function TakeBackDialog({ bin, day, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const timeZone = useStaff()?.timeZone ?? 'UTC';
   const [typed, setTyped] = useState({ from: `${day}T00:00`, to: `${day}T23:59` });
-  const times = { from: timeOf(typed.from, timeZone), to: timeOf(typed.to, timeZone) + restOfMinuteMs };
+  const times = { from: parseCityTime(typed.from, timeZone), to: parseCityTime(typed.to, timeZone) + restOfMinuteMs };
   const span: BinSpan | undefined =
     times.from < times.to
       ? { binId: bin.id, from: new Date(times.from).toISOString(), to: new Date(times.to).toISOString() }
@@ -44,9 +44,9 @@ export function TakeBackDialog({ bin, day, onClose }: Props): ReactElement {
   async function run({ note }: { note: string }, idempotencyKey: string): Promise<string> {
     return t('bags.takenBack', await callApi(adminCalls.takeBack, { body: { ...span, note }, idempotencyKey }));
   }
-  function faultOf(end: keyof typeof typed): string | undefined {
+  function validate(end: keyof typeof typed): string | undefined {
     if (Number.isNaN(times[end])) return t('binPage.takeBack.noSuchTime');
-    return end === 'to' && times.to < times.from ? t('binPage.takeBack.backwards') : undefined;
+    return end === 'to' && isBackwards(times.from, times.to) ? t('binPage.takeBack.backwards') : undefined;
   }
   return (
     <NoteDialog
@@ -60,7 +60,7 @@ export function TakeBackDialog({ bin, day, onClose }: Props): ReactElement {
     >
       <div className="pair">
         {(['from', 'to'] as const).map((end) => (
-          <Labelled key={end} label={t(`binPage.takeBack.${end}`)} fault={faultOf(end)}>
+          <FormField key={end} label={t(`binPage.takeBack.${end}`)} error={validate(end)}>
             {(control) => (
               <input
                 type="datetime-local"
@@ -70,10 +70,10 @@ export function TakeBackDialog({ bin, day, onClose }: Props): ReactElement {
                 onChange={({ target }) => setTyped({ ...typed, [end]: target.value })}
               />
             )}
-          </Labelled>
+          </FormField>
         ))}
       </div>
-      <ErrorNotice message={explain(preview.error)} onRetry={() => preview.refetch()} />
+      <ErrorNotice message={describeError(preview.error)} onRetry={() => preview.refetch()} />
       <strong role="status">{preview.data && t('binPage.takeBack.preview', preview.data)}</strong>
     </NoteDialog>
   );

@@ -8,9 +8,9 @@ export function useCrewTasks(): (bin: ManagedBin) => string[] {
   const { t } = useTranslation();
   const cityTime = useCityTime();
 
-  function wordsFor(job: CrewTask, { fullCategories, lastSeenAt }: ManagedBin): string {
+  function describeTask(task: CrewTask, { fullCategories, lastSeenAt }: ManagedBin): string {
     const categories = fullCategories.map((category) => t(`common.categories.${category}`)).join(', ');
-    return t(`crew.jobs.${job}`, { categories, time: lastSeenAt ? cityTime(lastSeenAt) : '' });
+    return t(`crew.tasks.${task}`, { categories, time: lastSeenAt ? cityTime(lastSeenAt) : '' });
   }
-  return (bin) => listCrewTasks(bin).map((job) => wordsFor(job, bin));
+  return (bin) => listCrewTasks(bin).map((task) => describeTask(task, bin));
 }

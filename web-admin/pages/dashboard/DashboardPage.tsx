@@ -19,7 +19,7 @@ import { Flags } from './Flags';
 
 function BinsToVisit({ bins }: { bins: Dashboard['binsInTrouble'] }): ReactElement {
   const { t } = useTranslation();
-  const jobsOf = useCrewTasks();
+  const describeTasks = useCrewTasks();
   const crewSheet = (
     <Link className="quiet" to="/bins/crew-sheet">
       {t('crew.title')}
@@ -30,12 +30,12 @@ function BinsToVisit({ bins }: { bins: Dashboard['binsInTrouble'] }): ReactEleme
       <Table
         label={t('dashboard.toVisit')}
         rows={bins}
-        rowsAtATime={10}
+        pageSize={10}
         columns={{
           [t('bins.bin')]: BinLink,
           [t('bins.address')]: ({ address }) => address,
           [t('common.status')]: (bin) => <BinStatusPill bin={bin} />,
-          [t('crew.job')]: (bin) => jobsOf(bin).join(' · '),
+          [t('crew.task')]: (bin) => describeTasks(bin).join(' · '),
         }}
         empty={t('crew.none')}
       />
@@ -51,9 +51,9 @@ function Paused({ households }: { households: Dashboard['paused'] }): ReactEleme
       <Table
         label={t('dashboard.paused')}
         rows={households}
-        rowsAtATime={10}
+        pageSize={10}
         columns={{
-          [t('oversight.household')]: HouseholdLink,
+          [t('helpdesk.household')]: HouseholdLink,
           [t('dashboard.pausedSince')]: ({ pausedAt }) => pausedAt && cityTime(pausedAt),
         }}
         empty=""
@@ -71,7 +71,7 @@ export function DashboardPage(): ReactElement {
   }));
   return (
     <Page title={t('common.nav.dashboard')} hint={t('dashboard.hint')}>
-      <QueryBoundary read={useApiQuery(adminCalls.readDashboard, {}, { isLive: true })}>
+      <QueryBoundary query={useApiQuery(adminCalls.readDashboard, {}, { isLive: true })}>
         {(dashboard) => (
           <>
             <Figures {...dashboard} />

@@ -8,7 +8,7 @@ import { Link } from 'react-router';
 import { Figure } from '../../components/Figure';
 import { formatNumber } from '../../locales/formats';
 
-const totalOf = (week?: Dashboard['weeks'][number]): number =>
+const countBags = (week?: Dashboard['weeks'][number]): number =>
   categories.reduce((sum, category) => sum + (week?.[category] ?? 0), 0);
 
 export function Figures({ weeks, households, binsInService, binsInTrouble, uncountedBags }: Dashboard): ReactElement {
@@ -17,8 +17,8 @@ export function Figures({ weeks, households, binsInService, binsInTrouble, uncou
     <div className="figures">
       <Figure
         label={t('dashboard.thisWeek')}
-        value={formatNumber(totalOf(weeks.at(-1)))}
-        note={t('dashboard.lastWeek', { bags: totalOf(weeks.at(-2)) })}
+        value={formatNumber(countBags(weeks.at(-1)))}
+        note={t('dashboard.lastWeek', { bags: countBags(weeks.at(-2)) })}
         tone={tones.good}
         Icon={MdRecycling}
       />

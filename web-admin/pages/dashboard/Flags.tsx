@@ -37,7 +37,7 @@ export function Flags({ flags }: { flags: Flag[] }): ReactElement {
   const { t } = useTranslation();
   const cityTime = useCityTime();
 
-  function evidenceOf(flag: Flag): string {
+  function describeEvidence(flag: Flag): string {
     const { days } = flagRules;
     switch (flag.kind) {
       case 'light_bags':
@@ -55,12 +55,12 @@ export function Flags({ flags }: { flags: Flag[] }): ReactElement {
       <Table
         label={t('dashboard.flags.title')}
         rows={flags}
-        rowsAtATime={10}
+        pageSize={10}
         columns={{
           [t('dashboard.flags.what')]: (flag) => (
-            <NameAndDetail name={t(`dashboard.flags.${flag.kind}.name`)} detail={evidenceOf(flag)} />
+            <NameAndDetail name={t(`dashboard.flags.${flag.kind}.name`)} detail={describeEvidence(flag)} />
           ),
-          [t('oversight.household')]: (flag) => <Households flag={flag} />,
+          [t('helpdesk.household')]: (flag) => <Households flag={flag} />,
           [t('bins.bin')]: (flag) => 'bin' in flag && <BinLink {...flag.bin} />,
           // Only the day of a deleted household's bag is kept.
           [t('dashboard.flags.latest')]: ({ kind, at }) => kind !== 'deleted_households' && cityTime(at),

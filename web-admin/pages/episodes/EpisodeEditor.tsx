@@ -5,11 +5,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { NumberField } from '../../components/form/fields';
-import { FieldErrorText } from '../../components/form/Labelled';
+import { FieldErrorText } from '../../components/form/FormField';
 import { useFieldError } from '../../components/form/useFieldError';
 import { type EditorProps, RecordForm } from '../../components/form/RecordForm';
 import { perLanguage, TranslatedField } from '../../components/form/TranslatedField';
-import { PartList } from './PartList';
+import { FieldArray } from './FieldArray';
 import { PictureField } from './PictureField';
 
 function withEachLanguage({ title, slides, quiz, ...rest }: ManagedEpisode): ManagedEpisode {
@@ -39,7 +39,7 @@ function Question({ name }: { name: string }): ReactElement {
   return (
     <>
       <TranslatedField name={`${name}.prompt`} label={t('episodes.question')} />
-      <PartList
+      <FieldArray
         name={`${name}.options`}
         part="answer"
         blank={perLanguage('')}
@@ -56,7 +56,7 @@ function Question({ name }: { name: string }): ReactElement {
             </label>
           </>
         )}
-      </PartList>
+      </FieldArray>
       <FieldErrorText message={useFieldError(right.name) && t('episodes.markRight')} />
     </>
   );
@@ -68,7 +68,7 @@ export function EpisodeEditor(props: EditorProps<ManagedEpisode>): ReactElement 
     <RecordForm
       {...props}
       schema={adminCalls.addEpisode.body}
-      valuesOf={withEachLanguage}
+      toValues={withEachLanguage}
       blank={{ title: perLanguage(''), durationMin: 2, slides: [blankSlide], quiz: { questions: [blankQuestion] } }}
       add={adminCalls.addEpisode}
       change={adminCalls.changeEpisode}
@@ -78,7 +78,7 @@ export function EpisodeEditor(props: EditorProps<ManagedEpisode>): ReactElement 
       <TranslatedField name="title" label={t('episodes.title')} />
       <NumberField name="durationMin" label={t('episodes.minutes')} />
       <h3>{t('episodes.slides')}</h3>
-      <PartList name="slides" part="slide" blank={blankSlide} most={episodeLimits.slides}>
+      <FieldArray name="slides" part="slide" blank={blankSlide} most={episodeLimits.slides}>
         {(slide) => (
           <>
             <TranslatedField name={`${slide}.text`} label={t('episodes.text')} rows={3} />
@@ -93,11 +93,11 @@ export function EpisodeEditor(props: EditorProps<ManagedEpisode>): ReactElement 
             </div>
           </>
         )}
-      </PartList>
+      </FieldArray>
       <h3>{t('episodes.quiz')}</h3>
-      <PartList name="quiz.questions" part="question" blank={blankQuestion} most={episodeLimits.questions}>
+      <FieldArray name="quiz.questions" part="question" blank={blankQuestion} most={episodeLimits.questions}>
         {(question) => <Question name={question} />}
-      </PartList>
+      </FieldArray>
     </RecordForm>
   );
 }

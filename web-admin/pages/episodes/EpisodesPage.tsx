@@ -10,21 +10,21 @@ import { useApiQuery } from '../../hooks/useApi';
 import { inShownLanguage } from '../../locales/formats';
 import { EpisodeEditor } from './EpisodeEditor';
 
-const titleOf = ({ title }: ManagedEpisode): string => inShownLanguage(title);
+const getTitle = ({ title }: ManagedEpisode): string => inShownLanguage(title);
 const otherTitles = (episode: ManagedEpisode): string[] =>
-  languages.map((language) => inLanguage(episode.title, language)).filter((title) => title !== titleOf(episode));
+  languages.map((language) => inLanguage(episode.title, language)).filter((title) => title !== getTitle(episode));
 
 export function EpisodesPage(): ReactElement {
   const { t } = useTranslation();
   return (
     <RecordsPage<ManagedEpisode>
       area="episodes"
-      read={useApiQuery(adminCalls.listAllEpisodes, {})}
-      nameOf={titleOf}
-      detailsOf={otherTitles}
+      query={useApiQuery(adminCalls.listAllEpisodes, {})}
+      getName={getTitle}
+      getSearchTerms={otherTitles}
       columns={{
         [t('episodes.episode')]: (episode) => (
-          <NameAndDetail name={titleOf(episode)} detail={otherTitles(episode).join(', ')} />
+          <NameAndDetail name={getTitle(episode)} detail={otherTitles(episode).join(', ')} />
         ),
         [t('episodes.minutes')]: ({ durationMin }) => durationMin,
         [t('episodes.slides')]: ({ slides }) => slides.length,
@@ -34,7 +34,7 @@ export function EpisodesPage(): ReactElement {
       }}
       Editor={EpisodeEditor}
       removal={adminCalls.retireEpisode}
-      comebackOf={() => t('episodes.comeback')}
+      describeRestore={() => t('episodes.comeback')}
       importKind="episodes"
     />
   );

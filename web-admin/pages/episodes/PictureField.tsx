@@ -1,30 +1,30 @@
 import { adminCalls, pictureTypes } from '@recycling/contract/admin';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { callApi } from '../../api/http';
-import { Labelled } from '../../components/form/Labelled';
-import { explain } from '../../locales/explain';
+import { FormField } from '../../components/form/FormField';
+import { describeError } from '../../locales/errorMessages';
 
 export function PictureField({ name, label }: { name: string; label: string }): ReactElement {
   const { t } = useTranslation();
   const { field } = useController({ name });
-  const upload = useMutation({
-    mutationFn: (body: File) => callApi(adminCalls.uploadPicture, { body }),
-    onSuccess: ({ imageUrl }) => field.onChange(imageUrl),
-  });
+  const upload = useMutation({ mutationFn: (body: File) => callApi(adminCalls.uploadPicture, { body }) });
+  // In an effect, so that the picture follows a slide that has moved, and is dropped with one that is removed.
+  const setPicture = useEffectEvent((imageUrl: string) => field.onChange(imageUrl));
+  useEffect(() => void (upload.data && setPicture(upload.data.imageUrl)), [upload.data]);
   const limits = t('episodes.pictureLimits', {
     types: 'PNG, JPEG, WEBP',
     megabytes: adminCalls.uploadPicture.uploadMb,
   });
 
   return (
-    <Labelled
+    <FormField
       label={label}
       hint={upload.isPending ? t('episodes.uploading') : field.value ? '' : limits}
-      fault={explain(upload.error, 'episodes.picture')}
+      error={describeError(upload.error, 'episodes.picture')}
     >
       {(control) =>
         field.value ? (
@@ -43,6 +43,6 @@ export function PictureField({ name, label }: { name: string; label: string }): 
           />
         )
       }
-    </Labelled>
+    </FormField>
   );
 }

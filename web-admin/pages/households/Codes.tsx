@@ -44,18 +44,18 @@ export function Codes({ householdId }: { householdId: string }): ReactElement {
   const { t } = useTranslation();
   const cityTime = useCityTime();
 
-  function bagOf({ bag }: ManagedCode): ReactNode {
+  function renderBag({ bag }: ManagedCode): ReactNode {
     if (!bag) return null;
     const { state, weightGrams: grams, binName, at } = bag;
     return (
       <>
         <Pill tone={bagTones[state]}>{t(`households.codes.bags.${state}`)}</Pill>{' '}
-        {grams !== null && t('oversight.grams', { grams })}
+        {grams !== null && t('helpdesk.grams', { grams })}
         <small>{`${binName}, ${cityTime(at)}`}</small>
       </>
     );
   }
-  function actionsOf({ id, digits, bag }: ManagedCode): ReactNode {
+  function renderActions({ id, digits, bag }: ManagedCode): ReactNode {
     if (!bag) return null;
     const which = { codeId: id, subject: `${t('scans.code')} ${digits}, ${bag.binName}, ${cityTime(bag.at)}` };
     return (
@@ -68,7 +68,7 @@ export function Codes({ householdId }: { householdId: string }): ReactElement {
   return (
     <PagedTable
       label={t('households.tabs.codes')}
-      read={usePages(adminCalls.listHouseholdCodes, { params: { id: householdId } })}
+      query={usePages(adminCalls.listHouseholdCodes, { params: { id: householdId } })}
       columns={{
         [t('scans.code')]: ({ digits, createdAt }) => <NameAndDetail name={digits} detail={cityTime(createdAt)} />,
         [t('common.status')]: ({ category, status }) => (
@@ -76,9 +76,9 @@ export function Codes({ householdId }: { householdId: string }): ReactElement {
             <CategoryPill category={category} /> <CodeStatusPill status={status} />
           </>
         ),
-        [t('bags.bag')]: bagOf,
+        [t('bags.bag')]: renderBag,
         [t('bins.scans')]: (code) => <Scans code={code} />,
-        [t('common.actions')]: actionsOf,
+        [t('common.actions')]: renderActions,
       }}
       empty={t('households.codes.none')}
     />

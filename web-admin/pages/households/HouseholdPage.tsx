@@ -92,7 +92,7 @@ function HouseholdDetails({ household }: { household: ManagedHousehold }): React
 export function HouseholdPage(): ReactElement {
   const { id = '' } = useParams();
   return (
-    <QueryBoundary read={useApiQuery(adminCalls.readHousehold, { params: { id } })}>
+    <QueryBoundary query={useApiQuery(adminCalls.readHousehold, { params: { id } })}>
       {(household) => <HouseholdDetails key={id} household={household} />}
     </QueryBoundary>
   );

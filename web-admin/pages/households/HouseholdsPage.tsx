@@ -4,7 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocation, useNavigate } from 'react-router';
 
-import { Labelled } from '../../components/form/Labelled';
+import { FormField } from '../../components/form/FormField';
 import { HouseholdLink } from '../../components/Links';
 import { Page } from '../../components/Page';
 import { PagedTable } from '../../components/PagedTable';
@@ -19,8 +19,8 @@ import { StaffLog } from './StaffLog';
 function Found({ text }: { text: string }): ReactElement {
   const { t } = useTranslation();
   const cityTime = useCityTime();
-  const read = usePages(adminCalls.searchHouseholds, { body: { text } });
-  const resident = read.data?.pages[0]?.resident;
+  const query = usePages(adminCalls.searchHouseholds, { body: { text } });
+  const resident = query.data?.pages[0]?.resident;
   if (resident) {
     return (
       <Section title={t('households.search.alone')}>
@@ -31,9 +31,9 @@ function Found({ text }: { text: string }): ReactElement {
   return (
     <PagedTable<FoundHousehold>
       label={t('common.nav.households')}
-      read={read}
+      query={query}
       columns={{
-        [t('oversight.household')]: (household) => (
+        [t('helpdesk.household')]: (household) => (
           <>
             <HouseholdLink {...household} />{' '}
             {household.pausedAt && <Pill tone={tones.warning}>{t('households.paused')}</Pill>}
@@ -67,7 +67,7 @@ export function HouseholdsPage(): ReactElement {
           void navigate('.', { state: shown.trim(), replace: true });
         }}
       >
-        <Labelled
+        <FormField
           label={t('households.search.label')}
           hint={t('households.search.hint', { digits: limits.referenceDigits })}
         >
@@ -81,7 +81,7 @@ export function HouseholdsPage(): ReactElement {
               onChange={({ target }) => setTyped({ key, text: target.value })}
             />
           )}
-        </Labelled>
+        </FormField>
         <button className="primary">{t('households.search.find')}</button>
       </form>
       {text ? (

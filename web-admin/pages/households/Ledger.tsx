@@ -12,17 +12,17 @@ import { useCityTime } from '../../hooks/useStaff';
 export function Ledger({ householdId }: { householdId: string }): ReactElement {
   const { t } = useTranslation();
   const cityTime = useCityTime();
-  const detailOf = ({ category, binName, reward, episode }: PointEntry): string =>
+  const describeEntry = ({ category, binName, reward, episode }: PointEntry): string =>
     [category && t(`common.categories.${category}`), binName, reward, episode].filter(Boolean).join(', ');
 
   return (
     <PagedTable
       label={t('households.tabs.ledger')}
-      read={usePages(adminCalls.listHouseholdPoints, { params: { id: householdId } })}
+      query={usePages(adminCalls.listHouseholdPoints, { params: { id: householdId } })}
       columns={{
-        [t('oversight.time')]: ({ at }) => cityTime(at),
+        [t('helpdesk.time')]: ({ at }) => cityTime(at),
         [t('households.ledger.reason')]: (entry) => (
-          <NameAndDetail name={t(`households.ledger.reasons.${entry.reason}`)} detail={detailOf(entry)} />
+          <NameAndDetail name={t(`households.ledger.reasons.${entry.reason}`)} detail={describeEntry(entry)} />
         ),
         [t('households.points')]: ({ delta }) => (
           <Pill tone={delta > 0 ? tones.good : tones.neutral}>{t('households.ledger.delta', { delta })}</Pill>

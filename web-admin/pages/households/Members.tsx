@@ -22,7 +22,7 @@ function MemberActions({ member, household }: Props): ReactElement {
   const params = { id: member.id };
   const isOwner = household?.ownerId === member.id;
   const withHousehold = household?.members.length === 1;
-  const wordsOf = (
+  const dialogTexts = (
     action: 'owner' | 'address' | 'signOut' | 'erase',
   ): Record<'label' | 'title' | 'effect' | 'subject', string> => ({
     label: t(`households.${action}.label`),
@@ -40,25 +40,25 @@ function MemberActions({ member, household }: Props): ReactElement {
     <div className="row-actions wrapping">
       {household && !isOwner && (
         <NoteButton
-          {...wordsOf('owner')}
+          {...dialogTexts('owner')}
           run={({ note }, idempotencyKey) =>
             callApi(adminCalls.changeOwner, { params: household, body: { userId: member.id, note }, idempotencyKey })
           }
         />
       )}
       <NoteButton
-        {...wordsOf('address')}
+        {...dialogTexts('address')}
         fields={{ email: emailSchema }}
         run={(body) => callApi(adminCalls.changeAddress, { params, body })}
       >
         <TextField name="email" label={t('households.address.new')} />
       </NoteButton>
       <NoteButton
-        {...wordsOf('signOut')}
+        {...dialogTexts('signOut')}
         run={(body, idempotencyKey) => callApi(adminCalls.endSignIns, { params, body, idempotencyKey })}
       />
       <NoteButton
-        {...wordsOf('erase')}
+        {...dialogTexts('erase')}
         noteHint={t('households.erase.noteHint')}
         disabled={isOwner && !withHousehold}
         isFinal

@@ -13,20 +13,20 @@ export function StaffLog({ householdId }: { householdId?: string }): ReactElemen
   const { t } = useTranslation();
   const cityTime = useCityTime();
   const householdColumn: Columns<LoggedAction> = {
-    [t('oversight.household')]: (row) =>
+    [t('helpdesk.household')]: (row) =>
       row.householdId && row.household && <HouseholdLink id={row.householdId} name={row.household} />,
   };
   return (
     <PagedTable<LoggedAction>
       label={t('households.tabs.log')}
-      read={usePages(adminCalls.listStaffActions, { query: { householdId } })}
+      query={usePages(adminCalls.listStaffActions, { query: { householdId } })}
       columns={{
-        [t('oversight.time')]: ({ at }) => cityTime(at),
+        [t('helpdesk.time')]: ({ at }) => cityTime(at),
         ...(householdId === undefined && householdColumn),
         [t('households.log.action')]: ({ action, subject }) => (
           <NameAndDetail name={t(`households.log.actions.${action}`)} detail={subject ?? ''} />
         ),
-        [t('oversight.note')]: ({ note }) => note || <span className="hint">{t('households.log.noNote')}</span>,
+        [t('helpdesk.note')]: ({ note }) => note || <span className="hint">{t('households.log.noNote')}</span>,
         [t('households.log.operator')]: ({ operator }) => operator,
       }}
       empty={t('households.log.none')}

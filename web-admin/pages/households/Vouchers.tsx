@@ -17,7 +17,7 @@ export function Vouchers({ householdId }: { householdId: string }): ReactElement
   const { t } = useTranslation();
   const cityTime = useCityTime();
 
-  function actionsOf({ id, title, usedAt, expiresAt }: ManagedVoucher): ReactNode {
+  function renderActions({ id, title, usedAt, expiresAt }: ManagedVoucher): ReactNode {
     if (!usedAt) return null;
     return (
       <div className="row-actions">
@@ -36,7 +36,7 @@ export function Vouchers({ householdId }: { householdId: string }): ReactElement
   return (
     <PagedTable
       label={t('households.tabs.vouchers')}
-      read={usePages(adminCalls.listHouseholdVouchers, { params: { id: householdId } })}
+      query={usePages(adminCalls.listHouseholdVouchers, { params: { id: householdId } })}
       columns={{
         [t('households.vouchers.reward')]: ({ title, partner }) => <NameAndDetail name={title} detail={partner} />,
         [t('scans.code')]: ({ codeEnd }) => `…${codeEnd}`,
@@ -48,7 +48,7 @@ export function Vouchers({ householdId }: { householdId: string }): ReactElement
             {usedAt && <small>{cityTime(usedAt)}</small>}
           </>
         ),
-        [t('common.actions')]: actionsOf,
+        [t('common.actions')]: renderActions,
       }}
       empty={t('households.vouchers.none')}
     />

@@ -1,4 +1,4 @@
-import { adminCalls, type ExportFormat } from '@recycling/contract/admin';
+import { adminCalls, type ExportFormat, isBackwards } from '@recycling/contract/admin';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { download } from '../../api/http';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { DayField, type TypedDay } from '../../components/form/DayField';
 import { Page } from '../../components/Page';
-import { explain } from '../../locales/explain';
+import { describeError } from '../../locales/errorMessages';
 
 const exportCalls = { disposals: adminCalls.exportDisposals, vouchers: adminCalls.exportVouchers };
 type Kind = keyof typeof exportCalls;
@@ -18,8 +18,7 @@ export function ExportsPage(): ReactElement {
   const [from, setFrom] = useState<TypedDay>();
   const [to, setTo] = useState<TypedDay>();
   const [format, setFormat] = useState<ExportFormat>('xlsx');
-  const isReversed = Boolean(from && to && to < from);
-  const isSound = from !== null && to !== null && !isReversed;
+  const isValid = from !== null && to !== null && !isBackwards(from, to);
   const fetching = useMutation({
     mutationFn: (kind: Kind) =>
       download(exportCalls[kind], { query: { from: from ?? undefined, to: to ?? undefined, format } }),
@@ -33,7 +32,7 @@ export function ExportsPage(): ReactElement {
           <DayField
             label={t('exporting.to')}
             hint={t('exporting.toHint')}
-            fault={isReversed ? t('errors.to') : undefined}
+            error={isBackwards(from, to) ? t('errors.to') : undefined}
             day={to}
             onChange={setTo}
           />
@@ -53,7 +52,7 @@ export function ExportsPage(): ReactElement {
               key={kind}
               type="button"
               className="primary"
-              disabled={fetching.isPending || !isSound}
+              disabled={fetching.isPending || !isValid}
               onClick={() => fetching.mutate(kind)}
             >
               <MdDownload aria-hidden /> {t(`exporting.download.${kind}`)}
@@ -61,7 +60,7 @@ export function ExportsPage(): ReactElement {
           ))}
         </div>
         {fetching.isPending && <progress aria-label={t('exporting.downloading')} />}
-        <ErrorNotice message={explain(fetching.error)} />
+        <ErrorNotice message={describeError(fetching.error)} />
       </div>
     </Page>
   );

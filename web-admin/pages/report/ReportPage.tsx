@@ -1,4 +1,4 @@
-import { adminCalls } from '@recycling/contract/admin';
+import { adminCalls, isBackwards } from '@recycling/contract/admin';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +16,7 @@ interface Days {
   to: string;
 }
 
-function monthOf(today: string, monthsBack: number): Days {
+function monthRange(today: string, monthsBack: number): Days {
   const now = new Date(today);
   const dayAt = (months: number, day: number): string =>
     new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + months, day)).toISOString().slice(0, 10);
@@ -26,14 +26,14 @@ function monthOf(today: string, monthsBack: number): Days {
 
 function ReportFor({ days }: { days: Days }): ReactElement {
   const dayName = useDayFormat({ dateStyle: 'long' });
-  const read = useApiQuery(adminCalls.readReport, { query: days });
+  const query = useApiQuery(adminCalls.readReport, { query: days });
   return (
     <>
       <div className="heading section">
         <h2>{`${dayName(days.from)} – ${dayName(days.to)}`}</h2>
-        <PrintButton disabled={!read.data} />
+        <PrintButton disabled={!query.data} />
       </div>
-      <QueryBoundary read={read}>{(report) => <ReportTables report={report} />}</QueryBoundary>
+      <QueryBoundary query={query}>{(report) => <ReportTables report={report} />}</QueryBoundary>
     </>
   );
 }
@@ -41,12 +41,12 @@ function ReportFor({ days }: { days: Days }): ReactElement {
 export function ReportPage(): ReactElement {
   const { t } = useTranslation();
   const today = useStaff()?.today ?? '';
-  const months = { thisMonth: monthOf(today, 0), lastMonth: monthOf(today, 1) };
+  const months = { thisMonth: monthRange(today, 0), lastMonth: monthRange(today, 1) };
   const [{ from, to }, setTyped] = useState<Record<keyof Days, TypedDay>>(months.thisMonth);
   // A day's field keeps what is typed in it, so choosing a month makes new ones.
   const [choices, setChoices] = useState(0);
-  const missing = (day: TypedDay): string | undefined => (day ? undefined : t('forms.faults.required'));
-  const backwards = from && to && to < from ? t('errors.to') : undefined;
+  const missing = (day: TypedDay): string | undefined => (day ? undefined : t('forms.validation.required'));
+  const backwards = isBackwards(from, to) ? t('errors.to') : undefined;
 
   return (
     <Page title={t('common.nav.report')} hint={t('report.hint')}>
@@ -55,14 +55,14 @@ export function ReportPage(): ReactElement {
           key={`from ${choices}`}
           label={t('report.from')}
           day={from}
-          fault={missing(from)}
+          error={missing(from)}
           onChange={(day) => setTyped({ from: day, to })}
         />
         <DayField
           key={`to ${choices}`}
           label={t('report.to')}
           day={to}
-          fault={missing(to) ?? backwards}
+          error={missing(to) ?? backwards}
           onChange={(day) => setTyped({ from, to: day })}
         />
         {(['thisMonth', 'lastMonth'] as const).map((name) => (

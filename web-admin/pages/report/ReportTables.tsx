@@ -42,7 +42,7 @@ export function ReportTables({ report }: { report: Report }): ReactElement {
         <Table
           label={t('report.byCategory')}
           rows={report.byCategory.map((row) => ({ ...row, id: row.category }))}
-          columns={{ [t('oversight.category')]: ({ id }) => t(`common.categories.${id}`), ...bagColumns }}
+          columns={{ [t('helpdesk.category')]: ({ id }) => t(`common.categories.${id}`), ...bagColumns }}
           empty={t('report.noBags')}
         />
       </Section>
@@ -50,7 +50,7 @@ export function ReportTables({ report }: { report: Report }): ReactElement {
         <Table
           label={t('report.byPartner')}
           rows={report.byPartner.map((row) => ({ ...row, id: row.partnerId }))}
-          rowsAtATime={Infinity}
+          pageSize={Infinity}
           columns={{
             [t('report.partner')]: ({ name }) => name,
             [t('report.issued')]: ({ vouchersIssued }) => formatNumber(vouchersIssued),
@@ -63,7 +63,7 @@ export function ReportTables({ report }: { report: Report }): ReactElement {
         <Table
           label={t('report.byBin')}
           rows={report.byBin.map((row) => ({ ...row, id: row.binId }))}
-          rowsAtATime={Infinity}
+          pageSize={Infinity}
           columns={{
             [t('bins.bin')]: (bin) => (
               <>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DayField, type TypedDay } from '../../components/form/DayField';
 import { Options } from '../../components/form/fields';
-import { Labelled } from '../../components/form/Labelled';
+import { FormField } from '../../components/form/FormField';
 import { Page } from '../../components/Page';
 import { useApiQuery } from '../../hooks/useApi';
 import { BinFilter } from '../bins/BinFilter';
@@ -23,7 +23,7 @@ export function ScanLogPage(): ReactElement {
   return (
     <Page title={t('common.nav.scans')} hint={t('scans.hint')}>
       <div className="card pair" role="search">
-        <Labelled label={t('scans.code')} hint={t('scans.codeHint', { digits: limits.referenceDigits })}>
+        <FormField label={t('scans.code')} hint={t('scans.codeHint', { digits: limits.referenceDigits })}>
           {(control) => (
             <input
               inputMode="numeric"
@@ -32,16 +32,16 @@ export function ScanLogPage(): ReactElement {
               onChange={({ target }) => setTyped(target.value)}
             />
           )}
-        </Labelled>
+        </FormField>
         <BinFilter bins={bins} binId={binId} onChange={setBinId} />
-        <Labelled label={t('scans.result')}>
+        <FormField label={t('scans.result')}>
           {(control) => (
             <select {...control} onChange={({ target }) => setResult((target.value || null) as ScanSearch['result'])}>
               <Options names={{ '': t('scans.anyResult'), ...t('scans.results', { returnObjects: true }) }} />
             </select>
           )}
-        </Labelled>
-        <DayField label={t('oversight.day')} day={day} onChange={setDay} />
+        </FormField>
+        <DayField label={t('helpdesk.day')} day={day} onChange={setDay} />
       </div>
       {error && <p className="card empty">{t('scans.tooFewDigits', { digits: limits.referenceDigits })}</p>}
       {!error && day !== null && <ScanTable search={{ binId, result, digits, day }} />}

@@ -27,7 +27,7 @@ export function ScanTable({ search }: { search: ScanSearch }): ReactElement {
           rows={codes}
           columns={{
             [t('scans.codeOf')]: (code) => <HouseholdLink id={code.householdId} name={code.household} />,
-            [t('oversight.category')]: ({ category }) => <CategoryPill category={category} />,
+            [t('helpdesk.category')]: ({ category }) => <CategoryPill category={category} />,
             [t('common.status')]: ({ status }) => <CodeStatusPill status={status} />,
             [t('scans.made')]: ({ createdAt }) => cityTime(createdAt),
             [t('scans.goodUntil')]: ({ expiresAt }) => cityTime(expiresAt),
@@ -37,9 +37,9 @@ export function ScanTable({ search }: { search: ScanSearch }): ReactElement {
       )}
       <PagedTable<LoggedScan>
         label={t('bins.scans')}
-        read={log}
+        query={log}
         columns={{
-          [t('oversight.time')]: ({ at, bagAt }) => (
+          [t('helpdesk.time')]: ({ at, bagAt }) => (
             <>
               {cityTime(at)}
               {bagAt && cityTime(bagAt) !== cityTime(at) && (
@@ -50,12 +50,12 @@ export function ScanTable({ search }: { search: ScanSearch }): ReactElement {
           ...(search.binId === null && binColumn),
           [t('scans.step')]: ({ kind }) => t(`scans.steps.${kind}`),
           [t('scans.result')]: (scan) => <ScanResultPill scan={scan} />,
-          [t('oversight.category')]: ({ category, weightGrams: grams }) => (
+          [t('helpdesk.category')]: ({ category, weightGrams: grams }) => (
             <>
-              {category && <CategoryPill category={category} />} {grams !== null && t('oversight.grams', { grams })}
+              {category && <CategoryPill category={category} />} {grams !== null && t('helpdesk.grams', { grams })}
             </>
           ),
-          [t('oversight.household')]: ({ householdId, household }) =>
+          [t('helpdesk.household')]: ({ householdId, household }) =>
             householdId && household && <HouseholdLink id={householdId} name={household} />,
         }}
         empty={t('scans.none')}

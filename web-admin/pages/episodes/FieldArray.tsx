@@ -3,7 +3,7 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MdAdd } from 'react-icons/md';
 
-import { FieldErrorText } from '../../components/form/Labelled';
+import { FieldErrorText } from '../../components/form/FormField';
 import { useFieldError } from '../../components/form/useFieldError';
 
 interface Props {
@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** Slides, questions or answers, which can be added, moved and removed. */
-export function PartList({ name, part, blank, most, onRemove, onSwap, children }: Props): ReactElement {
+export function FieldArray({ name, part, blank, most, onRemove, onSwap, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { fields, append, remove, swap } = useFieldArray({ name });
   const partName = (index: number): string => t(`episodes.parts.${part}.name`, { number: index + 1 });

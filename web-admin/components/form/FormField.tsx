@@ -9,21 +9,21 @@ interface ControlProps {
 interface Props {
   label: string;
   hint?: string;
-  fault?: string;
+  error?: string;
   children: (control: ControlProps) => ReactNode;
 }
 
 export function FieldErrorText({ message }: { message?: string }): ReactElement | null {
-  return message ? <small className="fault">{message}</small> : null;
+  return message ? <small className="field-error">{message}</small> : null;
 }
 
-export function Labelled({ label, hint, fault, children }: Props): ReactElement {
+export function FormField({ label, hint, error, children }: Props): ReactElement {
   const id = useId();
   return (
     <div className="field">
       <label htmlFor={id}>{label}</label>
-      {children({ id, 'aria-describedby': `${id}-note`, 'aria-invalid': Boolean(fault) })}
-      <div id={`${id}-note`}>{fault ? <FieldErrorText message={fault} /> : hint && <small>{hint}</small>}</div>
+      {children({ id, 'aria-describedby': `${id}-note`, 'aria-invalid': Boolean(error) })}
+      <div id={`${id}-note`}>{error ? <FieldErrorText message={error} /> : hint && <small>{hint}</small>}</div>
     </div>
   );
 }

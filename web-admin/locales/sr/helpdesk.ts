@@ -1,4 +1,4 @@
-export const oversight = {
+export const helpdesk = {
   household: 'Domaćinstvo',
   category: 'Vrsta',
   time: 'Vrijeme',
@@ -15,6 +15,8 @@ export const oversight = {
     note_names_resident: 'Bilješka ostaje i poslije brisanja naloga. Napišite je bez imena i adrese te osobe.',
     owner_has_members: 'Domaćinstvo ima još članova. Prvo jednog od njih postavite za vlasnika.',
     code_used: 'Ova vreća je u međuvremenu priznata.',
+    record_changed:
+      'Neko drugi je ovo upravo uradio ili promijenio. Sada ništa nije urađeno, a vaša bilješka nije sačuvana.',
     key_reused: 'Vaš raniji pokušaj je uspio, onako kako je tada unesen. Naći ćete ga u dnevniku službe.',
   },
 };

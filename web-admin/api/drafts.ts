@@ -8,27 +8,27 @@ export interface Draft<Row = unknown, Values = unknown> {
   values: Values;
 }
 
-interface Unfinished {
+interface DraftStore {
   /** The `Idempotency-Key` of each write whose outcome is not known. */
   keys: Record<string, string | undefined>;
   drafts: Record<string, Draft | undefined>;
 }
 
 /** It lasts as long as the tab, so it outlives Back, a reload and an ended sign-in. */
-export const useUnfinished = create<Unfinished>()(
-  persist((): Unfinished => ({ keys: {}, drafts: {} }), {
+export const useDraftStore = create<DraftStore>()(
+  persist((): DraftStore => ({ keys: {}, drafts: {} }), {
     name: 'recycling-admin-unfinished',
     storage: createJSONStorage(() => sessionStorage),
   }),
 );
 
 /** Undefined forgets it. */
-export function keepUnfinished<Kind extends keyof Unfinished>(
+export function setInDraftStore<Kind extends keyof DraftStore>(
   kind: Kind,
   name: string,
-  value: Unfinished[Kind][string],
+  value: DraftStore[Kind][string],
 ): void {
-  useUnfinished.setState((kept) => ({ [kind]: { ...kept[kind], [name]: value } }));
+  useDraftStore.setState((kept) => ({ [kind]: { ...kept[kind], [name]: value } }));
 }
 
 // randomUUID is missing on plain http.

@@ -1,4 +1,4 @@
-export const oversight = {
+export const helpdesk = {
   household: 'Household',
   category: 'Category',
   time: 'Time',
@@ -16,6 +16,7 @@ export const oversight = {
     note_names_resident: 'The note outlives the account. Write it without this person’s name or address.',
     owner_has_members: 'The household has other members. Make one of them the owner first.',
     code_used: 'This bag has been counted meanwhile.',
+    record_changed: 'Someone else has just done or changed this. Nothing was done now, and your note is not saved.',
     key_reused: 'Your earlier try did go through, as it was typed then. You will find it in the staff log.',
   },
 };
