@@ -10,11 +10,11 @@ import { placeReleasedCity, readRecording } from '../testing/releasedCity';
 import { TestCity } from '../testing/testCity';
 import { postgresUrl, type TemporaryDatabase } from '../testing/temporaryDatabase';
 
-const { now, tokens } = await readRecording(postgresUrl ? 'postgres' : 'sqlite');
+const { now, tokens } = await readRecording('0.1.0');
 
 test("an encoded domain of 0.1.0 keeps its account, and deleted members' quiz results go", async () => {
   async function fill({ url }: TemporaryDatabase) {
-    await placeReleasedCity(url);
+    await placeReleasedCity('0.1.0', url);
     const released = postgresUrl ? openPostgres(url) : await openSqlite(url);
     await released.write(async (tx) => {
       await sql`update users set email = 'marko@xn--pota-h6a.ba' where email = 'marko@example.org'`.execute(tx);

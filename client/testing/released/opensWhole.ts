@@ -1,5 +1,3 @@
-import '@/testing/released/install';
-
 import { cleanupAsync, screen } from '@testing-library/react-native';
 
 import { guideQuery } from '@/services/city';
@@ -7,15 +5,19 @@ import { usePreferences } from '@/store/preferences';
 import { serverNow } from '@/store/serverClock';
 import { launch, tap } from '@/testing/launch';
 
-test('what release 0.1.0 stored on a phone opens whole, with no signal', async () => {
+/** `clockLeadMs` is how far that release had found the server to be ahead. */
+export async function expectToOpenWhole(clockLeadMs: number, expectAtHome?: () => void): Promise<void> {
   jest.useFakeTimers({ now: Date.parse('2027-01-07T10:00:00Z') });
   launch();
 
   expect(screen.getByText('21 points')).toBeOnTheScreen();
   expect(screen.getByText('On par')).toBeOnTheScreen();
   expect(usePreferences.getState().wantsNotifications).toBe(false);
-  expect(serverNow() - Date.now()).toBe(599_511);
-  expect(guideQuery.initialData().items).toMatchObject([{ item: 'Jam jar', category: 'glass' }]);
+  expect(serverNow() - Date.now()).toBe(clockLeadMs);
+  expect((guideQuery.initialData as () => unknown)()).toMatchObject({
+    items: [{ item: 'Jam jar', category: 'glass' }],
+  });
+  expectAtHome?.();
 
   await tap(/^Glass/);
   expect(await screen.findByText(/^4821 3907 5612 0498/)).toBeOnTheScreen();
@@ -26,5 +28,4 @@ test('what release 0.1.0 stored on a phone opens whole, with no signal', async (
   await tap(/^Paper/);
   expect(await screen.findByText('+10 points')).toBeOnTheScreen();
   await cleanupAsync();
-  jest.useRealTimers();
-});
+}
