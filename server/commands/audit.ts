@@ -8,10 +8,10 @@ const noticeEveryMs = 5000;
 
 export async function audit(): Promise<void> {
   let toldAt = performance.now();
-  const progress: Progress = (stage, done, of) => {
+  const progress: Progress = (done, of) => {
     if (performance.now() - toldAt < noticeEveryMs) return;
     toldAt = performance.now();
-    tell(`Checked ${done} of ${of} ${stage}`);
+    tell(`Finished ${done} of ${of} checks`);
   };
   const findings = await usingDatabase(openExistingDatabase(readSettings().databaseUrl), (database) =>
     auditLedger(database, progress),

@@ -1,33 +1,38 @@
-import type { Database } from '../database/database';
+import type { Database, Queries } from '../database/database';
 import { listBadgeRules } from '../models/badges';
 import { daysWithBags, wrongTotals, zoneOfTotals } from '../models/bagTotals';
 import { type Finding, ledgerChecks, maxOffenders, noneOf, runCheck } from '../models/ledgerChecks';
 
-export type Progress = (stage: string, done: number, of: number) => void;
+export type Progress = (done: number, of: number) => void;
 
-/** Checks one snapshot, so that it is exact beside a running server. */
-export function auditLedger(database: Database, progress: Progress = () => undefined): Promise<Finding[]> {
-  return database.report(async (db) => {
-    const findings: Finding[] = [];
-    const checks = ledgerChecks(await listBadgeRules(db));
-    for (const [done, check] of checks.entries()) {
-      progress('groups of invariants', done, checks.length);
-      findings.push(...(await runCheck(db, check)));
-    }
+async function checkBagTotals(db: Queries): Promise<Finding[]> {
+  const timeZone = await zoneOfTotals(db);
+  // There are no totals until a server has started on this database.
+  if (!timeZone) return [];
+  const invariant = "The report's totals equal the bags, with those of deleted households";
+  const days: Finding[] = [];
+  for (const day of await daysWithBags(db, timeZone)) {
+    days.push(...(await runCheck(db, noneOf(invariant, wrongTotals(db, day, timeZone)))));
+  }
+  return [{ invariant, offenders: days.flatMap(({ offenders }) => offenders).slice(0, maxOffenders) }];
+}
 
-    const timeZone = await zoneOfTotals(db);
-    // There are no totals until a server has started on this database.
-    if (!timeZone) return findings;
-    const invariant = "The report's totals equal the bags, with those of deleted households";
-    const wrongDays: Finding[] = [];
-    const days = await daysWithBags(db, timeZone);
-    for (const [done, day] of days.entries()) {
-      progress('days', done, days.length);
-      wrongDays.push(...(await runCheck(db, noneOf(invariant, wrongTotals(db, day, timeZone)))));
+/**
+ * Each check reads one snapshot, so it is exact beside a running server. Two run at a time, which halves a large
+ * city's wait and leaves the server its cores.
+ */
+export async function auditLedger(database: Database, progress: Progress = () => undefined): Promise<Finding[]> {
+  const checks = ledgerChecks(await database.report(listBadgeRules));
+  const steps = [checkBagTotals, ...checks.map((check) => (db: Queries) => runCheck(db, check))];
+  const queue = steps.entries();
+  const findings: Finding[][] = [];
+  let done = 0;
+  async function work(db: Queries): Promise<void> {
+    for (const [index, step] of queue) {
+      findings[index] = await step(db);
+      progress((done += 1), steps.length);
     }
-    return [
-      ...findings,
-      { invariant, offenders: wrongDays.flatMap(({ offenders }) => offenders).slice(0, maxOffenders) },
-    ];
-  });
+  }
+  await Promise.all([database.report(work), database.report(work)]);
+  return findings.flat();
 }
