@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.small,
+    maxWidth: '100%',
     padding: space.small,
     borderRadius: radius.control,
   },

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   },
   message: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     flexBasis: textRoom(190),
     flexDirection: 'row',
     gap: 10,

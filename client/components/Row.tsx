@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
     columnGap: space.small,
     rowGap: space.tiny,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(100) },
+  words: { flexGrow: 1, maxWidth: '100%', flexBasis: textRoom(100) },
   action: { paddingRight: space.small },
 });

@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
   barWithBack: { paddingLeft: space.small },
   emblem: { marginRight: space.small },
   titleLine: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.small },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, maxWidth: '100%' },
   footer: { ...pageColumn, gap: space.small, paddingVertical: space.gap },
 });

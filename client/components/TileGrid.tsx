@@ -16,5 +16,5 @@ export function TileGrid({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gap },
-  cell: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(120), minWidth: '40%' },
+  cell: { flexGrow: 1, maxWidth: '100%', flexBasis: textRoom(120), minWidth: '40%' },
 });

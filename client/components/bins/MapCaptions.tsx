@@ -9,7 +9,7 @@ const roundMetres = [10, 100, 1000, 10_000].flatMap((power) => [power, 2 * power
 
 /** The web map's scale, in the app's own script, and whom its streets are from. */
 export function MapCaptions({ metresPerPixel, credit }: { metresPerPixel: number; credit?: string }): ReactElement {
-  const metres = roundMetres.findLast((round) => round <= longestBar * metresPerPixel) ?? 10;
+  const metres = roundMetres.filter((round) => round <= longestBar * metresPerPixel).at(-1) ?? 10;
   return (
     <>
       <div data-over-map aria-hidden style={{ ...scale, width: metres / metresPerPixel }}>
