@@ -29,7 +29,13 @@ const slowTests = (): string[] => [
   'e2e/**',
 ];
 
+/** These need programs that `.ci/run` installs, such as nginx and socat. Only `npm run test:system` runs them. */
+const systemTests = '{server,bin-agent,e2e}/**/*.system.test.ts';
+
 export default defineConfig(({ mode }) => {
+  const timeouts = { testTimeout: 60_000, hookTimeout: 60_000 };
+  if (mode === 'system') return { test: { include: [systemTests], env, ...timeouts } };
+
   const isQuick = mode === 'quick';
   if (!postgresUrl && !isQuick) {
     console.warn('Skipped: the server tests on PostgreSQL. Set TEST_POSTGRES_URL to a throw-away cluster to run them.');
@@ -37,12 +43,17 @@ export default defineConfig(({ mode }) => {
   const sqlite = {
     name: 'sqlite',
     include: ['{server,contract,bin-agent,web-admin,e2e}/**/*.test.ts'],
-    exclude: [...defaultExclude, ...(isQuick ? slowTests() : [])],
+    exclude: [...defaultExclude, systemTests, ...(isQuick ? slowTests() : [])],
     env: { ...env, TEST_POSTGRES_URL: '' },
   };
-  const postgres = { name: 'postgres', include: testsReaching('server/testing/temporaryDatabase.ts', ['server']), env };
+  const postgres = {
+    name: 'postgres',
+    include: testsReaching('server/testing/temporaryDatabase.ts', ['server']),
+    exclude: [systemTests],
+    env,
+  };
   const projects = postgresUrl && !isQuick ? [sqlite, postgres] : [sqlite];
   return {
-    test: { projects: projects.map((project) => ({ test: { testTimeout: 60_000, hookTimeout: 60_000, ...project } })) },
+    test: { projects: projects.map((project) => ({ test: { ...timeouts, ...project } })) },
   };
 });

@@ -27,3 +27,8 @@ export function dateHeader(clock: Clock): RequestHandler {
     next();
   };
 }
+
+/** A bin pays for every byte, and has no use for a browser's headers. Its calls are answered only with JSON. */
+export function exceptForBins(handler: RequestHandler): RequestHandler {
+  return (request, response, next) => (request.url.startsWith('/bin/') ? next() : handler(request, response, next));
+}

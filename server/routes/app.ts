@@ -9,7 +9,7 @@ import { identifyUser } from '../controllers/shared/callers';
 import { negotiation } from '../hub/protocol';
 import { readBearerToken, createAuthorizer } from '../middleware/access';
 import { errorHandler } from '../middleware/errors';
-import { crossOrigin, dateHeader, securityHeaders } from '../middleware/headers';
+import { crossOrigin, dateHeader, exceptForBins, securityHeaders } from '../middleware/headers';
 import { oneReplyAtATime, throttleErrors, FairQueue } from '../middleware/fairQueue';
 import { ApiError } from '../lib/apiError';
 import { adminRoutes } from './adminRoutes';
@@ -31,11 +31,13 @@ export function createApp(context: Context, demo?: Router): Express {
   app.set('trust proxy', context.settings.trustProxy);
   app.disable('x-powered-by');
 
-  app.use(oneReplyAtATime, securityHeaders(context.settings), dateHeader(context.clock));
+  app.use(oneReplyAtATime, dateHeader(context.clock), exceptForBins(securityHeaders(context.settings)));
   if (demo) app.use('/demo', demo);
-  app.use(crossOrigin);
+  app.use(exceptForBins(crossOrigin));
   // Only reads have replies that are worth compressing.
-  app.use((request, response, next) => (request.method === 'GET' ? compress(request, response, next) : next()));
+  app.use(
+    exceptForBins((request, response, next) => (request.method === 'GET' ? compress(request, response, next) : next())),
+  );
 
   mountCalls(app, context, guards, calls, appRoutes);
   mountCalls(app, context, guards, adminCalls, adminRoutes);
