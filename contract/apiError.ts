@@ -5,12 +5,14 @@ interface Details {
   /** Left out when no reply came from the server, or it could not be read. */
   status?: number;
   retryAfterSeconds?: number;
+  limit?: number;
 }
 
 /** A failed call, as the app and the admin see it. `code` is the server's error code, or `no_answer`. */
 export class ApiError extends Error {
   readonly status: number | undefined;
   readonly retryAfterSeconds: number | undefined;
+  readonly limit: number | undefined;
   /** The field that was refused, which the server's message names first. */
   readonly field: string | undefined;
   /** On a keyed write whose outcome is unknown: asks the server whether it went through, and changes nothing. */
@@ -18,11 +20,12 @@ export class ApiError extends Error {
 
   constructor(
     readonly code: string,
-    { message = code, status, retryAfterSeconds }: Details = {},
+    { message = code, status, retryAfterSeconds, limit }: Details = {},
   ) {
     super(message);
     this.status = status;
     this.retryAfterSeconds = retryAfterSeconds;
+    this.limit = limit;
     this.field = /^(\w+): /.exec(message)?.[1];
   }
 }
@@ -32,7 +35,7 @@ export function toApiError(reply: { status: number; data: unknown; headers: Reco
   const body = errorSchema.safeParse(reply.data).data;
   if (!body) return new ApiError('no_answer');
   const retryAfterSeconds = Number(reply.headers['retry-after']) || undefined;
-  return new ApiError(body.error, { message: body.message, status: reply.status, retryAfterSeconds });
+  return new ApiError(body.error, { ...body, status: reply.status, retryAfterSeconds });
 }
 
 export const hasErrorCode = (error: unknown, ...codes: string[]): boolean =>

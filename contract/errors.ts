@@ -22,6 +22,7 @@ export const errorStatuses = {
   code_limit: 409,
   code_used: 409,
   code_expired: 409,
+  bag_is_in: 409,
   out_of_stock: 409,
   reward_limit: 409,
   bags_needed: 409,
@@ -46,4 +47,10 @@ export const errorStatuses = {
 export type ErrorCode = keyof typeof errorStatuses;
 
 // Any code passes, so that an installed app survives a server that has learnt a new one.
-export const errorSchema = z.object({ error: z.string(), message: z.string() }).meta({ id: 'Error' });
+export const errorSchema = z
+  .object({
+    error: z.string(),
+    message: z.string(),
+    limit: z.int().optional().describe('The number of codes, at a limit on them.'),
+  })
+  .meta({ id: 'Error' });

@@ -102,6 +102,9 @@ export const disposalCodeSchema = z
     usedAt: timeSchema.nullable(),
     binId: z.string().nullable(),
     lastScan: lastScanSchema.nullable().default(null),
+    passedAt: timeSchema.nullable().default(null).describe('When a bin last passed a check. A later refusal keeps it.'),
+    bagIn: z.boolean().default(false).describe('A member says that its bag is in a bin.'),
+    printed: z.boolean().default(false).describe('A member has put it on paper.'),
     receipt: receiptSchema.optional(),
   })
   .meta({ id: 'DisposalCode' });

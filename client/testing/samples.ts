@@ -34,6 +34,9 @@ export function activeCode(category: Category): DisposalCode {
     usedAt: null,
     binId: null,
     lastScan: null,
+    passedAt: null,
+    bagIn: false,
+    printed: false,
   };
 }
 

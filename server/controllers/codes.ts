@@ -1,14 +1,15 @@
-import type { calls, DisposalCode } from '@recycling/contract';
+import type { calls, Category, DisposalCode } from '@recycling/contract';
 
 import type { Queries } from '../database/database';
+import type { Context } from '../lib/context';
 import { listBadges } from '../models/badges';
-import { addCode, closeCode, findCode, pageOfCodes, recentCodes } from '../models/codes';
+import { addCode, closeCode, findCode, pageOfCodes, recentCodes, saveMarks } from '../models/codes';
 import { changeHousehold } from '../models/households';
 import { orNotFound, ApiError } from '../lib/apiError';
 import { codeExpiresAt } from '../rules/codeExpiry';
 import { checkCodeLimits, codeWindowMs } from '../rules/codeLimits';
 import { newId, randomToken } from '../lib/secrets';
-import type { Controller, RecordController } from './shared/controller';
+import type { Controller, HouseholdWrite, RecordController } from './shared/controller';
 import { householdChanged, requireNotPaused, writeAsMember } from './shared/membership';
 import { codeView, pageView } from './shared/views';
 
@@ -17,31 +18,40 @@ async function loadCode(db: Queries, householdId: string, id: string, now: numbe
   return codeView(row, row.status === 'used' ? await listBadges(db, { householdId }) : [], now);
 }
 
+/** Returns the new codes' ids, in the order of `categories`. */
+async function createCodes(
+  { clock, settings }: Context,
+  { tx, household, publish }: HouseholdWrite,
+  createdBy: string,
+  categories: Category[],
+): Promise<string[]> {
+  const householdId = household.id;
+  const now = clock();
+  requireNotPaused(household);
+  const recent = await recentCodes(tx, { householdId, since: now - codeWindowMs + 1 });
+  const { isNearLimit } = checkCodeLimits(recent, categories.length, settings, now);
+  if (isNearLimit) await changeHousehold(tx, householdId, { nearLimitAt: now });
+
+  const shared = { householdId, createdBy, status: 'active', createdAt: now, expiresAt: codeExpiresAt(now) } as const;
+  const codes = categories.map((category) => ({ id: newId(), category, token: randomToken(category), ...shared }));
+  for (const code of codes) await addCode(tx, code);
+  publish(householdChanged(householdId));
+  return codes.map(({ id }) => id);
+}
+
 export const issueCode: RecordController<typeof calls.issueCode> = {
   keyScope: () => 'code',
-  async create({ clock, settings }, { caller, body: { category } }, { tx, household, publish }) {
-    const householdId = household.id;
-    const now = clock();
-    requireNotPaused(household);
-    const recent = await recentCodes(tx, { householdId, since: now - codeWindowMs + 1 });
-    if (checkCodeLimits(recent, settings, now).isNearLimit)
-      await changeHousehold(tx, householdId, { nearLimitAt: now });
-
-    const id = newId();
-    await addCode(tx, {
-      id,
-      householdId,
-      createdBy: caller.user.id,
-      category,
-      token: randomToken(category),
-      status: 'active',
-      createdAt: now,
-      expiresAt: codeExpiresAt(now),
-    });
-    publish(householdChanged(householdId));
-    return id;
-  },
+  create: async (context, { caller, body }, write) =>
+    (await createCodes(context, write, caller.user.id, [body.category]))[0] as string,
   load: ({ clock }, { caller }, db, id) => loadCode(db, caller.householdId, id, clock()),
+};
+
+export const issueCodes: RecordController<typeof calls.issueCodes, string[]> = {
+  keyScope: () => 'codes',
+  create: (context, { caller, body }, write) => createCodes(context, write, caller.user.id, body.categories),
+  load: async ({ clock }, { caller }, db, ids) => ({
+    items: await Promise.all(ids.map((id) => loadCode(db, caller.householdId, id, clock()))),
+  }),
 };
 
 export const listCodes: Controller<'listCodes'> = async ({ database, clock }, { caller: { householdId }, query }) => {
@@ -54,12 +64,28 @@ export const listCodes: Controller<'listCodes'> = async ({ database, clock }, { 
 export const readCode: Controller<'readCode'> = ({ database, clock }, { caller, params }) =>
   loadCode(database.read, caller.householdId, params.id, clock());
 
+export const markCode: Controller<'markCode'> = (context, { caller, params: { id }, body }) =>
+  writeAsMember(context, caller, async (tx, { id: householdId }, publish) => {
+    const code = orNotFound(await findCode(tx, { householdId, id }), 'code');
+    // The stored status, since a code that has only run out may still count, and a mark may arrive late.
+    if (code.status === 'active') {
+      await saveMarks(tx, id, {
+        bagIn: Number(body.bagIn ?? code.bagIn),
+        printed: Number(body.printed ?? code.printed),
+        passedAt: body.bagIn === false ? null : code.passedAt,
+      });
+      publish(householdChanged(householdId));
+    }
+    return loadCode(tx, householdId, id, context.clock());
+  });
+
 export const cancelCode: Controller<'cancelCode'> = (context, { caller, params }) =>
   writeAsMember(context, caller, async (tx, household, publish) => {
     const code = await loadCode(tx, household.id, params.id, context.clock());
     if (code.status === 'used') throw new ApiError('code_used', 'A bin has confirmed this code already.');
     if (code.status === 'expired') throw new ApiError('code_expired', 'This code has expired.');
     if (code.status === 'active') {
+      if (code.bagIn) throw new ApiError('bag_is_in', 'A member says that its bag is in a bin. Clear that mark first.');
       await closeCode(tx, { id: code.id, status: 'cancelled' });
       publish(householdChanged(household.id));
     }

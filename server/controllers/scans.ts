@@ -42,8 +42,9 @@ async function publishScan(
   lastScan: LastScan,
   publish: Publish,
 ): Promise<void> {
-  await saveLastScan(tx, { id: codeId, lastScan: JSON.stringify(lastScan) });
-  const { result, binId, binName } = lastScan;
+  const { result, binId, binName, at } = lastScan;
+  const passedAt = result === 'ok' ? Date.parse(at) : null;
+  await saveLastScan(tx, { id: codeId, lastScan: JSON.stringify(lastScan), passedAt });
   const scan = { codeId, binId, binName };
   if (result === 'ok') publish({ kind: 'event', householdId, name: 'codeChecked', argument: scan });
   else publish({ kind: 'event', householdId, name: 'codeRejected', argument: { ...scan, result } });

@@ -54,6 +54,11 @@ export interface CodeRow {
   expiresAt: number;
   /** A `LastScan` as JSON. Null if there was none, or if it was the one that used the code. */
   lastScan: string | null;
+  /** For the household's phones only. A bag is dated from the scan log, which no member can change. */
+  passedAt?: number | null;
+  /** 0 or 1, like `printed`. */
+  bagIn?: number;
+  printed?: number;
 }
 
 export interface DisposalRow {

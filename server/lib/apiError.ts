@@ -6,6 +6,7 @@ export class ApiError extends Error {
     readonly code: ErrorCode,
     message: string,
     readonly retryAfterMs?: number,
+    readonly limit?: number,
   ) {
     super(message);
   }

@@ -8,7 +8,7 @@ import { ApiError } from '../lib/apiError';
 export interface ErrorReply {
   status: number;
   headers: Record<string, string>;
-  body: { error: string; message: string };
+  body: { error: string; message: string; limit?: number };
 }
 
 function toApiError(error: unknown, log: Logger): ApiError {
@@ -27,11 +27,11 @@ function toApiError(error: unknown, log: Logger): ApiError {
 }
 
 export function errorReply(error: unknown, log: Logger): ErrorReply {
-  const { code, message, retryAfterMs } = toApiError(error, log);
+  const { code, message, retryAfterMs, limit } = toApiError(error, log);
   return {
     status: errorStatuses[code],
     headers: retryAfterMs === undefined ? {} : { 'Retry-After': String(Math.max(1, Math.ceil(retryAfterMs / 1000))) },
-    body: { error: code, message },
+    body: { error: code, message, limit },
   };
 }
 

@@ -5,6 +5,7 @@ import { createAccounts } from './accounts';
 import { createAdmin } from './admin';
 import { addBagTimes } from './bagTimes';
 import { createBins } from './bins';
+import { addCodeMarks } from './codeMarks';
 import { addCorrections } from './corrections';
 import { addGuideGrowth } from './guideGrowth';
 import { mergeIdempotencyKeys } from './idempotency';
@@ -38,6 +39,7 @@ const migrations: Migration[] = [
   addGuideGrowth,
   // 0.3.0
   mergeIdempotencyKeys,
+  addCodeMarks,
   addActiveWeeks,
 ];
 

@@ -14,7 +14,7 @@ async function runAll(queries: Record<string, { execute(): Promise<object[]> }>)
 }
 
 // Named columns wherever a table holds a secret, so that none that is added later leaks.
-const codeColumns = ['id', 'createdBy', 'category', 'status', 'createdAt', 'expiresAt'] as const;
+const codeColumns = ['id', 'createdBy', 'category', 'status', 'createdAt', 'expiresAt', 'bagIn', 'printed'] as const;
 const voucherColumns = ['id', 'redeemedBy', 'title', 'partner', 'cost', 'issuedAt', 'expiresAt', 'usedAt'] as const;
 const staffActionColumns = ['at', 'action', 'note'] as const;
 

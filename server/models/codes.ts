@@ -87,6 +87,18 @@ export const spendCode = prepared((db, { id }: { id: string }) =>
   db.updateTable('codes').set({ status: 'used', lastScan: null }).where('id', '=', id).where('status', '=', 'active'),
 );
 
-export const saveLastScan = prepared((db, { id, lastScan }: { id: string; lastScan: string }) =>
-  db.updateTable('codes').set({ lastScan }).where('id', '=', id),
+/** A `passedAt` of null keeps the stored one. */
+export const saveLastScan = prepared((db, { id, lastScan, passedAt }: Pick<CodeRow, 'id' | 'lastScan' | 'passedAt'>) =>
+  db
+    .updateTable('codes')
+    .set({ lastScan, passedAt: sql`coalesce(${passedAt}, "passedAt")` })
+    .where('id', '=', id),
 );
+
+export async function saveMarks(
+  tx: Queries,
+  id: string,
+  marks: Pick<CodeRow, 'bagIn' | 'printed' | 'passedAt'>,
+): Promise<void> {
+  await tx.updateTable('codes').set(marks).where('id', '=', id).execute();
+}

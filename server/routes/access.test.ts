@@ -70,7 +70,10 @@ test("every call with an id answers 404 for another household's, and changes not
     const id = theirs[call.path.split('/')[1]];
     expect([name, id]).toEqual([name, expect.any(String)]);
     const userId = victimsMember.user.id;
-    const { status } = await send(intruder, call, (parameter) => (parameter === 'userId' ? userId : id), { userId });
+    const { status } = await send(intruder, call, (parameter) => (parameter === 'userId' ? userId : id), {
+      userId,
+      printed: true,
+    });
     expect([name, status]).toEqual([name, 404]);
   }
   // PostgreSQL moves a row that a lock has touched, so the order of rows is not compared.

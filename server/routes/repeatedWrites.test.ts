@@ -40,6 +40,10 @@ const ways: Record<string, ((city: TestCity) => Promise<Sending>)[]> = {
   ],
   deleteHousehold: [(city) => family(city).then(({ owner, id }) => [owner, { params: { id } }])],
   issueCode: [async (city) => [await city.owner(), { body: { category: 'glass' } }]],
+  issueCodes: [async (city) => [await city.owner(), { body: { categories: ['glass', 'glass', 'paper'] } }]],
+  markCode: [
+    (city) => city.owner().then(async (owner) => [owner, { params: await owner.issue(), body: { bagIn: true } }]),
+  ],
   cancelCode: [(city) => city.owner().then(async (owner) => [owner, { params: await owner.issue() }])],
   checkCode: [scan],
   confirmDisposal: [

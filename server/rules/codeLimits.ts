@@ -1,4 +1,4 @@
-import { type CodeStatus, codeStatusAt, latestPlausibleExpiry, limits } from '@recycling/contract';
+import { type CodeStatus, codeStatusAt, type ErrorCode, latestPlausibleExpiry, limits } from '@recycling/contract';
 import { flagRules } from '@recycling/contract/admin';
 
 import { ApiError } from '../lib/apiError';
@@ -21,21 +21,29 @@ export const codeWindowMs = 7 * dayMs;
 export const scaledWeeklyLimit = ({ weeklyCodeLimit, rateLimitFactor }: LimitSettings): number =>
   codesPerWeek(weeklyCodeLimit, rateLimitFactor);
 
-/** How long until fewer than `most` of the codes lie within the window. */
-function waitMs(newestFirst: IssuedCode[], most: number, windowMs: number, now: number): number {
-  const blocking = newestFirst[most - 1];
-  return blocking ? blocking.createdAt + windowMs - now : 0;
-}
+const windowEnds = (codes: IssuedCode[], windowMs: number): number[] =>
+  codes.map(({ createdAt }) => createdAt + windowMs);
 
 /**
- * Refuses one more code past any limit, and tells whether it brings the household near the weekly one. `recent` holds
- * its codes since `codeWindowMs` ago, newest first.
+ * Refuses `count` more codes past any limit, with the limit and the wait until all of them fit. It also tells whether
+ * they bring the household near the weekly limit. `recent` holds its codes since `codeWindowMs` ago, newest first.
  */
-export function checkCodeLimits(recent: IssuedCode[], settings: LimitSettings, now: number): { isNearLimit: boolean } {
-  const active = recent.filter(({ status, expiresAt }) => codeStatusAt(status, expiresAt, now) === 'active');
-  if (active.length >= limits.activeCodes) {
-    throw new ApiError('code_limit', `A household has at most ${limits.activeCodes} active codes. Use or cancel one.`);
+export function checkCodeLimits(
+  recent: IssuedCode[],
+  count: number,
+  settings: LimitSettings,
+  now: number,
+): { isNearLimit: boolean } {
+  /** `freedAt` holds the time at which each code stops counting, latest first. */
+  function requireRoom(error: ErrorCode, limit: number, what: string, freedAt: number[]): void {
+    const blockedUntil = count > limit ? undefined : (freedAt[limit - count] ?? now);
+    if (blockedUntil !== undefined && blockedUntil <= now) return;
+    throw new ApiError(error, `The limit is ${limit} ${what}.`, blockedUntil && blockedUntil - now, limit);
   }
+
+  const active = recent.filter(({ status, expiresAt }) => codeStatusAt(status, expiresAt, now) === 'active');
+  const expiries = active.map(({ expiresAt }) => expiresAt + 1);
+  requireRoom('code_limit', limits.activeCodes, 'active codes for a household', expiries);
 
   // This bounds what showing one bag again and again can earn.
   const weekly = scaledWeeklyLimit(settings);
@@ -43,13 +51,10 @@ export function checkCodeLimits(recent: IssuedCode[], settings: LimitSettings, n
   const kept = recent.filter(
     ({ status, expiresAt }) => status !== 'cancelled' && expiresAt <= latestPlausibleExpiry(now),
   );
-  const weeklyWait = waitMs(kept, weekly, codeWindowMs, now);
-  if (weeklyWait > 0) throw new ApiError('weekly_code_limit', `The limit is ${weekly} codes in 7 days.`, weeklyWait);
+  requireRoom('weekly_code_limit', weekly, 'codes in 7 days', windowEnds(kept, codeWindowMs));
 
-  const hourly = codesPerHour(settings.rateLimitFactor);
   const past = recent.filter(({ createdAt }) => createdAt <= now);
-  const hourlyWait = waitMs(past, hourly, hourMs, now);
-  if (hourlyWait > 0) throw new ApiError('rate_limited', `The limit is ${hourly} codes an hour.`, hourlyWait);
+  requireRoom('rate_limited', codesPerHour(settings.rateLimitFactor), 'codes an hour', windowEnds(past, hourMs));
 
-  return { isNearLimit: kept.length + 1 > weekly * flagRules.limitShare };
+  return { isNearLimit: kept.length + count > weekly * flagRules.limitShare };
 }

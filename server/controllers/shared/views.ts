@@ -76,6 +76,9 @@ export function codeView(row: CodeWithDisposal, badges: HouseholdBadge[], now: n
     usedAt: isoTimeOrNull(row.verifiedAt),
     binId: row.binId,
     lastScan: lastScanView(row),
+    passedAt: isoTimeOrNull(row.passedAt ?? null),
+    bagIn: row.bagIn === 1,
+    printed: row.printed === 1,
   };
   if (row.verifiedAt !== null) {
     code.receipt = {
