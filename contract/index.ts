@@ -1,5 +1,6 @@
 export * from './apiError';
 export * from './binFill';
+export * from './binHealth';
 export * from './call';
 export * from './calls';
 export * from './codeStatus';

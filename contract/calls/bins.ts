@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { reportedFillSchema } from '../binFill';
+import { binHealthSchema, nextHeartbeatSchema } from '../binHealth';
 import type { Call } from '../call';
 import { categorySchema, idSchema, scannedTextSchema } from '../fields';
 import { binStatusSchema, scanResultSchema } from '../records';
@@ -34,11 +35,17 @@ export const binCalls = {
     errors: ['unknown_token'],
   },
   reportHeartbeat: {
-    summary: 'Report that the bin is alive, its status and how full it is',
+    summary: 'Report that the bin is alive, with its status, fill levels and health',
     method: 'post',
     path: '/bin/heartbeats',
     access: 'bin',
-    body: z.object({ binId: idSchema, status: binStatusSchema, fill: reportedFillSchema }),
+    body: z.object({
+      binId: idSchema,
+      status: binStatusSchema,
+      fill: reportedFillSchema,
+      nextInSeconds: nextHeartbeatSchema,
+      ...binHealthSchema.shape,
+    }),
     status: 204,
   },
   readBinSettings: {

@@ -95,7 +95,7 @@ test('a picture on its way follows its slide, and is dropped with it', async ({ 
   const picture = { name: 'a.png', mimeType: 'image/png', buffer: await screen.page.screenshot() };
   for (const number of [1, 3]) await slide(number).getByLabel('Picture', { exact: true }).setInputFiles(picture);
 
-  await screen.tap('Remove Slide 1');
+  await screen.tap('Remove slide 1');
   release();
 
   await expect(screen.button('Save')).toBeEnabled();
