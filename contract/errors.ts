@@ -40,6 +40,7 @@ export const errorStatuses = {
   too_large: 413,
   rate_limited: 429,
   weekly_code_limit: 429,
+  household_limit: 429,
   internal: 500,
   mail_unavailable: 503,
   unavailable: 503,

@@ -7,6 +7,10 @@ export const limits = {
   /** How long after a code's expiry a bin may still report a bag that went in before it. */
   lateReportDays: 14,
   members: 10,
+  /** One mailbox makes codes for so many households in any `mailboxDays`. */
+  householdsPerMailbox: 2,
+  /** How long the hash of a mailbox is kept, for that limit and for a pause that follows its owner. */
+  mailboxDays: 30,
   passcodeDigits: 6,
   /** Mailed while too many wrong passcodes have been tried. */
   longPasscodeDigits: 12,

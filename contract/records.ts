@@ -32,7 +32,8 @@ export const householdSchema = z
     overspent: z.int().optional().describe('How far below 0 that is, as after a take-back.'),
     currentStreakWeeks: z.int(),
     bestStreakWeeks: z.int(),
-    lastActiveWeek: z.string().nullable().describe('An ISO week such as 2027-W01; null before the first disposal.'),
+    lastActiveWeek: z.string().nullable().describe('An ISO week such as 2027-W01; null while no bag counts.'),
+    takenBackAt: timeSchema.nullish().describe('When the city last took one of its bags back.'),
     createdAt: timeSchema,
     members: z.array(memberSchema),
   })

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { type Call, pageSchema, pageQuerySchema } from '../call';
 import { categorySchema, idSchema, timeSchema } from '../fields';
+import { watchedHouseholdSchema } from './flags';
 import { daySchema } from './report';
 import { noteSchema } from './staffLog';
 
@@ -33,12 +34,37 @@ const spanSchema = z.object({
 });
 export type BinSpan = z.infer<typeof spanSchema>;
 
+const previewSchema = z.object({
+  asOf: timeSchema,
+  bags: z.int(),
+  households: z.int(),
+  items: z.array(watchedHouseholdSchema.extend({ bags: z.int() })).describe('The households, most bags first.'),
+  deletedBags: z.int().describe("Deleted households' bags on the span's whole days, besides `bags`."),
+});
+export type TakeBackPreview = z.infer<typeof previewSchema>;
+
+/** As many ids as a request's body has room for. */
+export const maxHouseholdsPerTakeBack = 300;
+
 const takeBackSchema = spanSchema
+  .extend({
+    householdIds: z
+      .array(idSchema)
+      .min(1)
+      .max(maxHouseholdsPerTakeBack)
+      .describe('Only their bags go. With neither this nor `deletedBags`, every household is meant.'),
+    deletedBags: z.int().min(1).describe("The preview's count, to take deleted households' bags out of the report."),
+    asOf: z.iso.datetime({ offset: true }).describe("The preview's time. No bag that was credited later is touched."),
+    codeId: idSchema,
+  })
   .partial()
-  .extend({ codeId: idSchema.optional(), note: noteSchema })
+  .extend({ note: noteSchema })
   .refine(
-    ({ codeId, binId, from, to }) => [binId, from, to].every((part) => (part === undefined) === (codeId !== undefined)),
-    'must have either codeId, or binId, from and to',
+    ({ codeId, binId, from, to, householdIds, deletedBags, asOf }) =>
+      codeId === undefined
+        ? [binId, from, to].every((part) => part !== undefined)
+        : [binId, from, to, householdIds, deletedBags, asOf].every((part) => part === undefined),
+    'must have either codeId alone, or binId, from and to',
   );
 
 const settling = { method: 'post', access: 'operator', body: z.object({ note: noteSchema }) } as const;
@@ -86,15 +112,16 @@ export const correctionCalls = {
     access: 'operator',
     body: spanSchema,
     status: 200,
-    reply: z.object({ bags: z.int(), households: z.int() }),
+    reply: previewSchema,
   },
   takeBack: {
     ...settling,
-    summary: 'Take back one bag, or all that went into a bin or that it reported in a span of time',
+    summary: "Take back one bag, or some households' bags that went into a bin or that it reported in a span of time",
     path: '/admin/api/take-backs',
     body: takeBackSchema,
     idempotent: true,
     status: 200,
-    reply: z.object({ bags: z.int(), points: z.int().describe('As far as the balances went.') }),
+    reply: z.object({ bags: z.int(), points: z.int().describe('With streak bonuses, as far as the balances went.') }),
+    errors: ['record_changed'],
   },
 } as const satisfies Record<string, Call>;

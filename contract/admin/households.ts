@@ -21,6 +21,7 @@ export type FoundHousehold = z.infer<typeof foundHouseholdSchema>;
 
 const managedHouseholdSchema = householdSchema.omit({ joinCode: true }).extend({
   pausedAt: timeSchema.nullable(),
+  startedPaused: z.boolean().describe("It is paused because its founder's mailbox had owned a paused household."),
   members: z.array(residentSchema),
 });
 export type ManagedHousehold = z.infer<typeof managedHouseholdSchema>;

@@ -10,7 +10,7 @@ const issuing = {
   access: 'member',
   idempotent: true,
   status: 201,
-  errors: ['code_limit', 'codes_paused', 'weekly_code_limit', 'rate_limited'],
+  errors: ['code_limit', 'codes_paused', 'weekly_code_limit', 'household_limit', 'rate_limited'],
 } as const;
 
 export const codeCalls = {

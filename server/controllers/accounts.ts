@@ -62,4 +62,4 @@ export const renameUser: Controller<'renameUser'> = (context, { caller, body }) 
   });
 
 export const deleteAccount: Controller<'deleteAccount'> = (context, { caller, query }) =>
-  writeAsUser(context, caller, (tx, user, publish) => eraseAccount(tx, user, publish, query));
+  writeAsUser(context, caller, (tx, user, publish) => eraseAccount(tx, user, publish, context.clock(), query));

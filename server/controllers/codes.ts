@@ -1,6 +1,7 @@
 import type { calls, Category, DisposalCode } from '@recycling/contract';
 
 import type { Queries } from '../database/database';
+import type { UserRow } from '../database/tables';
 import type { Context } from '../lib/context';
 import { listBadges } from '../models/badges';
 import { addCode, closeCode, findCode, pageOfCodes, recentCodes, saveMarks } from '../models/codes';
@@ -10,6 +11,7 @@ import { codeExpiresAt } from '../rules/codeExpiry';
 import { checkCodeLimits, codeWindowMs } from '../rules/codeLimits';
 import { newId, randomToken } from '../lib/secrets';
 import type { Controller, HouseholdWrite, RecordController } from './shared/controller';
+import { consumeHouseholdLimit } from './shared/mailboxes';
 import { householdChanged, requireNotPaused, writeAsMember } from './shared/membership';
 import { codeView, pageView } from './shared/views';
 
@@ -20,16 +22,17 @@ async function loadCode(db: Queries, householdId: string, id: string, now: numbe
 
 /** Returns the new codes' ids, in the order of `categories`. */
 async function createCodes(
-  { clock, settings }: Context,
+  context: Context,
   { tx, household, publish }: HouseholdWrite,
-  createdBy: string,
+  { id: createdBy, email }: UserRow,
   categories: Category[],
 ): Promise<string[]> {
   const householdId = household.id;
-  const now = clock();
+  const now = context.clock();
   requireNotPaused(household);
+  await consumeHouseholdLimit(context, tx, email, householdId);
   const recent = await recentCodes(tx, { householdId, since: now - codeWindowMs + 1 });
-  const { isNearLimit } = checkCodeLimits(recent, categories.length, settings, now);
+  const { isNearLimit } = checkCodeLimits(recent, categories.length, context.settings, now);
   if (isNearLimit) await changeHousehold(tx, householdId, { nearLimitAt: now });
 
   const shared = { householdId, createdBy, status: 'active', createdAt: now, expiresAt: codeExpiresAt(now) } as const;
@@ -42,13 +45,13 @@ async function createCodes(
 export const issueCode: RecordController<typeof calls.issueCode> = {
   keyScope: () => 'code',
   create: async (context, { caller, body }, write) =>
-    (await createCodes(context, write, caller.user.id, [body.category]))[0] as string,
+    (await createCodes(context, write, caller.user, [body.category]))[0] as string,
   load: ({ clock }, { caller }, db, id) => loadCode(db, caller.householdId, id, clock()),
 };
 
 export const issueCodes: RecordController<typeof calls.issueCodes, string[]> = {
   keyScope: () => 'codes',
-  create: (context, { caller, body }, write) => createCodes(context, write, caller.user.id, body.categories),
+  create: (context, { caller, body }, write) => createCodes(context, write, caller.user, body.categories),
   load: async ({ clock }, { caller }, db, ids) => ({
     items: await Promise.all(ids.map((id) => loadCode(db, caller.householdId, id, clock()))),
   }),

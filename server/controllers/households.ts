@@ -13,7 +13,15 @@ import { refundRateLimits, consumeRateLimits } from './shared/rateLimits';
 import type { Callers } from './shared/callers';
 import type { Controller, RecordController } from './shared/controller';
 import { replaceSeenCodes, unusedJoinCode } from './shared/joinCodes';
-import { dissolveHousehold, householdChanged, requireMember, writeAsMember, writeAsUser } from './shared/membership';
+import { hasOwnedPausedHousehold } from './shared/mailboxes';
+import {
+  dissolveHousehold,
+  handOver,
+  householdChanged,
+  requireMember,
+  writeAsMember,
+  writeAsUser,
+} from './shared/membership';
 import { householdView } from './shared/views';
 
 function requireNoHousehold(user: UserRow): void {
@@ -44,13 +52,15 @@ function manage<Result>(
 export const createHousehold: Controller<'createHousehold'> = (context, { caller, body }) =>
   writeAsUser(context, caller, async (tx, user, publish) => {
     requireNoHousehold(user);
+    const now = context.clock();
     const household: HouseholdRow = {
       id: newId(),
       name: body.name,
       joinCode: await unusedJoinCode(tx),
       ownerId: user.id,
       ...initialTotals,
-      createdAt: context.clock(),
+      ...((await hasOwnedPausedHousehold(tx, user.email, now)) && { codesPausedAt: now, startedPaused: 1 }),
+      createdAt: now,
     };
     await addHousehold(tx, household);
     await moveUser(tx, user.id, household.id, publish);
@@ -99,9 +109,8 @@ export const transferHousehold: Controller<'transferHousehold'> = (context, requ
     // A repeat comes from someone who is no longer the owner, and finds it done.
     if (household.ownerId === request.body.userId) return householdView(context, tx, household);
     requireOwner(household, request.caller);
-    await requireMember(tx, household.id, request.body.userId);
     publish(householdChanged(household.id));
-    return householdView(context, tx, await changeHousehold(tx, household.id, { ownerId: request.body.userId }));
+    return householdView(context, tx, await handOver(tx, household, request.body.userId, context.clock()));
   });
 
 export const removeMember: Controller<'removeMember'> = (context, request) =>
@@ -123,5 +132,5 @@ export const removeMember: Controller<'removeMember'> = (context, request) =>
 export const deleteHousehold: Controller<'deleteHousehold'> = (context, request) =>
   manage(context, request, (tx, household, publish) => {
     requireOwner(household, request.caller);
-    return dissolveHousehold(tx, household.id, publish);
+    return dissolveHousehold(tx, household, publish, context.clock());
   });

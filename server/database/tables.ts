@@ -28,7 +28,7 @@ export interface HouseholdRow {
   ownerId: string;
   points: number;
   lifetimePoints: number;
-  /** What its bags have earned, bonuses included, less all 10 points of each that was taken back. */
+  /** What its bags have earned, bonuses included, less all that was taken back, whatever the balance was. */
   bagPoints: number;
   bestStreakWeeks: number;
   /** The latest week with a bag, as of the last time that the streak was worked out. */
@@ -36,7 +36,10 @@ export interface HouseholdRow {
   disposalCount: number;
   /** The categories disposed of so far, joined by commas. */
   categoriesSeen: string;
+  takenBackAt: number | null;
   codesPausedAt: number | null;
+  /** 1 while it has the pause that followed its founder. */
+  startedPaused: number;
   /** When it last issued a code that brought it near the weekly limit. */
   nearLimitAt: number | null;
   createdAt: number;
@@ -76,6 +79,26 @@ export interface DisposalRow {
   week: string;
   /** The bag's time, which a late report puts before its arrival. */
   verifiedAt: number;
+}
+
+interface TakeBackRow {
+  codeId: string;
+  /** As much of the bag's points and `bonus` as the balance held. */
+  points: number;
+  /** The streak bonuses that went with it, if it was the last bag of its week. */
+  bonus: number;
+  /** 1 for those of release 0.2.0, which left the streak alone. */
+  fillsWeek: number;
+  at: number;
+}
+
+/** A mailbox has made a code for a household, or has stopped owning a paused one. It outlives both for a while. */
+export interface MailboxRecordRow {
+  id: string;
+  mailboxHash: string;
+  kind: 'codes' | 'paused';
+  householdId: string | null;
+  at: number;
 }
 
 export interface PointEntryRow {
@@ -258,8 +281,8 @@ export interface Tables {
   point_entries: PointEntryRow;
   /** The ISO weeks in which a household has a bag, and the streak bonus that each has been paid. */
   active_weeks: { householdId: string; week: string; bonus: number };
-  /** `points` is as much of the bag's 10 as the balance held. */
-  take_backs: { codeId: string; points: number; at: number };
+  take_backs: TakeBackRow;
+  mailbox_records: MailboxRecordRow;
   dismissed_bags: { codeId: string };
   bag_totals: BagTotalsRow;
   deleted_bags: { day: string; binId: string; category: Category; bags: number; grams: number };

@@ -12,6 +12,7 @@ import { mergeIdempotencyKeys } from './idempotency';
 import { createImports } from './imports';
 import { createLearning } from './learning';
 import { createLedger } from './ledger';
+import { addMailboxes } from './mailboxes';
 import { addOfferTexts } from './offerTexts';
 import { createRewards } from './rewards';
 import { reviseSigningIn } from './signingIn';
@@ -41,6 +42,7 @@ const migrations: Migration[] = [
   mergeIdempotencyKeys,
   addCodeMarks,
   addActiveWeeks,
+  addMailboxes,
 ];
 
 type Versioned = Kysely<{ schema_versions: { version: number } }>;

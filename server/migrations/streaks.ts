@@ -27,6 +27,14 @@ export const addActiveWeeks: Migration = async (db) => {
       union all
       select "householdId", "refId", delta from point_entries where reason = 'streak'
     ) weeks group by "householdId", week;
+
+    alter table take_backs add column bonus integer not null default 0 check (bonus >= 0);
+    alter table take_backs add column "fillsWeek" integer not null default 1;
+    alter table households add column "takenBackAt" bigint;
+    update households set "takenBackAt" = latest.at from (
+      select "householdId", max(at) as at from take_backs t cross join disposals d
+      where d."codeId" = t."codeId" group by "householdId"
+    ) latest where id = latest."householdId";
     `,
   );
 };

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { Queries } from '../database/database';
 import { prepared } from '../database/prepared';
 import type { Tables } from '../database/tables';
@@ -17,3 +19,28 @@ export const saveActiveWeek = prepared((db, row: Tables['active_weeks']) =>
     .values(row)
     .onConflict((conflict) => conflict.columns(['householdId', 'week']).doUpdateSet({ bonus: row.bonus })),
 );
+
+export const deleteActiveWeek = prepared((db, { householdId, week }: { householdId: string; week: string }) =>
+  db.deleteFrom('active_weeks').where('householdId', '=', householdId).where('week', '=', week),
+);
+
+/** Whether a bag counts for the streak. One that release 0.2.0 took back still does. */
+export const fillsWeek = sql<boolean>`not exists (
+  select 1 from take_backs where take_backs."codeId" = disposals."codeId" and "fillsWeek" = 0)`;
+
+/** How many bags fill each week, of those credited since then. They are reached through the household's entries. */
+export async function countBagsByWeek(db: Queries, householdId: string, since: number): Promise<Map<string, number>> {
+  const credited = db
+    .selectFrom('point_entries')
+    .select('refId')
+    .where('householdId', '=', householdId)
+    .where('at', '>=', since);
+  const weeks = await db
+    .selectFrom('disposals')
+    .select((eb) => ['week', eb.fn.countAll<number>().as('bags')])
+    .where('codeId', 'in', credited)
+    .where(fillsWeek)
+    .groupBy('week')
+    .execute();
+  return new Map(weeks.map(({ week, bags }) => [week, bags]));
+}

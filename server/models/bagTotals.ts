@@ -25,14 +25,13 @@ const addRow = prepared((db, row: BagTotalsRow) =>
     ),
 );
 
-/** Adds a bag to its bin's day, or with -1 takes it off. */
+/** Adds bags to their bin's day, or with a negative count takes them off. `weightGrams` is that of them all. */
 export async function addToTotals(
   tx: Queries,
-  bag: { day: string; binId: string; category: Category; weightGrams: number | null },
-  bags: 1 | -1,
+  { day, binId, category, weightGrams }: { day: string; binId: string; category: Category; weightGrams: number | null },
+  bags: number,
 ): Promise<void> {
-  const { day, binId, category, weightGrams } = bag;
-  const grams = weightGrams ? bags * weightGrams : 0;
+  const grams = weightGrams ? Math.sign(bags) * weightGrams : 0;
   await addRow(tx, { day, binId, ...noBags, [`${category}Bags`]: bags, [`${category}Grams`]: grams });
 }
 

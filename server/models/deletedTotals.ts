@@ -1,8 +1,11 @@
+import { type RawBuilder, sql } from 'kysely';
+
 import type { Queries } from '../database/database';
 import { prepared } from '../database/prepared';
 import type { Tables } from '../database/tables';
-import { toCityDay } from '../rules/periods';
-import { zoneOfTotals } from './bagTotals';
+import { sumOf } from '../rules/collections';
+import { type Period, toCityDay } from '../rules/periods';
+import { addToTotals, zoneOfTotals } from './bagTotals';
 import { countedBags } from './disposals';
 
 const addBags = prepared((db, row: Tables['deleted_bags']) =>
@@ -45,4 +48,33 @@ export async function foldIntoDeletedTotals(tx: Queries, householdId: string): P
     await addVouchers(tx, { day: toCityDay(issuedAt, timeZone), partnerId, issued: 1, used: 0 });
     if (usedAt !== null) await addVouchers(tx, { day: toCityDay(usedAt, timeZone), partnerId, issued: 0, used: 1 });
   }
+}
+
+/** Later days would have five digits in their year, and no longer sort as text. */
+const latestSortableTime = Date.UTC(9999, 0);
+
+/** These totals have no times, so only the days that lie wholly in a period belong to it. */
+const isOfBinIn = (binId: string, { start, end }: Period, timeZone: string): RawBuilder<boolean> =>
+  sql`"binId" = ${binId} and day > ${toCityDay(start - 1, timeZone)}
+    and day < ${toCityDay(Math.min(end, latestSortableTime), timeZone)}`;
+
+export async function countDeletedBags(db: Queries, binId: string, period: Period, timeZone: string): Promise<number> {
+  const totals = db.selectFrom('deleted_bags').select('bags');
+  return sumOf(await totals.where(isOfBinIn(binId, period, timeZone)).execute(), 'bags');
+}
+
+/** Takes deleted households' bags out of the report, and returns how many they were. */
+export async function takeBackDeletedBags(
+  tx: Queries,
+  binId: string,
+  period: Period,
+  timeZone: string,
+): Promise<number> {
+  const totals = await tx
+    .deleteFrom('deleted_bags')
+    .where(isOfBinIn(binId, period, timeZone))
+    .returningAll()
+    .execute();
+  for (const { bags, grams, ...total } of totals) await addToTotals(tx, { ...total, weightGrams: grams }, -bags);
+  return sumOf(totals, 'bags');
 }

@@ -53,7 +53,12 @@ export async function addHousehold(tx: Queries, household: HouseholdRow): Promis
 export function changeHousehold(
   tx: Queries,
   id: string,
-  change: Partial<Pick<HouseholdRow, 'joinCode' | 'ownerId' | 'codesPausedAt' | 'nearLimitAt'>>,
+  change: Partial<
+    Pick<
+      HouseholdRow,
+      'joinCode' | 'ownerId' | 'codesPausedAt' | 'startedPaused' | 'nearLimitAt' | 'lastActiveWeek' | 'takenBackAt'
+    >
+  >,
 ): Promise<HouseholdRow> {
   return tx.updateTable('households').set(change).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
 }

@@ -5,6 +5,7 @@ import type { Queries } from '../database/database';
 import { parseBadgeRule } from '../rules/badges';
 import { checkGraceMs } from '../rules/scan';
 import { streakRules } from '../rules/streak';
+import { fillsWeek } from './activeWeeks';
 
 // Bags are stored by time and entries by household. The checks sort one side to meet the other, since looking each row
 // up takes three times as long.
@@ -40,7 +41,8 @@ const householdTotals: Check = {
   rows: sql`
     select h.*, coalesce(balance, 0) as balance, coalesce(earned, 0) as earned, coalesce(credits, 0) as credits,
       coalesce(bonuses, 0) as bonuses, coalesce(bags, 0) as bags, coalesce(kinds, 0) as kinds,
-      coalesce(awarded, 0) as awarded, coalesce("bagBonuses", 0) as "bagBonuses", coalesce(taken, 0) as taken
+      coalesce(awarded, 0) as awarded, coalesce("bagBonuses", 0) as "bagBonuses", coalesce(taken, 0) as taken,
+      coalesce("takenBonuses", 0) as "takenBonuses", coalesce("keptBonuses", 0) as "keptBonuses"
     from households h
     left join (
       select "householdId", sum(delta) as balance, sum(delta) filter (where reason <> 'redeem') as earned,
@@ -53,17 +55,23 @@ const householdTotals: Check = {
       from disposals group by "householdId"
     ) d on d."householdId" = h.id
     left join (
-      select "householdId", sum("pointsAwarded") as taken
+      select "householdId", sum("pointsAwarded") as taken, sum(bonus) as "takenBonuses"
       from take_backs t cross join disposals d where d."codeId" = t."codeId" group by "householdId"
-    ) t on t."householdId" = h.id`,
+    ) t on t."householdId" = h.id
+    left join (
+      select "householdId", sum(bonus) as "keptBonuses" from active_weeks group by "householdId"
+    ) w on w."householdId" = h.id`,
   brokenIf: {
     "Each household's balance and lifetime points equal its entries, and neither is negative": sql`
       points < 0 or points <> balance or "lifetimePoints" <> earned`,
     "Each household's count of bags, categories and credits agrees with its disposals": sql`
       "disposalCount" <> bags or ${categoriesSeen} <> kinds or credits <> bags`,
     "Each household's bonus entries add up to the bonuses on its receipts": sql`bonuses <> "bagBonuses"`,
+    "Each household's bonuses are those of its weeks, and those that were taken back": sql`
+      bonuses <> "keptBonuses" + "takenBonuses"`,
+    'Each household with a take-back is told so, and no other': sql`(taken = 0) <> ("takenBackAt" is null)`,
     'What each household may spend follows from its bags, less those taken back': sql`
-      "bagPoints" <> awarded + bonuses - taken`,
+      "bagPoints" <> awarded + bonuses - taken - "takenBonuses"`,
   },
 };
 
@@ -86,14 +94,15 @@ const unfoundedBags = sql`
       and e.delta > 0 and e.reason = 'correction' and e."householdId" = d."householdId")
   end`;
 
+// A week's entries may exceed its bonus, by what was taken back.
 const wrongWeeks = sql`
   select "householdId" as id from (
-    select "householdId", week, 1 as filled, 0 as listed, 0 as unpaid from disposals
+    select "householdId", week, 1 as filled, 0 as listed, 0 as unpaid from disposals where ${fillsWeek}
     union all
     select "householdId", week, 0, 1, bonus from active_weeks
     union all
     select "householdId", "refId", 0, 0, -delta from point_entries where reason = 'streak'
-  ) weeks group by "householdId", week having max(filled) <> max(listed) or sum(unpaid) <> 0`;
+  ) weeks group by "householdId", week having max(filled) <> max(listed) or sum(unpaid) > 0`;
 
 /** Numbers the ISO weeks in sequence: the Mondays up to 4 January of the year, then the week within it. */
 const weekNumber = sql`((cast(substr(week, 1, 4) as integer) - 1) * 1461 / 4 - 12) / 7 + cast(substr(week, 7) as integer)`;
@@ -107,7 +116,8 @@ function bonusesOfRun(column: string): RawBuilder<number> {
     else ${cap} * (${cap} + 1) / 2 - 1 + (${length} - ${cap}) * ${cap} end`;
 }
 
-// Weeks after the last active one were ahead of the clock, and may be paid in part or not at all.
+// Weeks after the last active one were ahead of the clock, and may be paid in part or not at all. The best streak
+// outlasts a take-back.
 const wrongStreaks = sql`
   with weeks as (
     select "householdId", week, bonus, ${weekNumber} - row_number() over (order by "householdId", week) as run
@@ -123,7 +133,8 @@ const wrongStreaks = sql`
       count(*) filter (where paid > ${bonusesOfRun('length')} or "pastPaid" <> ${bonusesOfRun('pastLength')}) as mispaid
     from runs group by "householdId"
   ) streaks on "householdId" = id
-  where mispaid > 0 or "bestStreakWeeks" not between coalesce("pastLongest", 0) and coalesce(longest, 0)
+  where mispaid > 0 or "bestStreakWeeks" < coalesce("pastLongest", 0)
+    or "bestStreakWeeks" > case when "takenBackAt" is null then coalesce(longest, 0) else "disposalCount" end
     or ("lastActiveWeek" is not null
       and not exists (select 1 from active_weeks w where w."householdId" = h.id and week = "lastActiveWeek"))`;
 
@@ -170,7 +181,7 @@ export const ledgerChecks = (badges: { id: string; rule: string }[]): Check[] =>
   noneOf(
     'A take-back takes no more than its bag earned',
     sql`select t."codeId" as id from take_backs t cross join disposals d
-      where d."codeId" = t."codeId" and points > "pointsAwarded"`,
+      where d."codeId" = t."codeId" and points > "pointsAwarded" + bonus`,
   ),
   noneOf(
     'Vouchers and redeem entries match one to one',
@@ -193,6 +204,11 @@ export const ledgerChecks = (badges: { id: string; rule: string }[]): Check[] =>
     sql`select h.id from households h
       where not exists (select 1 from users u where u.id = h."ownerId" and u."householdId" = h.id)
         or (select count(*) from users u where u."householdId" = h.id) > ${sql.lit(limits.members)}`,
+  ),
+  noneOf(
+    'A pause holds an earlier owner only while its household is paused or deleted',
+    sql`select id from households h where "codesPausedAt" is null and ("startedPaused" = 1
+      or exists (select 1 from mailbox_records where "householdId" = h.id and kind = 'paused'))`,
   ),
   noneOf(
     'Deleted households used no more vouchers than they bought',

@@ -17,6 +17,7 @@ export const retentionRules: RetentionRule[] = [
   { table: 'sign_ins', primaryKey: ['tokenHash'], timeColumn: 'lastUsedAt', keptMs: lifetimes.signIn },
   { table: 'staff_sign_ins', primaryKey: ['tokenHash'], timeColumn: 'createdAt', keptMs: lifetimes.staffSignIn },
   { table: 'idempotency_keys', primaryKey: ['keyHash'], timeColumn: 'createdAt', keptMs: lifetimes.idempotencyKey },
+  { table: 'mailbox_records', primaryKey: ['id'], timeColumn: 'at', keptMs: lifetimes.mailboxRecord },
   { table: 'scans', primaryKey: ['at', 'id'], timeColumn: 'at', keptMs: lifetimes.scanLogRow },
 ];
 

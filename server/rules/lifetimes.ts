@@ -10,6 +10,7 @@ export const lifetimes = {
   staffSignIn: 7 * dayMs,
   code: limits.codeLifetimeHours * hourMs,
   idempotencyKey: 7 * dayMs,
+  mailboxRecord: limits.mailboxDays * dayMs,
   scanLogRow: 90 * dayMs,
 } as const;
 

@@ -7,6 +7,8 @@ export const initialTotals = {
   lastActiveWeek: null,
   disposalCount: 0,
   categoriesSeen: '',
+  takenBackAt: null,
   codesPausedAt: null,
+  startedPaused: 0,
   nearLimitAt: null,
 };

@@ -4,12 +4,13 @@ import type { HouseholdRow } from '../../database/tables';
 import { findVoucherHolder } from '../../models/admin/residents';
 import { type StaffActionInput, logStaffAction } from '../../models/admin/staffLog';
 import { changeHousehold, lockHousehold } from '../../models/households';
+import { deletePauseRecords } from '../../models/mailboxes';
 import { changeVoucher, storedVoucher } from '../../models/vouchers';
 import { orNotFound, ApiError } from '../../lib/apiError';
 import type { Callers } from '../shared/callers';
 import { recordChanged } from '../shared/versions';
 import type { AdminController } from '../shared/controller';
-import { householdChanged, requireMember } from '../shared/membership';
+import { handOver, householdChanged } from '../shared/membership';
 import { unusedVoucherCode } from '../shared/voucherCodes';
 
 /** Does `work` under the household's lock. If it did something, that is logged and the household hears of it. */
@@ -33,16 +34,16 @@ export const pauseHousehold: AdminController<'pauseHousehold'> = (context, reque
   actOnHousehold(context, request, request.params.id, async (tx, { id, codesPausedAt }) => {
     const { paused } = request.body;
     if (paused === (codesPausedAt !== null)) return undefined;
-    await changeHousehold(tx, id, { codesPausedAt: paused ? context.clock() : null });
+    await changeHousehold(tx, id, { codesPausedAt: paused ? context.clock() : null, startedPaused: 0 });
+    if (!paused) await deletePauseRecords(tx, id);
     return { action: paused ? 'paused' : 'resumed' };
   });
 
 export const changeOwner: AdminController<'changeOwner'> = (context, request) =>
-  actOnHousehold(context, request, request.params.id, async (tx, { id, ownerId }) => {
+  actOnHousehold(context, request, request.params.id, async (tx, household) => {
     const { userId } = request.body;
-    if (userId === ownerId) return undefined;
-    await requireMember(tx, id, userId);
-    await changeHousehold(tx, id, { ownerId: userId });
+    if (userId === household.ownerId) return undefined;
+    await handOver(tx, household, userId, context.clock());
     return { action: 'owner_changed', userId };
   });
 

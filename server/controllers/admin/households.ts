@@ -23,7 +23,12 @@ export const readHousehold: AdminController<'readHousehold'> = async (context, {
   const household = orNotFound(await findHousehold(read, params), 'household');
   const { joinCode: _joinCode, ...view } = await householdView(context, read, household);
   const members = await residentsWith(read, 'householdId', household.id);
-  return { ...view, pausedAt: isoTimeOrNull(household.codesPausedAt), members: members.map(residentView) };
+  return {
+    ...view,
+    pausedAt: isoTimeOrNull(household.codesPausedAt),
+    startedPaused: Boolean(household.startedPaused),
+    members: members.map(residentView),
+  };
 };
 
 export const listHouseholdPoints: AdminController<'listHouseholdPoints'> = async ({ database }, request) =>

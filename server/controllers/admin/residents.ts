@@ -14,6 +14,7 @@ import { digest } from '../../lib/secrets';
 import type { Callers } from '../shared/callers';
 import type { AdminController } from '../shared/controller';
 import { eraseAccount } from '../shared/erasure';
+import { rememberPausedOwner } from '../shared/mailboxes';
 import { householdChanged } from '../shared/membership';
 
 interface NotedRequest {
@@ -64,6 +65,7 @@ export const changeAddress: AdminController<'changeAddress'> = async (context, r
     if (user.email === email) return undefined;
     if (user.email !== before.email) throw new ApiError('record_changed', 'The address has been changed meanwhile.');
     await requireFreeAddress(tx, email);
+    if (household?.ownerId === user.id) await rememberPausedOwner(tx, household, context.clock());
     await saveAddress(tx, user.id, email);
     await erasePasscodes(tx, 'emailHash', digest(user.email));
     if (household) publish(householdChanged(household.id));
@@ -93,6 +95,6 @@ export const eraseResident: AdminController<'eraseResident'> = (context, request
     }
     const isLastMember = household !== undefined && (await listMembers(tx, { householdId: household.id })).length === 1;
     if (isLastMember !== withHousehold) throw new ApiError('record_changed', "The household's members have changed.");
-    await eraseAccount(tx, user, publish, {});
+    await eraseAccount(tx, user, publish, context.clock(), {});
     return { action: isLastMember ? 'household_erased' : 'account_erased' };
   });

@@ -1,84 +1,95 @@
 import type { adminCalls, BinSpan } from '@recycling/contract/admin';
 
-import type { Context } from '../../lib/context';
 import type { Queries } from '../../database/database';
-import type { HouseholdRow } from '../../database/tables';
+import { ApiError, orNotFound } from '../../lib/apiError';
+import type { Context } from '../../lib/context';
 import { findRecord } from '../../models/admin/records';
 import { logStaffAction } from '../../models/admin/staffLog';
-import { addTakeBack, type BagOwner, bagsOfBin, findBagOwner, findCountedBag } from '../../models/admin/takeBacks';
-import { addToTotals } from '../../models/bagTotals';
+import { type BagOwner, findBagOwner, listBagsOfBin } from '../../models/admin/takeBacks';
+import { countDeletedBags, takeBackDeletedBags } from '../../models/deletedTotals';
 import { lockHouseholds } from '../../models/households';
-import { postEntry } from '../../models/pointEntries';
-import { orNotFound, ApiError } from '../../lib/apiError';
-import { toCityDay, parsePeriod } from '../../rules/periods';
+import { groupBy } from '../../rules/collections';
+import { parsePeriod } from '../../rules/periods';
+import { isoTime, isoTimeOrNull } from '../../rules/time';
 import type { AdminController, PlanningController } from '../shared/controller';
 import { householdChanged, pointsChanged } from '../shared/membership';
+import { takeBackBags } from '../shared/takeBack';
 
-function bagsIn({ database, settings }: Context, { binId, from, to }: BinSpan): Promise<BagOwner[]> {
-  const period = parsePeriod({ from, to }, settings.cityTimeZone);
-  return database.report(async (db) => {
-    orNotFound(await findRecord(db, 'bins', binId), 'bin');
-    return bagsOfBin(db, binId, period);
-  });
+async function findBagsInSpan(
+  { settings }: Context,
+  db: Queries,
+  span: BinSpan,
+  asOf: number,
+): ReturnType<typeof listBagsOfBin> {
+  const period = parsePeriod(span, settings.cityTimeZone);
+  orNotFound(await findRecord(db, 'bins', span.binId), 'bin');
+  return listBagsOfBin(db, span.binId, period, asOf);
 }
 
-export const previewTakeBack: AdminController<'previewTakeBack'> = async (context, { body }) => {
-  const bags = await bagsIn(context, body);
-  return { bags: bags.length, households: new Set(bags.map(({ householdId }) => householdId)).size };
+export const previewTakeBack: AdminController<'previewTakeBack'> = (context, { body: span }) => {
+  const timeZone = context.settings.cityTimeZone;
+  const asOf = context.clock();
+  return context.database.report(async (db) => {
+    const bags = await findBagsInSpan(context, db, span, asOf);
+    const items = [...groupBy(bags, ({ householdId }) => householdId).values()].map((own) => {
+      const { householdId: id, name, createdAt, codesPausedAt } = own[0];
+      return { id, name, createdAt: isoTime(createdAt), pausedAt: isoTimeOrNull(codesPausedAt), bags: own.length };
+    });
+    return {
+      asOf: isoTime(asOf),
+      bags: bags.length,
+      households: items.length,
+      items: items.sort((first, second) => second.bags - first.bags || first.id.localeCompare(second.id)),
+      deletedBags: await countDeletedBags(db, span.binId, parsePeriod(span, timeZone), timeZone),
+    };
+  });
 };
 
-/** Returns the new balance, or nothing if the bag was taken back before. `tx` must hold the household's lock. */
-async function takeBag(
-  { clock, settings }: Context,
-  tx: Queries,
-  { id: householdId, points: balance }: HouseholdRow,
-  codeId: string,
-): Promise<number | undefined> {
-  const bag = await findCountedBag(tx, { codeId });
-  if (!bag) return undefined;
-  const at = clock();
-  const points = Math.min(bag.pointsAwarded, balance);
-  await addTakeBack(tx, { codeId, points, at });
-  await addToTotals(tx, { ...bag, day: toCityDay(bag.verifiedAt, settings.cityTimeZone) }, -1);
-  const entry = { householdId, delta: 0 - points, reason: 'correction', refId: codeId, at } as const;
-  return postEntry(tx, entry, bag.pointsAwarded - points);
+type TakeBackBody = Parameters<AdminController<'takeBack'>>[1]['body'];
+
+async function findChosenBags(context: Context, body: TakeBackBody): Promise<BagOwner[]> {
+  const { codeId, householdIds, deletedBags, asOf } = body;
+  if (codeId) return [orNotFound(await findBagOwner(context.database.read, codeId), 'bag')];
+  const until = asOf === undefined ? Number.MAX_SAFE_INTEGER : Date.parse(asOf);
+  const bags = await context.database.report((db) => findBagsInSpan(context, db, body as BinSpan, until));
+  if (householdIds === undefined && deletedBags === undefined) return bags;
+  const chosen = new Set(householdIds);
+  return bags.filter(({ householdId }) => chosen.has(householdId));
 }
 
 export const takeBack: PlanningController<typeof adminCalls.takeBack> = {
   async plan(context, { caller, body }) {
-    const { clock } = context;
-    const { codeId, note } = body;
-    const bags = codeId
-      ? [orNotFound(await findBagOwner(context.database.read, codeId), 'bag')]
-      : await bagsIn(context, body as BinSpan);
-    const logged = codeId
+    const { codeId, note, deletedBags = 0 } = body;
+    const timeZone = context.settings.cityTimeZone;
+    const bagsByHousehold = groupBy(await findChosenBags(context, body), ({ householdId }) => householdId);
+    const action = codeId
       ? ({ action: 'bag_taken_back', subjectId: codeId } as const)
       : ({ action: 'bags_taken_back', subjectId: body.binId } as const);
 
-    return ({ database }) =>
+    return ({ database, clock }) =>
       database.write(async (tx, publish) => {
-        const households = await lockHouseholds(
-          tx,
-          bags.map(({ householdId }) => householdId),
-        );
-        const taken = { bags: 0, points: 0 };
-        const touched = new Set<HouseholdRow>();
-        for (const bag of bags) {
-          const household = households.get(bag.householdId);
-          const balance = household && (await takeBag(context, tx, household, bag.codeId));
-          if (!household || balance === undefined) continue;
-          taken.bags += 1;
-          taken.points += household.points - balance;
-          household.points = balance;
-          touched.add(household);
+        const log = (householdId: string | null): Promise<void> =>
+          logStaffAction(tx, { householdId, at: clock(), operator: caller.email, note, ...action });
+        const total = { bags: deletedBags, points: 0 };
+        for (const household of (await lockHouseholds(tx, [...bagsByHousehold.keys()])).values()) {
+          const codeIds = bagsByHousehold.get(household.id)?.map((bag) => bag.codeId) ?? [];
+          const { bags, points } = await takeBackBags(context, tx, household, codeIds);
+          if (bags === 0) continue;
+          total.bags += bags;
+          total.points += points;
+          await log(household.id);
+          publish(pointsChanged(household.id, household.points - points));
+          publish(householdChanged(household.id));
         }
 
-        for (const { id: householdId, points } of touched) {
-          await logStaffAction(tx, { householdId, at: clock(), operator: caller.email, note, ...logged });
-          publish(pointsChanged(householdId, points));
-          publish(householdChanged(householdId));
+        if (deletedBags > 0) {
+          const span = body as BinSpan;
+          // These totals have no times, so only their count can tell that they are what the preview showed.
+          const found = await takeBackDeletedBags(tx, span.binId, parsePeriod(span, timeZone), timeZone);
+          if (found !== deletedBags) throw new ApiError('record_changed', "The deleted households' bags have changed.");
+          await log(null);
         }
-        return taken;
+        return total;
       });
   },
 };

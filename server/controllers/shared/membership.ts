@@ -2,11 +2,12 @@ import type { Context } from '../../lib/context';
 import type { Publish, HouseholdEvent, Queries } from '../../database/database';
 import type { HouseholdRow, UserRow } from '../../database/tables';
 import { foldIntoDeletedTotals } from '../../models/deletedTotals';
-import { eraseHousehold, lockHousehold } from '../../models/households';
+import { changeHousehold, eraseHousehold, lockHousehold } from '../../models/households';
 import { eraseOrphanedAttempts } from '../../models/quizAttempts';
 import { changeUser, findUser, lockUser, listMembers } from '../../models/users';
 import { orNotFound, ApiError } from '../../lib/apiError';
 import { type Callers, householdRequired, signInRequired } from './callers';
+import { rememberPausedOwner } from './mailboxes';
 
 export function householdChanged(householdId: string): HouseholdEvent {
   return { kind: 'event', householdId, name: 'householdChanged', argument: {} };
@@ -56,7 +57,26 @@ export async function requireMember(tx: Queries, householdId: string, userId: st
   );
 }
 
-export async function dissolveHousehold(tx: Queries, householdId: string, publish: Publish): Promise<void> {
+/** Makes another member the owner. */
+export async function handOver(
+  tx: Queries,
+  household: HouseholdRow,
+  ownerId: string,
+  now: number,
+): Promise<HouseholdRow> {
+  await requireMember(tx, household.id, ownerId);
+  await rememberPausedOwner(tx, household, now);
+  return changeHousehold(tx, household.id, { ownerId });
+}
+
+export async function dissolveHousehold(
+  tx: Queries,
+  household: HouseholdRow,
+  publish: Publish,
+  now: number,
+): Promise<void> {
+  const householdId = household.id;
+  await rememberPausedOwner(tx, household, now);
   publish(householdChanged(householdId));
   for (const { id } of await listMembers(tx, { householdId })) {
     await changeUser(tx, id, { departure: 'deleted' });

@@ -50,6 +50,7 @@ export async function householdView({ clock, settings }: Context, db: Queries, r
     currentStreakWeeks: streak.currentStreakWeeks,
     bestStreakWeeks: Math.max(row.bestStreakWeeks, streak.bestStreakWeeks),
     lastActiveWeek: streak.lastActiveWeek,
+    takenBackAt: isoTimeOrNull(row.takenBackAt),
     createdAt: isoTime(row.createdAt),
     members: members.map(({ id, displayName }) => ({ id, displayName, role: roleOf(id, row) })),
   };
