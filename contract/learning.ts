@@ -17,6 +17,7 @@ export const episodeSchema = z
     ),
     quizId: z.string(),
     watched: z.boolean().describe('By this user.'),
+    passed: z.boolean().default(false).describe('Whether this user has passed its quiz.'),
   })
   .meta({ id: 'Episode' });
 export type Episode = z.infer<typeof episodeSchema>;

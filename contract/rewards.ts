@@ -9,12 +9,17 @@ export const rewardSchema = z
     id: z.string(),
     partnerId: z.string(),
     partner: z.string().describe("The partner's name."),
+    partnerCategory: z.string().default('').describe('Its kind of business as the city typed it, such as "bakery".'),
     partnerAddress: z.string().default('').describe('Where to take a voucher. Empty if the city has given none.'),
     title: z.string().describe('In the language of Accept-Language.'),
     cost: z.int(),
     stock: z.int(),
     validDays: z.int(),
     perHousehold: z.int().nullish().describe('The most that one household can buy in any 30 days. Null for no limit.'),
+    availableAt: timeSchema
+      .nullable()
+      .default(null)
+      .describe('When `perHousehold` lets this household buy it again. Null if it is not at that limit.'),
     active: z.boolean(),
     version: z.string().optional().describe('Changes with the partner, title, cost or days.'),
   })

@@ -5,7 +5,7 @@ import type { Voucher } from '@recycling/contract';
 
 export type TabRoutes = {
   Home: undefined;
-  BinMap: undefined;
+  BinMap: { binId: string } | undefined;
   Learn: undefined;
   Rewards: undefined;
   Settings: undefined;

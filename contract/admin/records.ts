@@ -45,11 +45,13 @@ const partnerFormSchema = partnerFieldsSchema.extend({
 const managedPartnerSchema = partnerFormSchema.extend(managed);
 export type ManagedPartner = z.infer<typeof managedPartnerSchema>;
 
-const managedRewardSchema = rewardSchema.omit({ active: true, version: true, partnerAddress: true }).extend({
-  ...managed,
-  titles: rewardFieldsSchema.shape.title.describe('The title as it was given: one text, or one for each language.'),
-  partnerRetired: z.boolean(),
-});
+const managedRewardSchema = rewardSchema
+  .omit({ active: true, version: true, partnerAddress: true, partnerCategory: true, availableAt: true })
+  .extend({
+    ...managed,
+    titles: rewardFieldsSchema.shape.title.describe('The title as it was given: one text, or one for each language.'),
+    partnerRetired: z.boolean(),
+  });
 export type ManagedReward = z.infer<typeof managedRewardSchema>;
 
 const managedEpisodeSchema = episodeFieldsSchema.extend(managed);

@@ -25,11 +25,13 @@ test("episodes and quizzes come in the asked language, without answers, and the 
     ...episode,
     title: 'Glass',
     watched: true,
+    passed: false,
   });
   expect((await member.attempt(calls.listEpisodes)).body.items[0]).toEqual({
     ...episode,
     title: 'Staklo',
     watched: false,
+    passed: false,
   });
   expect((await member.attempt(calls.readQuiz, { params: { id } })).body).toEqual({
     id,
@@ -80,4 +82,15 @@ test('rotating accounts earn a household 10 passes and no more', async () => {
   }
   expect(paid).toEqual([...Array(10).fill(5), 0]);
   expect((await auditLedger(city.context.database)).flatMap(({ offenders }) => offenders)).toEqual([]);
+});
+
+test('an episode is passed for the user who passed its quiz, and a later failure changes nothing', async () => {
+  const { city, owner, attempt } = await classroom();
+  const member = await city.memberWith(owner);
+  const passed = async (user) => (await user.call(calls.listEpisodes)).items.filter((episode) => episode.passed).length;
+  await attempt(owner, [0, 1, 2, 1, 0]);
+  expect(await passed(owner)).toBe(0);
+  await attempt(owner, rightAnswers);
+  await attempt(owner, [0, 1, 2, 1, 0]);
+  expect([await passed(owner), await passed(member)]).toEqual([1, 0]);
 });

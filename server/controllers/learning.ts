@@ -3,7 +3,7 @@ import { type calls, inLanguage, localeInfo, type Translated } from '@recycling/
 import type { Queries } from '../database/database';
 import { addEpisodeView, episodesFor, findOfferedEpisode, findOfferedQuiz } from '../models/episodes';
 import { postEntry } from '../models/pointEntries';
-import { addAttempt, paidPasses, storedAttempt } from '../models/quizAttempts';
+import { addAttempt, listScores, paidPasses, storedAttempt } from '../models/quizAttempts';
 import { orNotFound, ApiError } from '../lib/apiError';
 import { quizAttemptLimits } from '../rules/rateLimits';
 import { isPass, pointsForPass, type Question, scoreAnswers } from '../rules/quiz';
@@ -23,9 +23,12 @@ async function offeredQuiz(
   return row && { questions: JSON.parse(row.questions) as Question[], version: digest(row.questions).slice(0, 12) };
 }
 
-export const listEpisodes: Controller<'listEpisodes'> = async ({ database }, { caller, language }) =>
-  wholeList(
-    (await episodesFor(database.read, { userId: caller.user.id })).map((row) => ({
+export const listEpisodes: Controller<'listEpisodes'> = async ({ database }, { caller, language }) => {
+  const userId = caller.user.id;
+  const scores = await listScores(database.read, { userId });
+  const passed = new Set(scores.filter(({ score, total }) => isPass(score, total)).map(({ quizId }) => quizId));
+  return wholeList(
+    (await episodesFor(database.read, { userId })).map((row) => ({
       id: row.id,
       title: inLanguage(JSON.parse(row.title) as Translated, language),
       durationMin: row.durationMin,
@@ -35,8 +38,10 @@ export const listEpisodes: Controller<'listEpisodes'> = async ({ database }, { c
       })),
       quizId: row.quizId,
       watched: row.completedAt !== null,
+      passed: passed.has(row.quizId),
     })),
   );
+};
 
 export const markWatched: Controller<'markWatched'> = (context, { caller, params }) =>
   writeAsUser(context, caller, async (tx, user) => {

@@ -3,7 +3,7 @@ import { type calls, inLanguage, type Locale, limits, type Voucher, voucherStatu
 import type { Queries } from '../database/database';
 import { postEntry } from '../models/pointEntries';
 import { findOffer, type OfferedReward, pageOfOffers, takeFromStock } from '../models/rewards';
-import { type AddressedVoucher, addVoucher, countPurchases, pageOfVouchers, storedVoucher } from '../models/vouchers';
+import { type AddressedVoucher, addVoucher, listPurchases, pageOfVouchers, storedVoucher } from '../models/vouchers';
 import { orNotFound, ApiError } from '../lib/apiError';
 import { lastPeriod } from '../rules/periods';
 import { requireSpendable } from '../rules/spending';
@@ -35,33 +35,47 @@ function voucherView(row: AddressedVoucher, now: number, language: Locale): Vouc
   };
 }
 
-export const listRewards: Controller<'listRewards'> = async ({ database }, { query, language }) =>
-  pageView(await pageOfOffers(database.read, query), (row) => {
-    const { id, partnerId, partner, partnerAddress = '', cost, stock, validDays, perHousehold, retiredAt } = row;
-    const title = inLanguage(readTitle(row), language);
-    const active = retiredAt === null;
-    return {
-      id,
-      partnerId,
-      partner,
-      partnerAddress,
-      title,
-      cost,
-      stock,
-      validDays,
-      perHousehold,
-      active,
-      version: rewardVersion(row),
-    };
-  });
+const limitWindowMs = limits.rewardLimitDays * dayMs;
+
+/** For each reward: when its `perHousehold` lets the household buy it again, or null if it may now. */
+async function readAvailability(
+  db: Queries,
+  householdId: string | null,
+  now: number,
+): Promise<(reward: OfferedReward) => number | null> {
+  const purchases = householdId ? await listPurchases(db, { householdId, ...lastPeriod(limitWindowMs, now) }) : [];
+  return ({ id, perHousehold }) => {
+    const blocking = perHousehold && purchases.filter(({ rewardId }) => rewardId === id)[perHousehold - 1];
+    return blocking ? blocking.issuedAt + limitWindowMs : null;
+  };
+}
+
+export const listRewards: Controller<'listRewards'> = async ({ database, clock }, { caller, query, language }) => {
+  const availableAt = await readAvailability(database.read, caller.user.householdId, clock());
+  return pageView(await pageOfOffers(database.read, query), (row) => ({
+    id: row.id,
+    partnerId: row.partnerId,
+    partner: row.partner,
+    partnerCategory: row.partnerCategory,
+    partnerAddress: row.partnerAddress ?? '',
+    title: inLanguage(readTitle(row), language),
+    cost: row.cost,
+    stock: row.stock,
+    validDays: row.validDays,
+    perHousehold: row.perHousehold,
+    availableAt: isoTimeOrNull(availableAt(row)),
+    active: row.retiredAt === null,
+    version: rewardVersion(row),
+  }));
+};
 
 async function requireWithinLimit(tx: Queries, householdId: string, reward: OfferedReward, now: number): Promise<void> {
-  const { id: rewardId, perHousehold } = reward;
+  const { perHousehold } = reward;
   if (!perHousehold) return;
+  const availableAt = await readAvailability(tx, householdId, now);
+  if (availableAt(reward) === null) return;
   const days = limits.rewardLimitDays;
-  if ((await countPurchases(tx, { householdId, rewardId, ...lastPeriod(days * dayMs, now) })) >= perHousehold) {
-    throw new ApiError('reward_limit', `A household can buy at most ${perHousehold} of this in any ${days} days.`);
-  }
+  throw new ApiError('reward_limit', `A household can buy at most ${perHousehold} of this in any ${days} days.`);
 }
 
 export const redeemReward: RecordController<typeof calls.redeemReward> = {

@@ -84,11 +84,15 @@ test("a reward's limit holds for a whole household in any 30 days, and takes no 
     201: 2,
     reward_limit: 6,
   });
-  expect((await owner.call(calls.listRewards)).items).toMatchObject([{ stock: 98, perHousehold: 2 }]);
+  expect((await owner.call(calls.listRewards)).items).toMatchObject([
+    { stock: 98, perHousehold: 2, availableAt: new Date(city.now + 30 * dayMs).toISOString() },
+  ]);
+  expect((await neighbour.call(calls.listRewards)).items).toMatchObject([{ availableAt: null }]);
   expect([(await redeem(id, neighbour)).status, await buy({ cost: 1 })]).toEqual([201, '201 bought']);
   city.now += 30 * dayMs - 1;
   expect((await redeem(id)).status).toBe(409);
   city.now += 1;
+  expect((await owner.call(calls.listRewards)).items.find((reward) => reward.id === id).availableAt).toBeNull();
   expect((await redeem(id)).status).toBe(201);
 });
 

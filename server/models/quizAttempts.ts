@@ -12,6 +12,11 @@ export const paidPasses = prepared((db, who: { quizId: string; userId: string; h
     .where((eb) => eb('userId', '=', who.userId).or('householdId', '=', who.householdId)),
 );
 
+/** Each different result that a user has had in each quiz. */
+export const listScores = prepared((db, { userId }: { userId: string }) =>
+  db.selectFrom('quiz_attempts').select(['quizId', 'score', 'total']).distinct().where('userId', '=', userId),
+);
+
 export const addAttempt = prepared((db, attempt: QuizAttemptRow) => db.insertInto('quiz_attempts').values(attempt));
 
 export function storedAttempt(db: Queries, id: string): Promise<QuizAttemptRow> {

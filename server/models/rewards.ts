@@ -5,14 +5,14 @@ import type { Queries } from '../database/database';
 import type { RewardRow, Tables } from '../database/tables';
 import { readPage } from './paging';
 
-export type OfferedReward = RewardRow & { partner: string; partnerAddress?: string };
+export type OfferedReward = RewardRow & { partner: string; partnerAddress?: string; partnerCategory: string };
 
 export function rewardsWithPartner(db: Queries): SelectQueryBuilder<Tables, 'rewards' | 'partners', OfferedReward> {
   return db
     .selectFrom('rewards')
     .innerJoin('partners', 'partners.id', 'rewards.partnerId')
     .selectAll('rewards')
-    .select(['partners.name as partner', 'partners.address as partnerAddress']);
+    .select(['partners.name as partner', 'partners.address as partnerAddress', 'partners.category as partnerCategory']);
 }
 
 function onOffer(db: Queries): SelectQueryBuilder<Tables, 'rewards' | 'partners', OfferedReward> {

@@ -45,20 +45,16 @@ export function pageOfVouchers(
   return readPage(status ? byStatus[status] : all, 'vouchers', 'issuedAt', page);
 }
 
-export async function countPurchases(
-  db: Queries,
-  { householdId, rewardId, start, end }: { householdId: string; rewardId: string } & Period,
-): Promise<number> {
-  const { count } = await db
+/** A household's purchases in a period, newest first. */
+export const listPurchases = prepared((db, { householdId, start, end }: { householdId: string } & Period) =>
+  db
     .selectFrom('vouchers')
-    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .select(['rewardId', 'issuedAt'])
     .where('householdId', '=', householdId)
     .where('issuedAt', '>=', start)
     .where('issuedAt', '<', end)
-    .where('rewardId', '=', rewardId)
-    .executeTakeFirstOrThrow();
-  return count;
-}
+    .orderBy('issuedAt', 'desc'),
+);
 
 export function listUnusedVouchers(db: Queries, householdId: string): Promise<{ id: string }[]> {
   return db
