@@ -22,6 +22,8 @@ export interface Call {
   idempotent?: true;
   status: 200 | 201 | 202 | 204;
   reply?: z.ZodType;
+  /** A reply of which this holds goes out with the status 503, for monitors that read nothing else. */
+  isUnhealthy?(reply: unknown): boolean;
   /** The reply is a file of one of these media types. */
   download?: readonly string[];
   /** The errors that are particular to this call. */

@@ -3,6 +3,7 @@ export * from './binFill';
 export * from './binHealth';
 export * from './call';
 export * from './calls';
+export * from './checks';
 export * from './codeStatus';
 export * from './contact';
 export * from './content';

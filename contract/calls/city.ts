@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { type Call, pageSchema } from '../call';
+import { failingChecksSchema } from '../checks';
 import { cityContactSchema } from '../contact';
 import { mapTilesSchema } from '../mapTiles';
 import { locales } from '../locales';
@@ -14,6 +15,15 @@ export const cityCalls = {
     access: 'anyone',
     status: 200,
     reply: z.object({ status: z.literal('ok') }),
+  },
+  readChecks: {
+    summary: 'Which of the checks of database, mail, backup and disk are failing',
+    method: 'get',
+    path: '/health/checks',
+    access: 'anyone',
+    status: 200,
+    reply: z.object({ failing: failingChecksSchema }),
+    isUnhealthy: (reply: { failing: string[] }) => reply.failing.length > 0,
   },
   readCity: {
     summary: "The city's centre, time zone, contact and tile server",

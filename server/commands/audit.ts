@@ -1,4 +1,4 @@
-import { readSettings } from '../config/settings';
+import { loadSettings } from '../config/settingsFile';
 import { auditLedger, type Progress } from '../controllers/audit';
 import { openExistingDatabase } from '../database/open';
 import { tell, usingDatabase } from './terminal';
@@ -13,7 +13,7 @@ export async function audit(): Promise<void> {
     toldAt = performance.now();
     tell(`Finished ${done} of ${of} checks`);
   };
-  const findings = await usingDatabase(openExistingDatabase(readSettings().databaseUrl), (database) =>
+  const findings = await usingDatabase(openExistingDatabase(loadSettings().databaseUrl), (database) =>
     auditLedger(database, progress),
   );
   for (const { invariant, offenders } of findings) {

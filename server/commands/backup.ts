@@ -1,14 +1,15 @@
 import { existsSync, renameSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { dirname, resolve } from 'node:path';
 
-import { readSettings } from '../config/settings';
+import { loadSettings } from '../config/settingsFile';
 import { isPostgresUrl } from '../database/open';
 import { isInUse, moveDatabase, withCopy } from '../database/sqliteCopies';
 import { reviewRestoredAccess } from '../database/restoredAccess';
+import { createFolder, giveToFolderOwner } from '../lib/disk';
 import { tell } from './terminal';
 
 function databaseFile(postgresTool: string): string {
-  const { databaseUrl } = readSettings();
+  const { databaseUrl } = loadSettings();
   if (isPostgresUrl(databaseUrl)) throw new Error(`This command is for SQLite. With PostgreSQL, use ${postgresTool}.`);
   return resolve(databaseUrl);
 }
@@ -32,13 +33,15 @@ export async function restore(file: string, { force }: { force?: boolean }): Pro
   }
 
   requireFreePlace();
+  createFolder(dirname(database));
   const review = await withCopy(source, database, (copy) => {
-    const access = reviewRestoredAccess(copy);
     // Again, since a server may have started during the copy.
     requireFreePlace();
+    const access = reviewRestoredAccess(copy, database);
     const aside = `${database}.replaced-${Date.now()}`;
     if (existsSync(database)) tell(`The earlier database is kept as ${aside}`);
     moveDatabase(database, aside);
+    giveToFolderOwner(copy);
     renameSync(copy, database);
     return access;
   });

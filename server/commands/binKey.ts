@@ -1,18 +1,18 @@
 import { stringify } from 'csv-stringify/sync';
 
-import { readSettings } from '../config/settings';
+import { loadSettings } from '../config/settingsFile';
 import { replaceBinKey, replaceBinKeys } from '../controllers/binKeys';
 import { openExistingDatabase } from '../database/open';
 import { keylessBinIds } from '../models/binKeys';
 import { tell, usingDatabase } from './terminal';
 
 export async function printNewBinKey(binId: string): Promise<void> {
-  const opening = openExistingDatabase(readSettings().databaseUrl);
+  const opening = openExistingDatabase(loadSettings().databaseUrl);
   console.log(await usingDatabase(opening, (database) => replaceBinKey(database, binId)));
 }
 
 export async function printNewBinKeys(named: string[]): Promise<void> {
-  const bins = await usingDatabase(openExistingDatabase(readSettings().databaseUrl), async (database) =>
+  const bins = await usingDatabase(openExistingDatabase(loadSettings().databaseUrl), async (database) =>
     replaceBinKeys(database, named.length > 0 ? named : await keylessBinIds(database.read)),
   );
   const columns = ['id', 'name', 'address', 'key'];

@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import type { ImportOptions } from '@recycling/contract';
 
 import { openCityDatabase } from '../service/cityDatabase';
-import { readSettings } from '../config/settings';
+import { loadSettings } from '../config/settingsFile';
 import { DatabaseMissing, openExistingDatabase } from '../database/open';
 import type { ImportResult, PendingImport } from '../imports/engine';
 import { type ImporterName, importers } from '../imports/importers';
@@ -37,7 +37,7 @@ async function preview(file: PendingImport, databaseUrl: string): Promise<Import
 export async function importFile(kind: ImporterName, path: string, flags: ImportFlags): Promise<void> {
   const { column, apply, json, ...rest } = flags;
   const options = { ...rest, columns: column };
-  const settings = readSettings();
+  const settings = loadSettings();
   const bar = progressBar();
   const say = (message: string): void => {
     bar.clear();

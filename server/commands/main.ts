@@ -25,6 +25,11 @@ program
   .description('run the real service')
   .action(async () => (await import('./serve')).serve());
 
+program
+  .command('doctor')
+  .description('check the database, mail, backups and disk, and say what to do about a failure')
+  .action(async () => (await import('./doctor')).doctor());
+
 const bins = program.command('bins').description('manage bins');
 bins
   .command('key')

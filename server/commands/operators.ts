@@ -1,7 +1,7 @@
 import { emailSchema } from '@recycling/contract';
 
 import { openCityDatabase } from '../service/cityDatabase';
-import { readSettings } from '../config/settings';
+import { loadSettings } from '../config/settingsFile';
 import { openExistingDatabase } from '../database/open';
 import { allOperators, eraseOperator, saveOperator } from '../models/admin/staff';
 import { tell, usingDatabase } from './terminal';
@@ -14,7 +14,7 @@ function parseAddress(typed: string): string {
 
 export async function addOperator(typed: string): Promise<void> {
   const email = parseAddress(typed);
-  await usingDatabase(openCityDatabase(readSettings().databaseUrl, tell), (database) =>
+  await usingDatabase(openCityDatabase(loadSettings().databaseUrl, tell), (database) =>
     database.write((tx) => saveOperator(tx, email)),
   );
   console.log(`${email} can sign in at /admin/.`);
@@ -22,7 +22,7 @@ export async function addOperator(typed: string): Promise<void> {
 
 export async function removeOperator(typed: string): Promise<void> {
   const email = parseAddress(typed);
-  const wasOperator = await usingDatabase(openExistingDatabase(readSettings().databaseUrl), (database) =>
+  const wasOperator = await usingDatabase(openExistingDatabase(loadSettings().databaseUrl), (database) =>
     database.write((tx) => eraseOperator(tx, email)),
   );
   if (!wasOperator) throw new Error(`${email} is not an operator.`);
@@ -30,6 +30,6 @@ export async function removeOperator(typed: string): Promise<void> {
 }
 
 export async function listOperators(): Promise<void> {
-  const opening = openExistingDatabase(readSettings().databaseUrl);
+  const opening = openExistingDatabase(loadSettings().databaseUrl);
   for (const { email } of await usingDatabase(opening, ({ read }) => allOperators(read))) console.log(email);
 }

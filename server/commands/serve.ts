@@ -1,13 +1,14 @@
 import pino from 'pino';
 
 import { openServedDatabase } from '../service/cityDatabase';
-import { readSettings } from '../config/settings';
+import { loadSettings } from '../config/settingsFile';
 import { smtpMailer } from '../mail/mailer';
+import { saveMailFailure } from '../models/health';
 import { startService } from '../service/service';
 import { stopSignal, usingDatabase } from './terminal';
 
 export async function serve(): Promise<void> {
-  const settings = readSettings();
+  const settings = loadSettings();
   const { smtpUrl, mailFrom } = settings;
   if (!smtpUrl || !mailFrom) {
     throw new Error('Set SMTP_URL and MAIL_FROM: nobody can sign in without mail. To try it out, run "demo".');
@@ -18,7 +19,11 @@ export async function serve(): Promise<void> {
   const opening = openServedDatabase(settings.databaseUrl, (message) => log.info(message));
 
   await usingDatabase(opening, async (database) => {
-    const mailer = smtpMailer(smtpUrl, mailFrom, log);
+    // Stored for `doctor`, which is another process.
+    const mailer = smtpMailer(smtpUrl, mailFrom, log, (failure) => {
+      database.write((tx) => saveMailFailure(tx, failure)).catch(() => log.warn('The state of mail was not stored'));
+    });
+    void mailer.tryLogin();
     const service = await startService({ database, clock: () => Date.now(), settings, mailer, log });
     log.info(`Listening at ${service.url}`);
     await stopped;

@@ -1,10 +1,17 @@
+import { dirname, resolve } from 'node:path';
+
 import { type CityContact, emailSchema, limits, type MapTiles, type Position, prijedor } from '@recycling/contract';
 import * as z from 'zod';
+
+/** How many nightly copies stay in `backupDir`. */
+export const keptBackups = 7;
 
 export interface Settings {
   host: string;
   port: number;
   databaseUrl: string;
+  /** Null where the server makes no backups: when they are off, and on PostgreSQL. */
+  backupDir: string | null;
   smtpUrl: string | undefined;
   mailFrom: string | undefined;
   trustProxy: string | number | false;
@@ -56,7 +63,13 @@ const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a number').int().min(0).max(65535).default(3001),
   DATABASE_URL: z.string().default('data/recycling-rewards.sqlite'),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must look like smtp://user:password@host:587' }).optional(),
+  BACKUP_DIR: z.string().optional(),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      error: 'must look like smtp://user:password@host:587, with the password percent-encoded',
+    })
+    .optional(),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
   TRUST_PROXY: trustProxySchema.default('loopback'),
   CITY_CENTER: positionSchema.default(prijedor),
@@ -78,7 +91,14 @@ const environmentSchema = z.object({
   RATE_LIMIT_FACTOR: z.coerce.number('must be a number').positive().default(1),
 });
 
-export function readSettings(environment: NodeJS.ProcessEnv = process.env): Settings {
+export const isFilePath = (databaseUrl: string): boolean => !/^\w+:\/\//.test(databaseUrl);
+
+function chooseBackupDir(databaseUrl: string, given: string | undefined): string | null {
+  if (!isFilePath(databaseUrl) || given?.toLowerCase() === 'off') return null;
+  return given ? resolve(given) : resolve(dirname(databaseUrl), 'backups');
+}
+
+export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const given = Object.entries(environment).filter(([, value]) => value);
   const { data, error } = environmentSchema.safeParse(Object.fromEntries(given));
   if (error) {
@@ -88,6 +108,7 @@ export function readSettings(environment: NodeJS.ProcessEnv = process.env): Sett
     host: data.HOST,
     port: data.PORT,
     databaseUrl: data.DATABASE_URL,
+    backupDir: chooseBackupDir(data.DATABASE_URL, data.BACKUP_DIR),
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
     trustProxy: data.TRUST_PROXY,

@@ -1,6 +1,8 @@
-import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
 
+import { isFilePath } from '../config/settings';
+import { createFolder, giveToFolderOwner } from '../lib/disk';
 import { migrate, pendingMigrations, schemaVersion } from '../migrations/migrate';
 import type { Database } from './database';
 import { openPostgres } from './postgres';
@@ -9,10 +11,9 @@ import { openSqlite } from './sqlite';
 export class DatabaseMissing extends Error {}
 
 export const isPostgresUrl = (url: string): boolean => /^postgres(ql)?:\/\//.test(url);
-export const isFilePath = (url: string): boolean => !/^\w+:\/\//.test(url);
 
 /** Names a database in a message, without its password. */
-function describe(url: string): string {
+export function describeDatabase(url: string): string {
   if (!isPostgresUrl(url)) return resolve(url);
   const { host, pathname } = new URL(url);
   return `postgres://${host}${pathname}`;
@@ -30,7 +31,7 @@ async function open(url: string, prepare: (database: Database) => Promise<void>)
   } catch (error) {
     await database?.close();
     if (error instanceof DatabaseMissing) throw error;
-    throw new Error(`Cannot open ${describe(url)}: ${(error as Error).message}`, { cause: error });
+    throw new Error(`Cannot open ${describeDatabase(url)}: ${(error as Error).message}`, { cause: error });
   }
 }
 
@@ -41,21 +42,27 @@ export function openOrCreateDatabase(
   fill?: (database: Database) => Promise<void>,
 ): Promise<Database> {
   if (isFilePath(url) && !existsSync(url)) {
-    mkdirSync(dirname(url), { recursive: true });
+    tell(`Creating a new database at ${describeDatabase(url)}`);
+    createFolder(dirname(url));
     // It holds addresses and live tokens, so other accounts on this machine may not read it.
     writeFileSync(url, '', { flag: 'a', mode: 0o600 });
+    giveToFolderOwner(url);
   }
   return open(url, async (database) => {
+    if (isPostgresUrl(url) && (await schemaVersion(database.read)) === 0)
+      tell(`Creating a new database at ${describeDatabase(url)}`);
     const done = await migrate(database, tell);
     await fill?.(database);
-    tell(`${{ created: 'Created', migrated: 'Migrated', unchanged: 'Using' }[done]} the database ${describe(url)}`);
+    tell(
+      `${{ created: 'Created', migrated: 'Migrated', unchanged: 'Using' }[done]} the database ${describeDatabase(url)}`,
+    );
   });
 }
 
 /** Throws `DatabaseMissing` rather than create one, so that a command run in the wrong folder cannot seem to succeed. */
 export async function openExistingDatabase(url: string): Promise<Database> {
   const missing = (): Error =>
-    new DatabaseMissing(`There is no database at ${describe(url)}. Check DATABASE_URL and the current folder.`);
+    new DatabaseMissing(`There is no database at ${describeDatabase(url)}. Check DATABASE_URL and the current folder.`);
   if (!isPostgresUrl(url) && !existsSync(url)) throw missing();
 
   return open(url, async ({ read }) => {

@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+
 import Sqlite from 'better-sqlite3';
 
 /** In the tables that every released schema has, since a backup is migrated only when it is served. */
@@ -8,8 +10,26 @@ const toReview = {
     'select id from bins where "keyHash" is not null and "retiredAt" is null order by "sortOrder"',
 };
 
-/** Ends the staff's sign-ins in a restored copy, and describes the access that has come back with it. */
-export function reviewRestoredAccess(copy: string): string {
+const allSignInsAreBack = "Residents' sign-ins that were ended after the backup work again.";
+
+/** Ends the sign-ins that the replaced database no longer has, and says what came of that. */
+function keepSignInsEnded(connection: Sqlite.Database, replaced: string): string {
+  if (!existsSync(replaced)) return allSignInsAreBack;
+  try {
+    connection.prepare('attach ? as replaced').run(replaced);
+    // The empty database of a new server knows nothing of who was signed out.
+    const shared =
+      'select 1 from users join replaced.users using (id) union all select 1 from bins join replaced.bins using (id)';
+    if (!connection.prepare(shared).get()) return allSignInsAreBack;
+    connection.exec('delete from main.sign_ins where "tokenHash" not in (select "tokenHash" from replaced.sign_ins)');
+    return "Residents' sign-ins that were ended after the backup stay ended.";
+  } catch (error) {
+    return `The earlier database cannot be read (${(error as Error).message}). ${allSignInsAreBack}`;
+  }
+}
+
+/** Ends sign-ins in a copy that is about to replace a database, and describes the access that comes back with it. */
+export function reviewRestoredAccess(copy: string, replaced: string): string {
   const connection = new Sqlite(copy);
   try {
     connection.exec('delete from staff_sign_ins');
@@ -18,7 +38,8 @@ export function reviewRestoredAccess(copy: string): string {
       return `  ${what}: ${names.join(', ') || 'none'}`;
     });
     return [
-      'Staff must sign in again. Whatever access was ended after the backup works again, so review:',
+      keepSignInsEnded(connection, replaced),
+      'Staff must sign in again. Any other access that was ended after the backup works again, so review:',
       ...lists,
       'Accounts that were deleted since then are back, and codes and vouchers that were used can be used again.',
     ].join('\n');

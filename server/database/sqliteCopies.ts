@@ -1,6 +1,7 @@
-import { existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
-import { open } from 'node:fs/promises';
+import { createReadStream, existsSync, mkdirSync, renameSync } from 'node:fs';
+import { open, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
+import { buffer } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import Sqlite from 'better-sqlite3';
@@ -42,7 +43,8 @@ async function writeCopy(source: string, copy: string): Promise<void> {
 export async function withCopy<Result>(
   source: string,
   target: string,
-  place: (copy: string) => Result,
+  place: (copy: string) => Result | Promise<Result>,
+  applicationId = 0,
 ): Promise<Result> {
   if (!existsSync(source)) throw new Error(`There is no database at ${source}.`);
   const copy = `${target}.${process.pid}.unfinished`;
@@ -51,22 +53,29 @@ export async function withCopy<Result>(
     await writeCopy(source, copy).catch((error: Error) => {
       throw error instanceof DatabaseCorrupt ? damaged() : new Error(`Cannot copy ${source}: ${error.message}`);
     });
-    if (!passesIntegrityCheck(copy)) throw damaged();
-    return place(copy);
+    await runOnThread(copy, `pragma application_id = ${applicationId}`);
+    if (!(await passesIntegrityCheck(copy))) throw damaged();
+    return await place(copy);
   } finally {
-    rmSync(copy, { force: true });
+    await rm(copy, { force: true });
   }
 }
 
-function passesIntegrityCheck(file: string): boolean {
-  const connection = new Sqlite(file, { readonly: true });
-  try {
-    return connection.pragma('quick_check(1)', { simple: true }) === 'ok';
-  } catch {
-    return false;
-  } finally {
-    connection.close();
-  }
+/** On a thread, since it reads every page. */
+export async function passesIntegrityCheck(file: string): Promise<boolean> {
+  const [verdict] = await runOnThread(file, 'pragma quick_check(1)').catch(() => []);
+  return (verdict as { quick_check: string } | undefined)?.quick_check === 'ok';
+}
+
+async function runOnThread(file: string, statement: string): Promise<unknown[]> {
+  const thread = openSqliteThread(file, false);
+  return (await thread.run(statement).finally(thread.close)).rows;
+}
+
+/** The number that `withCopy` put into a file's header, or nothing if the file is no SQLite database. */
+export async function readApplicationId(file: string): Promise<number | undefined> {
+  const header = await buffer(createReadStream(file, { end: 71 }));
+  return header.length === 72 && header.includes('SQLite format 3') ? header.readUInt32BE(68) : undefined;
 }
 
 /** Every open connection to a WAL database holds a lock that an exclusive one cannot pass. */

@@ -15,9 +15,16 @@ type Delivery = 'taken' | 'pending' | 'refused' | 'unreachable';
 export interface Mailer {
   /** Tells what became of the mail in its first seconds. It never fails. */
   send(to: string, mail: Mail): Promise<Delivery>;
+  /** Logs in to the mail server and sends nothing, unless a mail has already shown whether that works. */
+  tryLogin(): Promise<void>;
+  /** Why the latest attempt failed, if the city's mail account or server was at fault. */
+  failure(): string | null;
   /** Gives up the mails that are pending. */
   close(): void;
 }
+
+// Keeps out-of-office replies away.
+const headers = { 'Auto-Submitted': 'auto-generated' };
 
 const answerWithinMs = 4000;
 const firstPauseMs = 5000;
@@ -34,21 +41,47 @@ const defaults = {
   socketTimeout: 60_000,
 };
 
-type SmtpError = Error & { code?: string; command?: string; responseCode?: number };
+type SmtpError = Error & { code?: string; command?: string; response?: string; responseCode?: number };
 
-function deliveryAfter({ command, responseCode = 0 }: SmtpError): Exclude<Delivery, 'taken'> {
+function deliveryAfter({ command, response = '', responseCode = 0 }: SmtpError): Exclude<Delivery, 'taken'> {
   if (responseCode >= 400 && responseCode < 500) return 'pending';
-  // 530 asks for our own password, whoever the recipient is.
-  return command === 'RCPT TO' && responseCode > 530 ? 'refused' : 'unreachable';
+  // 530 asks for our own password. Postfix refuses a sender with 5.7.x, and only once it hears the recipient.
+  const isAboutRecipient = command === 'RCPT TO' && responseCode > 530 && !/^\d{3}[ -]5\.7\.\d/.test(response);
+  return isAboutRecipient ? 'refused' : 'unreachable';
 }
 
-export function smtpMailer(smtpUrl: string, from: string, log: Logger): Mailer {
+/** One recipient's refusal or greylisting says nothing against the account. A 454 is Postfix refusing to relay. */
+function describeFailure(error: SmtpError): string | null {
+  const { command, response, responseCode, message } = error;
+  if (command === 'RCPT TO' && responseCode !== 454 && deliveryAfter(error) !== 'unreachable') return null;
+  if (!response) return `The mail server cannot be reached: ${message}`;
+  // Its own words may quote a resident's address.
+  const codes = /^\d{3}([ -]\d\.\d+\.\d+)?/.exec(response)?.[0] ?? 'something other than SMTP';
+  return `The mail server answered ${command} with ${codes}.`;
+}
+
+/** `onChange` hears the first result of `failure`, and each that differs from the one before. */
+export function smtpMailer(
+  smtpUrl: string,
+  from: string,
+  log: Logger,
+  onChange?: (failure: string | null) => void,
+): Mailer {
   const url = new URL(smtpUrl);
   for (const [name, value] of Object.entries(defaults)) {
     if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
   }
   const transport = nodemailer.createTransport(url.href);
   const pending = new Set<AbortController>();
+  let latest: { failure: string | null; isLogin: boolean } | undefined;
+  let isClosed = false;
+
+  function noteResult(failure: string | null, isLogin = false): void {
+    if (isClosed || (isLogin && latest?.isLogin === false)) return;
+    if (failure !== latest?.failure) onChange?.(failure);
+    if (failure && isLogin) log.error(failure);
+    latest = { failure, isLogin };
+  }
 
   function send(to: string, mail: Mail, answer: (delivery: Delivery) => void): void {
     const ending = new AbortController();
@@ -65,6 +98,7 @@ export function smtpMailer(smtpUrl: string, from: string, log: Logger): Mailer {
 
     function shouldRetry({ error }: { error: SmtpError }): boolean {
       const delivery = deliveryAfter(error);
+      noteResult(describeFailure(error));
       // The mail server's own words may quote the address.
       const facts = { code: error.code, command: error.command, responseCode: error.responseCode };
       log[delivery === 'unreachable' ? 'error' : 'warn'](facts, 'The mail server did not take a mail');
@@ -76,9 +110,12 @@ export function smtpMailer(smtpUrl: string, from: string, log: Logger): Mailer {
 
     pending.add(ending);
     const retries = { retries: Infinity, minTimeout: firstPauseMs, factor: 2, signal, shouldRetry };
-    void pRetry(() => transport.sendMail({ from, to, ...mail, signal }), retries)
+    void pRetry(() => transport.sendMail({ from, to, ...mail, headers, signal }), retries)
       .then(
-        () => settle('taken'),
+        () => {
+          noteResult(null);
+          settle('taken');
+        },
         () => settle('unreachable'),
       )
       .finally(() => {
@@ -90,7 +127,12 @@ export function smtpMailer(smtpUrl: string, from: string, log: Logger): Mailer {
   return {
     send: (to, mail) =>
       new Promise((answer) => (pending.size < maxPending ? send(to, mail, answer) : answer('unreachable'))),
+    async tryLogin() {
+      if (latest?.isLogin !== false) noteResult(await transport.verify().then(() => null, describeFailure), true);
+    },
+    failure: () => latest?.failure ?? null,
     close() {
+      isClosed = true;
       for (const ending of pending) ending.abort();
       transport.close();
     },

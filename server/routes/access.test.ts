@@ -45,6 +45,7 @@ test('every call refuses no token, a made-up one and the wrong kind', async () =
     '/auth/otp',
     '/auth/verify',
     '/health',
+    '/health/checks',
     '/city',
     '/privacy',
     '/admin/api/sign-in',

@@ -42,12 +42,12 @@ const downloadReply: Reply = async (_request, response, run) => {
   });
 };
 
-function plainReply({ status, reply, download }: Call): Reply {
+function plainReply({ status, reply, download, isUnhealthy }: Call): Reply {
   if (download) return downloadReply;
   return async (_request, response, run) => {
     const answer = await run();
     response.setHeader('Cache-Control', 'no-store');
-    if (reply) sendJson(response, status, JSON.stringify(answer));
+    if (reply) sendJson(response, isUnhealthy?.(answer) ? 503 : status, JSON.stringify(answer));
     else response.status(status).end();
   };
 }

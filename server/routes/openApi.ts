@@ -49,7 +49,11 @@ function describeOperation(operationId: string, call: Call): ZodOpenApiOperation
       header: z.object(call.idempotent && { 'Idempotency-Key': z.string().optional() }),
     },
     requestBody: body && { required: true, content: body },
-    responses: { [call.status]: { description: 'Done', content: reply }, ...Object.fromEntries(refusals) },
+    responses: {
+      [call.status]: { description: 'Done', content: reply },
+      ...Object.fromEntries(refusals),
+      ...(call.isUnhealthy && { 503: { description: 'Unhealthy', content: reply } }),
+    },
   };
 }
 

@@ -1,5 +1,6 @@
+import { isFilePath } from '../config/settings';
 import type { Database } from '../database/database';
-import { isFilePath, openOrCreateDatabase } from '../database/open';
+import { openOrCreateDatabase } from '../database/open';
 import { lockForServing } from '../database/sqliteLock';
 import { loadStarterContent } from '../imports/starterContent';
 

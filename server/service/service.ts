@@ -5,6 +5,7 @@ import type { Router } from 'express';
 import type { Context } from '../lib/context';
 import { alignBagTotals } from '../controllers/bagTotals';
 import { isQuietHour, pruneOldRows, pruningTime, refreshCityStats, wipeErased } from '../controllers/maintenance';
+import { backUpIfDue } from './backups';
 import { drain, listen, createHttpServer } from './httpServer';
 import { attachHub } from '../hub/hub';
 import { createApp } from '../routes/app';
@@ -12,12 +13,12 @@ import { hourMs, minuteMs } from '../rules/time';
 
 export interface Service {
   url: string;
-  /** Finishes the calls under way. The database stays open. */
+  /** Finishes the calls and any backup under way. The database stays open. */
   stop(): Promise<void>;
 }
 
 async function runHourlyMaintenance(context: Context, stop: AbortSignal): Promise<void> {
-  const logFailure = (error: unknown): void => context.log.error(error, 'Hourly upkeep failed');
+  const logFailure = (error: unknown): void => context.log.error(error, 'Hourly maintenance failed');
   // Starting is no proof that time has passed.
   for (let mayAdvance = false; !stop.aborted; mayAdvance = true) {
     await pruningTime(context, mayAdvance)
@@ -28,15 +29,20 @@ async function runHourlyMaintenance(context: Context, stop: AbortSignal): Promis
   }
 }
 
-async function runFileMaintenance(context: Context, stop: AbortSignal): Promise<void> {
+async function runQuarterHourlyMaintenance(context: Context, stop: AbortSignal): Promise<void> {
   const logFailure = (error: unknown): void => context.log.error(error, "The database's files were not cleaned");
+  const backUp = (): Promise<void> =>
+    backUpIfDue(context).catch((error: unknown) => context.log.error(error, 'The backup failed'));
+  await backUp();
   while (await sleep(15 * minuteMs, true, { signal: stop }).catch(() => false)) {
     if (isQuietHour(context)) await wipeErased(context).catch(logFailure);
+    await backUp();
     await context.database.emptyLog().catch(logFailure);
+    void context.mailer.tryLogin();
   }
 }
 
-/** The HTTP calls, the hub and the hourly upkeep. */
+/** The HTTP calls, the hub and the maintenance jobs. */
 export async function startService(context: Context, demo?: Router): Promise<Service> {
   await alignBagTotals(context);
   const server = createHttpServer(createApp(context, demo));
@@ -47,7 +53,7 @@ export async function startService(context: Context, demo?: Router): Promise<Ser
   const stopping = new AbortController();
   const maintenance = Promise.all([
     runHourlyMaintenance(context, stopping.signal),
-    runFileMaintenance(context, stopping.signal),
+    runQuarterHourlyMaintenance(context, stopping.signal),
   ]);
 
   return {

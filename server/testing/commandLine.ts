@@ -1,5 +1,6 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { devNull } from 'node:os';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 
@@ -7,6 +8,9 @@ import { packagePath } from '../config/paths';
 
 /** The built command, which `npm run build:cli` makes. */
 export const commandFile = packagePath('dist/cli/main.js');
+
+/** On a machine that also runs a city, its settings file must not reach a test. */
+const noSettingsFile = { SETTINGS_FILE: devNull };
 
 export interface Outcome {
   code: number | null;
@@ -16,7 +20,11 @@ export interface Outcome {
 
 /** The command sees `env` alone, so that a developer's own settings cannot reach a test. */
 export async function runCommand(args: string[], env: NodeJS.ProcessEnv = {}, cwd?: string): Promise<Outcome> {
-  const child = spawn(process.execPath, [commandFile, ...args], { env, cwd, stdio: ['ignore', 'pipe', 'pipe'] });
+  const child = spawn(process.execPath, [commandFile, ...args], {
+    env: { ...noSettingsFile, ...env },
+    cwd,
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
   const [stdout, stderr] = await Promise.all([text(child.stdout), text(child.stderr), once(child, 'close')]);
   return { code: child.exitCode, stdout, stderr };
 }
@@ -32,7 +40,7 @@ export interface ServerProcess {
 
 /** Starts `serve` or `demo`, on a free port unless `env` names one, and waits until it listens. */
 export function startServerProcess(args: string[], env: NodeJS.ProcessEnv, file = commandFile): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [file, ...args], { env: { PORT: '0', ...env } });
+  const child = spawn(process.execPath, [file, ...args], { env: { PORT: '0', ...noSettingsFile, ...env } });
   const closed = once(child, 'close');
   let output = '';
   child.stderr.on('data', (chunk) => (output += chunk));

@@ -37,7 +37,7 @@ export async function prepareEnvironment(env: NodeJS.ProcessEnv = {}, fill?: Fil
     await storage.drop();
   });
   const settings = { PORT: '0', DATABASE_URL: storage.url, SMTP_URL: mailbox.smtpUrl, MAIL_FROM: 'city@example.org' };
-  return { storage, database, mailbox, env: { ...settings, ...env } };
+  return { storage, database, mailbox, env: { ...settings, BACKUP_DIR: 'off', ...env } };
 }
 
 /** A town whose database the test can reach, to put up bins. */

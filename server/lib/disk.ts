@@ -1,0 +1,34 @@
+import { existsSync, lchownSync, mkdirSync, statSync } from 'node:fs';
+import { stat, statfs } from 'node:fs/promises';
+import { dirname } from 'node:path';
+
+export const formatSize = (bytes: number): string =>
+  `${(bytes / 1e6).toLocaleString('en', { minimumFractionDigits: 1, maximumFractionDigits: 1 })} MB`;
+
+/** With its write-ahead log. */
+export async function databaseBytes(file: string): Promise<number> {
+  const log = await stat(`${file}-wal`).catch(() => ({ size: 0 }));
+  return (await stat(file)).size + log.size;
+}
+
+/** Throws unless the disk that holds `path` has room for a copy of the database, and as much again to spare. */
+export async function requireRoom(path: string, databaseFile: string): Promise<void> {
+  const [{ bavail, bsize }, bytes] = await Promise.all([statfs(path), databaseBytes(databaseFile)]);
+  if (bavail * bsize >= 2 * bytes) return;
+  throw new Error(`The disk of ${path} has ${formatSize(bavail * bsize)} free, and needs ${formatSize(2 * bytes)}.`);
+}
+
+/** A database that a command makes under `sudo` must still be the service's to open. */
+export function giveToFolderOwner(path: string): void {
+  if (process.getuid?.() !== 0) return;
+  const { uid, gid } = statSync(dirname(path));
+  lchownSync(path, uid, gid);
+}
+
+export function createFolder(path: string): void {
+  if (existsSync(path)) return;
+  createFolder(dirname(path));
+  // Recursive only so that another process may win the race.
+  mkdirSync(path, { recursive: true });
+  giveToFolderOwner(path);
+}

@@ -1,0 +1,76 @@
+import { mkdir, open, readdir, rename, rm, stat, utimes } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { keptBackups } from '../config/settings';
+import { isQuietHour } from '../controllers/maintenance';
+import { readApplicationId, withCopy } from '../database/sqliteCopies';
+import type { Context } from '../lib/context';
+import { requireRoom } from '../lib/disk';
+import { periodOfDay, toCityDay } from '../rules/periods';
+import { hourMs, minuteMs } from '../rules/time';
+
+/** A day, with room for a change of the clocks and for the copying. */
+export const freshHours = 26;
+
+/** In a nightly copy's header. It tells that copy from one that a person made under the same kind of name. */
+const nightlyId = 0x52524e42;
+
+interface Backup {
+  path: string;
+  ageMs: number;
+  isNightly: boolean;
+}
+
+/** The copies in `folder`, newest first. Those that a wrong clock has dated ahead come last, as if oldest. */
+export async function listBackups(folder: string, now: number, timeZone: string): Promise<Backup[]> {
+  const names = await readdir(folder).catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== 'ENOENT') throw error;
+    return [];
+  });
+  const backups: Backup[] = [];
+  for (const name of names) {
+    const [, day] = /^city-(\d{4}-\d\d-\d\d)\.sqlite$/.exec(name) ?? [];
+    const path = join(folder, name);
+    const id = day && (await readApplicationId(path));
+    if (!day || id === undefined) continue;
+    const { start, end } = periodOfDay(day, timeZone);
+    // Its name counts too, since copying a file gives it a new time.
+    const madeAt = Math.min((await stat(path)).mtimeMs, end);
+    const isAhead = start > now || madeAt > now + minuteMs;
+    backups.push({ path, ageMs: isAhead ? Infinity : Math.max(0, now - madeAt), isNightly: id === nightlyId });
+  }
+  return backups.sort((first, second) => first.ageMs - second.ageMs);
+}
+
+async function flushFolder(path: string): Promise<void> {
+  const folder = await open(path);
+  await folder.sync().finally(() => folder.close());
+}
+
+/** Backs up in the quiet hour, and whenever no fresh copy exists. Old copies go only once the new one is safe. */
+export async function backUpIfDue(context: Context): Promise<void> {
+  const { backupDir: folder, databaseUrl, cityTimeZone } = context.settings;
+  if (!folder) return;
+  const now = context.clock();
+  const earlier = await listBackups(folder, now, cityTimeZone);
+  if ((earlier[0]?.ageMs ?? Infinity) < (isQuietHour(context) ? 1 : freshHours) * hourMs) return;
+
+  const target = join(folder, `city-${toCityDay(now, cityTimeZone)}.sqlite`);
+  // Someone has made today's copy with `backup`, and it is not the server's to replace.
+  if (earlier.some(({ path, isNightly }) => path === target && !isNightly)) return;
+
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  // What a killed server left.
+  for (const name of await readdir(folder)) if (/^nightly\.\d+\.unfinished/.test(name)) await rm(join(folder, name));
+  await requireRoom(folder, databaseUrl);
+  const place = async (copy: string): Promise<void> => {
+    await utimes(copy, new Date(now), new Date(now));
+    await rename(copy, target);
+  };
+  await withCopy(databaseUrl, join(folder, 'nightly'), place, nightlyId);
+  await flushFolder(folder);
+  context.log.info(`Backed up to ${target}`);
+
+  const others = earlier.filter(({ path, isNightly }) => isNightly && path !== target);
+  for (const { path } of others.slice(keptBackups - 1)) await rm(path, { force: true });
+}
