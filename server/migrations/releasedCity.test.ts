@@ -225,9 +225,23 @@ describe('what only 0.2.0 stored', async () => {
       );
     const before = await stored();
 
-    for (const { who, path, request } of keyed) await as(city, who).fetch(path, request);
+    for (const { who, path, request, status, body } of keyed) {
+      const repeat = await as(city, who).fetch(path, request);
+      // A resident gets the record as it now stands, and staff get the first reply.
+      expect(repeat, path).toMatchObject({ status, body: path.startsWith('/admin/') ? body : { id: body.id } });
+    }
+    const { who, request, body } = keyed.find(({ path }) => path === '/codes');
+    const withOtherBody = await as(city, who).fetch('/codes', { ...request, body: '{"category":"metal"}' });
+    expect(withOtherBody.body.id).toBe(body.id);
 
     expect(await stored()).toEqual(before);
+  });
+
+  test('a passed check is remembered, also where a refusal came after it', async () => {
+    const city = await openCity();
+    const ids = [codeIds.passedThenExpired, codeIds.passedThenRefused];
+    const codes = await city.context.database.read.selectFrom('codes').selectAll().where('id', 'in', ids).execute();
+    expect(codes).toMatchObject(ids.map(() => ({ passedAt: expect.any(Number), bagIn: 0, printed: 0 })));
   });
 
   test('a passed check still dates a bag that is reported after its code has run out', async () => {
