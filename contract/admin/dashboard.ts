@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import type { Call } from '../call';
+import { failingChecksSchema } from '../checks';
 import { byCategory } from '../fields';
 import { flagSchema, watchedHouseholdSchema } from './flags';
 import { managedBinSchema } from './records';
@@ -13,6 +14,11 @@ const dashboardSchema = z.object({
     .array(z.object({ week: z.string(), firstDay: daySchema, ...byCategory(() => z.int()) }))
     .describe('Oldest first, ending with this week.'),
   households: z.object({ all: z.int(), active: z.int() }),
+  points: z.object({
+    unspent: z.number().describe("The sum of the households' balances."),
+    stockCost: z.number().describe('What all the stock of the rewards on offer would cost.'),
+  }),
+  failingChecks: failingChecksSchema,
   binsInService: z.int(),
   binsInTrouble: z.array(managedBinSchema),
   uncountedBags: z.int(),

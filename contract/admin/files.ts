@@ -61,6 +61,12 @@ export const fileCalls = {
     ...exporting,
     summary: 'Vouchers, with no code or personal data',
     path: '/admin/api/exports/vouchers',
+    query: exportQuerySchema.extend({
+      by: z
+        .enum(['issued', 'used'])
+        .default('issued')
+        .describe('Whether the range is for their purchase or their use.'),
+    }),
   },
   uploadPicture: {
     summary: 'Store a PNG, JPEG or WebP picture for a slide',

@@ -15,6 +15,16 @@ const vouchers = { vouchersIssued: z.int(), vouchersUsed: z.int() };
 const reportSchema = z.object({
   ...bags,
   ...vouchers,
+  months: z
+    .array(
+      z.object({
+        month: z.string().describe('Such as 2027-03.'),
+        ...bags,
+        activeHouseholds: z.int().describe('Those with a bag on any day of the month. Deleted ones are left out.'),
+        newHouseholds: z.int().describe('Those of them whose first bag was in this month.'),
+      }),
+    )
+    .describe('Oldest first. A range that is open, or over ten years long, is cut to its first and last bags.'),
   byCategory: z.array(z.object({ category: categorySchema, ...bags })),
   byBin: z.array(z.object({ binId: z.string(), name: z.string(), ...bags })).describe('Busiest first.'),
   byPartner: z.array(z.object({ partnerId: z.string(), name: z.string(), ...vouchers })).describe('Busiest first.'),

@@ -1,5 +1,7 @@
 import type { Context } from '../lib/context';
+import { recountActiveMonths } from '../models/activeMonths';
 import { changeZoneOfTotals, daysWithBags, recountDay, zoneOfTotals } from '../models/bagTotals';
+import { monthOfDay } from '../rules/months';
 
 const daysPerNotice = 30;
 
@@ -19,5 +21,6 @@ export async function alignBagTotals({
         log.info(`Counting bags for the reports: day ${done} of ${days.length}`);
       await recountDay(tx, day, timeZone);
     }
+    await recountActiveMonths(tx, new Set(days.map(monthOfDay)), timeZone);
   });
 }

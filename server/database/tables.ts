@@ -36,6 +36,8 @@ export interface HouseholdRow {
   disposalCount: number;
   /** The categories disposed of so far, joined by commas. */
   categoriesSeen: string;
+  /** The months with a counted bag, in order, each followed by a comma: `2026-11,2027-01,`. */
+  activeMonths: string;
   takenBackAt: number | null;
   codesPausedAt: number | null;
   /** 1 while it has the pause that followed its founder. */

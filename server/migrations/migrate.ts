@@ -13,6 +13,7 @@ import { createImports } from './imports';
 import { createLearning } from './learning';
 import { createLedger } from './ledger';
 import { addMailboxes } from './mailboxes';
+import { addActiveMonths } from './monitoring';
 import { addOfferTexts } from './offerTexts';
 import { createRewards } from './rewards';
 import { reviseSigningIn } from './signingIn';
@@ -43,6 +44,7 @@ const migrations: Migration[] = [
   addCodeMarks,
   addActiveWeeks,
   addMailboxes,
+  addActiveMonths,
 ];
 
 type Versioned = Kysely<{ schema_versions: { version: number } }>;

@@ -65,7 +65,7 @@ export function changeHousehold(
 
 type HouseholdTotals = Pick<
   HouseholdRow,
-  'id' | 'bestStreakWeeks' | 'lastActiveWeek' | 'disposalCount' | 'categoriesSeen'
+  'id' | 'bestStreakWeeks' | 'lastActiveWeek' | 'disposalCount' | 'categoriesSeen' | 'activeMonths'
 >;
 
 export const saveHouseholdTotals = prepared((db, { id, ...totals }: HouseholdTotals) =>

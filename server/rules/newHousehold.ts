@@ -7,6 +7,7 @@ export const initialTotals = {
   lastActiveWeek: null,
   disposalCount: 0,
   categoriesSeen: '',
+  activeMonths: '',
   takenBackAt: null,
   codesPausedAt: null,
   startedPaused: 0,

@@ -1,18 +1,21 @@
 import { listCrewTasks, dashboardRules } from '@recycling/contract/admin';
 
 import { pausedHouseholds } from '../../models/admin/flags';
-import { countHouseholds } from '../../models/admin/dashboard';
+import { sumHouseholds, sumStockCost } from '../../models/admin/dashboard';
 import { bagsByCategory } from '../../models/admin/report';
 import { countUncountedBags } from '../../models/admin/uncountedBags';
 import { binsInService } from '../../models/bins';
 import { daysOfWeek } from '../../rules/periods';
 import { toIsoWeek, weeksUpTo } from '../../rules/weeks';
+import { listFailingChecks } from '../checks';
 import type { AdminController } from '../shared/controller';
 import { findFlags, watchedView } from './flags';
 import { binCondition, managedBinView } from './views';
 
-export const readDashboard: AdminController<'readDashboard'> = ({ database, clock, settings }) =>
-  database.report(async (db) => {
+export const readDashboard: AdminController<'readDashboard'> = async (context) => {
+  const { database, clock, settings } = context;
+  const failingChecks = await listFailingChecks(context);
+  return database.report(async (db) => {
     const now = clock();
     const newestFirst = weeksUpTo(toIsoWeek(now, settings.cityTimeZone), dashboardRules.weeks);
     const weeks = [];
@@ -21,9 +24,12 @@ export const readDashboard: AdminController<'readDashboard'> = ({ database, cloc
       weeks.unshift({ week, firstDay: days.from, ...(await bagsByCategory(db, days)) });
     }
     const bins = await binsInService(db);
+    const { unspent, ...households } = await sumHouseholds(db, newestFirst[dashboardRules.activeWeeks - 1] ?? '');
     return {
       weeks,
-      households: await countHouseholds(db, newestFirst[dashboardRules.activeWeeks - 1] ?? ''),
+      households,
+      points: { unspent, stockCost: await sumStockCost(db) },
+      failingChecks,
       binsInService: bins.length,
       binsInTrouble: bins
         .filter((bin) => listCrewTasks(binCondition(bin, now)).length > 0)
@@ -33,3 +39,4 @@ export const readDashboard: AdminController<'readDashboard'> = ({ database, cloc
       paused: (await pausedHouseholds(db)).map(watchedView),
     };
   });
+};

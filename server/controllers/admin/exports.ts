@@ -1,12 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-import { type Locale, voucherStatusAt } from '@recycling/contract';
+import { inLanguage, type Locale, voucherStatusAt } from '@recycling/contract';
 import { type ExportQuery, exportTypes } from '@recycling/contract/admin';
 
 import type { Context } from '../../lib/context';
 import type { Database } from '../../database/database';
 import { disposalsAfter, type Place, type RowsAfter, vouchersAfter } from '../../models/admin/exportRows';
 import { toCityDay, type Period, parsePeriod } from '../../rules/periods';
+import { readTitle } from '../../rules/titles';
 import type { AdminController, Download } from '../shared/controller';
 import { writeCsv } from './exports/csv';
 import type { Cell, Columns, ExportTable } from './exports/table';
@@ -37,7 +38,7 @@ async function* readPages<Row>(
 
 function download<Row>(
   { database, clock, settings: { cityTimeZone } }: Context,
-  { query: { from, to, format }, language }: { query: ExportQuery; language: Locale },
+  { query: { from, to, format, by }, language }: { query: ExportQuery & { by?: string }; language: Locale },
   name: ExportTable['name'],
   rowsAfter: RowsAfter<Row>,
   columns: Columns<Row & Place>,
@@ -54,7 +55,7 @@ function download<Row>(
   const table = { name, columns: Object.keys(columns), pages: pages() };
   return {
     type: exportTypes[format],
-    fileName: `${[name, from, 'to', to ?? toCityDay(clock(), cityTimeZone)].filter(Boolean).join('-')}.${format}`,
+    fileName: `${[name, by === 'used' && by, from, 'to', to ?? toCityDay(clock(), cityTimeZone)].filter(Boolean).join('-')}.${format}`,
     content: format === 'csv' ? writeCsv(table) : writeXlsx(table, cityTimeZone, language),
   };
 }
@@ -72,10 +73,10 @@ export const exportDisposals: AdminController<'exportDisposals'> = async (contex
   });
 
 export const exportVouchers: AdminController<'exportVouchers'> = async (context, request) =>
-  download(context, request, 'vouchers', vouchersAfter, {
-    issuedAt: (row) => new Date(row.at),
+  download(context, request, 'vouchers', vouchersAfter(`${request.query.by}At`), {
+    issuedAt: (row) => new Date(row.issuedAt),
     partner: (row) => row.partner,
-    title: (row) => row.title,
+    title: (row) => inLanguage(readTitle(row), request.language),
     cost: (row) => row.cost,
     status: (row) => voucherStatusAt(row.usedAt !== null, row.expiresAt, context.clock()),
     expiresAt: (row) => new Date(row.expiresAt),

@@ -1,9 +1,32 @@
 import { categories } from '@recycling/contract';
+import type { Report } from '@recycling/contract/admin';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 
-import { deletedBagsOn, sumsByBin, sumsByPartner } from '../../models/admin/report';
-import { sumOf } from '../../rules/collections';
-import { parsePeriod } from '../../rules/periods';
+import type { Queries } from '../../database/database';
+import { countHouseholdsByMonth } from '../../models/activeMonths';
+import { deletedBagsOn, sumsByBin, sumsByDay, sumsByPartner } from '../../models/admin/report';
+import { groupBy, sumOf } from '../../rules/collections';
+import { listMonths, monthOfDay } from '../../rules/months';
+import { type Days, parsePeriod } from '../../rules/periods';
 import type { AdminController } from '../shared/controller';
+
+const longRangeMonths = 120;
+
+async function sumMonths(db: Queries, days: Days): Promise<Report['months']> {
+  const daysWithBags = (await sumsByDay(db, days)).filter(({ bags }) => bags > 0);
+  const byMonth = groupBy(daysWithBags, ({ day }) => monthOfDay(day));
+  const withBags = [...byMonth.keys()];
+  const households = await countHouseholdsByMonth(db, withBags);
+  const isLong = differenceInCalendarMonths(days.to, days.from) >= longRangeMonths;
+  const [first, last] = isLong ? [withBags[0], withBags.at(-1)] : [monthOfDay(days.from), monthOfDay(days.to)];
+  return (first && last ? listMonths(first, last) : []).map((month) => ({
+    month,
+    bags: sumOf(byMonth.get(month) ?? [], 'bags'),
+    weightGrams: sumOf(byMonth.get(month) ?? [], 'weightGrams'),
+    activeHouseholds: households[`active ${month}`] ?? 0,
+    newHouseholds: households[`new ${month}`] ?? 0,
+  }));
+}
 
 export const readReport: AdminController<'readReport'> = async ({ database, settings }, { query }) => {
   const period = parsePeriod(query, settings.cityTimeZone);
@@ -28,6 +51,7 @@ export const readReport: AdminController<'readReport'> = async ({ database, sett
       weightGrams: sumOf(byCategory, 'weightGrams'),
       vouchersIssued: sumOf(partners, 'vouchersIssued'),
       vouchersUsed: sumOf(partners, 'vouchersUsed'),
+      months: await sumMonths(db, days),
       byCategory,
       byBin: byBin.filter(({ bags }) => bags > 0).sort((first, second) => second.bags - first.bags),
       byPartner: partners.map(({ deletedIssued, deletedUsed, ...partner }) => partner),

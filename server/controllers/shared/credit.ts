@@ -10,6 +10,7 @@ import { addDisposal } from '../../models/disposals';
 import { saveHouseholdTotals } from '../../models/households';
 import { postEntry } from '../../models/pointEntries';
 import { countBag, meetsBadgeRule, badgeProgress } from '../../rules/badges';
+import { addMonth, monthOfDay } from '../../rules/months';
 import { toCityDay } from '../../rules/periods';
 import { computeStreak } from '../../rules/streak';
 import { isoTime } from '../../rules/time';
@@ -72,7 +73,9 @@ export async function creditBag(
   const week = toIsoWeek(at, settings.cityTimeZone);
   const { bonuses, ...streak } = await addActiveWeek(tx, household, week, toIsoWeek(clock(), settings.cityTimeZone));
   const streakBonus = [...bonuses.values()].reduce((sum, points) => sum + points, 0);
-  const totals = { id: householdId, ...countBag(household, category), ...streak };
+  const day = toCityDay(at, settings.cityTimeZone);
+  const activeMonths = addMonth(household.activeMonths, monthOfDay(day));
+  const totals = { id: householdId, activeMonths, ...countBag(household, category), ...streak };
   const disposal = { codeId, category, binId: bin.id, weightGrams, pointsAwarded: pointsPerDisposal, streakBonus };
 
   await addDisposal(tx, { householdId, scanId, week, verifiedAt: at, ...disposal });
@@ -86,7 +89,7 @@ export async function creditBag(
   const badges = (await listLockedBadges(tx, { householdId })).filter(({ rule }) => meetsBadgeRule(rule, progress));
   for (const { id } of badges) await awardBadge(tx, { householdId, badgeId: id, codeId, earnedAt: at });
   // Last, since the bin's other confirmations wait for this row until the commit.
-  await addToTotals(tx, { day: toCityDay(at, settings.cityTimeZone), ...disposal }, 1);
+  await addToTotals(tx, { day, ...disposal }, 1);
 
   const receipt = { binName: bin.name, usedAt: isoTime(at), badges, ...disposal };
   publish({ kind: 'event', householdId, name: 'codeUsed', argument: receipt });

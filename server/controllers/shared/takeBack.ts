@@ -1,11 +1,13 @@
 import type { Queries } from '../../database/database';
 import type { HouseholdRow } from '../../database/tables';
 import type { Context } from '../../lib/context';
+import { dropEmptyMonths } from '../../models/activeMonths';
 import { countBagsByWeek, deleteActiveWeek, readActiveWeeks, saveActiveWeek } from '../../models/activeWeeks';
 import { addTakeBack, findCountedBag } from '../../models/admin/takeBacks';
 import { addToTotals } from '../../models/bagTotals';
 import { changeHousehold } from '../../models/households';
 import { postEntry } from '../../models/pointEntries';
+import { monthOfDay } from '../../rules/months';
 import { toCityDay } from '../../rules/periods';
 import { computeStreak } from '../../rules/streak';
 import { dayMs } from '../../rules/time';
@@ -60,6 +62,8 @@ export async function takeBackBags(
     balance = await postEntry(tx, entry, pointsAwarded + bonus - points);
   }
 
+  const months = bags.map(({ verifiedAt }) => monthOfDay(toCityDay(verifiedAt, settings.cityTimeZone)));
+  await dropEmptyMonths(tx, householdId, months, settings.cityTimeZone);
   // Weeks after the last active one were ahead of the clock, and still wait for a bag to pay them.
   const weeks = (await readActiveWeeks(tx, householdId)).keys();
   const lastActiveWeek = household.lastActiveWeek && computeStreak(weeks, household.lastActiveWeek).lastActiveWeek;

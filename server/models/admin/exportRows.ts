@@ -26,15 +26,21 @@ export const disposalsAfter: RowsAfter<ExportedDisposal> = (db, after, end, most
     .limit(most)
     .execute();
 
-type ExportedVoucher = Pick<VoucherRow, 'partner' | 'title' | 'cost' | 'expiresAt' | 'usedAt'>;
+type ExportedVoucher = Pick<VoucherRow, 'partner' | 'title' | 'titles' | 'cost' | 'issuedAt' | 'expiresAt' | 'usedAt'>;
 
-export const vouchersAfter: RowsAfter<ExportedVoucher> = (db, after, end, most) =>
-  db
-    .selectFrom('vouchers')
-    .select(['issuedAt as at', 'id', 'partner', 'title', 'cost', 'expiresAt', 'usedAt'])
-    .where(sql<boolean>`("issuedAt", id) > (${after.at}, ${after.id})`)
-    .where('issuedAt', '<', end)
-    .orderBy('issuedAt')
-    .orderBy('id')
-    .limit(most)
-    .execute();
+/** Under the partner's present name, as in the report. */
+export const vouchersAfter =
+  (time: 'issuedAt' | 'usedAt'): RowsAfter<ExportedVoucher> =>
+  (db, after, end, most) =>
+    db
+      .selectFrom('vouchers')
+      .innerJoin('partners', 'partners.id', 'partnerId')
+      .select([sql.ref<number>(time).as('at'), 'vouchers.id', 'partners.name as partner', 'title', 'titles', 'cost'])
+      .select(['issuedAt', 'expiresAt', 'usedAt'])
+      .where(sql<boolean>`(${sql.ref(time)}, vouchers.id) > (${after.at}, ${after.id})`)
+      .where(time, '>=', after.at)
+      .where(time, '<', end)
+      .orderBy(time)
+      .orderBy('vouchers.id')
+      .limit(most)
+      .execute();

@@ -38,6 +38,14 @@ export function sumsByBin(db: Queries, days: Days): Promise<(Omit<BagTotalsRow, 
     .execute();
 }
 
+export function sumsByDay(db: Queries, days: Days): Promise<{ day: string; bags: number; weightGrams: number }[]> {
+  return totalsOn(db, days)
+    .select(['day', sumOf(allCategories('Bags')).as('bags'), sumOf(allCategories('Grams')).as('weightGrams')])
+    .groupBy('day')
+    .orderBy('day')
+    .execute();
+}
+
 export function deletedBagsOn(db: Queries, { from, to }: Days): Promise<{ bags: number; weightGrams: number }> {
   return db
     .selectFrom('deleted_bags')
