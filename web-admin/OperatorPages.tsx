@@ -6,7 +6,6 @@ import {
   MdConfirmationNumber,
   MdDashboard,
   MdDelete,
-  MdDownload,
   MdHome,
   MdMenuBook,
   MdPendingActions,
@@ -24,7 +23,6 @@ import { BinsPage } from './pages/bins/BinsPage';
 import { CrewSheetPage } from './pages/bins/CrewSheetPage';
 import { DeskPage } from './pages/DeskPage';
 import { EpisodesPage } from './pages/episodes/EpisodesPage';
-import { ExportsPage } from './pages/report/ExportsPage';
 import { GuidePage } from './pages/GuidePage';
 import { HouseholdPage } from './pages/households/HouseholdPage';
 import { HouseholdsPage } from './pages/households/HouseholdsPage';
@@ -50,7 +48,6 @@ const pages = [
   { path: '/episodes', label: 'episodes', Icon: MdSchool, Page: EpisodesPage },
   { path: '/guide', label: 'guide', Icon: MdMenuBook, Page: GuidePage },
   { path: '/report', label: 'report', Icon: MdAssessment, Page: ReportPage },
-  { path: '/exports', label: 'exports', Icon: MdDownload, Page: ExportsPage },
 ] as const;
 
 export function OperatorPages(): ReactElement {

@@ -34,14 +34,14 @@ test("a clerk is led through a local Excel's file, with no word of the command l
 
 test('30 February is an error on its field, and a real period names the workbook', async ({ office }) => {
   const { screen } = office;
-  await office.open('Exports');
+  await office.open('Report');
   await office.fill({ 'First day': '2027-02-01', 'Last day': '2027-01-30' });
   await expect(screen.field('Last day')).toHaveAccessibleDescription(/not be before the first/);
 
   await office.fill({ 'Last day': '2027-03-30' });
   await screen.field('Last day').press('ArrowDown');
   await expect(screen.field('Last day')).toHaveAttribute('aria-invalid', 'true');
-  await expect(screen.button('Download disposals')).toBeDisabled();
+  await expect(screen.button('Download disposals')).toBeHidden();
 
   await office.fill({ 'Last day': '2027-02-28' });
   const [download] = await Promise.all([screen.page.waitForEvent('download'), screen.tap('Download disposals')]);

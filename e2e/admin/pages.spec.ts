@@ -25,7 +25,7 @@ test('every page and form meets WCAG 2.2 AA, with a busy household paused on the
   await expect(ana.issue()).rejects.toThrow('codes_paused');
 
   const forms = { Bins: 'bin', Partners: 'partner', Rewards: 'reward', Episodes: 'episode', 'Sorting guide': 'item' };
-  for (const name of ['Dashboard', 'Households', 'Scan log', 'Voucher desk', ...Object.keys(forms), 'Exports']) {
+  for (const name of ['Dashboard', 'Households', 'Scan log', 'Voucher desk', ...Object.keys(forms), 'Report']) {
     await office.open(name);
     await check(office, name);
     if (!forms[name]) continue;
@@ -36,6 +36,8 @@ test('every page and form meets WCAG 2.2 AA, with a busy household paused on the
   }
 
   await screen.page.getByLabel(/CSV/).check();
+  // The clock has moved on, perhaps into another month.
+  await screen.tap('Last 12 months');
   const [download] = await Promise.all([screen.page.waitForEvent('download'), screen.tap('Download disposals')]);
   expect((await readFile(await download.path(), 'utf8')).trim().split('\n')).toHaveLength(22);
 });

@@ -88,7 +88,7 @@ details .record-link {
   border-radius: 3px;
 }
 .report :is(th, td):not(:first-child) {
-  width: 22%;
+  width: 19%;
   font-variant-numeric: tabular-nums;
   text-align: right;
 }
@@ -112,6 +112,7 @@ details .record-link {
   }
   .sidebar,
   .filters,
+  .exports,
   .figure svg,
   button {
     display: none;

@@ -27,6 +27,5 @@ export const common = {
     desk: 'Voucher desk',
     episodes: 'Episodes',
     guide: 'Sorting guide',
-    exports: 'Exports',
   },
 };

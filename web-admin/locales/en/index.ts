@@ -7,7 +7,6 @@ export * from './dashboard';
 export * from './desk';
 export * from './episodes';
 export * from './errors';
-export * from './exports';
 export * from './forms';
 export * from './guide';
 export * from './households';

@@ -4,12 +4,18 @@ export const report = {
   to: 'Last day',
   thisMonth: 'This month',
   lastMonth: 'Last month',
+  twelveMonths: 'Last 12 months',
   bags: 'Bags',
   kilograms: 'Kilograms',
   inKilograms: '{{kilograms, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}}',
   issued: 'Vouchers issued',
   used: 'Vouchers used',
   partner: 'Partner',
+  byMonth: 'By month',
+  month: 'Month',
+  newHouseholds: 'New households',
+  monthsHint:
+    'A household is active in a month with a bag, and new in the month of its first. Households are counted for the whole month. A deleted one is no longer among them, though its bags stay.',
   byCategory: 'By category',
   byBin: 'By bin',
   byPartner: 'By partner',
@@ -20,4 +26,14 @@ export const report = {
   noneDeleted: 'None of this comes from deleted households.',
   deleted:
     'Deleted households are included here, but not in the exports. Their bags: {{bags, number}}, kilograms: {{kilograms}}, vouchers issued: {{vouchersIssued, number}}, used: {{vouchersUsed, number}}.',
+  exports: {
+    hint: 'Lists for these days, with no personal data and no voucher codes.',
+    format: 'Format',
+    xlsx: 'For Excel (XLSX), in the city’s time',
+    csv: 'For other programs (CSV), in UTC',
+    disposals: 'Download disposals',
+    issued: 'Download vouchers issued',
+    used: 'Download vouchers used',
+    downloading: 'Downloading',
+  },
 };

@@ -27,6 +27,5 @@ export const common = {
     desk: 'Provjera vaučera',
     episodes: 'Epizode',
     guide: 'Vodič za razvrstavanje',
-    exports: 'Izvoz',
   },
 };

@@ -8,6 +8,15 @@ export const dashboard = {
   settled: 'Nijedna ne čeka',
   toVisit: 'Kontejneri za obilazak',
   inService: 'od {{bins, number}} u upotrebi',
+  points:
+    'Nepotrošenih bodova u domaćinstvima: {{unspent, number}}. Sve nagrade na zalihi zajedno koštaju {{stockCost, number}}.',
+  checks: {
+    database: 'Baza podataka je oštećena ili nedostupna.',
+    mail: 'Slanje pošte ne radi, pa se niko ne može prijaviti.',
+    backup: 'Noćna rezervna kopija nije napravljena.',
+    disk: 'Na disku servera ponestaje prostora.',
+    advice: 'Javite osobi koja održava server. Komanda „`recycling-rewards doctor`“ kaže šta treba uraditi.',
+  },
   chart: 'Vreće po sedmicama, od ponedjeljka',
   paused: 'Pauzirana domaćinstva',
   pausedSince: 'Od',

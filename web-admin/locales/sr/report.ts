@@ -4,12 +4,18 @@ export const report = {
   to: 'Posljednji dan',
   thisMonth: 'Ovaj mjesec',
   lastMonth: 'Prošli mjesec',
+  twelveMonths: 'Posljednjih 12 mjeseci',
   bags: 'Vreće',
   kilograms: 'Kilogrami',
   inKilograms: '{{kilograms, number(minimumFractionDigits: 1; maximumFractionDigits: 1)}}',
   issued: 'Izdati vaučeri',
   used: 'Iskorišteni vaučeri',
   partner: 'Partner',
+  byMonth: 'Po mjesecima',
+  month: 'Mjesec',
+  newHouseholds: 'Nova domaćinstva',
+  monthsHint:
+    'Domaćinstvo je aktivno u mjesecu u kojem donese vreću, a novo u mjesecu svoje prve vreće. Domaćinstva se broje za cijeli mjesec. Obrisano domaćinstvo više nije među njima, ali njegove vreće ostaju.',
   byCategory: 'Po vrsti',
   byBin: 'Po kontejneru',
   byPartner: 'Po partneru',
@@ -20,4 +26,14 @@ export const report = {
   noneDeleted: 'Ništa od ovoga ne potiče od obrisanih domaćinstava.',
   deleted:
     'Obrisana domaćinstva su uračunata ovdje, ali ne i u izvozu. Njihovih vreća: {{bags, number}}, kilograma: {{kilograms}}, izdatih vaučera: {{vouchersIssued, number}}, iskorištenih: {{vouchersUsed, number}}.',
+  exports: {
+    hint: 'Spiskovi za ove dane, bez ličnih podataka i bez kodova vaučera.',
+    format: 'Format',
+    xlsx: 'Za Eksel (XLSX), po lokalnom vremenu',
+    csv: 'Za druge programe (CSV), po UTC vremenu',
+    disposals: 'Preuzmi odlaganja',
+    issued: 'Preuzmi izdate vaučere',
+    used: 'Preuzmi iskorištene vaučere',
+    downloading: 'Preuzimanje',
+  },
 };

@@ -5,17 +5,30 @@ import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
 import { DatedChart } from '../../components/DatedChart';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { BinLink, HouseholdLink } from '../../components/Links';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Page } from '../../components/Page';
 import { BinStatusPill } from '../../components/Pill';
 import { Section } from '../../components/Section';
 import { Table } from '../../components/Table';
+import { Warning } from '../../components/Warning';
 import { useApiQuery } from '../../hooks/useApi';
 import { useCityTime } from '../../hooks/useStaff';
 import { useCrewTasks } from '../bins/useCrewTasks';
 import { Figures } from './Figures';
 import { Flags } from './Flags';
+
+function FailingChecks({ names }: { names: Dashboard['failingChecks'] }): ReactElement | null {
+  const { t } = useTranslation();
+  if (names.length === 0) return null;
+  return <ErrorNotice message={[...names, 'advice' as const].map((name) => t(`dashboard.checks.${name}`)).join(' ')} />;
+}
+
+function UnspentPoints(points: Dashboard['points']): ReactElement {
+  const line = useTranslation().t('dashboard.points', { ...points });
+  return points.unspent > points.stockCost ? <Warning>{line}</Warning> : <p>{line}</p>;
+}
 
 function BinsToVisit({ bins }: { bins: Dashboard['binsInTrouble'] }): ReactElement {
   const { t } = useTranslation();
@@ -74,7 +87,9 @@ export function DashboardPage(): ReactElement {
       <QueryBoundary query={useApiQuery(adminCalls.readDashboard, {}, { isLive: true })}>
         {(dashboard) => (
           <>
+            <FailingChecks names={dashboard.failingChecks} />
             <Figures {...dashboard} />
+            <UnspentPoints {...dashboard.points} />
             <DatedChart
               title={t('dashboard.chart')}
               rows={dashboard.weeks.map((week) => ({ ...week, day: week.firstDay }))}

@@ -9,6 +9,7 @@ import { PrintButton } from '../../components/PrintButton';
 import { useApiQuery } from '../../hooks/useApi';
 import { useDayFormat } from '../../hooks/useDayFormat';
 import { useStaff } from '../../hooks/useStaff';
+import { Exports } from './Exports';
 import { ReportTables } from './ReportTables';
 
 interface Days {
@@ -16,12 +17,12 @@ interface Days {
   to: string;
 }
 
-function monthRange(today: string, monthsBack: number): Days {
+function monthRange(today: string, monthsBack: number, count = 1): Days {
   const now = new Date(today);
   const dayAt = (months: number, day: number): string =>
     new Date(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + months, day)).toISOString().slice(0, 10);
   // The day before the first of the next month.
-  return { from: dayAt(-monthsBack, 1), to: dayAt(1 - monthsBack, 0) };
+  return { from: dayAt(-monthsBack, 1), to: dayAt(count - monthsBack, 0) };
 }
 
 function ReportFor({ days }: { days: Days }): ReactElement {
@@ -33,6 +34,7 @@ function ReportFor({ days }: { days: Days }): ReactElement {
         <h2>{`${dayName(days.from)} – ${dayName(days.to)}`}</h2>
         <PrintButton disabled={!query.data} />
       </div>
+      <Exports days={days} />
       <QueryBoundary query={query}>{(report) => <ReportTables report={report} />}</QueryBoundary>
     </>
   );
@@ -41,7 +43,11 @@ function ReportFor({ days }: { days: Days }): ReactElement {
 export function ReportPage(): ReactElement {
   const { t } = useTranslation();
   const today = useStaff()?.today ?? '';
-  const months = { thisMonth: monthRange(today, 0), lastMonth: monthRange(today, 1) };
+  const months = {
+    thisMonth: monthRange(today, 0),
+    lastMonth: monthRange(today, 1),
+    twelveMonths: monthRange(today, 11, 12),
+  };
   const [{ from, to }, setTyped] = useState<Record<keyof Days, TypedDay>>(months.thisMonth);
   // A day's field keeps what is typed in it, so choosing a month makes new ones.
   const [choices, setChoices] = useState(0);
@@ -65,7 +71,7 @@ export function ReportPage(): ReactElement {
           error={missing(to) ?? backwards}
           onChange={(day) => setTyped({ from, to: day })}
         />
-        {(['thisMonth', 'lastMonth'] as const).map((name) => (
+        {(['thisMonth', 'lastMonth', 'twelveMonths'] as const).map((name) => (
           <button
             key={name}
             type="button"

@@ -8,10 +8,12 @@ import { Figure } from '../../components/Figure';
 import { BinLink } from '../../components/Links';
 import { Section } from '../../components/Section';
 import { type Columns, Table } from '../../components/Table';
+import { useDayFormat } from '../../hooks/useDayFormat';
 import { formatNumber } from '../../locales/formats';
 
 export function ReportTables({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
+  const monthName = useDayFormat({ month: 'long', year: 'numeric' });
   const { deleted } = report;
   const kilograms = (grams: number): string => t('report.inKilograms', { kilograms: grams / 1000 });
   const bagColumns: Columns<Pick<Report, 'bags' | 'weightGrams'>> = {
@@ -38,6 +40,20 @@ export function ReportTables({ report }: { report: Report }): ReactElement {
           ? t('report.deleted', { ...deleted, kilograms: kilograms(deleted.weightGrams) })
           : t('report.noneDeleted')}
       </small>
+      <Section title={t('report.byMonth')} hint={t('report.monthsHint')}>
+        <Table
+          label={t('report.byMonth')}
+          rows={report.months.map((row) => ({ ...row, id: row.month }))}
+          pageSize={Infinity}
+          columns={{
+            [t('report.month')]: ({ month }) => monthName(`${month}-01`),
+            [t('dashboard.active')]: ({ activeHouseholds }) => formatNumber(activeHouseholds),
+            [t('report.newHouseholds')]: ({ newHouseholds }) => formatNumber(newHouseholds),
+            ...bagColumns,
+          }}
+          empty={t('report.noBags')}
+        />
+      </Section>
       <Section title={t('report.byCategory')}>
         <Table
           label={t('report.byCategory')}
