@@ -16,7 +16,7 @@ export async function readPositionIfAllowed(): Promise<Position | null> {
   }
 }
 
-/** Prompts if the phone still lets the app ask. Unless `isWished`, only if the user has never been asked. */
+/** Prompts if the phone still lets the app ask. Unless `isUserInitiated`, only if the user has never been asked. */
 export async function askForLocation(isUserInitiated: boolean): Promise<void> {
   try {
     const { status } = await Location.getForegroundPermissionsAsync();

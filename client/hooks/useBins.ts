@@ -1,12 +1,16 @@
 import { type Bin, type Category, type MapTiles, type Position, prijedor } from '@recycling/contract';
 import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { type Area, areaAround, areaOf, isOnePlace, nearestFirst, openingArea } from '@/rules/binMap';
+import { showToast } from '@/device/toast';
+import { type Area, areaAround, areaOf, filterBins, isOnePlace, nearestFirst, openingArea } from '@/rules/binMap';
 import { createBinSearch } from '@/rules/binSearch';
 import { binsQuery, cityQuery } from '@/services/city';
 
 import { usePosition } from './usePosition';
 import { type ApiQuery, useApiQuery } from './useApiQuery';
+
+const maxAlternatives = 5;
 
 /** A bin's status changes with no hub event, so the list is fetched again while it is watched. */
 export function useBins(isWatched: boolean): ApiQuery<Bin[]> {
@@ -14,20 +18,30 @@ export function useBins(isWatched: boolean): ApiQuery<Bin[]> {
   return { ...read, data: read.data?.items };
 }
 
-/** The bins for a category, and the same as their markers show them: with that category alone, and so with its sign. */
-export function useBinsFor(bins: Bin[], category: Category | undefined): { listed: Bin[]; marked: Bin[] } {
-  return useMemo(() => {
-    if (!category) return { listed: bins, marked: bins };
-    const listed = bins.filter((bin) => bin.categories.includes(category));
-    return { listed, marked: listed.map((bin) => ({ ...bin, categories: [category] })) };
-  }, [bins, category]);
-}
+/** The bins for a category as their markers show them: with that category alone, and so with its sign. */
+export const useMarkedBins = (bins: Bin[], category: Category | undefined): Bin[] =>
+  useMemo(
+    () => (category ? filterBins(bins, category).map((bin) => ({ ...bin, categories: [category] })) : bins),
+    [bins, category],
+  );
 
-export function useBinSearch(bins: Bin[], query: string, position: Position | null | undefined): Bin[] {
+/** If the query matches only bins of other categories, `found` holds the nearest that fit, and `near` is the match. */
+export function useBinSearch(
+  bins: Bin[],
+  category: Category | undefined,
+  query: string,
+  position: Position | null | undefined,
+): { found: Bin[]; near?: Bin } {
   const ordered = useMemo(() => (position ? nearestFirst(bins, position) : bins), [bins, position]);
   const isSearching = query !== '';
   const search = useMemo(() => (isSearching ? createBinSearch(ordered) : undefined), [ordered, isSearching]);
-  return useMemo(() => search?.(query) ?? ordered, [search, query, ordered]);
+  return useMemo(() => {
+    const matches = search?.(query) ?? ordered;
+    const found = filterBins(matches, category);
+    const [near] = matches;
+    if (found.length > 0 || !near) return { found };
+    return { found: nearestFirst(filterBins(ordered, category), near).slice(0, maxAlternatives), near };
+  }, [search, query, ordered, category]);
 }
 
 export interface MapState {
@@ -43,39 +57,56 @@ export interface MapState {
   open: (bins: Bin[]) => void;
   goTo: (bin: Bin) => void;
   close: () => void;
+  /** Closes the open bins, and shows the nearest of these others around them. */
+  showInstead: (others: Bin[]) => void;
   locate: () => void;
 }
 
 export function useMapState(bins: Bin[]): MapState {
+  const { t } = useTranslation();
   const { center: centre = prijedor, mapTiles: tiles } = useApiQuery(cityQuery).data ?? {};
   const { position, ask } = usePosition();
   const [view, setView] = useState<{ area?: Area; move: number }>({ move: 0 });
   const [chosenIds, setChosenIds] = useState(new Set<string>());
   useEffect(() => void ask(false), [ask]);
 
-  // Kept stable, since a new `open` makes the phone's map cluster every bin again.
-  const actions = useMemo(() => {
-    const show = (area?: Area): void => setView(({ move }) => ({ area, move: move + 1 }));
-    const choose = (some: Bin[]): void => setChosenIds(new Set(some.map(({ id }) => id)));
-    return {
-      open(some: Bin[]): void {
-        if (isOnePlace(some)) return choose(some);
-        choose([]);
-        show(areaOf(some));
-      },
-      goTo(bin: Bin): void {
-        choose([bin]);
-        show(areaAround(bin));
-      },
-      close: (): void => choose([]),
-      locate(): void {
-        show();
-        ask(true);
-      },
-    };
-  }, [ask]);
-
-  const opening = useMemo(() => openingArea(bins, centre, position), [bins, centre, position]);
+  // Only the first position moves the map. Each later one differs a little, and would undo the user's panning.
+  const [firstPosition, setFirstPosition] = useState(position);
+  if (position && !firstPosition) setFirstPosition(position);
+  const opening = useMemo(() => openingArea(bins, centre, firstPosition), [bins, centre, firstPosition]);
   const chosen = useMemo(() => bins.filter(({ id }) => chosenIds.has(id)), [bins, chosenIds]);
-  return { centre, tiles, position, area: view.area ?? opening, move: view.move, chosen, ...actions };
+
+  // Kept stable, since a new `open` makes the phone's map cluster every bin again.
+  const { show, ...actions } = useMemo(() => {
+    const choose = (some: Bin[]): void => setChosenIds(new Set(some.map(({ id }) => id)));
+    function show(area: Area, some: Bin[] = []): void {
+      choose(some);
+      setView(({ move }) => ({ area, move: move + 1 }));
+    }
+    return {
+      show,
+      open: (some: Bin[]): void => (isOnePlace(some) ? choose(some) : show(areaOf(some))),
+      goTo: (bin: Bin): void => show(areaAround(bin), [bin]),
+      close: (): void => choose([]),
+    };
+  }, []);
+
+  async function locate(): Promise<void> {
+    const found = await ask(true);
+    show(openingArea(bins, centre, found));
+    if (!found) showToast(t('map.noLocation'), 'warning');
+  }
+  const showInstead = (others: Bin[]): void => show(openingArea(others, centre, chosen[0]));
+
+  return {
+    centre,
+    tiles,
+    position,
+    area: view.area ?? opening,
+    move: view.move,
+    chosen,
+    locate,
+    showInstead,
+    ...actions,
+  };
 }

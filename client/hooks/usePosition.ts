@@ -7,7 +7,8 @@ import { askForLocation, readPositionIfAllowed } from '@/device/location';
 interface PositionState {
   /** Null when location is not allowed or is off, and undefined until that is known. */
   position: Position | null | undefined;
-  ask: (isUserInitiated: boolean) => Promise<void>;
+  /** Asks for permission if need be, and reads the position again. */
+  ask: (isUserInitiated: boolean) => Promise<Position | null | undefined>;
 }
 
 export function usePosition(): PositionState {
@@ -15,7 +16,7 @@ export function usePosition(): PositionState {
   const ask = useCallback(
     async (isUserInitiated: boolean) => {
       await askForLocation(isUserInitiated);
-      await refetch();
+      return (await refetch()).data;
     },
     [refetch],
   );

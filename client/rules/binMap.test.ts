@@ -27,10 +27,19 @@ test('a place has a sign for each category that none of its bins takes now', () 
   expect(blockedAt([bin('full', ['paper']), bin('online', ['paper'])])).toEqual([]);
 });
 
-test('a house number narrows a search when a bin has it, and "Ulica" alone finds nothing', () => {
-  const search = createBinSearch([2, 14].map((number) => ({ name: 'Park', address: `Svetosavska ${number}` })));
-  const counts = ['Ulica Svetosavska 14', 'svetosavska 30', 'ulica', '77'].map((query) => search(query).length);
-  expect(counts).toEqual([1, 2, 0, 0]);
+test.each([
+  ['Kozarska 7', [8, 62, 117]],
+  ['Ulica Kozarska 117', [117, 62, 8]],
+  ['kozarskoj 60a', [62, 8, 117]],
+  ['Kozarska 62 Prijedor', [62, 8, 117]],
+  ['Kozarska 62, 79101 Banja Luka', [62, 8, 117]],
+  ['117', [117]],
+  ['77', []],
+  ['ulica', []],
+])('"%s" finds the bins at %j', (query, numbers) => {
+  const addresses = ['Kozarska 117', 'Kozarska 62', 'Kozarska 8', 'Svetosavska 7'];
+  const found = createBinSearch(addresses.map((address) => ({ name: 'Park', address })))(query);
+  expect(found.map(({ address }) => address)).toEqual(numbers.map((number) => `Kozarska ${number}`));
 });
 
 test.each([
@@ -44,6 +53,7 @@ test.each([
   ['Ulica Kozarska', 'Pećani'],
   ['ул. Козарска бр. 14 а', 'Pećani'],
   ['kozarska 3', 'Pećani'],
+  ['u Pećanima', 'Pećani'],
 ])('"%s" finds %s alone', (query, name) => {
   const search = createBinSearch([
     { name: 'Pećani', address: 'Kozarska 12' },

@@ -36,6 +36,9 @@ export function areaOf(points: Position[]): Area {
 /** Zooming in would not part these, so they share a marker and open together. */
 export const isOnePlace = (points: Position[]): boolean => metresBetween(...cornersOf(points)) <= onePlaceMetres;
 
+export const filterBins = (bins: Bin[], category: Category | undefined): Bin[] =>
+  category ? bins.filter((bin) => bin.categories.includes(category)) : bins;
+
 export const takenBy = (bins: Bin[]): Category[] =>
   categories.filter((category) => bins.some((bin) => bin.categories.includes(category)));
 

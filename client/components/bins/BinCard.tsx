@@ -61,6 +61,6 @@ export const BinCard = memo(function BinCard({
 const styles = StyleSheet.create({
   card: { gap: space.small, paddingBottom: space.tiny },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 6 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(130) },
+  words: { flexGrow: 1, flexBasis: textRoom(130), maxWidth: '100%' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', marginHorizontal: -space.small },
 });

@@ -20,8 +20,12 @@ export const createMap = (container: HTMLElement, isStill: boolean): L.Map =>
     trackResize: false,
   });
 
-/** Few tile servers go past level 18, so closer views enlarge that one. */
-export const drawStreets = (tilesUrl: string): L.TileLayer => L.tileLayer(tilesUrl, { ...zooms, maxNativeZoom: 18 });
+/**
+ * Few tile servers go past level 18, so closer views enlarge that one. Many check the referrer, which the app's pages
+ * otherwise do not send.
+ */
+export const drawStreets = (tilesUrl: string): L.TileLayer =>
+  L.tileLayer(tilesUrl, { ...zooms, maxNativeZoom: 18, referrerPolicy: 'strict-origin' });
 
 /** With no streets, rings around the city's centre give the bearings. */
 export function drawRings(centre: Position): L.LayerGroup {

@@ -23,6 +23,7 @@ export const map = {
   positionCopied: "No maps app opened, so the bin's position is copied.",
   noMatch: 'No bin matches',
   noMatchHint: 'Try another street, the neighbourhood, or all categories.',
+  nearestInstead: 'No bin there takes {{object}}. These are the nearest that do, measured from {{place}}.',
   noBins: 'No bins yet',
   noBinsHint: 'They appear here as the city adds them. Look again later.',
 };

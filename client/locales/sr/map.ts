@@ -25,6 +25,7 @@ export const map = {
   positionCopied: 'Nema aplikacije za mape, pa je položaj kontejnera kopiran.',
   noMatch: 'Nema takvog kontejnera',
   noMatchHint: 'Pokušajte drugu ulicu, naziv naselja ili sve vrste otpada.',
+  nearestInstead: 'Tu nema kontejnera za {{object}}. Ovo su najbliži, a udaljenost je od adrese {{place}}.',
   noBins: 'Još nema kontejnera',
   noBinsHint: 'Pojaviće se ovdje kad ih grad postavi. Pogledajte kasnije.',
 };

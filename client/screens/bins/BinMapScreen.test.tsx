@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Linking, Platform } from 'react-native';
 
+import { queryClient } from '@/services/queryClient';
 import { setPreference } from '@/store/preferences';
 import { location, phone } from '@/testing/fakePhone';
 import { answer } from '@/testing/fakeServer';
@@ -80,6 +81,41 @@ test('once location is allowed, the map moves to the user and the hint goes', as
 
   await waitFor(() => expect(mockMap.animateToRegion.mock.lastCall[0]).toMatchObject(phone.position));
   expect(screen.queryByText(/^Location is off/)).toBeNull();
+});
+
+test('a position that is read again a metre away leaves the map where the user has put it', async () => {
+  phone.position = { latitude: 44.97, longitude: 16.7 };
+  await openMap(town);
+  fireEvent(await screen.findByTestId('bin-map'), 'mapReady');
+  await waitFor(() => expect(mockMap.animateToRegion.mock.lastCall[0]).toMatchObject(phone.position));
+  mockMap.animateToRegion.mockClear();
+
+  phone.position = { latitude: 44.97001, longitude: 16.7 };
+  await act(() => queryClient.refetchQueries({ queryKey: ['position'] }));
+  await tap('Plastic', 'radio');
+
+  expect(queryClient.getQueryData(['position'])).toEqual({ lat: 44.97001, lon: 16.7 });
+  expect(mockMap.animateToRegion).not.toHaveBeenCalled();
+});
+
+test('"Find my location" repeats the hint when it is refused', async () => {
+  await openMap(town);
+  await screen.findByText(/^Location is off/);
+  await tap('Find my location');
+  await waitFor(() => expect(screen.getAllByText(/^Location is off/)).toHaveLength(2));
+});
+
+test('choosing a category that the open bin does not take shows the nearest bins that do', async () => {
+  await openMap(town);
+  fireEvent.changeText(await screen.findByLabelText('Search address'), 'tukovi');
+  await tap('Show on map');
+  await tap('List');
+  await tap('Paper', 'radio');
+  await tap('Map');
+
+  expect(screen.queryByRole('heading', { name: 'Tukovi' })).toBeNull();
+  const region = screen.getByTestId('bin-map').props.initialRegion;
+  expect(Math.abs(town[0].lat - region.latitude)).toBeLessThan(region.latitudeDelta / 2);
 });
 
 test('a cluster zooms in, and three bins at one position each open with directions', async () => {

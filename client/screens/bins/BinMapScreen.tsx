@@ -21,9 +21,11 @@ import { Screen } from '@/components/Screen';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { cardSurface, pageColumn, space } from '@/constants/theme';
 import { canDrawMap } from '@/device/maps';
-import { type MapState, useBins, useBinSearch, useBinsFor, useMapState } from '@/hooks/useBins';
+import { type MapState, useBins, useBinSearch, useMapState, useMarkedBins } from '@/hooks/useBins';
 import type { ApiQuery } from '@/hooks/useApiQuery';
 import { useScreenHeight } from '@/hooks/useScreenHeight';
+import type { TabProps } from '@/navigation/routes';
+import { filterBins } from '@/rules/binMap';
 import { showDirections } from '@/services/sharing';
 
 interface PaneProps {
@@ -64,15 +66,22 @@ function MapPane({ bins, map, filter, notice }: PaneProps): ReactElement {
   );
 }
 
-function BinFinder({ bins, read }: { bins: Bin[]; read: ApiQuery<Bin[]> }): ReactElement {
+interface FinderProps {
+  bins: Bin[];
+  read: ApiQuery<Bin[]>;
+  /** A bin that another screen asks to show. Each request is a new object. */
+  request: { binId: string } | undefined;
+}
+
+function BinFinder({ bins, read, request }: FinderProps): ReactElement {
   const { t } = useTranslation();
   const map = useMapState(bins);
   const [typed, setTyped] = useState('');
   const [wantsList, setWantsList] = useState(false);
   const query = useDeferredValue(typed.trim());
   const [category, setCategory] = useState<Category>();
-  const { listed, marked } = useBinsFor(bins, category);
-  const found = useBinSearch(listed, query, map.position);
+  const marked = useMarkedBins(bins, category);
+  const { found, near } = useBinSearch(bins, category, query, map.position);
   const hasMap = canDrawMap();
   const isList = !hasMap || wantsList || query !== '';
   const height = useScreenHeight();
@@ -89,8 +98,25 @@ function BinFinder({ bins, read }: { bins: Bin[]; read: ApiQuery<Bin[]> }): Reac
     [goTo],
   );
 
+  const [lastRequest, setLastRequest] = useState<FinderProps['request']>();
+  if (request !== lastRequest) {
+    setLastRequest(request);
+    const bin = bins.find(({ id }) => id === request?.binId);
+    if (bin) {
+      setCategory(undefined);
+      setTyped(hasMap ? '' : `${bin.name} ${bin.address}`);
+      setWantsList(false);
+      goTo(bin);
+    }
+  }
+
+  function chooseCategory(next: Category | undefined): void {
+    setCategory(next);
+    if (filterBins(map.chosen, next).length < map.chosen.length) map.showInstead(filterBins(bins, next));
+  }
+
   const notice = <FreshnessNotice reads={[read]} />;
-  const filter = <CategoryFilter value={category} onChange={setCategory} />;
+  const filter = <CategoryFilter value={category} onChange={chooseCategory} />;
   const toOtherView = isList
     ? ({ icon: 'map-outline', label: t('map.asMap'), onPress: () => showMap() } as const)
     : ({ icon: 'list', label: t('map.asList'), onPress: () => setWantsList(true) } as const);
@@ -114,7 +140,7 @@ function BinFinder({ bins, read }: { bins: Bin[]; read: ApiQuery<Bin[]> }): Reac
         <BinList
           key={query}
           bins={found}
-          from={map.position}
+          from={near ?? map.position}
           onDirections={showDirections}
           onShow={hasMap ? showMap : undefined}
           refreshControl={<PullToRefresh reads={[read]} />}
@@ -122,6 +148,15 @@ function BinFinder({ bins, read }: { bins: Bin[]; read: ApiQuery<Bin[]> }): Reac
             <View style={styles.listHeader}>
               {filter}
               {notice}
+              {near && category && found.length > 0 && (
+                <Notice
+                  tone="info"
+                  text={t('map.nearestInstead', {
+                    object: t(`categories.${category}.object`),
+                    place: near.address || near.name,
+                  })}
+                />
+              )}
             </View>
           }
           ListEmptyComponent={<EmptyState icon="search" title={t('map.noMatch')} hint={t('map.noMatchHint')} />}
@@ -133,10 +168,10 @@ function BinFinder({ bins, read }: { bins: Bin[]; read: ApiQuery<Bin[]> }): Reac
   );
 }
 
-export function BinMapScreen(): ReactElement {
+export function BinMapScreen({ route }: TabProps<'BinMap'>): ReactElement {
   const { t } = useTranslation();
   const read = useBins(useIsFocused());
-  if (read.data?.length) return <BinFinder bins={read.data} read={read} />;
+  if (read.data?.length) return <BinFinder bins={read.data} read={read} request={route.params} />;
   return (
     <Screen title={t('map.title')} reads={[read]}>
       <QueryBoundary read={read}>
