@@ -49,6 +49,7 @@ export async function attemptQuiz({ quiz, answers }: AnsweredQuiz, idempotencyKe
   try {
     const attempt = await send(calls.attemptQuiz, { params: { id }, body: { answers, version }, idempotencyKey });
     if (attempt.pointsAwarded > 0) refreshHousehold();
+    if (attempt.passed) queryClient.invalidateQueries({ queryKey: episodesKey });
     return { quiz, answers, attempt };
   } catch (error) {
     if (hasErrorCode(error, 'quiz_changed')) await queryClient.invalidateQueries({ queryKey: quizKey(id) });

@@ -2,6 +2,8 @@ export const learning = {
   title: 'Learn',
   intro: 'Find out what goes where. Pass a quiz for the first time and earn {{points}} points.',
   watched: 'Watched',
+  quizPassed: 'Quiz passed',
+  quizPays: 'Quiz: +{{points}} points',
   none: 'No episodes yet',
   noneHint: 'Meanwhile, New code can tell you where an item goes.',
   episode: 'Episode',

@@ -2,6 +2,8 @@ export const learning = {
   title: 'Učenje',
   intro: 'Saznajte šta gdje ide. Kad prvi put položite kviz, osvajate {{points}} bodova.',
   watched: 'Pogledano',
+  quizPassed: 'Kviz položen',
+  quizPays: 'Kviz: +{{points}} bodova',
   none: 'Još nema epizoda',
   noneHint: 'Do tada na ekranu Novi kod možete provjeriti šta gdje ide.',
   episode: 'Epizoda',
