@@ -30,6 +30,7 @@ export const householdSchema = z
     lifetimePoints: z.int(),
     spendable: z.int().optional().describe('Twice what its bags have earned, less what it has spent, from 0 up.'),
     overspent: z.int().optional().describe('How far below 0 that is, as after a take-back.'),
+    paused: z.boolean().default(false).describe('Whether the city has paused its new codes and rewards.'),
     currentStreakWeeks: z.int(),
     bestStreakWeeks: z.int(),
     lastActiveWeek: z.string().nullable().describe('An ISO week such as 2027-W01; null while no bag counts.'),

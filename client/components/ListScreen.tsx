@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { pageColumn, space } from '@/constants/theme';
 import type { ApiListQuery } from '@/hooks/useApiQuery';
 
 import { FreshnessNotice } from './FreshnessNotice';
+import { Notice } from './Notice';
 import { QueryBoundary } from './QueryBoundary';
 import { PullToRefresh } from './PullToRefresh';
 import { type FrameProps, ScreenFrame } from './ScreenFrame';
@@ -17,6 +19,12 @@ interface Props<Item> extends FrameProps {
   header?: ReactNode;
   /** Shown only when the list is known to be empty. */
   empty: ReactElement;
+}
+
+function ListFooter({ isLoadingMore, hasNextPageFailed, loadMore }: ApiListQuery<unknown>): ReactNode {
+  const { t } = useTranslation();
+  if (isLoadingMore) return <Spinner />;
+  return hasNextPageFailed && <Notice tone="warning" text={t('common.moreFailed')} onRetry={loadMore} />;
 }
 
 /** A list of any length, with its loading, empty, failed and offline states, and paging. */
@@ -39,8 +47,9 @@ export function ListScreen<Item extends { id: string }>({
           </View>
         }
         ListEmptyComponent={<QueryBoundary read={read}>{() => empty}</QueryBoundary>}
-        ListFooterComponent={read.isLoadingMore ? <Spinner /> : null}
-        onEndReached={read.loadMore}
+        ListFooterComponent={<ListFooter {...read} />}
+        // After a failure only the button asks again, or each change of the footer would.
+        onEndReached={read.hasNextPageFailed ? undefined : read.loadMore}
         onEndReachedThreshold={2}
         windowSize={7}
         refreshControl={<PullToRefresh reads={[read]} />}

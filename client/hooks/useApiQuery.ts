@@ -14,6 +14,8 @@ export interface ApiQuery<Data> {
 export interface ApiListQuery<Item> extends ApiQuery<Item[]> {
   loadMore?: () => void;
   isLoadingMore?: boolean;
+  /** The `failure` is that of the next page. */
+  hasNextPageFailed?: boolean;
 }
 
 export function useApiQuery<Data>(query: Query<Data>): ApiQuery<Data> {
@@ -22,12 +24,14 @@ export function useApiQuery<Data>(query: Query<Data>): ApiQuery<Data> {
 }
 
 export function useApiInfiniteQuery<Item>(query: PagedQuery<Item>): ApiListQuery<Item> {
-  const { data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } = useInfiniteQuery(query);
+  const { data, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage, isFetchNextPageError } =
+    useInfiniteQuery(query);
   return {
     data: useMemo(() => data?.pages.flatMap((page) => page.items), [data]),
     failure: error ? describeError(error) : undefined,
     refresh: refetch,
     loadMore: hasNextPage ? () => fetchNextPage({ cancelRefetch: false }) : undefined,
     isLoadingMore: isFetchingNextPage,
+    hasNextPageFailed: isFetchNextPageError,
   };
 }

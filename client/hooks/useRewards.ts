@@ -1,13 +1,20 @@
-import { type Reward, type Voucher, voucherStatusAt } from '@recycling/contract';
+import { type Household, type Reward, type Voucher, voucherStatusAt } from '@recycling/contract';
+import { useEffect } from 'react';
 
+import { queryClient } from '@/services/queryClient';
 import { rewardsQuery, vouchersQuery } from '@/services/rewards';
 
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 import { type ApiListQuery, useApiInfiniteQuery } from './useApiQuery';
 import { useServerClock } from './useServerClock';
 
-export function useRewards(): ApiListQuery<Reward> {
+export function useRewards(household: Household | null | undefined): ApiListQuery<Reward> {
   useRefetchOnFocus(rewardsQuery.queryKey);
+  // Another member's purchase changes the stock and `availableAt`.
+  const spent = household && household.lifetimePoints - household.points;
+  useEffect(() => {
+    queryClient.invalidateQueries({ queryKey: rewardsQuery.queryKey }, { cancelRefetch: false });
+  }, [household?.id, spent]);
   return useApiInfiniteQuery(rewardsQuery);
 }
 

@@ -11,6 +11,7 @@ export const account: Account = {
     ownerId: 'u1',
     points: 21,
     lifetimePoints: 21,
+    paused: false,
     currentStreakWeeks: 1,
     bestStreakWeeks: 1,
     lastActiveWeek: '2027-W01',

@@ -104,6 +104,7 @@ test('a pause stops redeeming until it is lifted', async () => {
     operator.call(adminCalls.pauseHousehold, { params: { id }, body: { paused, note: 'Why' } });
 
   await pause(true);
+  expect((await owner.household()).paused).toBe(true);
   expect(await buy({ cost: 10 })).toBe('403 codes_paused');
   await pause(false);
   expect(await buy({ cost: 10 })).toBe('201 bought');

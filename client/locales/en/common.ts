@@ -10,6 +10,7 @@ export const common = {
   offlineNeeded: 'You are offline. Connect to the internet to go on.',
   stale: 'Could not refresh. Showing what is saved on this phone.',
   loadFailed: 'Could not load this',
+  moreFailed: 'Could not load the rest of this list.',
   crashed: 'This screen could not be shown',
   crashedHint: 'Your codes and points are safe.',
   weekdays: 'Sun Mon Tue Wed Thu Fri Sat',

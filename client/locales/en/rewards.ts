@@ -13,10 +13,13 @@ export const rewards = {
   missing_other: '{{count}} more points',
   bagsMissing_one: '{{count}} more bag',
   bagsMissing_other: '{{count}} more bags',
-  heldBack_one:
-    '{{count}} of your points waits for a bag. A household can spend up to twice what its bags have earned.',
-  heldBack_other:
-    '{{count}} of your points wait for bags. A household can spend up to twice what its bags have earned.',
+  missingWithBags_one: '{{points}}, with at least {{count}} bag',
+  missingWithBags_other: '{{points}}, with at least {{count}} bags',
+  paused: 'Paused by the city',
+  availableAt: 'Available to you again {{time}}',
+  heldBack_one: '{{count}} point waits for a bag',
+  heldBack_other: '{{count}} points wait for bags',
+  heldBackHint: 'You can spend up to twice what your bags have earned. Make a code for the next one.',
   perHousehold: 'At most {{most}} for a household in {{days}} days',
   offline: 'Connect to redeem',
   question_one: 'Spend {{count}} point?',

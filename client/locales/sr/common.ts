@@ -10,6 +10,7 @@ export const common = {
   offlineNeeded: 'Nema interneta. Povežite se da biste nastavili.',
   stale: 'Osvježavanje nije uspjelo. Prikazano je ono što je sačuvano na telefonu.',
   loadFailed: 'Učitavanje nije uspjelo',
+  moreFailed: 'Ostatak spiska nije učitan.',
   crashed: 'Ovaj ekran nije moguće prikazati',
   crashedHint: 'Vaši kodovi i bodovi su sačuvani.',
   weekdays: 'ned pon uto sri čet pet sub',

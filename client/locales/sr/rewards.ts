@@ -18,12 +18,15 @@ export const rewards = {
   bagsMissing_one: 'Još {{count}} vreća',
   bagsMissing_few: 'Još {{count}} vreće',
   bagsMissing_other: 'Još {{count}} vreća',
-  heldBack_one:
-    '{{count}} bod čeka nove vreće. Domaćinstvo može potrošiti najviše dvostruko od onoga što su donijele vreće.',
-  heldBack_few:
-    '{{count}} boda čekaju nove vreće. Domaćinstvo može potrošiti najviše dvostruko od onoga što su donijele vreće.',
-  heldBack_other:
-    '{{count}} bodova čeka nove vreće. Domaćinstvo može potrošiti najviše dvostruko od onoga što su donijele vreće.',
+  missingWithBags_one: '{{points}}, uz najmanje {{count}} vreću',
+  missingWithBags_few: '{{points}}, uz najmanje {{count}} vreće',
+  missingWithBags_other: '{{points}}, uz najmanje {{count}} vreća',
+  paused: 'Grad je pauzirao nagrade',
+  availableAt: 'Ponovo dostupno: {{time}}',
+  heldBack_one: '{{count}} bod čeka nove vreće',
+  heldBack_few: '{{count}} boda čekaju nove vreće',
+  heldBack_other: '{{count}} bodova čeka nove vreće',
+  heldBackHint: 'Možete potrošiti najviše dvostruko od onoga što su donijele vreće. Napravite kod za sljedeću.',
   perHousehold: 'Najviše {{most}} po domaćinstvu u {{days}} dana',
   offline: 'Potrebna je veza',
   question_one: 'Potrošiti {{count}} bod?',

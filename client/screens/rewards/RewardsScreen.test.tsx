@@ -1,5 +1,5 @@
 import { calls } from '@recycling/contract';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { setPreference } from '@/store/preferences';
 import { everythingCached, phone } from '@/testing/fakePhone';
@@ -65,7 +65,53 @@ test('a household whose points outrun its bags is told how many are missing', as
   await tap('Rewards', 'tab');
 
   expect(await screen.findByRole('button', { name: '2 more bags' })).toBeDisabled();
-  expect(screen.getByText(/^25 of your points wait for bags/)).toBeOnTheScreen();
+  expect(screen.getByText('0 points to spend')).toBeOnTheScreen();
+  await tap(/^25 points wait for bags/);
+  expect(await screen.findByLabelText('Where does this go?')).toBeOnTheScreen();
+});
+
+test('a card names everything in its way at once, and a limit that has run out is none', async () => {
+  const inHours = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
+  answer(calls.listRewards, () =>
+    pageOf([
+      { ...bun, cost: 30, perHousehold: 1, availableAt: inHours(5) },
+      { ...bun, id: 'tea', title: 'Tea', perHousehold: 1, availableAt: inHours(-1) },
+    ]),
+  );
+  await launchAtHome();
+  answer(calls.readAccount, () => ({
+    ...account,
+    household: { ...account.household, points: 25, spendable: 20, paused: true },
+  }));
+  act(() => void server.hub.householdChanged({}));
+  await tap('Rewards', 'tab');
+
+  expect(await screen.findByRole('button', { name: '5 more points, with at least 1 bag' })).toBeDisabled();
+  expect(screen.getByLabelText('A bun')).toHaveTextContent(/Paused by the cityAvailable to you again/);
+  expect(screen.getByLabelText('Tea')).not.toHaveTextContent(/Available/);
+  expect(screen.getByRole('button', { name: 'Paused by the city' })).toBeDisabled();
+});
+
+test('a page that fails leaves a retry at the foot of the list, and is asked for again only by it', async () => {
+  const readPage = jest.fn(({ params }) => {
+    if (params.cursor) throw new Error('The connection was lost.');
+    return { items: [bun], nextCursor: '1_a' };
+  });
+  answer(calls.listRewards, readPage);
+  await launchAtHome();
+  await tap('Rewards', 'tab');
+  fireEvent(await screen.findByText('A bun'), 'endReached');
+  await screen.findByText('Could not load the rest of this list.');
+  const requests = readPage.mock.calls.length;
+  await act(async () => fireEvent(screen.getByText('A bun'), 'endReached'));
+  expect(readPage).toHaveBeenCalledTimes(requests);
+
+  answer(calls.listRewards, ({ params }) => pageOf([{ ...bun, id: params.cursor, title: 'Tea' }]));
+  await tap('Try again');
+
+  expect(await screen.findByText('Tea')).toBeOnTheScreen();
+  expect(screen.getByText('A bun')).toBeOnTheScreen();
+  expect(screen.queryByText('Could not load the rest of this list.')).toBeNull();
 });
 
 test('an open voucher is followed to the later page where it went on being used', async () => {

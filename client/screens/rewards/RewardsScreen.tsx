@@ -1,4 +1,4 @@
-import { type Reward, tones, type Voucher } from '@recycling/contract';
+import { ApiError, type Reward, tones, type Voucher } from '@recycling/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,12 +16,13 @@ import { useReadyVoucherCount, useRewards } from '@/hooks/useRewards';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import type { TabProps } from '@/navigation/routes';
 import { accountQuery } from '@/services/accounts';
+import { describeError } from '@/services/errors';
 import { redeemReward } from '@/services/rewards';
 
 export function RewardsScreen({ navigation }: TabProps<'Rewards'>): ReactNode {
   const { t } = useTranslation();
   const household = useApiQuery(accountQuery).data?.household;
-  const rewards = useRewards();
+  const rewards = useRewards(household);
   const ready = useReadyVoucherCount();
   const redeem = useApiMutation(redeemReward, {
     attemptId: ({ id }) => id,
@@ -29,7 +30,8 @@ export function RewardsScreen({ navigation }: TabProps<'Rewards'>): ReactNode {
   });
   const [chosen, setChosen] = useState<Reward>();
   if (!household) return null;
-  const { points, spendable = points } = household;
+  const { points, spendable = points, paused } = household;
+  const toSpend = Math.min(points, spendable);
 
   function closeDialog(voucher?: Voucher): void {
     setChosen(undefined);
@@ -45,11 +47,19 @@ export function RewardsScreen({ navigation }: TabProps<'Rewards'>): ReactNode {
           <>
             <RowGroup>
               <Row
-                title={t('rewards.toSpend', { count: points })}
+                title={t('rewards.toSpend', { count: toSpend })}
                 hint={t('progress.history')}
                 leading={<IconSquare icon="leaf" tone={tones.good} />}
                 onPress={() => navigation.navigate('PointsHistory')}
               />
+              {toSpend < points && !paused && (
+                <Row
+                  title={t('rewards.heldBack', { count: points - toSpend })}
+                  hint={t('rewards.heldBackHint')}
+                  leading={<IconSquare icon="qr-code" tone={tones.info} />}
+                  onPress={() => navigation.navigate('NewCode')}
+                />
+              )}
               <Row
                 title={t('vouchers.title')}
                 hint={ready > 0 ? t('vouchers.ready', { ready }) : undefined}
@@ -57,7 +67,7 @@ export function RewardsScreen({ navigation }: TabProps<'Rewards'>): ReactNode {
                 onPress={() => navigation.navigate('Vouchers')}
               />
             </RowGroup>
-            {spendable < points && <Notice tone="info" text={t('rewards.heldBack', { count: points - spendable })} />}
+            {paused && <Notice tone="warning" text={describeError(new ApiError('codes_paused')).text} />}
           </>
         }
         renderItem={(reward) => <RewardCard reward={reward} household={household} onRedeem={() => setChosen(reward)} />}

@@ -47,6 +47,7 @@ export async function householdView({ clock, settings }: Context, db: Queries, r
     points: row.points,
     lifetimePoints: row.lifetimePoints,
     ...spendablePoints(row),
+    paused: row.codesPausedAt !== null,
     currentStreakWeeks: streak.currentStreakWeeks,
     bestStreakWeeks: Math.max(row.bestStreakWeeks, streak.bestStreakWeeks),
     lastActiveWeek: streak.lastActiveWeek,
