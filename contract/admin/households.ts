@@ -109,7 +109,7 @@ export const managedHouseholdCalls = {
     summary: 'Undo the marking of a voucher as used. It gets a new code',
     path: '/admin/api/vouchers/{id}/reopen',
     body: noted.extend({ usedAt: timeSchema.describe('The marking to undo. A later one stands.') }),
-    errors: ['record_changed'],
+    errors: ['record_changed', 'voucher_expired'],
   },
   changeAddress: {
     summary: "Mail a resident's address that it is being replaced, then replace it. A repeat changes nothing",
@@ -122,7 +122,7 @@ export const managedHouseholdCalls = {
   },
   endSignIns: {
     ...acting,
-    summary: 'Sign a resident out on every device',
+    summary: "Sign a resident out on every device, and replace the household's and its unused vouchers' codes",
     path: '/admin/api/residents/{id}/sign-out',
   },
   eraseResident: {

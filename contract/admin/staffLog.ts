@@ -3,7 +3,9 @@ import * as z from 'zod';
 import { type Call, pageSchema, pageQuerySchema } from '../call';
 import { idSchema, timeSchema, typedLine } from '../fields';
 
-export const noteSchema = typedLine(1, 500).describe('Why. It is kept in the staff log.');
+export const noteSchema = typedLine(1, 500).describe(
+  'Why. It stays in the staff log for 90 days, and no resident reads it.',
+);
 
 const staffActionSchema = z.enum([
   'bag_counted',
@@ -27,7 +29,7 @@ const loggedActionSchema = z.object({
   at: timeSchema,
   operator: z.string(),
   action: staffActionSchema,
-  note: z.string().describe('Emptied when a member of the household is erased, since it may name them.'),
+  note: z.string().describe('Emptied after 90 days, or when the household or one of its members is erased.'),
   subject: z.string().nullable().describe('The name of the member, voucher or bin that it concerns.'),
   householdId: z.string().nullable(),
   household: z.string().nullable(),

@@ -37,7 +37,7 @@ export const accountCalls = {
     doneIf: ['unauthorized'],
   },
   signOutOthers: {
-    summary: "End the user's other sign-ins",
+    summary: "End the user's other sign-ins, and replace the codes of the household and its unused vouchers",
     method: 'post',
     path: '/auth/sign-out-others',
     access: 'user',

@@ -6,6 +6,7 @@ import { changeUser, findOrAddUser } from '../models/users';
 import { digest, newId, randomSecret } from '../lib/secrets';
 import type { Controller } from './shared/controller';
 import { eraseAccount } from './shared/erasure';
+import { replaceSeenCodes } from './shared/joinCodes';
 import { householdChanged, writeAsUser } from './shared/membership';
 import { withPasscode, wrongPasscode } from './shared/passcodeCheck';
 import { householdView, userView } from './shared/views';
@@ -37,11 +38,13 @@ export const signOut: Controller<'signOut'> = ({ database }, { caller: { user, t
     publish({ kind: 'signedOut', userId: user.id, tokenHash });
   });
 
-export const signOutOthers: Controller<'signOutOthers'> = ({ database }, { caller: { user, tokenHash: kept } }) =>
-  database.write(async (tx, publish) => {
-    for (const { tokenHash } of await endOtherSignIns(tx, user.id, kept)) {
+export const signOutOthers: Controller<'signOutOthers'> = (context, { caller }) =>
+  writeAsUser(context, caller, async (tx, user, publish) => {
+    for (const { tokenHash } of await endOtherSignIns(tx, user.id, caller.tokenHash)) {
       publish({ kind: 'signedOut', userId: user.id, tokenHash });
     }
+    // Even if no sign-in was left to end: whoever has the lost phone may have signed it out.
+    if (user.householdId !== null) await replaceSeenCodes(tx, user.householdId, publish);
   });
 
 export const readAccount: Controller<'readAccount'> = async (context, { caller: { user } }) => {

@@ -122,9 +122,8 @@ export const removeMember: Controller<'removeMember'> = (context, request) =>
     } else if (userId === household.ownerId) {
       throw new ApiError('owner_cannot_leave', 'Hand the household over, or delete it.');
     }
-    await replaceSeenCodes(tx, household.id);
-    // In this order, so that their app hears it and drops the household's data.
-    publish(householdChanged(household.id));
+    // In this order, so that their app hears of the change and drops the household's data.
+    await replaceSeenCodes(tx, household.id, publish);
     await moveUser(tx, userId, null, publish);
     await changeUser(tx, userId, { departure: userId === request.caller.user.id ? 'left' : 'removed' });
   });

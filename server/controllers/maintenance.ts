@@ -3,7 +3,7 @@ import { TZDate } from '@date-fns/tz';
 import type { Context } from '../lib/context';
 import { disposalHistogram, saveCityStats } from '../models/cityStats';
 import { latestErasure, personalTables, settleErasures } from '../models/erasures';
-import { retentionRules, pruneBatch, readPruningClock, setPruningClock } from '../models/retention';
+import { emptyOldNotes, retentionRules, pruneBatch, readPruningClock, setPruningClock } from '../models/retention';
 import { bandWindowMs, summariseCity } from '../rules/band';
 import { lastPeriod } from '../rules/periods';
 import { hourMs } from '../rules/time';
@@ -37,6 +37,7 @@ export async function pruneOldRows({ database, clock }: Context, stop: AbortSign
     let more = true;
     while (more && !stop.aborted) more = await database.write((tx) => pruneBatch(tx, rule, now));
   }
+  await database.write((tx) => emptyOldNotes(tx, now));
 }
 
 /** Wiping holds up the writes, so a running server does it in the city's quietest hour. */

@@ -2,6 +2,7 @@ import { limits, type Locale } from '@recycling/contract';
 
 import type { Context } from '../lib/context';
 import { passcodeMail } from '../mail/passcodeMail';
+import { findRoles } from '../models/admin/staff';
 import { addPasscode, erasePasscodes } from '../models/passcodes';
 import { ApiError } from '../lib/apiError';
 import { passcodeMailLimits, wrongPasscodeLimits } from '../rules/rateLimits';
@@ -21,7 +22,9 @@ async function mailPasscode(
   const factor = settings.rateLimitFactor;
   const isGuessed = await checkRateLimits(database.read, wrongPasscodeLimits(email, network, factor), now);
   const digits = isGuessed ? limits.longPasscodeDigits : limits.passcodeDigits;
-  const { ofNetwork, ofAddress, trickle } = passcodeMailLimits(email, network, digits, factor);
+  // Counted apart, so that residents who share the office's network cannot use up staff's mails.
+  const pool = (await findRoles(database.read, email)) ? `${network} staff` : network;
+  const { ofNetwork, ofAddress, trickle } = passcodeMailLimits(email, pool, digits, factor);
 
   async function requireRoom(judge: typeof countHits, db = database.read): Promise<void> {
     const pastNetwork = await judge(db, [ofNetwork], now);

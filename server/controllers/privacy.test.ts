@@ -2,6 +2,7 @@ import { calls, locales } from '@recycling/contract';
 import { adminCalls } from '@recycling/contract/admin';
 import { expect, test } from 'vitest';
 
+import { privacyPage } from '../pages/privacyPage';
 import { addEpisode, addReward, rightAnswers } from '../testing/offers';
 import { signInOperator } from '../testing/staff';
 import { TestCity } from '../testing/testCity';
@@ -35,7 +36,32 @@ test('the privacy page is in each language, names the contact as text, and says 
   expect(cyrillic.match(/\p{sc=Latin}+/gu)).toEqual(['Apple', 'Google']);
 });
 
-test("the export holds the user's and the household's records, and no other address or live code", async () => {
+test('the privacy page is true of the contact and the backups that are set', async () => {
+  const { settings } = (await TestCity.start()).context;
+  expect(privacyPage('en', settings)).toMatch(/complain\. You can reach the service in person, at its office\./);
+  expect(privacyPage('en', settings)).not.toContain('nightly');
+  expect(privacyPage('en', { ...settings, backupDir: 'backups' })).toContain('until 7 later copies exist');
+});
+
+test.each(['the resident', 'an operator'])('signing a lost phone out, by %s, ends the codes on it', async (who) => {
+  const city = await TestCity.start();
+  const [owner, operator] = [await city.owner(), await signInOperator(city)];
+  const lostPhone = await city.memberWith(owner);
+  await owner.dispose(await city.bin());
+  const { code } = await owner.call(calls.redeemReward, { params: { id: await addReward(city, { cost: 5 }) } });
+  const { joinCode } = await owner.household();
+  await lostPhone.call(calls.signOut);
+
+  if (who === 'the resident') await (await city.signIn(lostPhone.user.email)).call(calls.signOutOthers);
+  else await operator.call(adminCalls.endSignIns, { params: lostPhone.user, body: { note: 'Lost' } });
+
+  expect((await (await city.signIn()).attempt(calls.joinHousehold, { body: { code: joinCode } })).status).toBe(404);
+  expect((await operator.attempt(adminCalls.lookUpVoucher, { body: { code } })).status).toBe(404);
+  const [voucher] = (await owner.call(calls.listVouchers)).items;
+  expect((await operator.call(adminCalls.lookUpVoucher, { body: voucher })).status).toBe('issued');
+});
+
+test("the export holds the user's and the household's records, and no note, other address or live code", async () => {
   const city = await TestCity.start();
   const [owner, bin, operator] = [await city.owner('Kovač home'), await city.bin(), await signInOperator(city)];
   const member = await city.memberWith(owner, 'other@example.org');
@@ -57,6 +83,7 @@ test("the export holds the user's and the household's records, and no other addr
   expect(data.user).toMatchObject({
     email: owner.user.email,
     signIns: [{ lastUsedAt: now }],
+    mailboxRecords: [{ kind: 'codes', at: now }],
     episodeViews: [{ episodeId: params.id }],
     quizAttempts: [{ score: 5, at: now }],
     codesIssued: [{ id: active.id }],
@@ -70,10 +97,11 @@ test("the export holds the user's and the household's records, and no other addr
     pointEntries: [{}, {}, {}, {}],
     badges: [{ earnedAt: now }],
     vouchers: [{ title: 'A loaf', cost: 5 }],
-    staffActions: [{ note: 'Asked by …' }],
+    staffActions: [{ action: 'paused', at: now }],
   });
   const text = JSON.stringify(data);
-  for (const secret of [active.token, voucher.code, joinCode, owner.token]) expect(text).not.toContain(secret);
+  for (const secret of [active.token, voucher.code, joinCode, owner.token, 'Asked by'])
+    expect(text).not.toContain(secret);
   expect(text.match(/@/g)).toHaveLength(1);
 });
 

@@ -7,14 +7,11 @@ import type { Controller } from './shared/controller';
 
 export const readPrivacy: Controller<'readPrivacy'> = async ({ settings }, { query, language }) => ({
   type: 'text/html',
-  content: [Buffer.from(privacyPage(query.language ?? language, settings.contact))],
+  content: [Buffer.from(privacyPage(query.language ?? language, settings))],
 });
 
-/** Times become readable. A clerk's note loses any address, since that may be another member's. */
-function forReaders(name: string, value: unknown): unknown {
-  if (typeof value === 'number' && /^at$|At$/.test(name)) return isoTime(value);
-  return name === 'note' ? String(value).replace(/[^\s@]*@\S*/g, '…') : value;
-}
+const withIsoTimes = (name: string, value: unknown): unknown =>
+  typeof value === 'number' && /^at$|At$/.test(name) ? isoTime(value) : value;
 
 export const exportAccount: Controller<'exportAccount'> = async (
   { database, clock, settings },
@@ -30,5 +27,5 @@ export const exportAccount: Controller<'exportAccount'> = async (
     user: { ...user, ...(await recordsOfUser(db, user)) },
     household: (user.householdId && (await recordsOfHousehold(db, user.householdId))) ?? null,
   }));
-  return JSON.parse(JSON.stringify(records, forReaders));
+  return JSON.parse(JSON.stringify(records, withIsoTimes));
 };

@@ -236,8 +236,8 @@ export interface VoucherRow {
 export interface StaffActionRow {
   id: string;
   at: number;
-  /** The row goes with this household, and with the user whom it concerns. */
   householdId: string | null;
+  /** The user whom it concerns. The row is deleted with them. */
   userId: string | null;
   /** The operator's address. */
   operator: string;
@@ -307,7 +307,7 @@ export interface Tables {
   staff_actions: StaffActionRow;
   /** Each folded word of a household's name, beside all of them. */
   household_words: { word: string; householdId: string; words: string };
-  staff_sign_ins: { tokenHash: string; email: string; createdAt: number };
+  staff_sign_ins: { tokenHash: string; email: string; createdAt: number; lastUsedAt: number };
   /** A picture's id is the hash of its bytes. */
   pictures: { id: string; type: string; bytes: Uint8Array };
   imports: { kind: string; revision: string };

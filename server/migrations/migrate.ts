@@ -15,6 +15,7 @@ import { createLedger } from './ledger';
 import { addMailboxes } from './mailboxes';
 import { addActiveMonths } from './monitoring';
 import { addOfferTexts } from './offerTexts';
+import { addPrivacy } from './privacy';
 import { createRewards } from './rewards';
 import { reviseSigningIn } from './signingIn';
 import { addStaffLog } from './staffLog';
@@ -44,6 +45,7 @@ const migrations: Migration[] = [
   addCodeMarks,
   addActiveWeeks,
   addMailboxes,
+  addPrivacy,
   addActiveMonths,
 ];
 

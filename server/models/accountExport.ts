@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Queries } from '../database/database';
 import type { UserRow } from '../database/tables';
 import { findHousehold } from './households';
+import { hashMailbox } from './mailboxes';
 import { listMembers } from './users';
 
 type Rows = Record<string, unknown>[];
@@ -16,12 +17,17 @@ async function runAll(queries: Record<string, { execute(): Promise<object[]> }>)
 // Named columns wherever a table holds a secret, so that none that is added later leaks.
 const codeColumns = ['id', 'createdBy', 'category', 'status', 'createdAt', 'expiresAt', 'bagIn', 'printed'] as const;
 const voucherColumns = ['id', 'redeemedBy', 'title', 'partner', 'cost', 'issuedAt', 'expiresAt', 'usedAt'] as const;
-const staffActionColumns = ['at', 'action', 'note'] as const;
+// Never the note, which may name anyone.
+const staffActionColumns = ['at', 'action'] as const;
 
 /** What is linked to the user, in earlier households too. */
-export function recordsOfUser(db: Queries, { id }: UserRow): Promise<Record<string, Rows>> {
+export async function recordsOfUser(db: Queries, { id, email }: UserRow): Promise<Record<string, Rows>> {
   return runAll({
     signIns: db.selectFrom('sign_ins').select('lastUsedAt').where('userId', '=', id),
+    mailboxRecords: db
+      .selectFrom('mailbox_records')
+      .select(['kind', 'at'])
+      .where('mailboxHash', '=', await hashMailbox(db, email)),
     episodeViews: db.selectFrom('episode_views').select(['episodeId', 'completedAt']).where('userId', '=', id),
     quizAttempts: db
       .selectFrom('quiz_attempts')

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Queries } from '../database/database';
 import type { Tables } from '../database/tables';
 import { lifetimes } from '../rules/lifetimes';
+import { noteErasure } from './erasures';
 
 export interface RetentionRule {
   table: keyof Tables;
@@ -15,7 +16,7 @@ export const retentionRules: RetentionRule[] = [
   { table: 'passcodes', primaryKey: ['id'], timeColumn: 'expiresAt', keptMs: 0 },
   { table: 'rate_windows', primaryKey: ['key'], timeColumn: 'endsAt', keptMs: 0 },
   { table: 'sign_ins', primaryKey: ['tokenHash'], timeColumn: 'lastUsedAt', keptMs: lifetimes.signIn },
-  { table: 'staff_sign_ins', primaryKey: ['tokenHash'], timeColumn: 'createdAt', keptMs: lifetimes.staffSignIn },
+  { table: 'staff_sign_ins', primaryKey: ['tokenHash'], timeColumn: 'lastUsedAt', keptMs: lifetimes.staffSignIn },
   { table: 'idempotency_keys', primaryKey: ['keyHash'], timeColumn: 'createdAt', keptMs: lifetimes.idempotencyKey },
   { table: 'mailbox_records', primaryKey: ['id'], timeColumn: 'at', keptMs: lifetimes.mailboxRecord },
   { table: 'scans', primaryKey: ['at', 'id'], timeColumn: 'at', keptMs: lifetimes.scanLogRow },
@@ -34,6 +35,17 @@ export async function pruneBatch(tx: Queries, rule: RetentionRule, now: number):
     delete from ${table} where (${key}) in (select ${key} from ${table} where ${isOld} limit ${rowsPerBatch}) and ${isOld}
   `.execute(tx);
   return Number(numAffectedRows) === rowsPerBatch;
+}
+
+export async function emptyOldNotes(tx: Queries, now: number): Promise<void> {
+  const { numUpdatedRows } = await tx
+    .updateTable('staff_actions')
+    .set({ note: '' })
+    .where('at', '<', now - lifetimes.staffNote)
+    // A literal, or the planner would not take the index of notes.
+    .where('note', '<>', sql.lit(''))
+    .executeTakeFirst();
+  if (numUpdatedRows > 0) await noteErasure(tx);
 }
 
 export async function readPruningClock(db: Queries): Promise<number | undefined> {

@@ -1,16 +1,7 @@
-import {
-  type CityContact,
-  limits,
-  type Locale,
-  localeInfo,
-  locales,
-  palette,
-  telephoneUrl,
-  textsIn,
-  tones,
-} from '@recycling/contract';
+import { limits, type Locale, localeInfo, locales, palette, telephoneUrl, textsIn, tones } from '@recycling/contract';
 import escape from 'escape-html';
 
+import { keptBackups, type Settings } from '../config/settings';
 import { lifetimes } from '../rules/lifetimes';
 import { dayMs } from '../rules/time';
 import { privacyTexts } from './privacyTexts';
@@ -31,18 +22,24 @@ const style = `
 const link = (address: string, text: string): string => `<a href="${escape(address)}">${escape(text)}</a>`;
 
 /** The figures come from the rules themselves, so that the page cannot drift from the code. */
-export function privacyPage(locale: Locale, { name, email, phone }: CityContact): string {
+export function privacyPage(locale: Locale, { contact: { name, email, phone }, backupDir }: Settings): string {
   const texts = textsIn(privacyTexts, locale);
-  const ways = [phone && link(telephoneUrl(phone), phone), email && link(`mailto:${email}`, email)];
+  const ways = [phone && link(telephoneUrl(phone), phone), email && link(`mailto:${email}`, email)].filter(Boolean);
   const blanks: Record<string, string | number> = {
     operator: escape(name ?? texts.unnamedOperator),
-    contact: ways.filter(Boolean).join(', ') || texts.noContact,
+    ways: ways.join(', '),
     passcodeMinutes: limits.passcodeMinutes,
     signInDays: lifetimes.signIn / dayMs,
     scanDays: lifetimes.scanLogRow / dayMs,
+    noteDays: lifetimes.staffNote / dayMs,
+    mailboxDays: lifetimes.mailboxRecord / dayMs,
+    replyDays: lifetimes.idempotencyKey / dayMs,
+    keptBackups,
   };
   const filled = (text: string): string =>
     escape(text).replace(/{{(\w+)}}/g, (_all, blank: string) => `${blanks[blank]}`);
+  blanks.contact = filled(ways.length > 0 ? texts.contact : texts.noContact);
+  blanks.backups = filled(backupDir === null ? texts.ownBackups : texts.nightlyBackups);
 
   const choices = locales.map((each) => {
     const { tag, shortName } = localeInfo[each];

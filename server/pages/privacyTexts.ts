@@ -2,13 +2,17 @@ const en = {
   title: 'Privacy in Recycling Rewards',
   draft: 'This is a model-written draft, for the city to check. It describes what the software does.',
   unnamedOperator: "the city's waste service",
-  noContact: 'at its office',
+  contact: 'You can reach the service at {{ways}}.',
+  noContact: 'You can reach the service in person, at its office.',
+  nightlyBackups:
+    'A deleted account stays in the nightly backups until {{keptBackups}} later copies exist, which usually takes as many days. It stays in any other backup until the city discards that.',
+  ownBackups: 'A deleted account stays in earlier backups until the city discards them.',
   sections: {
     who: {
       title: 'Who keeps your data',
       lines: [
         'The service is run by {{operator}}, which keeps the data on its server.',
-        'To ask a question, correct something or complain, get in touch: {{contact}}.',
+        'You may ask questions, have something corrected or complain. {{contact}}',
       ],
     },
     what: {
@@ -18,7 +22,8 @@ const en = {
         'Your household: its name and members, its codes and who made each, and its points, streaks, badges and vouchers.',
         'Each bag that a bin scans or confirms: the bin, the time, the category and any weight. That is how points are earned, and how mistakes and cheating are found.',
         'The episodes that you have watched and your quiz results, so that each quiz pays once.',
-        "What the city's staff have done for your household or account, with their notes.",
+        "What the city's staff have done for your household or account, with their notes. Only staff read the notes.",
+        'A salted hash of your mailbox, which is your address without any +tag. With it, one mailbox cannot collect points for many households or escape a pause.',
         'When each of your devices last used its sign-in, and counts of sign-in attempts by e-mail and network address. Those two addresses are counted as hashes.',
       ],
     },
@@ -40,20 +45,34 @@ const en = {
         'Your account stays until it is deleted, and so does a household with its history.',
         'A passcode works for {{passcodeMinutes}} minutes, and counts of attempts for a day at most. Both are then cleared.',
         'A sign-in ends {{signInDays}} days after its last use. The log of scans is cleared after {{scanDays}} days.',
+        "Staff's notes are emptied after {{noteDays}} days.",
         'The app keeps a copy of your codes and lists on your device, so that it works with no signal. Signing out removes it.',
       ],
     },
     download: {
       title: 'Getting a copy',
-      lines: ['In the app, open Settings and choose “Download my data”.'],
+      lines: [
+        'In the app, open Settings and choose “Download my data”. If you have no household, the same choices are on the screen that sets one up.',
+      ],
     },
     delete: {
       title: 'Deleting your account',
       lines: [
-        'In the app or the web app, open Settings and choose “Delete account”. If you can no longer sign in, ask the city: {{contact}}.',
+        'In the app or the web app, open Settings and choose “Delete account”. If you can no longer sign in, the service can delete it for you. {{contact}}',
         'Your address, name, sign-ins, watched episodes and quiz results are erased at once. A household that you leave behind keeps its points and history, with no link to you.',
-        'A household that has no other member is erased with you. Only daily totals of bags and vouchers stay, and for up to {{scanDays}} days its scans, neither of which names anyone.',
-        'Backups made before the deletion hold the data until the city discards them.',
+        'A household that has no other member is erased with you.',
+      ],
+    },
+    afterDeletion: {
+      title: 'What stays after a deletion',
+      lines: [
+        'Counts of sign-in attempts stay for a day at most, under hashes of your e-mail and network address.',
+        "The replies to staff's recent changes, such as the use of a voucher, stay encrypted for {{replyDays}} days.",
+        'The salted hash of your mailbox stays for {{mailboxDays}} days after you last made a code or owned a paused household.',
+        "A deleted household's scans stay in the log for up to {{scanDays}} days, and name nobody.",
+        "Notes on a household that you left earlier, and staff's note on erasing your account, stay until they are {{noteDays}} days old.",
+        'The log of what staff did for a deleted household stays for good, with no note and no link to it. So do the daily totals of its bags and vouchers.',
+        '{{backups}}',
       ],
     },
   },
@@ -63,13 +82,17 @@ const sr: typeof en = {
   title: 'Privatnost u aplikaciji',
   draft: 'Ovo je nacrt koji je napisao jezički model i koji grad treba da provjeri. Opisuje šta softver radi.',
   unnamedOperator: 'gradska komunalna služba',
-  noContact: 'u prostorijama službe',
+  contact: 'Službi se možete javiti na {{ways}}.',
+  noContact: 'Službi se možete obratiti lično, u njenim prostorijama.',
+  nightlyBackups:
+    'Obrisan nalog ostaje u noćnim rezervnim kopijama dok ne nastane {{keptBackups}} novijih, što obično traje isto toliko dana. U svakoj drugoj kopiji ostaje dok je grad ne ukloni.',
+  ownBackups: 'Obrisan nalog ostaje u ranijim rezervnim kopijama dok ih grad ne ukloni.',
   sections: {
     who: {
       title: 'Ko čuva vaše podatke',
       lines: [
         'Uslugu vodi {{operator}}, a podaci se čuvaju na serveru te službe.',
-        'Za pitanje, ispravku ili prigovor javite se: {{contact}}.',
+        'Možete postaviti pitanje, tražiti ispravku ili uložiti prigovor. {{contact}}',
       ],
     },
     what: {
@@ -79,7 +102,8 @@ const sr: typeof en = {
         'Vaše domaćinstvo: naziv i članovi, kodovi i ko ih je napravio, te bodovi, nizovi, značke i vaučeri.',
         'Svaka vreća koju kontejner skenira ili potvrdi: kontejner, vrijeme, vrsta otpada i težina, ako je izmjerena. Tako se stiču bodovi i otkrivaju greške i prevare.',
         'Epizode koje ste pogledali i rezultati kvizova, da bi svaki kviz donio bodove samo jednom.',
-        'Šta su gradski službenici uradili za vaše domaćinstvo ili nalog, uz njihove bilješke.',
+        'Šta su gradski službenici uradili za vaše domaćinstvo ili nalog, uz njihove bilješke. Bilješke čitaju samo službenici.',
+        'Kriptografski sažetak vašeg sandučeta, to jest adrese bez dodatka iza znaka +. Zbog njega jedno sanduče ne može skupljati bodove za mnogo domaćinstava niti izbjeći pauzu.',
         'Kada je koji vaš uređaj posljednji put koristio prijavu, te broj pokušaja prijave po adresi e-pošte i mrežnoj adresi. Te dvije adrese broje se u obliku kriptografskog sažetka.',
       ],
     },
@@ -101,20 +125,34 @@ const sr: typeof en = {
         'Vaš nalog ostaje dok se ne obriše, kao i domaćinstvo sa svojom istorijom.',
         'Pristupni kod važi {{passcodeMinutes}} minuta, a broj pokušaja najviše jedan dan. Zatim se brišu.',
         'Prijava ističe {{signInDays}} dana poslije posljednje upotrebe. Zapisi o skeniranju brišu se poslije {{scanDays}} dana.',
+        'Bilješke službenika brišu se poslije {{noteDays}} dana.',
         'Aplikacija čuva kopiju vaših kodova i spiskova na uređaju, da bi radila i bez signala. Odjavom se ta kopija briše.',
       ],
     },
     download: {
       title: 'Kako do kopije',
-      lines: ['U aplikaciji otvorite Podešavanja i izaberite „Preuzmi moje podatke“.'],
+      lines: [
+        'U aplikaciji otvorite Podešavanja i izaberite „Preuzmi moje podatke“. Ako nemate domaćinstvo, iste opcije su na ekranu na kojem ga pravite.',
+      ],
     },
     delete: {
       title: 'Brisanje naloga',
       lines: [
-        'U aplikaciji ili veb aplikaciji otvorite Podešavanja i izaberite „Obriši nalog“. Ako se više ne možete prijaviti, obratite se gradu: {{contact}}.',
+        'U aplikaciji ili veb aplikaciji otvorite Podešavanja i izaberite „Obriši nalog“. Ako se više ne možete prijaviti, nalog može obrisati služba. {{contact}}',
         'Vaša adresa, ime, prijave, pogledane epizode i rezultati kvizova brišu se odmah. Domaćinstvo koje ostaje zadržava bodove i istoriju, bez veze s vama.',
-        'Domaćinstvo bez drugih članova briše se zajedno s vama. Ostaju samo dnevni zbirovi vreća i vaučera i, najviše {{scanDays}} dana, zapisi o skeniranju. Ni u jednima ni u drugima nema imena.',
-        'Rezervne kopije napravljene prije brisanja sadrže podatke dok ih grad ne ukloni.',
+        'Domaćinstvo bez drugih članova briše se zajedno s vama.',
+      ],
+    },
+    afterDeletion: {
+      title: 'Šta ostaje poslije brisanja',
+      lines: [
+        'Broj pokušaja prijave ostaje najviše jedan dan, pod sažecima vaše adrese e-pošte i mrežne adrese.',
+        'Odgovori na nedavne izmjene službenika, kao što je upotreba vaučera, ostaju šifrovani {{replyDays}} dana.',
+        'Sažetak vašeg sandučeta ostaje {{mailboxDays}} dana otkako ste posljednji put napravili kod ili bili vlasnik pauziranog domaćinstva.',
+        'Zapisi o skeniranju obrisanog domaćinstva ostaju najviše {{scanDays}} dana i u njima nema imena.',
+        'Bilješke o domaćinstvu koje ste ranije napustili, kao i bilješka službenika o brisanju vašeg naloga, ostaju {{noteDays}} dana od unosa.',
+        'Zapis o tome šta su službenici uradili za obrisano domaćinstvo ostaje trajno, bez bilješke i bez veze s njim. Ostaju i dnevni zbirovi njegovih vreća i vaučera.',
+        '{{backups}}',
       ],
     },
   },

@@ -20,6 +20,7 @@ async function scan(city: TestCity): Promise<Sending> {
 // A new write fails its test until it has a line here.
 const ways: Record<string, ((city: TestCity) => Promise<Sending>)[]> = {
   signOut: [async (city) => [await city.signIn()]],
+  // With a household it replaces the codes each time, which privacy.test.ts covers.
   signOutOthers: [(city) => city.signIn().then(async ({ user }) => [await city.signIn(user.email)])],
   renameUser: [async (city) => [await city.owner(), { body: { displayName: 'Ana' } }]],
   deleteAccount: [

@@ -50,11 +50,13 @@ export const changeOwner: AdminController<'changeOwner'> = (context, request) =>
 export const reopenVoucher: AdminController<'reopenVoucher'> = async (context, request) => {
   const { id, householdId } = orNotFound(await findVoucherHolder(context.database.read, request.params.id), 'voucher');
   return actOnHousehold(context, request, householdId, async (tx) => {
-    const { usedAt } = await storedVoucher(tx, id);
+    const { usedAt, expiresAt } = await storedVoucher(tx, id);
     if (usedAt === null) return undefined;
     if (usedAt !== Date.parse(request.body.usedAt)) {
       throw new ApiError('record_changed', 'This voucher has been used again since.');
     }
+    if (context.clock() > expiresAt)
+      throw new ApiError('voucher_expired', 'This voucher has expired, so nobody could use it.');
     // The desk has seen its code, and so has any member who left while it read as used.
     await changeVoucher(tx, id, { usedAt: null, code: await unusedVoucherCode(tx) });
     return { action: 'voucher_reopened', subjectId: id };

@@ -185,6 +185,18 @@ describe('an action', () => {
     expect(await log()).toMatchObject([{ action: 'voucher_reopened', subject: 'A loaf' }]);
   });
 
+  test('cannot reopen a voucher after its expiry', async () => {
+    const { city, operator, buy } = await start();
+    const voucher = await buy();
+    const { usedAt } = await operator.call(adminCalls.markVoucherUsed, { body: voucher });
+    city.now = Date.parse(voucher.expiresAt) + 1;
+
+    const request = { params: voucher, body: { note, usedAt } };
+    await expect((await signInOperator(city)).call(adminCalls.reopenVoucher, request)).rejects.toThrow(
+      'voucher_expired',
+    );
+  });
+
   test('makes a member the owner, and nobody else', async () => {
     const { city, operator, ana, params, log } = await start();
     const [marko, stranger] = [await city.memberWith(ana, 'marko@example.org'), await city.owner()];
@@ -330,7 +342,10 @@ describe('an erasure', () => {
     await erase(true);
 
     expect((await everyRow(city.context.database)).match(new RegExp(`\\bkova[cč]|ana@|${params.id}`, 'gi'))).toBeNull();
-    expect(await log()).toMatchObject([{ action: 'household_erased', operator: 'clerk@example.org', note }]);
+    expect(await log()).toMatchObject([
+      { action: 'household_erased', operator: 'clerk@example.org', note },
+      { action: 'paused', note: '' },
+    ]);
     expect(await operator.call(adminCalls.readReport)).toMatchObject({ bags: 1, vouchersIssued: 1 });
     expect((await runCommand(['audit'], city.environment.env)).code).toBe(0);
   });

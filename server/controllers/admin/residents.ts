@@ -15,6 +15,7 @@ import type { Callers } from '../shared/callers';
 import type { AdminController } from '../shared/controller';
 import { eraseAccount } from '../shared/erasure';
 import { rememberPausedOwner } from '../shared/mailboxes';
+import { replaceSeenCodes } from '../shared/joinCodes';
 import { householdChanged } from '../shared/membership';
 
 interface NotedRequest {
@@ -74,10 +75,11 @@ export const changeAddress: AdminController<'changeAddress'> = async (context, r
 };
 
 export const endSignIns: AdminController<'endSignIns'> = (context, request) =>
-  actOnResident(context, request, async (tx, user, _household, publish) => {
+  actOnResident(context, request, async (tx, user, household, publish) => {
     await endAllSignIns(tx, user.id);
     await erasePasscodes(tx, 'emailHash', digest(user.email));
     publish({ kind: 'signedOut', userId: user.id });
+    if (household) await replaceSeenCodes(tx, household.id, publish);
     return { action: 'sign_ins_ended', userId: user.id };
   });
 

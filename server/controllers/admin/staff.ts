@@ -27,7 +27,8 @@ export const signInStaff: AdminController<'signInStaff'> = (context, request) =>
     const roles = await findRoles(tx, email);
     if (!roles) throw new ApiError('forbidden', "This address is neither an operator's nor a partner's.");
     const token = randomSecret('staff');
-    await addStaffSignIn(tx, { tokenHash: digest(token), email, createdAt: context.clock() });
+    const now = context.clock();
+    await addStaffSignIn(tx, { tokenHash: digest(token), email, createdAt: now, lastUsedAt: now });
     return { token, staff: staffView(context, roles) };
   });
 

@@ -1,6 +1,6 @@
 import type { Context } from '../../lib/context';
 import type { BinRow, UserRow } from '../../database/tables';
-import { findStaffSignIn, findRoles, type StaffRoles } from '../../models/admin/staff';
+import { findStaffSignIn, findRoles, type StaffRoles, touchStaffSignIn } from '../../models/admin/staff';
 import { findBinByReplacedKey } from '../../models/binKeys';
 import { findBinByKey, saveBinState } from '../../models/bins';
 import { findSignIn, touchSignIn } from '../../models/signIns';
@@ -61,13 +61,20 @@ export async function identifyBin(context: Context, key: string): Promise<Caller
   throw new ApiError('unauthorized', "The bin's key is missing, wrong or has been replaced.");
 }
 
-export async function identifyStaff({ database, clock }: Context, token: string): Promise<Callers['staff']> {
+export async function identifyStaff({ database, clock, log }: Context, token: string): Promise<Callers['staff']> {
+  const now = clock();
   const tokenHash = digest(token);
-  const signIn = await findStaffSignIn(database.read, tokenHash, clock() - lifetimes.staffSignIn);
-  // One from a clock that ran ahead would outlast its week.
-  const isGood = signIn && signIn.createdAt <= clock() + hourMs;
-  const roles = isGood && (await findRoles(database.read, signIn.email));
+  const signIn = await findStaffSignIn(database.read, tokenHash);
+  const roles = signIn && (await findRoles(database.read, signIn.email));
   if (!roles) throw signInRequired();
+
+  // An operator can do far more than a cashier, so using the sign-in does not prolong it.
+  const ageMs = now - (roles.isOperator ? signIn.createdAt : signIn.lastUsedAt);
+  // One from a clock that ran ahead would outlast its week.
+  if (ageMs > lifetimes.staffSignIn || ageMs < -hourMs) throw signInRequired();
+  if (!roles.isOperator && ageMs > hourMs) {
+    database.write((tx) => touchStaffSignIn(tx, tokenHash, now)).catch((error: unknown) => log.warn(error));
+  }
   return { ...roles, tokenHash };
 }
 

@@ -8,7 +8,7 @@ import { eraseUser, listMembers } from '../../models/users';
 import { ApiError } from '../../lib/apiError';
 import { digest } from '../../lib/secrets';
 import { replaceSeenCodes } from './joinCodes';
-import { dissolveHousehold, handOver, householdChanged } from './membership';
+import { dissolveHousehold, handOver } from './membership';
 
 /** What becomes of a household whose owner goes while others are in it. */
 interface Succession {
@@ -34,8 +34,7 @@ async function quitHousehold(
     }
     await handOver(tx, household, heir, now);
   }
-  await replaceSeenCodes(tx, household.id);
-  publish(householdChanged(household.id));
+  await replaceSeenCodes(tx, household.id, publish);
 }
 
 /** Erases a user, whose row `tx` holds, and all that is theirs alone. */

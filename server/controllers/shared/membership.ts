@@ -1,6 +1,7 @@
 import type { Context } from '../../lib/context';
 import type { Publish, HouseholdEvent, Queries } from '../../database/database';
 import type { HouseholdRow, UserRow } from '../../database/tables';
+import { unlinkStaffActions } from '../../models/admin/staffLog';
 import { foldIntoDeletedTotals } from '../../models/deletedTotals';
 import { changeHousehold, eraseHousehold, lockHousehold } from '../../models/households';
 import { eraseOrphanedAttempts } from '../../models/quizAttempts';
@@ -83,6 +84,7 @@ export async function dissolveHousehold(
     publish({ kind: 'membership', userId: id, householdId: null });
   }
   await foldIntoDeletedTotals(tx, householdId);
+  await unlinkStaffActions(tx, householdId);
   await eraseHousehold(tx, householdId);
   await eraseOrphanedAttempts(tx);
 }

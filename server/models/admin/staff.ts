@@ -25,13 +25,12 @@ export async function addStaffSignIn(tx: Queries, signIn: Tables['staff_sign_ins
   await tx.insertInto('staff_sign_ins').values(signIn).execute();
 }
 
-export function findStaffSignIn(
-  db: Queries,
-  tokenHash: string,
-  since: number,
-): Promise<Tables['staff_sign_ins'] | undefined> {
-  const signIn = db.selectFrom('staff_sign_ins').selectAll().where('tokenHash', '=', tokenHash);
-  return signIn.where('createdAt', '>=', since).executeTakeFirst();
+export function findStaffSignIn(db: Queries, tokenHash: string): Promise<Tables['staff_sign_ins'] | undefined> {
+  return db.selectFrom('staff_sign_ins').selectAll().where('tokenHash', '=', tokenHash).executeTakeFirst();
+}
+
+export async function touchStaffSignIn(tx: Queries, tokenHash: string, now: number): Promise<void> {
+  await tx.updateTable('staff_sign_ins').set({ lastUsedAt: now }).where('tokenHash', '=', tokenHash).execute();
 }
 
 /** Returns how many it has ended. */
@@ -62,11 +61,11 @@ export function allPartnerAddresses(db: Queries): Promise<Tables['partner_addres
   return db.selectFrom('partner_addresses').selectAll().orderBy('email').execute();
 }
 
-/** An address that is left out is signed out, unless it is an operator's. */
+/** An address that is left out is signed out, unless it has another role. */
 export async function savePartnerAddresses(tx: Queries, partnerId: string, emails: string[]): Promise<void> {
   const before = await tx.deleteFrom('partner_addresses').where('partnerId', '=', partnerId).returningAll().execute();
   for (const email of new Set(emails)) await tx.insertInto('partner_addresses').values({ email, partnerId }).execute();
   for (const { email } of before.filter((address) => !emails.includes(address.email))) {
-    if (!(await findRoles(tx, email))?.isOperator) await endStaffSignIns(tx, 'email', email);
+    if (!(await findRoles(tx, email))) await endStaffSignIns(tx, 'email', email);
   }
 }

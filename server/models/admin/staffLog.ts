@@ -34,6 +34,16 @@ export async function eraseStaffNotes(tx: Queries, { id, email, householdId, cre
   await notes.where(sql<boolean>`note like '%@%' and replace(lower(note), ${email}, '') <> lower(note)`).execute();
 }
 
+/** Keeps who did what and when, and the bin of a take-back, for a household that is about to be deleted. */
+export async function unlinkStaffActions(tx: Queries, householdId: string): Promise<void> {
+  const binOnly = sql<string | null>`case when action = 'bags_taken_back' then "subjectId" end`;
+  await tx
+    .updateTable('staff_actions')
+    .set({ householdId: null, userId: null, subjectId: binOnly, note: '' })
+    .where('householdId', '=', householdId)
+    .execute();
+}
+
 type NamedAction = StaffActionRow & { household: string | null; subject: string | null };
 
 export function pageOfStaffActions(

@@ -43,7 +43,8 @@ export const households = {
   signOut: {
     label: 'End sign-ins',
     title: 'End the sign-ins of {{name}}?',
-    effect: 'Every device is signed out at once, as after a lost phone. A passcode sent to {{email}} signs in again.',
+    effect:
+      'Every device is signed out at once, as after a lost phone, and the household and its unused vouchers get new codes. A passcode sent to {{email}} signs in again.',
   },
   erase: {
     label: 'Erase',

@@ -49,7 +49,7 @@ export const households = {
     label: 'Odjavi svuda',
     title: 'Odjaviti sve uređaje: {{name}}?',
     effect:
-      'Svi uređaji se odmah odjavljuju, na primjer kad se izgubi telefon. Nova prijava je moguća kodom poslatim na {{email}}.',
+      'Svi uređaji se odmah odjavljuju, na primjer kad se izgubi telefon, a domaćinstvo i neiskorišteni vaučeri dobijaju nove kodove. Nova prijava je moguća kodom poslatim na {{email}}.',
   },
   erase: {
     label: 'Obriši',
