@@ -34,9 +34,10 @@ async function sendOnce<C extends Call>(
   if (session) headers.Authorization = `Bearer ${session.token}`;
 
   const wasOffline = !useConnection.getState().isOnline;
-  const response = await http.request({ ...rest, headers }).catch(() => {
-    throw new ApiError('no_answer');
-  });
+  const response = await http.request({ ...rest, headers }).catch(() => undefined);
+  const isAnswering = response !== undefined && response.status < 500;
+  if (isAnswering !== useConnection.getState().isAnswering) useConnection.setState({ isAnswering });
+  if (!response) throw new ApiError('no_answer');
   // The phone's own idea of the network can lag behind. A reply from before the signal went proves nothing.
   if (wasOffline) useConnection.setState({ isOnline: true });
   // A late reply must not reach the next person who signs in.

@@ -12,11 +12,13 @@ import { type FrameProps, ScreenFrame } from './ScreenFrame';
 interface Props extends FrameProps {
   /** What the screen shows. A pull refreshes these, and a notice says when they are out of date. */
   reads?: ApiQuery<unknown>[];
+  /** Stands above that notice, which so cannot move it under a thumb. */
+  header?: ReactNode;
   children: ReactNode;
 }
 
 /** A scrolling screen, whose children stand in a column. */
-export function Screen({ reads, footer, children, ...frame }: Props): ReactElement {
+export function Screen({ reads, header, footer, children, ...frame }: Props): ReactElement {
   const isTight = useScreenHeight() === 'tight';
   return (
     <ScreenFrame {...frame} footer={!isTight && footer}>
@@ -27,6 +29,7 @@ export function Screen({ reads, footer, children, ...frame }: Props): ReactEleme
         refreshControl={reads && <PullToRefresh reads={reads} />}
         contentContainerStyle={[styles.content, frame.title === undefined && styles.untitled]}
       >
+        {header}
         {reads && <FreshnessNotice reads={reads} />}
         {children}
         {isTight && footer}

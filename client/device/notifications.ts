@@ -10,7 +10,9 @@ export interface CodeNotification {
   body: string;
 }
 
-export interface Reminder extends CodeNotification {
+export interface Reminder extends Omit<CodeNotification, 'codeId'> {
+  /** Without it, a tap only opens the app. */
+  codeId?: string;
   inSeconds: number;
 }
 

@@ -1,88 +1,75 @@
-import { useFocusEffect } from '@react-navigation/native';
-import type { CodeStatus, DisposalCode, Receipt } from '@recycling/contract';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { CodeStatus, DisposalCode } from '@recycling/contract';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { type CodePhase, isScannable, isUnread, phaseOf } from '@/rules/codePhase';
-import { statusOf } from '@/rules/countdown';
-import { dropOpenCodes, newestOf, oldestFirst } from '@/services/codeCache';
-import { historyQuery, openCodesQuery } from '@/services/codes';
-import { isSetAside, useTrip } from '@/store/trip';
+import { formatMinutes } from '@/locales/formats';
+import { type Code, minutesLeft, stateAt, type StoredCode } from '@/rules/codes';
+import { accountQuery } from '@/services/accounts';
+import { codesQuery, historyQuery } from '@/services/codes';
+import { useConnection } from '@/store/connection';
 
 import { type ApiListQuery, type ApiQuery, useApiInfiniteQuery, useApiQuery } from './useApiQuery';
 import { useServerClock } from './useServerClock';
 
-const none: DisposalCode[] = [];
+const none: Code[] = [];
 
-/** The phase of each code, which follows the clock with or without a signal. */
-export function usePhases(codes: DisposalCode[]): CodePhase[] {
-  const setAsideAt = useTrip((trip) => trip.setAsideAt);
-  const phases = useServerClock((now) => codes.map((code) => phaseOf(code, code.id in setAsideAt, now)).join());
-  return useMemo(() => (phases ? (phases.split(',') as CodePhase[]) : []), [phases]);
+/** The codes as they stand now. The result changes only when one of them does. */
+export function useCurrent(codes: StoredCode[] = none): Code[] {
+  const states = useServerClock((now) => JSON.stringify(codes.map((code) => stateAt(code, now))));
+  return useMemo(() => {
+    const parsed = JSON.parse(states) as Pick<Code, 'status' | 'isWaiting'>[];
+    return codes.map((code, index) => ({ ...code, isWaiting: false, ...parsed[index] }));
+  }, [codes, states]);
 }
 
-/** The codes that can be shown to a bin, oldest first. */
-export function useActiveCodes(): ApiQuery<DisposalCode[]> {
-  const read = useApiQuery(openCodesQuery);
-  const { data: codes } = read;
-  const phases = usePhases(codes ?? none);
-  return { ...read, data: useMemo(() => codes?.filter((_code, index) => isScannable(phases[index])), [codes, phases]) };
+interface HouseholdCodes {
+  /** Oldest first. Empty until the first read. */
+  codes: Code[];
+  read: ApiQuery<unknown>;
+  /** The phone is online, and the server answered when last asked. */
+  hasSignal: boolean;
 }
 
-/**
- * `waiting` is the codes whose bag may be in a bin: set aside, or out of time after a passed check or while the server
- * cannot be asked. `ended` is those that were set aside and have ended with no points, until the user has opened them.
- */
-export function useAwaitedCodes(): Record<'waiting' | 'ended', DisposalCode[]> {
-  const { data: codes = none, failure } = useApiQuery(openCodesQuery);
-  const phases = usePhases(codes);
-  const inPhase = (isWanted: (phase: CodePhase | undefined, code: DisposalCode) => boolean): DisposalCode[] =>
-    codes.filter((code, index) => isWanted(phases[index], code));
-  return {
-    waiting: inPhase(
-      (phase, code) => phase === 'waiting' || (phase === 'unknown' && (failure !== undefined || !isUnread(code))),
-    ),
-    ended: inPhase((phase, { id }) => isSetAside(id) && (phase === 'expired' || phase === 'cancelled')),
-  };
+export function useCodes(): HouseholdCodes {
+  const read = useApiQuery(codesQuery);
+  const hasSignal = useConnection(({ isOnline, isAnswering }) => isOnline && isAnswering);
+  return { codes: useCurrent(read.data?.items), read, hasSignal };
 }
 
-/** The codes that count towards the household's limit, set aside or not. */
-export function useUnendedCodes(): DisposalCode[] {
-  const { data: codes = none } = useApiQuery(openCodesQuery);
-  return useWithStatus(codes, 'active');
+/** The server's pages, or until they come, the codes that the phone has. It has every Waiting one. */
+export function useCodeHistory(filter: CodeStatus | 'waiting' | undefined): ApiListQuery<Code> {
+  const { codes, read } = useCodes();
+  const isLocal = filter === 'waiting';
+  const history = useApiInfiniteQuery({ ...historyQuery(isLocal ? undefined : filter), enabled: !isLocal });
+  const pages = isLocal ? undefined : history.data;
+  const older = useCurrent(pages);
+
+  const items = useMemo(() => {
+    const recent = new Map(codes.map((code) => [code.id, code]));
+    const all = pages ? older.map((code) => recent.get(code.id) ?? code) : [...codes].reverse();
+    return all.filter((code) => !filter || filter === (code.isWaiting ? 'waiting' : code.status));
+  }, [codes, filter, older, pages]);
+  const source = isLocal ? read : history;
+  return { ...source, data: items.length > 0 || source.data ? items : undefined };
 }
 
-function useWithStatus(codes: DisposalCode[], status: CodeStatus | undefined): DisposalCode[] {
-  const matches = useServerClock((now) => status && codes.map((code) => +(statusOf(code, now) === status)).join(''));
-  return useMemo(() => (matches ? codes.filter((_code, index) => matches[index] === '1') : codes), [codes, matches]);
+/** "Expires in 71 h 59 min", kept current. */
+export function useCountdown(code: Code): string {
+  const { t } = useTranslation();
+  const minutes = useServerClock((now) => (code.status === 'active' ? minutesLeft(code, now) : 0));
+  return t('codes.expiresIn', { time: formatMinutes(minutes) });
 }
 
-/** While the server cannot be asked, this is every code that the phone has. */
-export function useCodeHistory(status: CodeStatus | undefined): ApiListQuery<DisposalCode> {
-  const read = useApiInfiniteQuery(historyQuery(status));
-  const unfiltered = useApiInfiniteQuery({ ...historyQuery(undefined), enabled: false }).data;
-  const open = useApiQuery(openCodesQuery).data;
-  const trip = useTrip((state) => state.codes);
-  const isCutOff = read.failure !== undefined;
-
-  const known = useMemo(() => {
-    if (!isCutOff) return read.data ?? none;
-    const byId = new Map(
-      [unfiltered, read.data, trip, open].flatMap((codes = []) => codes.map((code) => [code.id, code])),
-    );
-    return [...byId.values()].map(newestOf).sort(oldestFirst).reverse();
-  }, [isCutOff, open, read.data, trip, unfiltered]);
-  const codes = useWithStatus(known, status);
-  return { ...read, data: codes.length > 0 ? codes : read.data && codes };
+/** Who made the code, if it was another member. */
+export function useMakerName({ createdBy }: DisposalCode): string | undefined {
+  const account = useApiQuery({ ...accountQuery, enabled: false }).data;
+  if (createdBy === account?.user.id) return undefined;
+  return account?.household?.members.find(({ id }) => id === createdBy)?.displayName;
 }
 
-/** Confirmations that came while their code was not on the screen. They count as seen once this screen is left. */
-export function useUnseenReceipts(): Receipt[] {
-  const { data: codes } = useApiQuery(openCodesQuery);
-  const receipts = useMemo(() => codes?.flatMap((code) => code.receipt ?? []) ?? [], [codes]);
-  const shown = useRef(receipts);
-  useEffect(() => {
-    shown.current = receipts;
-  });
-  useFocusEffect(useCallback(() => () => dropOpenCodes(shown.current.map(({ codeId }) => codeId)), []));
-  return receipts;
+/** The user has this screen before their eyes. */
+export function useIsWatched(): boolean {
+  const isFocused = useIsFocused();
+  return useConnection((connection) => connection.isForeground) && isFocused;
 }

@@ -1,13 +1,14 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { binsQuery, cityQuery, guideQuery } from '@/services/city';
 import { subscribeToHub } from '@/services/hub';
-import { queryClient } from '@/services/queryClient';
+import { queryClient, refreshHousehold } from '@/services/queryClient';
 import { vouchersQuery } from '@/services/rewards';
 import { useConnection } from '@/store/connection';
 import { useSession } from '@/store/session';
 
 import { useApiInfiniteQuery } from './useApiQuery';
+import { useCityWeek } from './useStreak';
 
 /** Runs while the user is in a household: listens to the hub, and stocks up on what is needed with no signal. */
 export function useHouseholdSync(): void {
@@ -15,6 +16,14 @@ export function useHouseholdSync(): void {
   useEffect(() => (token ? subscribeToHub(token) : undefined), [token]);
   // Followed on every screen, so that a voucher which another member got is on this phone too.
   useApiInfiniteQuery(vouchersQuery);
+
+  // No hub event marks the start of a week.
+  const week = useCityWeek();
+  const lastWeek = useRef(week);
+  useEffect(() => {
+    if (lastWeek.current !== week) refreshHousehold();
+    lastWeek.current = week;
+  }, [week]);
 
   const { isOnline, isLive } = useConnection();
   useEffect(() => {

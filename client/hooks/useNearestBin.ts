@@ -6,11 +6,11 @@ import { binsQuery, cityQuery } from '@/services/city';
 
 import { usePosition } from './usePosition';
 import { useApiQuery } from './useApiQuery';
-import { useWatching } from './useWatching';
+import { useIsWatched } from './useCodes';
 
 const refreshEveryMs = 30_000;
 
-export interface BinAdvice {
+interface BinAdvice {
   /** Undefined when no working bin takes the category. */
   bin: Bin | undefined;
   /** From the user, when location is allowed. */
@@ -22,7 +22,7 @@ export interface BinAdvice {
 /** Where to take a bag. Undefined until the bins are known, and after a refusal until they have been asked for again. */
 export function useNearestBin(category: Category, refusingBinId?: string): BinAdvice | undefined {
   // No hub event says that a bin has filled up.
-  const { data, refresh } = useApiQuery({ ...binsQuery, refetchInterval: useWatching().isWatched && refreshEveryMs });
+  const { data, refresh } = useApiQuery({ ...binsQuery, refetchInterval: useIsWatched() && refreshEveryMs });
   const centre = useApiQuery(cityQuery).data?.center;
   const { position } = usePosition();
 

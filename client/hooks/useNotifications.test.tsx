@@ -1,12 +1,14 @@
+import { calls } from '@recycling/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { differenceInCalendarISOWeeks, format } from 'date-fns';
 import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
 
 import { localPushNotifier } from '@/services/pushNotifier';
 import { notifications, phone } from '@/testing/fakePhone';
-import { server } from '@/testing/fakeServer';
+import { answer, server } from '@/testing/fakeServer';
 import { launchAtHome, tap } from '@/testing/launch';
-import { activeCode, receiptFor } from '@/testing/samples';
+import { account, activeCode, receiptFor } from '@/testing/samples';
 
 test('a code gets a reminder a day before it expires, which its confirmation replaces', async () => {
   const code = activeCode('glass');
@@ -52,4 +54,16 @@ test('Expo Go has notifications on iOS alone', async () => {
   isRunningInExpoGo.mockReturnValue(true);
   expect(await localPushNotifier.register()).toBe(Platform.OS === 'ios');
   isRunningInExpoGo.mockReturnValue(false);
+});
+
+test('a streak gets a reminder on its last day', async () => {
+  await launchAtHome();
+  const household = { ...account.household, lastActiveWeek: format(Date.now(), "RRRR-'W'II") };
+  answer(calls.readAccount, () => ({ ...account, household }));
+
+  act(() => void server.hub.householdChanged({}));
+
+  await waitFor(() => expect(phone.scheduled).toMatchObject([{ content: { title: 'Your streak needs a bag today' } }]));
+  const due = new Date(Date.now() + phone.scheduled[0].trigger.seconds * 1000);
+  expect([due.getDay(), differenceInCalendarISOWeeks(due, Date.now())]).toEqual([0, 1]);
 });

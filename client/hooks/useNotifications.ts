@@ -3,23 +3,25 @@ import { create } from 'zustand';
 
 import { notifications } from '@/device/notifications';
 import { localPushNotifier, type PushNotifier } from '@/services/pushNotifier';
-import { scheduleReminders } from '@/services/reminders';
+import { listReminders } from '@/services/reminders';
 import { useConnection } from '@/store/connection';
 import { setPreference, usePreferences } from '@/store/preferences';
-import { useScans } from '@/store/scans';
+import { useShownCode } from '@/store/shownCode';
 
-import { useActiveCodes } from './useCodes';
+import { useCodes } from './useCodes';
+import { useStreakFacts } from './useStreak';
 
 const notifier: PushNotifier = localPushNotifier;
 
 const usePermission = create<{ isAllowed?: boolean }>(() => ({}));
 
-/** Runs while the user is in a household: notifies of confirmations, and keeps a reminder for each active code. */
+/** Runs while the user is in a household: notifies of confirmations, and keeps the reminders current. */
 export function useNotifications(openCode: (codeId: string) => void): void {
   const { wantsNotifications, language } = usePreferences();
   const isForeground = useConnection((connection) => connection.isForeground);
   const { isAllowed } = usePermission();
-  const { data: codes } = useActiveCodes();
+  const { codes } = useCodes();
+  const streak = useStreakFacts();
 
   // Asked again on each return, since the user may have been to the phone's settings.
   useEffect(() => {
@@ -29,14 +31,12 @@ export function useNotifications(openCode: (codeId: string) => void): void {
 
   useEffect(() => {
     if (!wantsNotifications) return;
-    return notifier.onMessage((message) =>
-      notifications.show(message, useScans.getState().shownCodeId === message.codeId),
-    );
+    return notifier.onMessage((message) => notifications.show(message, useShownCode.getState().id !== undefined));
   }, [wantsNotifications]);
 
   useEffect(() => {
-    if (codes) scheduleReminders(wantsNotifications ? codes : []);
-  }, [codes, wantsNotifications, isAllowed, language]);
+    notifications.setReminders(wantsNotifications ? listReminders(codes, streak) : []);
+  }, [codes, streak, wantsNotifications, isAllowed, language]);
 
   useEffect(() => notifications.onOpen(openCode), [openCode]);
 }

@@ -9,13 +9,12 @@ import { palette } from '@recycling/contract';
 import { type ReactElement, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { useClockRefresh } from '@/hooks/useClockRefresh';
+import { Deferred } from '@/components/Deferred';
 import { useHouseholdSync } from '@/hooks/useHouseholdSync';
 import { useNotifications } from '@/hooks/useNotifications';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { CodeViewScreen } from '@/screens/codes/CodeViewScreen';
 import { NewCodeScreen } from '@/screens/codes/NewCodeScreen';
-import { TripSummaryScreen } from '@/screens/codes/TripSummaryScreen';
 
 import { lazyScreen } from './lazyScreen';
 import type { StackRoutes } from './routes';
@@ -51,7 +50,6 @@ const openCode = (codeId: string): void => navigation.navigate('CodeView', { cod
 
 function BackgroundWork(): null {
   useHouseholdSync();
-  useClockRefresh();
   useNotifications(openCode);
   return null;
 }
@@ -74,8 +72,12 @@ export function HouseholdNavigator(): ReactElement {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="NewCode" component={NewCodeScreen} />
         {/* A swipe here moves between codes, and must not close the screen. */}
-        <Stack.Screen name="CodeView" component={CodeViewScreen} options={{ gestureResponseDistance: 16 }} />
-        <Stack.Screen name="TripSummary" component={TripSummaryScreen} />
+        <Stack.Screen
+          name="CodeView"
+          component={CodeViewScreen}
+          getId={({ params }) => params.codeId}
+          options={{ gestureResponseDistance: 16 }}
+        />
         <Stack.Screen name="PaperCodes" component={PaperCodesScreen} />
         <Stack.Screen name="CodesHistory" component={CodesHistoryScreen} />
         <Stack.Screen name="Progress" component={ProgressScreen} />
@@ -86,7 +88,11 @@ export function HouseholdNavigator(): ReactElement {
         <Stack.Screen name="Voucher" component={VoucherScreen} />
         <Stack.Screen name="Household" component={HouseholdScreen} />
       </Stack.Navigator>
-      {isReady && <BackgroundWork />}
+      {isReady && (
+        <Deferred>
+          <BackgroundWork />
+        </Deferred>
+      )}
     </NavigationContainer>
   );
 }

@@ -14,8 +14,8 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   NewCode: undefined;
-  CodeView: { codeId: string };
-  TripSummary: undefined;
+  /** Without `chosenIds`, it shows the code among its trip. */
+  CodeView: { codeId: string; chosenIds?: string[] };
   PaperCodes: undefined;
   CodesHistory: undefined;
   Progress: undefined;

@@ -5,7 +5,6 @@ import { notifications } from '@/device/notifications';
 import { printer } from '@/device/printer';
 import { shareSheet } from '@/device/shareSheet';
 import { useSession } from '@/store/session';
-import { noTrip, useTrip } from '@/store/trip';
 
 import { clearAttempts } from './idempotencyKeys';
 import { accountKey, queryClient, storageKey } from './queryClient';
@@ -13,7 +12,6 @@ import { accountKey, queryClient, storageKey } from './queryClient';
 function clearHouseholdData(): void {
   cacheStorage.removeByPrefix(storageKey(['household']));
   queryClient.removeQueries({ queryKey: ['household'] });
-  useTrip.setState(noTrip);
   printer.clear();
   notifications.setReminders([]);
   notifications.clearTray();

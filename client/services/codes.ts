@@ -1,3 +1,4 @@
+// The phone keeps the household's recent codes in one cached read. Everything else about them is derived from it.
 import {
   calls,
   type Category,
@@ -7,102 +8,221 @@ import {
   hasErrorCode,
   isOutcomeUnknown,
 } from '@recycling/contract';
+import * as z from 'zod';
 
 import { send } from '@/api/http';
-import { useTrip } from '@/store/trip';
+import { cacheStorage } from '@/device/cacheStorage';
+import { readStored, writeStored } from '@/device/storedJson';
+import {
+  assignCodes,
+  type Bag,
+  isInReportingTime,
+  isReady,
+  mergeCode,
+  missingCategories,
+  oldestFirst,
+  stateAt,
+  type StoredCode,
+  storedCodeSchema,
+} from '@/rules/codes';
+import { serverNow } from '@/store/serverClock';
 
 import { cachedQuery, type PagedQuery, pagedQuery, type Query } from './cachedQuery';
-import {
-  codeKey,
-  dropOpenCodes,
-  historyKey,
-  knownCode,
-  cacheCode,
-  newestOf,
-  openCodes,
-  openCodesKey,
-} from './codeCache';
-import { queryClient } from './queryClient';
+import { createOutbox } from './outbox';
+import { isOwnHousehold, queryClient, readCached, refreshHousehold, type ScopedKey, storageKey } from './queryClient';
 
-const isLost = (error: unknown): boolean => hasErrorCode(error, 'not_found') || hasErrorCode(error, 'app_too_old');
+const codesKey: ScopedKey = ['household', 'codes'];
+const historyKey: ScopedKey = ['household', 'history'];
+const pageSize = 20;
 
-function setInDoubt(id: string, isInDoubt: boolean): void {
-  const { inDoubt } = useTrip.getState();
-  if (inDoubt.includes(id) === isInDoubt) return;
-  useTrip.setState({ inDoubt: isInDoubt ? [...inDoubt, id] : inDoubt.filter((other) => other !== id) });
-}
+const codeListSchema = z.object({
+  /** Oldest first, each id once. */
+  items: z.array(storedCodeSchema),
+  /** False until the server's list has been read on this phone. */
+  isComplete: z.boolean(),
+});
+type CodeList = z.infer<typeof codeListSchema>;
 
-function acceptAnswer(code: DisposalCode): DisposalCode {
-  setInDoubt(code.id, false);
-  return cacheCode(code);
-}
+export type Mark = 'bagIn' | 'printed';
 
-async function readCode(id: string): Promise<DisposalCode> {
-  try {
-    return acceptAnswer(await send(calls.readCode, { params: { id } }));
-  } catch (error) {
-    if (isLost(error)) dropOpenCodes([id]);
-    throw error;
-  }
-}
+const unsentMarks = createOutbox(
+  cacheStorage,
+  () => storageKey(['household', 'marks']),
+  async (item) => {
+    const [mark = '', id = ''] = item.split(' ');
+    acceptReply([await send(calls.markCode, { params: { id }, body: { [mark]: true } })]);
+  },
+);
 
-/** A code that has left the active list is asked after, which is how a missed or late confirmation is found. */
-async function readOpenCodes(): Promise<DisposalCode[]> {
-  const { items } = await send(calls.listCodes, { query: { status: 'active' } });
-  items.forEach(acceptAnswer);
-  const gone = openCodes().filter((code) => !code.receipt && !items.some(({ id }) => id === code.id));
-  await Promise.all(
-    gone.map(({ id }) =>
-      readCode(id).catch((error: unknown) => {
-        if (!isLost(error)) throw error;
-      }),
-    ),
-  );
-  return openCodes();
-}
+const cachedList = (): CodeList => queryClient.getQueryData(codesKey) ?? { items: [], isComplete: false };
+const findCached = (id: string): StoredCode | undefined => cachedList().items.find((code) => code.id === id);
 
-export const openCodesQuery = cachedQuery(openCodesKey, disposalCodeSchema.array(), readOpenCodes);
-
-export function codeQuery(id: string): Query<DisposalCode> {
-  return {
-    queryKey: codeKey(id),
-    queryFn: () => readCode(id),
-    initialData: () => knownCode(id),
-    initialDataUpdatedAt: 0,
-    staleTime: 2000,
-  };
-}
-
-export function historyQuery(status: CodeStatus | undefined): PagedQuery<DisposalCode> {
-  return pagedQuery([...historyKey, status ?? 'all'], calls.listCodes.reply, async (cursor) => {
-    const page = await send(calls.listCodes, { query: { status, cursor } });
-    return { ...page, items: page.items.map(newestOf) };
+/** What the server says, with the marks that it has not heard of yet. */
+function merge(told: StoredCode[]): StoredCode[] {
+  const unsent = unsentMarks.list();
+  return told.map((code) => {
+    const has = (mark: Mark): boolean => code[mark] || unsent.includes(`${mark} ${code.id}`);
+    const marked = { ...code, bagIn: has('bagIn'), printed: has('printed') };
+    return mergeCode(findCached(code.id), marked, cachedList().isComplete);
   });
 }
 
-export async function issueCode(category: Category, idempotencyKey: string): Promise<DisposalCode> {
-  try {
-    const code = cacheCode(await send(calls.issueCode, { body: { category }, idempotencyKey }));
-    // The key was that of an earlier try, whose code has ended since.
-    return code.status === 'active' ? code : await issueCode(category, `after-${code.id}`);
-  } catch (error) {
-    if (hasErrorCode(error, 'code_limit')) await queryClient.invalidateQueries({ queryKey: openCodesKey });
-    throw error;
-  }
+function cacheCodes(told: StoredCode[]): void {
+  if (!told.every(({ householdId }) => isOwnHousehold(householdId))) return;
+  const { items, isComplete } = cachedList();
+  const byId = new Map([...items, ...merge(told)].map((code) => [code.id, code]));
+  queryClient.setQueryData<CodeList>(codesKey, { items: [...byId.values()].sort(oldestFirst), isComplete });
 }
 
-/** Answers with the code as it ended, which is used or expired if that happened first. */
+/** Shows a change at once. Reading again also ends any older read, which would undo it. */
+function acceptReply(codes: StoredCode[]): void {
+  cacheCodes(codes);
+  queryClient.invalidateQueries({ queryKey: codesKey });
+  queryClient.invalidateQueries({ queryKey: historyKey });
+}
+
+export function updateCode(id: string, change: Partial<StoredCode>): void {
+  const known = findCached(id);
+  acceptReply(known ? [{ ...known, ...change }] : []);
+}
+
+export function markAsSeen(ids: string[]): void {
+  if (!ids.some((id) => findCached(id)?.isNews)) return;
+  const items = cachedList().items.map((code) => (ids.includes(code.id) ? { ...code, isNews: false } : code));
+  queryClient.setQueryData<CodeList>(codesKey, { ...cachedList(), items });
+}
+
+/** The city can count the bag of a code that is too old to be listed here. The ledger tells of it. */
+async function readCountedCodes(listed: DisposalCode[]): Promise<DisposalCode[]> {
+  const { items } = await send(calls.listPoints, { query: { side: 'earned', limit: pageSize } });
+  const ids = items
+    .filter(
+      ({ reason, delta, refId }) => reason === 'correction' && delta > 0 && !listed.some(({ id }) => id === refId),
+    )
+    .map(({ refId }) => refId);
+  return Promise.all(ids.map((id) => send(calls.readCode, { params: { id } })));
+}
+
+/** The newest page, and every older code that a bin may still report or that the city has lately counted. */
+async function readRecentCodes(newer: DisposalCode[] = [], cursor?: string): Promise<DisposalCode[]> {
+  const { items, nextCursor } = await send(calls.listCodes, { query: { cursor, limit: pageSize } });
+  const recent = items.filter((code) => isInReportingTime(code, serverNow()));
+  const listed = [...newer, ...(cursor === undefined ? items : recent)];
+  if (nextCursor === null && listed.length === newer.length + items.length) return listed;
+  if (nextCursor !== null && recent.length === items.length) return readRecentCodes(listed, nextCursor);
+  return [...listed, ...(await readCountedCodes(listed))];
+}
+
+async function readCodeList(): Promise<CodeList> {
+  const items = merge(await readRecentCodes()).sort(oldestFirst);
+  // The server answers, whatever the phone thinks of its signal.
+  unsentMarks.flush();
+  return { items, isComplete: true };
+}
+
+const releasedTripSchema = z.object({ setAsideAt: z.record(z.string(), z.number()), inDoubt: z.array(z.string()) });
+
+/** 0.1.0 and 0.2.0 stored codes in several lists, and 0.2.0 kept "My bag is in" to the phone. */
+function upgradeStoredCodes(): CodeList | undefined {
+  const trip = readStored(cacheStorage, 'trip', releasedTripSchema);
+  const open = readCached(['household', 'openCodes'], disposalCodeSchema.array());
+  const history = readCached([...historyKey, 'all'], calls.listCodes.reply)?.items ?? [];
+  const markedIds = Object.keys(trip?.setAsideAt ?? {});
+  for (const id of markedIds) unsentMarks.add(`bagIn ${id}`);
+
+  // Each open code is newer than its copy in the history, and one that is only there is no longer active.
+  const ended = history.filter(({ id, status }) => status !== 'active' && !open?.some((code) => code.id === id));
+  const items = [...ended, ...(open ?? [])].sort(oldestFirst).map((code) => ({
+    ...code,
+    bagIn: markedIds.includes(code.id),
+    passedAt: code.lastScan?.result === 'ok' ? code.lastScan.at : null,
+    mayBeCancelled: trip?.inDoubt.includes(code.id),
+    isNews: code.receipt && open?.includes(code),
+  }));
+  const list = open && { items, isComplete: false };
+  if (list) writeStored(cacheStorage, storageKey(codesKey), list);
+  for (const key of ['trip', storageKey(['household', 'openCodes']), storageKey(historyKey)]) {
+    cacheStorage.removeByPrefix(key);
+  }
+  return list;
+}
+
+export const codesQuery: Query<CodeList> = {
+  ...cachedQuery(codesKey, codeListSchema, readCodeList),
+  initialData: () => readCached(codesKey, codeListSchema) ?? upgradeStoredCodes(),
+};
+
+async function readCode(id: string): Promise<DisposalCode> {
+  const code = await send(calls.readCode, { params: { id } });
+  const known = findCached(id);
+  if (known) cacheCodes([code]);
+  // No hub event has brought this receipt, so none has brought the new balance.
+  if (known && !known.receipt && code.receipt) refreshHousehold();
+  return code;
+}
+
+/** For polling one code, and for one that is too old to be on the phone. */
+export const codeQuery = (id: string): Query<DisposalCode> => ({
+  queryKey: ['household', 'code', id],
+  queryFn: () => readCode(id),
+  gcTime: 0,
+});
+
+export const historyQuery = (status: CodeStatus | undefined): PagedQuery<DisposalCode> => ({
+  ...pagedQuery([...historyKey, status ?? 'all'], calls.listCodes.reply, (cursor) =>
+    send(calls.listCodes, { query: { status, cursor } }),
+  ),
+  // Not stored: with no signal, the history shows the recent codes.
+  initialData: undefined,
+  meta: undefined,
+});
+
+async function issueCodes(categories: Category[], idempotencyKey: string): Promise<DisposalCode[]> {
+  const [category, ...more] = categories;
+  if (category && more.length === 0) return [await send(calls.issueCode, { body: { category }, idempotencyKey })];
+  return (await send(calls.issueCodes, { body: { categories }, idempotencyKey })).items;
+}
+
+/** Makes a code for each bag that has none, all or none. If the server refuses, `fallback` is taken where it is whole. */
+export async function completeBags({ bags, fallback }: { bags: Bag[]; fallback: Bag[] }, key: string): Promise<Bag[]> {
+  const missing = missingCategories(bags);
+  if (missing.length === 0) return bags;
+  let issued: DisposalCode[];
+  try {
+    issued = await issueCodes(missing, key);
+  } catch (error) {
+    queryClient.invalidateQueries({ queryKey: codesKey });
+    if (!isOutcomeUnknown(error) && missingCategories(fallback).length === 0) return fallback;
+    throw error;
+  }
+  acceptReply(issued);
+  // The key may be that of a try whose reply was lost, and whose codes have found other bags since.
+  const ready = merge(issued).filter((code) => isReady({ ...code, ...stateAt(code, Date.parse(code.createdAt)) }));
+  const further = assignCodes(bags, ready);
+  return completeBags({ bags: further, fallback }, [issued[0]?.id, ...missingCategories(further)].join('-'));
+}
+
+/** Works with no signal: the mark is stored, and sent when it can be. */
+export function setMark(id: string, mark: Mark): void {
+  unsentMarks.add(`${mark} ${id}`);
+  updateCode(id, { [mark]: true });
+}
+
+/** Never queued, since by the time it arrived, another member may have set the mark for a bag that is in. */
+export async function clearMark({ id, mark }: { id: string; mark: Mark }): Promise<void> {
+  if (unsentMarks.remove(`${mark} ${id}`)) return updateCode(id, { [mark]: false });
+  acceptReply([await send(calls.markCode, { params: { id }, body: { [mark]: false } })]);
+}
+
+/** Answers with the code as it now is, which is not cancelled if a bin, the clock or another member came first. */
 export async function cancelCode(id: string): Promise<DisposalCode> {
   try {
-    return acceptAnswer(await send(calls.cancelCode, { params: { id } }));
+    const code = await send(calls.cancelCode, { params: { id } });
+    acceptReply([code]);
+    return code;
   } catch (error) {
-    if (hasErrorCode(error, 'code_used') || hasErrorCode(error, 'code_expired')) return await readCode(id);
-    if (isOutcomeUnknown(error)) {
-      setInDoubt(id, true);
-      queryClient.invalidateQueries({ queryKey: openCodesKey });
-    }
+    if (hasErrorCode(error, 'code_used', 'code_expired', 'bag_is_in')) return readCode(id);
+    if (isOutcomeUnknown(error)) updateCode(id, { mayBeCancelled: true });
     throw error;
-  } finally {
-    queryClient.invalidateQueries({ queryKey: historyKey });
   }
 }

@@ -5,7 +5,7 @@ import { errors } from '@/locales/en/errors';
 
 import { withContact } from './contact';
 
-export interface ErrorDescription {
+export interface ErrorDescription extends Partial<Pick<ApiError, 'limit' | 'retryAfterSeconds'>> {
   /** The server's error code, or `no_answer`. */
   code: string;
   /** What to tell the user. */
@@ -32,5 +32,6 @@ function errorText({ code, retryAfterSeconds }: ApiError): string {
 
 export function describeError(thrown: unknown): ErrorDescription {
   const error = thrown instanceof ApiError ? thrown : new ApiError('internal');
-  return { code: error.code, text: errorText(error), isOutcomeUnknown: isOutcomeUnknown(error) };
+  const { code, limit, retryAfterSeconds } = error;
+  return { code, limit, retryAfterSeconds, text: errorText(error), isOutcomeUnknown: isOutcomeUnknown(error) };
 }

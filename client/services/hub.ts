@@ -3,27 +3,28 @@ import { t } from 'i18next';
 import { type HubHandlers, openHub } from '@/api/hub';
 import { showToast } from '@/device/toast';
 import { useConnection } from '@/store/connection';
-import { useScans } from '@/store/scans';
+import { serverNow } from '@/store/serverClock';
+import { useShownCode } from '@/store/shownCode';
 
 import { updateCachedHousehold } from './accounts';
-import { cacheReceipt, cacheScan, codeKey } from './codeCache';
+import { updateCode } from './codes';
 import { resync, onResume } from './connection';
 import { localPushNotifier, receiptNotification } from './pushNotifier';
 import { accountKey, queryClient, refreshHousehold } from './queryClient';
 
+// An event leaves out a scan's kind and time, which the next read brings.
+const justChecked = (): { kind: 'check'; at: string } => ({ kind: 'check', at: new Date(serverNow()).toISOString() });
+
 // Each event goes straight into the cache, so the screen changes before any refetch.
 const handlers: HubHandlers = {
   codeChecked({ codeId, ...bin }) {
-    cacheScan(codeId, { ...bin, result: 'ok' });
-    queryClient.invalidateQueries({ queryKey: codeKey(codeId) });
+    const check = justChecked();
+    updateCode(codeId, { lastScan: { ...bin, ...check, result: 'ok' }, passedAt: check.at });
   },
   codeUsed(receipt) {
-    cacheReceipt(receipt);
-    const notice = receiptNotification(receipt);
-    const { shownCodeId } = useScans.getState();
-    // The user has already swiped on to the next bag.
-    if (shownCodeId !== null && shownCodeId !== receipt.codeId) showToast(`${notice.title} · ${notice.body}`);
-    localPushNotifier.deliver(notice);
+    const { codeId, usedAt, binId } = receipt;
+    updateCode(codeId, { status: 'used', usedAt, binId, lastScan: null, receipt });
+    localPushNotifier.deliver(receiptNotification(receipt));
     refreshHousehold();
   },
   pointsChanged({ points }) {
@@ -31,8 +32,8 @@ const handlers: HubHandlers = {
     queryClient.invalidateQueries({ queryKey: ['household'] }, { cancelRefetch: false });
   },
   codeRejected({ codeId, ...refusal }) {
-    cacheScan(codeId, refusal);
-    if (useScans.getState().shownCodeId !== codeId) {
+    updateCode(codeId, { lastScan: { ...refusal, ...justChecked() } });
+    if (useShownCode.getState().id === undefined) {
       showToast(t(`codes.refusedElsewhere.${refusal.result}`, { bin: refusal.binName }), 'warning');
     }
     refreshHousehold();

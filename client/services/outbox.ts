@@ -8,6 +8,9 @@ interface Outbox {
   add: (item: string) => void;
   /** Tries all that is stored. */
   flush: () => Promise<void>;
+  list: () => string[];
+  /** Returns whether the item was still unsent. */
+  remove: (item: string) => boolean;
 }
 
 const outboxSchema = z.array(z.string());
@@ -20,22 +23,25 @@ export function createOutbox(
 ): Outbox {
   const stored = (key: string): string[] => readStored(storage, key, outboxSchema) ?? [];
 
+  function remove(item: string, key = currentKey()): boolean {
+    const left = new Set(stored(key));
+    const wasThere = left.delete(item);
+    if (wasThere) writeStored(storage, key, [...left]);
+    return wasThere;
+  }
+
   async function attempt(key: string, item: string): Promise<void> {
     try {
       await deliver(item);
     } catch (error) {
       if (isOutcomeUnknown(error)) return;
     }
-    const left = stored(key);
-    if (left.includes(item))
-      writeStored(
-        storage,
-        key,
-        left.filter((other) => other !== item),
-      );
+    remove(item, key);
   }
 
   return {
+    remove,
+    list: () => stored(currentKey()),
     add(item) {
       const key = currentKey();
       writeStored(storage, key, [...new Set(stored(key)).add(item)]);

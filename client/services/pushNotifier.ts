@@ -2,7 +2,7 @@ import type { Receipt } from '@recycling/contract';
 import { t } from 'i18next';
 
 import { type CodeNotification, notifications } from '@/device/notifications';
-import { pointsOf } from '@/rules/codePhase';
+import { totalPoints } from '@/rules/codes';
 
 /** Where notifications come from. A push vendor would be another implementation of this. */
 export interface PushNotifier {
@@ -28,7 +28,7 @@ export function receiptNotification(receipt: Receipt): CodeNotification {
   const { codeId, category, binName } = receipt;
   return {
     codeId,
-    title: t('common.pointsGained', { count: pointsOf(receipt) }),
+    title: t('common.pointsGained', { count: totalPoints(receipt) }),
     body: t('receipt.summary', { category: t(`categories.${category}.name`), bin: binName }),
   };
 }

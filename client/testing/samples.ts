@@ -14,7 +14,7 @@ export const account: Account = {
     paused: false,
     currentStreakWeeks: 1,
     bestStreakWeeks: 1,
-    lastActiveWeek: '2027-W01',
+    lastActiveWeek: '2026-W40',
     createdAt,
     members: [{ id: 'u1', displayName: 'ana', role: 'owner' }],
   },

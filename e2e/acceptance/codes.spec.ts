@@ -26,7 +26,7 @@ test('check 4: Confirm disposal', async ({ city, phone }) => {
   const { body } = await (await city.bin()).confirm(token, { weightGrams: 1240 });
 
   expect(body).toEqual({ result: 'ok' });
-  for (const text of ['+10 points', 'Used', 'First disposal', 'Centar (made up)', '1.2 kg']) {
+  for (const text of ['+10 points', 'Used', 'First disposal', 'Centar (made up)', /1\.2 kg$/]) {
     await expect(phone.text(text)).toBeVisible();
   }
   await expect(phone.qr).toHaveCount(0);

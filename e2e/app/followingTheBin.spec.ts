@@ -63,10 +63,10 @@ test('cancelling a code that a bin has read warns that its bag may not count', a
 
   await phone.tap('Cancel code');
 
-  await expect(phone.page.getByRole('dialog')).toContainText(/Centar \(made up\) has read this code.*may not count/);
+  await expect(phone.page.getByRole('dialog')).toContainText(/A bin has read this code.*may not count/);
 });
 
-test('with no signal past the 72 hours the result is not known, until the signal brings the points', async ({
+test('with no signal past the 72 hours a code is Expired, until the signal brings the points', async ({
   city,
   phone,
 }) => {
@@ -81,8 +81,7 @@ test('with no signal past the 72 hours the result is not known, until the signal
   await (await city.bin()).confirm(token);
 
   await phone.page.clock.fastForward(73 * 3_600_000);
-  await expect(phone.text('The result is not known yet')).toBeVisible();
-  await phone.tap('Back', /^Paper.*not known yet/);
+  await expect(phone.text(/the points can still come/)).toBeVisible();
   await phone.regainSignal();
 
   await expect(phone.text('+10 points')).toBeVisible();

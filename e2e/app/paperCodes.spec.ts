@@ -21,7 +21,10 @@ test('five codes print on one page, with no signal too, and a picture of it deco
     done: new Promise<void>((resolve) => (window.print = resolve)),
   }));
 
-  await phone.tap('Print or send', 'Print');
+  await phone.tap('Print or send');
+  await expect(phone.button('Print')).toBeDisabled();
+  for (const box of await page.getByRole('checkbox').all()) await box.click();
+  await phone.tap('Print');
   await opening.evaluate(({ done }) => done);
   await expect(phone.text(/^Cut along the lines/)).toHaveCount(0);
 
@@ -51,4 +54,23 @@ test('five codes print on one page, with no signal too, and a picture of it deco
   for (const format of ['A4', 'Letter']) {
     expect((await page.pdf({ format })).toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
   }
+});
+
+test('only the chosen code is printed, and no phone offers it until it is taken back', async ({ city, phone }) => {
+  const ana = await city.owner();
+  const [glass] = [await ana.issue('glass'), await ana.issue('paper')];
+  await phone.page.addInitScript(() => (window.print = () => {}));
+  await phone.openAs(ana);
+  await phone.tap('Print or send');
+  await phone.page.getByRole('checkbox', { name: /^Glass/ }).click();
+  await phone.tap('Print');
+  await expect(phone.page.locator('.slip')).toHaveText([/Glass/]);
+
+  await phone.tap('Back', 'Code for glass');
+  expect(await phone.scan()).not.toBe(glass.token);
+  await phone.tap('Back', /^Glass.*On paper/s, 'Nobody will use the slip');
+  await expect(phone.text(/^Hold this up/)).toBeVisible();
+  await phone.tap('Back', 'Code for glass');
+
+  expect(await phone.scan()).toBe(glass.token);
 });

@@ -7,7 +7,6 @@ const languages = {
     several: 'Several bags',
     tiles: [/^Plastic/, /^Paper/, /^Glass/],
     make: 'Make 3 codes',
-    retry: 'Try again',
     putItIn: 'Put your bag in',
     bagIsIn: 'My bag is in',
     undo: /^Undo/,
@@ -23,7 +22,6 @@ const languages = {
     several: 'Više vreća',
     tiles: [/^Plastika/, /^Papir/, /^Staklo/],
     make: 'Napravi 3 koda',
-    retry: 'Pokušaj ponovo',
     putItIn: 'Ubacite vreću',
     bagIsIn: 'Vreća je ubačena',
     undo: /^Poništi/,
@@ -58,28 +56,25 @@ for (const [locale, words] of Object.entries(languages)) {
         await page.getByRole('radio', { name: words.several }).click();
         await phone.tap(...words.tiles);
         await check(phone.button(words.make));
-        let posts = 0;
-        await page.route('**/codes', (route) => ((posts += 1) === 2 ? route.abort() : route.continue()));
         await phone.tap(words.make);
-        await check(phone.button(words.retry));
-        await phone.tap(words.retry);
 
         const token = await phone.scan();
-        await check(phone.button(words.bagIsIn));
+        await check(phone.qr);
         await bin.check(token);
         await check(phone.text(words.putItIn));
         await bin.confirm(token, { weightGrams: 800 });
         await expect(phone.qr).toHaveCount(0);
+        await bin.check(await phone.scan());
         await phone.tap(words.bagIsIn, words.done);
         await check(page.getByRole('heading', { name: words.summary }));
         await phone.tap(words.tiles[1]);
         await check(phone.button(words.undo));
 
-        await phone.tap(words.back, words.done);
+        await phone.tap(words.back);
         await check(phone.button(words.paper));
         await phone.tap(words.paper);
         await check(phone.button(words.print));
-        await phone.tap(words.back, words.newCode);
+        await phone.tap(words.back);
         await check(phone.button(words.same));
       });
     }

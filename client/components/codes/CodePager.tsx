@@ -5,38 +5,35 @@ import { StyleSheet, View } from 'react-native';
 
 import { radius, space } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { CodeOrder } from '@/hooks/useCodeOrder';
-import type { CodePhase } from '@/rules/codePhase';
+import type { Code } from '@/rules/codes';
 
 import { AppText } from '../AppText';
 import { CategoryGlyph } from '../CategoryGlyph';
-import { Icon, type IconName } from '../Icon';
+import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 
-const marks: Record<CodePhase, IconName | undefined> = {
-  active: undefined,
-  checked: undefined,
-  used: 'checkmark-circle',
-  counted: 'checkmark-circle',
-  waiting: 'time',
-  unknown: 'help-circle',
-  expired: 'close-circle',
-  cancelled: 'close-circle',
-};
+function BagSign({ code }: { code: Code }): ReactElement {
+  if (code.receipt) return <Icon name="checkmark-circle" color={palette.green} size={20} />;
+  if (code.isWaiting) return <Icon name="time" color={palette.hint} size={20} />;
+  if (code.status !== 'active') return <Icon name="close-circle" color={palette.hint} size={20} />;
+  if (code.printed) return <Icon name="print-outline" color={palette.hint} size={20} />;
+  return <CategoryGlyph category={code.category} size={20} />;
+}
 
 interface Props {
-  order: CodeOrder;
-  /** Left out on the last bag of a trip. */
+  codes: Code[];
+  shown: Code;
+  /** Left out when no other code is ready. */
   onStep: ((step: 1 | -1) => void) | undefined;
 }
 
 /** Says which bag shows and which are in, and does by button what a swipe does. */
-export function CodePager({ order: { isTrip, codes, phases, index }, onStep }: Props): ReactElement {
+export function CodePager({ codes, shown, onStep }: Props): ReactElement {
   const { t } = useTranslation();
-  const position = t(isTrip ? 'trip.position' : 'codes.position', { position: index + 1, total: codes.length });
+  const position = t('trip.position', { position: codes.indexOf(shown) + 1, total: codes.length });
+  const { ink, tint } = categoryTones[shown.category];
   // The next code may have come up by itself.
-  const shown = codes[index];
-  useAnnouncement(shown && `${position}. ${t(`categories.${shown.category}.name`)}`);
+  useAnnouncement(`${position}. ${t(`categories.${shown.category}.name`)}`);
   return (
     <View style={styles.pager}>
       {onStep && <IconButton icon="chevron-back" label={t('codes.previous')} onPress={() => onStep(-1)} />}
@@ -45,19 +42,11 @@ export function CodePager({ order: { isTrip, codes, phases, index }, onStep }: P
           {position}
         </AppText>
         <View style={styles.bags}>
-          {codes.map(({ id, category }, at) => {
-            const mark = marks[phases[at] ?? 'active'];
-            const { ink, tint } = categoryTones[category];
-            return (
-              <View key={id} style={[styles.bag, at === index && { borderColor: ink, backgroundColor: tint }]}>
-                {mark ? (
-                  <Icon name={mark} color={mark === marks.used ? palette.green : palette.hint} size={20} />
-                ) : (
-                  <CategoryGlyph category={category} size={20} />
-                )}
-              </View>
-            );
-          })}
+          {codes.map((code) => (
+            <View key={code.id} style={[styles.bag, code === shown && { borderColor: ink, backgroundColor: tint }]}>
+              <BagSign code={code} />
+            </View>
+          ))}
         </View>
       </View>
       {onStep && <IconButton icon="chevron-forward" label={t('codes.next')} onPress={() => onStep(1)} />}

@@ -1,15 +1,26 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { drawQr } from '@/rules/qrDrawing';
 
-/** Black on white, as large as whole pixels allow in a square of side `room`. */
-export function QrSymbol({ text, room }: { text: string; room: number }): ReactElement {
+interface Props {
+  text: string;
+  /** The side of the square that it may fill. */
+  room: number;
+  /** What a screen reader calls it. */
+  label?: string;
+}
+
+/** Black on white, as large as whole pixels allow. */
+export const QrSymbol = memo(function QrSymbol({ text, room, label }: Props): ReactElement {
   const { path, moduleSide, edge, side } = drawQr(text, room);
   return (
-    <Svg width={side} height={side} viewBox={[edge, edge, side, side].join(' ')}>
-      <Rect x={edge} y={edge} width={side} height={side} fill="#FFFFFF" />
-      <Path d={path} stroke="#000000" strokeWidth={moduleSide} />
-    </Svg>
+    <View {...(label !== undefined && { accessible: true, role: 'img', 'aria-label': label })}>
+      <Svg width={side} height={side} viewBox={[edge, edge, side, side].join(' ')}>
+        <Rect x={edge} y={edge} width={side} height={side} fill="#FFFFFF" />
+        <Path d={path} stroke="#000000" strokeWidth={moduleSide} />
+      </Svg>
+    </View>
   );
-}
+});

@@ -3,65 +3,70 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { greenGlow, radius, space } from '@/constants/theme';
+import { greenGlow, radius, space, textRoom } from '@/constants/theme';
 import { useScreenHeight } from '@/hooks/useScreenHeight';
+import { useStreak } from '@/hooks/useStreak';
 import { formatNumber } from '@/locales/numbers';
 
 import { AppText } from '../AppText';
+import { Deferred } from '../Deferred';
 import { Icon } from '../Icon';
 import { Pill } from '../Pill';
 import { Tappable } from '../Tappable';
 
 const onDeepGreen = { ink: palette.onGreen, tint: tones.good.ink };
 
+function StreakPill(): ReactElement {
+  const { t } = useTranslation();
+  const { weeks, state } = useStreak();
+  if (state === 'waiting') return <Pill icon="time-outline" tone={onDeepGreen} label={t('home.streakWaiting')} />;
+  const isSafe = state === 'settled';
+  return (
+    <Pill
+      icon={isSafe && weeks > 0 ? 'flame' : 'flame-outline'}
+      tone={isSafe ? onDeepGreen : tones.warning}
+      label={t('home.streak', { count: weeks })}
+    />
+  );
+}
+
 interface Props {
   points: number;
-  streakWeeks: number;
-  /** This week has no bag yet. */
-  needsBag?: boolean;
   onPress?: () => void;
-  /** An action, at the card's foot. */
+  /** The ways to a code. */
   children?: ReactNode;
 }
 
-export function BalanceCard({ points, streakWeeks, needsBag, onPress, children }: Props): ReactElement {
+export function BalanceCard({ points, onPress, children }: Props): ReactElement {
   const { t } = useTranslation();
-  // With very large text, the action would be out of sight under the figures.
-  const isActionFirst = useScreenHeight() === 'tight';
+  // With very large text, the buttons would be out of sight under the figures.
+  const areButtonsFirst = useScreenHeight() === 'tight';
   const balance = (
     <View style={styles.balance}>
-      <View style={styles.watermark}>
-        <Icon name="leaf" color={palette.brightGreen} size={96} />
-      </View>
-      <View style={styles.heading}>
-        <AppText variant="label" color={palette.onGreen} style={styles.name}>
+      <View style={styles.words}>
+        <AppText variant="label" color={palette.onGreen}>
           {t('home.balance')}
         </AppText>
-        {onPress && <Icon name="chevron-forward" color={palette.onGreen} size={18} />}
-      </View>
-      <AppText variant="figure" color={palette.onGreen} style={styles.figure}>
-        {formatNumber(points)}
-        <AppText variant="section" color={palette.onGreen}>
-          {` ${t('common.pointsUnit', { count: points })}`}
+        <AppText variant="figure" color={palette.onGreen}>
+          {formatNumber(points)}
+          <AppText variant="section" color={palette.onGreen}>
+            {` ${t('common.pointsUnit', { count: points })}`}
+          </AppText>
         </AppText>
-      </AppText>
-      <Pill
-        icon={streakWeeks > 0 && !needsBag ? 'flame' : 'flame-outline'}
-        tone={needsBag ? tones.warning : onDeepGreen}
-        label={t('home.streak', { count: streakWeeks })}
-      />
+        <View style={styles.streak}>
+          <Deferred>
+            <StreakPill />
+          </Deferred>
+        </View>
+      </View>
+      {onPress && <Icon name="chevron-forward" color={palette.onGreen} size={20} />}
     </View>
   );
   return (
     <View style={styles.card}>
-      {isActionFirst && children}
+      {areButtonsFirst && children}
       {onPress ? <Tappable onPress={onPress}>{balance}</Tappable> : balance}
-      {needsBag && (
-        <AppText variant="label" color={palette.onGreen} style={styles.reminder}>
-          {t('home.keepStreak')}
-        </AppText>
-      )}
-      {!isActionFirst && children}
+      {!areButtonsFirst && children}
     </View>
   );
 }
@@ -70,15 +75,12 @@ const styles = StyleSheet.create({
   card: {
     gap: space.small,
     padding: space.small,
-    marginBottom: space.tiny,
     borderRadius: radius.hero,
     backgroundColor: palette.green,
     boxShadow: greenGlow,
   },
-  balance: { alignItems: 'flex-start', padding: space.gap },
-  watermark: { position: 'absolute', right: space.section, bottom: space.small, opacity: 0.18 },
-  heading: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1 },
-  figure: { marginBottom: space.small },
-  reminder: { marginTop: -space.gap, paddingHorizontal: space.gap, paddingBottom: space.small },
+  balance: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.gap, paddingVertical: space.small },
+  words: { flex: 1 },
+  // Holds the pill's place, so that the buttons do not move under a thumb.
+  streak: { alignItems: 'flex-start', minHeight: textRoom(28) },
 });

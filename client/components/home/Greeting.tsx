@@ -1,4 +1,4 @@
-import { palette } from '@recycling/contract';
+import { palette, type User } from '@recycling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,10 +9,12 @@ import { useScreenHeight } from '@/hooks/useScreenHeight';
 import { AppText } from '../AppText';
 import { Logo } from '../Logo';
 
-export function Greeting({ userName, householdName }: { userName: string; householdName: string }): ReactElement {
+export function Greeting({ user, householdName }: { user: User; householdName: string }): ReactElement {
   const { t } = useTranslation();
   // Very large text needs the whole width, or a long name would fill the screen.
   const isTight = useScreenHeight() === 'tight';
+  // Until they give a name, a user goes by the start of their address.
+  const hasName = !user.email.startsWith(`${user.displayName}@`);
   return (
     <View style={styles.greeting}>
       {!isTight && (
@@ -22,7 +24,7 @@ export function Greeting({ userName, householdName }: { userName: string; househ
       )}
       <View style={styles.words}>
         <AppText variant="hint" numberOfLines={1}>
-          {t('home.greeting', { name: userName })}
+          {hasName ? t('home.greeting', { name: user.displayName }) : t('home.plainGreeting')}
         </AppText>
         <AppText variant={isTight ? 'label' : 'title'} role="heading" aria-level={1} numberOfLines={2}>
           {householdName}

@@ -22,11 +22,9 @@ export const errors = {
     owner_cannot_leave: 'You now own this household. Hand it over before you leave.',
     owner_has_members: 'Your household has other members. Choose what becomes of it.',
     household_full: 'That household is full: it has {{members}} members.',
-    code_limit: 'Limit reached: your household already has {{activeCodes}} active codes. Use or cancel one first.',
-    weekly_code_limit:
-      'Your household has made all the codes that the city allows in 7 days. Cancel one that you do not need, or try again in a few days.',
     reward_limit: 'Your household has had this reward as often as its partner allows in {{rewardLimitDays}} days.',
     bags_needed: 'Bring more bags first. A household can spend up to twice what its bags have earned.',
-    codes_paused: "The city has paused new codes and rewards for your household. Contact the city's waste service.",
+    codes_paused:
+      "The city has paused new codes and rewards for this household, or for one that its founder owned in the 30 days before. The pause lasts until the city lifts it. Contact the city's waste service.",
   },
 };

@@ -5,9 +5,6 @@ export const receipt = {
   takenBackShort: 'Taken back',
   withBonus: 'With a streak bonus of {{bonus}}',
   summary: '{{category}} at {{bin}}',
-  bin: 'Bin',
-  time: 'Time',
-  weight: 'Weight',
   streakBonus: 'Streak bonus',
   newBadge: 'New badge',
 };

@@ -24,15 +24,11 @@ export const errors = {
     owner_cannot_leave: 'Sada ste vlasnik ovog domaćinstva. Predajte ga prije nego što ga napustite.',
     owner_has_members: 'Domaćinstvo ima još članova. Izaberite šta će biti s njim.',
     household_full: 'To domaćinstvo je popunjeno: ima {{members}} članova.',
-    code_limit:
-      'Dostignut je limit: domaćinstvo već ima {{activeCodes}} aktivnih kodova. Prvo iskoristite ili otkažite jedan.',
-    weekly_code_limit:
-      'Domaćinstvo je napravilo sve kodove koje grad dozvoljava u 7 dana. Otkažite onaj koji vam ne treba ili pokušajte za nekoliko dana.',
     reward_limit:
       'Domaćinstvo je ovu nagradu već uzelo onoliko puta koliko partner dozvoljava u {{rewardLimitDays}} dana.',
     bags_needed:
       'Prvo donesite još vreća. Domaćinstvo može potrošiti najviše dvostruko od onoga što su donijele vreće.',
     codes_paused:
-      'Grad je privremeno zaustavio nove kodove i nagrade za vaše domaćinstvo. Javite se komunalnoj službi.',
+      'Grad je privremeno zaustavio nove kodove i nagrade za ovo domaćinstvo, ili za ono koje je njegov osnivač vodio u prethodnih 30 dana. To traje dok grad ne odluči drugačije. Javite se komunalnoj službi.',
   },
 };

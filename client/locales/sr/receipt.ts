@@ -5,9 +5,6 @@ export const receipt = {
   takenBackShort: 'Povučeno',
   withBonus: 'Uz bonus za niz od {{bonus}}',
   summary: '{{category}}, {{bin}}',
-  bin: 'Kontejner',
-  time: 'Vrijeme',
-  weight: 'Težina',
   streakBonus: 'Bonus za niz',
   newBadge: 'Nova značka',
 };

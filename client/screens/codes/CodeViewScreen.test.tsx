@@ -21,6 +21,7 @@ test('the screen is bright and awake only while the code shows', async () => {
   moveAppTo('active');
   await levelsBecome([1, 0.3, 1]);
   await tap('Back');
+  await tap('No, I still have it');
 
   await levelsBecome([1, 0.3, 1, 0.3]);
   await waitFor(() => expect(phone.isKeptAwake).toBe(false));
@@ -34,7 +35,7 @@ test('a confirmation swaps the QR for the points, with a tap and an announcement
   await launchAtHome(codes);
   answer(calls.issueCode, () => codes[codes.push(code) - 1]);
   await tap('New code');
-  await tap(/^Plastic/);
+  await tap(/Bottles, tubs/);
   await findQr();
   expect(screen.queryByText('+10 points')).toBeNull();
 
@@ -60,7 +61,7 @@ test('a cancel that fails says so and keeps the QR, and a retry ends the code', 
   expect(await screen.findByText(/^No answer from the server/)).toBeOnTheScreen();
   expect(phone.brightnessLevels).toEqual([1]);
 
-  answer(calls.cancelCode, () => ({ ...code, status: 'cancelled' }));
+  answer(calls.cancelCode, () => Object.assign(code, { status: 'cancelled' }));
   await tap('Yes, cancel it');
 
   expect(await screen.findByText('Cancelled')).toBeOnTheScreen();

@@ -1,99 +1,129 @@
 import { palette } from '@recycling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { CodePager } from '@/components/codes/CodePager';
-import { EndedCode } from '@/components/codes/EndedCode';
-import { MovingOn } from '@/components/codes/MovingOn';
-import { NextStepButtons } from '@/components/codes/NextStepButtons';
-import { StatusPill } from '@/components/codes/StatusPill';
+import { StatusPill } from '@/components/codes/CodeRow';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { IconSquare } from '@/components/IconSquare';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Screen } from '@/components/Screen';
-import { useCodeOrder } from '@/hooks/useCodeOrder';
-import { useShownCode } from '@/hooks/useShownCode';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { TapGuard } from '@/components/TapGuard';
+import { space } from '@/constants/theme';
+import { useCodeFlow } from '@/hooks/useCodeFlow';
 import type { StackProps } from '@/navigation/routes';
-import { isScannable } from '@/rules/codePhase';
-import { undoSetAside } from '@/services/trips';
+import { codesAhead, visitCodes } from '@/rules/codeFlow';
+import { isScannable } from '@/rules/codes';
+import { setMark } from '@/services/codes';
 
 import { ActiveCode } from './ActiveCode';
-import { ActiveCodeButtons } from './ActiveCodeButtons';
+import { EndedCode, TripSummary } from './EndedCode';
 
-export function CodeViewScreen({ navigation, route }: StackProps<'CodeView'>): ReactElement {
+/** Draws the step that `rules/codeFlow.ts` is at. */
+export function CodeViewScreen({ navigation, route: { params } }: StackProps<'CodeView'>): ReactElement {
   const { t } = useTranslation();
-  const { codeId } = route.params;
-  const { read, phase, isNews, hasJustGoneIn } = useShownCode(codeId);
-  const order = useCodeOrder(codeId);
-  const { isTrip, others, next } = order;
-  const { data: code } = read;
+  const { flow, dispatch, codes, shown, hasSignal } = useCodeFlow(params.codeId, params.chosenIds);
+  const { data: code } = shown;
+  const ahead = codesAhead(flow, codes);
+  const [next, previous] = [ahead.at(0), ahead.at(-1)];
+  const bags = visitCodes(flow, codes);
+  const show = (codeId: string): void => dispatch({ type: 'leave', to: { codeId } });
+  const frame = { onBack: navigation.goBack, background: palette.card };
 
-  const show = (id: string): void => navigation.setParams({ codeId: id });
-  const showSummary = (): void => navigation.popTo('TripSummary');
-  const [after, before] = [others.at(0), others.at(-1)];
-  const onStep = after && before && ((by: 1 | -1): void => show((by === 1 ? after : before).id));
+  if (flow.step === 'summary') {
+    const footer = (
+      <TapGuard key="summary">
+        <Button label={t('codes.done')} onPress={navigation.goBack} />
+      </TapGuard>
+    );
+    return (
+      <Screen key="summary" {...frame} title={t('trip.summary')} footer={footer}>
+        <TapGuard style={styles.middle}>
+          <TripSummary codes={bags} onOpen={show} />
+        </TapGuard>
+      </Screen>
+    );
+  }
 
-  const whileScannable = code && (
-    <>
-      {(isTrip || onStep) && <CodePager order={order} onStep={onStep} />}
-      <ActiveCodeButtons key={code.id} code={code} />
-    </>
-  );
-  const afterwards = code && (
-    <>
-      {isTrip && hasJustGoneIn && (
-        <MovingOn
-          text={t(next ? 'trip.nextSoon' : 'trip.summarySoon')}
-          onDue={next ? () => show(next.id) : showSummary}
+  const heading = {
+    ...frame,
+    title: code ? t(`categories.${code.category}.name`) : t('codes.title'),
+    emblem: code && <IconSquare category={code.category} size={40} />,
+    aside: code && <StatusPill code={code} />,
+  };
+
+  if (code && isScannable(code)) {
+    const onStep = next && previous && ((step: 1 | -1): void => show((step === 1 ? next : previous).id));
+    const answer = (isIn: boolean): void => {
+      if (isIn) setMark(code.id, 'bagIn');
+      dispatch({ type: 'answer' });
+      if (flow.leavingFor && 'exit' in flow.leavingFor) navigation.dispatch(flow.leavingFor.exit);
+    };
+    return (
+      <ScreenFrame {...heading}>
+        <ActiveCode
+          code={code}
+          hasSignal={hasSignal}
+          offersMark={flow.offersMark}
+          pager={codes.length > 1 && <CodePager codes={codes} shown={code} onStep={onStep} />}
+          onStep={onStep}
+          onOpenBin={(binId) => navigation.popTo('Tabs', { screen: 'BinMap', params: { binId } })}
         />
-      )}
-      {isTrip && !next ? (
-        <Button label={t('trip.seeSummary')} onPress={showSummary} />
-      ) : (
-        <NextStepButtons
-          next={next}
-          onNext={show}
-          onNew={() => navigation.replace('NewCode')}
-          onDone={isTrip ? showSummary : navigation.goBack}
-        />
-      )}
-    </>
-  );
+        {flow.leavingFor && (
+          <ConfirmDialog
+            title={t('codes.askTitle')}
+            message={t('codes.askMessage')}
+            confirmLabel={t('codes.askYes')}
+            dismissLabel={t('codes.askNo')}
+            onConfirm={() => answer(true)}
+            onDismiss={() => answer(false)}
+          />
+        )}
+      </ScreenFrame>
+    );
+  }
 
-  return (
-    <Screen
-      // A QR and a receipt each start at the top, however far the other was scrolled.
-      key={String(isScannable(phase))}
-      title={code ? t(`categories.${code.category}.name`) : t('codes.title')}
-      emblem={code && <IconSquare category={code.category} size={40} />}
-      aside={phase && <StatusPill phase={phase} />}
-      onBack={navigation.goBack}
-      background={palette.card}
-      footer={isScannable(phase) ? whileScannable : afterwards}
-    >
-      <QueryBoundary read={read}>
-        {(shown) =>
-          isScannable(phase) ? (
-            <ActiveCode
-              code={shown}
-              isChecked={phase === 'checked'}
-              isCutOff={read.failure !== undefined}
-              onStep={onStep}
-            />
-          ) : (
-            <EndedCode code={shown} phase={phase ?? shown.status} isNews={isNews}>
-              {phase === 'waiting' && (
-                <Button
-                  look="link"
-                  icon="arrow-undo"
-                  label={t('codes.bagIsNotIn')}
-                  onPress={() => undoSetAside(shown)}
-                />
-              )}
-            </EndedCode>
+  const finish = bags.length > 1 ? () => dispatch({ type: 'summarize' }) : navigation.goBack;
+  const footer = code && (
+    <>
+      {flow.step === 'movingOn' && (
+        <AppText variant="hint" centered>
+          {t(next ? 'trip.nextSoon' : 'trip.summarySoon')}
+        </AppText>
+      )}
+      <TapGuard style={styles.buttons}>
+        {next ? (
+          <Button
+            label={t('codes.nextIs', { category: t(`categories.${next.category}.name`) })}
+            onPress={() => show(next.id)}
+          />
+        ) : (
+          bags.length < 2 && (
+            <Button look="link" icon="add" label={t('codes.new')} onPress={() => navigation.replace('NewCode')} />
           )
-        }
+        )}
+        <Button look={next ? 'link' : 'primary'} label={t('codes.done')} onPress={finish} />
+      </TapGuard>
+    </>
+  );
+  return (
+    <Screen {...heading} footer={footer}>
+      <QueryBoundary read={shown}>
+        {(ended) => (
+          <TapGuard style={styles.middle}>
+            <EndedCode code={ended} isNews={flow.offeredIds.includes(ended.id)} />
+          </TapGuard>
+        )}
       </QueryBoundary>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1, justifyContent: 'center', gap: space.gap },
+  buttons: { gap: space.tiny },
+});

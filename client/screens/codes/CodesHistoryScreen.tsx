@@ -1,5 +1,5 @@
 import { type CodeStatus, codeStatuses } from '@recycling/contract';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chips } from '@/components/Chips';
@@ -11,11 +11,11 @@ import type { StackProps } from '@/navigation/routes';
 
 export function CodesHistoryScreen({ navigation }: StackProps<'CodesHistory'>): ReactElement {
   const { t } = useTranslation();
-  const [status, setStatus] = useState<CodeStatus>();
-  const openCode = useCallback((codeId: string) => navigation.navigate('CodeView', { codeId }), [navigation]);
+  const [status, setStatus] = useState<CodeStatus | 'waiting'>();
+  const openCode = (codeId: string): void => navigation.navigate('CodeView', { codeId });
   const filters = [
     { value: undefined, label: t('common.all') },
-    ...codeStatuses.map((value) => ({ value, label: t(`codes.status.${value}`) })),
+    ...[...codeStatuses, 'waiting' as const].map((value) => ({ value, label: t(`codes.status.${value}`) })),
   ];
 
   return (

@@ -1,27 +1,29 @@
-import { type Category, type DisposalCode, limits, tones } from '@recycling/contract';
+import { categories, type Category, type DisposalCode, limits, tones } from '@recycling/contract';
 import { lazy, type ReactElement, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { BagGlyphs } from '@/components/codes/BagGlyphs';
-import { CancelCodeDialog } from '@/components/codes/CancelCodeDialog';
+import { Chips } from '@/components/Chips';
+import { CategoryTile } from '@/components/codes/CategoryTile';
+import { CodeRow } from '@/components/codes/CodeRow';
 import { Field } from '@/components/Field';
-import { IconSquare } from '@/components/IconSquare';
+import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
-import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
 import { Spinner } from '@/components/Spinner';
-import { useUnendedCodes } from '@/hooks/useCodes';
+import { TapGuard } from '@/components/TapGuard';
+import { TileGrid } from '@/components/TileGrid';
+import { space } from '@/constants/theme';
+import { useCodeRequest } from '@/hooks/useCodeRequest';
+import { useCodes } from '@/hooks/useCodes';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useNewCodes } from '@/hooks/useNewCodes';
-import { useApiMutation } from '@/hooks/useApiMutation';
 import type { StackProps } from '@/navigation/routes';
-import { cancelCode } from '@/services/codes';
-import { useTrip } from '@/store/trip';
 
-import { BagPicker } from './BagPicker';
-import { ExistingCodes } from './ExistingCodes';
-import { PartlyMade } from './PartlyMade';
+import { CancelCodeDialog } from './CancelCodeDialog';
+import { ActiveLimitNotice, RequestNotice } from './RequestNotice';
 
 // The search stays out of the web's first load.
 const GuideResults = lazy(async () => ({ default: (await import('@/components/guide/GuideResults')).GuideResults }));
@@ -29,25 +31,24 @@ const GuideResults = lazy(async () => ({ default: (await import('@/components/gu
 export function NewCodeScreen({ navigation }: StackProps<'NewCode'>): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const codes = useUnendedCodes();
-  const [lastBags] = useState(useTrip.getState().lastBags);
-  const openCode = (codeId: string): void => navigation.replace('CodeView', { codeId });
-  const newCodes = useNewCodes(({ id }) => openCode(id));
-  const cancel = useApiMutation(cancelCode);
+  const { codes } = useCodes();
+  const openCode = (codeId: string, chosenIds?: string[]): void =>
+    navigation.replace('CodeView', { codeId, chosenIds });
+  const { make, busyWith, failure, retry, reset, room } = useCodeRequest(openCode);
+  // Undefined while a tile makes its code at once.
   const [bags, setBags] = useState<Category[]>();
   const [query, setQuery] = useState('');
-  const [toCancel, setToCancel] = useState<DisposalCode>();
-  const isSearching = query.trim() !== '';
+  const [cancellingId, setCancellingId] = useState<string>();
 
-  const { isBusy, failure, make } = newCodes;
-  if (newCodes.wasInterrupted) return <PartlyMade newCodes={newCodes} onBack={navigation.goBack} />;
-
-  const room = limits.activeCodes - codes.length;
+  const active = codes.filter(({ status }) => status === 'active');
+  const cancelling = codes.find(({ id }) => id === cancellingId);
+  const isBusy = busyWith !== undefined;
   // The fifth code must not flash the limit on its way to Code view.
   const isAtLimit = room <= 0 && !isBusy;
   const isBlocked = isAtLimit || !isOnline;
-  const showsExisting = isBlocked && codes.length > 0;
-  const busyCategory = isBusy ? newCodes.bags[newCodes.made.length] : undefined;
+  const isFull = bags !== undefined && bags.length >= room;
+  const view = query.trim() ? 'guide' : isBlocked && active.length > 0 ? 'existing' : 'tiles';
+  const busyCategory = bags ? undefined : busyWith?.[0];
 
   function choose(category: Category): void {
     if (!bags) return make([category]);
@@ -55,13 +56,13 @@ export function NewCodeScreen({ navigation }: StackProps<'NewCode'>): ReactEleme
     setQuery('');
   }
 
-  function closeCancel(ended?: DisposalCode): void {
-    setToCancel(undefined);
-    newCodes.reset();
-    if (ended?.status === 'used') openCode(ended.id);
+  function closeCancel(after?: DisposalCode): void {
+    setCancellingId(undefined);
+    reset();
+    if (after && after.status !== 'cancelled') openCode(after.id);
   }
 
-  const footer = bags && !showsExisting && !isSearching && (
+  const footer = bags && view === 'tiles' && (
     <Button
       icon={bags.length > 0 ? 'qr-code' : undefined}
       label={bags.length > 0 ? t('trip.make', { count: bags.length }) : t('trip.chooseFirst')}
@@ -74,10 +75,8 @@ export function NewCodeScreen({ navigation }: StackProps<'NewCode'>): ReactEleme
   return (
     <Screen title={t('codes.new')} onBack={navigation.goBack} footer={footer}>
       {!isOnline && <Notice tone="warning" icon="cloud-offline" text={t('codes.offline')} />}
-      {isOnline && isAtLimit && <Notice tone="warning" text={t('errors.codes.code_limit', { ...limits })} />}
-      {!isBlocked && failure && (
-        <Notice tone="danger" text={failure.text} onRetry={failure.isOutcomeUnknown ? newCodes.retry : undefined} />
-      )}
+      {isOnline && isAtLimit && <ActiveLimitNotice />}
+      {!isBlocked && failure && <RequestNotice failure={failure} onRetry={retry} />}
 
       <Field
         label={t('guide.label')}
@@ -90,45 +89,74 @@ export function NewCodeScreen({ navigation }: StackProps<'NewCode'>): ReactEleme
         isClearable
       />
 
-      {lastBags.length > 0 && !isSearching && !isBlocked && (
-        <Row
-          isCard
-          title={t('trip.sameAsLast')}
-          aria-label={[t('trip.sameAsLast'), ...lastBags.map((bag) => t(`categories.${bag}.name`))].join(', ')}
-          leading={<IconSquare icon="repeat" tone={tones.good} size={36} />}
-          trailing={<BagGlyphs bags={lastBags} />}
-          onPress={() => make(lastBags)}
-        />
-      )}
-
-      {isSearching && (
+      {view === 'guide' && (
         <Suspense fallback={<Spinner />}>
           <GuideResults query={query.trim()} onChoose={isBlocked ? undefined : choose} busyCategory={busyCategory} />
         </Suspense>
       )}
 
-      {!isSearching && showsExisting && (
-        <ExistingCodes codes={codes} onOpen={openCode} onCancel={isOnline ? setToCancel : undefined} />
+      {view === 'existing' && (
+        <TapGuard>
+          <Section title={t('home.activeCodes')}>
+            {active.map((code) => (
+              <CodeRow
+                key={code.id}
+                code={code}
+                onOpen={openCode}
+                action={
+                  isOnline && (
+                    <IconButton
+                      icon="trash-outline"
+                      color={tones.danger.ink}
+                      label={t('codes.cancelNamed', { category: t(`categories.${code.category}.name`) })}
+                      onPress={() => setCancellingId(code.id)}
+                    />
+                  )
+                }
+              />
+            ))}
+          </Section>
+        </TapGuard>
       )}
 
-      {!isSearching && !showsExisting && (
-        <BagPicker
-          bags={bags}
-          onChange={setBags}
-          onChoose={choose}
-          room={room}
-          busyCategory={busyCategory}
-          disabled={isBlocked || isBusy}
-        />
+      {view === 'tiles' && (
+        <Section title={t(bags ? 'trip.choose' : 'codes.choose')}>
+          <TapGuard style={styles.tiles}>
+            <Chips
+              label={t('trip.howMany')}
+              options={[
+                { value: false, label: t('trip.oneBag') },
+                { value: true, label: t('trip.severalBags') },
+              ]}
+              value={bags !== undefined}
+              onChange={(isSeveral) => setBags(isSeveral ? (bags ?? []) : undefined)}
+            />
+            <TileGrid>
+              {categories.map((category) => (
+                <CategoryTile
+                  key={category}
+                  category={category}
+                  count={bags?.filter((bag) => bag === category).length}
+                  isBusy={busyCategory === category}
+                  disabled={isBlocked || isBusy || isFull}
+                  onPress={() => choose(category)}
+                  onRemove={() =>
+                    setBags(bags?.filter((_bag, index) => isBusy || index !== bags.lastIndexOf(category)))
+                  }
+                />
+              ))}
+            </TileGrid>
+          </TapGuard>
+          {isFull && !isBusy && <Notice tone="neutral" text={t('trip.full', { ...limits })} />}
+          <AppText variant="hint" centered>
+            {`${t('codes.chooseHint')} ${t('codes.makeAtHome', { ...limits })}`}
+          </AppText>
+        </Section>
       )}
 
-      {toCancel && (
-        <CancelCodeDialog
-          code={codes.find(({ id }) => id === toCancel.id) ?? toCancel}
-          cancel={cancel}
-          onClose={closeCancel}
-        />
-      )}
+      {cancelling && <CancelCodeDialog code={cancelling} onClose={closeCancel} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ tiles: { gap: space.gap } });

@@ -29,7 +29,7 @@ export function PointsHistoryScreen({ navigation }: StackProps<'PointsHistory'>)
       read={entries}
       header={
         <>
-          <BalanceCard points={points} streakWeeks={currentStreakWeeks} />
+          <BalanceCard points={points} />
           <AppText variant="hint" centered>
             {t('progress.lifetime', { count: lifetimePoints })}
           </AppText>

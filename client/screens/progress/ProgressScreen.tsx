@@ -15,6 +15,7 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { TileGrid } from '@/components/TileGrid';
 import { useApiQuery } from '@/hooks/useApiQuery';
+import { useStreak } from '@/hooks/useStreak';
 import type { StackProps } from '@/navigation/routes';
 import { accountQuery } from '@/services/accounts';
 import { achievementsQuery, bandQuery } from '@/services/progress';
@@ -24,9 +25,10 @@ export function ProgressScreen({ navigation }: StackProps<'Progress'>): ReactNod
   const account = useApiQuery(accountQuery);
   const achievements = useApiQuery(achievementsQuery);
   const band = useApiQuery(bandQuery);
+  const streak = useStreak();
   if (!account.data?.household) return null;
 
-  const { points, currentStreakWeeks, bestStreakWeeks } = account.data.household;
+  const { points, bestStreakWeeks } = account.data.household;
   return (
     <Screen title={t('progress.title')} onBack={navigation.goBack} reads={[account, achievements, band]}>
       <Row
@@ -46,7 +48,13 @@ export function ProgressScreen({ navigation }: StackProps<'Progress'>): ReactNod
             <Section
               title={t('progress.streak')}
               aside={
-                <Pill icon="flame" tone={tones.warning} label={t('progress.weeks', { count: currentStreakWeeks })} />
+                <Pill
+                  icon="flame"
+                  tone={tones.warning}
+                  label={
+                    streak.state === 'waiting' ? t('home.streakWaiting') : t('progress.weeks', { count: streak.weeks })
+                  }
+                />
               }
             >
               <Card>

@@ -9,7 +9,7 @@ interface Stored {
  * Leaves the phone as a release did, and adds the test that every release's storage must pass. The app reads its
  * storage as it loads, so each release needs a test file of its own, which imports none of the app before this call.
  */
-export function testUpgradeFrom(stored: Stored, expectAtHome?: () => void): void {
+export function testUpgradeFrom(stored: Stored, expectAtHome?: () => Promise<void>): void {
   const database = sqlite.openDatabaseSync();
   database.execSync('create table shelf (key text primary key, value text not null)');
   for (const { key, value } of stored.rows) database.runSync('insert into shelf values (?, ?)', key, value);

@@ -13,7 +13,7 @@ const bin = { binId: 'b1', binName: 'Centar' };
 test('two bags move on by themselves to a summary that counts only what the bin has confirmed', async () => {
   const codes = [];
   await launchAtHome(codes);
-  answer(calls.issueCode, ({ data }) => codes[codes.push(activeCode(data.category)) - 1]);
+  answer(calls.issueCodes, ({ data }) => ({ items: codes.push(...data.categories.map(activeCode)) && codes }));
   await tap('New code');
   await tap('Several bags', 'radio');
   await tap(/^Glass/);
@@ -22,12 +22,15 @@ test('two bags move on by themselves to a summary that counts only what the bin 
   await screen.findByText('Bag 1 of 2');
   const [glass] = codes;
 
+  const scanned = (result) => ({ lastScan: { ...bin, result, kind: 'check', at: glass.createdAt } });
+  Object.assign(glass, scanned('category_mismatch'));
   act(() => server.hub.codeRejected({ codeId: glass.id, ...bin, result: 'category_mismatch' }));
   await screen.findByText(/^Centar did not take/);
+  Object.assign(glass, scanned('ok'), { passedAt: glass.createdAt });
   act(() => server.hub.codeChecked({ codeId: glass.id, ...bin }));
   await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Put your bag in'));
   act(() => server.hub.codeUsed({ ...receiptFor(glass), streakBonus: 15 }));
-  await screen.findByText('+10 points');
+  await screen.findByText('+25 points');
   await screen.findByRole('img', { name: 'QR code for metal' });
   await tap('My bag is in');
 
