@@ -1,6 +1,6 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -11,12 +11,15 @@ import { packagePath } from '../server/config/paths';
 import { openMailbox } from '../server/demo/mailbox';
 import { workbook } from '../server/imports/testing/files';
 import { startServerProcess } from '../server/testing/commandLine';
-import { StandInBin, Town } from '../server/testing/people';
+import { startNginx } from '../server/testing/nginx';
+import { type Resident, Town } from '../server/testing/people';
+import { RunningAgent } from '../server/testing/runningAgent';
 import { expect, Phone } from './app/phone';
 import { DemoCity } from './testing/demoCity';
 
 const folder = join(tmpdir(), `recycling-installed-${randomUUID()}`);
 const command = join(folder, 'node_modules/.bin/recycling-rewards');
+const shipped = (name: string): string => join(folder, 'node_modules/recycling-rewards/deploy', name);
 // Without what `npm run` adds, which would tie the inner npm to this checkout.
 const plainEnv = Object.fromEntries(Object.entries(process.env).filter(([name]) => !/^npm_/.test(name)));
 
@@ -37,11 +40,16 @@ test.beforeAll(() => {
 
 test.afterAll(() => rmSync(folder, { recursive: true }));
 
-async function expectMainJob(page: Page, town: Town, bin: StandInBin): Promise<void> {
+async function expectMainJob(
+  page: Page,
+  town: Town,
+  resident: Resident,
+  putBagIn: (token: string) => Promise<unknown>,
+): Promise<void> {
   const phone = new Phone(page, town);
-  await phone.openAs(await town.owner());
+  await phone.openAs(resident);
   await phone.tap('New code', /^Glass/);
-  await bin.confirm(await phone.scan());
+  await putBagIn(await phone.scan());
   await expect(phone.text('+10 points')).toBeVisible();
 
   await page.goto(`${town.url}/admin/`);
@@ -57,7 +65,8 @@ test('the install holds no Expo and no React', () => {
 test('the installed demo runs the main job', async ({ page }) => {
   const city = await DemoCity.start(command);
   try {
-    await expectMainJob(page, city, await city.bin());
+    const bin = await city.bin();
+    await expectMainJob(page, city, await city.owner(), (token) => bin.confirm(token));
     await page.goto(`${city.url}/demo`);
     await expect(page.locator('#bin')).toHaveValue('b1');
   } finally {
@@ -65,29 +74,59 @@ test('the installed demo runs the main job', async ({ page }) => {
   }
 });
 
-test('the installed serve runs the main job from an imported workbook', async ({ page }) => {
+test('the shipped unit passes systemd-analyze without a warning', () => {
+  const { status, stderr } = spawnSync('systemd-analyze', ['verify', shipped('recycling-rewards.service')]);
+  // It also loads the machine's own units, and may have remarks on those.
+  expect([status, String(stderr).match(/.*recycling-rewards.*/g)]).toEqual([0, null]);
+});
+
+test('the installed serve runs the main job and the hub through nginx, with the shipped files', async ({ browser }) => {
   const mailbox = await openMailbox();
-  const env = { DATABASE_URL: join(folder, 'city.sqlite'), SMTP_URL: mailbox.smtpUrl, MAIL_FROM: 'city@example.org' };
-  writeFileSync(
-    join(folder, 'bins.xlsx'),
-    await workbook({
-      Bins: [
-        ['id', 'lat', 'lon', 'categories'],
-        ['b1', 44.98, 16.71, 'glass'],
-      ],
-    }),
-  );
+  const env = { SETTINGS_FILE: join(folder, 'settings.env') };
+  const settings = readFileSync(shipped('recycling-rewards.env'), 'utf8')
+    .replaceAll('/var/lib/recycling-rewards', folder)
+    .replace(/^#SMTP_URL=.*/m, `SMTP_URL=${mailbox.smtpUrl}`)
+    .replace(/^#MAIL_FROM/m, 'MAIL_FROM');
+  writeFileSync(env.SETTINGS_FILE, settings);
+  const bins = [
+    ['id', 'lat', 'lon', 'categories'],
+    ['b1', 44.98, 16.71, 'glass'],
+  ];
+  writeFileSync(join(folder, 'bins.xlsx'), await workbook({ Bins: bins }));
   run(command, ['import', 'bins', 'bins.xlsx', '--apply'], env);
   const server = await startServerProcess(['serve'], env, command);
-  const town = new (class extends Town {
-    url = server.url;
-    latestPasscode = async () => mailbox.letters[0].passcode;
-  })();
+  const nginx = await startNginx(server.url, shipped('nginx.conf'));
+  const townAt = (address: string): Town =>
+    new (class extends Town {
+      url = address;
+      latestPasscode = async () => mailbox.letters[0].passcode;
+    })();
+  const agent = new RunningAgent({
+    server: nginx.url,
+    bin: { id: 'b1', key: run(command, ['bins', 'key', 'b1'], env) },
+    queue: join(folder, 'queue'),
+    program: [shipped('../dist/bin-agent.mjs')],
+    env: { NODE_EXTRA_CA_CERTS: nginx.caFile },
+  });
+  const page = await browser.newPage({ ignoreHTTPSErrors: true });
+  let fromHub = '';
+  page.on('websocket', (socket) => socket.on('framereceived', ({ payload }) => (fromHub += payload)));
 
   try {
-    await expectMainJob(page, town, new StandInBin(() => server.url, run(command, ['bins', 'key', 'b1'], env), 'b1'));
+    await expectMainJob(page, townAt(nginx.url), await townAt(server.url).owner(), async (token) => {
+      // The hub's answer to the handshake.
+      await expect.poll(() => fromHub).toContain('{}');
+      expect(await agent.ask({ scanned: token })).toEqual({ result: 'ok', category: 'glass' });
+      await agent.ask({ deposited: token });
+    });
+    expect(fromHub).toContain('"codeUsed"');
+    const accessLog = readFileSync(join(nginx.folder, 'access.log'), 'utf8');
+    expect([accessLog.includes('/bin/disposals'), accessLog.includes('access_token')]).toEqual([true, false]);
+    const overHttp = ['--silent', '--head', '--unix-socket', join(nginx.folder, 'http.sock'), 'http://localhost/app/'];
+    expect(run('curl', overHttp)).toContain('Location: https://localhost/app/');
     expect(run(command, ['audit'], env)).toContain('holds');
+    expect(run(command, ['doctor'], env)).toMatch(/Last backup +\S+\/data\/backups\/city-/);
   } finally {
-    await Promise.all([server.stop(), mailbox.close()]);
+    await Promise.all([page.close(), agent.stop('SIGKILL'), nginx.stop(), server.stop(), mailbox.close()]);
   }
 });

@@ -1,6 +1,7 @@
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { chownSync, existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { calls } from '@recycling/contract';
 import Sqlite from 'better-sqlite3';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
@@ -91,6 +92,39 @@ describe.skipIf(postgresUrl)('on SQLite', () => {
     onTestFinished(async () => void (await server.stop()));
     const status = async ({ token }, path: string) => (await new Caller(() => server.url, token).fetch(path)).status;
     expect([await status(operator, '/admin/api/staff'), await status(owner, '/account')]).toEqual([401, 200]);
+  });
+
+  test('restore keeps ended sign-ins ended, unless the database that it replaces is a new one', async () => {
+    const { city, owner, at } = await backedUpCity();
+    const signedOut = await city.signIn(owner.user.email);
+    await runCommand(['backup', at('yesterday.sqlite')], city.environment.env);
+    await owner.call(calls.signOutOthers);
+    await runCommand(['backup', at('today.sqlite')], city.environment.env);
+    await runCommand(['operators', 'add', 'it@example.org'], { DATABASE_URL: at('new.sqlite') });
+
+    async function statusesAfterReplacing(name: string) {
+      const env = { ...city.environment.env, DATABASE_URL: at(name) };
+      await runCommand(['restore', at('yesterday.sqlite'), '--force'], env);
+      const server = await startServerProcess(['serve'], env);
+      onTestFinished(async () => void (await server.stop()));
+      const status = async ({ token }) => (await new Caller(() => server.url, token).fetch('/account')).status;
+      return [await status(owner), await status(signedOut)];
+    }
+
+    expect(await statusesAfterReplacing('today.sqlite')).toEqual([200, 401]);
+    expect(await statusesAfterReplacing('new.sqlite')).toEqual([200, 200]);
+  });
+
+  test.runIf(process.getuid?.() === 0)("what root creates or restores belongs to the folder's owner", async () => {
+    const { at, backup } = await backedUpCity();
+    mkdirSync(at('service'));
+    chownSync(at('service'), 65534, 65534);
+
+    await runCommand(['restore', backup], { DATABASE_URL: at('service/a/city.sqlite') });
+    await runCommand(['operators', 'add', 'it@example.org'], { DATABASE_URL: at('service/b/city.sqlite') });
+
+    const made = readdirSync(at('service'), { recursive: true, encoding: 'utf8' });
+    expect(made.map((name) => statSync(join(at('service'), name)).uid)).toEqual([65534, 65534, 65534, 65534]);
   });
 
   test('restore refuses what is no whole backup, and creates nothing', async () => {

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, stat, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -23,12 +24,12 @@ interface Backup {
 
 /** The copies in `folder`, newest first. Those that a wrong clock has dated ahead come last, as if oldest. */
 export async function listBackups(folder: string, now: number, timeZone: string): Promise<Backup[]> {
-  const names = await readdir(folder).catch((error: NodeJS.ErrnoException) => {
+  const entries = await readdir(folder, { withFileTypes: true }).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'ENOENT') throw error;
     return [];
   });
   const backups: Backup[] = [];
-  for (const name of names) {
+  for (const { name } of entries.filter((entry) => entry.isFile())) {
     const [, day] = /^city-(\d{4}-\d\d-\d\d)\.sqlite$/.exec(name) ?? [];
     const path = join(folder, name);
     const id = day && (await readApplicationId(path));
@@ -56,8 +57,9 @@ export async function backUpIfDue(context: Context): Promise<void> {
   if ((earlier[0]?.ageMs ?? Infinity) < (isQuietHour(context) ? 1 : freshHours) * hourMs) return;
 
   const target = join(folder, `city-${toCityDay(now, cityTimeZone)}.sqlite`);
-  // Someone has made today's copy with `backup`, and it is not the server's to replace.
-  if (earlier.some(({ path, isNightly }) => path === target && !isNightly)) return;
+  if (existsSync(target) && !earlier.some(({ path, isNightly }) => path === target && isNightly)) {
+    return context.log.warn(`No backup was made: ${target} exists, and is not the server's to replace.`);
+  }
 
   await mkdir(folder, { recursive: true, mode: 0o700 });
   // What a killed server left.

@@ -15,12 +15,12 @@ export interface Nginx {
   url: string;
   /** The root certificate, for `NODE_EXTRA_CA_CERTS` or a `ca` option. */
   caFile: string;
-  /** Holds `access.log` and `error.log`. */
+  /** Holds `access.log`, `error.log`, and `http.sock`, which stands for port 80. */
   folder: string;
   stop(): Promise<void>;
 }
 
-/** Writes root.pem, key.pem and fullchain.pem: two RSA certificates, padded to the 1.3 kB each of a public chain. */
+/** Writes root.pem, privkey.pem and fullchain.pem: two RSA certificates, padded to the 1.3 kB each of a public chain. */
 async function createCertificates(folder: string): Promise<void> {
   const create = (name: string, issuer: string | undefined, extensions: string[]): Promise<unknown> =>
     promisify(execFile)(
@@ -39,7 +39,7 @@ async function createCertificates(folder: string): Promise<void> {
   await create('site', 'intermediate', ['basicConstraints=CA:FALSE', 'subjectAltName=DNS:localhost,IP:127.0.0.1']);
   const read = (name: string): Promise<string> => readFile(join(folder, name), 'utf8');
   await writeFile(join(folder, 'fullchain.pem'), (await read('site.pem')) + (await read('intermediate.pem')));
-  await writeFile(join(folder, 'key.pem'), await read('site.key'));
+  await writeFile(join(folder, 'privkey.pem'), await read('site.key'));
 }
 
 async function findFreePort(): Promise<number> {
@@ -50,16 +50,17 @@ async function findFreePort(): Promise<number> {
   return port;
 }
 
-/** Debian's nginx in front of `upstream`, with the shipped site. Only its port, upstream and certificate paths differ. */
+/** Debian's nginx in front of `upstream`, with the shipped site. Only its ports, upstream and certificate paths differ. */
 export async function startNginx(upstream: string, siteFile = packagePath('deploy/nginx.conf')): Promise<Nginx> {
   const folder = await mkdtemp(join(tmpdir(), 'recycling-nginx-'));
   await createCertificates(folder);
   const port = await findFreePort();
   const site = (await readFile(siteFile, 'utf8'))
     .replace(/listen 443\b/, `listen 127.0.0.1:${port}`)
-    .replaceAll('/etc/ssl/recycling', folder)
+    .replace(/listen 80\b/, `listen unix:${join(folder, 'http.sock')}`)
+    .replaceAll('/etc/letsencrypt/live/recycling.example.org', folder)
     .replaceAll('http://127.0.0.1:3001', upstream);
-  if (/^\s*listen (?!127\.0\.0\.1:)/m.test(site)) throw new Error(`${siteFile} would listen beyond loopback.`);
+  if (/^\s*listen (?!127\.0\.0\.1:|unix:)/m.test(site)) throw new Error(`${siteFile} would listen beyond loopback.`);
 
   const temporaryPaths = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'].map((use) => `${use}_temp_path ${use};`);
   await writeFile(
