@@ -16,5 +16,5 @@ export function startServices(): void {
   persistQueries();
   startCacheCleanup();
   watchReducedMotion();
-  registerServiceWorker();
+  registerServiceWorker().catch(console.warn);
 }

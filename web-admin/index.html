@@ -3,6 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <script src="/app/browserCheck.js" defer vite-ignore></script>
     <title>Recycling Rewards</title>
     <link rel="icon" href="/app/favicon.ico" />
   </head>

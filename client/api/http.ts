@@ -44,7 +44,7 @@ async function sendOnce<C extends Call>(
   if (session !== useSession.getState().session) throw new ApiError('unauthorized');
 
   if (response.status >= 300) {
-    if (response.status === 401 && call.access !== 'anyone') setSession(null);
+    if (response.status === 401 && call.access !== 'anyone') setSession(null, { wasRevoked: true });
     throw toApiError(response);
   }
   try {

@@ -32,6 +32,8 @@ export function openHub(token: string, handlers: HubHandlers, onLiveChange: (isL
 
   function retryLater(): void {
     if (isClosed) return;
+    // Said after each failed start too: a refused WebSocket gives no reason, so the caller must ask for one.
+    onLiveChange(false);
     // The jitter keeps a whole city from returning at once after a restart.
     timer = setTimeout(connect, waitMs * (0.5 + Math.random() / 2));
     waitMs = Math.min(waitMs * 2, maxWaitMs);
@@ -56,7 +58,6 @@ export function openHub(token: string, handlers: HubHandlers, onLiveChange: (isL
     if (isClosed) return;
     // A connection that is dropped as soon as it is made keeps backing off.
     if (Date.now() - liveSince > maxWaitMs) waitMs = firstWaitMs;
-    onLiveChange(false);
     retryLater();
   });
   connect();

@@ -54,7 +54,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     columnGap: space.gap,
     paddingHorizontal: 14,
     borderRadius: radius.control,
@@ -68,6 +67,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.gap,
   },
   text: { flex: 1, fontWeight: '500' },
-  retry: { justifyContent: 'center' },
+  retry: { justifyContent: 'center', marginLeft: 'auto' },
   retryLabel: { textDecorationLine: 'underline' },
 });

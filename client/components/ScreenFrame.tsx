@@ -37,7 +37,7 @@ export function ScreenFrame({
   const { t } = useTranslation();
   const isWide = useWindowDimensions().width >= 360;
   // The title never scrolls, so very large text must not make it fill the screen.
-  const titleSize = useScreenHeight() === 'tight' ? 'section' : 'title';
+  const titleSize = useScreenHeight() === 'tight' ? 'strong' : 'title';
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={[styles.fill, { backgroundColor: background }]}>

@@ -11,7 +11,8 @@ const tag = 'scan';
 export function holdFullBrightness(): () => void {
   let before: number | undefined;
   enqueue(async () => {
-    before = await Brightness.getBrightnessAsync();
+    // Android's setting may be unset under automatic brightness, and reading it then throws.
+    if (Platform.OS === 'ios') before = await Brightness.getBrightnessAsync();
     await Brightness.setBrightnessAsync(1);
   });
   enqueue(() => activateKeepAwakeAsync(tag));

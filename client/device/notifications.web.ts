@@ -1,7 +1,8 @@
 import type { notifications as phoneNotifications } from './notifications';
 
 const isAllowed = (): boolean => globalThis.Notification?.permission === 'granted';
-const worker = async (): Promise<ServiceWorkerRegistration | undefined> => navigator.serviceWorker?.getRegistration();
+const getWorker = async (): Promise<ServiceWorkerRegistration | undefined> =>
+  navigator.serviceWorker?.getRegistration().catch(() => undefined);
 
 export const notifications: typeof phoneNotifications = {
   async requestPermission() {
@@ -10,12 +11,13 @@ export const notifications: typeof phoneNotifications = {
     return isAllowed();
   },
   show({ codeId, title, body }, isQuiet) {
-    if (isAllowed()) worker().then((found) => found?.showNotification(title, { body, tag: codeId, silent: isQuiet }));
+    if (isAllowed())
+      getWorker().then((found) => found?.showNotification(title, { body, tag: codeId, silent: isQuiet }));
   },
   // A closed page cannot wake itself, so the web build has no reminders.
   setReminders() {},
   clearTray() {
-    worker().then(async (found) => (await found?.getNotifications())?.forEach((shown) => shown.close()));
+    getWorker().then(async (found) => (await found?.getNotifications())?.forEach((shown) => shown.close()));
   },
   onOpen: () => () => {},
 };

@@ -1,4 +1,6 @@
 // A phone's app has no page around it.
 export function setPageMetadata(_languageTag: string, _title: string): void {}
 
-export function registerServiceWorker(): void {}
+export async function registerServiceWorker(): Promise<void> {}
+
+export const isIphoneBrowserTab = (): boolean => false;

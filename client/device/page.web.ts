@@ -5,7 +5,10 @@ export function setPageMetadata(languageTag: string, title: string): void {
   document.querySelector('link[rel=manifest]')?.setAttribute('href', `/app/${languageTag}.webmanifest`);
 }
 
-/** Browsers offer service workers on https and localhost alone. */
-export function registerServiceWorker(): void {
-  if (!__DEV__) navigator.serviceWorker?.register('/app/serviceWorker.js').catch(console.warn);
+/** Browsers offer service workers on https and localhost alone, and refuse them where site data is blocked. */
+export async function registerServiceWorker(): Promise<void> {
+  if (!__DEV__) await navigator.serviceWorker?.register('/app/serviceWorker.js');
 }
+
+export const isIphoneBrowserTab = (): boolean =>
+  /iPhone/.test(navigator.userAgent) && !(navigator as { standalone?: boolean }).standalone;

@@ -1,3 +1,7 @@
+// React Navigation uses these, which Chrome has only from 97.
+import 'core-js/es/array/find-last';
+import 'core-js/es/array/find-last-index';
+
 import { InteractionManager } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import * as z from 'zod';

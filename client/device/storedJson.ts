@@ -1,24 +1,17 @@
 import type * as z from 'zod';
 
-import type { secureStorage } from './secureStorage';
-
-type Storage = typeof secureStorage;
+import type { KeyValueStorage } from './memoryFallback';
 
 /** Undefined when nothing is kept, or what is kept is damaged or has another shape. */
-export function readStored<Value>(storage: Storage, key: string, schema: z.ZodType<Value>): Value | undefined {
+export function readStored<Value>(storage: KeyValueStorage, key: string, schema: z.ZodType<Value>): Value | undefined {
+  const text = storage.read(key);
   try {
-    const text = storage.read(key);
     return text === null ? undefined : schema.parse(JSON.parse(text));
   } catch {
     return undefined;
   }
 }
 
-/** A full disk costs the offline copy, and never the action that made it. */
-export function writeStored(storage: Storage, key: string, value: unknown): void {
-  try {
-    storage.write(key, JSON.stringify(value));
-  } catch (error) {
-    console.warn(`Could not store ${key}`, error);
-  }
+export function writeStored(storage: KeyValueStorage, key: string, value: unknown): void {
+  storage.write(key, JSON.stringify(value));
 }

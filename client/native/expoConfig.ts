@@ -73,7 +73,8 @@ export function expoConfig(projectRoot: string): ExpoConfig {
       ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: palette.green }],
       ['react-native-maps', { androidGoogleMapsApiKey }],
-      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+      // From Android 12 a transfer to a new phone ignores `allowBackup`. This plugin's rules leave out the cache and tokens.
+      ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: true }],
       ['expo-notifications', { icon: './assets/mark.png', color: palette.green }],
       [
         'expo-location',

@@ -1,12 +1,13 @@
 import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { palette, tones } from '@recycling/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
 import { Tappable } from '@/components/Tappable';
 import { radius, sizes, space } from '@/constants/theme';
+import { useTextScale } from '@/hooks/useScreenHeight';
 
 export function tabOptions(title: string, chosenIcon: IconName, icon: IconName): BottomTabNavigationOptions {
   return {
@@ -15,10 +16,18 @@ export function tabOptions(title: string, chosenIcon: IconName, icon: IconName):
   };
 }
 
+// VoiceOver has no trait for a tab, and would not say that it can be tapped.
+const tabRole = Platform.OS === 'ios' ? 'button' : 'tab';
+
+/** What five labels need, side by side, at the usual text size. */
+const oneRowWidth = 300;
+
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+  // Large labels take two rows, and the icons' room.
+  const hasIcons = useWindowDimensions().width >= oneRowWidth * useTextScale();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
+      <View role="tablist" style={[styles.tabs, !hasIcons && styles.wrapping]}>
         {state.routes.map(({ key, name }, index) => {
           const focused = index === state.index;
           const color = focused ? tones.good.ink : palette.hint;
@@ -26,22 +35,17 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           return (
             <Tappable
               key={key}
-              role="tab"
+              role={tabRole}
               aria-selected={focused}
               onPress={() => navigation.navigate(name)}
-              style={styles.tab}
+              style={[styles.tab, !hasIcons && focused && styles.chosen]}
             >
-              <View style={[styles.icon, focused && styles.chosen]}>
-                {options?.tabBarIcon?.({ focused, color, size: 22 })}
-              </View>
-              <AppText
-                variant="caption"
-                color={color}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.3}
-                style={styles.label}
-              >
+              {hasIcons && (
+                <View style={[styles.icon, focused && styles.chosen]}>
+                  {options?.tabBarIcon?.({ focused, color, size: 22 })}
+                </View>
+              )}
+              <AppText variant="caption" color={color}>
                 {options?.title}
               </AppText>
             </Tappable>
@@ -61,9 +65,8 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: space.small,
   },
-  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: space.small },
-  icon: { paddingHorizontal: space.inset, paddingVertical: space.tiny, borderRadius: radius.round },
-  chosen: { backgroundColor: tones.good.tint },
-  // Five words must fit a narrow phone, so these grow little, as in the platforms' own tab bars.
-  label: { fontSize: 12, lineHeight: 16 },
+  wrapping: { flexWrap: 'wrap', columnGap: space.small, paddingVertical: space.tiny },
+  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 2, paddingVertical: space.small },
+  icon: { paddingHorizontal: space.gap, paddingVertical: space.tiny },
+  chosen: { borderRadius: radius.round, backgroundColor: tones.good.tint },
 });

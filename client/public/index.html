@@ -8,6 +8,7 @@
     <link rel="manifest" href="/app/en.webmanifest" />
     <link rel="icon" href="/app/icon-192.png" />
     <link rel="apple-touch-icon" href="/app/icon-192.png" />
+    <script src="/app/browserCheck.js" defer></script>
     <title>%WEB_TITLE%</title>
     <style>
       html,
@@ -27,6 +28,34 @@
         display: grid;
         place-items: center;
         background: #15803d;
+      }
+      /* It needs no script, since a lost script is what it is for. */
+      #stalled {
+        position: absolute;
+        bottom: 10%;
+        padding: 0 20px;
+        color: #fff;
+        font:
+          1rem/1.4 system-ui,
+          sans-serif;
+        text-align: center;
+        animation: wait 8s;
+      }
+      #stalled a {
+        display: block;
+        margin-top: 16px;
+        padding: 16px;
+        border-radius: 16px;
+        background: #fff;
+        color: #15803d;
+        font-weight: 700;
+        text-decoration: none;
+      }
+      @keyframes wait {
+        from,
+        to {
+          visibility: hidden;
+        }
       }
       /* A field's frame shows the focus. */
       input:focus {
@@ -52,6 +81,11 @@
             fill="#fff"
           />
         </svg>
+        <div id="stalled">
+          <span lang="sr-Latn">Učitavanje traje dugo. Provjerite vezu.</span><br />
+          This is taking long. Check your connection.
+          <a href=""><span lang="sr-Latn">Pokušaj ponovo</span> · Try again</a>
+        </div>
       </div>
     </div>
   </body>

@@ -3,7 +3,7 @@
 const cacheName = 'app-shell';
 const page = self.registration.scope;
 const shell = [page, ...self.buildFiles.map((file) => new URL(file, page).href)];
-const patienceMs = 800;
+const timeoutMs = 800;
 
 async function dropOldFiles() {
   const cache = await caches.open(cacheName);
@@ -11,12 +11,17 @@ async function dropOldFiles() {
   await Promise.all(old.map((request) => cache.delete(request)));
 }
 
-const kept = async (url) => (await caches.match(url, { cacheName, ignoreVary: true })) ?? fetch(url);
+const fromCache = async (url) => (await caches.match(url, { cacheName, ignoreVary: true })) ?? fetch(url);
 
-/** The newest page if the server is quick, and otherwise the kept one. */
+async function fetchPage() {
+  const reply = await fetch(page);
+  return reply.ok ? new Response(await reply.blob(), reply) : undefined;
+}
+
+/** The newest page if the server is quick, and otherwise the cached one. */
 async function openPage() {
-  const reply = await fetch(page, { signal: AbortSignal.timeout(patienceMs) }).catch(() => undefined);
-  return reply?.ok ? new Response(await reply.blob(), reply) : kept(page);
+  const timeout = new Promise((resolve) => setTimeout(resolve, timeoutMs));
+  return (await Promise.race([fetchPage().catch(() => undefined), timeout])) ?? fromCache(page);
 }
 
 self.addEventListener('install', (event) => {
@@ -28,7 +33,7 @@ self.addEventListener('activate', (event) => event.waitUntil(dropOldFiles().then
 
 self.addEventListener('fetch', (event) => {
   if (event.request.mode === 'navigate') event.respondWith(openPage());
-  else if (shell.includes(event.request.url)) event.respondWith(kept(event.request.url));
+  else if (shell.includes(event.request.url)) event.respondWith(fromCache(event.request.url));
 });
 
 self.addEventListener('notificationclick', (event) => {

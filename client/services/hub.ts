@@ -44,8 +44,8 @@ const handlers: HubHandlers = {
 function onLiveChange(isLive: boolean): void {
   useConnection.setState({ isLive });
   if (isLive) resync();
-  // The server also hangs up on someone who was removed or signed out.
-  else queryClient.invalidateQueries({ queryKey: accountKey });
+  // The server also hangs up on, or refuses, someone who was removed or signed out.
+  else queryClient.invalidateQueries({ queryKey: accountKey }, { cancelRefetch: false });
 }
 
 /** Keeps the household's screens current, until the returned function is called. */

@@ -7,11 +7,12 @@ import { secureStorage } from '@/device/secureStorage';
 const sessionSchema = z.object({ token: z.string(), userId: z.string() }).nullable();
 type Session = z.infer<typeof sessionSchema>;
 
-export const useSession = create<{ session: Session }>(() => ({
+/** `wasRevoked` if the server ended the last session, and not the user on this phone. */
+export const useSession = create<{ session: Session; wasRevoked?: boolean }>(() => ({
   session: readStored(secureStorage, 'session', sessionSchema) ?? null,
 }));
 
-export function setSession(session: Session): void {
+export function setSession(session: Session, { wasRevoked = false } = {}): void {
   writeStored(secureStorage, 'session', session);
-  useSession.setState({ session });
+  useSession.setState({ session, wasRevoked });
 }

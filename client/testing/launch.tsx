@@ -1,6 +1,6 @@
 import { calls, type DisposalCode } from '@recycling/contract';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AppState, type AppStateStatus, StyleSheet } from 'react-native';
+import { AppState, type AppStateStatus, Platform, StyleSheet } from 'react-native';
 
 import { App } from '@/App';
 import { setSession } from '@/store/session';
@@ -35,7 +35,8 @@ const takesTaps = (element: Element | null): boolean =>
 
 /** Waits, as a person would, for a dialog to finish opening. */
 export async function tap(name: string | RegExp, role = 'button'): Promise<void> {
-  const topmost = (): Element => screen.getAllByRole(role, { name }).at(-1)!;
+  const nativeRole = role === 'tab' && Platform.OS === 'ios' ? 'button' : role;
+  const topmost = (): Element => screen.getAllByRole(nativeRole, { name }).at(-1)!;
   await waitFor(() => expect(takesTaps(topmost())).toBe(true));
   fireEvent.press(topmost());
 }

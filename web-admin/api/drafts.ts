@@ -1,5 +1,7 @@
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
+
+import { browserStorage } from './storage';
 
 /** A form that was left unsaved. */
 export interface Draft<Row = unknown, Values = unknown> {
@@ -18,7 +20,7 @@ interface DraftStore {
 export const useDraftStore = create<DraftStore>()(
   persist((): DraftStore => ({ keys: {}, drafts: {} }), {
     name: 'recycling-admin-unfinished',
-    storage: createJSONStorage(() => sessionStorage),
+    storage: browserStorage('sessionStorage'),
   }),
 );
 

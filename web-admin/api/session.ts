@@ -3,6 +3,8 @@ import { QueryClient } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 
+import { browserStorage } from './storage';
+
 interface Session {
   token: string | null;
   language: Locale;
@@ -27,7 +29,7 @@ export const useSession = create<Session>()(
       tokensToEnd: [],
       language: matchLocale(...navigator.languages),
     }),
-    { name: key },
+    { name: key, storage: browserStorage('localStorage') },
   ),
 );
 

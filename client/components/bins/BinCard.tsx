@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   card: { gap: space.small, paddingBottom: space.tiny },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 6 },
   words: { flexGrow: 1, flexBasis: textRoom(130), maxWidth: '100%' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', marginHorizontal: -space.small },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

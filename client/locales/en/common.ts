@@ -9,6 +9,7 @@ export const common = {
   offline: 'You are offline. Showing what is saved on this phone.',
   offlineNeeded: 'You are offline. Connect to the internet to go on.',
   stale: 'Could not refresh. Showing what is saved on this phone.',
+  notStored: 'Storage on this phone is blocked or full, so nothing will be kept for offline use.',
   loadFailed: 'Could not load this',
   moreFailed: 'Could not load the rest of this list.',
   crashed: 'This screen could not be shown',

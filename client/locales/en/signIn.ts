@@ -1,4 +1,7 @@
 export const signIn = {
+  installFirst:
+    'Install the app before you sign in: tap Share, then “Add to Home Screen”. In the browser, an iPhone forgets your sign-in after 7 days without a visit.',
+  sessionEnded: 'This phone was signed out, for example from another phone. Sign in again to go on.',
   tagline: 'Sort at home. Scan at the bin. Earn together.',
   title: 'Welcome',
   intro: 'No password needed. We will mail you a one-time code.',

@@ -9,6 +9,7 @@ export const common = {
   offline: 'Nema interneta. Prikazano je ono što je sačuvano na telefonu.',
   offlineNeeded: 'Nema interneta. Povežite se da biste nastavili.',
   stale: 'Osvježavanje nije uspjelo. Prikazano je ono što je sačuvano na telefonu.',
+  notStored: 'Memorija telefona je blokirana ili puna, pa se ništa neće sačuvati za rad bez interneta.',
   loadFailed: 'Učitavanje nije uspjelo',
   moreFailed: 'Ostatak spiska nije učitan.',
   crashed: 'Ovaj ekran nije moguće prikazati',

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { InstallHint } from '@/components/accounts/InstallHint';
 import { WelcomeFrame } from '@/components/accounts/WelcomeFrame';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -20,6 +21,7 @@ import type { ErrorDescription } from '@/services/errors';
 import { openPrivacyPage } from '@/services/privacy';
 import { setPasscodeStep, clearPasscodeStep, usePasscodeStep } from '@/store/passcodeStep';
 import { setPreference } from '@/store/preferences';
+import { useSession } from '@/store/session';
 
 function MailFailure({ failure: { code, text } }: { failure: ErrorDescription }): ReactElement {
   const { t } = useTranslation();
@@ -32,9 +34,12 @@ function AddressStep({ address }: { address: FieldState }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const request = useApiMutation(requestPasscode);
+  const { wasRevoked } = useSession();
   const send = (): void => address.submit((email) => request.run(email));
   return (
     <>
+      {wasRevoked && <Notice tone="warning" text={t('signIn.sessionEnded')} />}
+      <InstallHint />
       <Intro title={t('signIn.title')} text={t('signIn.intro')} />
       <Field
         {...address.props}
