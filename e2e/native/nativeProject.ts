@@ -35,12 +35,13 @@ export class NativeProject {
   }
 
   /** With none of this shell's variables, as under Xcode. */
-  private async run(script: string, ...args: string[]): Promise<void> {
+  private async run(script: string, ...args: string[]): Promise<string> {
     const env = { PATH: process.env.PATH, HOME: this.root, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-    await promisify(execFile)(process.execPath, [packagePath(`node_modules/${script}`), ...args], {
+    const { stdout } = await promisify(execFile)(process.execPath, [packagePath(`node_modules/${script}`), ...args], {
       cwd: this.folder,
       env,
     });
+    return stdout;
   }
 
   /** Writes the Gradle and Xcode projects, and the `app.config` that each of their builds puts in the app. */
@@ -49,7 +50,13 @@ export class NativeProject {
     await this.run('expo-constants/scripts/getAppConfig.js', '.', 'android');
   }
 
-  bundleRelease(platform: string): Promise<void> {
+  /** The React Native modules that Gradle or CocoaPods would be told to link. */
+  async linkedModules(platform: string): Promise<string[]> {
+    const config = await this.run('expo/bin/autolinking', 'react-native-config', '--json', '--platform', platform);
+    return Object.keys(JSON.parse(config).dependencies);
+  }
+
+  bundleRelease(platform: string): Promise<unknown> {
     return this.run('expo/bin/cli', 'export:embed', '--platform', platform, '--dev', 'false', '--bundle-output', 'out');
   }
 

@@ -58,6 +58,18 @@ const checks = Object.entries({
   'Android backs nothing up'(project) {
     expect(project.read(`${android}/AndroidManifest.xml`)).toContain('android:allowBackup="false"');
   },
+  "Android's transfer to a new phone takes neither the cache nor the tokens"(project) {
+    expect(project.read(`${android}/AndroidManifest.xml`)).toContain(
+      'dataExtractionRules="@xml/secure_store_data_extraction_rules"',
+    );
+    const rules = readFileSync(
+      packagePath('node_modules/expo-secure-store/android/src/main/res/xml/secure_store_data_extraction_rules.xml'),
+      'utf8',
+    );
+    const [transfer] = /<device-transfer>.*/s.exec(rules);
+    expect(transfer.match(/(?<=<include domain=")\w+/g)).toEqual(['sharedpref']);
+    expect(transfer).toContain('<exclude domain="sharedpref" path="SecureStore"/>');
+  },
   'both start on the logo'(project) {
     expect(project.read(`${ios}/Images.xcassets/SplashScreenLogo.imageset/Contents.json`)).toContain('image@3x.png');
     expect(project.read(`${android}/res/values/styles.xml`)).toContain('windowSplashScreenAnimatedIcon');
@@ -95,6 +107,12 @@ describe('the native projects', () => {
   const project = generated({});
 
   test.each(checks)('%s', (_name, check) => check(project));
+
+  test.each(['ios', 'android'])("%s links the app's native modules, and not Sentry's", async (platform) => {
+    const linked = await project.linkedModules(platform);
+    expect(linked).toContain('react-native-svg');
+    expect(linked).not.toContain('@sentry/react-native');
+  });
 
   test.each([
     ['ios', { SERVER_URL: '' }, /needs the server's https/],
