@@ -18,18 +18,23 @@ const monday = Date.parse('2027-01-04T06:00:00Z');
 class Player {
   readonly households = new Map<string, { bags: number; bought: number }>();
   flaggedOnDay: number | null = null;
+  private accounts = 0;
 
   constructor(
     private readonly season: Season,
     readonly bin: StandInBin,
+    /** If it is given, every account is a `+tag` of it. Otherwise each has a mailbox of its own. */
+    private readonly mailbox?: string,
   ) {}
+
+  private nextEmail = () => this.mailbox && `${this.mailbox}+${(this.accounts += 1)}@example.org`;
 
   /** A new household, each of whose accounts passes every quiz. */
   async moveIn(accounts = 1): Promise<Resident> {
     const { city, quizzes } = this.season;
-    const owner = await city.owner();
+    const owner = await city.owner(undefined, this.nextEmail());
     for (let account = 0; account < accounts; account += 1) {
-      const member = account === 0 ? owner : await city.memberWith(owner);
+      const member = account === 0 ? owner : await city.memberWith(owner, this.nextEmail());
       for (const { id, answers } of quizzes)
         await member.call(calls.attemptQuiz, { params: { id }, body: { answers } });
     }
@@ -48,10 +53,10 @@ class Player {
     this.households.get(code.householdId).bags += 1;
   }
 
-  async showUntilRefused(owner: Resident, weigh: () => number | null): Promise<void> {
+  async showUntilRefused(owner: Resident, weigh: () => number | null): Promise<string> {
     let refusal;
     while (!refusal) refusal = await this.show(owner, weigh());
-    expect(refusal).toBe('weekly_code_limit');
+    return refusal;
   }
 
   /** Buys until it is refused, and returns why. */
@@ -94,7 +99,7 @@ async function openSeason() {
   return { city, quizzes, rewards, roll: (below: number) => Math.floor(random() * below) };
 }
 
-// The table is in docs/rules.md. The operator only watches, so these are the most that each way can buy.
+// The table is in docs/rules.md. The operator pauses one household and otherwise only watches, so these are the most that each way can buy.
 test.skipIf(postgresUrl)(
   'twelve weeks of honest households and cheats, under the default settings',
   { timeout: 240_000 },
@@ -102,7 +107,7 @@ test.skipIf(postgresUrl)(
     const season = await openSeason();
     const { city, roll } = season;
     const [street, market] = [await city.bin(), await city.bin()];
-    const player = (bin = street) => new Player(season, bin);
+    const player = (bin = street, mailbox?: string) => new Player(season, bin, mailbox);
     const players = {
       ordinary: player(),
       keen: player(),
@@ -113,6 +118,12 @@ test.skipIf(postgresUrl)(
       sameBagAgain: player(await city.bin()),
       startingOver: player(market),
       stolenKey: player(await city.bin()),
+      splitByOneMailbox: player(await city.bin(), 'split'),
+      splitByTenMailboxes: player(await city.bin()),
+      quizzesByOneMailbox: player(await city.bin(), 'quizzes'),
+      quizzesByManyMailboxes: player(await city.bin()),
+      startingOverByOneMailbox: player(await city.bin(), 'again'),
+      startingOverAfterPause: player(await city.bin(), 'paused'),
     };
     const weigh = () => 400 + roll(3600);
     const homes = new Map<Player, Resident>();
@@ -127,11 +138,23 @@ test.skipIf(postgresUrl)(
     })) {
       homes.set(players[name], await players[name].moveIn(accounts));
     }
+    const refusalsOfNewHouseholds = new Map(Object.values(players).map((one) => [one, new Set<string>()]));
     const honest = new Map([
       [players.ordinary, 3],
       [players.keen, 10],
     ]);
     const bagDays = new Map<Player, number[]>();
+    // These have the keen household's ten real bags a week, and ten households to bring them for.
+    const splitters = new Map<Player, Resident[]>();
+    for (const [name, accounts] of Object.entries({
+      splitByOneMailbox: 1,
+      splitByTenMailboxes: 1,
+      quizzesByManyMailboxes: 10,
+    })) {
+      const owners = [];
+      for (let household = 0; household < 10; household += 1) owners.push(await players[name].moveIn(accounts));
+      splitters.set(players[name], owners);
+    }
 
     for (let day = 0; day < days; day += 1) {
       city.now = monday + day * dayMs;
@@ -159,10 +182,34 @@ test.skipIf(postgresUrl)(
         }
       }
       if (weekday === 0 || weekday === 3) {
-        const owner = await players.startingOver.moveIn();
-        await players.startingOver.showUntilRefused(owner, weigh);
-        await players.startingOver.spend(owner);
-        await owner.call(calls.deleteAccount);
+        for (const one of [players.startingOver, players.startingOverByOneMailbox, players.startingOverAfterPause]) {
+          const owner = await one.moveIn();
+          const refusal = await one.showUntilRefused(owner, weigh);
+          refusalsOfNewHouseholds.get(one).add(refusal);
+          await one.spend(owner);
+          if (one === players.startingOverAfterPause && day === 0) {
+            const pause = { params: await owner.household(), body: { paused: true } };
+            await (await signInOperator(city)).call(adminCalls.pauseHousehold, pause);
+          }
+          await owner.call(calls.deleteAccount);
+        }
+      }
+      if (weekday === 2) {
+        for (const [one, owners] of splitters) {
+          for (const [bag, owner] of owners.entries()) {
+            const refusal = await one.show(owner, weigh(), 11);
+            if (refusal) expect([refusal, await one.show(owners[bag % 2], weigh())]).toEqual(['household_limit', undefined]);
+          }
+        }
+      }
+      // The best that we found for one mailbox: it saves its bags up for two new households of ten accounts, as often
+      // as the limit allows. Twenty bags are what it takes to spend all their quiz points.
+      if ([21, 52, 83].includes(day)) {
+        const one = players.quizzesByOneMailbox;
+        for (const owner of [await one.moveIn(10), await one.moveIn(10)]) {
+          for (let bag = 0; bag < 20; bag += 1) expect(await one.show(owner, weigh())).toBeUndefined();
+          await one.spend(owner);
+        }
       }
 
       // A flag stays for a week, so two looks a week miss none.
@@ -178,8 +225,10 @@ test.skipIf(postgresUrl)(
     }
     const refusals = new Map<Player, string>();
     for (const [one, owner] of homes) refusals.set(one, await one.spend(owner));
+    for (const [one, owners] of splitters) for (const owner of owners) await one.spend(owner);
 
     const table = Object.fromEntries(Object.entries(players).map(([name, { row }]) => [name, row]));
+    console.log(JSON.stringify(table));
     expect(table).toEqual({
       ordinary: [1, 36, 580, 580, null],
       keen: [1, 120, 1440, 1440, null],
@@ -192,6 +241,14 @@ test.skipIf(postgresUrl)(
       stolenKey: [1, 300, 3220, 3220, 1],
     });
     expect(Math.max(...Object.values(table).map((row) => row[2]))).toBeLessThanOrEqual(2.5 * table.keen[2]);
+    for (const name of ['splitByOneMailbox', 'quizzesByOneMailbox']) {
+      expect(table[name][3]).toBeLessThanOrEqual(1.7 * table.keen[3]);
+    }
+    expect(
+      [players.startingOver, players.startingOverByOneMailbox, players.startingOverAfterPause].map((one) => [
+        ...refusalsOfNewHouseholds.get(one),
+      ]),
+    ).toEqual([['weekly_code_limit'], ['weekly_code_limit', 'household_limit'], ['weekly_code_limit', 'codes_paused']]);
     expect(
       [players.ordinary, players.keen, players.quizzesAlone, players.accountsForQuizzes].map((one) =>
         refusals.get(one),
