@@ -83,6 +83,9 @@ test('a stolen key is noticed, replaced and taken back, and the report is clean'
   await city.advanceHours(3);
   const thieves = await Promise.all([1, 2, 3, 4].map(() => city.owner('Thief')));
   for (const thief of thieves) for (let bag = 0; bag < 2; bag += 1) await thief.dispose(bin);
+  const vanished = await city.owner('Gone');
+  for (let bag = 0; bag < 2; bag += 1) await vanished.dispose(bin);
+  await vanished.call(calls.deleteAccount);
   const stolenAt = Date.parse(honest.createdAt) + 3 * 3_600_000;
 
   await screen.page.reload();
@@ -101,10 +104,23 @@ test('a stolen key is noticed, replaced and taken back, and the report is clean'
   await check(office, 'a bin');
 
   await screen.tap('Take bags back');
-  await office.dialog.getByLabel('From').fill(inCity(stolenAt - 3_600_000, "yyyy-MM-dd'T'HH:mm"));
-  await office.dialog.getByLabel('Up to').fill(inCity(stolenAt + 3_600_000, "yyyy-MM-dd'T'HH:mm"));
-  await expect(office.dialog.getByRole('status')).toHaveText('Bags in this span: 8. Households: 4.');
-  await actAndRead(office, 'Take back', 'The key was stolen', 'Bags taken back: 8. Points taken back: 80.');
+  await office.dialog.getByLabel('From').fill(inCity(Date.parse(honest.createdAt), "yyyy-MM-dd'T00:00'"));
+  await office.dialog.getByLabel('Up to').fill(inCity(stolenAt + 3_600_000, "yyyy-MM-dd'T23:59'"));
+  await expect(office.dialog.getByRole('checkbox', { name: /^Honest home.*Bags: 1$/ })).not.toBeChecked();
+  await expect(office.dialog.getByRole('button', { name: 'Take back' })).toBeDisabled();
+  const guilty = office.dialog.getByRole('checkbox', { name: /^(Thief|Deleted households).*Bags: 2$/ });
+  await expect(guilty).toHaveCount(5);
+  for (const box of await guilty.all()) await box.check();
+  await expect(office.dialog.getByRole('status')).toHaveText('Bags to take back: 10.');
+  await check(office, 'a take-back');
+  await actAndRead(office, 'Take back', 'The key was stolen', 'Bags taken back: 10. Points taken back: 80.');
+  await openHousehold(office, thieves[0].user.email, /Thief/);
+  await screen.tap('Pause');
+  await office.submit('Pause', { Note: 'Used a stolen key' });
+  await thieves[0].call(calls.deleteHousehold, { params: await thieves[0].household() });
+  await thieves[0].call(calls.createHousehold, { body: { name: 'Clean slate' } });
+  await openHousehold(office, thieves[0].user.email, /Clean slate/);
+  await expect(screen.text(/because its founder’s mailbox had owned a paused household/)).toBeVisible();
 
   const days = {
     from: inCity(Date.parse(honest.createdAt), 'yyyy-MM-dd'),

@@ -199,7 +199,7 @@ describe('a pause', () => {
     expect([await outcome(await startOver()), await outcome(member)]).toEqual(['ok', 'ok']);
   });
 
-  test('that is lifted behind the service\'s back is found by the audit', async () => {
+  test("that is lifted behind the service's back is found by the audit", async () => {
     const story = await pausedOwner();
     const { database } = story.city.context;
     await waysOut['handing it over'](story);

@@ -59,6 +59,11 @@ class Player {
     return refusal;
   }
 
+  async showAndSpend(owner: Resident, bags: number, weigh: () => number): Promise<void> {
+    for (let bag = 0; bag < bags; bag += 1) expect(await this.show(owner, weigh())).toBeUndefined();
+    await this.spend(owner);
+  }
+
   /** Buys until it is refused, and returns why. */
   async spend(owner: Resident): Promise<string> {
     let refusal;
@@ -121,6 +126,7 @@ test.skipIf(postgresUrl)(
       splitByOneMailbox: player(await city.bin(), 'split'),
       splitByTenMailboxes: player(await city.bin()),
       quizzesByOneMailbox: player(await city.bin(), 'quizzes'),
+      quizzesAndStreaksByOneMailbox: player(await city.bin(), 'planner'),
       quizzesByManyMailboxes: player(await city.bin()),
       startingOverByOneMailbox: player(await city.bin(), 'again'),
       startingOverAfterPause: player(await city.bin(), 'paused'),
@@ -155,6 +161,8 @@ test.skipIf(postgresUrl)(
       for (let household = 0; household < 10; household += 1) owners.push(await players[name].moveIn(accounts));
       splitters.set(players[name], owners);
     }
+    const { quizzesByOneMailbox: saver, quizzesAndStreaksByOneMailbox: planner } = players;
+    const plannersFirstTwo = [await planner.moveIn(10), await planner.moveIn(10)];
 
     for (let day = 0; day < days; day += 1) {
       city.now = monday + day * dayMs;
@@ -198,18 +206,18 @@ test.skipIf(postgresUrl)(
         for (const [one, owners] of splitters) {
           for (const [bag, owner] of owners.entries()) {
             const refusal = await one.show(owner, weigh(), 11);
-            if (refusal) expect([refusal, await one.show(owners[bag % 2], weigh())]).toEqual(['household_limit', undefined]);
+            if (refusal)
+              expect([refusal, await one.show(owners[bag % 2], weigh())]).toEqual(['household_limit', undefined]);
           }
         }
       }
-      // The best that we found for one mailbox: it saves its bags up for two new households of ten accounts, as often
-      // as the limit allows. Twenty bags are what it takes to spend all their quiz points.
-      if ([21, 52, 83].includes(day)) {
-        const one = players.quizzesByOneMailbox;
-        for (const owner of [await one.moveIn(10), await one.moveIn(10)]) {
-          for (let bag = 0; bag < 20; bag += 1) expect(await one.show(owner, weigh())).toBeUndefined();
-          await one.spend(owner);
-        }
+      // One mailbox saves its real bags up for two new households of ten accounts, as often as the limit allows. Twenty
+      // bags are what it takes to spend all their quiz points. The best plan that we found also gives the first two a
+      // streak of four weeks.
+      if ([0, 7, 14, 21].includes(day))
+        for (const owner of plannersFirstTwo) await planner.showAndSpend(owner, 5, weigh);
+      for (const one of day === 21 ? [saver] : day === 52 || day === 83 ? [saver, planner] : []) {
+        for (const owner of [await one.moveIn(10), await one.moveIn(10)]) await one.showAndSpend(owner, 20, weigh);
       }
 
       // A flag stays for a week, so two looks a week miss none.
@@ -228,7 +236,6 @@ test.skipIf(postgresUrl)(
     for (const [one, owners] of splitters) for (const owner of owners) await one.spend(owner);
 
     const table = Object.fromEntries(Object.entries(players).map(([name, { row }]) => [name, row]));
-    console.log(JSON.stringify(table));
     expect(table).toEqual({
       ordinary: [1, 36, 580, 580, null],
       keen: [1, 120, 1440, 1440, null],
@@ -239,6 +246,13 @@ test.skipIf(postgresUrl)(
       sameBagAgain: [1, 300, 3400, 3400, 1],
       startingOver: [24, 600, 260, 6240, 1],
       stolenKey: [1, 300, 3220, 3220, 1],
+      splitByOneMailbox: [10, 120, 820, 1640, null],
+      splitByTenMailboxes: [10, 120, 340, 3400, null],
+      quizzesByOneMailbox: [6, 120, 400, 2400, null],
+      quizzesAndStreaksByOneMailbox: [6, 120, 440, 2480, null],
+      quizzesByManyMailboxes: [10, 120, 520, 5200, null],
+      startingOverByOneMailbox: [24, 150, 260, 1560, 1],
+      startingOverAfterPause: [24, 25, 260, 260, 1],
     });
     expect(Math.max(...Object.values(table).map((row) => row[2]))).toBeLessThanOrEqual(2.5 * table.keen[2]);
     for (const name of ['splitByOneMailbox', 'quizzesByOneMailbox']) {

@@ -110,6 +110,22 @@ fieldset {
   min-height: 20px;
   accent-color: var(--green);
 }
+.choice-list {
+  max-height: 15rem;
+  margin-top: 6px;
+  overflow-y: auto;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+}
+.choice-list .choice {
+  gap: 12px;
+  padding: 8px 12px;
+}
+.choice-list span {
+  flex: 1;
+  display: grid;
+  overflow-wrap: anywhere;
+}
 .part {
   gap: 8px;
   padding: 0 16px 16px;

@@ -34,7 +34,9 @@ export const progress = {
     noneHint: 'See what they can get you under Rewards.',
   },
   bagCounted: 'The city has counted a bag that had earned nothing.',
-  bagTakenBack: 'The city has taken back the points for a bag.',
+  bagTakenBack: 'The city has taken back the points for a bag, and any streak bonus that it had brought.',
+  takenBack:
+    'On {{time}} the city took back one or more of your bags. They no longer count for your points, your streak or what you can spend. Codes history shows which.',
   reasons: {
     correction: 'Corrected by the city',
     disposal: 'Disposal',

@@ -38,7 +38,9 @@ export const progress = {
     noneHint: 'Pogledajte u Nagradama šta možete dobiti za njih.',
   },
   bagCounted: 'Grad je priznao vreću koja nije bila bodovana.',
-  bagTakenBack: 'Grad je poništio bodove za jednu vreću.',
+  bagTakenBack: 'Grad je poništio bodove za jednu vreću, i bonus za niz ako ga je donijela.',
+  takenBack:
+    'Grad je poništio jednu ili više vaših vreća ({{time}}). One se više ne računaju u bodove, u niz ni u ono što možete potrošiti. U Istoriji kodova piše koje su.',
   reasons: {
     correction: 'Ispravka grada',
     disposal: 'Odlaganje',

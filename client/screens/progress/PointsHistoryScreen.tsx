@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { BalanceCard } from '@/components/home/BalanceCard';
 import { ListScreen } from '@/components/ListScreen';
 import { PointRow } from '@/components/progress/PointRow';
+import { TakeBackNotice } from '@/components/progress/TakeBackNotice';
 import { useApiInfiniteQuery, useApiQuery } from '@/hooks/useApiQuery';
 import type { StackProps } from '@/navigation/routes';
 import { accountQuery } from '@/services/accounts';
@@ -33,6 +34,7 @@ export function PointsHistoryScreen({ navigation }: StackProps<'PointsHistory'>)
           <AppText variant="hint" centered>
             {t('progress.lifetime', { count: lifetimePoints })}
           </AppText>
+          <TakeBackNotice takenBackAt={household.takenBackAt} />
           <Chips label={t('progress.filter')} options={options} value={side} onChange={setSide} />
         </>
       }

@@ -81,7 +81,12 @@ test('points go as far as the balance goes, with no entry of 0, and the whole ba
     { bags: 1, points: 0 },
   ]);
 
-  expect(await owner.household()).toMatchObject({ points: 0, lifetimePoints: 36, spendable: 4, takenBackAt: isoTime(city.now) });
+  expect(await owner.household()).toMatchObject({
+    points: 0,
+    lifetimePoints: 36,
+    spendable: 4,
+    takenBackAt: isoTime(city.now),
+  });
   expect([await corrections(), (await operator.call(adminCalls.readReport)).bags]).toEqual([[-4], 2]);
   await owner.dispose(bin);
   expect(await takeBack({ codeId: second.id })).toEqual({ bags: 0, points: 0 });
@@ -200,7 +205,7 @@ test('the stolen-key steps of the manual leave every honest household as it was'
     );
   const before = await standing();
 
-  await operator.call(adminCalls.replaceBinKey, { params: bin });
+  await operator.call(adminCalls.makeBinKey, { params: bin });
   const span = { binId: bin.id, from, to: dayOf() };
   const { items, asOf, ...counts } = await operator.call(adminCalls.previewTakeBack, { body: span });
   expect(counts).toEqual({ bags: 9, households: 2, deletedBags: 1 });
@@ -208,7 +213,9 @@ test('the stolen-key steps of the manual leave every honest household as it was'
     { id: (await thief.household()).id, bags: 6 },
     { id: (await honest.household()).id, bags: 3 },
   ]);
-  const taken = await operator.call(adminCalls.takeBack, { body: { ...span, asOf, householdIds: [items[0].id], note } });
+  const taken = await operator.call(adminCalls.takeBack, {
+    body: { ...span, asOf, householdIds: [items[0].id], note },
+  });
   await operator.call(adminCalls.pauseHousehold, { params: items[0], body: { paused: true, note } });
 
   expect(taken).toEqual({ bags: 6, points: 60 + 10 + 15 });

@@ -23,7 +23,8 @@ export const bags = {
   takeBack: {
     label: 'Take back',
     title: 'Take this bag back?',
-    effect: 'Its points go as far as the balance goes, and it leaves the report. This cannot be undone.',
+    effect:
+      'Its points, and any streak bonus that rests on it, go as far as the balance goes, and it leaves the report. This cannot be undone.',
   },
   takenBack: 'Bags taken back: {{bags, number}}. Points taken back: {{points, number}}.',
   countBin: {

@@ -10,6 +10,8 @@ export const households = {
   },
   since: '{{reference}} · created {{time}}',
   paused: 'Paused',
+  startedPaused:
+    'It has been paused since it was made, on {{time}}, because its founder’s mailbox had owned a paused household in the 30 days before. It can make no new codes and redeem nothing until you resume it.',
   pausedSince: 'Paused since {{time}}. It can make no new codes and redeem nothing.',
   points: 'Points',
   earned: '{{points, number}} earned in all',
@@ -25,7 +27,8 @@ export const households = {
   pause: {
     label: 'Pause',
     title: 'Pause “{{name}}”?',
-    effect: 'It can make no new codes and redeem nothing until it is resumed. It keeps its points, codes and vouchers.',
+    effect:
+      'It can make no new codes and redeem nothing until it is resumed. It keeps its points, codes and vouchers. A new household of its owner starts paused too.',
   },
   resume: { label: 'Resume', title: 'Resume “{{name}}”?', effect: 'It can make codes and redeem again.' },
   owner: {

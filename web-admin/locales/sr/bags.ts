@@ -23,7 +23,8 @@ export const bags = {
   takeBack: {
     label: 'Poništi',
     title: 'Poništiti ovu vreću?',
-    effect: 'Njeni bodovi se oduzimaju koliko ih na računu ima, a ona nestaje iz izvještaja. Ovo se ne može vratiti.',
+    effect:
+      'Njeni bodovi, i bonus za niz koji od nje zavisi, oduzimaju se koliko ih na računu ima, a ona nestaje iz izvještaja. Ovo se ne može vratiti.',
   },
   takenBack: 'Poništeno vreća: {{bags, number}}. Oduzeto bodova: {{points, number}}.',
   countBin: {

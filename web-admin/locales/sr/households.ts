@@ -10,6 +10,8 @@ export const households = {
   },
   since: '{{reference}} · napravljeno {{time}}',
   paused: 'Pauzirano',
+  startedPaused:
+    'Pauzirano je od osnivanja, {{time}}, jer je ista adresa e-pošte u prethodnih 30 dana vodila pauzirano domaćinstvo. Ne može praviti nove kodove ni preuzimati nagrade dok ne ukinete pauzu.',
   pausedSince: 'Pauzirano od {{time}}. Ne može praviti nove kodove ni preuzimati nagrade.',
   points: 'Bodovi',
   earned: 'ukupno osvojeno: {{points, number}}',
@@ -26,7 +28,7 @@ export const households = {
     label: 'Pauziraj',
     title: 'Pauzirati „{{name}}“?',
     effect:
-      'Dok pauza traje, ne može praviti nove kodove ni preuzimati nagrade. Zadržava svoje bodove, kodove i vaučere.',
+      'Dok pauza traje, ne može praviti nove kodove ni preuzimati nagrade. Zadržava svoje bodove, kodove i vaučere. I novo domaćinstvo istog vlasnika počinje pauzirano.',
   },
   resume: {
     label: 'Ukini pauzu',

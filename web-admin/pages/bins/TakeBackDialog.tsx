@@ -1,5 +1,11 @@
 import { TZDate } from '@date-fns/tz';
-import { adminCalls, type BinSpan, isBackwards, type ManagedBin } from '@recycling/contract/admin';
+import {
+  adminCalls,
+  type BinSpan,
+  isBackwards,
+  type ManagedBin,
+  maxHouseholdsPerTakeBack,
+} from '@recycling/contract/admin';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +16,7 @@ import { FormField } from '../../components/form/FormField';
 import { NoteDialog } from '../../components/NoteDialog';
 import { useStaff } from '../../hooks/useStaff';
 import { describeError } from '../../locales/errorMessages';
+import { deletedId, TakeBackChoices } from './TakeBackChoices';
 
 /** The start of a minute such as 2027-01-31T14:30 on the city's clocks, whatever zone this computer is in. */
 function parseCityTime(minute: string, timeZone: string): number {
@@ -39,10 +46,22 @@ export function TakeBackDialog({ bin, day, onClose }: Props): ReactElement {
     queryKey: [adminCalls.previewTakeBack.path, span],
     queryFn: span ? () => callApi(adminCalls.previewTakeBack, { body: span }) : skipToken,
     gcTime: 0,
+    // It must not change under the operator's ticks, and a retry must send the same body.
+    staleTime: 'static',
   });
+  const [ticked, setTicked] = useState<{ id: string; bags: number }[]>([]);
+  const householdIds = ticked.map(({ id }) => id).filter((id) => id !== deletedId);
+  const isTooMany = householdIds.length > maxHouseholdsPerTakeBack;
 
   async function run({ note }: { note: string }, idempotencyKey: string): Promise<string> {
-    return t('bags.takenBack', await callApi(adminCalls.takeBack, { body: { ...span, note }, idempotencyKey }));
+    const body = {
+      ...span,
+      asOf: preview.data?.asOf,
+      householdIds: householdIds.length > 0 ? householdIds : undefined,
+      deletedBags: ticked.find(({ id }) => id === deletedId)?.bags,
+      note,
+    };
+    return t('bags.takenBack', await callApi(adminCalls.takeBack, { body, idempotencyKey }));
   }
   function validate(end: keyof typeof typed): string | undefined {
     if (Number.isNaN(times[end])) return t('binPage.takeBack.noSuchTime');
@@ -53,7 +72,7 @@ export function TakeBackDialog({ bin, day, onClose }: Props): ReactElement {
       label={t('bags.takeBack.label')}
       title={t('binPage.takeBack.title', { name: bin.name })}
       effect={t('binPage.takeBack.effect')}
-      disabled={!preview.data}
+      disabled={ticked.length === 0 || isTooMany}
       isFinal
       run={run}
       onClose={onClose}
@@ -67,14 +86,22 @@ export function TakeBackDialog({ bin, day, onClose }: Props): ReactElement {
                 max="9999-12-31T23:59"
                 defaultValue={typed[end]}
                 {...control}
-                onChange={({ target }) => setTyped({ ...typed, [end]: target.value })}
+                onChange={({ target }) => {
+                  setTyped({ ...typed, [end]: target.value });
+                  setTicked([]);
+                }}
               />
             )}
           </FormField>
         ))}
       </div>
       <ErrorNotice message={describeError(preview.error)} onRetry={() => preview.refetch()} />
-      <strong role="status">{preview.data && t('binPage.takeBack.preview', preview.data)}</strong>
+      {preview.data && <TakeBackChoices preview={preview.data} ticked={ticked} onChange={setTicked} />}
+      <strong role="status">
+        {isTooMany
+          ? t('binPage.takeBack.tooMany', { max: maxHouseholdsPerTakeBack })
+          : t('binPage.takeBack.ticked', { bags: ticked.reduce((sum, { bags }) => sum + bags, 0) })}
+      </strong>
     </NoteDialog>
   );
 }

@@ -52,7 +52,13 @@ function HouseholdDetails({ household }: { household: ManagedHousehold }): React
       hint={t('households.since', { reference: shortReference(id), time: cityTime(household.createdAt) })}
       actions={<PauseButton household={household} />}
     >
-      {pausedAt && <Warning>{t('households.pausedSince', { time: cityTime(pausedAt) })}</Warning>}
+      {pausedAt && (
+        <Warning>
+          {t(household.startedPaused ? 'households.startedPaused' : 'households.pausedSince', {
+            time: cityTime(pausedAt),
+          })}
+        </Warning>
+      )}
       <div className="figures">
         <Figure
           label={t('households.points')}
