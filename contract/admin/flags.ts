@@ -43,5 +43,9 @@ export const flagSchema = z.discriminatedUnion('kind', [
     bin: binSchema,
     bags: z.int().describe('Bags of households that have been deleted since. Of `at`, only the day is known.'),
   }),
+  flag.extend({
+    kind: z.literal('replaced_key'),
+    bin: binSchema.describe('It uses its new key, yet an old one was tried.'),
+  }),
 ]);
 export type Flag = z.infer<typeof flagSchema>;

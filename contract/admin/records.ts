@@ -11,7 +11,7 @@ import {
   rewardFieldsSchema,
 } from '../content';
 import { emailSchema } from '../emailAddress';
-import { idSchema, timeSchema } from '../fields';
+import { byCategory, idSchema, timeSchema } from '../fields';
 import { binSchema, guideEntrySchema } from '../records';
 import { rewardSchema } from '../rewards';
 
@@ -32,12 +32,22 @@ export const managedBinSchema = binSchema
     isSilent: z.boolean(),
     lastSeenAt: timeSchema.nullable(),
     fill: fillSchema,
+    batteryPercent: z.number().nullable(),
+    firmware: z.string().nullable(),
+    fault: z.string().nullable(),
+    testedAt: timeSchema.nullable().describe('When it last confirmed a service code.'),
+    problemReports: z.int().describe('Households that said it did not work, since its latest counted bag or test.'),
     keyRefusedAt: timeSchema
       .nullable()
       .describe('When a replaced key was last tried, unless the new one has been used since.'),
   })
   .meta({ id: 'ManagedBin' });
 export type ManagedBin = z.infer<typeof managedBinSchema>;
+
+export const serviceCodeDays = 30;
+
+export const serviceCodesSchema = z.object({ expiresAt: timeSchema, tokens: z.object(byCategory(() => z.string())) });
+export type ServiceCodes = z.infer<typeof serviceCodesSchema>;
 
 const partnerFormSchema = partnerFieldsSchema.extend({
   emails: z.array(emailSchema).max(50, 'must be at most 50').describe('Who may sign in at the voucher desk.'),
@@ -105,6 +115,12 @@ export const recordCalls = {
     errors: ['record_changed'],
     maxBodyKb: 128,
     reply: pageSchema(binSchema.pick({ id: true, name: true, address: true }).extend({ key: z.string() })),
+  },
+  makeServiceCodes: {
+    ...adding,
+    summary: 'Make the four codes that test any bin and earn nothing, and end the last set',
+    path: '/admin/api/service-codes',
+    reply: serviceCodesSchema,
   },
 
   listPartners: {

@@ -25,6 +25,9 @@ const scanSearchSchema = z.object({
 });
 export type ScanSearch = z.infer<typeof scanSearchSchema>;
 
+const bagOutcomeSchema = z.enum(['counted', 'dismissed', 'taken_back']);
+export type BagOutcome = z.infer<typeof bagOutcomeSchema>;
+
 export const loggedScanSchema = z.object({
   id: z.string(),
   at: timeSchema,
@@ -32,6 +35,7 @@ export const loggedScanSchema = z.object({
   binName: z.string(),
   kind: z.enum(['check', 'disposal']),
   result: loggedResultSchema,
+  outcome: bagOutcomeSchema.nullable().describe('What staff have done with the bag since.'),
   category: categorySchema.nullable(),
   household: z.string().nullable(),
   householdId: z.string().nullable(),

@@ -55,6 +55,14 @@ export const cityCalls = {
     status: 200,
     reply: pageSchema(binSchema),
   },
+  reportBinProblem: {
+    summary: 'Tell the city that a bin did not work. It earns nothing',
+    method: 'post',
+    path: '/bins/{id}/problems',
+    access: 'member',
+    status: 204,
+    errors: ['rate_limited'],
+  },
   listGuide: {
     summary: 'The sorting guide, in every language',
     method: 'get',

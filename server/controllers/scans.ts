@@ -9,6 +9,7 @@ import {
 
 import type { Context } from '../lib/context';
 import type { Publish, Queries } from '../database/database';
+import { clearProblems } from '../models/binProblems';
 import { closeCode, findCodeByToken, saveLastScan, spendCode } from '../models/codes';
 import { findDisposal } from '../models/disposals';
 import { lockHouseholdOfToken } from '../models/households';
@@ -19,6 +20,7 @@ import { plausibleWeight, isAheadOfClock, isRepeatedRead, judgeScan, type Scan, 
 import { isoTime } from '../rules/time';
 import { newId } from '../lib/secrets';
 import { noteScanFrom, requireOwnBin } from './bins';
+import { scanServiceCode } from './serviceCodes';
 import type { Callers } from './shared/callers';
 import type { Controller } from './shared/controller';
 import { creditBag } from './shared/credit';
@@ -65,14 +67,15 @@ async function processScan(
   const now = context.clock();
   const weightGrams = plausibleWeight(body.weightGrams);
   const logged = { id: newId(), at: now, binId: bin.id, kind, weightGrams };
+  const scan = { kind, arrivedAt: now, accepted: splitCategories(bin.categories), named, secondsAgo };
   await noteScanFrom(tx, bin, now);
   if (!household || !code) {
-    await logScan(tx, { result: 'unknown_token', codeId: null, bagAt: null, ...logged });
-    return undefined;
+    const test = await scanServiceCode(tx, bin.id, token, scan);
+    if (!test) await logScan(tx, { result: 'unknown_token', codeId: null, bagAt: null, ...logged });
+    return test;
   }
 
   const { id: codeId, category } = code;
-  const scan = { kind, arrivedAt: now, accepted: splitCategories(bin.categories), named, secondsAgo };
   const result = judgeScan(code, scan);
   const at = scanTime(code, scan);
   await logScan(tx, { result, codeId, bagAt: kind === 'disposal' ? at : null, ...logged });
@@ -80,6 +83,7 @@ async function processScan(
   if (result === 'ok' && kind === 'disposal') {
     await spendCode(tx, { id: codeId });
     await creditBag(context, tx, household, { codeId, category, bin, weightGrams, scanId, at }, publish);
+    if (bin.hasProblems) await clearProblems(tx, bin.id, at);
     return { result, category };
   }
 

@@ -125,10 +125,20 @@ export interface BinRow {
   /** A `Fill` as JSON. */
   fill: string;
   keyHash: string | null;
+  /** 1 from when a key is made until the bin first calls with it. */
+  isKeyUnused: number;
   /** When a replaced key was last tried, until the bin is heard with its new one. */
   keyRefusedAt: number | null;
+  /** When a replaced key was last tried after that. */
+  oldKeyTriedAt: number | null;
   /** Null until the first heartbeat. */
   lastSeenAt: number | null;
+  silentAfterMs: number;
+  batteryPercent: number | null;
+  firmware: string | null;
+  fault: string | null;
+  /** When it last confirmed a service code. */
+  testedAt: number | null;
   retiredAt: number | null;
   updatedAt: number;
 }
@@ -293,6 +303,9 @@ export interface Tables {
   household_badges: { householdId: string; badgeId: string; codeId: string; earnedAt: number };
   bins: BinRow;
   replaced_bin_keys: { keyHash: string; binId: string };
+  /** Each household's latest report that a bin did not work, until the bin next does. */
+  bin_problems: { binId: string; householdId: string; at: number };
+  service_codes: { tokenHash: string; category: Category; createdAt: number; expiresAt: number };
   scans: ScanRow;
   city_stats: CityStatsRow;
   guide_entries: GuideRow;

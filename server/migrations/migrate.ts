@@ -4,6 +4,7 @@ import type { Database, Queries } from '../database/database';
 import { createAccounts } from './accounts';
 import { createAdmin } from './admin';
 import { addBagTimes } from './bagTimes';
+import { addBinHealth } from './binHealth';
 import { createBins } from './bins';
 import { addCodeMarks } from './codeMarks';
 import { addCorrections } from './corrections';
@@ -43,6 +44,7 @@ const migrations: Migration[] = [
   // 0.3.0
   mergeIdempotencyKeys,
   addCodeMarks,
+  addBinHealth,
   addActiveWeeks,
   addMailboxes,
   addPrivacy,

@@ -33,7 +33,7 @@ export async function saveBinKeys(tx: Queries, bins: (KeyHolder & { newKeyHash: 
   await patchRows(
     tx,
     'bins',
-    bins.map(({ id, newKeyHash }) => ({ id, keyHash: newKeyHash })),
+    bins.map(({ id, newKeyHash }) => ({ id, keyHash: newKeyHash, isKeyUnused: 1 })),
   );
   if (bins.some(({ keyHash }) => keyHash === null)) await bumpBinListVersion(tx);
 }
@@ -42,6 +42,10 @@ export const findBinByReplacedKey = preparedOne((db, { keyHash }: { keyHash: str
   db
     .selectFrom('replaced_bin_keys')
     .innerJoin('bins', 'bins.id', 'binId')
-    .select(['id', 'keyRefusedAt'])
+    .select(['id', 'isKeyUnused', 'bins.keyHash', 'keyRefusedAt', 'oldKeyTriedAt'])
     .where('replaced_bin_keys.keyHash', '=', keyHash),
 );
+
+export async function markKeyUsed(tx: Queries, keyHash: string): Promise<void> {
+  await tx.updateTable('bins').set({ isKeyUnused: 0, keyRefusedAt: null }).where('keyHash', '=', keyHash).execute();
+}

@@ -1,22 +1,55 @@
+import { sql } from 'kysely';
+
 import type { Queries } from '../database/database';
 import { prepared, preparedOne } from '../database/prepared';
 import type { BinRow } from '../database/tables';
 import { newId } from '../lib/secrets';
+import { allowedSilenceMs } from '../rules/binStatus';
 import { insertRows } from './batches';
 
 export const findBinByKey = preparedOne((db, { keyHash }: { keyHash: string }) =>
   db
     .selectFrom('bins')
-    .select(['id', 'name', 'categories', 'status', 'fill', 'lastSeenAt', 'keyRefusedAt'])
+    .select([
+      'id',
+      'name',
+      'categories',
+      'status',
+      'fill',
+      'lastSeenAt',
+      'silentAfterMs',
+      'keyRefusedAt',
+      'isKeyUnused',
+    ])
+    .select((eb) =>
+      eb.exists(eb.selectFrom('bin_problems').select('binId').whereRef('binId', '=', 'bins.id')).as('hasProblems'),
+    )
     .where('keyHash', '=', keyHash),
 );
+
+export function findBin(db: Queries, id: string): Promise<BinRow | undefined> {
+  return db.selectFrom('bins').selectAll().where('id', '=', id).executeTakeFirst();
+}
 
 export function binsInService(db: Queries): Promise<BinRow[]> {
   return db.selectFrom('bins').selectAll().where('retiredAt', 'is', null).orderBy('sortOrder').orderBy('id').execute();
 }
 
 type NewBin = Omit<BinRow, keyof typeof newBinState>;
-const newBinState = { fill: '{}', keyHash: null, keyRefusedAt: null, lastSeenAt: null, retiredAt: null };
+export const newBinState = {
+  fill: '{}',
+  keyHash: null,
+  isKeyUnused: 0,
+  keyRefusedAt: null,
+  oldKeyTriedAt: null,
+  lastSeenAt: null,
+  silentAfterMs: allowedSilenceMs(),
+  batteryPercent: null,
+  firmware: null,
+  fault: null,
+  testedAt: null,
+  retiredAt: null,
+};
 
 export async function addBins(tx: Queries, bins: NewBin[]): Promise<void> {
   await insertRows(
@@ -31,11 +64,7 @@ export const saveLastSeen = prepared((db, { id, lastSeenAt }: { id: string; last
   db.updateTable('bins').set({ lastSeenAt }).where('id', '=', id),
 );
 
-export async function saveBinState(
-  tx: Queries,
-  id: string,
-  state: Partial<Pick<BinRow, 'status' | 'fill' | 'keyRefusedAt' | 'updatedAt'>>,
-): Promise<void> {
+export async function saveBinState(tx: Queries, id: string, state: Partial<BinRow>): Promise<void> {
   await tx.updateTable('bins').set(state).where('id', '=', id).execute();
 }
 
@@ -44,16 +73,21 @@ export async function bumpBinListVersion(tx: Queries): Promise<void> {
   await tx.updateTable('revisions').set({ value: newId() }).where('name', '=', 'bins').execute();
 }
 
+// Spelt as its index spells it.
+const silentAt = sql<number>`"lastSeenAt" + "silentAfterMs"`;
+
 /** The list changes by a write, or by one more bin falling silent. */
-export const binListVersion = preparedOne((db, { silentSince }: { silentSince: number }) =>
+export const binListVersion = preparedOne((db, { now }: { now: number }) =>
   db
     .selectFrom('revisions')
     .select([
       'value as revision',
       db
         .selectFrom('bins')
-        .select((eb) => eb.fn.max('lastSeenAt').as('latest'))
-        .where('lastSeenAt', '<=', silentSince)
+        .select(silentAt.as('at'))
+        .where(silentAt, '<=', now)
+        .orderBy(silentAt, 'desc')
+        .limit(sql.lit(1))
         .as('latestSilent'),
     ])
     .where('name', '=', 'bins'),

@@ -20,6 +20,7 @@ import * as staff from '../controllers/admin/staff';
 import { listStaffActions } from '../controllers/admin/staffLog';
 import * as takeBacks from '../controllers/admin/takeBacks';
 import * as uncountedBags from '../controllers/admin/uncountedBags';
+import { makeServiceCodes } from '../controllers/serviceCodes';
 import type { Routes } from './mount';
 
 export const adminRoutes: Routes<typeof adminCalls> = {
@@ -37,6 +38,7 @@ export const adminRoutes: Routes<typeof adminCalls> = {
   ...residents,
   listStaffActions,
   ...bins,
+  makeServiceCodes,
   ...partners,
   ...rewards,
   ...episodes,

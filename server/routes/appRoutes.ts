@@ -1,7 +1,7 @@
 import type { calls } from '@recycling/contract';
 
 import * as account from '../controllers/accounts';
-import { listBins, readBinSettings, reportHeartbeat, versionOfBinList } from '../controllers/bins';
+import { listBins, readBinSettings, reportBinProblem, reportHeartbeat, versionOfBinList } from '../controllers/bins';
 import { readChecks } from '../controllers/checks';
 import * as city from '../controllers/city';
 import * as codes from '../controllers/codes';
@@ -24,6 +24,7 @@ export const appRoutes: Routes<typeof calls> = {
   ...account,
   ...progress,
   listBins: { versionOf: versionOfBinList, controller: listBins },
+  reportBinProblem,
   ...city,
   readChecks,
   ...learning,

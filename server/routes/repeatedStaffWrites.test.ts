@@ -69,6 +69,7 @@ const requests = {
   addBin: async () => ({ body: bin }),
   changeBin: (town) => edit(town, adminCalls.addBin, adminCalls.listAllBins, bin, { name: 'Park' }),
   retireBin: added(adminCalls.addBin, bin),
+  makeServiceCodes: async () => ({}),
   makeBinKey: async ({ city }) => ({ params: await city.bin() }),
   makeBinKeys: async ({ operator }) => ({
     body: { binIds: [(await operator.call(adminCalls.addBin, { body: bin })).id], keyless: true },

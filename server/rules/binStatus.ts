@@ -3,19 +3,23 @@ import { type BinStatus, type Category, type Fill, fullFromPercent } from '@recy
 import { splitCategories } from './categoryList';
 import { minuteMs } from './time';
 
-/** A bin last heard at or before this time has fallen silent. */
-export const silenceCutoff = (now: number): number => now - 30 * minuteMs;
+/** How long a bin may say nothing, given when it promised its next heartbeat. */
+export const allowedSilenceMs = (nextInSeconds?: number | null): number =>
+  Math.max(30 * minuteMs, Math.round((nextInSeconds ?? 0) * 1000) + 15 * minuteMs);
 
-export function isSilent(lastSeenAt: number | null, now: number): boolean {
-  return lastSeenAt !== null && lastSeenAt <= silenceCutoff(now);
+interface Contact {
+  lastSeenAt: number | null;
+  silentAfterMs: number;
 }
 
-interface BinState {
+export const isSilent = ({ lastSeenAt, silentAfterMs }: Contact, now: number): boolean =>
+  lastSeenAt !== null && lastSeenAt + silentAfterMs <= now;
+
+interface BinState extends Contact {
   status: BinStatus;
   categories: string;
   fill: string;
   keyHash: string | null;
-  lastSeenAt: number | null;
 }
 
 export function listFullCategories({ categories, fill }: Pick<BinState, 'categories' | 'fill'>): Category[] {
@@ -25,7 +29,7 @@ export function listFullCategories({ categories, fill }: Pick<BinState, 'categor
 
 /** A bin with no key can confirm nothing, so nobody should be sent there. */
 export function binStatusAt(bin: BinState, now: number): BinStatus {
-  if (bin.keyHash === null || isSilent(bin.lastSeenAt, now)) return 'offline';
+  if (bin.keyHash === null || isSilent(bin, now)) return 'offline';
   const isFull = listFullCategories(bin).length === splitCategories(bin.categories).length;
   return bin.status === 'online' && isFull ? 'full' : bin.status;
 }

@@ -70,6 +70,14 @@ export function exportLimits(userId: string, factor: number): RateLimit[] {
   return [{ what: 'downloads of your data an hour', subject: [userId], max: scaled(10, factor), windowMs: hourMs }];
 }
 
+/** Only the first report of a bin in a day counts against `bins`. */
+export function binProblemLimits(userId: string, binId: string, factor: number): Record<'sameBin' | 'bins', RateLimit> {
+  return {
+    sameBin: { what: 'first report of a bin a day', subject: [userId, binId], max: 1, windowMs: dayMs },
+    bins: { what: 'reported bins a day', subject: [userId], max: scaled(10, factor), windowMs: dayMs },
+  };
+}
+
 export const codesPerHour = (factor: number): number => scaled(100, factor);
 export const codesPerWeek = (limit: number, factor: number): number => scaled(limit, factor);
 export const binPostsPerMinute = (factor: number): number => scaled(600, factor);

@@ -37,7 +37,10 @@ export interface Scan {
 }
 
 /** When it happened at the bin. A check is always of the moment. */
-export function scanTime({ createdAt, checkedAt }: ScannedCode, { kind, arrivedAt, secondsAgo }: Scan): number {
+export function scanTime(
+  { createdAt, checkedAt }: Pick<ScannedCode, 'createdAt' | 'checkedAt'>,
+  { kind, arrivedAt, secondsAgo }: Scan,
+): number {
   if (kind === 'check') return arrivedAt;
   const byAge = typeof secondsAgo === 'number' ? arrivedAt - Math.round(secondsAgo * 1000) : -Infinity;
   return Math.max(byAge >= createdAt - ageSlackMs ? byAge : (checkedAt ?? arrivedAt), createdAt);
@@ -59,7 +62,10 @@ function judgedAt(code: ScannedCode, scan: Scan): number {
 export function judgeScan(code: ScannedCode, scan: Scan): ScanResult {
   const status = codeStatusAt(code.status, code.expiresAt, judgedAt(code, scan));
   if (status === 'used') return 'already_used';
-  if (status !== 'active') return 'expired';
+  return status === 'active' ? judgeCategory(code, scan) : 'expired';
+}
+
+export function judgeCategory(code: Pick<ScannedCode, 'category' | 'checkedAt'>, scan: Scan): ScanResult {
   // The flap was opened on the server's word, whatever has been edited since.
   const wasLetIn = scan.kind === 'disposal' && code.checkedAt !== null;
   const isTaken = wasLetIn || scan.accepted.includes(code.category);

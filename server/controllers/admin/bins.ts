@@ -4,6 +4,7 @@ import type { Context } from '../../lib/context';
 import { addBinRecords, changeBinRecords } from '../../models/admin/bins';
 import { allInOrder, findRecord, nextSortOrder } from '../../models/admin/records';
 import { lockBins } from '../../models/binKeys';
+import { countProblems } from '../../models/binProblems';
 import { bumpBinListVersion } from '../../models/bins';
 import { orNotFound, ApiError } from '../../lib/apiError';
 import { checkBinPosition } from '../../rules/binPosition';
@@ -22,8 +23,10 @@ function requireValidPosition({ settings }: Context, { lat, lon }: Position): vo
   throw new ApiError('bad_request', `lat: the position is ${far.km} km from the centre of the city${hint}`);
 }
 
-export const listAllBins: AdminController<'listAllBins'> = async ({ database, clock }) =>
-  wholeList((await allInOrder(database.read, 'bins')).map((bin) => managedBinView(bin, clock())));
+export const listAllBins: AdminController<'listAllBins'> = async ({ database, clock }) => {
+  const problems = await countProblems(database.read);
+  return wholeList((await allInOrder(database.read, 'bins')).map((bin) => managedBinView(bin, problems, clock())));
+};
 
 export const addBin: AdminController<'addBin'> = (context, { body }) =>
   saveForm(context, async (tx) => {

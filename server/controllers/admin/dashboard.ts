@@ -4,6 +4,7 @@ import { pausedHouseholds } from '../../models/admin/flags';
 import { sumHouseholds, sumStockCost } from '../../models/admin/dashboard';
 import { bagsByCategory } from '../../models/admin/report';
 import { countUncountedBags } from '../../models/admin/uncountedBags';
+import { countProblems } from '../../models/binProblems';
 import { binsInService } from '../../models/bins';
 import { daysOfWeek } from '../../rules/periods';
 import { toIsoWeek, weeksUpTo } from '../../rules/weeks';
@@ -25,6 +26,7 @@ export const readDashboard: AdminController<'readDashboard'> = async (context) =
     }
     const bins = await binsInService(db);
     const { unspent, ...households } = await sumHouseholds(db, newestFirst[dashboardRules.activeWeeks - 1] ?? '');
+    const problems = await countProblems(db);
     return {
       weeks,
       households,
@@ -32,8 +34,8 @@ export const readDashboard: AdminController<'readDashboard'> = async (context) =
       failingChecks,
       binsInService: bins.length,
       binsInTrouble: bins
-        .filter((bin) => listCrewTasks(binCondition(bin, now)).length > 0)
-        .map((bin) => managedBinView(bin, now)),
+        .filter((bin) => listCrewTasks(binCondition(bin, problems, now)).length > 0)
+        .map((bin) => managedBinView(bin, problems, now)),
       uncountedBags: await countUncountedBags(db, now),
       flags: await findFlags(db, settings, now),
       paused: (await pausedHouseholds(db)).map(watchedView),

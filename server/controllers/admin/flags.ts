@@ -5,6 +5,7 @@ import type { Queries } from '../../database/database';
 import {
   binsAmong,
   binsOfDeletedHouseholds,
+  binsWithOldKeyTried,
   crowdedFirstBags,
   daysOfLightBins,
   householdsAmong,
@@ -85,6 +86,12 @@ export async function findFlags(db: Queries, settings: Settings, now: number): P
       const at = isoTime(periodOfDay(day, timeZone).start);
       return { kind: 'deleted_households', id: `deleted ${binId}`, at, bin: bin(binId), bags };
     }),
+    ...(await binsWithOldKeyTried(db, week)).map(({ at, ...triedBin }): Flag => ({
+      kind: 'replaced_key',
+      id: `key ${triedBin.id}`,
+      at: isoTime(at),
+      bin: triedBin,
+    })),
   ];
   return flags.sort((first, second) => second.at.localeCompare(first.at));
 }

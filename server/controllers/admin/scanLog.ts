@@ -1,8 +1,10 @@
 import { codeStatusAt, limits } from '@recycling/contract';
 import { binHistoryDays } from '@recycling/contract/admin';
 
-import { bagsOnDay, findBin, refusalsIn } from '../../models/admin/binDays';
+import { bagsOnDay, refusalsIn } from '../../models/admin/binDays';
 import { codesBeginningWith, pageOfScans } from '../../models/admin/scanLog';
+import { countProblems } from '../../models/binProblems';
+import { findBin } from '../../models/bins';
 import { orNotFound } from '../../lib/apiError';
 import { toCityDay, periodOfDay } from '../../rules/periods';
 import { isoTime, isoTimeOrNull } from '../../rules/time';
@@ -20,9 +22,9 @@ export const searchScans: AdminController<'searchScans'> = ({ database, clock, s
     const scans = await pageOfScans(db, filter, { cursor: body.cursor, limit: limits.defaultPageSize });
     return {
       ...pageView(scans, (row) => {
-        const { id, binId, binName, kind, result, category, household, householdId, weightGrams } = row;
+        const { id, binId, binName, kind, result, outcome, category, household, householdId, weightGrams } = row;
         const times = { at: isoTime(row.at), bagAt: isoTimeOrNull(row.bagAt) };
-        return { id, ...times, binId, binName, kind, result, category, household, householdId, weightGrams };
+        return { id, ...times, binId, binName, kind, result, outcome, category, household, householdId, weightGrams };
       }),
       codes: (codes ?? []).map(({ id, householdId, household, category, status, createdAt, expiresAt }) => ({
         id,
@@ -46,5 +48,5 @@ export const readBin: AdminController<'readBin'> = async ({ database, clock, set
     days.unshift({ day, bags: await bagsOnDay(db, bin.id, day), refused: await refusalsIn(db, bin.id, period) });
     time = period.start - 1;
   }
-  return { ...managedBinView(bin, clock()), days };
+  return { ...managedBinView(bin, await countProblems(db, bin.id), clock()), days };
 };

@@ -7,24 +7,29 @@ import { isoTimeOrNull } from '../../rules/time';
 import { binView } from '../shared/views';
 import { binVersion } from '../shared/versions';
 
-/** Far cheaper than the whole view, for sifting a city's bins. */
-export function binCondition(row: BinRow, now: number): BinCondition {
+/** Far cheaper than the whole view, for sifting a city's bins. `problems` is from `countProblems`. */
+export function binCondition(row: BinRow, problems: Map<string, number>, now: number): BinCondition {
   return {
     retired: row.retiredAt !== null,
     status: binStatusAt(row, now),
     fullCategories: listFullCategories(row),
     hasKey: row.keyHash !== null,
-    isSilent: isSilent(row.lastSeenAt, now),
+    isSilent: isSilent(row, now),
     keyRefusedAt: isoTimeOrNull(row.keyRefusedAt),
+    batteryPercent: row.batteryPercent,
+    fault: row.fault,
+    problemReports: problems.get(row.id) ?? 0,
   };
 }
 
-export function managedBinView(row: BinRow, now: number): ManagedBin {
+export function managedBinView(row: BinRow, problems: Map<string, number>, now: number): ManagedBin {
   return {
     ...binView(row, now),
-    ...binCondition(row, now),
+    ...binCondition(row, problems, now),
     version: binVersion(row),
     lastSeenAt: isoTimeOrNull(row.lastSeenAt),
     fill: JSON.parse(row.fill) as Fill,
+    firmware: row.firmware,
+    testedAt: isoTimeOrNull(row.testedAt),
   };
 }

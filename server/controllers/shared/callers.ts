@@ -1,7 +1,8 @@
 import type { Context } from '../../lib/context';
+import type { Queries } from '../../database/database';
 import type { BinRow, UserRow } from '../../database/tables';
 import { findStaffSignIn, findRoles, type StaffRoles, touchStaffSignIn } from '../../models/admin/staff';
-import { findBinByReplacedKey } from '../../models/binKeys';
+import { findBinByReplacedKey, markKeyUsed } from '../../models/binKeys';
 import { findBinByKey, saveBinState } from '../../models/bins';
 import { findSignIn, touchSignIn } from '../../models/signIns';
 import { ApiError } from '../../lib/apiError';
@@ -14,7 +15,9 @@ export interface Callers {
   anyone: { network: string; release(): void };
   user: { user: UserRow; tokenHash: string };
   member: { user: UserRow; householdId: string };
-  bin: Pick<BinRow, 'id' | 'name' | 'categories' | 'status' | 'fill' | 'lastSeenAt'>;
+  bin: Pick<BinRow, 'id' | 'name' | 'categories' | 'status' | 'fill' | 'lastSeenAt' | 'silentAfterMs'> & {
+    hasProblems?: boolean | number;
+  };
   staff: StaffRoles & { tokenHash: string };
   operator: Callers['staff'];
 }
@@ -43,8 +46,8 @@ export async function identifyMember(context: Context, token: string): Promise<C
 }
 
 /** Unawaited, so that no answer waits for the disk or fails when it is full. */
-function noteKeyRefusal({ database, log }: Context, id: string, keyRefusedAt: number | null): void {
-  database.write((tx) => saveBinState(tx, id, { keyRefusedAt })).catch((error: unknown) => log.warn(error));
+function writeInBackground({ database, log }: Context, work: (tx: Queries) => Promise<unknown>): void {
+  database.write(work).catch((error: unknown) => log.warn(error));
 }
 
 export async function identifyBin(context: Context, key: string): Promise<Callers['bin']> {
@@ -52,12 +55,18 @@ export async function identifyBin(context: Context, key: string): Promise<Caller
   const keyHash = digest(key);
   const bin = await findBinByKey(database.read, { keyHash });
   if (bin) {
-    if (bin.keyRefusedAt !== null) noteKeyRefusal(context, bin.id, null);
+    if (bin.isKeyUnused || bin.keyRefusedAt !== null) writeInBackground(context, (tx) => markKeyUsed(tx, keyHash));
     return bin;
   }
   // Only a key that the bin once had is noted, so that a stranger cannot make a bin look broken.
   const former = await findBinByReplacedKey(database.read, { keyHash });
-  if (former && Math.abs(clock() - (former.keyRefusedAt ?? 0)) >= minuteMs) noteKeyRefusal(context, former.id, clock());
+  if (former) {
+    // Once the bin uses its new key, whoever tries the old one is someone else: a flag, and no task for the crew.
+    const column = former.isKeyUnused || former.keyHash === null ? 'keyRefusedAt' : 'oldKeyTriedAt';
+    const now = clock();
+    if (Math.abs(now - (former[column] ?? 0)) >= minuteMs)
+      writeInBackground(context, (tx) => saveBinState(tx, former.id, { [column]: now }));
+  }
   throw new ApiError('unauthorized', "The bin's key is missing, wrong or has been replaced.");
 }
 

@@ -2,12 +2,7 @@ import { categories, rejectionSchema } from '@recycling/contract';
 import { sql } from 'kysely';
 
 import type { Queries } from '../../database/database';
-import type { BinRow } from '../../database/tables';
 import type { Period } from '../../rules/periods';
-
-export function findBin(db: Queries, id: string): Promise<BinRow | undefined> {
-  return db.selectFrom('bins').selectAll().where('id', '=', id).executeTakeFirst();
-}
 
 export async function bagsOnDay(db: Queries, binId: string, day: string): Promise<number> {
   const totals = db.selectFrom('bag_totals').selectAll().where('day', '=', day).where('binId', '=', binId);

@@ -89,3 +89,17 @@ export function pausedHouseholds(db: Queries): Promise<WatchedRow[]> {
   const households = db.selectFrom('households').select(watchedColumns);
   return households.where('codesPausedAt', 'is not', null).orderBy('codesPausedAt', 'desc').execute();
 }
+
+export function binsWithOldKeyTried(
+  db: Queries,
+  { start, end }: Period,
+): Promise<{ id: string; name: string; at: number }[]> {
+  return db
+    .selectFrom('bins')
+    .select((eb) => ['id', 'name', eb.ref('oldKeyTriedAt').$notNull().as('at')])
+    .where('oldKeyTriedAt', '>=', start)
+    .where('oldKeyTriedAt', '<', end)
+    .orderBy('oldKeyTriedAt', 'desc')
+    .limit(flagRules.mostOfAKind)
+    .execute();
+}

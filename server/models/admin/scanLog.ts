@@ -1,4 +1,5 @@
 import { limits, type Page, type PageQuery } from '@recycling/contract';
+import type { BagOutcome } from '@recycling/contract/admin';
 import { sql } from 'kysely';
 
 import type { Queries } from '../../database/database';
@@ -32,10 +33,19 @@ export function codesBeginningWith(db: Queries, digits: string): Promise<FoundCo
 
 type LoggedScan = ScanRow & {
   binName: string;
+  outcome: BagOutcome | null;
   category: CodeRow['category'] | null;
   household: string | null;
   householdId: string | null;
 };
+
+// The city counts only a bag whose code was never used, so a refused report of a used code is not that bag's.
+const bagOutcome = sql<BagOutcome | null>`case
+  when scans.kind = 'check' or (scans.result = 'ok') <> (codes.status = 'used') then null
+  when exists (select 1 from take_backs where "codeId" = codes.id) then 'taken_back'
+  when scans.result = 'ok' then null
+  when exists (select 1 from disposals where "codeId" = codes.id) then 'counted'
+  when exists (select 1 from dismissed_bags where "codeId" = codes.id) then 'dismissed' end`;
 
 interface ScanFilter {
   binId: string | null;
@@ -57,7 +67,7 @@ export function pageOfScans(
     .leftJoin('households', 'households.id', 'codes.householdId')
     .selectAll('scans')
     .select((eb) => [eb.ref('bins.name').$notNull().as('binName'), 'codes.category', 'households.name as household'])
-    .select('codes.householdId');
+    .select(['codes.householdId', bagOutcome.as('outcome')]);
   if (period) scans = scans.where('at', '>=', period.start).where('at', '<', period.end);
   if (codeIds) scans = scans.where('scans.codeId', 'in', codeIds);
   if (binId) scans = scans.where('scans.binId', '=', binId);

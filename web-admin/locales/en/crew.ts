@@ -11,5 +11,8 @@ export const crew = {
     offline: 'Mend: out of order',
     keyless: 'Give it a key',
     keyRefused: 'Give it its new key',
+    fault: 'Mend: “{{fault}}”',
+    battery: 'Change the battery: {{percent}}% left',
+    reported: 'Test it. Households that say it did not work: {{problemReports, number}}',
   },
 };

@@ -39,6 +39,10 @@ export const dashboard = {
       name: 'Many new households at one bin',
       evidence: '{{total, number}} households brought their first bag here within minutes, from {{since}}.',
     },
+    replaced_key: {
+      name: 'A replaced key was tried',
+      evidence: 'The bin works with its new key, so someone else holds the old one. It was refused.',
+    },
     deleted_households: {
       name: 'Many bags of deleted households',
       evidence: '{{bags, number}} bags in {{days}} days came from households that have been deleted since.',

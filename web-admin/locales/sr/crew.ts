@@ -11,5 +11,8 @@ export const crew = {
     offline: 'Popraviti: ne radi',
     keyless: 'Unijeti ključ',
     keyRefused: 'Unijeti novi ključ',
+    fault: 'Popraviti: „{{fault}}“',
+    battery: 'Zamijeniti bateriju: ostalo {{percent}}%',
+    reported: 'Isprobati. Domaćinstava koja javljaju da ne radi: {{problemReports, number}}',
   },
 };

@@ -40,6 +40,10 @@ export const dashboard = {
       name: 'Mnogo novih domaćinstava na jednom kontejneru',
       evidence: 'Domaćinstava koja su ovdje za nekoliko minuta donijela prvu vreću: {{total, number}}, od {{since}}.',
     },
+    replaced_key: {
+      name: 'Pokušaj sa zamijenjenim ključem',
+      evidence: 'Kontejner radi s novim ključem, pa stari ima neko drugi. Pokušaj je odbijen.',
+    },
     deleted_households: {
       name: 'Mnogo vreća obrisanih domaćinstava',
       evidence: 'Vreća u {{days}} dana iz domaćinstava koja su potom obrisana: {{bags, number}}.',

@@ -46,6 +46,8 @@ export function Flags({ flags }: { flags: Flag[] }): ReactElement {
         return t('dashboard.flags.weekly_limit.evidence', { ...flag, days });
       case 'new_households':
         return t('dashboard.flags.new_households.evidence', { total: flag.count, since: cityTime(flag.since) });
+      case 'replaced_key':
+        return t('dashboard.flags.replaced_key.evidence');
       case 'deleted_households':
         return t('dashboard.flags.deleted_households.evidence', { ...flag, days });
     }
