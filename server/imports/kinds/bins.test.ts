@@ -109,3 +109,18 @@ test('a repeated id names both lines', async () => {
   const { badRows } = await tryFile('bins', 'id,lat,lon,glass\nb1,45,17,x\nb1,45,16.9,x');
   expect(badRows).toEqual([{ line: 3, message: 'id "b1" is already on line 2' }]);
 });
+
+test("OpenStreetMap's `location` is no name, while a column of places under that header is", async () => {
+  const features = ['underground', 'Market'].map((location, index) => ({
+    id: `node/${index}`,
+    properties: { amenity: 'recycling', location },
+    geometry: { type: 'Point', coordinates: [16.71, 44.98] },
+  }));
+  const { items } = await tryFile('bins', JSON.stringify({ features }), { categories: 'glass' });
+  expect(items.map(({ name }) => name)).toEqual(['node/0', 'Market']);
+});
+
+test.each([0, 2])('a JSON list of bins is refused as that, with an indent of %i', async (indent) => {
+  const file = JSON.stringify([{ name: 'Pijaca', lat: 44.98, lon: 16.71, categories: ['glass'] }], null, indent);
+  await expect(tryFile('bins', file)).rejects.toThrow('The file is a JSON list, not a table.');
+});

@@ -67,6 +67,9 @@ const status = enumParser({
   ],
 });
 
+/** In an export from OpenStreetMap, the `location` column holds one of these, which is no name. */
+const isPlacement = (text = ''): boolean => /^(underground|overground|surface|indoor|outdoor)$/.test(text);
+
 function readStatus(text: string): BinFields['status'] {
   const found = status.find(text);
   if (found) return found;
@@ -93,7 +96,8 @@ function binTable(options: ImportOptions, cityCenter: Position): TableSchema<Col
       if (!(has('lat') && has('lon')) && !has('position')) return message('noPosition');
       return fallback || has('categories') || categories.some(has) ? undefined : message('noCategories');
     },
-    readRow(cells) {
+    readRow(row) {
+      const cells = isPlacement(row.name) ? { ...row, name: '' } : row;
       const position = readPosition(cells);
       const fields = validate(binFieldsSchema, {
         name: cells.name || cells.address || cells.id || `${position.lat.toFixed(5)}, ${position.lon.toFixed(5)}`,

@@ -20,6 +20,7 @@ export const en = {
   oldWorkbook: 'This is an old XLS workbook, or one with a password. Save it as plain XLSX.',
   damagedWorkbook: 'The file is damaged, or is no XLSX workbook. Save it again as XLSX or CSV.',
   damagedGeoJson: 'The file begins like GeoJSON, but is no FeatureCollection that can be read.',
+  jsonList: 'The file is a JSON list, not a table. Save it as XLSX or CSV, or for bins as a GeoJSON FeatureCollection.',
   notUnicode:
     'The file is not saved as UTF-8, so its letters can be read in several ways. Choose how under "Letters", and check the names in the preview.',
   notText: 'The file holds NUL characters, so it is no plain text. Save it again as "CSV UTF-8" or XLSX.',

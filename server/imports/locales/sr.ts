@@ -28,6 +28,8 @@ export const sr: Texts = {
   oldWorkbook: 'Ovo je stara XLS datoteka ili ima lozinku. Sačuvajte je kao običan XLSX.',
   damagedWorkbook: 'Datoteka je oštećena ili nije XLSX. Sačuvajte je ponovo kao XLSX ili CSV.',
   damagedGeoJson: 'Datoteka počinje kao `GeoJSON`, ali nije ispravan `FeatureCollection`.',
+  jsonList:
+    'Datoteka je JSON lista, a ne tabela. Sačuvajte je kao XLSX ili CSV, a kontejnere i kao `GeoJSON` (`FeatureCollection`).',
   notUnicode:
     'Datoteka nije sačuvana kao UTF-8, pa se njena slova mogu pročitati na više načina. Izaberite način u polju „Slova“ i provjerite nazive u pregledu.',
   notText: 'Datoteka sadrži NUL znakove, pa nije običan tekst. Sačuvajte je ponovo kao „CSV UTF-8“ ili XLSX.',

@@ -35,6 +35,7 @@ function readGrids(bytes: Uint8Array, options: ImportOptions): Promise<Grid[]> {
   if (signature === 'd0cf11e0') throw new FileError('oldWorkbook');
   if (signature === '504b0304') return sheetGrids(bytes);
   const { text, encoding } = decode(bytes, options.encoding);
+  if (/^\s*\[\s*[[{\]]/.test(text)) throw new FileError('jsonList');
   return /^\s*\{\s*"/.test(text) ? sheetGrids(text) : delimitedGrids(text, encoding);
 }
 
