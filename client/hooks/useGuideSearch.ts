@@ -10,7 +10,7 @@ import { type ApiQuery, useApiQuery } from './useApiQuery';
 /** The index outlives the results, which go whenever the field is emptied. */
 const searches = new WeakMap<GuideEntry[], Promise<GuideSearch>>();
 
-function searchOf(entries: GuideEntry[]): Promise<GuideSearch> {
+function loadSearch(entries: GuideEntry[]): Promise<GuideSearch> {
   const search = searches.get(entries) ?? createGuideSearch(entries);
   searches.set(entries, search);
   return search;
@@ -30,7 +30,7 @@ export function useGuideSearch(query: string): ApiQuery<GuideMatch[]> {
   const read = useApiQuery(guideQuery);
   const locale = usePreferences((preferences) => preferences.language);
   const entries = read.data?.items;
-  const search = entries && use(searchOf(entries));
+  const search = entries && use(loadSearch(entries));
   const data = useMemo(
     () => search?.(query, localeInfo[locale].language).map((match) => shownIn(locale, match)),
     [search, query, locale],

@@ -4,12 +4,12 @@ import { packagePath } from '../config/paths';
 import type { Database } from '../database/database';
 import { importRevision } from '../models/imports';
 
-/** Recorded like a kind of import, by the transaction that brings a database's guide up to it. */
-const guideEdition = 'starter guide 0.2.0';
+/** Stored like a kind of import, by the transaction that upgrades a database's guide to this edition. */
+const guideEdition = 'starter guide 0.3.0';
 
 /**
- * The transaction that writes each also records that, so it is loaded whole and once: after a crash, beside another
- * server, and whatever the operator deletes later.
+ * The guide and the episodes are each marked as loaded by the transaction that writes them. So each is loaded whole and
+ * only once, even after a crash, beside another server, or when the operator later deletes it.
  */
 export async function loadStarterContent(database: Database): Promise<void> {
   if (!(await importRevision(database.read, guideEdition))) {

@@ -5,7 +5,7 @@ import type { GuideFields } from '@recycling/contract';
 import { packagePath } from '../config/paths';
 import type { Database, Queries } from '../database/database';
 import { addGuideEntries, changeGuideEntries } from '../models/guide';
-import { claimImport } from '../models/imports';
+import { claimImport, importRevision } from '../models/imports';
 import { type GuideUpgrade, planGuideUpgrade } from '../rules/guideUpgrade';
 import { guideIdentity } from '../rules/names';
 import { prepareImport } from './engine';
@@ -28,15 +28,17 @@ async function planUpgrade(db: Queries): Promise<GuideUpgrade> {
   if (known.length === 0) return { whole: current.map((fields) => ({ id: undefined, fields })), amended: [] };
 
   const imported = new Map(known.flatMap(({ id, imported }) => (imported ? [[imported.identity, id]] : [])));
+  // 0.1.0 stored no edition.
+  const release = (await importRevision(db, 'starter guide 0.2.0')) ? '0.2.0' : '0.1.0';
   return planGuideUpgrade({
-    earlier: await readGuide('content/earlier/guide-0.1.0.csv'),
+    earlier: await readGuide(`content/earlier/guide-${release}.csv`),
     current,
     stored: known.flatMap(({ stored }) => stored ?? []),
-    importedIdOf: (entry) => imported.get(digest(guideIdentity(entry))),
+    findImportedId: (entry) => imported.get(digest(guideIdentity(entry))),
   });
 }
 
-/** Loads the starter guide, or grows an earlier one around what the city has made of it, and records `edition`. */
+/** Loads the starter guide, or merges it with the city's earlier one, and stores `edition`. */
 export async function loadStarterGuide(database: Database, edition: string): Promise<void> {
   const { whole, amended } = await planUpgrade(database.read);
   async function begin(tx: Queries): Promise<void> {

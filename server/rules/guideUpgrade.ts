@@ -8,64 +8,76 @@ interface StoredEntry {
 }
 
 interface Guides {
-  /** The starter guide that the database began with, and today's. */
+  /** The starter guide that the database has had so far, and today's. */
   earlier: GuideFields[];
   current: GuideFields[];
   stored: StoredEntry[];
   /** The record that an import once made of this item, which may since have been renamed or deleted. */
-  importedIdOf(entry: GuideFields): string | undefined;
+  findImportedId(entry: GuideFields): string | undefined;
 }
 
 export interface GuideUpgrade {
-  /** New entries, and those that replace one which the city never touched. */
+  /** New entries, and those that replace one which the city never edited. */
   whole: { id: string | undefined; fields: GuideFields }[];
-  /** What is only added to the entries that the city has made or changed. */
+  /** Changes to the key and the aliases of entries that the city has made or edited. */
   amended: { id: string; fields: Partial<GuideFields> }[];
 }
 
-const nameOf = (entry: GuideFields, item: string): string => guideIdentity({ ...entry, item });
-const namesOf = (entry: GuideFields): string[] => [entry.item, ...entry.aliases].map((name) => nameOf(entry, name));
-const contentOf = ({ item, aliases, category, note, language }: GuideFields): string =>
+const toName = (entry: GuideFields, item: string): string => guideIdentity({ ...entry, item });
+const listNames = (entry: GuideFields): string[] => [entry.item, ...entry.aliases].map((name) => toName(entry, name));
+const without = (names: string[], others: string[]): string[] => names.filter((name) => !others.includes(name));
+const serialize = ({ item, aliases, category, note, language }: GuideFields): string =>
   JSON.stringify([item, aliases, category, note, language]);
+const meansTheSame = (a: GuideFields, b: GuideFields): boolean => a.item === b.item && a.category === b.category;
 
-/** What today's starter guide can add to a city's, undoing no edit and answering for no name that the city has ruled on. */
-export function planGuideUpgrade({ earlier, current, stored, importedIdOf }: Guides): GuideUpgrade {
+/** The names that the city has decided on by turning `before` into `after`. Either is undefined if there is none. */
+function listChangedNames(before: GuideFields | undefined, after: GuideFields | undefined): string[] {
+  const [old = [], now = []] = [before, after].map((entry) => entry && listNames(entry));
+  return before && after && meansTheSame(before, after)
+    ? [...without(old, now), ...without(now, old)]
+    : [...old, ...now];
+}
+
+/**
+ * A three-way merge of the earlier starter guide, the city's and today's. It undoes no edit, and adds nothing under a
+ * name that the city has added, changed or deleted.
+ */
+export function planGuideUpgrade({ earlier, current, stored, findImportedId }: Guides): GuideUpgrade {
   const byId = new Map(stored.map((record) => [record.id, record]));
   const byIdentity = new Map(stored.map((record) => [guideIdentity(record.fields), record]));
-  const recordOf = (entry: GuideFields): StoredEntry | undefined =>
-    byId.get(importedIdOf(entry) ?? '') ?? byIdentity.get(guideIdentity(entry));
+  const findRecord = (entry: GuideFields): StoredEntry | undefined =>
+    byId.get(findImportedId(entry) ?? '') ?? byIdentity.get(guideIdentity(entry));
 
-  const growth: GuideUpgrade = { whole: [], amended: [] };
-  const deleted = earlier.filter((entry) => !recordOf(entry));
-  // That city wants a guide of its own.
-  if (deleted.length === earlier.length) return growth;
+  const upgrade: GuideUpgrade = { whole: [], amended: [] };
+  // A city that deleted every entry wants a guide of its own.
+  if (!earlier.some(findRecord)) return upgrade;
 
-  const before = new Map(earlier.map((entry) => [guideIdentity(entry), entry]));
-  const starterContents = new Set(earlier.map(contentOf));
-  const isUntouched = ({ fields }: StoredEntry): boolean => starterContents.has(contentOf(fields));
-  const changed = earlier.filter((entry) => contentOf(recordOf(entry)?.fields ?? entry) !== contentOf(entry));
-  const cityEntries = stored.filter((record) => !isUntouched(record)).map(({ fields }) => fields);
-  const deletedNames = new Set(deleted.flatMap(namesOf));
-  const ruledOn = new Set([...deleted, ...changed, ...cityEntries].flatMap(namesOf));
-  const isWanted = (entry: GuideFields): boolean =>
-    !importedIdOf(entry) &&
-    !ruledOn.has(guideIdentity(entry)) &&
-    !namesOf(entry).some((name) => deletedNames.has(name));
+  const origins = new Map(earlier.map((entry) => [findRecord(entry), entry]));
+  const cityNames = new Set([
+    ...earlier.flatMap((entry) => (findRecord(entry) ? [] : listNames(entry))),
+    ...stored.flatMap((record) => listChangedNames(origins.get(record), record.fields)),
+  ]);
 
   for (const entry of current) {
-    const was = before.get(guideIdentity(entry));
-    const record = recordOf(entry);
-    const isFree = (alias: string): boolean => !ruledOn.has(nameOf(entry, alias));
+    const record = findRecord(entry);
+    const origin = record && origins.get(record);
+    const isFree = (name: string): boolean => !cityNames.has(toName(entry, name));
+    const aliases = entry.aliases.filter((alias) => isFree(alias) || origin?.aliases.includes(alias));
 
-    if (record && !isUntouched(record)) {
-      const { item, category, aliases, key } = record.fields;
-      const meansTheSame = item === was?.item && category === was.category;
-      const grown = [...aliases, ...(meansTheSame ? entry.aliases.filter(isFree) : [])].slice(0, maxAliases);
-      growth.amended.push({ id: record.id, fields: { key: key || entry.key, aliases: grown } });
-    } else if (record || isWanted(entry)) {
-      const aliases = entry.aliases.filter((alias) => isFree(alias) || was?.aliases.includes(alias));
-      growth.whole.push({ id: record?.id, fields: { ...entry, aliases } });
+    if (!record) {
+      if (!findImportedId(entry) && isFree(entry.item))
+        upgrade.whole.push({ id: undefined, fields: { ...entry, aliases } });
+    } else if (origin && serialize(origin) === serialize(record.fields)) {
+      upgrade.whole.push({ id: record.id, fields: { ...entry, aliases } });
+    } else {
+      const own = record.fields.aliases;
+      const merged =
+        origin && meansTheSame(origin, record.fields)
+          ? [...without(own, without(origin.aliases, aliases)), ...without(aliases, origin.aliases)]
+          : own;
+      const fields = { key: record.fields.key || entry.key, aliases: merged.slice(0, maxAliases) };
+      upgrade.amended.push({ id: record.id, fields });
     }
   }
-  return growth;
+  return upgrade;
 }

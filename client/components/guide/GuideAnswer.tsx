@@ -1,10 +1,9 @@
-import { type Category, categoryTones, palette, tones } from '@recycling/contract';
+import { type Category, categoryTones, type GuideEntry, palette, tones } from '@recycling/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { cardSurface, space } from '@/constants/theme';
-import type { GuideMatch } from '@/rules/guide/guideSearch';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -21,13 +20,11 @@ export const GuideSign = ({ category }: { category: Category | null }): ReactEle
   category ? <IconSquare category={category} /> : <IconSquare icon="ban" tone={tones.danger} />;
 
 export function GuideAnswer({
-  match: {
-    entry: { item, category, note },
-    alias,
-  },
+  entry: { category, note },
+  heading,
   onChoose,
   busyCategory,
-}: Choosing & { match: GuideMatch }): ReactElement {
+}: Choosing & { entry: GuideEntry; heading: string }): ReactElement {
   const { t } = useTranslation();
   const { ink } = category ? categoryTones[category] : tones.danger;
   const content = (footer?: ReactNode): ReactElement => (
@@ -37,8 +34,7 @@ export function GuideAnswer({
         <AppText variant="label" color={ink}>
           {category ? t(`categories.${category}.name`) : t('guide.notForBins')}
         </AppText>
-        <AppText variant="strong">{item}</AppText>
-        {alias && <AppText variant="hint">{t('guide.alias', { alias })}</AppText>}
+        <AppText variant="strong">{heading}</AppText>
         {note !== '' && <AppText variant="hint">{note}</AppText>}
         {footer}
       </View>

@@ -24,3 +24,24 @@ test("a typo in the other language is a guess in the app's, which offers a code 
   await tap(/^Jar/);
   expect(screen.getByText('Make a code for glass')).toBeTruthy();
 });
+
+test('an answer is headed by the name that matched, and a choice by what tells its entries apart', async () => {
+  const none = { category: null, note: '', language: 'en' };
+  answer(calls.listGuide, () =>
+    pageOf([
+      { ...jar, item: 'Jar', aliases: ['jam'], language: 'en' },
+      { ...none, item: 'Leftover food', aliases: ['jam'] },
+      { ...none, item: 'Mirror', aliases: ['window glass'] },
+    ]),
+  );
+  await launchAtHome();
+  await tap('New code');
+  const field = await screen.findByLabelText('Where does this go?');
+
+  await act(async () => fireEvent.changeText(field, 'window glass'));
+  await screen.findByText('Window glass');
+  expect(screen.queryByText('Mirror')).toBeNull();
+
+  await act(async () => fireEvent.changeText(field, 'jam'));
+  for (const text of ['Which one do you have?', 'Jar', 'Leftover food']) expect(screen.getByText(text)).toBeTruthy();
+});

@@ -14,19 +14,32 @@ import { RowGroup } from '../RowGroup';
 import { Section } from '../Section';
 import { type Choosing, GuideAnswer, GuideSign } from './GuideAnswer';
 
-const keyOf = ({ entry }: GuideMatch): string => `${entry.language} ${entry.item}`;
+const toKey = ({ entry }: GuideMatch): string => `${entry.language} ${entry.item}`;
+
+/** The name that matched, unless only the entry's own title tells it from another match. */
+function chooseHeading({ entry, alias }: GuideMatch, matches: GuideMatch[]): string {
+  const isShared = matches.filter((match) => match.alias === alias).length > 1;
+  return alias && !isShared ? alias.charAt(0).toUpperCase() + alias.slice(1) : entry.item;
+}
 
 function Matches({ matches, ...choosing }: Choosing & { matches: GuideMatch[] }): ReactElement {
   const { t } = useTranslation();
   const [accepted, setAccepted] = useState<string>();
-  const isAnswer = (match: GuideMatch): boolean => (accepted ? keyOf(match) === accepted : match.standing === 'answer');
+  const isAnswer = (match: GuideMatch): boolean => (accepted ? toKey(match) === accepted : match.standing === 'answer');
   const answers = matches.filter(isAnswer);
   const others = matches.filter((match) => !isAnswer(match));
   const isGuessing = answers.length === 0 && others.length > 0;
   useAnnouncement(isGuessing ? t('guide.guesses') : t('guide.found', { count: answers.length }));
 
-  const cards = answers.map((match) => <GuideAnswer key={keyOf(match)} match={match} {...choosing} />);
   const differ = new Set(answers.map(({ entry }) => entry.category)).size > 1;
+  const cards = answers.map((match) => (
+    <GuideAnswer
+      key={toKey(match)}
+      entry={match.entry}
+      heading={differ ? match.entry.item : chooseHeading(match, matches)}
+      {...choosing}
+    />
+  ));
   return (
     <>
       {matches.length === 0 && (
@@ -37,15 +50,14 @@ function Matches({ matches, ...choosing }: Choosing & { matches: GuideMatch[] })
         <Section title={t(isGuessing ? 'guide.guesses' : 'guide.related')}>
           <RowGroup>
             {others.map((match) => {
-              const { item, category } = match.entry;
-              const bin = category ? t(`categories.${category}.name`) : t('guide.notForBins');
+              const { category } = match.entry;
               return (
                 <Row
-                  key={keyOf(match)}
+                  key={toKey(match)}
                   leading={<GuideSign category={category} />}
-                  title={item}
-                  hint={match.alias ? `${bin} · ${match.alias}` : bin}
-                  onPress={() => setAccepted(keyOf(match))}
+                  title={chooseHeading(match, matches)}
+                  hint={category ? t(`categories.${category}.name`) : t('guide.notForBins')}
+                  onPress={() => setAccepted(toKey(match))}
                 />
               );
             })}

@@ -3,7 +3,6 @@ export const guide = {
   example: 'Jar, pizza box, battery…',
   notForBins: 'Not for these bins',
   makeCode: 'Make a code for {{object}}',
-  alias: 'Also: {{alias}}',
   guesses: 'Did you mean',
   choice: 'Which one do you have?',
   related: 'Or is it one of these?',

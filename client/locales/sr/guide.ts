@@ -3,7 +3,6 @@ export const guide = {
   example: 'Tegla, karton, baterija…',
   notForBins: 'Nije za ove kontejnere',
   makeCode: 'Napravi kod za {{object}}',
-  alias: 'Takođe: {{alias}}',
   guesses: 'Da li ste mislili',
   choice: 'Šta od ovoga imate?',
   related: 'Ili je nešto od ovoga?',

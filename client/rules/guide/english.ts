@@ -3,9 +3,9 @@ import type { Grammar } from './roles';
 export const english: Grammar = {
   stem: (word) =>
     word
-      .replace(/(?<=.{3})(ies|ie)$/, 'y')
-      .replace(/(?<=ss|x|ch|sh|[^h]o)es$/, '')
-      .replace(/(?<=.[^su])s$/, ''),
+      .replace(/(.{3})(ies|ie)$/, '$1y')
+      .replace(/(ss|x|ch|sh|[^h]o)es$/, '$1')
+      .replace(/(.[^su])s$/, '$1'),
   glue: 'a an the and or s',
   prepositions: 'of for from with in',
   phrases: [
@@ -14,9 +14,11 @@ export const english: Grammar = {
     [/\bin(to)? (the|a|which|what) (\w+ )?(bin|trash|garbage|rubbish|container|recycling)( can| bin)?\b/g, ''],
     [/\b(which|what) (bin|container|bag)\b/g, ''],
     [/\b(not|non|half|partly) empty\b|\b(half|partly) used\b|\b(left|still) (in it|inside)\b/g, 'full'],
-    [/\bnot (clean|washed|rinsed)\b|\bwith (\w+ )?(food|grease|leftovers|stains|residue)( on it| in it)?/g, 'dirty'],
+    [/\b(not|non) (very |too )?(dirty|greasy|oily|soiled|stained|wet|broken)\b|\b(without|no) (grease|stains)\b/g, ''],
+    [/\b(alcohol|sugar|acid) free\b|\bnon alcoholic\b/g, ''],
+    [/\bnot (clean|washed|rinsed)\b|\bwith (\w+ )?(food|grease|leftovers|stains|residue)( on it| in it)?/g, 'dirty $2'],
     [/\bwith (\w+ ){0,2}(lid|cap|top|label|tape|staple)s?( on it| on)?\b/g, ''],
-    [/\bwith \w+ on it\b/g, 'dirty'],
+    [/\bwith (\w+) on it\b/g, 'dirty $1'],
   ],
   roles: {
     filler: `where what which how do does should could would is are be it its this that these those my our your some any
@@ -48,9 +50,27 @@ export const english: Grammar = {
     paper: 'paper cardboard',
     glass: 'glass',
     metal: 'metal aluminium aluminum steel stainless',
-    spoiler: `ceramic porcelain clay wood wooden bamboo rubber silicone styrofoam polystyrene leather fabric cloth crystal
-      pyrex laminated waxed electric electronic compostable biodegradable paint varnish solvent acid poison pesticide
-      petrol gasoline diesel fuel gas antifreeze ammonia acetone chlorine fertiliser fertilizer insecticide herbicide chemical`,
+    spoiler: `ceramic porcelain clay wood wooden bamboo rubber silicone styrofoam polystyrene leather fabric cloth
+      crystal pyrex laminated waxed electric electrical electronic compostable biodegradable degradable reinforced wired
+      tempered optical borosilicate tank`,
+    hazard: `hazard hazardous toxic poison poisonous flammable corrosive caustic explosive radioactive pressurised
+      pressurized compressed chemical chemistry laboratory lab acid alkali lye ammonia acetone chlorine bleach peroxide
+      borax descaler limescale degreaser drain oven rust mould remover polish dye perm glue superglue adhesive sealant
+      sealer caulk caulking epoxy resin hardener putty filler expanding correction whiteout tipp fluid algaecide pool
+      paint varnish lacquer primer emulsion thinner solvent turpentine stain stripper shellac enamel urethane
+      polyurethane undercoat coating waterproofing preservative creosote tar bitumen asphalt linseed asbestos fuel
+      petrol petroleum gasoline diesel kerosene paraffin naphtha firelighter lighter lamp heating alcohol methanol
+      ethanol bioethanol isopropyl rubbing denatured methylated surgical benzene toluene xylene motor engine car brake
+      transmission steering hydraulic gear stroke chainsaw axle lubricant lube wd antifreeze coolant glycol icer
+      screenwash adblue refrigerant freon gas propane butane lpg helium oxygen acetylene co2 nitrous cylinder
+      extinguisher scuba welding pesticide insecticide herbicide fungicide rodenticide weed weedkiller killer glyphosate
+      roundup fertiliser fertilizer repellent bait mothball moth insect bug fly mosquito wasp ant slug flea tick rat
+      battery aa aaa accumulator lithium cadmium nicad nimh duracell energizer mercury thermometer barometer fluorescent
+      cfl neon ballast vape toner ink medicine medication meds medical pharmaceutical drug pill tablet cough antibiotic
+      painkiller prescription aspirin paracetamol ointment inhaler insulin ampoule vial chemotherapy needle syringe
+      sharps lancet injection injector epipen hypodermic cannula catheter colostomy stoma dialysis iv intravenous urine
+      blood clinical infectious biohazard biohazardous firework firecracker sparkler flare pyrotechnics ammunition
+      bullet gunpowder grenade shotgun gun weapon`,
     dirty: 'dirty greasy oily soiled stained filthy unwashed unrinsed contaminated',
     wet: 'wet damp soggy soaked',
     broken: 'broken smashed shattered cracked chipped',

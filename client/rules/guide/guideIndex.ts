@@ -115,7 +115,7 @@ export async function indexGuide(entries: GuideEntry[]): Promise<(query: string)
     }
     if (text.length > 8) look(word, text, doubts.twoTypos, within(2));
     // A guess may raise a doubt, as "gresy" does, but never settle one.
-    const roles = new Set([...word.roles].filter((role) => role === 'dirty' || role === 'broken'));
+    const roles = new Set([...word.roles].filter((role) => ['dirty', 'broken', 'hazard'].includes(role)));
     return { ...word, roles, isGuessed: true };
   }
 

@@ -47,6 +47,18 @@ test.each([
   ['boot', 'Shoes and bags'],
   ['soil', 'Soil and stones'],
   ['tetrapak', 'Drink carton'],
+  ['tetra pack', 'Drink carton'],
+  ['papirnate vrećice', 'Paper bag'],
+  ['fluorescentne svjetiljke', 'Light bulb'],
+  ['aluminum pie plates', 'Foil tray'],
+  ['not greasy pizza box', 'Clean pizza box'],
+  ['hot water tank', 'Large appliance'],
+  ['laboratorijsko staklo', 'Laboratory and reinforced glass'],
+  ['armirano staklo', 'Laboratory and reinforced glass'],
+  ['can with paint residue', 'Paint'],
+  ['boca s ostacima benzina', 'Motor oil'],
+  ['flaša zelene boje', 'Plastic bottle'],
+  ['medicine box', 'Medicine box'],
 ])('%j is answered in English with %j', (query, item) => {
   expect(first(query, 'en')).toBe(`answer: ${item}`);
 });
@@ -76,6 +88,45 @@ test('a word for things of several bins gives each, and a longer name for anothe
   const shown = (query) => search(query, 'en').map(({ standing, entry }) => `${standing}: ${entry.category}`);
   expect(shown('bottle').slice(0, 2)).toEqual(['answer: plastic', 'answer: glass']);
   expect(shown('pizza box')).toEqual(['answer: paper', 'related: null']);
+});
+
+test.each(['pizza', 'jam', 'mayonnaise', 'beer', 'shampoo', 'window cleaner', 'hairspray', 'majoneza', 'deterdžent'])(
+  '%j asks whether the packaging is meant, or what is left in it',
+  (query) => {
+    const answers = search(query, 'en').filter(({ standing }) => standing === 'answer');
+    expect(new Set(answers.map(({ entry }) => entry.category !== null))).toEqual(new Set([true, false]));
+  },
+);
+
+const leadsToBin = (query, language) => search(query, language).some(({ entry }) => entry.category !== null);
+
+test.each([
+  'tar container',
+  'weed spray',
+  'degreaser',
+  'battery',
+  'bleach',
+  'pestcide bottle',
+  'plastic kerosene jug',
+  'boce od zapaljivih tekućina',
+  'limenke pod tlakom',
+])('%j leads to no bin, not even as a guess', (query) => {
+  expect(search(query, 'en')).not.toEqual([]);
+  expect(leadsToBin(query, 'en')).toBe(false);
+});
+
+test('the word for a chemical rules every bin out for any packaging that held it', () => {
+  const keys = /^(paint|motor-oil|pesticide|gas-cartridge|household-chemicals|hazardous|fuel|tar|car-fluids)/;
+  const forms = { en: ['%', 'empty % can', 'plastic % tub', '% spray'], sr: ['%', 'limenka od %', 'tegla od %'] };
+  const queries = starterGuide
+    .filter(({ key }) => keys.test(key))
+    .flatMap(({ item, aliases, language }) =>
+      [item, ...aliases]
+        .filter((name) => /^\p{L}+$/u.test(name))
+        .flatMap((name) => forms[language].map((form) => [form.replace('%', name), language])),
+    );
+  expect(queries.length).toBeGreaterThan(500);
+  expect(queries.filter(([query, language]) => leadsToBin(query, language))).toEqual([]);
 });
 
 test('every name in the guide leads to its own entry', () => {

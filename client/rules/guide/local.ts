@@ -4,21 +4,24 @@ import type { Grammar } from './roles';
 export const local: Grammar = {
   stem: (word) =>
     word
-      .replace(/(?<=.{3})[aeiou]$/, '')
-      .replace(/(?<=.{3})([oe]v(im)?|[aeio]m|o[gj]|ih)$/, '')
+      .replace(/(.{3})[aeiou]$/, '$1')
+      .replace(/(.{3})([oe]v(im)?|[aeio]m|o[gj]|ih)$/, '$1')
       // The "a" that comes and goes: poklopac, poklopca.
-      .replace(/(?<=.{2}[^aeiou])a([cknr])$/, '$1')
+      .replace(/(.{2}[^aeiou])a([cknr])$/, '$1$2')
       // Mlijeko is also mleko, and pjena pena.
-      .replace(/ije|(?<=[^aeiou])je/g, 'e')
+      .replace(/ije|([^aeiou])je/g, '$1e')
       // The "k" that softens: jastuk, jastuci.
-      .replace(/(?<=.{4})k$/, 'c'),
+      .replace(/(.{4})k$/, '$1c'),
   glue: 'i ili',
   prepositions: 'od za iz s sa u na',
   phrases: [
     [/\b(u )?koj[iu] (kontejner|kantu|spremnik|vrecu|kesu)\b/g, ''],
     [/\bu (kontejner|kantu|spremnik)( za \w+)?|\bu (plastiku|papir|staklo|metal)$/g, ''],
     [/\b(nije|nisu) (is)?praz\w+|\b(napola|pola|polu) ?(pun|praz)\w*/g, 'pun'],
-    [/\b(nije|nisu) (cist|opran|ispran)\w*|\bsa? ostacima( \w+)?/g, 'prljav'],
+    [/\b(nije|nisu) (mas[nt]|prljav|zaprljan|zamascen|mok|razbijen)\w*|\bnemas[nt]\w*|\bbez (masnoce|mrlja)\b/g, ''],
+    [/\b(zelen|smed|braon|plav|bij?el|crn|crven|zut|tamn)\w* boje\b|\bbez alkohola\b/g, ''],
+    [/\bpapirnat/g, 'papirn'],
+    [/\b(nije|nisu) (cist|opran|ispran)\w*|\bsa? ostacima\b/g, 'prljav'],
     [/\b(sa?|bez) (\w+ )?(poklop|cep|etiket|nalj?epnic|selotejp|spajalic)\w*/g, ''],
   ],
   roles: {
@@ -47,12 +50,29 @@ export const local: Grammar = {
       pivski vinski rakijski mliječni`,
     packaging: 'ambalaža pakovanje pakiranje posuda',
     plastic: 'plastika plastični najlon najlonski PET',
-    paper: 'papir papirni papirnati karton kartonski',
+    paper: 'papir papirni karton kartonski',
     glass: 'staklo stakleni',
     metal: 'metal metalni limeni aluminijum aluminijumski aluminijski alu čelični rostfraj inoks',
     spoiler: `keramika keramički porculan porculanski porcelanski glineni drvo drveni gumeni silikonski stiropor kožni
-      platneni kristalni vatrostalni plastificirani plastifikovani električni elektronski biorazgradiv farba razređivač
-      kiselina otrov pesticid benzin nafta gorivo plin antifriz amonijak aceton hlor đubrivo gnojivo insekticid herbicid hemikalija kemikalija`,
+      platneni kristalni vatrostalni plastificirani plastifikovani električni elektronski elektronički biorazgradiv
+      armirani kaljeni optički prozorski rezervoar`,
+    hazard: `opasan problematični otrov otrovan toksičan zapaljiv nagrizajući korozivan eksploziv eksplozivan
+      radioaktivan pritisak tlak hemikalija kemikalija hemija laboratorijski kiselina lužina kaustična amonijak aceton
+      hlor klor varikina izbjeljivač hidrogen peroksid boraks kamenac odmašćivač odmašćivanje odstranjivač odvod cevtok
+      rerna hrđa politura imalin ljepilo lijepak silikon smola učvršćivač git kit bjelilo blanš suzavac bazen farba boja
+      lak lazura jupol kreč tempera razređivač razrjeđivač otapalo rastvarač terpentin nitro bajc sadolin šelak firnis
+      poliuretan premaz impregnacija hidroizolacija kreozot katran bitumen bitulit asfalt azbest gorivo benzin nafta
+      dizel lož mazut petrolej kerozin parafinski lampa potpala upaljač alkohol denaturisani špiritus špirit metanol
+      etanol bioetanol izopropil benzen toluen motor motorni auto automobilski kočnica kočioni mjenjač hidraulični
+      hidraulički mašinski strojni dvotaktol mazivo tovatna wd antifriz rashladni glikol odleđivač šoferšajbna adblue
+      freon plin plinski gas propan butan helijum kiseonik kisik acetilen co2 kartuša protivpožarni vatrogasni ronilački
+      pesticid insekticid herbicid fungicid rodenticid mišomor korov glifosat cidokor galica prskanje bilje đubrivo
+      gnojivo prihrana repelent autan mamac naftalin insekt komarac muha muva mrav ose buha krpelj pacov baterija
+      akumulator litijum litij kadmijum duracell varta živa živin toplomjer termometar barometar fluorescentni neonski
+      neonka vejp toner tinta lijek medicinski farmaceutski tableta kašalj pilula antibiotik aspirin paracetamol brufen
+      inhalator inzulin insulin ampula citostatik igla šprica špric injekcija lanceta braunila kateter stoma dijaliza
+      infuzija urin krv bolnički zarazni infektivni pirotehnika petarda vatromet municija metak barut bomba granata meci
+      raketa baklja mina čahura oružje`,
     dirty: 'prljav zaprljan uprljan isprljan umrljan mastan masna zamašćen umašćen zauljen neopran musav',
     wet: 'mokar vlažan pokisao pokisla nakvašen natopljen',
     broken: 'razbijen slomljen polomljen razlupan polupan napukao napukla pukao pukla puknut okrnjen',

@@ -29,10 +29,14 @@ export const namesNothing = (word: TypedWord): boolean => plays(word, 'filler', 
 const entryIn = ({ entries }: Item, language: Language): GuideEntry =>
   entries.find((entry) => entry.language === language) ?? (entries[0] as GuideEntry);
 
-/** A "ceramic jar" or a "plastic jar" is not the jar that goes with glass. */
-function isContradicted({ entry: { category }, others }: Reading): boolean {
+/**
+ * A "ceramic jar" or a "plastic jar" is not the jar that goes with glass. A hazard leads to a bin only as part of a
+ * name that is typed whole: "medicine box" does, and "medicine" does not.
+ */
+function isContradicted({ entry: { category }, matched, others, missing }: Reading): boolean {
   if (!category) return false;
-  return others.some((word) => !plays(word, category) && plays(word, 'spoiler', ...categories));
+  if (missing > 0 && matched.some((word) => plays(word, 'hazard'))) return true;
+  return others.some((word) => !plays(word, category) && plays(word, 'spoiler', 'hazard', ...categories));
 }
 
 /** Every name that shares a telling word with the query, and that no other word rules out. */

@@ -11,15 +11,17 @@ export type Role =
   | 'packaging'
   /** A material that a bin takes. */
   | Category
-  /** A material or content that no bin takes: "ceramic", "petrol". */
+  /** A material that no bin takes: "ceramic". */
   | 'spoiler'
+  /** Something hazardous, which rules every bin out: "petrol". */
+  | 'hazard'
   | Condition;
 
 export type Condition = 'dirty' | 'wet' | 'broken' | 'full';
 
 /** How a language is searched. All of it sees text as `foldText` leaves it. */
 export interface Grammar {
-  /** The same for a word's plural and cases. */
+  /** The same for a word's plural and cases. It must use no lookbehind, which Safari lacks before 16.4. */
   stem(word: string): string;
   /** Small words that names and queries do without. */
   glue: string;
