@@ -44,7 +44,9 @@ test("the city's tile server puts streets under the map, and the rings stand in 
   let isUp = false;
   const tiles = createServer((request, reply) => {
     asked.push(request.url ?? '');
-    reply.writeHead(isUp ? 200 : 503, { 'Content-Type': 'image/png' }).end(isUp ? tile : '');
+    // Like many tile servers, it checks who is asking.
+    const serves = isUp && request.headers.referer === `${city.url}/`;
+    reply.writeHead(serves ? 200 : 503, { 'Content-Type': 'image/png' }).end(serves ? tile : '');
   }).unref();
   await once(tiles.listen(0, '127.0.0.1'), 'listening');
   await city.stop();

@@ -1,10 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-
-import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 
 import { Button } from '../Button';
+import { TapGuard } from '../TapGuard';
 import { TileGrid } from '../TileGrid';
 
 interface Props {
@@ -18,11 +16,11 @@ interface Props {
 export function StepButtons({ onPrevious, children }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={{ pointerEvents: useDoubleTapGuard() ? 'none' : 'auto' }}>
+    <TapGuard>
       <TileGrid>
         <Button look="secondary" label={t('learning.previous')} disabled={!onPrevious} onPress={() => onPrevious?.()} />
         {children}
       </TileGrid>
-    </View>
+    </TapGuard>
   );
 }

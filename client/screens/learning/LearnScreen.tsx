@@ -1,30 +1,27 @@
-import { useIsFocused } from '@react-navigation/native';
 import { palette, quizRules } from '@recycling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { EpisodeRow } from '@/components/learning/EpisodeRow';
 import { ListScreen } from '@/components/ListScreen';
-import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
+import { TapGuard } from '@/components/TapGuard';
 import { useEpisodes } from '@/hooks/useLearning';
 import type { TabProps } from '@/navigation/routes';
 
 export function LearnScreen({ navigation }: TabProps<'Learn'>): ReactElement {
   const { t } = useTranslation();
-  // A quiz's Done button lies over these rows.
-  const isGuarded = useDoubleTapGuard(useIsFocused());
   return (
     <ListScreen
       title={t('learning.title')}
       read={useEpisodes()}
       header={<AppText color={palette.hint}>{t('learning.intro', { points: quizRules.points })}</AppText>}
       renderItem={(episode) => (
-        <View style={{ pointerEvents: isGuarded ? 'none' : 'auto' }}>
+        // A quiz's Done button lies over these rows.
+        <TapGuard>
           <EpisodeRow episode={episode} onPress={() => navigation.navigate('Episode', { episodeId: episode.id })} />
-        </View>
+        </TapGuard>
       )}
       empty={<EmptyState icon="school-outline" title={t('learning.none')} hint={t('learning.noneHint')} />}
     />
