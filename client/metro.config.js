@@ -9,6 +9,8 @@ const subsetIcons = require('./scripts/subsetIcons');
 const webEntries = {
   axios: 'axios/dist/browser/axios.cjs',
   '@microsoft/signalr': '@microsoft/signalr/dist/browser/signalr.min.js',
+  // The stack navigator imports all of react-native-web for this one name, which costs 7 kB compressed.
+  'react-native-web/dist/index': require.resolve('./scripts/interactionManager.js'),
 };
 
 // Only a build that has somewhere to send crash reports carries Sentry.

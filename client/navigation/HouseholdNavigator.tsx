@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- A screen off the way to a QR runs when it is first opened. */
 import {
   createNavigationContainerRef,
   DefaultTheme,
@@ -16,23 +17,8 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { CodeViewScreen } from '@/screens/codes/CodeViewScreen';
 import { NewCodeScreen } from '@/screens/codes/NewCodeScreen';
 
-import { lazyScreen } from './lazyScreen';
 import type { StackRoutes } from './routes';
 import { Tabs } from './Tabs';
-
-const CodesHistoryScreen = lazyScreen(
-  async () => (await import('@/screens/codes/CodesHistoryScreen')).CodesHistoryScreen,
-);
-const PaperCodesScreen = lazyScreen(async () => (await import('@/screens/codes/PaperCodesScreen')).PaperCodesScreen);
-const ProgressScreen = lazyScreen(async () => (await import('@/screens/progress/ProgressScreen')).ProgressScreen);
-const PointsHistoryScreen = lazyScreen(
-  async () => (await import('@/screens/progress/PointsHistoryScreen')).PointsHistoryScreen,
-);
-const EpisodeScreen = lazyScreen(async () => (await import('@/screens/learning/EpisodeScreen')).EpisodeScreen);
-const QuizScreen = lazyScreen(async () => (await import('@/screens/learning/QuizScreen')).QuizScreen);
-const VouchersScreen = lazyScreen(async () => (await import('@/screens/rewards/VouchersScreen')).VouchersScreen);
-const VoucherScreen = lazyScreen(async () => (await import('@/screens/rewards/VoucherScreen')).VoucherScreen);
-const HouseholdScreen = lazyScreen(async () => (await import('@/screens/households/HouseholdScreen')).HouseholdScreen);
 
 const Stack = createStackNavigator<StackRoutes>();
 const navigation = createNavigationContainerRef<StackRoutes>();
@@ -78,15 +64,30 @@ export function HouseholdNavigator(): ReactElement {
           getId={({ params }) => params.codeId}
           options={{ gestureResponseDistance: 16 }}
         />
-        <Stack.Screen name="PaperCodes" component={PaperCodesScreen} />
-        <Stack.Screen name="CodesHistory" component={CodesHistoryScreen} />
-        <Stack.Screen name="Progress" component={ProgressScreen} />
-        <Stack.Screen name="PointsHistory" component={PointsHistoryScreen} />
-        <Stack.Screen name="Episode" component={EpisodeScreen} />
-        <Stack.Screen name="Quiz" component={QuizScreen} />
-        <Stack.Screen name="Vouchers" component={VouchersScreen} />
-        <Stack.Screen name="Voucher" component={VoucherScreen} />
-        <Stack.Screen name="Household" component={HouseholdScreen} />
+        <Stack.Screen
+          name="PaperCodes"
+          getComponent={() => require('@/screens/codes/PaperCodesScreen').PaperCodesScreen}
+        />
+        <Stack.Screen
+          name="CodesHistory"
+          getComponent={() => require('@/screens/codes/CodesHistoryScreen').CodesHistoryScreen}
+        />
+        <Stack.Screen
+          name="Progress"
+          getComponent={() => require('@/screens/progress/ProgressScreen').ProgressScreen}
+        />
+        <Stack.Screen
+          name="PointsHistory"
+          getComponent={() => require('@/screens/progress/PointsHistoryScreen').PointsHistoryScreen}
+        />
+        <Stack.Screen name="Episode" getComponent={() => require('@/screens/learning/EpisodeScreen').EpisodeScreen} />
+        <Stack.Screen name="Quiz" getComponent={() => require('@/screens/learning/QuizScreen').QuizScreen} />
+        <Stack.Screen name="Vouchers" getComponent={() => require('@/screens/rewards/VouchersScreen').VouchersScreen} />
+        <Stack.Screen name="Voucher" getComponent={() => require('@/screens/rewards/VoucherScreen').VoucherScreen} />
+        <Stack.Screen
+          name="Household"
+          getComponent={() => require('@/screens/households/HouseholdScreen').HouseholdScreen}
+        />
       </Stack.Navigator>
       {isReady && (
         <Deferred>

@@ -1,6 +1,6 @@
-import { lazyScreen } from './lazyScreen';
+import { lazyComponent } from '@/components/lazyComponent';
 
 // Sign in does not wait for this code, which comes while the user types.
-const coming = import('./HouseholdNavigator');
+const loading = import('./HouseholdNavigator');
 
-export const HouseholdNavigator = lazyScreen(async () => (await coming).HouseholdNavigator);
+export const HouseholdNavigator = lazyComponent(async () => (await loading).HouseholdNavigator);

@@ -1,0 +1,2 @@
+// See metro.config.js.
+export { InteractionManager } from 'react-native';
