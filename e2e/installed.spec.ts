@@ -1,9 +1,10 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { execFile, execFileSync, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { promisify } from 'node:util';
 
 import { type Page, test } from '@playwright/test';
 
@@ -125,7 +126,9 @@ test('the installed serve runs the main job and the hub through nginx, with the 
     const overHttp = ['--silent', '--head', '--unix-socket', join(nginx.folder, 'http.sock'), 'http://localhost/app/'];
     expect(run('curl', overHttp)).toContain('Location: https://localhost/app/');
     expect(run(command, ['audit'], env)).toContain('holds');
-    expect(run(command, ['doctor'], env)).toMatch(/Last backup +\S+\/data\/backups\/city-/);
+    // Not `run`, which would block the mail server that `doctor` logs in to.
+    const { stdout } = await promisify(execFile)(command, ['doctor'], { env: { ...plainEnv, ...env } });
+    expect(stdout).toMatch(/Last backup +\S+\/data\/backups\/city-/);
   } finally {
     await Promise.all([page.close(), agent.stop('SIGKILL'), nginx.stop(), server.stop(), mailbox.close()]);
   }
