@@ -10,6 +10,7 @@ import { describe, expect, test } from 'vitest';
 import { packagePath } from '../config/paths';
 import { openPostgres } from '../database/postgres';
 import { openSqlite } from '../database/sqlite';
+import { toIsoWeek } from '../rules/weeks';
 import { AgentProcess } from '../testing/agentProcess';
 import { Caller } from '../testing/caller';
 import { runCommand } from '../testing/commandLine';
@@ -151,6 +152,18 @@ describe.each(releases)('the city of %s', async (release) => {
     await expectAuditToPass(city);
   });
 
+  test('a pause that it set follows the owner, and a take-back of all its bags leaves no streak', async () => {
+    const city = await openCity();
+    const [operator, ana] = [as(city, 'operator'), as(city, 'ana')];
+    await expect((await city.owner('Again', 'cvijeta+2@example.org')).issue()).rejects.toThrow('codes_paused');
+
+    const { items } = await ana.call(calls.listCodes, { query: { status: 'used', limit: 200 } });
+    for (const { id: codeId } of items) await operator.call(adminCalls.takeBack, { body: { codeId, note: 'Empty' } });
+
+    expect((await ana.call(calls.readAccount)).household).toMatchObject({ currentStreakWeeks: 0, spendable: 0 });
+    await expectAuditToPass(city);
+  });
+
   test('its households are found by name, and the bags that it lost can be counted', async () => {
     const city = await openCity();
     const operator = as(city, 'operator');
@@ -262,6 +275,24 @@ describe('what only 0.2.0 stored', async () => {
     await bin(city, 'b1').confirm((await filip.call(calls.issueCode, { body: { category: 'glass' } })).token);
 
     expect((await filip.call(calls.readAccount)).household).toMatchObject({ points: 145, currentStreakWeeks: 6 });
+    await expectAuditToPass(city);
+  });
+
+  test('that week stays filled when all the other bags are taken back today', async () => {
+    const city = await openCity();
+    const filip = as(city, 'filip');
+    const { items } = await filip.call(calls.listCodes);
+    const takenBack = items.find(({ id }) => id === codeIds.takenBack).receipt;
+
+    for (const { id: codeId } of items.filter(({ receipt }) => receipt)) {
+      await as(city, 'operator').call(adminCalls.takeBack, { body: { codeId, note: 'Empty' } });
+    }
+
+    expect((await filip.call(calls.readAccount)).household).toMatchObject({
+      lastActiveWeek: toIsoWeek(Date.parse(takenBack.usedAt), 'Europe/Sarajevo'),
+      bestStreakWeeks: 5,
+      spendable: 0,
+    });
     await expectAuditToPass(city);
   });
 

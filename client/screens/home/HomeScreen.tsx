@@ -13,6 +13,7 @@ import { BandCard } from '@/components/home/BandCard';
 import { CodeButtons } from '@/components/home/CodeButtons';
 import { Greeting } from '@/components/home/Greeting';
 import { IconSquare } from '@/components/IconSquare';
+import { TakeBackNotice } from '@/components/progress/TakeBackNotice';
 import { QueryBoundary } from '@/components/QueryBoundary';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
@@ -68,6 +69,7 @@ const Feed = memo(function Feed({
 
   return (
     <>
+      <TakeBackNotice takenBackAt={household.takenBackAt} onlyRecent />
       <HomeNews
         codes={codes}
         onOpenCode={openCode}
