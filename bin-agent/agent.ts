@@ -1,47 +1,43 @@
 import { v7 as timeOrderedId } from 'uuid';
 
+import type { AgentDeps, Answer } from './agentDeps';
 import { check } from './check';
+import { ConnectionMonitor } from './connectionMonitor';
 import { Heartbeats } from './heartbeats';
 import type { InputLine, Ref } from './inputLine';
-import { ConnectionMonitor } from './connectionMonitor';
 import { Outbox } from './outbox';
-import type { Answer, AgentDeps } from './agentDeps';
 
 export interface AgentOptions {
   checkTimeoutMs: number;
+  heartbeatMs: number;
   onlineOnly: boolean;
 }
 
 /** All that a bin does on the network, for real firmware and for the demo. */
 export class Agent {
-  readonly outbox: Outbox;
-  readonly heartbeats: Heartbeats;
   /** Checks are answered in order, and a confirmation never overtakes the check that came before it. */
   private checked: Promise<void> = Promise.resolve();
 
   private constructor(
     private readonly deps: AgentDeps,
-    readonly connection: ConnectionMonitor,
     private readonly onlineOnly: boolean,
-  ) {
-    this.outbox = new Outbox(deps, connection);
-    this.heartbeats = new Heartbeats(deps, connection);
-  }
+    readonly connection: ConnectionMonitor,
+    readonly outbox: Outbox,
+    readonly heartbeats: Heartbeats,
+  ) {}
 
   /** Takes up what an earlier run left, and answers that through `answerLeftover`. */
   static async start(
     deps: AgentDeps,
-    { checkTimeoutMs, onlineOnly }: AgentOptions,
+    { checkTimeoutMs, heartbeatMs, onlineOnly }: AgentOptions,
     answerLeftover: (ref: Ref | undefined) => Answer,
   ): Promise<Agent> {
-    const { folder, api, log } = deps;
+    const { folder, api } = deps;
     const connection = new ConnectionMonitor(deps, checkTimeoutMs, await folder.readCategories(api.binId));
-    const agent = new Agent(deps, connection, onlineOnly);
-    for (const confirmation of await folder.leftovers((file) => log(`Passing over ${file}, which is incomplete.`))) {
-      agent.outbox.resume(confirmation, answerLeftover(confirmation.ref));
-    }
-    void connection.probe();
-    return agent;
+    const heartbeats = new Heartbeats(deps, connection, heartbeatMs, await folder.readState());
+    const outbox = new Outbox(deps, connection);
+    for (const confirmation of await folder.leftovers()) outbox.resume(confirmation, answerLeftover(confirmation.ref));
+    return new Agent(deps, onlineOnly, connection, outbox, heartbeats);
   }
 
   take({ ref, command }: InputLine, answer: Answer): void {
@@ -50,9 +46,11 @@ export class Agent {
     if ('deposited' in command) {
       outbox.add({ ...command, ref, binId: api.binId, scanId: timeOrderedId() }, answer, checked);
     } else if ('scanned' in command) {
+      outbox.retryNow();
+      if (connection.isDown) void connection.probe();
       this.checked = check(command.scanned, checked, { api, connection, outbox, onlineOnly }).then(answer);
     } else if ('status' in command) {
-      void this.heartbeats.changeState(command).then((heard) => answer({ ...command, heard }));
+      void this.heartbeats.report(command).then((heard) => answer({ ...command, heard }));
     } else {
       this.checked = checked.then(() => answer(command));
     }
@@ -63,7 +61,7 @@ export class Agent {
     await this.checked;
     const kept = await this.outbox.finish();
     await this.heartbeats.finish();
-    await this.connection.finish();
+    await this.deps.folder.flush();
     return kept;
   }
 }

@@ -1,14 +1,14 @@
-import type { QueueFolder } from './queueFolder';
 import type { ApiClient } from './apiClient';
+import type { QueueFolder } from './queueFolder';
 
-/** Prints a line's one answer. */
+/** Prints an input line's one answer. */
 export type Answer = (reply: object) => void;
 
-/** Milliseconds. */
-interface BinClock {
+/** In milliseconds. */
+export interface BinClock {
   /** It outlasts a restart, but may be wrong, and may be set at any moment. */
   wall(): number;
-  /** It runs evenly, from an unknown start. */
+  /** It cannot be set and it counts suspension, but it starts anew at each boot. */
   monotonic(): number;
 }
 

@@ -1,18 +1,24 @@
+import { EventEmitter } from 'node:events';
+
 import {
   type Call,
   type CallReply,
   type CallRequest,
-  parseReply,
+  type ErrorCode,
   errorSchema,
   errorStatuses,
-  type ErrorCode,
+  parseReply,
   toHttpRequest,
 } from '@recycling/contract';
 
+import type { BinClock } from './agentDeps';
 import type { ErrorReply } from './inputLine';
+import type { Transport, TransportResponse } from './transport';
 
-/** People are waiting for their points, so no header may park the queue for long. */
-const maxPauseMs = 15 * 60_000;
+/** People are waiting for their points, so no header may hold up the queue for long. */
+const maxRetryAfterMs = 15 * 60_000;
+/** A `Date` header is known to be right to within this. */
+const dateToleranceMs = 60_000;
 
 export class RequestError extends Error {
   constructor(
@@ -28,7 +34,7 @@ export class RequestError extends Error {
     return ['bad_request', 'unknown_token', 'too_large'].includes(this.code);
   }
 
-  /** Nothing works until someone mends the agent's key or bin id. */
+  /** Nothing works until someone corrects the agent's key or bin id. */
   get isAuthError(): boolean {
     return ['unauthorized', 'wrong_bin'].includes(this.code);
   }
@@ -43,71 +49,93 @@ export class RequestError extends Error {
   }
 }
 
-export interface ApiClient {
-  binId: string;
-  /** One attempt. It throws `CallFailed` and nothing else. */
-  send<C extends Call>(call: C, request: CallRequest<C>, signal: AbortSignal): Promise<CallReply<C>>;
-}
-
-function parseRetryAfter(headers: Headers): number {
-  const asked = headers.get('Retry-After') ?? '';
-  // A date is measured against the reply's own, since a bin's clock may be anywhere.
-  const ms = /^\d+$/.test(asked) ? Number(asked) * 1000 : Date.parse(asked) - Date.parse(headers.get('Date') ?? '');
-  return ms > 0 ? Math.min(ms, maxPauseMs) : 0;
+function parseRetryAfter({ headers: { 'retry-after': asked = '', date = '' } }: TransportResponse): number {
+  // A date is measured against the reply's own, since the bin's clock may be wrong.
+  const ms = /^\d+$/.test(asked) ? Number(asked) * 1000 : Date.parse(asked) - Date.parse(date);
+  return ms > 0 ? Math.min(ms, maxRetryAfterMs) : 0;
 }
 
 /** Only what the contract declares is believed: a captive portal or a proxy answers 200, 401 and 404 too. */
-function parseResponse<C extends Call>(call: C, { status, headers, url }: Response, text: string): CallReply<C> {
-  let failure = new RequestError(
-    status === errorStatuses.rate_limited ? 'rate_limited' : 'unavailable',
-    `${url} answered ${status}, but not as the bin API does. Check --server and the network.`,
-    parseRetryAfter(headers),
-  );
+function parseResponse<C extends Call>(
+  call: C,
+  response: TransportResponse,
+): { reply: CallReply<C> } | RequestError | undefined {
   try {
-    if (status === call.status) return parseReply(call, call.reply && JSON.parse(text));
-    const { error, message } = errorSchema.parse(JSON.parse(text));
+    if (response.status === call.status) return { reply: parseReply(call, call.reply && JSON.parse(response.body)) };
+    const { error, message } = errorSchema.parse(JSON.parse(response.body));
     const code = error as ErrorCode;
-    if (errorStatuses[code] === status && code !== 'not_found') {
-      failure = new RequestError(code, message, failure.retryAfterMs);
-    }
+    if (errorStatuses[code] !== response.status || code === 'not_found') return undefined;
+    return new RequestError(code, message, parseRetryAfter(response));
   } catch {
-    // It is someone else's reply.
+    return undefined;
   }
-  throw failure;
 }
 
-export function createApiClient(
-  {
-    server,
-    binId,
-    key,
-    fetch = globalThis.fetch,
-  }: { server: string; binId: string; key: string; fetch?: typeof globalThis.fetch },
-  onAuthError: (failure: RequestError) => void,
-): ApiClient {
-  async function send<C extends Call>(call: C, request: CallRequest<C>, signal: AbortSignal): Promise<CallReply<C>> {
-    if (!/^[!-~]+$/.test(key)) throw new RequestError('unauthorized', 'BIN_KEY does not hold a key.');
-    const { method, url, data } = toHttpRequest(call, request);
-    const [response, text] = await fetch(server + url, {
-      method,
-      headers: { Authorization: `Bearer ${key}`, 'Content-Type': 'application/json' },
-      body: JSON.stringify(data),
-      redirect: 'manual',
-      signal,
-    })
-      .then(async (head) => [head, await head.text()] as const)
-      .catch(({ message, cause }: Error & { cause?: Error }) => {
-        throw new RequestError('unavailable', `No answer from ${server}: ${cause?.message || message}`);
-      });
-    return parseResponse(call, response, text);
+interface ApiClientOptions {
+  server: string;
+  binId: string;
+  key: string;
+  clock: BinClock;
+  transport: Transport;
+}
+
+/** Makes the bin's calls, and learns the time from their replies. It emits `time` when that is new, or has jumped. */
+export class ApiClient extends EventEmitter<{ time: []; authError: [RequestError] }> {
+  readonly binId: string;
+  /** The server's clock less the bin's monotonic one. */
+  private clockOffsetMs: number | undefined;
+
+  constructor(private readonly options: ApiClientOptions) {
+    super();
+    this.binId = options.binId;
   }
 
-  return {
-    binId,
-    send: (call, request, signal) =>
-      send(call, request, signal).catch((failure: RequestError) => {
-        if (failure.isAuthError) onAuthError(failure);
-        throw failure;
-      }),
-  };
+  /** What the server's clock read at a moment of this run. It is unknown until the first valid reply. */
+  toServerTime(monotonicMs: number): number | undefined {
+    return this.clockOffsetMs === undefined ? undefined : Math.round(monotonicMs + this.clockOffsetMs);
+  }
+
+  /** One attempt. It throws `RequestError` and nothing else. */
+  send<C extends Call>(call: C, request: CallRequest<C>, signal: AbortSignal): Promise<CallReply<C>> {
+    return this.exchange(call, request, signal).catch((error: RequestError) => {
+      if (error.isAuthError) this.emit('authError', error);
+      throw error;
+    });
+  }
+
+  private async exchange<C extends Call>(call: C, request: CallRequest<C>, signal: AbortSignal): Promise<CallReply<C>> {
+    const { server, key, clock, transport } = this.options;
+    if (!/^[!-~]+$/.test(key)) throw new RequestError('unauthorized', 'BIN_KEY does not hold a key.');
+    const { method, url: path, data } = toHttpRequest(call, request);
+    const [url, sentAt] = [server + path, clock.monotonic()];
+    const headers = { Authorization: `Bearer ${key}` };
+    const response = await transport({ method, url, headers, body: JSON.stringify(data), signal }).catch(
+      ({ message, code, cause }: NodeJS.ErrnoException) => {
+        const reason = cause instanceof Error ? cause.message : message || code;
+        throw new RequestError('unavailable', `No answer from ${server}: ${reason}`);
+      },
+    );
+
+    const parsed = parseResponse(call, response);
+    if (!parsed) {
+      throw new RequestError(
+        response.status === errorStatuses.rate_limited ? 'rate_limited' : 'unavailable',
+        `${url} answered ${response.status}, but not as the bin API does. Check --server and the network.`,
+        parseRetryAfter(response),
+      );
+    }
+    // An empty reply could be a portal's.
+    if (response.body) this.learnTime(Date.parse(response.headers.date ?? ''), sentAt);
+    if (parsed instanceof RequestError) throw parsed;
+    return parsed.reply;
+  }
+
+  private learnTime(date: number, sentAt: number): void {
+    const now = this.options.clock.monotonic();
+    // The bin may have been suspended while the reply was waiting to be read.
+    if (Number.isNaN(date) || now - sentAt > dateToleranceMs) return;
+    const hasJumped = Math.abs(date - (this.toServerTime(now) ?? Infinity)) > dateToleranceMs;
+    this.clockOffsetMs = date - now;
+    if (hasJumped) this.emit('time');
+  }
 }

@@ -23,23 +23,23 @@ const offlineError: ErrorReply = {
   message: 'The server is out of reach, and this names no category.',
 };
 
-/** It opens a flap and no more: the server judges the code when the bag is reported. */
+/** This only opens a flap: the server judges the code when the bag is reported. */
 function decideOffline(token: string, accepted: Category[]): object | undefined {
   const category = categoryNamedBy(token);
   return category && { result: accepted.includes(category) ? 'ok' : 'category_mismatch', category, offline: true };
 }
 
 function askServer(api: ApiClient, token: string, deadline: AbortSignal): Promise<object> {
-  const mayPassSoon = ({ code, retryAfterMs }: RequestError): boolean =>
+  const isWorthRetrying = ({ code, retryAfterMs }: RequestError): boolean =>
     code === 'unavailable' && retryAfterMs === 0 && !deadline.aborted;
   return pRetry(() => api.send(calls.checkCode, { body: { token, binId: api.binId } }, deadline), {
     retries: 3,
     minTimeout: 50,
-    shouldRetry: ({ error }) => mayPassSoon(error as RequestError),
+    shouldRetry: ({ error }) => isWorthRetrying(error as RequestError),
   });
 }
 
-/** Answers a scan once it is this line's `turn`. The time that it may take runs from now. */
+/** Answers a scan after `turn`, the check before it. Its timeout runs from now. */
 export async function check(token: string, turn: Promise<unknown>, checker: CheckDeps): Promise<object> {
   const { api, connection, outbox, onlineOnly } = checker;
   const deadline = AbortSignal.timeout(connection.checkTimeoutMs);

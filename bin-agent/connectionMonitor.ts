@@ -1,24 +1,18 @@
-import { EventEmitter, once } from 'node:events';
+import { EventEmitter } from 'node:events';
 
 import { calls, type Category } from '@recycling/contract';
 
-import type { RequestError } from './apiClient';
 import type { AgentDeps } from './agentDeps';
-import { backgroundTimeoutMs, withTimeout } from './timeout';
-
-const refreshEveryMs = 5 * 60_000;
-const firstProbeMs = 1000;
-const maxProbeGapMs = 10_000;
+import type { RequestError } from './apiClient';
+import { backgroundTimeoutMs, withTimeout } from './timers';
 
 /**
- * Knows whether the server answers in time for someone who stands at the bin. It finds out by asking for the bin's
- * settings, which also keeps them fresh. It emits `back` when the connection is restored.
+ * Knows whether the server answers in time for someone who stands at the bin, and emits `change` when that changes. It
+ * finds out by asking for the bin's settings, which also keeps them fresh.
  */
-export class ConnectionMonitor extends EventEmitter<{ back: [] }> {
+export class ConnectionMonitor extends EventEmitter<{ change: [] }> {
   isDown = false;
-  private probing: Promise<void> | undefined;
-  private timer: NodeJS.Timeout | undefined;
-  private probeGapMs = firstProbeMs;
+  private probing: Promise<RequestError | undefined> | undefined;
 
   constructor(
     private readonly deps: AgentDeps,
@@ -29,59 +23,34 @@ export class ConnectionMonitor extends EventEmitter<{ back: [] }> {
     super();
   }
 
-  /** Takes note of whether a call got its verdict in time. */
   setDown(isDown: boolean): void {
     if (isDown === this.isDown || this.deps.stop.aborted) return;
     this.isDown = isDown;
-    this.probeGapMs = firstProbeMs;
-    this.planProbe();
     this.deps.log(isDown ? 'The server does not answer in time.' : 'The server answers again.');
-    if (!isDown) this.emit('back');
+    this.emit('change');
   }
 
-  probe(): Promise<void> {
-    this.probing ??= this.fetchSettings().finally(() => {
-      this.probing = undefined;
-      this.planProbe();
-    });
+  /** Fetches the settings, or joins the request that is under way. Resolves to the error, if there was one. */
+  probe(): Promise<RequestError | undefined> {
+    this.probing ??= this.fetchSettings().finally(() => (this.probing = undefined));
     return this.probing;
   }
 
-  /** Waits for `ms`, or until the connection is back or the agent stops. */
-  async pause(ms: number): Promise<void> {
-    await withTimeout(ms, this.deps.stop, (signal) => once(this, 'back', { signal })).catch(() => undefined);
-  }
-
-  async finish(): Promise<void> {
-    await this.probing;
-    clearTimeout(this.timer);
-  }
-
-  private planProbe(): void {
-    clearTimeout(this.timer);
-    this.timer = setTimeout(() => void this.probe(), this.isDown ? this.probeGapMs : refreshEveryMs).unref();
-  }
-
-  private async fetchSettings(): Promise<void> {
-    const { api, stop } = this.deps;
-    this.probeGapMs = Math.min(this.probeGapMs * 2, maxProbeGapMs);
+  private async fetchSettings(): Promise<RequestError | undefined> {
+    const { api, folder, stop } = this.deps;
     // A slow connection counts as down, but its answer is still worth having.
     let isSlow = false;
     const watch = setTimeout(() => this.setDown((isSlow = true)), this.checkTimeoutMs);
     const reply = await withTimeout(backgroundTimeoutMs, stop, (signal) => api.send(calls.readBinSettings, {}, signal))
-      .catch((failure: RequestError) => failure)
+      .catch((error: RequestError) => error)
       .finally(() => clearTimeout(watch));
 
     this.setDown(isSlow || (reply instanceof Error && !reply.isVerdict));
-    if (!(reply instanceof Error)) await this.keep(reply.categories);
-  }
-
-  private async keep(categories: Category[]): Promise<void> {
-    const { folder, api, log } = this.deps;
-    if (categories.join() === this.categories?.join()) return;
-    this.categories = categories;
-    await folder
-      .save('settings', { binId: api.binId, categories })
-      .catch(({ message }: Error) => log(`Cannot store the bin's settings, so a restart will forget them: ${message}`));
+    if (reply instanceof Error) return reply;
+    if (reply.categories.join() !== this.categories?.join()) {
+      this.categories = reply.categories;
+      folder.saveSettings({ binId: api.binId, categories: reply.categories });
+    }
+    return undefined;
   }
 }

@@ -1,84 +1,94 @@
-import { type BinStatus, calls, type Fill } from '@recycling/contract';
+import { calls, categories, fullFromPercent } from '@recycling/contract';
 
-import type { ConnectionMonitor } from './connectionMonitor';
-import type { RequestError } from './apiClient';
 import type { AgentDeps } from './agentDeps';
-import { backgroundTimeoutMs, withTimeout } from './timeout';
+import type { RequestError } from './apiClient';
+import type { ConnectionMonitor } from './connectionMonitor';
+import type { BinState } from './inputLine';
+import { backgroundTimeoutMs, backoffMs, setAlarm, withTimeout } from './timers';
 
-/** The city shows a bin as offline after 30 silent minutes, so several can be lost. */
-const beatEveryMs = 5 * 60_000;
 const firstRetryMs = 1000;
 
-interface State {
-  status: BinStatus;
-  fill?: Fill;
-}
+/** The part of a state that cannot wait for the next heartbeat, in a form that can be compared. */
+const urgentPart = ({ status, fault, fill }: BinState): string =>
+  JSON.stringify([status, fault, categories.filter((category) => (fill?.[category] ?? 0) >= fullFromPercent)]);
 
-/** Tells the server that the bin is alive, always with the status and fill that the firmware gave last. */
+/** Refreshes the settings and reports the firmware's latest state: on a schedule, and at once when it matters. */
 export class Heartbeats {
-  private saving: Promise<unknown> = Promise.resolve();
-  private beating: Promise<unknown> = Promise.resolve();
-  private unsaved: State | undefined;
-  private timer: NodeJS.Timeout | undefined;
-  private retryMs = firstRetryMs;
+  private sending: Promise<void> = Promise.resolve();
+  /** One is waiting for its turn, and will carry whatever the state is by then. */
+  private isQueued = false;
+  private isHeard = false;
+  private hasReported = false;
+  private failures = 0;
+  private dueAt = -Infinity;
+  private cancelAlarm = (): void => undefined;
+  private isFinished = false;
 
   constructor(
     private readonly deps: AgentDeps,
     private readonly connection: ConnectionMonitor,
+    private readonly intervalMs: number,
+    private state: BinState,
   ) {}
 
-  /** Says whether the server heard. They go one after another, so that an old status cannot overtake a new one. */
-  beat(): Promise<boolean> {
-    const heard = this.beating.then(() => this.send());
-    this.beating = heard;
-    return heard;
+  start(): void {
+    // Heartbeats are also how a connection that has gone down is tried again.
+    this.connection.on('change', () => this.beat());
+    this.beat();
   }
 
-  changeState(state: State): Promise<boolean> {
-    this.saving = this.saving.then(() => this.save(state));
-    return this.beat();
+  /** Takes a status line. Resolves, once all is on disk, to whether the server has the part that cannot wait. */
+  async report(given: BinState): Promise<boolean> {
+    const { folder, clock } = this.deps;
+    const before = this.state;
+    // A reading that is left out keeps its last value, but a fault that is left out is over.
+    this.state = { ...before, fault: undefined, ...given };
+    folder.saveState(this.state, before);
+
+    // The first line of a run goes at once too, so that whoever fits or updates a bin sees its battery and firmware.
+    const isUrgent = !this.hasReported || urgentPart(this.state) !== urgentPart(before);
+    this.hasReported = true;
+    if (isUrgent || clock.monotonic() >= this.dueAt) this.beat();
+    const isHeard = await this.sending.then(() => this.isHeard);
+    await folder.flush();
+    return isHeard;
   }
 
   async finish(): Promise<void> {
-    await this.beating;
-    clearTimeout(this.timer);
+    this.isFinished = true;
+    await this.sending;
+    this.cancelAlarm();
   }
 
-  private async save({ status, fill = this.unsaved?.fill }: State): Promise<void> {
-    try {
-      await this.deps.folder.save('status', status);
-      if (fill) await this.deps.folder.save('fill', fill);
-      this.unsaved = undefined;
-    } catch (error) {
-      this.unsaved = { status, fill };
-      this.deps.log(`Cannot store the bin's status, so a restart will forget it: ${(error as Error).message}`);
-    }
+  /** They go one after another, so that an old status cannot overtake a new one. */
+  private beat(): void {
+    if (this.isQueued || this.isFinished) return;
+    this.isQueued = true;
+    this.dueAt = Infinity;
+    this.sending = this.sending.then(() => this.send());
   }
 
-  private async send(): Promise<boolean> {
-    const { api, folder, stop, log } = this.deps;
-    await this.saving;
-    const body = {
-      binId: api.binId,
-      ...(this.unsaved ?? { status: await folder.status(), fill: await folder.fill() }),
-    };
-    try {
-      await withTimeout(backgroundTimeoutMs, stop, (signal) => api.send(calls.reportHeartbeat, { body }, signal));
-      this.retryMs = firstRetryMs;
-      this.beatAfter(beatEveryMs);
-      return true;
-    } catch (error) {
-      const { message, retryAfterMs } = error as RequestError;
-      if (!stop.aborted && this.retryMs === firstRetryMs) log(`A heartbeat did not get through. ${message}`);
-      if (!this.connection.isDown) void this.connection.probe();
-      this.beatAfter(Math.max(this.retryMs, retryAfterMs));
-      this.retryMs = Math.min(this.retryMs * 2, beatEveryMs);
-      return false;
-    }
-  }
+  private async send(): Promise<void> {
+    const { api, clock, stop, log } = this.deps;
+    this.cancelAlarm();
+    let error = await this.connection.probe();
+    this.isQueued = false;
+    const body = { binId: api.binId, ...this.state, nextInSeconds: Math.round(this.intervalMs / 1000) };
+    error ??= await withTimeout(backgroundTimeoutMs, stop, (signal) =>
+      api.send(calls.reportHeartbeat, { body }, signal),
+    ).then(
+      () => undefined,
+      (failure: RequestError) => failure,
+    );
 
-  private beatAfter(ms: number): void {
-    clearTimeout(this.timer);
-    this.timer = setTimeout(() => void this.beat(), ms).unref();
+    this.isHeard = !error;
+    if (error && this.failures === 0 && !stop.aborted) log(`A heartbeat did not get through. ${error.message}`);
+    this.failures = error || this.connection.isDown ? this.failures + 1 : 0;
+    const pauseMs =
+      this.failures === 0
+        ? this.intervalMs
+        : Math.max(backoffMs(this.failures - 1, firstRetryMs, this.intervalMs), error?.retryAfterMs ?? 0);
+    this.dueAt = clock.monotonic() + pauseMs;
+    this.cancelAlarm = setAlarm(clock, pauseMs, () => this.beat());
   }
 }

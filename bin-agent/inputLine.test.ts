@@ -31,14 +31,24 @@ test.for([
   ['{}', 'exactly one of'],
   ['{"deposited": "1", "scanned": "1"}', 'exactly one of'],
   ['{"deposited": 12345678901234567890123456789012}', 'deposited: '],
-  ['{"deposited": "1", "category": "wood"}', 'category: '],
   ['{"status": "tired"}', 'status: '],
-  ['{"scanned": "1", "ref": []}', 'ref: '],
 ])('%j is refused, naming %j', ([text, cause]) => {
   expect(parseCommand(text)).toEqual({ error: 'bad_request', message: expect.stringContaining(cause) });
 });
 
-test('a refusal keeps the ref', () => {
+test.for(['"category": "wood"', '"category": 3', '"ref": []', '"ref": null', `"ref": "${'x'.repeat(101)}"`])(
+  'a bag with %s still counts',
+  (field) => {
+    expect(readInputLine(`{"deposited": "1", ${field}}`, false)).toEqual({ command: { deposited: '1' } });
+  },
+);
+
+test.for(['nan', '140', '"low"', 'null'])('a battery of %s is left out of its status', (battery) => {
+  const line = `{"status": "online", "batteryPercent": ${battery}, "firmware": "1.2"}`;
+  expect(parseCommand(line)).toEqual({ status: 'online', firmware: '1.2' });
+});
+
+test('an error keeps the ref', () => {
   expect(readInputLine('{"status": "tired", "ref": 7}', false).ref).toBe(7);
 });
 

@@ -3,24 +3,31 @@ import * as z from 'zod';
 
 const maxLineLength = 4096;
 
-const { category, weightGrams } = calls.confirmDisposal.body.shape;
-const refSchema = z.union([idSchema, z.number()], 'must be a number or 1 to 100 characters');
-export type Ref = z.infer<typeof refSchema>;
-
 /** The firmware's own name for a line, which the answer repeats. */
-export const referenceSchema = z.object({ ref: refSchema.optional() });
+export const refSchema = z.union([idSchema, z.number()]).optional().catch(undefined);
+export type Ref = NonNullable<z.infer<typeof refSchema>>;
 
+// The bag is in, so an optional value that makes no sense is left out and costs no points.
+const { category, weightGrams } = calls.confirmDisposal.body.shape;
 export const bagSchema = z.object({
   deposited: scannedTextSchema,
-  category,
-  // A faulty scale costs no points.
+  category: category.catch(undefined),
   weightGrams: weightGrams.catch(null),
 });
+
+const reportSchema = calls.reportHeartbeat.body.omit({ binId: true, nextInSeconds: true });
+export type BinState = z.infer<typeof reportSchema>;
+
+/** A value that makes no sense is left out. */
+export const binStateSchema = reportSchema.transform(
+  (state) =>
+    Object.fromEntries(Object.entries(state).filter(([, value]) => value !== null && value !== undefined)) as BinState,
+);
 
 const commandSchemas = {
   deposited: bagSchema,
   scanned: z.object({ scanned: scannedTextSchema }),
-  status: calls.reportHeartbeat.body.omit({ binId: true }),
+  status: binStateSchema,
 };
 type CommandName = keyof typeof commandSchemas;
 
@@ -39,7 +46,7 @@ const toValidationError = ({ issues }: z.ZodError): ErrorReply =>
   badRequest(issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('; '));
 
 // What printf makes of a sensor that has no reading, none of which is JSON.
-const sensors = ['weightGrams', ...categories].join('|');
+const sensors = ['weightGrams', 'batteryPercent', ...categories].join('|');
 const missingReading = new RegExp(String.raw`("(?:${sensors})"\s*:)\s*(?:[+-]?(?:nan|inf|infinity)\s*)?(?=[,}])`, 'gi');
 
 function parseFields(text: string): object | undefined {
@@ -59,10 +66,9 @@ export function readInputLine(text: string, confirmOnScan: boolean): InputLine {
   const fields = parseFields(text.trim());
   if (!fields) return { command: badRequest('A line that begins with "{" must be a JSON object.') };
 
-  const reference = referenceSchema.safeParse(fields);
-  if (reference.error) return { command: toValidationError(reference.error) };
-  const { ref } = reference.data;
+  const ref = refSchema.parse((fields as { ref?: unknown }).ref);
 
+  // A second command may have been smuggled in by a QR code, through firmware that does not escape what it scans.
   const [name, ...others] = (Object.keys(commandSchemas) as CommandName[]).filter((key) => key in fields);
   if (!name || others.length > 0) {
     return { ref, command: badRequest('A line must have exactly one of "scanned", "deposited" and "status".') };

@@ -3,10 +3,12 @@ import { copyFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { calls } from '@recycling/contract';
+import { adminCalls } from '@recycling/contract/admin';
 import { describe, expect, test } from 'vitest';
 
 import { packagePath } from '../server/config/paths';
 import { dayMs, hourMs, minuteMs } from '../server/rules/time';
+import { signInOperator } from '../server/testing/staff';
 import { agentAtBin, isDisposal, patiently } from './testing/agentAtBin';
 import { FakeClocks } from './testing/fakeClocks';
 
@@ -62,7 +64,7 @@ describe('with no verdict', () => {
     expect(await points()).toBe(0);
   });
 
-  test('it keeps probing, and goes back to asking the server', async () => {
+  test('it goes back to asking the server', async () => {
     const { agent, proxy, code } = await startInstalledAgent();
     proxy.intercept = () => 'drop the request';
     expect(await agent.ask(code.token)).toMatchObject({ offline: true });
@@ -94,8 +96,26 @@ test.for([
   expect(await agent.ask(code.token)).toEqual({ error, message: expect.any(String) });
 });
 
+test('a service code works any number of times, and with no connection once until it is reported', async () => {
+  const { city, agent, proxy } = await startInstalledAgent();
+  const { plastic } = (await (await signInOperator(city)).call(adminCalls.makeServiceCodes)).tokens;
+  for (let count = 0; count < 3; count += 1) {
+    expect(await agent.ask(plastic)).toEqual({ result: 'ok', category: 'plastic' });
+    expect(await agent.ask({ deposited: plastic })).toEqual({ result: 'ok' });
+  }
+
+  proxy.intercept = () => 'drop the request';
+  expect(await agent.ask(plastic)).toMatchObject({ result: 'ok', offline: true });
+  const reported = agent.ask({ deposited: plastic });
+  expect(await agent.ask(plastic)).toEqual({ result: 'already_used' });
+
+  proxy.intercept = () => 'pass';
+  expect(await reported).toEqual({ result: 'ok' });
+  expect(await agent.ask(plastic)).toMatchObject({ result: 'ok' });
+});
+
 describe("a bag's age", () => {
-  test('runs on the monotonic clock, so a clock that is set on reconnecting changes nothing', async () => {
+  test('counts the time that the bin is suspended, and a clock that is set on reconnecting changes nothing', async () => {
     const { city, clocks, pass, depositOffline, reconnectedBagTime } = await startInstalledAgent();
     pass(hourMs);
     const wentIn = city.now;
@@ -106,28 +126,58 @@ describe("a bag's age", () => {
     expect(Math.abs((await reconnectedBagTime()) - wentIn)).toBeLessThan(minuteMs);
   });
 
-  test('outlasts a restart', async () => {
-    const { city, agent, start, pass, depositOffline, reconnectedBagTime } = await startInstalledAgent();
+  test.for([
+    ['resumes where it stopped', 4 * dayMs, (wall: number) => wall],
+    ['resumes where it stopped', 14 * hourMs, (wall: number) => wall],
+    ['starts at 1970', 4 * dayMs, () => 0],
+  ] as const)('outlasts a power cut after which the clock %s (%i ms)', async ([, offMs, wallAtBoot]) => {
+    const { city, agent, start, clocks, code, pass, depositOffline, reconnectedBagTime } = await startInstalledAgent();
     pass(hourMs);
-    const wentIn = city.now;
+    const [wentIn, wall] = [city.now, clocks.wall];
+    expect(await agent.ask(code.token)).toMatchObject({ result: 'ok' });
     await depositOffline();
     await agent.stop('SIGKILL');
-    pass(4 * dayMs);
+    pass(offMs);
+    clocks.reboot();
+    clocks.setWall(wallAtBoot(wall));
     start();
 
     expect(Math.abs((await reconnectedBagTime()) - wentIn)).toBeLessThan(minuteMs);
   });
 
-  test('is left out when the stored time lies ahead', async () => {
-    const { city, agent, start, proxy, clocks, pass, depositOffline, reconnectedBagTime } = await startInstalledAgent();
-    await depositOffline();
+  test.for([
+    ['comes from the wall clock if that is right', minuteMs, 2 * dayMs],
+    ['is left out if the wall clock is wrong', 3 * minuteMs, 0],
+  ] as const)('from a run that never heard the server %s', async ([, wallErrorMs, ageMs]) => {
+    const { city, agent, start, proxy, clocks, code, pass, reconnectedBagTime } = await startInstalledAgent();
     await agent.stop('SIGKILL');
-    pass(hourMs);
-    clocks.setWallBy(-dayMs);
+    proxy.intercept = () => ({ status: 200, body: '<h1>Log in to our Wi-Fi</h1>' });
+    clocks.setWall(city.now + wallErrorMs);
+    const unheard = start().write({ deposited: code.token });
+    await unheard.ask({ status: 'online' });
+    await unheard.stop('SIGKILL');
+    pass(2 * dayMs);
     start();
 
-    expect(await reconnectedBagTime()).toBe(city.now);
-    expect(proxy.posts.findLast(isDisposal).body).not.toHaveProperty('secondsAgo');
+    expect(Math.abs(city.now - (await reconnectedBagTime()) - ageMs)).toBeLessThan(minuteMs);
+  });
+
+  test('is stored as soon as the server is heard, if the bag went in before that', async () => {
+    const { city, agent, start, proxy, clocks, code, pass, reconnectedBagTime } = await startInstalledAgent();
+    await agent.stop('SIGKILL');
+    proxy.intercept = () => 'drop the request';
+    clocks.setWall(0);
+    const wentIn = city.now;
+    const second = start().write({ deposited: code.token });
+    await second.ask({ status: 'online' });
+    pass(hourMs);
+    proxy.intercept = (request) => (isDisposal(request) ? 'drop the request' : 'pass');
+    expect(await second.ask({ status: 'online' })).toMatchObject({ heard: true });
+    await second.stop('SIGKILL');
+    pass(4 * dayMs);
+    start();
+
+    expect(Math.abs((await reconnectedBagTime()) - wentIn)).toBeLessThan(minuteMs);
   });
 });
 
@@ -141,4 +191,6 @@ test('the one file runs far from any package', async () => {
   expect([await agent.endInput(), agent.stderr, await points()]).toEqual([0, '', 10]);
   const refused = startAgent({ program: [copy], flags: ['--check-timeout', 'soon'] });
   expect([await refused.exitCode, refused.stderr]).toEqual([1, '--check-timeout: must be seconds, from 0.1 to 60\n']);
+  const rare = startAgent({ program: [copy], flags: ['--heartbeat', '1441'] });
+  expect([await rare.exitCode, rare.stderr]).toEqual([1, '--heartbeat: must be minutes, from 1 to 1440\n']);
 });

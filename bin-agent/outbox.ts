@@ -2,59 +2,66 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { calls } from '@recycling/contract';
 
+import type { AgentDeps, Answer } from './agentDeps';
+import type { RequestError } from './apiClient';
 import type { ConnectionMonitor } from './connectionMonitor';
 import type { Confirmation } from './queueFolder';
-import type { RequestError } from './apiClient';
-import type { Answer, AgentDeps } from './agentDeps';
-import { backgroundTimeoutMs, withTimeout } from './timeout';
+import { backgroundTimeoutMs, backoffMs, setAlarm, withTimeout } from './timers';
 
-/** Random in part, so that a city's bins do not all return at once. */
-const pauseMs = (failures: number): number => Math.min(50 * 2 ** failures * (1 + Math.random()), 30_000);
+const firstPauseMs = 50;
+const maxPauseMs = 5 * 60_000;
+/** A wall clock that is this close to the server's is taken to have been right all along. */
+const wallToleranceMs = 2 * 60_000;
 
 interface QueuedBag {
   confirmation: Confirmation;
   answer: Answer;
-  /** When the bag went in, by the monotonic clock, if that is known. */
-  since: number | undefined;
-  /** Settles when it may be sent, and says whether it is on disk. */
-  ready: Promise<boolean>;
+  /** When the bag went in, by the monotonic clock. One that an earlier run left has none. */
+  since?: number;
+  /** Settles when it may be sent. */
+  ready?: Promise<unknown>;
 }
 
 /** Sends confirmations one at a time, each until the server has judged it. */
 export class Outbox {
-  private readonly queuedBags = new Set<QueuedBag>();
-  private storing: Promise<unknown> = Promise.resolve();
+  private readonly bags = new Set<QueuedBag>();
   private sending: Promise<void> | undefined;
   private lastError = '';
   private failures = 0;
+  /** Ends the pause between two tries, but not one that the server has asked for. */
+  retryNow = (): void => undefined;
 
   constructor(
     private readonly deps: AgentDeps,
     private readonly connection: ConnectionMonitor,
   ) {
-    // Or one lost reply after an outage would cost the longest pause.
-    connection.on('back', () => (this.failures = 0));
+    deps.stop.addEventListener('abort', () => this.retryNow());
+    connection.on('change', () => {
+      if (connection.isDown) return;
+      // Or one lost reply after an outage would cost the longest pause.
+      this.failures = 0;
+      this.retryNow();
+    });
+    // Bags that went in before the time was known are stored again with it, in case they outlast this run.
+    deps.api.on('time', () => {
+      for (const { confirmation, since } of this.bags) if (since !== undefined) void this.store(confirmation, since);
+    });
   }
 
   get waiting(): Confirmation[] {
-    return [...this.queuedBags].map(({ confirmation }) => confirmation);
+    return [...this.bags].map(({ confirmation }) => confirmation);
   }
 
   /** Stores it at once, and sends it no sooner than `turn`. */
   add(bag: Confirmation, answer: Answer, turn: Promise<unknown>): void {
     const { clock } = this.deps;
-    const confirmation = { ...bag, depositedAt: clock.wall() };
-    const stored = this.storing.then(() => this.store(confirmation));
-    this.storing = stored;
-    this.enqueue({ confirmation, answer, since: clock.monotonic(), ready: turn.then(() => stored) });
+    const [confirmation, since] = [{ ...bag, depositedAt: clock.wall() }, clock.monotonic()];
+    this.enqueue({ confirmation, answer, since, ready: Promise.all([turn, this.store(confirmation, since)]) });
   }
 
   /** Takes up one that an earlier run stored. */
   resume(confirmation: Confirmation, answer: Answer): void {
-    const { clock } = this.deps;
-    const ageMs = clock.wall() - (confirmation.depositedAt ?? Infinity);
-    const since = ageMs >= 0 ? clock.monotonic() - ageMs : undefined;
-    this.enqueue({ confirmation, answer, since, ready: Promise.resolve(true) });
+    this.enqueue({ confirmation, answer });
   }
 
   holds(token: string): boolean {
@@ -63,72 +70,92 @@ export class Outbox {
 
   /** Settles when all are answered or the agent stops, with the number that stay on disk for the next run. */
   async finish(): Promise<number> {
+    const { folder } = this.deps;
     await this.sending;
-    let kept = 0;
-    for (const { ready, answer } of this.queuedBags) {
-      if (await ready) kept += 1;
-      else answer({ error: 'unavailable', message: 'It could be neither stored nor sent. Give this line again.' });
+    await folder.flush();
+    const lost = [...this.bags].filter(({ confirmation }) => !folder.has(confirmation));
+    for (const { answer } of lost) {
+      answer({ error: 'unavailable', message: 'It could be neither stored nor sent. Give this line again.' });
     }
-    return kept;
+    return this.bags.size - lost.length;
   }
 
-  private async store(confirmation: Confirmation): Promise<boolean> {
-    try {
-      await this.deps.folder.add(confirmation);
-      return true;
-    } catch (error) {
-      // The bag is in, so a failed disk is no reason to drop it.
-      this.deps.log(`Cannot store a confirmation, so it is sent from memory: ${(error as Error).message}`);
-      return false;
-    }
+  private store(confirmation: Confirmation, since: number): Promise<void> {
+    return this.deps.folder.add({ ...confirmation, serverTime: this.deps.api.toServerTime(since) });
   }
 
-  private enqueue(queued: QueuedBag): void {
-    this.queuedBags.add(queued);
+  private enqueue(bag: QueuedBag): void {
+    this.bags.add(bag);
+    this.retryNow();
     this.sending ??= this.sendAll();
   }
 
   private async sendAll(): Promise<void> {
-    while (this.queuedBags.size > 0 && !this.deps.stop.aborted) {
-      await this.sendOldest().catch((failure: RequestError) => this.pauseAfter(failure));
+    while (this.bags.size > 0 && !this.deps.stop.aborted) {
+      await this.sendOldest().catch((error: RequestError) => this.pauseAfter(error));
     }
     this.sending = undefined;
   }
 
   private async pauseAfter({ message, retryAfterMs, isVerdict }: RequestError): Promise<void> {
-    const { stop, log } = this.deps;
+    const { clock, stop, log } = this.deps;
     if (stop.aborted) return;
     if (message !== this.lastError) log(`A confirmation waits and will be sent again. ${message}`);
     this.lastError = message;
     if (!isVerdict && !this.connection.isDown) void this.connection.probe();
     if (retryAfterMs > 0) await sleep(retryAfterMs, undefined, { signal: stop }).catch(() => undefined);
-    await this.connection.pause(pauseMs(this.failures++));
+    if (stop.aborted) return;
+
+    // Only a pause that runs its full length makes the next one longer.
+    await new Promise<void>((resolve) => {
+      const cancel = setAlarm(clock, backoffMs(this.failures, firstPauseMs, maxPauseMs), () => {
+        this.failures += 1;
+        resolve();
+      });
+      this.retryNow = () => resolve(cancel());
+    });
+  }
+
+  /** The monotonic clock dates a bag of this run, and the server's clock one of an earlier run. */
+  private async findAgeMs({ since, confirmation }: QueuedBag): Promise<number | undefined> {
+    const { api, clock } = this.deps;
+    if (since !== undefined) return clock.monotonic() - since;
+
+    const error = api.toServerTime(clock.monotonic()) === undefined && (await this.connection.probe());
+    if (error) throw error;
+    const now = api.toServerTime(clock.monotonic()) ?? NaN;
+    const isWallRight = Math.abs(clock.wall() - now) <= wallToleranceMs;
+    const { serverTime, depositedAt = NaN } = confirmation;
+    const ageMs = serverTime === undefined ? (isWallRight ? clock.wall() - depositedAt : NaN) : now - serverTime;
+    return ageMs >= 0 ? ageMs : undefined;
   }
 
   private async sendOldest(): Promise<void> {
-    const { api, folder, clock, stop, log } = this.deps;
-    const [queued] = this.queuedBags;
-    if (!queued) return;
-    await queued.ready;
-    const { deposited: token, category, weightGrams, scanId, binId } = queued.confirmation;
-    const secondsAgo = queued.since === undefined ? undefined : Math.round(clock.monotonic() - queued.since) / 1000;
+    const { api, folder, stop } = this.deps;
+    const [bag] = this.bags;
+    if (!bag) return;
+    await bag.ready;
+    const ageMs = await this.findAgeMs(bag);
+    const { deposited: token, category, weightGrams, scanId, binId } = bag.confirmation;
+    const secondsAgo = ageMs === undefined ? undefined : Math.round(ageMs / 1000);
     const body = { token, binId: api.binId, category, weightGrams, scanId, secondsAgo };
 
     const reply = await withTimeout(backgroundTimeoutMs, stop, (signal) =>
       api.send(calls.confirmDisposal, { body }, signal),
-    ).catch((failure: RequestError) => {
-      if (failure.isFinal) return failure.answer;
-      // To the back, so that one which the server chokes on holds up no other.
-      if (failure.code === 'internal' && this.queuedBags.delete(queued)) this.queuedBags.add(queued);
-      throw failure;
+    ).catch((error: RequestError) => {
+      if (error.isFinal) return error.answer;
+      // To the back, so that one which the server fails on holds up no other.
+      if (error.code === 'internal' && this.bags.delete(bag)) this.bags.add(bag);
+      throw error;
     });
 
     this.lastError = '';
     this.failures = 0;
-    this.queuedBags.delete(queued);
-    queued.answer(reply);
+    this.bags.delete(bag);
+    bag.answer(reply);
+    if (this.connection.isDown) void this.connection.probe();
     // Another bin that shares the folder stored it, and may well take this category.
     if (binId !== api.binId && 'result' in reply && reply.result === 'category_mismatch') return;
-    await folder.remove(queued.confirmation).catch(({ message }: Error) => log(`Cannot tidy the queue: ${message}`));
+    folder.remove(bag.confirmation);
   }
 }

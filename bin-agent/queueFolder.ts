@@ -1,40 +1,30 @@
+import { existsSync } from 'node:fs';
 import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 
-import {
-  type BinStatus,
-  binStatusSchema,
-  calls,
-  type Category,
-  type Fill,
-  fillSchema,
-  idSchema,
-} from '@recycling/contract';
+import { binStatusSchema, calls, type Category, idSchema } from '@recycling/contract';
 import { validate as isUuid } from 'uuid';
 import * as z from 'zod';
 
-import { bagSchema, referenceSchema } from './inputLine';
+import { bagSchema, type BinState, binStateSchema, refSchema } from './inputLine';
 
+const timeSchema = z.number().optional().catch(undefined);
 const confirmationSchema = bagSchema.extend({
-  ...referenceSchema.shape,
+  ref: refSchema,
   scanId: idSchema,
   binId: idSchema,
-  /** By the wall clock. */
-  depositedAt: z.number().optional().catch(undefined),
+  /** When the bag went in, by the bin's wall clock. */
+  depositedAt: timeSchema,
+  /** The same by the server's clock, if that run heard the server. */
+  serverTime: timeSchema,
 });
 export type Confirmation = z.infer<typeof confirmationSchema>;
 
 const settingsSchema = calls.readBinSettings.reply.extend({ binId: idSchema });
 
-interface StateFiles {
-  status: BinStatus;
-  fill: Fill;
-  settings: z.infer<typeof settingsSchema>;
-}
-
 const suffix = '.json';
-// The files hold live tokens.
-const flushed = { flush: true, mode: 0o600 };
+const retryMs = 1000;
 
 /** A flushed file can still vanish in a power cut until the folder that names it is flushed too. */
 async function flushFolder(path: string): Promise<void> {
@@ -42,11 +32,37 @@ async function flushFolder(path: string): Promise<void> {
   await folder.sync().finally(() => folder.close());
 }
 
-/** What must outlive a power cut. Each confirmation has a file of its own, so no write can damage another. */
-export class QueueFolder {
-  private constructor(readonly path: string) {}
+/** A power cut leaves the old content or the new, and never a part. */
+async function replaceFile(file: string, content: string): Promise<void> {
+  const temporary = `${file}.${process.pid}`;
+  try {
+    // The files hold live tokens.
+    await writeFile(temporary, content, { flush: true, mode: 0o600 });
+    await rename(temporary, file);
+  } catch (error) {
+    await rm(temporary, { force: true });
+    throw error;
+  }
+  await flushFolder(dirname(file));
+}
 
-  static async open(given: string): Promise<QueueFolder> {
+/**
+ * What must outlive a power cut. Each confirmation has a file of its own, so no write can damage another. A write
+ * never throws: on a full disk it is kept in memory, and repeated until it succeeds.
+ */
+export class QueueFolder {
+  /** The content that each file should have, and does not have yet. */
+  private readonly unsaved = new Map<string, string>();
+  private turn: Promise<void> = Promise.resolve();
+  private retry: NodeJS.Timeout | undefined;
+  private isFailing = false;
+
+  private constructor(
+    readonly path: string,
+    private readonly log: (message: string) => void,
+  ) {}
+
+  static async open(given: string, log: (message: string) => void = () => undefined): Promise<QueueFolder> {
     const path = resolve(given);
     try {
       const topmostNew = await mkdir(path, { recursive: true, mode: 0o700 });
@@ -56,20 +72,26 @@ export class QueueFolder {
     } catch (error) {
       throw new Error(`--queue: cannot use the folder ${path}: ${(error as Error).message}`, { cause: error });
     }
-    return new QueueFolder(path);
+    return new QueueFolder(path, log);
   }
 
-  async add(confirmation: Confirmation): Promise<void> {
-    await writeFile(this.fileOf(confirmation), JSON.stringify(confirmation), flushed);
-    await flushFolder(this.path);
+  add(confirmation: Confirmation): Promise<void> {
+    return this.write(confirmation.scanId + suffix, JSON.stringify(confirmation));
   }
 
-  remove(confirmation: Confirmation): Promise<void> {
-    return rm(this.fileOf(confirmation), { force: true });
+  has({ scanId }: Confirmation): boolean {
+    return existsSync(join(this.path, scanId + suffix));
   }
 
-  /** Oldest first. A file that cannot be read stays where it is, since another agent may be writing it. */
-  async leftovers(onUnreadable: (file: string) => void): Promise<Confirmation[]> {
+  remove({ scanId }: Confirmation): void {
+    this.unsaved.delete(scanId + suffix);
+    this.turn = this.turn
+      .then(() => rm(join(this.path, scanId + suffix), { force: true }))
+      .catch(({ message }: Error) => this.log(`Cannot remove a sent confirmation from the queue: ${message}`));
+  }
+
+  /** Oldest first. A file that cannot be read stays where it is. */
+  async leftovers(): Promise<Confirmation[]> {
     const names = (await readdir(this.path)).filter(
       (name) => name.endsWith(suffix) && isUuid(name.slice(0, -suffix.length)),
     );
@@ -78,40 +100,63 @@ export class QueueFolder {
       try {
         confirmations.push(confirmationSchema.parse(JSON.parse(await readFile(file, 'utf8'))));
       } catch (error) {
-        if ((error as NodeJS.ErrnoException).code !== 'ENOENT') onUnreadable(file);
+        if ((error as NodeJS.ErrnoException).code !== 'ENOENT') this.log(`Skipping ${file}, which is incomplete.`);
       }
     }
     return confirmations;
   }
 
-  /** Replaces a state file atomically. The status is a bare word, and the others are JSON. */
-  async save<Name extends keyof StateFiles>(name: Name, value: StateFiles[Name]): Promise<void> {
-    const temporary = join(this.path, `${name}.${process.pid}`);
-    await writeFile(temporary, typeof value === 'string' ? value : JSON.stringify(value), flushed);
-    await rename(temporary, join(this.path, name));
-    await flushFolder(this.path);
-  }
-
-  async status(): Promise<BinStatus> {
-    return binStatusSchema.catch('online').parse(await this.read('status', String));
-  }
-
-  async fill(): Promise<Fill | undefined> {
-    return fillSchema.safeParse(await this.read('fill', JSON.parse)).data;
+  saveSettings(settings: z.infer<typeof settingsSchema>): void {
+    void this.write('settings', JSON.stringify(settings));
   }
 
   async readCategories(binId: string): Promise<Category[] | undefined> {
-    const settings = settingsSchema.safeParse(await this.read('settings', JSON.parse)).data;
+    const settings = settingsSchema.safeParse(await this.read('settings')).data;
     return settings?.binId === binId ? settings.categories : undefined;
   }
 
-  private read(name: keyof StateFiles, parse: (text: string) => unknown): Promise<unknown> {
+  /** Writes only what has changed, to spare the bin's flash memory. */
+  saveState({ status, fill, ...health }: BinState, { status: oldStatus, fill: oldFill, ...oldHealth }: BinState): void {
+    if (status !== oldStatus) void this.write('status', status);
+    if (!isDeepStrictEqual(fill, oldFill)) void this.write('fill', JSON.stringify(fill));
+    if (!isDeepStrictEqual(health, oldHealth)) void this.write('health', JSON.stringify(health));
+  }
+
+  async readState(): Promise<BinState> {
+    const status = binStatusSchema.catch('online').parse(await this.read('status', String));
+    return binStateSchema.parse({ ...((await this.read('health')) as object), status, fill: await this.read('fill') });
+  }
+
+  /** Settles when every write so far is on disk, or has failed once more. */
+  flush(): Promise<void> {
+    for (const name of this.unsaved.keys()) this.turn = this.turn.then(() => this.store(name));
+    return this.turn;
+  }
+
+  private write(name: string, content: string): Promise<void> {
+    this.unsaved.set(name, content);
+    this.turn = this.turn.then(() => this.store(name));
+    return this.turn;
+  }
+
+  private async store(name: string): Promise<void> {
+    const content = this.unsaved.get(name);
+    if (content === undefined) return;
+    try {
+      await replaceFile(join(this.path, name), content);
+      if (this.unsaved.get(name) === content) this.unsaved.delete(name);
+      this.isFailing = false;
+    } catch (error) {
+      if (!this.isFailing) this.log(`Cannot write to the queue folder, and will keep trying: ${String(error)}`);
+      this.isFailing = true;
+      clearTimeout(this.retry);
+      this.retry = setTimeout(() => void this.flush(), retryMs).unref();
+    }
+  }
+
+  private read(name: string, parse: (text: string) => unknown = JSON.parse): Promise<unknown> {
     return readFile(join(this.path, name), 'utf8')
       .then(parse)
       .catch(() => undefined);
-  }
-
-  private fileOf({ scanId }: Confirmation): string {
-    return join(this.path, scanId + suffix);
   }
 }

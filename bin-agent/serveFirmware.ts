@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import os from 'node:os';
 import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -6,15 +7,17 @@ import { idSchema } from '@recycling/contract';
 import * as z from 'zod';
 
 import { Agent } from './agent';
+import type { Answer, BinClock } from './agentDeps';
+import { ApiClient, type RequestError } from './apiClient';
 import { readInputLine, type Ref } from './inputLine';
 import { QueueFolder } from './queueFolder';
-import { type RequestError, createApiClient } from './apiClient';
-import type { Answer } from './agentDeps';
+import { createTransport } from './transport';
 
 const quietMs = 200;
 const maxQuietWaits = 15;
 
 const seconds = 'must be seconds, from 0.1 to 60';
+const minutes = 'must be minutes, from 1 to 1440';
 const optionsSchema = z.object({
   server: z
     .url({ protocol: /^https?$/, error: 'must look like https://recycling.example.org' })
@@ -23,9 +26,13 @@ const optionsSchema = z.object({
   bin: idSchema,
   queue: z.string(),
   checkTimeout: z.coerce.number(seconds).min(0.1, seconds).max(60, seconds),
+  heartbeat: z.coerce.number(minutes).min(1, minutes).max(1440, minutes),
   onlineOnly: z.boolean().default(false),
   confirmOnScan: z.boolean().default(false),
 });
+
+// Unlike `performance.now()`, the uptime counts the time that a bin spends suspended.
+const clock: BinClock = { wall: () => Date.now(), monotonic: () => os.uptime() * 1000 };
 
 const toFlag = (option: string): string => `--${option.replace(/[A-Z]/g, '-$&').toLowerCase()}`;
 
@@ -44,7 +51,7 @@ async function readLines(stop: AbortSignal, onLine: (text: string, line: number)
   const ended = once(input, 'close');
   await Promise.race([ended, stop.aborted || once(stop, 'abort')]);
 
-  // Lines that the firmware has written already are bags that are in.
+  // What the firmware has already written may be a bag that is in, so read on until the input is quiet.
   for (let waits = 0, seen = -1; seen !== count && waits < maxQuietWaits; waits += 1) {
     seen = count;
     await Promise.race([ended, sleep(quietMs)]);
@@ -62,20 +69,20 @@ export async function serveFirmware(given: unknown, stopping: AbortController): 
   let authError: RequestError | undefined;
   // The firmware has gone. What it wrote is still stored.
   process.stdout.on('error', () => stopping.abort());
-  const api = createApiClient({ server, binId, key: process.env.BIN_KEY?.trim() ?? '' }, (failure) => {
-    authError = failure;
+  const key = process.env.BIN_KEY?.trim() ?? '';
+  const api = new ApiClient({ server, binId, key, clock, transport: createTransport(server, clock) });
+  api.on('authError', (refused) => {
+    authError = refused;
     stopping.abort();
   });
-  const folder = await QueueFolder.open(options.queue);
-  const clock = { wall: () => Date.now(), monotonic: () => performance.now() };
+  const folder = await QueueFolder.open(options.queue, log);
 
   const agent = await Agent.start(
     { api, folder, clock, stop: stopping.signal, log },
-    { checkTimeoutMs: Math.round(options.checkTimeout * 1000), onlineOnly },
+    { checkTimeoutMs: Math.round(options.checkTimeout * 1000), heartbeatMs: options.heartbeat * 60_000, onlineOnly },
     (ref) => answerTo(null, ref),
   );
-  agent.connection.on('back', () => void agent.heartbeats.beat());
-  void agent.heartbeats.beat();
+  agent.heartbeats.start();
   await readLines(stopping.signal, (text, line) => {
     const input = readInputLine(text, options.confirmOnScan);
     agent.take(input, answerTo(line, input.ref));

@@ -1,7 +1,7 @@
 import { renameSync, writeFileSync } from 'node:fs';
 
 import { packagePath } from '../../server/config/paths';
-import type { AgentSetup } from '../../server/testing/agentProcess';
+import type { AgentSetup } from '../../server/testing/runningAgent';
 
 /** The clocks of a bin that runs the agent as one file. */
 export class FakeClocks {
@@ -11,14 +11,27 @@ export class FakeClocks {
     this.pass(0);
   }
 
-  get setup(): Partial<AgentSetup> {
+  get setup(): Pick<AgentSetup, 'program' | 'env'> {
     const program = ['--import', packagePath('bin-agent/testing/movedClocks.js'), packagePath('dist/bin-agent.mjs')];
     return { program, env: { CLOCKS: this.file } };
+  }
+
+  get wall(): number {
+    return Date.now() + this.leads.wall;
   }
 
   pass(ms: number): void {
     this.leads.monotonic += ms;
     this.setWallBy(ms);
+  }
+
+  reboot(): void {
+    this.leads.monotonic = 0;
+    this.setWallBy(0);
+  }
+
+  setWall(time: number): void {
+    this.setWallBy(time - this.wall);
   }
 
   setWallBy(ms: number): void {

@@ -20,7 +20,7 @@ const firstStep = Date.parse('2027-01-06T03:30:00Z');
 const weekOfBag = (time: number) => Math.floor((time - Date.parse('2027-01-03T23:00:00Z')) / (7 * dayMs));
 const patiently = { timeout: 60_000, interval: 10 };
 
-/** For each bin, the steps at which its line fails and returns, and those after which it is killed. */
+/** For each bin, the steps at which its connection fails and returns, and those after which it is killed. */
 const mishaps = [
   { outages: [[10, 26]], kills: [14, 20] },
   {
@@ -47,7 +47,7 @@ async function streetBin(city: TestCity, mishap: (typeof mishaps)[number], rando
   const queue = join(city.environment.storage.folder, `queue-${bin.id}`);
   const clocks = new FakeClocks(`${queue}.clocks`);
   let clockErrorMs = mishap.clockErrorMs ?? 0;
-  clocks.setWallBy(clockErrorMs);
+  clocks.setWall(city.now + clockErrorMs);
   const start = () => new AgentProcess({ server: proxy.url, bin, queue, ...clocks.setup });
   let agent = start();
   let isDown = false;
@@ -63,6 +63,7 @@ async function streetBin(city: TestCity, mishap: (typeof mishaps)[number], rando
     isDown: () => isDown,
     async enter(step: number) {
       clocks.pass(stepMs);
+      clocks.setWall(city.now + clockErrorMs);
       const wasDown = isDown;
       isDown = mishap.outages.some(([from, to]) => step >= from && step < to);
       if (!wasDown || isDown) return;

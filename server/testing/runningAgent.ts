@@ -46,6 +46,10 @@ export class RunningAgent {
     this.child.stderr.on('data', (chunk) => (this.stderr += chunk));
   }
 
+  get pid(): number | undefined {
+    return this.child.pid;
+  }
+
   /** An object goes as JSON. */
   write(...lines: (string | object)[]): this {
     this.linesWritten += lines.length;
