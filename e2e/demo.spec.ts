@@ -76,6 +76,23 @@ test('the stand-in bin reads a picture, a camera and a hand scanner', async ({ p
   }
 });
 
+test('a full bin stays shut, and a double click is one showing', async ({ page }) => {
+  const phone = await showCode(page, /^Paper/);
+  const scan = page.getByRole('button', { name: 'Scan the phone on this page' });
+  const showings = [];
+  page.on('request', (request) => request.url().endsWith('/showings') && showings.push(request));
+
+  await page.locator('#bin').selectOption(await page.locator('option', { hasText: 'Raškovac' }).getAttribute('value'));
+  await scan.click();
+  await expect(reply(page)).toContainText('marked full');
+
+  await page.locator('#bin').selectOption('b1');
+  await scan.dblclick();
+  await expect(phone.getByText('+10 points').first()).toBeVisible();
+  await expect(reply(page)).toContainText('points are credited');
+  expect(showings).toHaveLength(2);
+});
+
 test('the clock expires the code on the phone', async ({ page }) => {
   const phone = await showCode(page, /^Paper/);
   await page.getByRole('button', { name: '+1 week' }).click();

@@ -54,6 +54,13 @@ test('five codes print on one page, with no signal too, and a picture of it deco
   for (const format of ['A4', 'Letter']) {
     expect((await page.pdf({ format })).toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
   }
+
+  // The stand-in bin finds a code on the uncut sheet too.
+  await phone.regainSignal();
+  await page.goto(`${city.url}/demo`);
+  await expect(page.locator('#bin')).toHaveValue('b1');
+  await page.getByLabel('Scan a picture').setInputFiles({ name: 'sheet.png', mimeType: 'image/png', buffer: picture });
+  await expect(page.getByRole('status', { name: "The bin's reply" })).toContainText('points are credited');
 });
 
 test('only the chosen code is printed, and no phone offers it until it is taken back', async ({ city, phone }) => {
