@@ -28,6 +28,13 @@ export type Reward = z.infer<typeof rewardSchema>;
 
 export const voucherCodeLength = 10;
 
+/** What a voucher's QR code opens. The code follows the `#`, so it reaches no server's log. */
+export const deskPath = (code: string): string => `/admin/desk#${code}`;
+
+/** In two halves, for reading out. The desk ignores the space. */
+export const groupVoucherCode = (code: string): string =>
+  `${code.slice(0, voucherCodeLength / 2)} ${code.slice(voucherCodeLength / 2)}`;
+
 export const voucherStatusSchema = z.enum(['issued', 'used', 'expired']);
 export type VoucherStatus = z.infer<typeof voucherStatusSchema>;
 

@@ -1,4 +1,4 @@
-import { type Bin, type Household, invitationPath } from '@recycling/contract';
+import { type Bin, deskPath, type Household, invitationPath } from '@recycling/contract';
 import { setStringAsync } from 'expo-clipboard';
 import { t } from 'i18next';
 
@@ -22,6 +22,8 @@ export async function shareJoinCode(household: Household): Promise<void> {
 
 export const copyInvitation = (household: Household): Promise<void> =>
   copy(invitationText(household), t('household.invitationCopied'));
+
+export const linkToDesk = (voucherCode: string): string => serverUrl + deskPath(voucherCode);
 
 export async function showDirections(bin: Bin): Promise<void> {
   if (!(await openMapsApp(bin))) await copy(`${bin.lat}, ${bin.lon}`, t('map.positionCopied'));

@@ -1,4 +1,4 @@
-import { calls } from '@recycling/contract';
+import { calls, groupVoucherCode } from '@recycling/contract';
 
 import { askForBun, bunStock, offerBun, ownerWith } from '../app/offers';
 import { expect, test } from '../app/phone';
@@ -36,7 +36,7 @@ test('check 8: Redeem', async ({ city, phone }) => {
   await expect(phone.text('Voucher code')).toBeVisible();
   const { items } = await ana.call(calls.listVouchers);
   expect(items).toMatchObject([{ rewardId: 'bun', status: 'issued' }]);
-  await expect(phone.text(items[0].code)).toBeVisible();
+  await expect(phone.text(groupVoucherCode(items[0].code))).toBeVisible();
   await phone.tap('Back');
   await expect(phone.text('30 points to spend')).toBeVisible();
   await expect(bun).toContainText('6 in stock');

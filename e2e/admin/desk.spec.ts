@@ -1,4 +1,4 @@
-import { calls } from '@recycling/contract';
+import { calls, deskPath } from '@recycling/contract';
 import { adminCalls } from '@recycling/contract/admin';
 
 import { check, expect, test as base } from './office';
@@ -48,6 +48,65 @@ test('with every reply lost the desk claims nothing, and finds out even after a 
   await expect(await lookUp(office, code)).toContainText('Not known yet');
   await office.screen.tap('Mark as used');
   await expect(verdict).toHaveText(accepted);
+});
+
+for (const isReloaded of [true, false]) {
+  test(`days after lost replies, the ${isReloaded ? 'reloaded' : 'waiting'} desk says when it was used`, async ({
+    city,
+    office,
+    code,
+  }) => {
+    const verdict = await lookUp(office, code);
+    await office.loseReplies(/desk\/uses/, 3);
+    await office.screen.tap('Mark as used');
+    await expect(verdict).toContainText('Not known yet');
+    await city.advanceHours(5 * 24);
+
+    if (isReloaded) await office.screen.page.reload().then(() => lookUp(office, code));
+    else await office.screen.tap('Mark as used');
+
+    await expect(verdict).toHaveText('Already used');
+    await expect(office.screen.text(/^Used on/)).toBeVisible();
+    await expect(office.screen.button('Mark as used')).toBeDisabled();
+  });
+}
+
+test("a voucher's QR code opens the desk with it looked up, after signing in, and uses nothing", async ({
+  city,
+  office,
+  secondPhone,
+}) => {
+  const admin = await office.caller();
+  const partner = await admin.call(adminCalls.addPartner, {
+    body: { name: 'Klas', category: '', emails: ['till@example.org'] },
+  });
+  const params = await admin.call(adminCalls.addReward, {
+    body: { partnerId: partner.id, title: 'Kifla', cost: 10, stock: 1, validDays: 7 },
+  });
+  const ana = await city.owner();
+  await ana.dispose(await city.bin());
+  const { code } = await ana.call(calls.redeemReward, { params });
+  await secondPhone.page.setViewportSize({ width: 320, height: 480 });
+  await secondPhone.launchSignedIn(ana);
+  await secondPhone.openTab('Rewards');
+  await secondPhone.tap(/^My vouchers/, /^Kifla/);
+  const link = await secondPhone.scan();
+  expect(link).toBe(city.url + deskPath(code));
+
+  const till = office.screen;
+  const verdict = till.page.getByRole('status');
+  await till.tap('Sign out');
+  await till.page.goto(link);
+  await till.signIn('till@example.org');
+  await expect(verdict).toHaveText('Valid');
+  await till.tap('Mark as used');
+  await expect(verdict).toHaveText(accepted);
+  await expect(secondPhone.qr).toHaveCount(0);
+
+  await till.page.goto(link);
+  await expect(verdict).toHaveText('Already used');
+  await till.tap('Next voucher');
+  await expect(await lookUp(office, link)).toHaveText('Already used');
 });
 
 test('two taps at once are accepted', async ({ office, code }) => {

@@ -2,7 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { expect, test as base } from '@playwright/test';
-import { calls } from '@recycling/contract';
+import { calls, groupVoucherCode } from '@recycling/contract';
 import iconv from 'iconv-lite';
 
 import { openMailbox } from '../../server/demo/mailbox';
@@ -87,7 +87,7 @@ test('from an empty database to a used voucher', async ({ city, office, till, ph
   await phone.tap(/^Redeem/, 'Yes, redeem');
   await expect(phone.text('Voucher code')).toBeVisible();
   const [{ code }] = (await ana.call(calls.listVouchers)).items;
-  await expect(phone.text(code)).toBeVisible();
+  await expect(phone.text(groupVoucherCode(code))).toBeVisible();
 
   await till.signIn('till@example.org');
   await till.fill({ 'Voucher code': code.toLowerCase() });

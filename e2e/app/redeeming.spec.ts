@@ -1,4 +1,4 @@
-import { calls } from '@recycling/contract';
+import { calls, groupVoucherCode } from '@recycling/contract';
 
 import { askForBun, bunStock, offerBun, ownerWith } from './offers';
 import { expect, test } from './phone';
@@ -143,7 +143,7 @@ test("another member's voucher shows after a start with no signal, and expires o
   await phone.openTab('Rewards');
   await phone.tap(/^My vouchers/, /^A bun/);
 
-  await expect(phone.text(code)).toBeVisible();
+  await expect(phone.text(groupVoucherCode(code))).toBeVisible();
   await expect(phone.text(/^Valid until/)).toBeVisible();
   // The fake clock jumps at most 24 days at a time.
   for (const days of [15, 14.9]) await phone.page.clock.fastForward(days * dayMs);
@@ -159,10 +159,10 @@ test('a voucher on the screen takes its new code when a member is removed', asyn
   const { code, householdId } = await ana.call(calls.redeemReward, { params: { id: 'bun' } });
   await openRewards(phone, ana);
   await phone.tap(/^My vouchers/, /^A bun/);
-  await expect(phone.text(code)).toBeVisible();
+  await expect(phone.text(groupVoucherCode(code))).toBeVisible();
 
   await ana.call(calls.removeMember, { params: { id: householdId, userId: marko.user.id } });
 
-  await expect(phone.text(code)).toHaveCount(0);
-  await expect(phone.text((await ana.call(calls.listVouchers)).items[0].code)).toBeVisible();
+  await expect(phone.text(groupVoucherCode(code))).toHaveCount(0);
+  await expect(phone.text(groupVoucherCode((await ana.call(calls.listVouchers)).items[0].code))).toBeVisible();
 });

@@ -1,11 +1,12 @@
-import { ApiError, tones } from '@recycling/contract';
+import { ApiError, type CallRequest, parseReply, tones } from '@recycling/contract';
 import { adminCalls, type DeskVoucher } from '@recycling/contract/admin';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MdBlock, MdCheckCircle, MdConfirmationNumber, MdHelpOutline } from 'react-icons/md';
+import { useLocation, useNavigate } from 'react-router';
 
-import { callApi } from '../api/http';
+import { send } from '../api/http';
 import { ErrorNotice } from '../components/ErrorNotice';
 import { OneFieldForm } from '../components/form/OneFieldForm';
 import { NarrowPage } from '../components/NarrowPage';
@@ -30,13 +31,27 @@ const verdictsByError: Record<string, Verdict> = {
   not_found: 'gone',
 };
 
+/** How long after a use the customer may still stand at the till, waiting for a reply that was lost. */
+const atTillMs = 10 * 60_000;
+
+type DeskCall = typeof adminCalls.lookUpVoucher | typeof adminCalls.markVoucherUsed;
+type DeskReply = DeskVoucher & { wasUsedEarlier: boolean };
+
+async function askDesk<C extends DeskCall>(call: C, request: CallRequest<C>): Promise<DeskReply> {
+  const { data, headers } = await send(call, request);
+  const voucher = parseReply<DeskCall>(call, data);
+  // By the server's clock, since a till's may be wrong.
+  const wasUsedEarlier = voucher.usedAt !== null && Date.parse(headers.date) - Date.parse(voucher.usedAt) > atTillMs;
+  return { ...voucher, wasUsedEarlier };
+}
+
 // Each text is its element's only child. React can then replace it even after a browser has translated the page.
-function FoundVoucher({ found, onNext }: { found: DeskVoucher; onNext: () => void }): ReactElement {
+function FoundVoucher({ found, onNext }: { found: DeskReply; onNext: () => void }): ReactElement {
   const { t } = useTranslation();
   const cityTime = useCityTime();
   const { code, title, partner, status, expiresAt } = found;
   const marking = useApiMutation(
-    (_: void, idempotencyKey) => callApi(adminCalls.markVoucherUsed, { body: { code }, idempotencyKey }),
+    (_: void, idempotencyKey) => askDesk(adminCalls.markVoucherUsed, { body: { code }, idempotencyKey }),
     {
       mutationName: `desk ${code}`,
       retries: 2,
@@ -46,14 +61,15 @@ function FoundVoucher({ found, onNext }: { found: DeskVoucher; onNext: () => voi
   // Another till was first: this tells when.
   const { data: latest } = useQuery({
     queryKey: [adminCalls.lookUpVoucher.path, code],
-    queryFn: () => callApi(adminCalls.lookUpVoucher, { body: { code } }),
+    queryFn: () => askDesk(adminCalls.lookUpVoucher, { body: { code } }),
     enabled: refusal === 'used',
     gcTime: 0,
   });
-  const { usedAt } = marking.data ?? latest ?? found;
+  const { usedAt, wasUsedEarlier } = marking.data ?? latest ?? found;
   // "Used" may be this till's own doing, if its answer was lost.
   const isUnsure = marking.isOutcomeOpen && (marking.isError || status === 'used');
-  const verdict = marking.isSuccess ? 'accepted' : (refusal ?? (isUnsure ? 'unsure' : status));
+  const outcome = marking.isSuccess ? 'accepted' : (refusal ?? (isUnsure ? 'unsure' : status));
+  const verdict = wasUsedEarlier ? 'used' : outcome;
   const isOpen = verdict === 'issued' || verdict === 'unsure';
   const { tone, Icon } = verdictStyles[verdict];
 
@@ -88,14 +104,26 @@ function FoundVoucher({ found, onNext }: { found: DeskVoucher; onNext: () => voi
   );
 }
 
+/** A hand scanner types the whole address that is in the voucher's QR code. */
+const readCode = (text: string): string => text.slice(text.lastIndexOf('#') + 1);
+
 export function DeskPage(): ReactElement {
   const { t } = useTranslation();
   const partners = useStaff()?.partners.join(', ');
   const [code, setCode] = useState('');
+  const { hash } = useLocation();
+  const navigate = useNavigate();
   const lookUp = useMutation({
-    mutationFn: () => callApi(adminCalls.lookUpVoucher, { body: { code } }),
+    mutationFn: (text: string) => askDesk(adminCalls.lookUpVoucher, { body: { code: readCode(text) } }),
     onSuccess: () => setCode(''),
+    onError: (_error, text) => setCode(readCode(text)),
   });
+
+  const { mutate } = lookUp;
+  useEffect(() => {
+    // The code then leaves the address, so that scanning it again looks it up again.
+    if (hash) mutate(hash, { onSuccess: () => navigate({ hash: '' }, { replace: true }) });
+  }, [hash, mutate, navigate]);
 
   return (
     <NarrowPage title={t('common.nav.desk')}>
@@ -116,7 +144,7 @@ export function DeskPage(): ReactElement {
             spellCheck: false,
           }}
           onType={setCode}
-          mutation={lookUp}
+          mutation={{ ...lookUp, mutate: () => mutate(code) }}
         />
       )}
     </NarrowPage>

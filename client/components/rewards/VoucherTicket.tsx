@@ -1,4 +1,4 @@
-import { palette, type Voucher } from '@recycling/contract';
+import { groupVoucherCode, palette, type Voucher } from '@recycling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -8,19 +8,27 @@ import { useVoucherStatus } from '@/hooks/useRewards';
 
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { QrSymbol } from '../codes/QrSymbol';
 import { IconSquare } from '../IconSquare';
 import { Pill } from '../Pill';
 import { voucherMoment, voucherTones } from './voucherLooks';
 
+/** Fits inside the ticket on the narrowest phone. */
+const qrSide = 230;
+
 /** What a partner's cashier is shown. */
-export function VoucherTicket({ voucher }: { voucher: Voucher }): ReactElement {
+export function VoucherTicket({ voucher, deskLink }: { voucher: Voucher; deskLink: string }): ReactElement {
   const { t } = useTranslation();
   const status = useVoucherStatus(voucher);
   const tone = voucherTones[status];
   const { title, partner, partnerAddress, code } = voucher;
   return (
     <Card style={styles.ticket}>
-      <IconSquare icon="ticket" tone={tone} size={64} />
+      {status === 'issued' ? (
+        <QrSymbol text={deskLink} room={qrSide} label={t('vouchers.qr')} />
+      ) : (
+        <IconSquare icon="ticket" tone={tone} size={64} />
+      )}
       <View style={styles.words}>
         <AppText variant="title" role="heading" aria-level={2} centered>
           {title}
@@ -46,7 +54,7 @@ export function VoucherTicket({ voucher }: { voucher: Voucher }): ReactElement {
           maxFontSizeMultiplier={1}
           style={[styles.code, status !== 'issued' && styles.void]}
         >
-          {code}
+          {groupVoucherCode(code)}
         </AppText>
       </View>
       <AppText variant="strong" centered>

@@ -3,6 +3,7 @@ export const vouchers = {
   ready: '{{ready}} ready to use',
   one: 'Voucher',
   code: 'Voucher code',
+  qr: 'QR code of the voucher',
   status: {
     issued: 'Issued',
     used: 'Used',

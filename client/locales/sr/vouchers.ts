@@ -3,6 +3,7 @@ export const vouchers = {
   ready: 'Spremno za upotrebu: {{ready}}',
   one: 'Vaučer',
   code: 'Kod vaučera',
+  qr: 'QR kod vaučera',
   status: {
     issued: 'Izdat',
     used: 'Iskorišten',

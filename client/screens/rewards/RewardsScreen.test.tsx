@@ -1,4 +1,4 @@
-import { calls } from '@recycling/contract';
+import { calls, groupVoucherCode } from '@recycling/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { setPreference } from '@/store/preferences';
@@ -140,7 +140,7 @@ test('a new voucher is kept though the list cannot be read, and turns used when 
   await tap('Rewards', 'tab');
   await tap('Redeem');
   await tap('Yes, redeem');
-  await screen.findByText(voucher.code);
+  await screen.findByText(groupVoucherCode(voucher.code));
   expect(redeem.mock.calls).toMatchObject([[{ params: { cost: bun.cost } }]]);
   expect(everythingCached()).toContain(voucher.code);
 

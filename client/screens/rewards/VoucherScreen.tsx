@@ -6,6 +6,7 @@ import { Screen } from '@/components/Screen';
 import { useApiInfiniteQuery } from '@/hooks/useApiQuery';
 import type { StackProps } from '@/navigation/routes';
 import { vouchersQuery } from '@/services/rewards';
+import { linkToDesk } from '@/services/sharing';
 
 export function VoucherScreen({ navigation, route }: StackProps<'Voucher'>): ReactElement {
   const { t } = useTranslation();
@@ -16,9 +17,10 @@ export function VoucherScreen({ navigation, route }: StackProps<'Voucher'>): Rea
   // Once it has ended, it may be pages further down.
   const readOn = listed || vouchers.failure || vouchers.isLoadingMore ? undefined : vouchers.loadMore;
   useEffect(() => void readOn?.(), [readOn]);
+  const voucher = listed ?? opened;
   return (
     <Screen title={t('vouchers.one')} onBack={navigation.goBack} reads={[vouchers]}>
-      <VoucherTicket voucher={listed ?? opened} />
+      <VoucherTicket voucher={voucher} deskLink={linkToDesk(voucher.code)} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 export const desk = {
-  hint: 'Type the code from the customer’s phone.',
+  hint: 'Scan the QR code on the customer’s phone with your camera, or type the code beneath it.',
   code: 'Voucher code',
   lookUp: 'Look up',
   markUsed: 'Mark as used',

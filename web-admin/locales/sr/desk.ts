@@ -1,5 +1,5 @@
 export const desk = {
-  hint: 'Upišite kod sa telefona kupca.',
+  hint: 'Kamerom skenirajte kod sa telefona kupca ili upišite slova ispod njega.',
   code: 'Kod vaučera',
   lookUp: 'Provjeri',
   markUsed: 'Označi kao iskorišten',
