@@ -1,2 +1,2 @@
 // A phone has all of the app's code at hand.
-export { HouseholdNavigator } from './HouseholdNavigator';
+export { SignedIn } from './SignedIn';

@@ -1,6 +1,6 @@
 import { lazyComponent } from '@/components/lazyComponent';
 
 // Sign in does not wait for this code, which comes while the user types.
-const loading = import('./HouseholdNavigator');
+const loading = import('./SignedIn');
 
-export const HouseholdNavigator = lazyComponent(async () => (await loading).HouseholdNavigator);
+export const SignedIn = lazyComponent(async () => (await loading).SignedIn);

@@ -10,6 +10,7 @@ import { setSession, useSession } from '@/store/session';
 
 import { cachedCall } from './cachedQuery';
 import { createOutbox } from './outbox';
+import { renameUser } from './profile';
 import { accountKey, queryClient } from './queryClient';
 
 export const accountQuery = cachedCall(accountKey, calls.readAccount, {});
@@ -45,19 +46,31 @@ export function updateCachedHousehold(change: (household: Household | null) => H
 
 /** With no household in the answer, the user has one already: the one that they asked for, or an earlier try's. */
 async function enterHousehold(
-  entering: Promise<Household | undefined>,
+  displayName: string,
+  enter: () => Promise<Household | undefined>,
   isAskedFor: (household: Household) => boolean,
 ): Promise<void> {
-  const entered = await entering;
+  // First, so that the other members never see the name that came from the address.
+  if (displayName !== '') await renameUser(displayName);
+  // Cleared beforehand, since the account may be read again, and Home shown, before the reply comes.
   invitation.clear();
+  const entered = await enter();
   if (entered) return updateCachedHousehold(() => entered);
   await queryClient.invalidateQueries({ queryKey: accountKey }, { throwOnError: true });
   const found = queryClient.getQueryData<Account>(accountKey)?.household;
   if (found && !isAskedFor(found)) showToast(t('household.alreadyIn', { name: found.name }), 'warning');
 }
 
-export const createHousehold = (name: string): Promise<void> =>
-  enterHousehold(sendUnlessDone(calls.createHousehold, { body: { name } }), (found) => found.name === name);
+export const createHousehold = ({ name, displayName }: { name: string; displayName: string }): Promise<void> =>
+  enterHousehold(
+    displayName,
+    () => sendUnlessDone(calls.createHousehold, { body: { name } }),
+    (found) => found.name === name,
+  );
 
-export const joinHousehold = (code: string): Promise<void> =>
-  enterHousehold(sendUnlessDone(calls.joinHousehold, { body: { code } }), (found) => found.joinCode === code);
+export const joinHousehold = ({ code, displayName }: { code: string; displayName: string }): Promise<void> =>
+  enterHousehold(
+    displayName,
+    () => sendUnlessDone(calls.joinHousehold, { body: { code } }),
+    (found) => found.joinCode === code,
+  );

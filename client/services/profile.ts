@@ -5,7 +5,7 @@ import { send, sendUnlessDone } from '@/api/http';
 import { showToast } from '@/device/toast';
 import { setSession, useSession } from '@/store/session';
 
-import { accountKey, queryClient } from './queryClient';
+import { accountKey, queryClient, refreshHousehold } from './queryClient';
 
 export async function renameUser(displayName: string): Promise<void> {
   const user = await send(calls.renameUser, { body: { displayName } });
@@ -42,6 +42,7 @@ export async function deleteAccount(query: AccountDeletion): Promise<void> {
 }
 
 export async function signOutOthers(): Promise<void> {
-  await send(calls.signOutOthers, {});
+  // Also after a lost reply, the codes on this phone may have been replaced.
+  await send(calls.signOutOthers, {}).finally(() => void refreshHousehold());
   showToast(t('settings.othersSignedOut'));
 }

@@ -109,17 +109,28 @@ test('a pass whose reply was lost shows its points, though an answer was changed
   expect((await ana.household()).points).toBe(5);
 });
 
-test('a hand-over whose reply was lost is shown as done when it is sent again', async ({ city, phone }) => {
+test('a new household code and a hand-over whose replies were lost are shown as done', async ({ city, phone }) => {
   const { ana } = await family(city);
+  await (await phone.controlHub()).cut();
   await openTab(phone, ana, 'Settings');
-  await phone.tap(/^Household Kovač/, /^Hand over household/);
+  await phone.tap(/^Household Kovač/);
+  for (let round = 0; round < 2; round += 1) {
+    const before = (await ana.household()).joinCode;
+    await loseReply(phone, '**/regenerate-code');
+    await phone.tap('Regenerate code');
+    await inDialog(phone, 'Regenerate code').click();
+    await expect(dialog(phone)).toHaveCount(0);
+    const { joinCode } = await ana.household();
+    expect(joinCode).not.toBe(before);
+    await expect(phone.text(`The household code is now ${joinCode}.`)).toBeVisible();
+  }
+
+  await phone.tap(/^Hand over household/);
   await choose(phone, 'iva');
   await loseReply(phone, '**/transfer');
   await phone.tap('Hand over to iva');
-  await expect(dialog(phone)).toContainText('No answer from the server');
 
-  await phone.tap('Hand over to iva');
-
+  await expect(phone.text('iva is now the owner.')).toBeVisible();
   await expect(dialog(phone)).toHaveCount(0);
   await expect(phone.button('Leave household')).toBeVisible();
 });

@@ -87,3 +87,38 @@ test('Settings downloads my data, and signs out the other phones', async ({ city
   await phone.page.reload();
   await expect(phone.button('New code')).toBeVisible();
 });
+
+test('a mistyped domain gets a hint, before the mail and after it', async ({ city, phone }) => {
+  await phone.launch();
+  await phone.field('E-mail').fill('ana@hotmial.com');
+  await phone.tap('Did you mean hotmail.com?');
+  await expect(phone.field('E-mail')).toHaveValue('ana@hotmail.com');
+
+  await phone.askForPasscode('ana@gmial.com');
+  await phone.tap('Did you mean gmail.com?');
+  await expect(phone.text(/on its way to ana@gmail\.com/)).toBeVisible();
+  await phone.field('Passcode').fill(await city.latestPasscode('ana@gmail.com'));
+  await phone.tap('Sign in');
+  await expect(phone.text('Signed in as ana@gmail.com')).toBeVisible();
+});
+
+test('with no household, my data, the contact, the language and my other phones are in reach', async ({
+  city,
+  phone,
+}) => {
+  await city.stop();
+  await city.startAgain(contact);
+  const lostPhone = await city.signIn();
+  const check = await screenCheck(phone, phoneSizes[1]);
+  await phone.launchSignedIn(await city.signIn(lostPhone.user.email));
+  await check(phone.button(/^052 123-456/));
+  await expect(phone.button(/^Privacy/)).toBeVisible();
+
+  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(/^Download my data/)]);
+  expect(JSON.parse(await readFile(await download.path(), 'utf8')).user.email).toBe(lostPhone.user.email);
+  await phone.tap('Sign out other phones', 'Sign them out');
+  await expect(phone.text('Your other phones are signed out.')).toBeVisible();
+  expect((await lostPhone.attempt(calls.readAccount)).status).toBe(401);
+  await phone.page.getByRole('radio', { name: 'Ћирилица' }).click();
+  await expect(phone.button('Направи домаћинство')).toBeVisible();
+});

@@ -12,6 +12,8 @@ export const settings = {
   signOutOthersQuestion: 'Sign out everywhere else?',
   signOutOthersWarning:
     'Your account is signed out on every other phone and browser. This one stays signed in, and so do the other members.',
+  signOutOthersCodes:
+    'The household and its unused vouchers get new codes, so that those on a lost phone stop working.',
   signOutOthersConfirm: 'Sign them out',
   othersSignedOut: 'Your other phones are signed out.',
   stay: 'Stay',

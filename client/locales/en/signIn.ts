@@ -8,6 +8,7 @@ export const signIn = {
   email: 'E-mail',
   emailExample: 'name@example.com',
   emailInvalid: 'Enter an address such as name@example.com.',
+  didYouMean: 'Did you mean {{domain}}?',
   send: 'Send passcode',
   checkMail: 'Check your mail',
   sentTo: 'A passcode is on its way to {{email}}. It can take a minute, and works for {{passcodeMinutes}} minutes.',

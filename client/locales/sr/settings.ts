@@ -12,6 +12,8 @@ export const settings = {
   signOutOthersQuestion: 'Odjaviti se svuda osim ovdje?',
   signOutOthersWarning:
     'Vaš nalog se odjavljuje na svim drugim telefonima i pregledačima. Ovaj ostaje prijavljen, kao i ostali članovi.',
+  signOutOthersCodes:
+    'Domaćinstvo i neiskorišteni vaučeri dobijaju nove kodove, pa oni na izgubljenom telefonu više ne važe.',
   signOutOthersConfirm: 'Odjavi ih',
   othersSignedOut: 'Vaši drugi telefoni su odjavljeni.',
   stay: 'Ostani',

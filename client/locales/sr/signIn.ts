@@ -8,6 +8,7 @@ export const signIn = {
   email: 'E-pošta',
   emailExample: 'ime@example.com',
   emailInvalid: 'Unesite adresu u obliku ime@example.com.',
+  didYouMean: 'Da li ste mislili na {{domain}}?',
   send: 'Pošalji pristupni kod',
   checkMail: 'Provjerite poštu',
   sentTo: 'Pristupni kod stiže na {{email}}. Može kasniti koji minut, a važi {{passcodeMinutes}} minuta.',

@@ -1,5 +1,5 @@
 import { emailSchema, limits, typedCodeSchema } from '@recycling/contract';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,6 +16,7 @@ import { useContact } from '@/hooks/useContact';
 import { type FieldState, useField } from '@/hooks/useField';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useApiMutation } from '@/hooks/useApiMutation';
+import { suggestAddress } from '@/rules/emailTypos';
 import { requestPasscode, signIn } from '@/services/accounts';
 import type { ErrorDescription } from '@/services/errors';
 import { openPrivacyPage } from '@/services/privacy';
@@ -28,6 +29,12 @@ function MailFailure({ failure: { code, text } }: { failure: ErrorDescription })
   return (
     <Notice tone="danger" text={code === 'rate_limited' ? `${text} ${t('signIn.useNewest', { ...limits })}` : text} />
   );
+}
+
+function TypoHint({ email, onAccept }: { email: string; onAccept: (email: string) => void }): ReactNode {
+  const { t } = useTranslation();
+  const meant = suggestAddress(email);
+  return meant && <Button look="link" label={t('signIn.didYouMean', meant)} onPress={() => onAccept(meant.email)} />;
 }
 
 function AddressStep({ address }: { address: FieldState }): ReactElement {
@@ -52,6 +59,7 @@ function AddressStep({ address }: { address: FieldState }): ReactElement {
         enterKeyHint="send"
         onSubmitEditing={isOnline ? send : undefined}
       />
+      <TypoHint email={address.props.value} onAccept={address.props.onChangeText} />
       {request.failure && <MailFailure failure={request.failure} />}
       <Button label={t('signIn.send')} isBusy={request.isPending} disabled={!isOnline} onPress={send} />
       <Button
@@ -96,6 +104,7 @@ function PasscodeStep({ email, wasMailed }: { email: string; wasMailed: boolean 
         title={t('signIn.checkMail')}
         text={t(wasMailed ? 'signIn.sentTo' : 'signIn.mailedTo', { ...limits, email })}
       />
+      <TypoHint email={email} onAccept={request.run} />
       <Field
         {...field.props}
         error={field.props.error ?? (isWrong ? signingIn.failure?.text : undefined)}

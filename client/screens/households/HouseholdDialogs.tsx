@@ -1,8 +1,9 @@
 import type { Household } from '@recycling/contract';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MutationDialog } from '@/components/MutationDialog';
+import { showToast } from '@/device/toast';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import {
   deleteHousehold,
@@ -21,17 +22,30 @@ interface Props {
   onClose: () => void;
 }
 
+/** Closes a dialog once the household shows its change, whether or not the reply came. `outcome` says what is so. */
+function useCloseOn(outcome: string | undefined, onClose: () => void): void {
+  useEffect(() => {
+    if (outcome === undefined) return;
+    showToast(outcome);
+    onClose();
+  }, [outcome, onClose]);
+}
+
 export function RegenerateDialog({ household, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  // The dialog shows the code as it now is, so an earlier try that went through needs only to be ended.
-  const regeneration = useApiMutation(regenerateJoinCode, { onFoundDone() {} });
+  const regeneration = useApiMutation(regenerateJoinCode);
+  const [joinCode] = useState(household.joinCode);
+  useCloseOn(
+    household.joinCode === joinCode ? undefined : t('household.regenerated', { code: household.joinCode }),
+    onClose,
+  );
   return (
     <MutationDialog
       title={t('household.regenerateQuestion')}
-      message={t('household.regenerateWarning', { code: household.joinCode })}
+      message={t('household.regenerateWarning', { code: joinCode })}
       confirmLabel={t('household.regenerate')}
       write={regeneration}
-      onConfirm={() => regeneration.run(household.id, onClose)}
+      onConfirm={() => regeneration.run({ id: household.id, joinCode })}
       onDismiss={onClose}
     />
   );
@@ -40,6 +54,8 @@ export function RegenerateDialog({ household, onClose }: Props): ReactElement {
 export function RemoveDialog({ household, member, onClose }: Props & { member: Member }): ReactElement {
   const { t } = useTranslation();
   const removal = useApiMutation(removeMember);
+  const isMember = household.members.some(({ id }) => id === member.id);
+  useCloseOn(isMember ? undefined : t('household.removed', { name: member.displayName }), onClose);
   return (
     <MutationDialog
       isDestructive
@@ -47,7 +63,7 @@ export function RemoveDialog({ household, member, onClose }: Props & { member: M
       message={t('household.removeWarning')}
       confirmLabel={t('household.remove')}
       write={removal}
-      onConfirm={() => removal.run({ id: household.id, userId: member.id }, onClose)}
+      onConfirm={() => removal.run({ id: household.id, userId: member.id })}
       onDismiss={onClose}
     />
   );
@@ -58,13 +74,15 @@ export function HandOverDialog({ household, others, onClose }: Props & { others:
   const handOver = useApiMutation(handOverHousehold);
   const [chosenId, setChosenId] = useState<string>();
   const heir = others.find(({ id }) => id === chosenId);
+  const newOwner = others.find(({ id }) => id === household.ownerId);
+  useCloseOn(newOwner && t('household.handedOver', { name: newOwner.displayName }), onClose);
   return (
     <MutationDialog
       title={t('household.handOverQuestion')}
       message={t('household.handOverWarning')}
       confirmLabel={heir ? t('household.handOverTo', { name: heir.displayName }) : t('household.chooseHeir')}
       write={handOver}
-      onConfirm={heir && (() => handOver.run({ id: household.id, userId: heir.id }, onClose))}
+      onConfirm={heir && (() => handOver.run({ id: household.id, userId: heir.id }))}
       onDismiss={onClose}
     >
       <HeirChoice

@@ -1,6 +1,14 @@
-import { householdNameSchema, joinCodeSchema, limits, palette } from '@recycling/contract';
-import { type ReactElement, useState } from 'react';
+import {
+  type Account,
+  displayNameSchema,
+  householdNameSchema,
+  joinCodeSchema,
+  limits,
+  palette,
+} from '@recycling/contract';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -10,20 +18,22 @@ import { NeedsConnection } from '@/components/NeedsConnection';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { invitation } from '@/device/invitation';
-import { useField } from '@/hooks/useField';
+import { type FieldState, useField } from '@/hooks/useField';
+import { useInvitation } from '@/hooks/useInvitation';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useApiQuery } from '@/hooks/useApiQuery';
 import { useApiMutation } from '@/hooks/useApiMutation';
-import { accountQuery, createHousehold, joinHousehold, signOut } from '@/services/accounts';
+import { createHousehold, joinHousehold } from '@/services/accounts';
 
-import { DeleteAccountDialog } from '../settings/DeleteAccountDialog';
+import { AccountSettings } from '../settings/AccountSettings';
 
-function CreateForm(): ReactElement {
+const optionalNameSchema = displayNameSchema.or(z.string().trim().max(0));
+
+function CreateForm({ ownName }: { ownName: FieldState }): ReactElement {
   const { t } = useTranslation();
   const creation = useApiMutation(createHousehold);
   const name = useField(householdNameSchema, t('household.nameInvalid'));
-  const submit = (): void => name.submit(creation.run);
+  const submit = (): void =>
+    ownName.submit((displayName) => name.submit((value) => creation.run({ name: value, displayName })));
   return (
     <Card>
       <Field
@@ -39,11 +49,12 @@ function CreateForm(): ReactElement {
   );
 }
 
-function JoinForm({ invitedTo }: { invitedTo: string }): ReactElement {
+function JoinForm({ ownName, invitedTo }: { ownName: FieldState; invitedTo: string }): ReactElement {
   const { t } = useTranslation();
   const joining = useApiMutation(joinHousehold);
   const code = useField(joinCodeSchema, t('household.codeMissing'), invitedTo);
-  const submit = (): void => code.submit(joining.run);
+  const submit = (): void =>
+    ownName.submit((displayName) => code.submit((value) => joining.run({ code: value, displayName })));
   const isUnknown = joining.failure?.code === 'not_found';
   return (
     <Card>
@@ -69,34 +80,38 @@ function JoinForm({ invitedTo }: { invitedTo: string }): ReactElement {
   );
 }
 
-export function HouseholdSetupScreen(): ReactElement {
+export function HouseholdSetupScreen({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation();
-  const { data: account } = useApiQuery(accountQuery);
-  const [isDeleting, setIsDeleting] = useState(false);
-  const [invitedTo] = useState(invitation.code);
+  const { user, departure } = account;
+  const invitedTo = useInvitation().code;
+  const ownName = useField(optionalNameSchema, t('settings.nameInvalid'));
   const joining = (
     <Section title={t('household.joinTitle')}>
-      <JoinForm invitedTo={invitedTo} />
+      <JoinForm key={invitedTo} ownName={ownName} invitedTo={invitedTo} />
     </Section>
   );
   return (
     <Screen title={t('household.setupTitle')}>
       <NeedsConnection />
-      {account?.departure && <Notice tone="info" text={t(`household.departure.${account.departure}`)} />}
+      {departure && <Notice tone="info" text={t(`household.departure.${departure}`)} />}
       <AppText color={palette.hint}>{t('household.setupIntro')}</AppText>
+      <Field
+        {...ownName.props}
+        label={t('household.ownName')}
+        icon="person-outline"
+        placeholder={t('household.ownNameHint')}
+        autoComplete="given-name"
+        autoCapitalize="words"
+      />
       {invitedTo !== '' && joining}
       <Section title={t('household.createTitle')}>
-        <CreateForm />
+        <CreateForm ownName={ownName} />
       </Section>
       {invitedTo === '' && joining}
-      {account && (
-        <AppText variant="hint" centered>
-          {t('household.signedInAs', { email: account.user.email })}
-        </AppText>
-      )}
-      <Button look="link" label={t('settings.signOut')} onPress={signOut} />
-      <Button look="dangerLink" label={t('settings.delete')} onPress={() => setIsDeleting(true)} />
-      {isDeleting && account && <DeleteAccountDialog account={account} onClose={() => setIsDeleting(false)} />}
+      <AppText variant="hint" centered>
+        {t('household.signedInAs', { email: user.email })}
+      </AppText>
+      <AccountSettings account={account} />
     </Screen>
   );
 }

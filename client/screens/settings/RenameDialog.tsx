@@ -22,7 +22,7 @@ export function RenameDialog({ current, onClose }: { current: string; onClose: (
   return (
     <MutationDialog
       title={t('settings.rename')}
-      message={isFree(current) ? t('settings.renameHint') : t('household.namesake', { name: current })}
+      message={t('settings.renameHint')}
       confirmLabel={t('settings.save')}
       write={renaming}
       onConfirm={save}
