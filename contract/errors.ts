@@ -20,6 +20,7 @@ export const errorStatuses = {
   owner_cannot_leave: 409,
   owner_has_members: 409,
   code_limit: 409,
+  code_active: 409,
   code_used: 409,
   code_expired: 409,
   bag_is_in: 409,

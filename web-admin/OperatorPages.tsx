@@ -1,4 +1,4 @@
-import { lazy, type ReactElement, Suspense } from 'react';
+import { lazy, type ReactElement, Suspense, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   MdAssessment,
@@ -13,7 +13,7 @@ import {
   MdSchool,
   MdStorefront,
 } from 'react-icons/md';
-import { Navigate, NavLink, Route, Routes } from 'react-router';
+import { Navigate, NavLink, Route, Routes, useLocation, useNavigationType } from 'react-router';
 
 import { Brand } from './components/Brand';
 import { DialogHost } from './components/DialogHost';
@@ -50,8 +50,16 @@ const pages = [
   { path: '/report', label: 'report', Icon: MdAssessment, Page: ReportPage },
 ] as const;
 
+/** On Back and Forward, the browser restores the old position. */
+function useScrollToTop(): void {
+  const { pathname } = useLocation();
+  const isNewPage = useNavigationType() === 'PUSH';
+  useEffect(() => void (isNewPage && scrollTo(0, 0)), [pathname, isNewPage]);
+}
+
 export function OperatorPages(): ReactElement {
   const { t } = useTranslation();
+  useScrollToTop();
   return (
     <div className="shell">
       <header className="sidebar">

@@ -11,6 +11,10 @@ export const usualCancelledBags = 3;
 
 export const uncountedResults = ['expired', 'category_mismatch'] as const;
 
+export const countableAtSchema = timeSchema
+  .nullable()
+  .describe('When its code expires. Null once the code has ended and the bag can be counted.');
+
 const uncountedBagSchema = z.object({
   id: z.string().describe("The code's id."),
   at: timeSchema.describe("The bag's time."),
@@ -19,7 +23,8 @@ const uncountedBagSchema = z.object({
   category: categorySchema,
   weightGrams: z.int().nullable(),
   result: z.enum(uncountedResults).describe('What the bin was told.'),
-  status: z.enum(['expired', 'cancelled']).describe("The code's."),
+  status: z.enum(['active', 'expired', 'cancelled']).describe("The code's."),
+  countableAt: countableAtSchema,
   householdId: z.string(),
   householdName: z.string(),
   householdBags: z.int().describe('How many such bags the household has had, with this one and the settled ones.'),
@@ -71,7 +76,7 @@ const settling = { method: 'post', access: 'operator', body: z.object({ note: no
 
 export const correctionCalls = {
   listUncountedBags: {
-    summary: 'Bags that a bin reported on an expired or cancelled code, newest report first',
+    summary: 'Bags whose report was refused and that have earned nothing, newest report first',
     method: 'get',
     path: '/admin/api/uncounted-bags',
     access: 'operator',
@@ -85,6 +90,7 @@ export const correctionCalls = {
     path: '/admin/api/uncounted-bags/{id}/count',
     idempotent: true,
     status: 204,
+    errors: ['code_active', 'record_changed'],
   },
   dismissBag: {
     ...settling,
@@ -92,11 +98,11 @@ export const correctionCalls = {
     path: '/admin/api/uncounted-bags/{id}/dismiss',
     idempotent: true,
     status: 204,
-    errors: ['code_used'],
+    errors: ['code_used', 'record_changed'],
   },
   countBinBags: {
     ...settling,
-    summary: "Count a bin's uncounted bags",
+    summary: "Count a bin's uncounted bags whose codes have ended",
     path: '/admin/api/bins/{id}/counts',
     idempotent: true,
     status: 200,

@@ -6,6 +6,7 @@ import { idSchema, timeSchema, typedLine } from '../fields';
 import { disposalCodeSchema, householdSchema, pointEntrySchema, userSchema } from '../records';
 import { voucherSchema } from '../rewards';
 import { loggedScanSchema } from './scanLog';
+import { countableAtSchema } from './corrections';
 import { noteSchema } from './staffLog';
 
 const residentSchema = userSchema.pick({ id: true, email: true, displayName: true, createdAt: true }).extend({
@@ -31,6 +32,7 @@ const managedCodeSchema = disposalCodeSchema.pick({ id: true, category: true, st
   bag: z
     .object({
       state: z.enum(['confirmed', 'uncounted', 'dismissed', 'counted', 'taken_back']),
+      countableAt: countableAtSchema,
       at: timeSchema,
       binName: z.string(),
       weightGrams: z.int().nullable(),

@@ -16,18 +16,18 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
 interface ButtonProps {
   label: string;
   /** Tells one row's button from the next for a screen reader. */
-  subject?: string;
+  ariaLabel?: string;
   className?: string;
   dialog: (close: () => void) => ReactNode;
 }
 
-export function DialogButton({ label, subject, className, dialog }: ButtonProps): ReactElement {
+export function DialogButton({ label, ariaLabel, className, dialog }: ButtonProps): ReactElement {
   const show = use(DialogContext);
   return (
     <button
       type="button"
       className={className}
-      aria-label={subject && `${label}: ${subject}`}
+      aria-label={ariaLabel}
       onClick={() => show(dialog(() => show(undefined)))}
     >
       {label}

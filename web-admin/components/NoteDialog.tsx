@@ -62,5 +62,11 @@ export function NoteDialog<Shape extends z.ZodRawShape>(props: Props<Shape> & { 
 type ButtonProps<Shape extends z.ZodRawShape> = Props<Shape> & { subject?: string; className?: string };
 
 export function NoteButton<Shape extends z.ZodRawShape>(props: ButtonProps<Shape>): ReactElement {
-  return <DialogButton {...props} dialog={(close) => <NoteDialog {...props} onClose={close} />} />;
+  return (
+    <DialogButton
+      {...props}
+      ariaLabel={props.subject && `${props.label}: ${props.subject}`}
+      dialog={(close) => <NoteDialog {...props} onClose={close} />}
+    />
+  );
 }

@@ -7,6 +7,7 @@ import { MdAdd, MdUpload } from 'react-icons/md';
 
 import { callApi } from '../api/http';
 import { useDraft } from '../hooks/useDraft';
+import { useKeptState } from '../hooks/useKeptState';
 import { FormDialog } from './form/FormDialog';
 import type { EditorProps, RecordArea } from './form/RecordForm';
 import { ImportDialog } from './imports/ImportDialog';
@@ -41,7 +42,7 @@ export function RecordsPage<Row extends { id: string; retired?: boolean }>(props
   const draft = useDraft<Row, unknown>(area);
   const [editing, setEditing] = useState<{ record?: Row; loadedAt?: number } | undefined>(draft.restored);
   const [dialog, setDialog] = useState<ReactNode>();
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useKeptState('search', '');
   const close = (): void => setDialog(undefined);
   const [title, add] = [t(`common.nav.${area}`), t(`${area}.add`)];
   const removalLabel = (row: Row): string =>
@@ -94,6 +95,7 @@ export function RecordsPage<Row extends { id: string; retired?: boolean }>(props
         type="search"
         aria-label={t('records.search')}
         placeholder={t('records.search')}
+        value={search}
         onChange={({ target }) => setSearch(target.value)}
       />
       {importKind && (

@@ -80,6 +80,21 @@ details .record-link {
   border-radius: 4px;
   background: var(--border);
 }
+.facts {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(10rem, 1fr));
+  gap: 12px 16px;
+  margin: 0;
+}
+.facts dt {
+  color: var(--hint);
+  font-size: 0.875rem;
+}
+.facts dd {
+  margin: 0;
+  font-weight: 600;
+  overflow-wrap: anywhere;
+}
 .tick-box {
   display: block;
   width: 1.1em;
@@ -113,9 +128,17 @@ details .record-link {
   .sidebar,
   .filters,
   .exports,
+  .screen-only,
+  main:has(> dialog[open]) > :not(dialog),
+  dialog::backdrop,
+  dialog :is(h2, footer),
   .figure svg,
   button {
     display: none;
+  }
+  dialog {
+    max-height: none;
+    margin-top: 0;
   }
   a {
     color: inherit;

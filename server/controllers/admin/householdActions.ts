@@ -8,7 +8,7 @@ import { deletePauseRecords } from '../../models/mailboxes';
 import { changeVoucher, storedVoucher } from '../../models/vouchers';
 import { orNotFound, ApiError } from '../../lib/apiError';
 import type { Callers } from '../shared/callers';
-import { recordChanged } from '../shared/versions';
+import { refuseUnlessRepeat } from '../shared/versions';
 import type { AdminController } from '../shared/controller';
 import { handOver, householdChanged } from '../shared/membership';
 import { unusedVoucherCode } from '../shared/voucherCodes';
@@ -16,16 +16,20 @@ import { unusedVoucherCode } from '../shared/voucherCodes';
 /** Does `work` under the household's lock. If it did something, that is logged and the household hears of it. */
 function actOnHousehold(
   { database, clock }: Context,
-  { caller, body, idempotencyKey }: { caller: Callers['operator']; body: { note?: string }; idempotencyKey?: string },
+  request: { caller: Callers['operator']; body: { note?: string } },
   householdId: string,
   work: (tx: Queries, household: HouseholdRow) => Promise<StaffActionInput | undefined>,
 ): Promise<void> {
   return database.write(async (tx, publish) => {
     const action = await work(tx, orNotFound(await lockHousehold(tx, { id: householdId }), 'household'));
-    // With a new key this is no repeat, so a colleague was first, and the caller must hear that the note is not kept.
-    if (!action && idempotencyKey) throw recordChanged();
-    if (!action) return;
-    await logStaffAction(tx, { ...action, householdId, at: clock(), operator: caller.email, note: body.note ?? '' });
+    if (!action) return refuseUnlessRepeat(request);
+    await logStaffAction(tx, {
+      ...action,
+      householdId,
+      at: clock(),
+      operator: request.caller.email,
+      note: request.body.note ?? '',
+    });
     publish(householdChanged(householdId));
   });
 }

@@ -2,7 +2,7 @@ import { emailSchema, limits, typedCodeSchema } from '@recycling/contract';
 import { codeDigitsSchema } from '@recycling/contract/admin';
 
 import type { Queries } from '../../database/database';
-import { householdsWithOwners, pageOfNamed } from '../../models/admin/householdSearch';
+import { findByReference, householdsWithOwners, pageOfNamed } from '../../models/admin/householdSearch';
 import { residentsWith } from '../../models/admin/residents';
 import { codesBeginningWith } from '../../models/admin/scanLog';
 import { findVoucherByCode } from '../../models/vouchers';
@@ -11,12 +11,15 @@ import { isoTime, isoTimeOrNull } from '../../rules/time';
 import type { AdminController } from '../shared/controller';
 import { residentView } from './residentView';
 
-async function holdersOfCode(db: Queries, text: string): Promise<string[]> {
+async function findByCode(db: Queries, text: string): Promise<string[]> {
   const { data: digits } = codeDigitsSchema.safeParse(text);
   const { data: code } = typedCodeSchema.safeParse(text);
   const codes = digits ? await codesBeginningWith(db, digits) : [];
   const voucher = code ? await findVoucherByCode(db, { code }) : undefined;
-  return [...codes, ...(voucher ? [voucher] : [])].map(({ householdId }) => householdId);
+  // By itself, or after the name as it is copied from a page.
+  const reference = /(?:^|#)([\da-f]{6})$/.exec(text.trim().toLowerCase())?.[1];
+  const holders = [...codes, ...(voucher ? [voucher] : [])].map(({ householdId }) => householdId);
+  return reference ? [...holders, ...(await findByReference(db, reference))] : holders;
 }
 
 export const searchHouseholds: AdminController<'searchHouseholds'> = async (
@@ -26,7 +29,7 @@ export const searchHouseholds: AdminController<'searchHouseholds'> = async (
   const db = database.read;
   const { data: email } = emailSchema.safeParse(text);
   const [resident] = email ? await residentsWith(db, 'email', email) : [];
-  const exact = resident?.householdId ? [resident.householdId] : await holdersOfCode(db, text);
+  const exact = resident?.householdId ? [resident.householdId] : await findByCode(db, text);
   const named = await pageOfNamed(database, wordsOfName(text), { cursor, limit: limits.defaultPageSize });
   const ids = [...(cursor ? [] : exact), ...named.items.filter((id) => !exact.includes(id))];
 

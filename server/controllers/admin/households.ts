@@ -39,13 +39,20 @@ export const listHouseholdPoints: AdminController<'listHouseholdPoints'> = async
 function bagOf(code: SettledCode, status: ManagedCode['status'], scans: ScanOfCode[]): ManagedCode['bag'] {
   if (code.verifiedAt !== null) {
     const state = code.takenBackAt !== null ? 'taken_back' : status === 'used' ? 'confirmed' : 'counted';
-    return { state, at: isoTime(code.verifiedAt), binName: code.binName, weightGrams: code.weightGrams };
+    return {
+      state,
+      countableAt: null,
+      at: isoTime(code.verifiedAt),
+      binName: code.binName,
+      weightGrams: code.weightGrams,
+    };
   }
   const report = scans.findLast(({ kind }) => kind === 'disposal');
-  if (!report || status === 'active') return null;
+  if (!report) return null;
   const { bagAt, at, binName, weightGrams } = report;
   return {
     state: code.dismissedId === null ? 'uncounted' : 'dismissed',
+    countableAt: status === 'active' ? isoTime(code.expiresAt) : null,
     at: isoTime(bagAt ?? at),
     binName,
     weightGrams,

@@ -19,7 +19,7 @@ async function start() {
   return { city, operator, owner, bin, list, count };
 }
 
-test('the list has one row for each closed code on which a bin reported a bag, and only those can be counted', async () => {
+test('the list has one row for each unused code on which a bag was refused, which can be counted once the code has ended', async () => {
   const { city, operator, owner, bin, list, count } = await start();
   const glassBin = await city.bin(['glass']);
   const [late, misplaced, checked, unseen] = [
@@ -31,7 +31,9 @@ test('the list has one row for each closed code on which a bin reported a bag, a
   const rescued = await owner.issue();
   for (const { token } of [misplaced, rescued]) await glassBin.confirm(token);
   await bin.confirm(rescued.token);
-  expect([await list(), (await count(misplaced)).status]).toEqual([[], 404]);
+  expect(await list()).toMatchObject([{ id: misplaced.id, status: 'active', countableAt: misplaced.expiresAt }]);
+  expect((await count(misplaced)).body.error).toBe('code_active');
+  expect(await operator.call(adminCalls.countBinBags, { params: glassBin, body })).toEqual({ bags: 0, left: 0 });
 
   city.now += 73 * hourMs;
   const at = isoTime(city.now);
@@ -45,7 +47,7 @@ test('the list has one row for each closed code on which a bin reported a bag, a
   expect(await list()).toMatchObject([
     { id: cancelled.id, status: 'cancelled', result: 'expired', householdBags: 3, householdName: 'Kovač home' },
     { id: late.id, at, binId: bin.id, category: 'paper', weightGrams: 800, result: 'expired', householdId },
-    { id: misplaced.id, binId: glassBin.id, status: 'expired', result: 'category_mismatch' },
+    { id: misplaced.id, binId: glassBin.id, status: 'expired', result: 'category_mismatch', countableAt: null },
   ]);
   expect(
     [await list({ binId: glassBin.id }), await list({ householdId }), await list({ householdId: 'x' })].map(
@@ -172,4 +174,31 @@ test('bags that a clock that ran ahead has cost are listed, and count in the pre
 
   expect(await owner.household()).toMatchObject({ points: 20, currentStreakWeeks: 1, lastActiveWeek: '2027-W01' });
   expect(await brokenInvariants(city.context.database)).toEqual([]);
+});
+
+test("the scan log shows what became of a bag, and a colleague's second count or dismissal is told so", async () => {
+  const { operator, owner, bin, count } = await start();
+  const [counted, dismissed] = [await cancelledBag(owner, bin), await cancelledBag(owner, bin)];
+  const [takenBack, kept] = [await owner.dispose(bin), await owner.dispose(bin)];
+  await bin.confirm(takenBack.token);
+  await count(counted);
+  await operator.call(adminCalls.dismissBag, { params: dismissed, body });
+  await operator.call(adminCalls.takeBack, { body: { codeId: takenBack.id, ...body } });
+  async function outcomes({ token: digits }) {
+    const { items } = await operator.call(adminCalls.searchScans, { body: { binId: bin.id, result: null, digits } });
+    return items.filter(({ kind }) => kind === 'disposal').map(({ outcome }) => outcome);
+  }
+
+  expect(await Promise.all([counted, dismissed, takenBack, kept].map(outcomes))).toEqual([
+    ['counted'],
+    ['dismissed'],
+    [null, 'taken_back'],
+    [null],
+  ]);
+  const again = async (call, params) =>
+    (await operator.attempt(call, { params, body, idempotencyKey: 'new' })).body.error;
+  expect([await again(adminCalls.countBag, counted), await again(adminCalls.dismissBag, dismissed)]).toEqual([
+    'record_changed',
+    'record_changed',
+  ]);
 });

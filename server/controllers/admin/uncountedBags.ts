@@ -10,9 +10,10 @@ import {
   findRefusedBag,
   pageOfUncountedBags,
   type RefusedBag,
-  listRefusedBags,
-  uncountedBagsAt,
+  countRefusedBags,
+  countableBagsAt,
 } from '../../models/admin/uncountedBags';
+import { clearProblems } from '../../models/binProblems';
 import { closeCode } from '../../models/codes';
 import { findDisposal } from '../../models/disposals';
 import { lockHousehold, lockHouseholds } from '../../models/households';
@@ -21,34 +22,36 @@ import { isoTime } from '../../rules/time';
 import type { AdminController } from '../shared/controller';
 import { creditBag } from '../shared/credit';
 import { householdChanged } from '../shared/membership';
+import { refuseUnlessRepeat } from '../shared/versions';
 import { pageView } from '../shared/views';
 
-interface Settling {
+interface OperatorRequest {
   caller: { email: string };
   body: { note: string };
 }
 
-async function recordsOf(
+async function countByHousehold(
   db: Queries,
   bags: RefusedBag[],
   now: number,
 ): Promise<Map<string, { all: number; cancelled: number }>> {
-  const records = new Map<string, { all: number; cancelled: number }>();
+  const counts = new Map<string, { all: number; cancelled: number }>();
   for (const { householdId } of bags) {
-    if (!records.has(householdId)) records.set(householdId, await listRefusedBags(db, householdId, now));
+    if (!counts.has(householdId)) counts.set(householdId, await countRefusedBags(db, householdId, now));
   }
-  return records;
+  return counts;
 }
 
 export const listUncountedBags: AdminController<'listUncountedBags'> = ({ database, clock }, { query }) =>
   database.report(async (db) => {
     const now = clock();
     const page = await pageOfUncountedBags(db, query, now);
-    const records = await recordsOf(db, page.items, now);
-    return pageView(page, ({ reportedAt, at, ...bag }) => ({
+    const counts = await countByHousehold(db, page.items, now);
+    return pageView(page, ({ reportedAt, at, expiresAt, ...bag }) => ({
       ...bag,
       at: isoTime(at),
-      householdBags: records.get(bag.householdId)?.all ?? 0,
+      countableAt: bag.status === 'active' ? isoTime(expiresAt) : null,
+      householdBags: counts.get(bag.householdId)?.all ?? 0,
     }));
   });
 
@@ -57,7 +60,7 @@ async function count(
   context: Context,
   tx: Queries,
   bag: RefusedBag,
-  { caller, body: { note } }: Settling,
+  { caller, body: { note } }: OperatorRequest,
   publish: Publish,
 ): Promise<boolean> {
   const { id: codeId, householdId, category, weightGrams, at } = bag;
@@ -77,6 +80,7 @@ async function count(
     { codeId, category, bin, weightGrams, scanId: null, at, countedAt: now },
     publish,
   );
+  await clearProblems(tx, bin.id, at);
   await logStaffAction(tx, {
     householdId,
     at: now,
@@ -92,19 +96,21 @@ async function count(
 export const countBag: AdminController<'countBag'> = (context, request) =>
   context.database.write(async (tx, publish) => {
     const bag = orNotFound(await findRefusedBag(tx, request.params.id, context.clock()), 'uncounted bag');
-    await count(context, tx, bag, request, publish);
+    if (bag.status === 'active')
+      throw new ApiError('code_active', 'A bin may still take this code. Count the bag once it has ended.');
+    if (!(await count(context, tx, bag, request, publish))) refuseUnlessRepeat(request);
   });
 
 export const countBinBags: AdminController<'countBinBags'> = (context, request) =>
   context.database.write(async (tx, publish) => {
     const now = context.clock();
     const { id: binId } = orNotFound(await findRecord(tx, 'bins', request.params.id), 'bin');
-    const all = await uncountedBagsAt(tx, binId, now);
-    const records = await recordsOf(tx, all, now);
+    const all = await countableBagsAt(tx, binId, now);
+    const counts = await countByHousehold(tx, all, now);
     // Cancelled codes escape the weekly limit, so counting them unseen would be a way round it.
     const due = all.filter(
       ({ status, householdId }) =>
-        status === 'expired' || (records.get(householdId)?.cancelled ?? 0) <= usualCancelledBags,
+        status === 'expired' || (counts.get(householdId)?.cancelled ?? 0) <= usualCancelledBags,
     );
 
     await lockHouseholds(
@@ -116,12 +122,17 @@ export const countBinBags: AdminController<'countBinBags'> = (context, request) 
     return { bags, left: all.length - due.length };
   });
 
-export const dismissBag: AdminController<'dismissBag'> = ({ database, clock }, { caller, params, body: { note } }) =>
+export const dismissBag: AdminController<'dismissBag'> = ({ database, clock }, request) =>
   database.write(async (tx) => {
+    const {
+      caller,
+      params,
+      body: { note },
+    } = request;
     const { id: codeId, householdId } = orNotFound(await findRefusedBag(tx, params.id, clock()), 'uncounted bag');
     orNotFound(await lockHousehold(tx, { id: householdId }), 'uncounted bag');
     if (await findDisposal(tx, { codeId })) throw new ApiError('code_used', 'This bag has been counted.');
-    if (!(await addDismissal(tx, codeId))) return;
+    if (!(await addDismissal(tx, codeId))) return refuseUnlessRepeat(request);
     await logStaffAction(tx, {
       householdId,
       at: clock(),

@@ -32,3 +32,11 @@ export const recordChanged = (): ApiError => new ApiError('record_changed', 'Thi
 export function requireVersion(seen: string | undefined, current: string): void {
   if (seen !== undefined && seen !== current) throw recordChanged();
 }
+
+/**
+ * For an action that finds itself already done. With a new idempotency key it is no repeat, so a colleague was first,
+ * and the caller must hear that their note is not kept.
+ */
+export function refuseUnlessRepeat({ idempotencyKey }: { caller: object; idempotencyKey?: string }): void {
+  if (idempotencyKey) throw recordChanged();
+}

@@ -21,7 +21,8 @@
           </p>
           <p>
             To see the city's side, sign in to the <a href="/admin/" target="_blank">web admin</a> as
-            operator@example.org. Its passcode arrives in the mailbox below.
+            operator@example.org. Its passcode arrives in the mailbox below. To try a real bin, print a
+            <a href="/demo/card.html" target="_blank">Service card</a>.
           </p>
           <p id="trouble" role="alert" hidden></p>
         </header>

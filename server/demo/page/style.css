@@ -204,3 +204,18 @@ video {
   font-size: 20px;
   font-weight: 800;
 }
+
+main.card-page {
+  display: grid;
+  grid-template-columns: minmax(0, 180mm);
+  justify-content: center;
+}
+.card-page header {
+  display: grid;
+  gap: 12px;
+}
+@media print {
+  .card-page header {
+    display: none;
+  }
+}

@@ -63,6 +63,16 @@ async function walk(db: Queries, words: string[], rarest: number, { cursor, limi
   };
 }
 
+/** The households whose id ends in these six characters. */
+export async function findByReference(db: Queries, reference: string): Promise<string[]> {
+  // Spelt as its index spells it.
+  const found = db
+    .selectFrom('households')
+    .select('id')
+    .where(sql`substr(id, length(id) - 5)`, '=', reference);
+  return (await found.execute()).map(({ id }) => id);
+}
+
 type ListedHousehold = Pick<HouseholdRow, 'id' | 'name' | 'points' | 'codesPausedAt' | 'createdAt'> & {
   ownerEmail: string;
 };

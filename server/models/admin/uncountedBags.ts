@@ -7,7 +7,11 @@ import { latestPlausibleTime } from '../../rules/periods';
 import { statusAt } from '../codes';
 import { readPage } from '../paging';
 
-export type RefusedBag = Omit<UncountedBag, 'at' | 'householdBags'> & { at: number; reportedAt: number };
+export type RefusedBag = Omit<UncountedBag, 'at' | 'countableAt' | 'householdBags'> & {
+  at: number;
+  reportedAt: number;
+  expiresAt: number;
+};
 type RefusedBags = SelectQueryBuilder<{ bags: RefusedBag }, 'bags', RefusedBag>;
 
 /** Spelt as the index of refused bags spells it, or SQLite would not use that. */
@@ -15,7 +19,7 @@ const isRefusedBag = (scans: string): Expression<boolean> =>
   sql`${sql.table(scans)}.kind = 'disposal'
     and ${sql.table(scans)}.result in (${sql.join(uncountedResults.map((result) => sql.lit(result)))})`;
 
-/** The first report of a bag on each code that has expired or was cancelled, while the scan log holds it. */
+/** The first refused report of a bag on each code that has not been used, while the scan log holds it. */
 function refusedBags(db: Queries, now: number): RefusedBags {
   // A time from a clock that ran far ahead gives way to the nearest one that can be true.
   const bagTime = sql`case when coalesce(s."bagAt", s.at) <= ${latestPlausibleTime(now)} then coalesce(s."bagAt", s.at)
@@ -24,10 +28,10 @@ function refusedBags(db: Queries, now: number): RefusedBags {
   const bags = sql<RefusedBag>`(
     select s."codeId" as id, s.at as "reportedAt", ${bagTime} as at, s."binId", b.name as "binName",
       s."weightGrams", s.result, codes.category, codes."householdId", h.name as "householdName",
-      case codes.status when 'cancelled' then 'cancelled' else 'expired' end as status
+      codes."expiresAt", ${statusAt(now)} as status
     from scans s cross join codes cross join households h cross join bins b
     where ${isRefusedBag('s')} and codes.id = s."codeId" and h.id = codes."householdId" and b.id = s."binId"
-      and ${statusAt(now)} in ('expired', 'cancelled')
+      and codes.status <> 'used'
       and not exists (
         select 1 from scans earlier
         where earlier."codeId" = s."codeId" and ${isRefusedBag('earlier')} and (earlier.at, earlier.id) < (s.at, s.id))
@@ -45,7 +49,7 @@ export function findRefusedBag(db: Queries, codeId: string, now: number): Promis
   return refusedBags(db, now).where('id', '=', codeId).executeTakeFirst();
 }
 
-const codesOf = (householdId: string): Expression<string> =>
+const householdCodeIds = (householdId: string): Expression<string> =>
   sql`(select id from codes where "householdId" = ${householdId})`;
 
 export function pageOfUncountedBags(
@@ -55,12 +59,12 @@ export function pageOfUncountedBags(
 ): Promise<Page<RefusedBag>> {
   let bags = uncountedBags(db, now);
   if (binId) bags = bags.where('binId', '=', binId);
-  if (householdId) bags = bags.where('id', 'in', codesOf(householdId));
+  if (householdId) bags = bags.where('id', 'in', householdCodeIds(householdId));
   return readPage(bags, 'bags', 'reportedAt', page);
 }
 
-export function uncountedBagsAt(db: Queries, binId: string, now: number): Promise<RefusedBag[]> {
-  return uncountedBags(db, now).where('binId', '=', binId).orderBy('at').execute();
+export function countableBagsAt(db: Queries, binId: string, now: number): Promise<RefusedBag[]> {
+  return uncountedBags(db, now).where('binId', '=', binId).where('status', '<>', 'active').orderBy('at').execute();
 }
 
 export async function countUncountedBags(db: Queries, now: number): Promise<number> {
@@ -69,7 +73,7 @@ export async function countUncountedBags(db: Queries, now: number): Promise<numb
 }
 
 /** How many such bags a household has had, settled or not, and how many of them on cancelled codes. */
-export function listRefusedBags(
+export function countRefusedBags(
   db: Queries,
   householdId: string,
   now: number,
@@ -80,7 +84,7 @@ export function listRefusedBags(
       eb.fn.countAll<number>().as('all'),
       eb.fn.countAll<number>().filterWhere('status', '=', 'cancelled').as('cancelled'),
     ])
-    .where('id', 'in', codesOf(householdId))
+    .where('id', 'in', householdCodeIds(householdId))
     .executeTakeFirstOrThrow();
 }
 

@@ -63,9 +63,11 @@ export function FormDialog<Values extends FieldValues>(props: Props<Values>): Re
   useUnloadWarning(isUnsaved);
 
   async function submit(values: Values): Promise<void> {
+    // Enter in a field submits even a form that has no button.
+    if (!action) return;
     try {
       await mutation.mutateAsync(values);
-      if (!action?.staysOpen) dialog.current?.close();
+      if (!action.staysOpen) dialog.current?.close();
     } catch (error) {
       const field = error instanceof ApiError && error.field;
       const name = field && get(values, field) !== undefined ? (field as Path<Values>) : 'root';

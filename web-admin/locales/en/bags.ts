@@ -1,11 +1,13 @@
 export const bags = {
-  hint: 'Bags that a bin reported on a code that expired or was cancelled. They have earned nothing so far.',
+  hint: 'Bags that went into a bin, but whose report was refused. They have earned nothing so far.',
   none: 'No bag is waiting.',
   chooseBin: 'Choose a bin to count all of its bags at once, as after an outage.',
   bag: 'Bag',
   wentIn: 'Went in',
   soFar: 'Such bags so far:',
+  countableAt: 'Its code is still active. It can be counted after {{time}}.',
   reasons: {
+    active: 'The server’s clock was wrong',
     expired: 'The code had expired',
     cancelled: 'The code was cancelled',
     category_mismatch: 'Wrong category for the bin',
@@ -31,7 +33,7 @@ export const bags = {
     label: 'Count all',
     title: 'Count all uncounted bags of “{{name}}”?',
     effect:
-      'Each earns what it would have. Cancelled codes of a household that has had many stay on the list, for you to judge one by one.',
+      'Each earns what it would have, unless its code is still active. Cancelled codes of a household that has had many stay on the list, for you to judge one by one.',
     done: 'Bags counted: {{bags, number}}.',
     doneBut: 'Bags counted: {{bags, number}}. Left for you to judge one by one: {{left, number}}.',
   },

@@ -29,6 +29,18 @@ export const bins = {
     full: 'This bin reports every category full. It cannot show as online until it reports room.',
   },
   scans: 'Scans',
+  tested: 'Tested',
+  neverTested: 'Never tested',
+  serviceCard: {
+    title: 'Service card',
+    effect:
+      'A card with four codes lets a fitter test any bin, as often as needed, for {{days}} days. A test earns no points. The previous card stops working as soon as you make a new one.',
+    make: 'Make a new card',
+    shownOnce: 'Print it now, or save it as a PDF: it is shown only once.',
+    steps:
+      'Show one code to the bin and put a bag in. Once the bin has reported it, the Bins page shows the bin as tested. These codes earn no points.',
+    validUntil: 'Valid until {{time}}',
+  },
   keys: {
     none: 'No key',
     refused: 'Old key refused',
@@ -39,6 +51,8 @@ export const bins = {
     first: 'A bin needs a key of its own to confirm disposals.',
     replacing: 'The present key ends at once, and the bin confirms nothing until it has the new one.',
     label: 'Bin key',
+    copy: 'Copy',
+    copied: 'Copied',
     shownOnce: 'Copy it now: it is shown only once. It works with the bin id {{id}}.',
     keyless_one: '{{count, number}} bin has no key. The app shows it as offline.',
     keyless_other: '{{count, number}} bins have no key. The app shows them as offline.',

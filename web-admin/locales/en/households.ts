@@ -2,7 +2,7 @@ export const households = {
   hint: 'Find a household to see its records and put things right.',
   search: {
     label: 'Address, name or code',
-    hint: 'A member’s whole e-mail address, the household’s name, the first {{digits}} digits of a code, or a voucher’s code',
+    hint: 'A member’s whole e-mail address, the household’s name or its sign such as #171b2b, the first {{digits}} digits of a code, or a voucher’s code',
     find: 'Find',
     none: 'No household matches. Check the spelling, or try something else that the caller knows.',
     alone: 'This account is in no household',

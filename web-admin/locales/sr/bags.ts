@@ -1,11 +1,13 @@
 export const bags = {
-  hint: 'Vreće koje je kontejner prijavio na kod koji je istekao ili je otkazan. Zasad nisu donijele bodove.',
+  hint: 'Vreće koje su ubačene u kontejner, ali je njihova prijava odbijena. Zasad nisu donijele bodove.',
   none: 'Nijedna vreća ne čeka.',
   chooseBin: 'Izaberite kontejner da odjednom priznate sve njegove vreće, na primjer poslije prekida veze.',
   bag: 'Vreća',
   wentIn: 'Ubačena',
   soFar: 'Takvih vreća dosad:',
+  countableAt: 'Kod još važi. Vreća se može priznati poslije {{time}}.',
   reasons: {
+    active: 'Sat na serveru nije bio tačan',
     expired: 'Kod je istekao',
     cancelled: 'Kod je otkazan',
     category_mismatch: 'Kontejner ne prima tu vrstu',
@@ -31,7 +33,7 @@ export const bags = {
     label: 'Priznaj sve',
     title: 'Priznati sve nepriznate vreće kontejnera „{{name}}“?',
     effect:
-      'Svaka donosi ono što bi i inače donijela. Otkazani kodovi domaćinstva koje ih je imalo mnogo ostaju na spisku, da o njima odlučite pojedinačno.',
+      'Svaka donosi ono što bi i inače donijela, osim ako njen kod još važi. Otkazani kodovi domaćinstva koje ih je imalo mnogo ostaju na spisku, da o njima odlučite pojedinačno.',
     done: 'Priznato vreća: {{bags, number}}.',
     doneBut: 'Priznato vreća: {{bags, number}}. Ostaje za pojedinačnu odluku: {{left, number}}.',
   },

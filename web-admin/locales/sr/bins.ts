@@ -30,6 +30,18 @@ export const bins = {
     full: 'Ovaj kontejner javlja da su sve pregrade pune. Prikazuje se kao pun dok ne javi da ima mjesta.',
   },
   scans: 'Skeniranja',
+  tested: 'Isproban',
+  neverTested: 'Nikad isproban',
+  serviceCard: {
+    title: 'Servisna kartica',
+    effect:
+      'Karticom sa četiri koda serviser može {{days}} dana isprobavati bilo koji kontejner, koliko god puta treba. Proba ne donosi bodove. Prethodna kartica prestaje da važi čim napravite novu.',
+    make: 'Napravi novu karticu',
+    shownOnce: 'Odštampajte je sada ili je sačuvajte kao PDF: prikazuje se samo jednom.',
+    steps:
+      'Pokažite kontejneru jedan kod i ubacite vreću. Kad je kontejner prijavi, na stranici Kontejneri piše da je isproban. Ovi kodovi ne donose bodove.',
+    validUntil: 'Važi do {{time}}',
+  },
   keys: {
     none: 'Nema ključ',
     refused: 'Stari ključ odbijen',
@@ -40,6 +52,8 @@ export const bins = {
     first: 'Kontejneru treba sopstveni ključ da bi potvrđivao odlaganja.',
     replacing: 'Sadašnji ključ odmah prestaje da važi, a kontejner ništa ne potvrđuje dok ne dobije novi.',
     label: 'Ključ kontejnera',
+    copy: 'Kopiraj',
+    copied: 'Kopirano',
     shownOnce: 'Kopirajte ga sada: prikazuje se samo jednom. Važi uz šifru kontejnera {{id}}.',
     keyless_one: '{{count, number}} kontejner nema ključ, pa je u aplikaciji van mreže.',
     keyless_few: '{{count, number}} kontejnera nemaju ključ, pa su u aplikaciji van mreže.',

@@ -2,7 +2,7 @@ export const households = {
   hint: 'Pronađite domaćinstvo da vidite njegove podatke i ispravite greške.',
   search: {
     label: 'Adresa, naziv ili kod',
-    hint: 'Cijela adresa e-pošte člana, naziv domaćinstva, prvih {{digits}} cifara koda ili kod vaučera',
+    hint: 'Cijela adresa e-pošte člana, naziv domaćinstva ili oznaka poput #171b2b, prvih {{digits}} cifara koda ili kod vaučera',
     find: 'Pronađi',
     none: 'Nema takvog domaćinstva. Provjerite unos ili pokušajte s nečim drugim što stranka zna.',
     alone: 'Ovaj nalog nije ni u jednom domaćinstvu',

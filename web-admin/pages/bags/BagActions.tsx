@@ -4,11 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { callApi } from '../../api/http';
 import { NoteButton } from '../../components/NoteDialog';
+import { useCityTime } from '../../hooks/useStaff';
 
 interface Props {
   codeId: string;
   /** Says which bag. */
   subject: string;
+}
+
+export function CountableAt({ time }: { time: string }): ReactElement {
+  const { t } = useTranslation();
+  return <small>{t('bags.countableAt', { time: useCityTime()(time) })}</small>;
 }
 
 export function SettleBag({ codeId: id, subject, how }: Props & { how: 'countBag' | 'dismissBag' }): ReactElement {

@@ -12,7 +12,7 @@ import { useApiQuery } from '../../hooks/useApi';
 import { usePages } from '../../hooks/usePages';
 import { useCityTime } from '../../hooks/useStaff';
 import { formatNumber } from '../../locales/formats';
-import { CountBinBags, SettleBag } from './BagActions';
+import { CountableAt, CountBinBags, SettleBag } from './BagActions';
 import { BinFilter } from '../bins/BinFilter';
 
 export function UncountedBagsPage(): ReactElement {
@@ -24,11 +24,11 @@ export function UncountedBagsPage(): ReactElement {
   const bin = bins.find(({ id }) => id === binId);
   const query = usePages(adminCalls.listUncountedBags, { query: { binId: binId ?? undefined } });
 
-  function renderActions({ id, householdName, binName, at }: UncountedBag): ReactElement {
+  function renderActions({ id, householdName, binName, at, countableAt }: UncountedBag): ReactElement {
     const subject = `${householdName}, ${binName}, ${cityTime(at)}`;
     return (
       <div className="row-actions">
-        <SettleBag how="countBag" codeId={id} subject={subject} />
+        {!countableAt && <SettleBag how="countBag" codeId={id} subject={subject} />}
         <SettleBag how="dismissBag" codeId={id} subject={subject} />
       </div>
     );
@@ -64,10 +64,11 @@ export function UncountedBagsPage(): ReactElement {
               </small>
             </>
           ),
-          [t('bags.bag')]: ({ category, weightGrams: grams, result, status }) => (
+          [t('bags.bag')]: ({ category, weightGrams: grams, result, status, countableAt }) => (
             <>
               <CategoryPill category={category} /> {grams !== null && t('helpdesk.grams', { grams })}
               <small>{t(`bags.reasons.${result === 'expired' ? status : result}`)}</small>
+              {countableAt && <CountableAt time={countableAt} />}
             </>
           ),
           [t('common.actions')]: renderActions,

@@ -1,6 +1,6 @@
 import { categoryTones, tones } from '@recycling/contract';
 import { adminCalls, type BinDay, type ManagedBin } from '@recycling/contract/admin';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useSearchParams } from 'react-router';
 
@@ -13,9 +13,12 @@ import { BinStatusPill } from '../../components/Pill';
 import { Section } from '../../components/Section';
 import { Warning } from '../../components/Warning';
 import { useApiQuery } from '../../hooks/useApi';
+import { useKeptState } from '../../hooks/useKeptState';
 import { useCityTime } from '../../hooks/useStaff';
+import { formatNumber } from '../../locales/formats';
 import { KeyDialog } from './KeyDialogs';
 import { TakeBackDialog } from './TakeBackDialog';
+import { useCrewTasks } from './useCrewTasks';
 import { ScanTable } from '../scans/ScanTable';
 
 function FillLevels({ bin }: { bin: ManagedBin }): ReactElement {
@@ -51,11 +54,37 @@ function FillLevels({ bin }: { bin: ManagedBin }): ReactElement {
   );
 }
 
+function Health({ bin }: { bin: ManagedBin }): ReactElement {
+  const { t } = useTranslation();
+  const cityTime = useCityTime();
+  const { batteryPercent, firmware, fault, testedAt, problemReports } = bin;
+  const unknown = t('binPage.readings.unknown');
+  const facts = {
+    [t('binPage.battery')]:
+      batteryPercent === null ? unknown : t('binPage.readings.percent', { percent: Math.floor(batteryPercent) }),
+    [t('binPage.firmware')]: firmware ?? unknown,
+    [t('binPage.fault')]: fault ?? t('binPage.noFault'),
+    [t('bins.tested')]: testedAt ? cityTime(testedAt) : t('bins.neverTested'),
+    [t('binPage.problemReports')]: formatNumber(problemReports),
+  };
+  return (
+    <dl className="card facts">
+      {Object.entries(facts).map(([name, value]) => (
+        <div key={name}>
+          <dt>{name}</dt>
+          <dd>{value}</dd>
+        </div>
+      ))}
+    </dl>
+  );
+}
+
 function BinDetails({ bin }: { bin: ManagedBin & { days: BinDay[] } }): ReactElement {
   const { t } = useTranslation();
   const cityTime = useCityTime();
   const today = bin.days.at(-1)?.day ?? '';
-  const [day, setDay] = useState<TypedDay>(today);
+  const [day, setDay] = useKeptState<TypedDay>('day', today);
+  const tasks = useCrewTasks()(bin);
   const hasUncounted = useApiQuery(adminCalls.listUncountedBags, { query: { binId: bin.id, limit: 1 } }).data?.items[0];
   const actions = (
     <>
@@ -82,6 +111,8 @@ function BinDetails({ bin }: { bin: ManagedBin & { days: BinDay[] } }): ReactEle
     >
       {bin.keyRefusedAt && <Warning>{t('binPage.keyRefused', { time: cityTime(bin.keyRefusedAt) })}</Warning>}
       {!bin.hasKey && !bin.retired && <Warning>{t('binPage.keyless')}</Warning>}
+      {tasks.length > 0 && <Warning>{`${t('crew.task')}: ${tasks.join(' · ')}`}</Warning>}
+      <Health bin={bin} />
       <div className="third-and-rest">
         <FillLevels bin={bin} />
         <DatedChart

@@ -1,10 +1,11 @@
 import { categoryTones, tones } from '@recycling/contract';
 import { adminCalls, type ManagedBin } from '@recycling/contract/admin';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MdKey } from 'react-icons/md';
 import { Link } from 'react-router';
 
+import { DialogButton } from '../../components/DialogHost';
 import { BinLink } from '../../components/Links';
 import { BinStatusPill, CategoryPill, Pill } from '../../components/Pill';
 import { RecordsPage } from '../../components/RecordsPage';
@@ -12,6 +13,7 @@ import { useApiQuery } from '../../hooks/useApi';
 import { useCityTime } from '../../hooks/useStaff';
 import { BinEditor } from './BinEditor';
 import { KeyDialog, MissingKeysDialog } from './KeyDialogs';
+import { ServiceCardDialog } from './ServiceCardDialog';
 
 function FillLevels({ bin: { categories, fill, fullCategories } }: { bin: ManagedBin }): ReactElement[] {
   const { t } = useTranslation();
@@ -45,15 +47,14 @@ export function BinsPage(): ReactElement {
   const { t } = useTranslation();
   const query = useApiQuery(adminCalls.listAllBins, {});
   const keyless = query.data?.items.filter(({ hasKey, retired }) => !hasKey && !retired) ?? [];
-  const [dialog, setDialog] = useState<ReactNode>();
-  const close = (): void => setDialog(undefined);
+  const cityTime = useCityTime();
 
   return (
     <RecordsPage<ManagedBin>
       area="bins"
       query={query}
       getName={({ name }) => name}
-      getSearchTerms={({ id, address }) => [id, address]}
+      getSearchTerms={({ id, address, testedAt }) => [id, address, testedAt ? '' : t('bins.neverTested')]}
       columns={{
         [t('bins.bin')]: (bin) => (
           <>
@@ -68,16 +69,16 @@ export function BinsPage(): ReactElement {
             {!bin.retired && <KeyStatus bin={bin} />}
           </>
         ),
+        [t('bins.tested')]: ({ testedAt }) =>
+          testedAt ? <small>{cityTime(testedAt)}</small> : <Pill tone={tones.neutral}>{t('bins.neverTested')}</Pill>,
       }}
       moreActions={(bin) =>
         !bin.retired && (
-          <button
-            type="button"
-            aria-label={t('bins.keys.newFor', { name: bin.name })}
-            onClick={() => setDialog(<KeyDialog bin={bin} onClose={close} />)}
-          >
-            {t('bins.keys.new')}
-          </button>
+          <DialogButton
+            label={t('bins.keys.new')}
+            ariaLabel={t('bins.keys.newFor', { name: bin.name })}
+            dialog={(close) => <KeyDialog bin={bin} onClose={close} />}
+          />
         )
       }
       Editor={BinEditor}
@@ -85,21 +86,24 @@ export function BinsPage(): ReactElement {
       describeRestore={() => t('bins.comeback')}
       importKind="bins"
       links={
-        <Link className="quiet" to="/bins/crew-sheet">
-          {t('crew.title')}
-        </Link>
+        <>
+          <Link className="quiet" to="/bins/crew-sheet">
+            {t('crew.title')}
+          </Link>
+          <DialogButton label={t('bins.serviceCard.title')} dialog={(close) => <ServiceCardDialog onClose={close} />} />
+        </>
       }
     >
       {keyless.length > 0 && (
         <div className="to-do" style={{ color: tones.warning.ink, background: tones.warning.tint }}>
           <MdKey aria-hidden />
           <p>{t('bins.keys.keyless', { count: keyless.length })}</p>
-          <button type="button" onClick={() => setDialog(<MissingKeysDialog keyless={keyless} onClose={close} />)}>
-            {t('bins.keys.makeAll')}
-          </button>
+          <DialogButton
+            label={t('bins.keys.makeAll')}
+            dialog={(close) => <MissingKeysDialog keyless={keyless} onClose={close} />}
+          />
         </div>
       )}
-      {dialog}
     </RecordsPage>
   );
 }

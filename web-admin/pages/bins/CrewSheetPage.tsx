@@ -29,7 +29,11 @@ export function CrewSheetPage(): ReactElement {
             columns={{
               [t('crew.done')]: () => <span className="tick-box" />,
               [t('bins.bin')]: BinLink,
-              [t('bins.id')]: ({ id }) => id,
+              [t('bins.id')]: ({ id, firmware }) => (
+                <>
+                  {id} {firmware && <small>{`${t('binPage.firmware')} ${firmware}`}</small>}
+                </>
+              ),
               [t('bins.address')]: ({ address, lat, lon }) => address || `${lat}, ${lon}`,
               [t('crew.task')]: (bin) => describeTasks(bin).join(' · '),
             }}

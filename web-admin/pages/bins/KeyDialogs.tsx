@@ -1,6 +1,6 @@
 import { adminCalls, type ManagedBin, maxKeysAtOnce } from '@recycling/contract/admin';
 import { stringify } from 'csv-stringify/browser/esm/sync';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { callApi, saveFile } from '../../api/http';
@@ -14,6 +14,29 @@ async function makeKeys(bins: ManagedBin[], idempotencyKey: string): Promise<{ k
   return (await callApi(adminCalls.makeBinKeys, { body, idempotencyKey })).items;
 }
 
+function NewKey({ binId, value }: { binId: string; value: string }): ReactElement {
+  const { t } = useTranslation();
+  const input = useRef<HTMLInputElement>(null);
+  const [isCopied, setCopied] = useState(false);
+  function copy(): void {
+    input.current?.select();
+    // navigator.clipboard is missing on plain http.
+    setCopied(document.execCommand('copy'));
+  }
+  return (
+    <>
+      <FormField label={t('bins.keys.label')} hint={t('bins.keys.shownOnce', { id: binId })}>
+        {(control) => (
+          <input ref={input} readOnly autoFocus value={value} {...control} onFocus={({ target }) => target.select()} />
+        )}
+      </FormField>
+      <button type="button" className="primary" aria-live="polite" onClick={copy}>
+        {t(isCopied ? 'bins.keys.copied' : 'bins.keys.copy')}
+      </button>
+    </>
+  );
+}
+
 export function KeyDialog({ bin, onClose }: { bin: ManagedBin; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const [key, setKey] = useState<string>();
@@ -25,13 +48,7 @@ export function KeyDialog({ bin, onClose }: { bin: ManagedBin; onClose: () => vo
       action={key ? undefined : { label: t('bins.keys.make'), run, staysOpen: true }}
       onClose={onClose}
     >
-      {key ? (
-        <FormField label={t('bins.keys.label')} hint={t('bins.keys.shownOnce', { id: bin.id })}>
-          {(control) => <input readOnly autoFocus value={key} {...control} onFocus={({ target }) => target.select()} />}
-        </FormField>
-      ) : (
-        <p>{t(bin.hasKey ? 'bins.keys.replacing' : 'bins.keys.first')}</p>
-      )}
+      {key ? <NewKey binId={bin.id} value={key} /> : <p>{t(bin.hasKey ? 'bins.keys.replacing' : 'bins.keys.first')}</p>}
     </FormDialog>
   );
 }

@@ -1,24 +1,15 @@
-import { tones } from '@recycling/contract';
 import { adminCalls, type ManagedCode } from '@recycling/contract/admin';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BinLink } from '../../components/Links';
 import { PagedTable } from '../../components/PagedTable';
-import { CategoryPill, Pill } from '../../components/Pill';
+import { CategoryPill } from '../../components/Pill';
 import { NameAndDetail } from '../../components/Table';
 import { usePages } from '../../hooks/usePages';
 import { useCityTime } from '../../hooks/useStaff';
-import { SettleBag, TakeBagBack } from '../bags/BagActions';
-import { CodeStatusPill, ScanResultPill } from '../scans/Pills';
-
-const bagTones = {
-  confirmed: tones.good,
-  counted: tones.good,
-  uncounted: tones.warning,
-  dismissed: tones.neutral,
-  taken_back: tones.danger,
-};
+import { CountableAt, SettleBag, TakeBagBack } from '../bags/BagActions';
+import { BagStatePill, CodeStatusPill, ScanResultPill } from '../scans/Pills';
 
 function Scans({ code: { scans, scanCount } }: { code: ManagedCode }): ReactElement {
   const { t } = useTranslation();
@@ -49,14 +40,14 @@ export function Codes({ householdId }: { householdId: string }): ReactElement {
     const { state, weightGrams: grams, binName, at } = bag;
     return (
       <>
-        <Pill tone={bagTones[state]}>{t(`households.codes.bags.${state}`)}</Pill>{' '}
-        {grams !== null && t('helpdesk.grams', { grams })}
+        <BagStatePill state={state} /> {grams !== null && t('helpdesk.grams', { grams })}
         <small>{`${binName}, ${cityTime(at)}`}</small>
       </>
     );
   }
   function renderActions({ id, digits, bag }: ManagedCode): ReactNode {
     if (!bag) return null;
+    if (bag.countableAt) return <CountableAt time={bag.countableAt} />;
     const which = { codeId: id, subject: `${t('scans.code')} ${digits}, ${bag.binName}, ${cityTime(bag.at)}` };
     return (
       <div className="row-actions">

@@ -21,3 +21,16 @@ export function CodeStatusPill({ status }: { status: CodeStatus }): ReactElement
   const { t } = useTranslation();
   return <Pill tone={statusTones[status]}>{t(`scans.statuses.${status}`)}</Pill>;
 }
+
+const bagTones = {
+  confirmed: tones.good,
+  counted: tones.good,
+  uncounted: tones.warning,
+  dismissed: tones.neutral,
+  taken_back: tones.danger,
+};
+
+export function BagStatePill({ state }: { state: keyof typeof bagTones }): ReactElement {
+  const { t } = useTranslation();
+  return <Pill tone={bagTones[state]}>{t(`households.codes.bags.${state}`)}</Pill>;
+}

@@ -1,6 +1,6 @@
 import { limits } from '@recycling/contract';
 import { adminCalls, type ScanSearch } from '@recycling/contract/admin';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DayField, type TypedDay } from '../../components/form/DayField';
@@ -8,15 +8,16 @@ import { Options } from '../../components/form/fields';
 import { FormField } from '../../components/form/FormField';
 import { Page } from '../../components/Page';
 import { useApiQuery } from '../../hooks/useApi';
+import { useKeptState } from '../../hooks/useKeptState';
 import { BinFilter } from '../bins/BinFilter';
 import { ScanTable } from './ScanTable';
 
 export function ScanLogPage(): ReactElement {
   const { t } = useTranslation();
-  const [binId, setBinId] = useState<string | null>(null);
-  const [result, setResult] = useState<ScanSearch['result']>(null);
-  const [day, setDay] = useState<TypedDay>();
-  const [typed, setTyped] = useState('');
+  const [binId, setBinId] = useKeptState<string | null>('bin', null);
+  const [result, setResult] = useKeptState<ScanSearch['result']>('result', null);
+  const [day, setDay] = useKeptState<TypedDay>('day', undefined);
+  const [typed, setTyped] = useKeptState('code', '');
   const bins = useApiQuery(adminCalls.listAllBins, {}).data?.items ?? [];
   const { data: digits, error } = adminCalls.searchScans.body.shape.digits.safeParse(typed.trim() || null);
 
@@ -28,6 +29,7 @@ export function ScanLogPage(): ReactElement {
             <input
               inputMode="numeric"
               autoComplete="off"
+              value={typed}
               {...control}
               onChange={({ target }) => setTyped(target.value)}
             />
@@ -36,7 +38,11 @@ export function ScanLogPage(): ReactElement {
         <BinFilter bins={bins} binId={binId} onChange={setBinId} />
         <FormField label={t('scans.result')}>
           {(control) => (
-            <select {...control} onChange={({ target }) => setResult((target.value || null) as ScanSearch['result'])}>
+            <select
+              {...control}
+              value={result ?? ''}
+              onChange={({ target }) => setResult((target.value || null) as ScanSearch['result'])}
+            >
               <Options names={{ '': t('scans.anyResult'), ...t('scans.results', { returnObjects: true }) }} />
             </select>
           )}

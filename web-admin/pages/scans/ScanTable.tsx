@@ -8,7 +8,7 @@ import { CategoryPill } from '../../components/Pill';
 import { type Columns, Table } from '../../components/Table';
 import { usePages } from '../../hooks/usePages';
 import { useCityTime } from '../../hooks/useStaff';
-import { CodeStatusPill, ScanResultPill } from './Pills';
+import { BagStatePill, CodeStatusPill, ScanResultPill } from './Pills';
 
 export function ScanTable({ search }: { search: ScanSearch }): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +49,11 @@ export function ScanTable({ search }: { search: ScanSearch }): ReactElement {
           ),
           ...(search.binId === null && binColumn),
           [t('scans.step')]: ({ kind }) => t(`scans.steps.${kind}`),
-          [t('scans.result')]: (scan) => <ScanResultPill scan={scan} />,
+          [t('scans.result')]: (scan) => (
+            <>
+              <ScanResultPill scan={scan} /> {scan.outcome && <BagStatePill state={scan.outcome} />}
+            </>
+          ),
           [t('helpdesk.category')]: ({ category, weightGrams: grams }) => (
             <>
               {category && <CategoryPill category={category} />} {grams !== null && t('helpdesk.grams', { grams })}
