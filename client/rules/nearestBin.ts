@@ -22,3 +22,14 @@ export function nearestWorkingBin(bins: Bin[], category: Category, from: Positio
   }
   return nearest;
 }
+
+/** Where to go from a bin that did not work. With no category, a bin that takes all that this one does comes first. */
+export function nextBinAfter(broken: Bin, bins: Bin[], category?: Category): NearBin | undefined {
+  const others = bins.filter(({ id }) => id !== broken.id);
+  const wanted = category ? [category] : broken.categories;
+  const takingAll = others.filter((bin) => wanted.every((each) => acceptsNow(bin, each)));
+  const found = wanted.flatMap(
+    (each) => nearestWorkingBin(takingAll.length > 0 ? takingAll : others, each, broken) ?? [],
+  );
+  return found.sort((first, second) => first.metres - second.metres)[0];
+}

@@ -7,6 +7,7 @@ import { useConnection } from '@/store/connection';
 import { usePreferences } from '@/store/preferences';
 
 import { signOutOutbox } from './accounts';
+import { binProblemOutbox } from './binProblems';
 import { watchedOutbox } from './learning';
 import { queryClient, refreshHousehold } from './queryClient';
 
@@ -22,6 +23,7 @@ export function onResume(listener: () => void): () => void {
 function flushOutboxes(): void {
   signOutOutbox.flush();
   watchedOutbox.flush();
+  binProblemOutbox.flush();
 }
 
 /** Sends what has waited, and fetches whatever may have changed while the app was not listening. */

@@ -4,8 +4,8 @@ import * as z from 'zod';
 import { readStored, writeStored } from '@/device/storedJson';
 
 interface Outbox {
-  /** Stores the item, and tries it at once. */
-  add: (item: string) => void;
+  /** Stores the item, and tries it at once. Resolves to whether the server has accepted it. */
+  add: (item: string) => Promise<boolean>;
   /** Tries all that is stored. */
   flush: () => Promise<void>;
   list: () => string[];
@@ -30,13 +30,15 @@ export function createOutbox(
     return wasThere;
   }
 
-  async function attempt(key: string, item: string): Promise<void> {
+  async function attempt(key: string, item: string): Promise<boolean> {
     try {
       await deliver(item);
+      remove(item, key);
+      return true;
     } catch (error) {
-      if (isOutcomeUnknown(error)) return;
+      if (!isOutcomeUnknown(error)) remove(item, key);
+      return false;
     }
-    remove(item, key);
   }
 
   return {
@@ -45,7 +47,7 @@ export function createOutbox(
     add(item) {
       const key = currentKey();
       writeStored(storage, key, [...new Set(stored(key)).add(item)]);
-      attempt(key, item);
+      return attempt(key, item);
     },
     async flush() {
       const key = currentKey();

@@ -12,6 +12,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { Pill } from '../Pill';
 import { describeCategory } from './BinMarker';
+import { BinProblemButton } from './BinProblemButton';
 
 const statusTones: Record<Bin['status'], Tone> = { online: tones.good, full: tones.warning, offline: tones.danger };
 
@@ -53,6 +54,7 @@ export const BinCard = memo(function BinCard({
       <View style={styles.actions}>
         <Button look="link" icon="navigate" label={t('map.directions')} onPress={() => onDirections(bin)} />
         {onShow && <Button look="link" icon="map-outline" label={t('map.showOnMap')} onPress={() => onShow(bin)} />}
+        <BinProblemButton bin={bin} />
       </View>
     </Card>
   );

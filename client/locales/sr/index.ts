@@ -1,5 +1,6 @@
 import { badges } from './badges';
 import { band } from './band';
+import { binProblem } from './binProblem';
 import { categories } from './categories';
 import { codes } from './codes';
 import { common } from './common';
@@ -22,6 +23,7 @@ import { vouchers } from './vouchers';
 export const sr = {
   badges,
   band,
+  binProblem,
   categories,
   codes,
   common,

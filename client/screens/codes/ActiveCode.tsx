@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { BinProblemButton } from '@/components/bins/BinProblemButton';
 import { Button } from '@/components/Button';
 import { CodePrompt } from '@/components/codes/CodePrompt';
 import { QrSymbol } from '@/components/codes/QrSymbol';
@@ -114,6 +115,7 @@ function Details({ code, hasSignal, offersMark, pager, onOpenBin }: Props): Reac
             )}
             <Digits token={code.token} />
           </RowGroup>
+          <BinProblemButton category={category} />
           <Button look="dangerLink" label={t('codes.cancel')} onPress={() => setIsCancelling(true)} />
         </TapGuard>
       </ScrollView>
