@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/device/toast';
-import { type Area, areaAround, areaOf, filterBins, isOnePlace, nearestFirst, openingArea } from '@/rules/binMap';
+import { type Area, areaAround, areaCovering, filterBins, isOnePlace, nearestFirst, openingArea } from '@/rules/binMap';
 import { createBinSearch } from '@/rules/binSearch';
 import { binsQuery, cityQuery } from '@/services/city';
 
@@ -85,7 +85,7 @@ export function useMapState(bins: Bin[]): MapState {
     }
     return {
       show,
-      open: (some: Bin[]): void => (isOnePlace(some) ? choose(some) : show(areaOf(some))),
+      open: (some: Bin[]): void => (isOnePlace(some) ? choose(some) : show(areaCovering(some))),
       goTo: (bin: Bin): void => show(areaAround(bin), [bin]),
       close: (): void => choose([]),
     };

@@ -18,14 +18,14 @@ export function useRewards(household: Household | null | undefined): ApiListQuer
   return useApiInfiniteQuery(rewardsQuery);
 }
 
-const statusOf = ({ status, expiresAt }: Voucher, now: number): Voucher['status'] =>
+const statusAt = ({ status, expiresAt }: Voucher, now: number): Voucher['status'] =>
   status === 'issued' ? voucherStatusAt(false, Date.parse(expiresAt), now) : status;
 
 /** Turns to expired on the server's clock, with or without a signal. */
 export const useVoucherStatus = (voucher: Voucher): Voucher['status'] =>
-  useServerClock((now) => statusOf(voucher, now));
+  useServerClock((now) => statusAt(voucher, now));
 
 export function useReadyVoucherCount(): number {
   const { data } = useApiInfiniteQuery(vouchersQuery);
-  return useServerClock((now) => data?.filter((voucher) => statusOf(voucher, now) === 'issued').length ?? 0);
+  return useServerClock((now) => data?.filter((voucher) => statusAt(voucher, now) === 'issued').length ?? 0);
 }

@@ -21,20 +21,20 @@ export function areaAround({ lat, lon }: Position, points: Position[] = [], leas
   return { lat, lon, latSpan: span((point) => point.lat - lat), lonSpan: span((point) => point.lon - lon) };
 }
 
-function cornersOf(points: Position[]): [Position, Position] {
+function findCorners(points: Position[]): [Position, Position] {
   const corner = (pick: (a: number, b: number) => number): Position =>
     points.reduce((a, b) => ({ lat: pick(a.lat, b.lat), lon: pick(a.lon, b.lon) }));
   return [corner(Math.min), corner(Math.max)];
 }
 
 /** The closest view that holds every point, of which there is at least one. */
-export function areaOf(points: Position[]): Area {
-  const [low, high] = cornersOf(points);
+export function areaCovering(points: Position[]): Area {
+  const [low, high] = findCorners(points);
   return areaAround({ lat: (low.lat + high.lat) / 2, lon: (low.lon + high.lon) / 2 }, [low, high], doorstepSpan);
 }
 
 /** Zooming in would not part these, so they share a marker and open together. */
-export const isOnePlace = (points: Position[]): boolean => metresBetween(...cornersOf(points)) <= onePlaceMetres;
+export const isOnePlace = (points: Position[]): boolean => metresBetween(...findCorners(points)) <= onePlaceMetres;
 
 export const filterBins = (bins: Bin[], category: Category | undefined): Bin[] =>
   category ? bins.filter((bin) => bin.categories.includes(category)) : bins;

@@ -21,7 +21,7 @@ interface PinProps {
   onOpen: (bins: Bin[]) => void;
 }
 
-const coordinateOf = ({ lat, lon }: Position): LatLng => ({ latitude: lat, longitude: lon });
+const toCoordinate = ({ lat, lon }: Position): LatLng => ({ latitude: lat, longitude: lon });
 const middle = { x: 0.5, y: 0.5 };
 const drawingMs = 600;
 
@@ -52,7 +52,7 @@ export function BinMap({ bins, area, move, chosen, position, open, locate }: Bin
   const [isReady, setIsReady] = useState(false);
   const { lat, lon, latSpan, lonSpan } = area;
   const region = useMemo(
-    () => ({ ...coordinateOf({ lat, lon }), latitudeDelta: latSpan, longitudeDelta: lonSpan }),
+    () => ({ ...toCoordinate({ lat, lon }), latitudeDelta: latSpan, longitudeDelta: lonSpan }),
     [lat, lon, latSpan, lonSpan],
   );
   useEffect(() => {
@@ -60,7 +60,7 @@ export function BinMap({ bins, area, move, chosen, position, open, locate }: Bin
   }, [region, move, isReady]);
 
   const pins = useMemo(
-    () => bins.map((bin) => <Pin key={bin.id} coordinate={coordinateOf(bin)} bins={[bin]} onOpen={open} />),
+    () => bins.map((bin) => <Pin key={bin.id} coordinate={toCoordinate(bin)} bins={[bin]} onOpen={open} />),
     [bins, open],
   );
 
@@ -72,7 +72,7 @@ export function BinMap({ bins, area, move, chosen, position, open, locate }: Bin
 
   // The opened bins' card takes room from the map, and could push their marker out of it.
   const [first] = chosen;
-  const keepChosenInSight = (): void => first && map.current?.animateCamera({ center: coordinateOf(first) });
+  const keepChosenInSight = (): void => first && map.current?.animateCamera({ center: toCoordinate(first) });
 
   return (
     <>

@@ -14,7 +14,7 @@ import type { BinMapProps } from './BinMap';
 import { markerSize } from './BinMarker';
 import { clusterBins, type Pin } from './leafletClusters';
 import { type MapLabel, writeLabels } from './leafletLabels';
-import { createMap, drawHalo, drawRings, drawStreets, drawUser, pointOf, ringEdges } from './leafletLayers';
+import { createMap, drawHalo, drawRings, drawStreets, drawUser, toLatLng, ringEdges } from './leafletLayers';
 import { LeafletPin } from './LeafletPin';
 import { MapButtons } from './MapButtons';
 import { MapCaptions } from './MapCaptions';
@@ -39,7 +39,7 @@ function useStreets(map: L.Map | undefined, tilesUrl: string | undefined): boole
   return tilesUrl !== undefined && loadedUrl === tilesUrl;
 }
 
-const namesOf = (pins: Pin[]): MapLabel[] =>
+const nameLabels = (pins: Pin[]): MapLabel[] =>
   pins
     .filter(({ bins }) => isOnePlace(bins))
     .map(({ lat, lon, bins }) => ({ lat, lon, text: bins[0]?.name ?? '', clearance: markerSize / 2 + 1 }));
@@ -52,7 +52,17 @@ function metresPerPixel(map: L.Map): number {
   return map.distance(pointAt(0), pointAt(100)) / 100;
 }
 
-export function LeafletMap({ bins, area, move, chosen, centre, tiles, position, open, locate }: BinMapProps): ReactElement {
+export function LeafletMap({
+  bins,
+  area,
+  move,
+  chosen,
+  centre,
+  tiles,
+  position,
+  open,
+  locate,
+}: BinMapProps): ReactElement {
   const { t, i18n } = useTranslation();
   const isStill = useReducedMotion();
   const [map, setMap] = useState<L.Map>();
@@ -88,7 +98,7 @@ export function LeafletMap({ bins, area, move, chosen, centre, tiles, position, 
   // The opened bins' card takes room from the map, and could push their marker out of it.
   const [first] = chosen;
   useEffect(() => {
-    if (first) map?.panTo(pointOf(first), { animate: false });
+    if (first) map?.panTo(toLatLng(first), { animate: false });
   }, [map, first]);
 
   const hasStreets = useStreets(map, tiles?.url);
@@ -115,7 +125,7 @@ export function LeafletMap({ bins, area, move, chosen, centre, tiles, position, 
 
   // Every move makes new `pins`. The buttons leave when a bin is chosen, and the language changes the rings' units.
   useEffect(
-    () => map && writeLabels(map, [...namesOf(pins), ...(ringsCentre ? ringLabels(ringsCentre) : [])]),
+    () => map && writeLabels(map, [...nameLabels(pins), ...(ringsCentre ? ringLabels(ringsCentre) : [])]),
     [map, pins, ringsCentre, first, i18n.language],
   );
 

@@ -3,7 +3,7 @@ import type * as L from 'leaflet';
 
 import { placeLabels } from '@/rules/mapLabels';
 
-import { pointOf } from './leafletLayers';
+import { toLatLng } from './leafletLayers';
 
 export interface MapLabel extends Position {
   text: string;
@@ -42,7 +42,7 @@ export function writeLabels(map: L.Map, labels: MapLabel[]): () => void {
   const obstacles = container.parentElement?.querySelectorAll('[role=button], [data-over-map]') ?? [];
   const places = placeLabels(
     drawn.map(({ label, element }) => {
-      const { x, y } = map.latLngToContainerPoint(pointOf(label));
+      const { x, y } = map.latLngToContainerPoint(toLatLng(label));
       const { width, height } = element.getBoundingClientRect();
       return { x: left + x, y: top + y, width, height, clearance: label.clearance };
     }),

@@ -4,7 +4,7 @@ import * as L from 'leaflet';
 const ringKilometres = [1, 2, 5, 10];
 const kilometresPerDegree = 111.195;
 
-export const pointOf = ({ lat, lon }: Position): L.LatLng => L.latLng(lat, lon);
+export const toLatLng = ({ lat, lon }: Position): L.LatLng => L.latLng(lat, lon);
 
 const zooms = { minZoom: 7, maxZoom: 20 };
 
@@ -32,7 +32,7 @@ export function drawRings(centre: Position): L.LayerGroup {
   const line = { color: palette.green, weight: 1, opacity: 0.35, dashArray: '4 5', interactive: false };
   return L.layerGroup(
     ringKilometres.map((kilometres) =>
-      L.circle(pointOf(centre), { ...line, radius: kilometres * 1000, fillOpacity: 0.03 }),
+      L.circle(toLatLng(centre), { ...line, radius: kilometres * 1000, fillOpacity: 0.03 }),
     ),
   );
 }
@@ -42,7 +42,7 @@ export const ringEdges = ({ lat, lon }: Position): (Position & { metres: number 
   ringKilometres.map((kilometres) => ({ lat: lat - kilometres / kilometresPerDegree, lon, metres: kilometres * 1000 }));
 
 const dot = (at: Position, radius: number, look: L.PathOptions): L.CircleMarker =>
-  L.circleMarker(pointOf(at), { radius, weight: 3, interactive: false, ...look });
+  L.circleMarker(toLatLng(at), { radius, weight: 3, interactive: false, ...look });
 
 export const drawUser = (at: Position): L.Layer =>
   dot(at, 8, { color: palette.card, fillColor: tones.info.ink, fillOpacity: 1 });

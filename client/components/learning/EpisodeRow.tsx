@@ -43,11 +43,13 @@ export function EpisodeRow({ episode, onPress }: { episode: Episode; onPress: ()
       hint={watched ? `${formatMinutes(durationMin)} · ${t('learning.watched')}` : formatMinutes(durationMin)}
       leading={<Thumbnail {...episode} />}
       trailing={
-        passed ? (
-          <Pill label={t('learning.quizPassed')} tone={tones.good} icon="checkmark" />
-        ) : (
-          <Pill label={t('learning.quizPays', { points: quizRules.points })} tone={tones.info} />
-        )
+        <View style={styles.quiz}>
+          {passed ? (
+            <Pill label={t('learning.quizPassed')} tone={tones.good} icon="checkmark" />
+          ) : (
+            <Pill label={t('learning.quizPays', { points: quizRules.points })} tone={tones.info} />
+          )}
+        </View>
       }
       onPress={onPress}
     />
@@ -56,5 +58,7 @@ export function EpisodeRow({ episode, onPress }: { episode: Episode; onPress: ()
 
 const styles = StyleSheet.create({
   picture: { width: pictureSize, height: pictureSize, borderRadius: radius.icon, backgroundColor: palette.well },
+  // On a line of its own, which leaves the title its width.
+  quiz: { width: '100%', alignItems: 'flex-start' },
   tick: { position: 'absolute', right: -6, bottom: -6, borderRadius: radius.icon, backgroundColor: palette.card },
 });

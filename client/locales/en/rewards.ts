@@ -16,7 +16,7 @@ export const rewards = {
   missingWithBags_one: '{{points}}, with at least {{count}} bag',
   missingWithBags_other: '{{points}}, with at least {{count}} bags',
   paused: 'Paused by the city',
-  availableAt: 'Available to you again {{time}}',
+  availableAt: 'Available again {{time}}',
   heldBack_one: '{{count}} point waits for a bag',
   heldBack_other: '{{count}} points wait for bags',
   heldBackHint: 'You can spend up to twice what your bags have earned. Make a code for the next one.',

@@ -87,7 +87,7 @@ test('a card names everything in its way at once, and a limit that has run out i
   await tap('Rewards', 'tab');
 
   expect(await screen.findByRole('button', { name: '5 more points, with at least 1 bag' })).toBeDisabled();
-  expect(screen.getByLabelText('A bun')).toHaveTextContent(/Paused by the cityAvailable to you again/);
+  expect(screen.getByLabelText('A bun')).toHaveTextContent(/Paused by the cityAvailable again/);
   expect(screen.getByLabelText('Tea')).not.toHaveTextContent(/Available/);
   expect(screen.getByRole('button', { name: 'Paused by the city' })).toBeDisabled();
 });
