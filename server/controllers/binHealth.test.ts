@@ -92,6 +92,15 @@ describe('"This bin didn\'t work"', () => {
     expect(await tasks()).toEqual([]);
   });
 
+  test('is cleared by the next bag even if a wrong clock dated it far ahead', async () => {
+    const { city, ana, bin, tasks } = await start();
+    city.now += 5 * dayMs;
+    await ana.call(calls.reportBinProblem, { params: bin });
+    city.now -= 5 * dayMs;
+    await ana.dispose(bin);
+    expect(await tasks()).toEqual([]);
+  });
+
   test('takes 10 bins a day, however often each is repeated, and only bins in service', async () => {
     const { city, operator, ana, bin } = await start();
     const report = async (params) => (await ana.attempt(calls.reportBinProblem, { params })).status;

@@ -83,7 +83,7 @@ async function processScan(
   if (result === 'ok' && kind === 'disposal') {
     await spendCode(tx, { id: codeId });
     await creditBag(context, tx, household, { codeId, category, bin, weightGrams, scanId, at }, publish);
-    if (bin.hasProblems) await clearProblems(tx, bin.id, at);
+    if (bin.hasProblems) await clearProblems(tx, bin.id, at, now);
     return { result, category };
   }
 

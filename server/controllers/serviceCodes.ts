@@ -42,7 +42,7 @@ export async function scanServiceCode(
   const result = at < expiresAt ? judgeCategory({ category, checkedAt: null }, scan) : 'expired';
   if (result === 'ok' && scan.kind === 'disposal') {
     await saveBinState(tx, binId, { testedAt: at });
-    await clearProblems(tx, binId, at);
+    await clearProblems(tx, binId, at, scan.arrivedAt);
   }
   return { result, category };
 }

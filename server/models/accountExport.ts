@@ -49,6 +49,7 @@ export async function recordsOfHousehold(db: Queries, id: string): Promise<Recor
     scans: db.selectFrom('scans').selectAll().where('codeId', 'in', codeIds),
     disposals: db.selectFrom('disposals').selectAll().where('codeId', 'in', codeIds),
     takeBacks: db.selectFrom('take_backs').selectAll().where('codeId', 'in', codeIds),
+    binProblems: db.selectFrom('bin_problems').select(['binId', 'at']).where(isOurs),
     pointEntries: db.selectFrom('point_entries').selectAll().where(isOurs),
     badges: db.selectFrom('household_badges').select(['badgeId', 'earnedAt']).where(isOurs),
     vouchers: db.selectFrom('vouchers').select(voucherColumns).where(isOurs),

@@ -1,5 +1,6 @@
 import type { Queries } from '../database/database';
 import type { Tables } from '../database/tables';
+import { latestPlausibleTime } from '../rules/periods';
 
 export async function saveProblem(tx: Queries, problem: Tables['bin_problems']): Promise<void> {
   await tx
@@ -10,8 +11,12 @@ export async function saveProblem(tx: Queries, problem: Tables['bin_problems']):
 }
 
 /** The bin worked at `workedAt`. A bag that is reported late says nothing about the problems after it. */
-export async function clearProblems(tx: Queries, binId: string, workedAt: number): Promise<void> {
-  await tx.deleteFrom('bin_problems').where('binId', '=', binId).where('at', '<=', workedAt).execute();
+export async function clearProblems(tx: Queries, binId: string, workedAt: number, now: number): Promise<void> {
+  await tx
+    .deleteFrom('bin_problems')
+    .where('binId', '=', binId)
+    .where((eb) => eb('at', '<=', workedAt).or('at', '>', latestPlausibleTime(now)))
+    .execute();
 }
 
 /** How many households have reported each bin, by the bin's id. */

@@ -80,7 +80,7 @@ async function count(
     { codeId, category, bin, weightGrams, scanId: null, at, countedAt: now },
     publish,
   );
-  await clearProblems(tx, bin.id, at);
+  await clearProblems(tx, bin.id, at, now);
   await logStaffAction(tx, {
     householdId,
     at: now,

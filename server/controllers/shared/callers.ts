@@ -25,17 +25,15 @@ export interface Callers {
 export const signInRequired = (): ApiError => new ApiError('unauthorized', 'Sign in, and send the token as a bearer.');
 export const householdRequired = (): ApiError => new ApiError('no_household', 'Create or join a household first.');
 
-export async function identifyUser({ database, clock, log }: Context, token: string): Promise<Callers['user']> {
+export async function identifyUser(context: Context, token: string): Promise<Callers['user']> {
+  const { database, clock } = context;
   const now = clock();
   const tokenHash = digest(token);
   const signIn = await findSignIn(database.read, { tokenHash, usedSince: now - lifetimes.signIn });
   if (!signIn) throw signInRequired();
 
   const { lastUsedAt, ...user } = signIn;
-  // Hourly and unawaited, so that a read neither waits for the disk nor fails when it is full.
-  if (now - lastUsedAt > hourMs) {
-    database.write((tx) => touchSignIn(tx, tokenHash, now)).catch((error: unknown) => log.warn(error));
-  }
+  if (now - lastUsedAt > hourMs) writeInBackground(context, (tx) => touchSignIn(tx, tokenHash, now));
   return { user, tokenHash };
 }
 
@@ -70,7 +68,8 @@ export async function identifyBin(context: Context, key: string): Promise<Caller
   throw new ApiError('unauthorized', "The bin's key is missing, wrong or has been replaced.");
 }
 
-export async function identifyStaff({ database, clock, log }: Context, token: string): Promise<Callers['staff']> {
+export async function identifyStaff(context: Context, token: string): Promise<Callers['staff']> {
+  const { database, clock } = context;
   const now = clock();
   const tokenHash = digest(token);
   const signIn = await findStaffSignIn(database.read, tokenHash);
@@ -81,9 +80,7 @@ export async function identifyStaff({ database, clock, log }: Context, token: st
   const ageMs = now - (roles.isOperator ? signIn.createdAt : signIn.lastUsedAt);
   // One from a clock that ran ahead would outlast its week.
   if (ageMs > lifetimes.staffSignIn || ageMs < -hourMs) throw signInRequired();
-  if (!roles.isOperator && ageMs > hourMs) {
-    database.write((tx) => touchStaffSignIn(tx, tokenHash, now)).catch((error: unknown) => log.warn(error));
-  }
+  if (!roles.isOperator && ageMs > hourMs) writeInBackground(context, (tx) => touchStaffSignIn(tx, tokenHash, now));
   return { ...roles, tokenHash };
 }
 
