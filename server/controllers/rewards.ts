@@ -65,7 +65,7 @@ export const listRewards: Controller<'listRewards'> = async ({ database, clock }
     perHousehold: row.perHousehold,
     availableAt: isoTimeOrNull(availableAt(row)),
     active: row.retiredAt === null,
-    version: rewardVersion(row),
+    version: rewardVersion(row, 'buyer'),
   }));
 };
 
@@ -91,7 +91,7 @@ export const redeemReward: RecordController<typeof calls.redeemReward> = {
     const { partnerId, partner, title, titles, cost, validDays } = offer;
     if (!wasInStock) throw new ApiError('out_of_stock', 'Out of stock');
     if (cost !== (request.query.cost ?? cost)) throw new ApiError('cost_changed', `This now costs ${cost} points.`);
-    if (request.query.version && request.query.version !== rewardVersion(offer)) {
+    if (request.query.version && request.query.version !== rewardVersion(offer, 'buyer')) {
       throw new ApiError('reward_changed', 'This reward has changed. Read it again.');
     }
     await requireWithinLimit(tx, householdId, offer, now);

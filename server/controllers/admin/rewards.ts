@@ -6,14 +6,14 @@ import { newId } from '../../lib/secrets';
 import type { AdminController } from '../shared/controller';
 import { wholeList } from '../shared/views';
 import { retiring, saveForm } from './records';
-import { requireVersion, rewardFormVersion } from '../shared/versions';
+import { requireVersion, rewardVersion } from '../shared/versions';
 
 export const listAllRewards: AdminController<'listAllRewards'> = async ({ database }) =>
   wholeList(
     (await allRewards(database.read)).map((row) => {
       const { retiredAt, partnerRetiredAt, createdAt, stockShifts, ...terms } = row;
       const state = { retired: retiredAt !== null, partnerRetired: partnerRetiredAt !== null };
-      return { ...terms, ...state, titles: readTitle(row), version: rewardFormVersion(row) };
+      return { ...terms, ...state, titles: readTitle(row), version: rewardVersion(row, 'form') };
     }),
   );
 
@@ -28,7 +28,7 @@ export const addReward: AdminController<'addReward'> = ({ database, clock }, { b
 export const changeReward: AdminController<'changeReward'> = (context, { params: { id }, body }) =>
   saveForm(context, async (tx) => {
     const { stock, stockShown, version, ...terms } = body;
-    requireVersion(version, rewardFormVersion(orNotFound(await findRecord(tx, 'rewards', id), 'reward')));
+    requireVersion(version, rewardVersion(orNotFound(await findRecord(tx, 'rewards', id), 'reward'), 'form'));
     orNotFound(await findRecord(tx, 'partners', terms.partnerId), 'partner');
     // By the difference, so that what was redeemed while the form was open stays gone.
     await shiftRewards(tx, [{ id, ...terms, ...titleColumns(terms.title), stock: stock - stockShown }]);

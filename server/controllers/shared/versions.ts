@@ -5,7 +5,7 @@ import { digest } from '../../lib/secrets';
 // A version is a digest of what a record's form can change, so an import changes it as a form does.
 // What changes by itself is left out: a bin's status, and the stock that purchases take.
 
-const hashVersion = (...fields: unknown[]): string => digest(JSON.stringify(fields)).slice(0, 12);
+const hashVersion = (...fields: unknown[]): string => digest(JSON.stringify(fields)).slice(0, 16);
 
 export const binVersion = ({ name, address, lat, lon, categories }: BinRow): string =>
   hashVersion(name, address, lat, lon, categories);
@@ -13,13 +13,13 @@ export const binVersion = ({ name, address, lat, lon, categories }: BinRow): str
 export const partnerVersion = ({ name, category, address }: Tables['partners'], emails: string[]): string =>
   hashVersion(name, category, address, emails);
 
-/** Covers the terms that a buyer agrees to. */
-export const rewardVersion = ({ partnerId, title, titles, cost, validDays }: RewardRow): string =>
-  hashVersion(partnerId, title, titles, cost, validDays);
-
-/** A form also sets the limit and the stock, which are not among a buyer's terms. */
-export const rewardFormVersion = (row: RewardRow): string =>
-  hashVersion(rewardVersion(row), row.perHousehold, row.stockShifts);
+/** A form also sets the stock and the limit, which are not among the terms that a buyer agrees to. */
+export function rewardVersion(row: RewardRow, reader: 'buyer' | 'form'): string {
+  const offer = [row.partnerId, row.title, row.titles, row.cost];
+  return reader === 'buyer'
+    ? hashVersion(...offer, row.validDays).slice(0, 12)
+    : hashVersion(...offer, row.stockShifts, row.validDays, row.perHousehold);
+}
 
 export const episodeVersion = ({ title, durationMin, slides, questions }: EpisodeRow): string =>
   hashVersion(title, durationMin, slides, questions);
