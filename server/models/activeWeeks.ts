@@ -29,18 +29,15 @@ export const fillsWeek = sql<boolean>`not exists (
   select 1 from take_backs where take_backs."codeId" = disposals."codeId" and "fillsWeek" = 0)`;
 
 /** How many bags fill each week, of those credited since then. They are reached through the household's entries. */
-export async function countBagsByWeek(db: Queries, householdId: string, since: number): Promise<Map<string, number>> {
-  const credited = db
-    .selectFrom('point_entries')
-    .select('refId')
-    .where('householdId', '=', householdId)
-    .where('at', '>=', since);
-  const weeks = await db
+export const countBagsByWeek = prepared((db, { householdId, since }: { householdId: string; since: number }) =>
+  db
     .selectFrom('disposals')
     .select((eb) => ['week', eb.fn.countAll<number>().as('bags')])
-    .where('codeId', 'in', credited)
+    .where(
+      'codeId',
+      'in',
+      db.selectFrom('point_entries').select('refId').where('householdId', '=', householdId).where('at', '>=', since),
+    )
     .where(fillsWeek)
-    .groupBy('week')
-    .execute();
-  return new Map(weeks.map(({ week, bags }) => [week, bags]));
-}
+    .groupBy('week'),
+);

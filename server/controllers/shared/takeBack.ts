@@ -49,7 +49,8 @@ export async function takeBackBags(
   if (!oldest) return { bags: 0, points: 0 };
 
   // A day more than a week, in case the city's time zone has changed.
-  const bagsLeft = await countBagsByWeek(tx, householdId, oldest.verifiedAt - 8 * dayMs);
+  const counts = await countBagsByWeek(tx, { householdId, since: oldest.verifiedAt - 8 * dayMs });
+  const bagsLeft = new Map(counts.map((count) => [count.week, count.bags]));
   const at = clock();
   let balance = household.points;
   for (const { codeId, week, pointsAwarded, verifiedAt, ...bag } of bags) {
