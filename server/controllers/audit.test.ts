@@ -162,5 +162,5 @@ test('the schema itself refuses a negative balance and a second credit, and the 
 
   await damage(copyOfEntry('streak'));
   const findings = await auditLedger(city.context.database);
-  expect(findings.find(({ invariant }) => /weeks agree/.test(invariant))?.offenders).toHaveLength(1);
+  expect(findings.find(({ invariant }) => /those of its weeks/.test(invariant))?.offenders).toHaveLength(1);
 });
