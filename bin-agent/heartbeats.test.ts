@@ -62,6 +62,20 @@ test('a change of status, fault or full categories goes at once, and other readi
   expect(heartbeats().at(-1)).toMatchObject({ fill: { glass: 95 }, batteryPercent: 79 });
 });
 
+test('a line that announces a sleep goes at once, and keeps the bin online for that long', async () => {
+  const { start, sleep, heartbeats, statusOnMap } = await startSleepingBin();
+  const agent = start();
+  await agent.ask({ status: 'online' });
+  sleep(50);
+
+  expect(await agent.ask({ status: 'online', nextInSeconds: 6 * 3600 })).toMatchObject({ heard: true });
+  expect(heartbeats().at(-1).nextInSeconds).toBeGreaterThan(5 * 3600);
+  sleep(6 * 60);
+
+  expect(await statusOnMap()).toBe('online');
+  await expect.poll(() => heartbeats().at(-1).nextInSeconds, patiently).toBe(3600);
+});
+
 test('staff see battery, firmware and fault, and the fault stays through a restart until a line lacks it', async () => {
   const { city, bin, start, sleep } = await startSleepingBin();
   const operator = await signInOperator(city);

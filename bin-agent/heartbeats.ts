@@ -19,6 +19,8 @@ export class Heartbeats {
   private isQueued = false;
   private isHeard = false;
   private hasReported = false;
+  /** The end of the sleep that the firmware has announced, by the monotonic clock. */
+  private wakesAt = -Infinity;
   private failures = 0;
   private dueAt = -Infinity;
   private cancelAlarm = (): void => undefined;
@@ -37,8 +39,8 @@ export class Heartbeats {
     this.beat();
   }
 
-  /** Takes a status line. Resolves, once all is on disk, to whether the server has the part that cannot wait. */
-  async report(given: BinState): Promise<boolean> {
+  /** Takes a status line. Once all is on disk, it resolves to whether the latest heartbeat got through. */
+  async report({ nextInSeconds, ...given }: BinState): Promise<boolean> {
     const { folder, clock } = this.deps;
     const before = this.state;
     // A reading that is left out keeps its last value, but a fault that is left out is over.
@@ -48,7 +50,8 @@ export class Heartbeats {
     // The first line of a run goes at once too, so that whoever fits or updates a bin sees its battery and firmware.
     const isUrgent = !this.hasReported || urgentPart(this.state) !== urgentPart(before);
     this.hasReported = true;
-    if (isUrgent || clock.monotonic() >= this.dueAt) this.beat();
+    if (nextInSeconds) this.wakesAt = clock.monotonic() + nextInSeconds * 1000;
+    if (isUrgent || nextInSeconds || clock.monotonic() >= this.dueAt) this.beat();
     const isHeard = await this.sending.then(() => this.isHeard);
     await folder.flush();
     return isHeard;
@@ -73,7 +76,8 @@ export class Heartbeats {
     this.cancelAlarm();
     let error = await this.connection.probe();
     this.isQueued = false;
-    const body = { binId: api.binId, ...this.state, nextInSeconds: Math.round(this.intervalMs / 1000) };
+    const nextInSeconds = Math.round(Math.max(this.intervalMs, this.wakesAt - clock.monotonic()) / 1000);
+    const body = { binId: api.binId, ...this.state, nextInSeconds };
     error ??= await withTimeout(backgroundTimeoutMs, stop, (signal) =>
       api.send(calls.reportHeartbeat, { body }, signal),
     ).then(

@@ -15,7 +15,7 @@ export const bagSchema = z.object({
   weightGrams: weightGrams.catch(null),
 });
 
-const reportSchema = calls.reportHeartbeat.body.omit({ binId: true, nextInSeconds: true });
+const reportSchema = calls.reportHeartbeat.body.omit({ binId: true });
 export type BinState = z.infer<typeof reportSchema>;
 
 /** A value that makes no sense is left out. */
