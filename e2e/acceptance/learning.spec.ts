@@ -6,7 +6,7 @@ test('check 9: Quiz pass once', async ({ city, phone }) => {
   const ana = await city.owner();
   await phone.openAs(ana);
   await phone.openTab('Learn');
-  await expect(phone.button(/^Jars and lids/)).toHaveAccessibleName('Jars and lids 3 min');
+  await expect(phone.button(/^Jars and lids/)).toHaveAccessibleName('Jars and lids 3 min Quiz: +5 points');
   await phone.tap(/^Jars and lids/, 'Next', 'Take quiz');
 
   await answerQuiz(phone, 1);
@@ -26,7 +26,7 @@ test('check 9: Quiz pass once', async ({ city, phone }) => {
   await expect(phone.text('+5 points')).toHaveCount(0);
   expect((await ana.household()).points).toBe(5);
   await phone.tap('Done');
-  await expect(phone.button(/^Jars and lids/)).toContainText('Watched');
+  await expect(phone.button(/^Jars and lids/)).toContainText(/Watched.*Quiz passed/);
   await phone.openTab('Home');
   await expect(phone.text('5 points')).toBeVisible();
 });

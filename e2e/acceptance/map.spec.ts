@@ -9,7 +9,7 @@ test('check 11: Map without permission', async ({ city, phone }) => {
     await phone.page.evaluate(async () => (await navigator.permissions.query({ name: 'geolocation' })).state),
   ).toBe('denied');
 
-  await phone.tap('Bin map');
+  await phone.openTab('Bin map');
 
   await expect(phone.text(/^Location is off/)).toBeVisible();
   await expect.poll(() => binsInSight(phone)).toBe(12);

@@ -14,7 +14,7 @@ test('a slide shows its picture, or does without one that fails', async ({ city,
   const picture = '/pictures/plastic-what.png';
   await offerEpisode(city, [picture, '/pictures/missing.png', city.url + picture, '']);
   await openLearn(city, phone);
-  const images = phone.page.locator('img[src*="/pictures/"]');
+  const images = phone.page.getByRole('main').locator('img[src*="/pictures/"]');
 
   await phone.tap(/^Jars and lids/);
 
