@@ -2,8 +2,8 @@ const { withSentryResolver } = require('@sentry/react-native/metro');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const appSources = require('./scripts/appSources');
-const shakenZod = require('./scripts/shakenZod');
 const subsetIcons = require('./scripts/subsetIcons');
+const treeShake = require('./scripts/treeShake');
 
 // The libraries' own single-file builds, which minify far better than the same code in modules.
 const webEntries = {
@@ -22,7 +22,15 @@ const phoneEntries = process.env.SENTRY_DSN
 async function cutDownEntries() {
   if (process.env.NODE_ENV !== 'production') return {};
   const sources = appSources();
-  return { zod: shakenZod(sources), '@expo/vector-icons/Ionicons': await subsetIcons(sources) };
+  return {
+    // `z.core` is there for its types, and would bring in everything.
+    zod: treeShake('zod', sources.match(/(?<=\bz\s*\.)(?!core\b)\w+/g)),
+    '@tanstack/react-query': treeShake(
+      '@tanstack/react-query',
+      sources.match(/\w+(?=[^{]*\} from '@tanstack\/react-query')/g),
+    ),
+    '@expo/vector-icons/Ionicons': await subsetIcons(sources),
+  };
 }
 
 module.exports = cutDownEntries().then((cutDown) => {

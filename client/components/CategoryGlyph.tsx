@@ -1,9 +1,9 @@
 import { type Category, categoryTones, palette } from '@recycling/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { categoryDrawings } from '@/constants/categoryDrawings';
+import { Path, Svg } from '@/device/svg';
 
 export function CategoryGlyph({ category, size }: { category: Category; size: number }): ReactElement {
   const { body, accent, lines } = categoryDrawings[category];

@@ -1,7 +1,8 @@
 import { palette } from '@recycling/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+
+import { Path, Svg } from '@/device/svg';
 
 const viewfinder = 'M5 15V10a5 5 0 0 1 5-5h5M33 5h5a5 5 0 0 1 5 5v5M43 33v5a5 5 0 0 1-5 5h-5M15 43h-5a5 5 0 0 1-5-5v-5';
 const leaf =

@@ -1,8 +1,15 @@
 import type { notifications as phoneNotifications } from './notifications';
 
 const isAllowed = (): boolean => globalThis.Notification?.permission === 'granted';
-const getWorker = async (): Promise<ServiceWorkerRegistration | undefined> =>
-  navigator.serviceWorker?.getRegistration().catch(() => undefined);
+
+async function getWorker(): Promise<ServiceWorkerRegistration | undefined> {
+  try {
+    return await navigator.serviceWorker.getRegistration();
+  } catch {
+    // The page is on plain http, or site data is blocked.
+    return undefined;
+  }
+}
 
 export const notifications: typeof phoneNotifications = {
   async requestPermission() {

@@ -1,3 +1,7 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { buffer } from 'node:stream/consumers';
+
 import sharp from 'sharp';
 
 import { expect, type Phone, test } from './phone';
@@ -47,14 +51,28 @@ test("the logo shows before any of the app's code has come", async ({ phone }) =
   await expect(page.locator('#splash')).toHaveCount(0);
 });
 
-test('a first visit, up to Home, takes at most 450 kB', async ({ city, phone }) => {
-  // The service worker would answer for the network, and hide what a file cost.
-  await phone.page.addInitScript('delete Navigator.prototype.serviceWorker');
-  await phone.openAs(await city.owner());
-  const sizes = await phone.page.evaluate(() =>
-    performance
-      .getEntries()
-      .flatMap((entry) => (entry instanceof PerformanceResourceTiming ? [entry.encodedBodySize] : [])),
-  );
-  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(450_000);
+test('a first visit takes at most 310 kB up to Sign in, and 450 with all that is kept for offline use', async ({
+  phone,
+}) => {
+  const { page } = phone;
+  await phone.launch();
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  const { beforeSignIn, cached } = await page.evaluate(async () => ({
+    beforeSignIn: [
+      location.href,
+      ...[...document.querySelectorAll('script[defer], link[rel=preload]')].map((tag) => tag.src ?? tag.href),
+    ],
+    cached: (await (await caches.open('app-shell')).keys()).map(({ url }) => url),
+  }));
+
+  async function bytes(urls: string[]): Promise<number> {
+    let sum = 0;
+    for (const url of urls) {
+      const [reply] = await once(get(url, { headers: { 'Accept-Encoding': 'br' } }), 'response');
+      sum += (await buffer(reply)).length;
+    }
+    return sum;
+  }
+  expect(await bytes(beforeSignIn)).toBeLessThan(310_000);
+  expect(await bytes(cached)).toBeLessThan(450_000);
 });
