@@ -3,14 +3,17 @@ import { defineConfig } from '@playwright/test';
 import { findChromium, quietChromium } from './e2e/testing/chromium';
 
 const installed = 'installed.spec.ts';
+const webKit = 'webkit/*.spec.ts';
 
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
   projects: [
-    { name: 'checkout', testIgnore: installed, fullyParallel: true },
+    { name: 'checkout', testIgnore: [installed, webKit], fullyParallel: true },
     // Apart from `npm test`, since it installs the package anew.
     { name: 'installed', testMatch: installed },
+    // Apart too, since it needs WebKitGTK's driver and a display.
+    { name: 'webkit', testMatch: webKit },
   ],
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

@@ -5,9 +5,11 @@ import { Caller } from '../../server/testing/caller';
 import { markersOf } from './binMap';
 import { ownerWith } from './offers';
 import { expect, type Phone, test } from './phone';
-import { phoneSizes, screenCheck } from './screenCheck';
+import { expectTextsToFit, phoneSizes, resize, screenCheck, smallPhone } from './screenCheck';
 
+// These walks visit every screen, with the widest letters on the smallest phone. Add a new screen to one of them.
 test.use({ locale: 'sr-Cyrl-BA' });
+test.beforeEach(({ phone }) => resize(phone, smallPhone));
 
 /** What is not the app's to respell: the sample city's names and addresses, other languages' names, and codes. */
 const namesAndCodes = [
@@ -19,8 +21,9 @@ const namesAndCodes = [
   /\b[A-Z\d]{1,10}\b/,
 ];
 
-/** Waits for `shown`, then finds no Latin word in the page's title, its text, or what it tells a screen reader. */
-function latinCheck({ page }: Phone, ...names: string[]): (shown: Locator) => Promise<void> {
+/** Waits for `shown`. Then every text must fit, with no Latin word in the title, the page or a screen reader's labels. */
+function cyrillicCheck(phone: Phone, ...names: string[]): (shown: Locator) => Promise<void> {
+  const { page } = phone;
   return async (shown) => {
     await expect(shown.first()).toBeVisible();
     const words = await page.evaluate(() =>
@@ -37,11 +40,12 @@ function latinCheck({ page }: Phone, ...names: string[]): (shown: Locator) => Pr
       words,
     );
     expect.soft(own.match(/.*\p{sc=Latin}.*/gu) ?? [], String(shown)).toEqual([]);
+    await expectTextsToFit(phone, String(shown));
   };
 }
 
 test('a phone set to Cyrillic does the core job in it, from the mail to the points', async ({ city, phone }) => {
-  const check = latinCheck(phone, 'mira');
+  const check = cyrillicCheck(phone, 'mira');
   await phone.launch();
   await check(phone.field('Е-пошта'));
   await phone.field('Е-пошта').fill('mira@example.org');
@@ -81,11 +85,12 @@ test('a phone set to Cyrillic does the core job in it, from the mail to the poin
   await check(phone.button(/^Стакло.*Искориштен/));
 });
 
-test('no other screen has a Latin word but names and codes', async ({ city, phone }) => {
+test('no other screen has a text that does not fit, or a Latin word but names and codes', async ({ city, phone }) => {
   test.slow();
   const { page } = phone;
   const owner = await ownerWith(city, 30);
-  const check = latinCheck(phone, owner.user.displayName, (await owner.household()).name, 'Café');
+  const check = cyrillicCheck(phone, owner.user.displayName, (await owner.household()).name, 'Café');
+  await owner.issue('metal');
   await phone.launchSignedIn(owner);
 
   await phone.tap('Нови код');
@@ -96,9 +101,17 @@ test('no other screen has a Latin word but names and codes', async ({ city, phon
   await check(phone.qr);
   await phone.tap('Откажи код');
   await check(page.getByRole('dialog'));
-  await phone.tap('Задржи', 'Врећа је убачена', 'Готово');
+  await phone.tap('Задржи', 'Цифре за тастатуру', 'Врећа је убачена');
+  await check(phone.text('Врећа 2 од 2'));
+  await phone.tap('Овај контејнер не ради');
+  await check(page.getByRole('dialog'));
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await (await city.bin()).confirm(await phone.scan());
   await check(page.getByRole('heading', { name: 'Преглед' }));
-  await phone.tap('Готово', 'Одштампај или пошаљи');
+  await phone.tap('Готово');
+  await check(phone.text('Чека се контејнер'));
+  await phone.tap('Одштампај или пошаљи');
   await check(phone.button('Одштампај'));
 
   await phone.tap('Назад', /У поређењу с градом|^У просјеку/);

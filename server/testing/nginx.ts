@@ -42,7 +42,7 @@ async function createCertificates(folder: string): Promise<void> {
   await writeFile(join(folder, 'privkey.pem'), await read('site.key'));
 }
 
-async function findFreePort(): Promise<number> {
+export async function findFreePort(): Promise<number> {
   const server = createServer();
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const { port } = server.address() as AddressInfo;
