@@ -1,7 +1,3 @@
-// React Navigation uses these, which Chrome has only from 97.
-import 'core-js/es/array/find-last';
-import 'core-js/es/array/find-last-index';
-
 import { InteractionManager } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import * as z from 'zod';
@@ -15,3 +11,18 @@ enableScreens();
 // Without a deadline, a list draws further rows only when the browser is idle. Chromium may then not call back after
 // an early scroll, and the list ends at its tenth row.
 InteractionManager.setDeadline(50);
+
+// React Navigation uses these, which Chrome has only from 97. Those of core-js would add 4.5 kB to the first visit.
+if (!('findLast' in Array.prototype)) {
+  type Test = (item: unknown, index: number) => unknown;
+  function findLastIndex(this: unknown[], test: Test): number {
+    let index = this.length - 1;
+    while (index >= 0 && !test(this[index], index)) index--;
+    return index;
+  }
+  function findLast(this: unknown[], test: Test): unknown {
+    return this[findLastIndex.call(this, test)];
+  }
+  // eslint-disable-next-line no-extend-native
+  Object.defineProperties(Array.prototype, { findLast: { value: findLast }, findLastIndex: { value: findLastIndex } });
+}

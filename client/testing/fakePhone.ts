@@ -2,6 +2,7 @@
 import Database from 'better-sqlite3';
 import type { Notification, NotificationHandler, NotificationRequestInput } from 'expo-notifications';
 import { Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 const systemBrightness = 0.3;
 
@@ -43,7 +44,11 @@ export const secureStore = {
 };
 
 export const brightness = {
-  getBrightnessAsync: jest.fn(async () => phone.brightnessLevels.at(-1) ?? systemBrightness),
+  getBrightnessAsync: jest.fn(async () => {
+    // As under automatic brightness on some phones.
+    if (Platform.OS === 'android') throw new Error('The setting is unset');
+    return phone.brightnessLevels.at(-1) ?? systemBrightness;
+  }),
   setBrightnessAsync: jest.fn(async (level: number) => phone.brightnessLevels.push(level)),
   restoreSystemBrightnessAsync: jest.fn(async () => phone.brightnessLevels.push(systemBrightness)),
 };

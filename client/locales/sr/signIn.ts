@@ -1,6 +1,6 @@
 export const signIn = {
   installFirst:
-    'Prije prijave instalirajte aplikaciju: dodirnite „Podijeli“, pa „Dodaj na početni ekran“. U pregledaču `iPhone` zaboravi prijavu nakon 7 dana bez posjete.',
+    'Prije prijave instalirajte aplikaciju: dodirnite „Podijeli“, pa „Dodaj na početni ekran“. U pregledaču telefon zaboravi prijavu nakon 7 dana bez posjete.',
   sessionEnded: 'Ovaj telefon je odjavljen, na primjer s drugog telefona. Prijavite se ponovo.',
   tagline: 'Razvrstajte kod kuće. Skenirajte na kontejneru. Skupljajte bodove zajedno.',
   title: 'Dobro došli',
