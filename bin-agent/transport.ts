@@ -5,7 +5,7 @@ import { text } from 'node:stream/consumers';
 
 import type { BinClock } from './agentDeps';
 
-export interface TransportRequest {
+interface TransportRequest {
   method: string;
   url: string;
   headers: Record<string, string>;
