@@ -2,7 +2,6 @@
 import Database from 'better-sqlite3';
 import type { Notification, NotificationHandler, NotificationRequestInput } from 'expo-notifications';
 import { Platform } from 'react-native';
-import { Platform } from 'react-native';
 
 const systemBrightness = 0.3;
 
