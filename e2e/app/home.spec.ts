@@ -1,4 +1,4 @@
-import { calls } from '@recycling/contract';
+import { calls, groupVoucherCode } from '@recycling/contract';
 
 import { offerBun, ownerWith } from './offers';
 import { expect, test } from './phone';
@@ -125,5 +125,5 @@ test('Home points to a voucher that is about to expire', async ({ city, phone })
   await phone.launch();
   await phone.tap(/^Use your voucher soon: A bun/);
 
-  await expect(phone.text(code)).toBeVisible();
+  await expect(phone.text(groupVoucherCode(code))).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { calls } from '@recycling/contract';
+import { calls, groupVoucherCode } from '@recycling/contract';
 
 import { Caller } from '../../server/testing/caller';
 import { rightAnswers } from '../../server/testing/offers';
@@ -44,7 +44,7 @@ test('a purchase whose reply was lost is shown as done after "Close", and the ne
   await expect(phone.text('Voucher code')).toBeVisible();
   const { items } = await ana.call(calls.listVouchers);
   expect(items).toHaveLength(2);
-  await expect(phone.text(items[0].code)).toBeVisible();
+  await expect(phone.text(groupVoucherCode(items[0].code))).toBeVisible();
 });
 
 test('a purchase that never arrived is not made behind "Close"', async ({ city, phone }) => {

@@ -2,6 +2,7 @@ import { calls } from '@recycling/contract';
 import { describe, expect, test } from 'vitest';
 
 import { dayMs, hourMs } from '../rules/time';
+import { listenToHub } from '../testing/hubListener';
 import { TestCity } from '../testing/testCity';
 
 const askFor = (user, categories) => user.attempt(calls.issueCodes, { body: { categories } });
@@ -55,7 +56,9 @@ describe('marks', () => {
     const owner = await city.owner();
     const [member, stranger] = [await city.memberWith(owner), await city.owner()];
     const { items } = (await askFor(owner, Array(5).fill('glass'))).body;
+    const { events } = await listenToHub(owner);
     await mark(member, items[0], { printed: true });
+    await expect.poll(() => events).toEqual([['householdChanged', {}]]);
     for (const code of items) await mark(member, code, { bagIn: true });
 
     expect(await read(owner, items[0])).toMatchObject({ status: 'active', bagIn: true, printed: true });
