@@ -35,6 +35,10 @@ async function cutDownEntries() {
 
 module.exports = cutDownEntries().then((cutDown) => {
   const config = getDefaultConfig(__dirname);
+  // A module runs when it is first used, so the way to a QR waits for none that it does not need.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
   config.resolver.resolveRequest = (context, name, platform) => {
     const entry = cutDown[name] ?? (platform === 'web' ? webEntries : phoneEntries)[name];
     return context.resolveRequest(context, entry ?? name, platform);

@@ -1,11 +1,17 @@
 import { type Category, categoryTones, palette } from '@recycling/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { categoryDrawings } from '@/constants/categoryDrawings';
 import { Path, Svg } from '@/device/svg';
 
-export function CategoryGlyph({ category, size }: { category: Category; size: number }): ReactElement {
+export const CategoryGlyph = memo(function CategoryGlyph({
+  category,
+  size,
+}: {
+  category: Category;
+  size: number;
+}): ReactElement {
   const { body, accent, lines } = categoryDrawings[category];
   const { ink } = categoryTones[category];
   return (
@@ -24,4 +30,4 @@ export function CategoryGlyph({ category, size }: { category: Category; size: nu
       </Svg>
     </View>
   );
-}
+});

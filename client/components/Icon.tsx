@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -11,13 +11,13 @@ interface Props {
 }
 
 /** Decoration: the words beside it carry the meaning. It holds its place while the font loads. */
-export function Icon({ name, color, size = 22 }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, color, size = 22 }: Props): ReactElement {
   return (
     <View aria-hidden style={[styles.box, { width: size, height: size }]}>
       <Ionicons name={name} color={color} size={size} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: { alignItems: 'center', justifyContent: 'center' },

@@ -1,5 +1,5 @@
 import { palette, type User } from '@recycling/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +9,13 @@ import { useScreenHeight } from '@/hooks/useScreenHeight';
 import { AppText } from '../AppText';
 import { Logo } from '../Logo';
 
-export function Greeting({ user, householdName }: { user: User; householdName: string }): ReactElement {
+export const Greeting = memo(function Greeting({
+  user,
+  householdName,
+}: {
+  user: User;
+  householdName: string;
+}): ReactElement {
   const { t } = useTranslation();
   // Very large text needs the whole width, or a long name would fill the screen.
   const isTight = useScreenHeight() === 'tight';
@@ -32,7 +38,7 @@ export function Greeting({ user, householdName }: { user: User; householdName: s
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   greeting: { flexDirection: 'row', alignItems: 'center', gap: space.gap, marginBottom: space.tiny },

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, space, textRoom } from '@/constants/theme';
+import { useCityWeek } from '@/hooks/useStreak';
 import { formatWeekStart } from '@/locales/formats';
+import { weekNumber } from '@/rules/streak';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -12,9 +14,12 @@ import { Icon } from '../Icon';
 /** `weeks` come newest first, and are drawn as a calendar reads: the present week last. */
 export function StreakCalendar({ weeks }: { weeks: Achievements['weeks'] }): ReactElement {
   const { t } = useTranslation();
-  const cells = weeks.map(({ week, disposals }, age) => {
+  const thisWeek = useCityWeek();
+  const cells = weeks.map(({ week, disposals }) => {
+    // With no signal, the newest week here may be over.
+    const isNow = weekNumber(week) === thisWeek;
     const day = formatWeekStart(week);
-    const name = age === 0 ? t('progress.thisWeek') : t('progress.weekOf', { day });
+    const name = isNow ? t('progress.thisWeek') : t('progress.weekOf', { day });
     const counts = disposals > 0;
     const ink = counts ? palette.onGreen : palette.hintOnWell;
     return (
@@ -25,14 +30,14 @@ export function StreakCalendar({ weeks }: { weeks: Achievements['weeks'] }): Rea
         aria-label={`${name}: ${t('progress.disposals', { count: disposals })}`}
         style={styles.cell}
       >
-        <View style={[styles.week, counts && styles.counted, age === 0 && styles.present]}>
+        <View style={[styles.week, counts && styles.counted, isNow && styles.present]}>
           {counts && <Icon name="flame" color={ink} size={16} />}
           <AppText variant="strong" color={ink}>
             {counts ? disposals : '–'}
           </AppText>
         </View>
-        <AppText variant="caption" color={age === 0 ? palette.text : palette.hint} centered>
-          {age === 0 ? t('progress.now') : day}
+        <AppText variant="caption" color={isNow ? palette.text : palette.hint} centered>
+          {isNow ? t('progress.now') : day}
         </AppText>
       </View>
     );

@@ -1,3 +1,5 @@
+import { cleanupAsync } from '@testing-library/react-native';
+
 import { phone, sqlite } from '../fakePhone';
 
 interface Stored {
@@ -17,7 +19,8 @@ export function testUpgradeFrom(stored: Stored, expectAtHome?: () => Promise<voi
   const { expectToOpenWhole } = jest.requireActual<typeof import('./opensWhole')>('./opensWhole');
 
   test('what the release stored on a phone opens whole, with no signal', () =>
-    expectToOpenWhole(Number(stored.rows.find(({ key }) => key === 'clock')?.value), expectAtHome).finally(
-      jest.useRealTimers,
-    ));
+    expectToOpenWhole(Number(stored.rows.find(({ key }) => key === 'clock')?.value), expectAtHome)
+      // Also after a failure, the app must stop its timers while they are still fake.
+      .finally(cleanupAsync)
+      .finally(jest.useRealTimers));
 }

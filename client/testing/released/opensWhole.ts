@@ -1,4 +1,4 @@
-import { cleanupAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { guideQuery } from '@/services/city';
 import { usePreferences } from '@/store/preferences';
@@ -29,5 +29,4 @@ export async function expectToOpenWhole(clockLeadMs: number, expectAtHome?: () =
   await tap('Codes history');
   await tap(/^Paper/);
   expect(await screen.findByText('+10 points')).toBeOnTheScreen();
-  await cleanupAsync();
 }
