@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { radius, space, textRoom } from '@/constants/theme';
+import { useScreenHeight } from '@/hooks/useScreenHeight';
 
 import { AppText } from '../AppText';
 import { CategoryGlyph } from '../CategoryGlyph';
@@ -26,8 +27,12 @@ interface Props {
 export function CodeButtons({ lastBags, busyWith, hasCodeFor, onChoose, onNew, notice }: Props): ReactElement {
   const { t } = useTranslation();
   const isRepeating = busyWith !== undefined && busyWith.length > 1;
+  // With very large text, the four buttons fill the screen.
+  const isNoticeFirst = useScreenHeight() === 'tight';
+  const noticeRow = notice && <View style={styles.notice}>{notice}</View>;
   return (
     <TapGuard startsOpen style={styles.buttons}>
+      {isNoticeFirst && noticeRow}
       {categories.map((category) => {
         const { ink, tint } = categoryTones[category];
         const isBusy = busyWith?.join() === category;
@@ -55,7 +60,7 @@ export function CodeButtons({ lastBags, busyWith, hasCodeFor, onChoose, onNew, n
           </Tappable>
         );
       })}
-      {notice && <View style={styles.notice}>{notice}</View>}
+      {!isNoticeFirst && noticeRow}
       {lastBags.length > 0 && (
         <Tappable
           aria-label={[t('trip.sameAsLast'), ...lastBags.map((bag) => t(`categories.${bag}.name`))].join(', ')}

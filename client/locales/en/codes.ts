@@ -28,8 +28,7 @@ export const codes = {
   bagIsInHint: 'Points come only when the bin confirms.',
   bagDidNotGoIn: 'The bag did not go in',
   askTitle: 'Did the bag go in?',
-  askMessage:
-    'With no signal the app cannot tell. A code counts for one bag only, so say yes if you have used this one.',
+  askMessage: 'With no signal, the app cannot tell. A code counts for one bag only.',
   askYes: 'Yes, it is in',
   askNo: 'No, I still have it',
   cancelAfterRead: 'A bin has read this code. If your bag is already in, cancelling means that it may not count.',

@@ -27,8 +27,7 @@ export const codes = {
   bagIsInHint: 'Bodovi stižu tek kad kontejner potvrdi.',
   bagDidNotGoIn: 'Vreća nije ubačena',
   askTitle: 'Jeste li ubacili vreću?',
-  askMessage:
-    'Bez signala aplikacija to ne može znati. Kod važi samo za jednu vreću, pa potvrdite ako ste ga iskoristili.',
+  askMessage: 'Bez signala aplikacija to ne može znati. Kod važi samo za jednu vreću.',
   askYes: 'Da, ubačena je',
   askNo: 'Ne, još je kod mene',
   cancelAfterRead:
