@@ -21,7 +21,7 @@ export function PointsHistoryScreen({ navigation }: StackProps<'PointsHistory'>)
   const household = useApiQuery(accountQuery).data?.household;
   if (!household) return null;
 
-  const { points, lifetimePoints, currentStreakWeeks } = household;
+  const { points, lifetimePoints } = household;
   const options = ledgerSideSchema.options.map((value) => ({ value, label: t(`progress.${value}.name`) }));
   return (
     <ListScreen
