@@ -176,7 +176,7 @@ describe.each(releases)('the city of %s', async (release) => {
       { ownerEmail: 'cvijeta@example.org', pausedAt: expect.any(String) },
     ]);
     const codes = (await operator.call(adminCalls.listHouseholdCodes, { params: ana })).items;
-    const lost = codes.filter(({ bag }) => bag?.state === 'uncounted');
+    const lost = codes.filter(({ bag }) => bag?.state === 'uncounted' && !bag.countableAt);
     expect(lost.map(({ status }) => status)).toEqual(['cancelled', 'expired']);
     for (const params of lost) await operator.call(adminCalls.countBag, { params, body: { note: 'Reported late' } });
 

@@ -64,7 +64,7 @@ test("every call with an id answers 404 for another household's, and changes not
   const code = await victim.issue();
   // By the first part of a path. A new kind of path fails this test until it is listed.
   const theirs: Record<string, string> = { codes: code.id, households: code.householdId };
-  const belongsToNobody = /^\/(episodes|quizzes|rewards|admin|pictures)\//;
+  const belongsToNobody = /^\/(bins|episodes|quizzes|rewards|admin|pictures)\//;
   const before = await everyRow(city.context.database);
 
   for (const [name, call] of everyCall.filter(([, { path }]) => path.includes('{') && !belongsToNobody.test(path))) {

@@ -3,7 +3,7 @@ export const binProblem = {
   which: 'Koji kontejner ne radi?',
   whichHint: 'Dodirnite kontejner i javićemo gradu da ga provjeri.',
   title: 'Ne radi: {{name}}',
-  noPoints: 'Prijava ne donosi bodove. Zadržite vreću i odnesite je do kontejnera koji radi.',
+  noPoints: 'Prijava ne donosi bodove. Ako je vreća još kod vas, odnesite je do kontejnera koji radi.',
   sent: 'Hvala. Grad je primio vašu prijavu.',
   saved: 'Hvala. Prijava je sačuvana i biće poslata čim bude moguće.',
   next: 'Sljedeći kontejner. Dodirnite ga za putanju.',

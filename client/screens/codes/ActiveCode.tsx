@@ -91,6 +91,8 @@ function Details({ code, hasSignal, offersMark, pager, onOpenBin }: Props): Reac
         <CodePrompt code={code} hasSignal={hasSignal} otherBin={bin?.name} />
         {offersMark && !isTall && <MarkButton id={id} />}
         {pager}
+        {/* Outside the guard, whose new key would close its dialog. */}
+        <BinProblemButton category={category} />
         <TapGuard key={String(offersMark)} style={styles.rows}>
           {passedAt && <ClearMarkButton id={id} mark="bagIn" label={t('codes.bagDidNotGoIn')} />}
           {code.printed && <ClearMarkButton id={id} mark="printed" label={t('codes.notOnPaper')} />}
@@ -115,7 +117,6 @@ function Details({ code, hasSignal, offersMark, pager, onOpenBin }: Props): Reac
             )}
             <Digits token={code.token} />
           </RowGroup>
-          <BinProblemButton category={category} />
           <Button look="dangerLink" label={t('codes.cancel')} onPress={() => setIsCancelling(true)} />
         </TapGuard>
       </ScrollView>
