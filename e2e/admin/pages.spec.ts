@@ -30,7 +30,7 @@ test('every page and form meets WCAG 2.2 AA, with a busy household paused on the
     await check(office, name);
     if (!forms[name]) continue;
     await screen.tap(`Add ${forms[name]}`, 'Save');
-    await expect(office.dialog.getByRole('alert')).toHaveText('Not saved. Mend the marked fields.');
+    await expect(office.dialog.getByRole('alert')).toHaveText('Not saved. Correct the marked fields.');
     await check(office, `${name} form`);
     await office.submit('Cancel');
   }
