@@ -68,7 +68,7 @@ test('twelve weeks of made-up households fill the dashboard, the report and the 
   await startAndStop();
   const database = await openExistingDatabase(join(folder, 'demo.sqlite'));
   onTestFinished(() => database.close());
-  const context = { database, settings, clock: Date.now };
+  const context = { database, settings, clock: Date.now, mailer: { failure: () => null } };
   const report = await readReport(context, { query: {} });
 
   const { weeks, flags, uncountedBags } = await readDashboard(context, {});

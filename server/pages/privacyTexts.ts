@@ -69,7 +69,7 @@ const en = {
       lines: [
         'Counts of sign-in attempts stay for a day at most, under hashes of your e-mail and network address.',
         "The replies to staff's recent changes, such as the use of a voucher, stay encrypted for {{replyDays}} days.",
-        'The salted hash of your mailbox stays for {{mailboxDays}} days after you last made a code or owned a paused household.',
+        'The salted hash of your mailbox stays for {{mailboxDays}} days after you last made a code or owned a paused household. For that time it still shows which household that was, unless the household is deleted too.',
         "A deleted household's scans stay in the log for up to {{scanDays}} days, and name nobody.",
         "Notes on a household that you left earlier, and staff's note on erasing your account, stay until they are {{noteDays}} days old.",
         'The log of what staff did for a deleted household stays for good, with no note and no link to it. So do the daily totals of its bags and vouchers.',
@@ -150,7 +150,7 @@ const sr: typeof en = {
       lines: [
         'Broj pokušaja prijave ostaje najviše jedan dan, pod sažecima vaše adrese e-pošte i mrežne adrese.',
         'Odgovori na nedavne izmjene službenika, kao što je upotreba vaučera, ostaju šifrovani {{replyDays}} dana.',
-        'Sažetak vašeg sandučeta ostaje {{mailboxDays}} dana otkako ste posljednji put napravili kod ili bili vlasnik pauziranog domaćinstva.',
+        'Sažetak vašeg sandučeta ostaje {{mailboxDays}} dana otkako ste posljednji put napravili kod ili bili vlasnik pauziranog domaćinstva. Za to vrijeme se uz njega vidi koje je to domaćinstvo, osim ako je i ono obrisano.',
         'Zapisi o skeniranju obrisanog domaćinstva ostaju najviše {{scanDays}} dana i u njima nema imena.',
         'Bilješke o domaćinstvu koje ste ranije napustili, kao i bilješka službenika o brisanju vašeg naloga, ostaju {{noteDays}} dana od unosa.',
         'Zapis o tome šta su službenici uradili za obrisano domaćinstvo ostaje trajno, bez bilješke i bez veze s njim. Ostaju i dnevni zbirovi njegovih vreća i vaučera.',
