@@ -15,6 +15,9 @@ export const english: Grammar = {
     [/\b(which|what) (bin|container|bag)\b/g, ''],
     [/\b(not|non|half|partly) empty\b|\b(half|partly) used\b|\b(left|still) (in it|inside)\b/g, 'full'],
     [/\b(not|non) (very |too )?(dirty|greasy|oily|soiled|stained|wet|broken)\b|\b(without|no) (grease|stains)\b/g, ''],
+    [/\bwh?ite out\b/g, 'whiteout'],
+    [/\b(pet|dog|cat|animal) powder/g, 'flea powder'],
+    [/\b(hot|cold) (cold )?packs?\b/g, 'gel pack'],
     [/\b(alcohol|sugar|acid) free\b|\bnon alcoholic\b/g, ''],
     [/\bnot (clean|washed|rinsed)\b|\bwith (\w+ )?(food|grease|leftovers|stains|residue)( on it| in it)?/g, 'dirty $2'],
     [/\bwith (\w+ ){0,2}(lid|cap|top|label|tape|staple)s?( on it| on)?\b/g, ''],
@@ -66,11 +69,11 @@ export const english: Grammar = {
       extinguisher scuba welding pesticide insecticide herbicide fungicide rodenticide weed weedkiller killer glyphosate
       roundup fertiliser fertilizer repellent bait mothball moth insect bug fly mosquito wasp ant slug flea tick rat
       battery aa aaa accumulator lithium cadmium nicad nimh duracell energizer mercury thermometer barometer fluorescent
-      cfl neon ballast vape toner ink medicine medication meds medical pharmaceutical drug pill tablet cough antibiotic
-      painkiller prescription aspirin paracetamol ointment inhaler insulin ampoule vial chemotherapy needle syringe
-      sharps lancet injection injector epipen hypodermic cannula catheter colostomy stoma dialysis iv intravenous urine
-      blood clinical infectious biohazard biohazardous firework firecracker sparkler flare pyrotechnics ammunition
-      bullet gunpowder grenade shotgun gun weapon`,
+      cfl neon ballast vape toner ink medicine medication meds medical pharmaceutical drug pill vitamin supplement
+      tablet cough antibiotic painkiller prescription aspirin paracetamol ointment inhaler insulin ampoule vial
+      chemotherapy needle syringe sharps lancet injection injector epipen hypodermic cannula catheter colostomy stoma
+      dialysis iv intravenous urine blood clinical infectious biohazard biohazardous firework firecracker sparkler flare
+      pyrotechnics ammunition bullet gunpowder grenade shotgun gun weapon`,
     dirty: 'dirty greasy oily soiled stained filthy unwashed unrinsed contaminated',
     wet: 'wet damp soggy soaked',
     broken: 'broken smashed shattered cracked chipped',

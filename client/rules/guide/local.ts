@@ -69,10 +69,10 @@ export const local: Grammar = {
       pesticid insekticid herbicid fungicid rodenticid mišomor korov glifosat cidokor galica prskanje bilje đubrivo
       gnojivo prihrana repelent autan mamac naftalin insekt komarac muha muva mrav ose buha krpelj pacov baterija
       akumulator litijum litij kadmijum duracell varta živa živin toplomjer termometar barometar fluorescentni neonski
-      neonka vejp toner tinta lijek medicinski farmaceutski tableta kašalj pilula antibiotik aspirin paracetamol brufen
-      inhalator inzulin insulin ampula citostatik igla šprica špric injekcija lanceta braunila kateter stoma dijaliza
-      infuzija urin krv bolnički zarazni infektivni pirotehnika petarda vatromet municija metak barut bomba granata meci
-      raketa baklja mina čahura oružje`,
+      neonka vejp toner tinta lijek medicinski farmaceutski tableta vitamin suplement kašalj pilula antibiotik aspirin
+      paracetamol brufen inhalator inzulin insulin ampula citostatik igla šprica špric injekcija lanceta braunila
+      kateter stoma dijaliza infuzija urin krv bolnički zarazni infektivni pirotehnika petarda vatromet municija metak
+      barut bomba granata meci raketa baklja mina čahura oružje`,
     dirty: 'prljav zaprljan uprljan isprljan umrljan mastan masna zamašćen umašćen zauljen neopran musav',
     wet: 'mokar vlažan pokisao pokisla nakvašen natopljen',
     broken: 'razbijen slomljen polomljen razlupan polupan napukao napukla pukao pukla puknut okrnjen',
