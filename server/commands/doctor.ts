@@ -12,7 +12,7 @@ import { passesIntegrityCheck } from '../database/sqliteCopies';
 import { databaseBytes, formatSize } from '../lib/disk';
 import { smtpMailer } from '../mail/mailer';
 import { readMailFailure } from '../models/health';
-import { listBackups } from '../service/backups';
+import { listBackups } from '../controllers/backups';
 import { usingDatabase } from './terminal';
 
 const remedies: Record<CheckName, string> = {

@@ -9,7 +9,7 @@ import type { Context } from '../lib/context';
 import { requireRoom } from '../lib/disk';
 import { probeDatabase } from '../models/health';
 import { hourMs } from '../rules/time';
-import { freshHours, listBackups } from '../service/backups';
+import { freshHours, listBackups } from './backups';
 import type { Controller } from './shared/controller';
 
 /** The running server knows these already. `doctor` has to find them out. */

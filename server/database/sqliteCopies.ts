@@ -57,7 +57,7 @@ export async function withCopy<Result>(
     if (!(await passesIntegrityCheck(copy))) throw damaged();
     return await place(copy);
   } finally {
-    await rm(copy, { force: true });
+    for (const file of [copy, `${copy}-journal`]) await rm(file, { force: true });
   }
 }
 

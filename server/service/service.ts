@@ -5,7 +5,7 @@ import type { Router } from 'express';
 import type { Context } from '../lib/context';
 import { alignBagTotals } from '../controllers/bagTotals';
 import { isQuietHour, pruneOldRows, pruningTime, refreshCityStats, wipeErased } from '../controllers/maintenance';
-import { backUpIfDue } from './backups';
+import { backUpIfDue } from '../controllers/backups';
 import { drain, listen, createHttpServer } from './httpServer';
 import { attachHub } from '../hub/hub';
 import { createApp } from '../routes/app';

@@ -12,7 +12,7 @@ import { join } from 'node:path';
 
 import { describe, expect, test } from 'vitest';
 
-import { listFailingChecks } from '../controllers/checks';
+import { listFailingChecks } from './checks';
 import { withCopy } from '../database/sqliteCopies';
 import { hourMs } from '../rules/time';
 import { postgresUrl } from '../testing/temporaryDatabase';

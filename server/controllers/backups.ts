@@ -3,7 +3,7 @@ import { mkdir, open, readdir, rename, rm, stat, utimes } from 'node:fs/promises
 import { join } from 'node:path';
 
 import { keptBackups } from '../config/settings';
-import { isQuietHour } from '../controllers/maintenance';
+import { isQuietHour } from './maintenance';
 import { readApplicationId, withCopy } from '../database/sqliteCopies';
 import type { Context } from '../lib/context';
 import { requireRoom } from '../lib/disk';
