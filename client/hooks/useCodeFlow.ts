@@ -11,7 +11,7 @@ import { serverNow } from '@/store/serverClock';
 import { useShownCode } from '@/store/shownCode';
 
 import { type ApiQuery, useApiQuery } from './useApiQuery';
-import { useCodes, useCurrent, useIsWatched } from './useCodes';
+import { useCodes, useIsWatched } from './useCodes';
 
 const tickMs = 500;
 const pollMs = 2500;
@@ -61,8 +61,7 @@ export function useCodeFlow(codeId: string, chosenIds: string[] | undefined): Co
     enabled: mustPoll || !recent,
     refetchInterval: mustPoll && pollMs,
   });
-  const [old] = useCurrent(useMemo(() => single.data && [single.data], [single.data]));
-  const code = recent ?? old;
+  const code = recent ?? single.data;
 
   const dispatch = useCallback(
     (action: FlowAction) => {

@@ -15,11 +15,11 @@ import { useServerClock } from './useServerClock';
 const none: Code[] = [];
 
 /** The codes as they stand now. The result changes only when one of them does. */
-export function useCurrent(codes: StoredCode[] = none): Code[] {
+function useCurrent(codes: StoredCode[] = none): Code[] {
   const states = useServerClock((now) => JSON.stringify(codes.map((code) => stateAt(code, now))));
   return useMemo(() => {
     const parsed = JSON.parse(states) as Pick<Code, 'status' | 'isWaiting'>[];
-    return codes.map((code, index) => ({ ...code, isWaiting: false, ...parsed[index] }));
+    return codes.map((code, index) => ({ ...code, ...parsed[index] }));
   }, [codes, states]);
 }
 
@@ -43,13 +43,13 @@ export function useCodeHistory(filter: CodeStatus | 'waiting' | undefined): ApiL
   const isLocal = filter === 'waiting';
   const history = useApiInfiniteQuery({ ...historyQuery(isLocal ? undefined : filter), enabled: !isLocal });
   const pages = isLocal ? undefined : history.data;
-  const older = useCurrent(pages);
 
   const items = useMemo(() => {
     const recent = new Map(codes.map((code) => [code.id, code]));
-    const all = pages ? older.map((code) => recent.get(code.id) ?? code) : [...codes].reverse();
+    // A code that the phone does not have is too old for the clock to change it.
+    const all: Code[] = pages?.map((code) => recent.get(code.id) ?? code) ?? [...codes].reverse();
     return all.filter((code) => !filter || filter === (code.isWaiting ? 'waiting' : code.status));
-  }, [codes, filter, older, pages]);
+  }, [codes, filter, pages]);
   const source = isLocal ? read : history;
   return { ...source, data: items.length > 0 || source.data ? items : undefined };
 }

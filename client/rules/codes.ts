@@ -22,7 +22,7 @@ export const storedCodeSchema = disposalCodeSchema.extend({
 export type StoredCode = z.infer<typeof storedCodeSchema>;
 
 /** A code as it stands at some moment, with or without a signal. */
-export type Code = StoredCode & { isWaiting: boolean };
+export type Code = StoredCode & { isWaiting?: boolean };
 
 /** A bin with no signal can report a bag for some days after its code's expiry. */
 export const isInReportingTime = ({ expiresAt }: DisposalCode, now: number): boolean =>

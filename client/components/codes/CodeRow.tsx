@@ -1,6 +1,6 @@
 import { palette, type Tone, tones } from '@recycling/contract';
 import type { TFunction } from 'i18next';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCountdown, useMakerName } from '@/hooks/useCodes';
@@ -47,7 +47,7 @@ interface Props {
   action?: ReactNode;
 }
 
-export function CodeRow({ code, onOpen, showsStatus, action }: Props): ReactElement {
+export const CodeRow = memo(function CodeRow({ code, onOpen, showsStatus, action }: Props): ReactElement {
   const { t } = useTranslation();
   const countdown = useCountdown(code);
   const name = useMakerName(code);
@@ -65,4 +65,4 @@ export function CodeRow({ code, onOpen, showsStatus, action }: Props): ReactElem
       onPress={() => onOpen(code.id)}
     />
   );
-}
+});

@@ -1,5 +1,5 @@
 import { type CodeStatus, codeStatuses } from '@recycling/contract';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chips } from '@/components/Chips';
@@ -12,7 +12,7 @@ import type { StackProps } from '@/navigation/routes';
 export function CodesHistoryScreen({ navigation }: StackProps<'CodesHistory'>): ReactElement {
   const { t } = useTranslation();
   const [status, setStatus] = useState<CodeStatus | 'waiting'>();
-  const openCode = (codeId: string): void => navigation.navigate('CodeView', { codeId });
+  const openCode = useCallback((codeId: string) => navigation.navigate('CodeView', { codeId }), [navigation]);
   const filters = [
     { value: undefined, label: t('common.all') },
     ...[...codeStatuses, 'waiting' as const].map((value) => ({ value, label: t(`codes.status.${value}`) })),
