@@ -17,6 +17,7 @@
         height: 100%;
       }
       body {
+        margin: 0;
         overflow: hidden;
         background: #f8fafc;
       }

@@ -1,8 +1,8 @@
 import { createJSONStorage, type PersistStorage } from 'zustand/middleware';
 
-function ignoreFailure<Result>(use: () => Result): Result | null {
+function ignoreFailure<Result>(action: () => Result): Result | null {
   try {
-    return use();
+    return action();
   } catch {
     return null;
   }
