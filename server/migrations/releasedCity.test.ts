@@ -122,7 +122,7 @@ describe.each(releases)('the city of %s', async (release) => {
     const { items } = await as(await openCity(), 'operator').call(adminCalls.listGuideEntries);
 
     const before = answers.find(({ path }) => path === adminCalls.listGuideEntries.path).body.items;
-    expect(items.length).toBeGreaterThanOrEqual(before.length + (release === '0.1.0' ? 1 : 0));
+    expect(items.map(({ item }) => item)).toEqual(expect.arrayContaining(['Leftover food', 'Katran i premazi']));
     expect(before.map(({ id }) => items.find((entry) => entry.id === id))).toMatchObject(
       before.map(({ item, language, category }) => ({ item, language, category })),
     );
