@@ -143,12 +143,12 @@ async function deliver(request: NotificationRequestInput): Promise<void> {
 export const notifications = {
   AndroidImportance: { HIGH: highImportance },
   SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
-  setNotificationHandler: (handler: NotificationHandler) => void (notificationHandler = handler),
-  async setNotificationChannelAsync(id: string, { importance }: { importance: number }) {
+  setNotificationHandler: (handler: NotificationHandler): void => void (notificationHandler = handler),
+  async setNotificationChannelAsync(id: string, { importance }: { importance: number }): Promise<void> {
     // Android never raises the importance of a channel that exists.
     phone.channels.set(id, Math.min(importance, phone.channels.get(id) ?? importance));
   },
-  deleteNotificationChannelAsync: async (id: string) => void phone.channels.delete(id),
+  deleteNotificationChannelAsync: async (id: string): Promise<void> => void phone.channels.delete(id),
   getPermissionsAsync: jest.fn(async () => ({ granted: true, canAskAgain: true })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
   scheduleNotificationAsync: jest.fn(async (request: NotificationRequestInput) =>
