@@ -14,11 +14,11 @@ async function openProgress() {
   await tap(/^On par/);
 }
 
-test('Progress draws the weeks across a new year, and which badges are unlocked', async () => {
+test('Progress draws stored weeks across a new year with none as this week, and which badges are unlocked', async () => {
   await openProgress();
   await screen.findByText('Could not load this');
   answer(calls.readAchievements, () => ({
-    weeks: ['2027-W02', '2027-W01', '2026-W53'].map((week, disposals) => ({ week, disposals })),
+    weeks: ['2021-W02', '2021-W01', '2020-W53'].map((week, disposals) => ({ week, disposals })),
     badges: [badge('first-disposal', at), badge('ten-disposals', null), badge('Night owl', null)],
   }));
   await tap('Try again');
@@ -26,7 +26,7 @@ test('Progress draws the weeks across a new year, and which badges are unlocked'
   expect((await screen.findAllByRole('img')).map(({ props }) => props['aria-label'])).toEqual([
     'Week of 28 Dec: 2 disposals',
     'Week of 4 Jan: 1 disposal',
-    'This week: 0 disposals',
+    'Week of 11 Jan: 0 disposals',
   ]);
   expect(screen.getAllByText(/^(Unl|L)ocked$/).map(({ children }) => children[0])).toEqual([
     'Unlocked',
