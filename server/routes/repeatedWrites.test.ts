@@ -51,6 +51,7 @@ const ways: Record<string, ((city: TestCity) => Promise<Sending>)[]> = {
     (city) => scan(city).then(([bin, request]) => [bin, request, { result: 'already_used', sameScan: true }]),
   ],
   reportHeartbeat: [(city) => city.bin().then((bin) => [bin, { body: { binId: bin.id, status: 'full' } }])],
+  reportBinProblem: [async (city) => [await city.owner(), { params: { id: (await city.bin()).id } }]],
   markWatched: [async (city) => [await city.owner(), { params: { id: await addEpisode(city) } }]],
   attemptQuiz: [
     async (city) => [await city.owner(), { params: { id: await addEpisode(city) }, body: { answers: rightAnswers } }],
