@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium, quietChromium } from './e2e/testing/chromium';
@@ -16,7 +18,7 @@ export default defineConfig({
     { name: 'webkit', testMatch: webKit },
   ],
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: availableParallelism() > 2 ? 3 : 2,
   timeout: 90_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
