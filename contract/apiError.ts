@@ -13,9 +13,9 @@ export class ApiError extends Error {
   readonly status: number | undefined;
   readonly retryAfterSeconds: number | undefined;
   readonly limit: number | undefined;
-  /** The field that was refused, which the server's message names first. */
+  /** The field that failed validation, which the server's message names first. */
   readonly field: string | undefined;
-  /** On a keyed write whose outcome is unknown: asks the server whether it went through, and changes nothing. */
+  /** For an idempotent write whose outcome is unknown: asks the server whether it succeeded, and changes nothing. */
   wasDone?: () => Promise<boolean>;
 
   constructor(
@@ -30,7 +30,7 @@ export class ApiError extends Error {
   }
 }
 
-/** An error page of a proxy or a Wi-Fi portal is no answer from the server. */
+/** An error page from a proxy or a Wi-Fi portal counts as `no_answer`. */
 export function toApiError(reply: { status: number; data: unknown; headers: Record<string, unknown> }): ApiError {
   const body = errorSchema.safeParse(reply.data).data;
   if (!body) return new ApiError('no_answer');
@@ -42,8 +42,8 @@ export const hasErrorCode = (error: unknown, ...codes: string[]): boolean =>
   error instanceof ApiError && codes.includes(error.code);
 
 /**
- * The write, or an earlier try of it, may have gone through, so its idempotency key must be kept. A lapsed sign-in and
- * a rate limit are refused before the key is looked up, and so say nothing of an earlier try.
+ * The write, or an earlier attempt, may have succeeded, so its idempotency key must be kept. An expired session and a
+ * rate limit are rejected before the key is looked up, so they say nothing about an earlier attempt.
  */
 export function isOutcomeUnknown(error: unknown): boolean {
   if (!(error instanceof ApiError)) return Boolean(error);

@@ -11,7 +11,7 @@ const percentSchema = z.number().min(0).max(100);
 export const fillSchema = z.partialRecord(categorySchema, percentSchema);
 export type Fill = z.infer<typeof fillSchema>;
 
-/** A faulty sensor must not silence its bin, so a reading that makes no sense is left out. */
+/** Drops invalid readings, so that a faulty sensor does not get its bin's heartbeat rejected. */
 function soundReadings(given: unknown): Fill | undefined {
   const readings = z.record(z.string(), z.unknown()).safeParse(given).data;
   if (!readings) return undefined;

@@ -5,7 +5,7 @@ import { typedLine } from './fields';
 /** A battery under this puts its bin on the crew's sheet. */
 export const lowBatteryPercent = 20;
 
-/** A value that makes no sense becomes null, so that it never costs the heartbeat. */
+/** An invalid value becomes null, so that it never gets the heartbeat rejected. */
 const lenient = <Value>(schema: z.ZodType<Value, Value>) => schema.nullish().catch(null);
 
 /** What a bin says of itself, in a heartbeat or in the agent's status line. */

@@ -22,13 +22,13 @@ export interface Call {
   idempotent?: true;
   status: 200 | 201 | 202 | 204;
   reply?: z.ZodType;
-  /** A reply of which this holds goes out with the status 503, for monitors that read nothing else. */
+  /** If true for a reply, it is sent with status 503, for monitors that read only the status. */
   isUnhealthy?(reply: unknown): boolean;
   /** The reply is a file of one of these media types. */
   download?: readonly string[];
   /** The errors that are particular to this call. */
   errors?: readonly ErrorCode[];
-  /** The refusals that this write meets when it is repeated, and that mean it has been done. */
+  /** The error codes that a retry of this write gets when the first attempt succeeded. */
   doneIf?: readonly ErrorCode[];
 }
 
@@ -37,7 +37,7 @@ type IfAny<Names, Then> = [Names] extends [never] ? unknown : Then;
 type Params<C extends Call> = IfAny<PathNames<C['path']>, { params: Record<PathNames<C['path']>, string> }>;
 interface IdempotencyHeaders {
   idempotencyKey?: string;
-  /** Asks what came of an earlier request with this key, and does nothing new: the answer is its reply, or `not_done`. */
+  /** Only looks up an earlier request with this idempotency key: the server returns its reply, or `not_done`. */
   replayOnly?: boolean;
 }
 type Keyed<C extends Call> = C extends { idempotent: true } ? IdempotencyHeaders : unknown;

@@ -132,7 +132,7 @@ export const importLimits = { megabytes: 20, rows: 100_000 } as const;
 export interface ImportOptions {
   encoding?: string;
   sheet?: string;
-  /** Each as FIELD=HEADER. With no header, that field's column is passed over. */
+  /** Each as FIELD=HEADER. With an empty header, that field's column is ignored. */
   columns?: string[];
   /** For bins whose row names none, such as "glass,paper". */
   categories?: string;

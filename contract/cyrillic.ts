@@ -14,7 +14,7 @@ const ownSpellings = new Map([
 const seam =
   /^(?:(?:dez)?in(?=jek[ct])|kon(?=ju[gnk])|(?:iz)?van(?=jez)|tan(?=jug)|(?:na|o|po|pre)d(?=ž(?:anr|al|[ie][lv]|up|v)))/i;
 
-/** A marked word, which is captured, or i18next's blanks and references, or HTML's tags and entities. */
+/** A word in backticks, which is captured, or i18next's placeholders and references, or HTML's tags and entities. */
 const notForReading = /`([^`]*)`|\{\{[^{}]*\}\}|\$t\([^()]*\)|<\/?(?:[a-z][^<>]*|\d+)>|&#?\w+;/.source;
 const piece = new RegExp(`${notForReading}|[^\\s\`{<&$]+`, 'g');
 const address = /@|:\/\/|^\W?\/\w|\w\.(?:ba|rs|hr|com|org|net|eu|info|csv|xlsx|json)\b|^\W?(?:e-mail|wi-fi)/i;
@@ -41,8 +41,8 @@ function respell(latin: string): string {
 export const withoutMarks = (text: string): string => text.replace(/`([^`]*)`/g, '$1');
 
 /**
- * The local language's Latin text in Cyrillic. What is between backticks stays Latin, and so do blanks, markup,
- * addresses, codes, abbreviations such as PET, and words whose spelling shows that they are foreign.
+ * Transliterates the local language's Latin text to Cyrillic. Text in backticks stays Latin, and so do placeholders,
+ * markup, addresses, codes, abbreviations such as PET, and words with a foreign spelling.
  */
 export function toCyrillic(latin: string): string {
   // The Icelandic Ð is often typed for Đ.

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-/** Every stable error code, with the HTTP status that it travels under. */
+/** Every stable error code, with its HTTP status. */
 export const errorStatuses = {
   bad_request: 400,
   bad_address: 400,
@@ -48,7 +48,7 @@ export const errorStatuses = {
 } as const;
 export type ErrorCode = keyof typeof errorStatuses;
 
-// Any code passes, so that an installed app survives a server that has learnt a new one.
+// Any code is accepted, so that an installed app keeps working when the server adds a new one.
 export const errorSchema = z
   .object({
     error: z.string(),

@@ -7,13 +7,13 @@ interface LanguageFacts {
   tag: string;
   /** What `Intl` is asked for. */
   formats: string;
-  /** The languages of the devices and browsers that get this one. */
+  /** The device and browser languages that map to this one. */
   serves: readonly string[];
   /** What else a spreadsheet may call it. */
   alsoCalled: readonly string[];
 }
 
-/** Every language that the texts are written in. The first is for those whose own is not here. */
+/** Every language that the texts are written in. The first is the fallback. */
 export const languageInfo = {
   en: {
     name: 'English',

@@ -2,12 +2,12 @@
 export const limits = {
   activeCodes: 5,
   codeLifetimeHours: 72,
-  /** A reward's `perHousehold` holds for any so many days. */
+  /** The length of the rolling window for a reward's `perHousehold`. */
   rewardLimitDays: 30,
   /** How long after a code's expiry a bin may still report a bag that went in before it. */
   lateReportDays: 14,
   members: 10,
-  /** One mailbox makes codes for so many households in any `mailboxDays`. */
+  /** How many households one mailbox may issue codes for in any `mailboxDays`. */
   householdsPerMailbox: 2,
   /** How long the hash of a mailbox is kept, for that limit and for a pause that follows its owner. */
   mailboxDays: 30,

@@ -31,7 +31,7 @@ export function inScript(text: string, language: Language, locale: Locale): stri
   return locale === 'sr-Cyrl' && language === 'sr' ? toCyrillic(text) : withoutMarks(text);
 }
 
-/** One language's texts, however deeply nested, as they are shown in `locale`. Fill their blanks afterwards. */
+/** One language's texts, however deeply nested, as they are shown in `locale`. Fill in placeholders afterwards. */
 export function textsIn<Texts>(textsByLanguage: Record<Language, Texts>, locale: Locale): Texts {
   const { language } = localeInfo[locale];
   return JSON.parse(JSON.stringify(textsByLanguage[language]), (_key, value: unknown) =>

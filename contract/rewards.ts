@@ -54,7 +54,7 @@ export const voucherSchema = z
   .meta({ id: 'Voucher', description: 'It keeps the title, partner and cost that it was bought at.' });
 export type Voucher = z.infer<typeof voucherSchema>;
 
-/** A voucher is good up to and including its expiry. Times are milliseconds on the server's clock. */
+/** A voucher is valid up to and including its expiry. Times are milliseconds on the server's clock. */
 export function voucherStatusAt(isUsed: boolean, expiresAt: number, now: number): VoucherStatus {
   if (isUsed) return 'used';
   return now > expiresAt ? 'expired' : 'issued';

@@ -1,10 +1,10 @@
 import type { Category } from './fields';
 import { limits } from './limits';
 
-/** A token's remainder by this names its category, so that a bin with no connection knows which flap to open. */
+/** A token modulo this gives its category, so that a bin with no connection knows which flap to open. */
 export const tokenDivisor = 97n;
 
-// Bins in the street know these numbers, so none may change.
+// Installed bins rely on these numbers, so none may change.
 export const tokenRemainders: Record<Category, bigint> = { plastic: 1n, paper: 2n, glass: 3n, metal: 4n };
 
 const tokenPattern = new RegExp(`^\\d{${limits.tokenDigits}}$`);

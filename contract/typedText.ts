@@ -1,11 +1,12 @@
 // Typed and pasted text is cleaned here and nowhere else. The schemas in fields.ts apply it, in the forms and the server.
 
-// The first group is the joiner or selector that an emoji needs. What follows it draws nothing, or turns the text round.
+// The first group is a joiner or selector that an emoji needs. The rest matches invisible and text-direction
+// characters.
 const invisible =
   /(\p{Extended_Pictographic}[\uFE0F\u{1F3FB}-\u{1F3FF}]?\u200D(?=\p{Extended_Pictographic})|\p{Emoji}\uFE0F)|\p{Default_Ignorable_Code_Point}/gu;
 const drawnAsSpace = /[\u2028\u2029\u2800]/g;
 
-/** Text with nothing in it that a reader cannot see. */
+/** Removes invisible characters. */
 export const cleanText = (text: string): string =>
   text.replace(invisible, '$1').replace(drawnAsSpace, ' ').trim().normalize();
 

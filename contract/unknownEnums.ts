@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
-// Phones are updated late, so a server may send words (a category, a status, a reason) that the app has never heard.
+// Phones are updated late, so a server may send enum values (a category, a status, a reason) that the app does not
+// know.
 
 const unknown = 'unknown';
 
@@ -11,7 +12,7 @@ export function orUnknown<Word extends string>(
   return z.enum([...words.options, unknown]).meta({ enum: words.options });
 }
 
-/** An answer hinges on a word that this version does not know. */
+/** A response depends on an enum value that this version does not know. */
 export class UnknownEnumError extends Error {}
 
 const dropped = Symbol('passed over');
@@ -36,7 +37,8 @@ function dropUnknownEnums(schema: z.core.$ZodType, value: unknown): unknown {
     const inner = dropUnknownEnums(schema.unwrap(), value);
     if (inner !== dropped) return inner;
     if (!(schema instanceof z.ZodNullable)) return undefined;
-    // A null word has a meaning of its own, such as "not for these bins". A null record is just not there.
+    // A null enum has its own meaning, such as "not for these bins", so it is dropped instead. A null record is just
+    // absent.
     return typeof value === 'string' ? dropped : null;
   }
   return value;

@@ -6,7 +6,7 @@ import { watchedHouseholdSchema } from './flags';
 import { daySchema } from './report';
 import { noteSchema } from './staffLog';
 
-/** Counting a whole bin's bags leaves out the cancelled codes of a household that has had more of them than this. */
+/** Crediting all of a bin's bags at once skips the cancelled codes of a household with more of them than this. */
 export const usualCancelledBags = 3;
 
 export const uncountedResults = ['expired', 'category_mismatch'] as const;

@@ -22,7 +22,7 @@ const deskVoucherSchema = voucherSchema
   .meta({ id: 'DeskVoucher' });
 export type DeskVoucher = z.infer<typeof deskVoucherSchema>;
 
-// A code travels in the body, because proxies log addresses.
+// The voucher code is sent in the body, because proxies log URLs.
 const atDesk = {
   method: 'post',
   access: 'staff',

@@ -7,7 +7,9 @@ export const flagRules = {
   /** A bag under this weighs next to nothing. The schema's index of light bags has the same number. */
   lightGrams: 50,
   lightBags: 3,
-  /** A household is flagged past this share of the weekly limit on codes, so that stopping just short hides nothing. */
+  /**
+   * A household is flagged above this share of the weekly code limit, so staying just under the limit is noticed too.
+   */
   limitShare: 0.8,
   crowdHouseholds: 4,
   crowdMinutes: 10,

@@ -15,7 +15,7 @@ import { byCategory, idSchema, timeSchema } from '../fields';
 import { binSchema, guideEntrySchema } from '../records';
 import { rewardSchema } from '../rewards';
 
-// The records that operators keep. Their lists come whole, retired ones included.
+// The records that operators edit. Their lists are not paged, and include retired records.
 
 const versioned = { id: z.string(), version: z.string().describe('Changes whenever staff or an import edit it.') };
 const managed = { ...versioned, retired: z.boolean() };

@@ -36,7 +36,7 @@ async function checkMailLogin({ smtpUrl, mailFrom }: Settings): Promise<string |
   return mailer.failure();
 }
 
-/** A login cannot show that a sender is refused, so the service leaves word of its own latest attempt. */
+/** An SMTP login does not reveal a rejected sender, so this reads the stored result of the server's latest attempt. */
 async function checkServiceMail({ databaseUrl }: Settings): Promise<string | null> {
   const failure = await usingDatabase(openExistingDatabase(databaseUrl), ({ read }) => readMailFailure(read)).catch(
     () => null,

@@ -18,7 +18,7 @@ export interface ImportFlags extends Omit<ImportOptions, 'columns'> {
   json?: boolean;
 }
 
-/** Stops one byte past the limit, which is enough for a refusal. */
+/** Stops one byte past the size limit, which is enough to reject the file. */
 function readBytes(path: string): Promise<Buffer> {
   return buffer(createReadStream(path, { end: maxFileBytes })).catch((error: NodeJS.ErrnoException) => {
     throw new Error(`Cannot read ${path}: ${error.code === 'ENOENT' ? 'there is no such file.' : error.message}`);

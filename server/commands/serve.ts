@@ -13,7 +13,7 @@ export async function serve(): Promise<void> {
   if (!smtpUrl || !mailFrom) {
     throw new Error('Set SMTP_URL and MAIL_FROM: nobody can sign in without mail. To try it out, run "demo".');
   }
-  // Written at once, or an upgrade, which keeps the event loop, would show its progress only at the end.
+  // Synchronous, or a migration, which blocks the event loop, would show its progress only at the end.
   const log = pino(pino.destination({ sync: true }));
   const stopped = stopSignal();
   const opening = openServedDatabase(settings.databaseUrl, (message) => log.info(message));

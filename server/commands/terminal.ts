@@ -1,6 +1,6 @@
 import type { Database } from '../database/database';
 
-/** For people. Standard output is kept for a command's result. */
+/** Prints a message for the user. Standard output is kept for a command's result. */
 export function tell(message: string): void {
   process.stderr.write(`${message}\n`);
 }
@@ -19,7 +19,7 @@ export async function usingDatabase<Result>(
 
 export function stopSignal(): Promise<void> {
   return new Promise((resolve) => {
-    // Heard every time: npm passes on a Ctrl+C that the terminal has sent already.
+    // `on` rather than `once`: npm forwards a Ctrl+C that the terminal has already sent.
     process.on('SIGTERM', () => resolve()).on('SIGINT', () => resolve());
   });
 }

@@ -47,7 +47,7 @@ const trustProxySchema = z
   .refine((text) => text !== 'true', "must name the proxy's addresses or count its hops: true would trust any caller")
   .transform((text) => (/^\d+$/.test(text) ? Number(text) : text !== 'false' && text));
 
-// Every browser is told this address, so it holds no password.
+// This URL is sent to every browser, so it must not contain a password.
 const tilesUrlSchema = z.string().refine(
   (url) =>
     /^https?:\/\/[\w.:-]+\/\S+$/.test(url) &&

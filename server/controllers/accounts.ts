@@ -43,7 +43,7 @@ export const signOutOthers: Controller<'signOutOthers'> = (context, { caller }) 
     for (const { tokenHash } of await endOtherSignIns(tx, user.id, caller.tokenHash)) {
       publish({ kind: 'signedOut', userId: user.id, tokenHash });
     }
-    // Even if no sign-in was left to end: whoever has the lost phone may have signed it out.
+    // Even if no session was left to end: whoever has the lost phone may have signed out after seeing the codes.
     if (user.householdId !== null) await replaceSeenCodes(tx, user.householdId, publish);
   });
 

@@ -13,7 +13,7 @@ import { hourMs, minuteMs } from '../rules/time';
 /** A day, with room for a change of the clocks and for the copying. */
 export const freshHours = 26;
 
-/** In a nightly copy's header. It tells that copy from one that a person made under the same kind of name. */
+/** The SQLite application id of nightly backups, which tells them from manual backups with a similar name. */
 const nightlyId = 0x52524e42;
 
 interface Backup {
@@ -22,7 +22,7 @@ interface Backup {
   isNightly: boolean;
 }
 
-/** The copies in `folder`, newest first. Those that a wrong clock has dated ahead come last, as if oldest. */
+/** The backups in `folder`, newest first. Those dated in the future by a wrong clock come last, as if oldest. */
 export async function listBackups(folder: string, now: number, timeZone: string): Promise<Backup[]> {
   const entries = await readdir(folder, { withFileTypes: true }).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'ENOENT') throw error;
@@ -62,7 +62,7 @@ export async function backUpIfDue(context: Context): Promise<void> {
   }
 
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  // What a killed server left.
+  // Removes the unfinished backups of a server that was killed.
   for (const name of await readdir(folder)) if (/^nightly\.\d+\.unfinished/.test(name)) await rm(join(folder, name));
   await requireRoom(folder, databaseUrl);
   const place = async (copy: string): Promise<void> => {

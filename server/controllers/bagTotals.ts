@@ -5,7 +5,7 @@ import { monthOfDay } from '../rules/months';
 
 const daysPerNotice = 30;
 
-/** Counts the totals anew if they do not go by the city's days: after an upgrade, or a change of time zone. */
+/** Recomputes the daily totals if they are not in the city's time zone: after an upgrade, or a change of zone. */
 export async function alignBagTotals({
   database,
   settings,

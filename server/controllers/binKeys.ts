@@ -6,7 +6,7 @@ import { digest, randomSecret } from '../lib/secrets';
 
 export type KeyedBin = Omit<KeyHolder, 'keyHash'> & { key: string };
 
-/** Makes a key for each bin and ends its old one, for all or none. Only hashes are kept, so the keys show just once. */
+/** Replaces the keys of all these bins atomically. Only hashes are stored, so the keys are shown just once. */
 export function replaceBinKeys(database: Database, binIds: string[]): Promise<KeyedBin[]> {
   const ids = [...new Set(binIds)];
   return database.write(async (tx) => {

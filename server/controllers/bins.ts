@@ -23,7 +23,7 @@ async function showChange(tx: Queries, id: string, now: number): Promise<void> {
 }
 
 /**
- * A scan shows that a bin is alive, but only heartbeats start the watch for silence: a bin that sends none would
+ * A scan shows that a bin is alive, but only a heartbeat starts offline detection: a bin that sends none would
  * otherwise show as offline between bags.
  */
 export async function noteScanFrom(tx: Queries, bin: Callers['bin'], now: number): Promise<void> {
@@ -48,7 +48,7 @@ export const reportHeartbeat: Controller<'reportHeartbeat'> = ({ database, clock
   return database.write(async (tx) => {
     const now = clock();
     await saveBinState(tx, bin.id, { ...report, lastSeenAt: now });
-    // Phones see neither per cents nor health, so they keep their list.
+    // Phones are not shown fill levels or health, so those alone do not invalidate their cached list.
     if (report.status !== bin.status || !areSameFull || isSilent(bin, now)) await showChange(tx, bin.id, now);
   });
 };

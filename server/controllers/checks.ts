@@ -38,10 +38,10 @@ const checks: Record<CheckName, (subject: Subject) => Promise<void>> = {
     throw new Error(`${backupDir} holds no backup from the last ${freshHours} hours.`);
   },
   async disk({ settings: { databaseUrl, backupDir } }) {
-    // A missing database is the first check's to report.
+    // The database check reports a missing database.
     if (isPostgresUrl(databaseUrl) || !existsSync(databaseUrl)) return;
     await requireRoom(databaseUrl, databaseUrl);
-    // A folder that is missing or unreadable is the backup check's.
+    // The backup check reports a missing or unreadable folder.
     if (backupDir) {
       await requireRoom(backupDir, databaseUrl).catch((error: NodeJS.ErrnoException) => {
         if (!error.code) throw error;

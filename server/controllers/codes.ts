@@ -70,7 +70,7 @@ export const readCode: Controller<'readCode'> = ({ database, clock }, { caller, 
 export const markCode: Controller<'markCode'> = (context, { caller, params: { id }, body }) =>
   writeAsMember(context, caller, async (tx, { id: householdId }, publish) => {
     const code = orNotFound(await findCode(tx, { householdId, id }), 'code');
-    // The stored status, since a code that has only run out may still count, and a mark may arrive late.
+    // Uses the stored status, since a code past its expiry may still be credited, and the mark may arrive late.
     if (code.status === 'active') {
       await saveMarks(tx, id, {
         bagIn: Number(body.bagIn ?? code.bagIn),

@@ -74,7 +74,7 @@ export const joinHousehold: Controller<'joinHousehold'> = async (context, { call
     await consumeRateLimits(tx, rateLimits, context.clock());
     const match = await findJoinCode(tx, { joinCode: body.code });
     const household = match && (await lockHousehold(tx, match));
-    // Returned rather than thrown, so that the wrong try is stored. The code may have changed while we waited.
+    // Returned rather than thrown, so that the failed attempt is committed. The code may have changed during the wait.
     if (household?.joinCode !== body.code) return undefined;
 
     await refundRateLimits(tx, rateLimits);
@@ -96,7 +96,7 @@ export const regenerateJoinCode: RecordController<typeof calls.regenerateJoinCod
     publish(householdChanged(household.id));
     return household.id;
   },
-  // The caller is checked here, so that a repeat is checked too. A refusal undoes the change.
+  // The caller is checked here, so that a retry is checked too. An error rolls the change back.
   async load(context, { caller, params }, db, id) {
     const household = orNotFound(params.id === id ? await findHousehold(db, { id }) : undefined, 'household');
     requireOwner(household, caller);
@@ -106,7 +106,7 @@ export const regenerateJoinCode: RecordController<typeof calls.regenerateJoinCod
 
 export const transferHousehold: Controller<'transferHousehold'> = (context, request) =>
   manage(context, request, async (tx, household, publish) => {
-    // A repeat comes from someone who is no longer the owner, and finds it done.
+    // A retry comes from someone who is no longer the owner, and must still succeed.
     if (household.ownerId === request.body.userId) return householdView(context, tx, household);
     requireOwner(household, request.caller);
     publish(householdChanged(household.id));

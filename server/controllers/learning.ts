@@ -14,7 +14,7 @@ import type { Controller, RecordController } from './shared/controller';
 import { pointsChanged, writeAsUser } from './shared/membership';
 import { wholeList } from './shared/views';
 
-/** The version stands for the questions, their order and their answers. */
+/** The version covers the questions, their order and their answers. */
 async function offeredQuiz(
   db: Queries,
   quizId: string,

@@ -17,10 +17,10 @@ export async function refreshCityStats({ database, clock, settings }: Context): 
   );
 }
 
-/** More than the hour between rounds, so that pruning catches up after the server has been off. */
+/** Longer than the hourly interval, so that pruning catches up after the server has been off. */
 const maxStepMs = 6 * hourMs;
 
-/** The time to prune by. It follows the clock in small steps, so that one that is wrong for a while costs no data. */
+/** The time that pruning treats as now. It follows the clock in small steps, so a brief clock error deletes no data. */
 export function pruningTime({ database, clock }: Context, mayAdvance: boolean): Promise<number> {
   return database.write(async (tx) => {
     const now = clock();

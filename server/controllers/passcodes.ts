@@ -22,7 +22,7 @@ async function mailPasscode(
   const factor = settings.rateLimitFactor;
   const isGuessed = await checkRateLimits(database.read, wrongPasscodeLimits(email, network, factor), now);
   const digits = isGuessed ? limits.longPasscodeDigits : limits.passcodeDigits;
-  // Counted apart, so that residents who share the office's network cannot use up staff's mails.
+  // A separate limit, so that residents on the office's network cannot use up the staff's passcode mails.
   const pool = (await findRoles(database.read, email)) ? `${network} staff` : network;
   const { ofNetwork, ofAddress, trickle } = passcodeMailLimits(email, pool, digits, factor);
 
@@ -37,7 +37,7 @@ async function mailPasscode(
 
   await requireRoom(checkRateLimits);
   const [id, passcode] = [newId(), randomDigits(digits)];
-  // Stored first, since a slow mail server delivers what it has not yet answered for.
+  // Stored first, since a slow mail server may deliver the mail before it acknowledges it.
   await database.write(async (tx) => {
     await requireRoom(countHits, tx);
     await addPasscode(tx, {
@@ -56,7 +56,7 @@ async function mailPasscode(
   if (delivery === 'unreachable') {
     await database.write(async (tx) => {
       await refundRateLimits(tx, [ofNetwork, ...ofAddress, trickle]);
-      // Or it would push out a passcode that did arrive.
+      // Otherwise it would displace an earlier passcode that did arrive.
       await erasePasscodes(tx, 'id', id);
     });
     throw new ApiError('mail_unavailable', 'The passcode could not be mailed. Try again.');
@@ -65,6 +65,6 @@ async function mailPasscode(
 
 export const requestPasscode: Controller<'requestPasscode'> = (context, { body: { email }, caller, language }) =>
   mailPasscode(context, email, caller, language).catch((error: unknown) => {
-    // The stores' reviewer needs no mail, and may have no mailbox.
+    // The app stores' reviewer has a fixed passcode, and may have no mailbox.
     if (!(error instanceof ApiError && email === context.settings.reviewer?.email)) throw error;
   });

@@ -85,7 +85,7 @@ export const redeemReward: RecordController<typeof calls.redeemReward> = {
     const rewardId = request.params.id;
     const now = clock();
     requireNotPaused(household);
-    // Taken first, so that the terms below are read under the reward's lock. A refusal puts it back.
+    // Taken first, so that the terms below are read under the reward's lock. An error rolls this back.
     const wasInStock = await takeFromStock(tx, rewardId);
     const offer = orNotFound(await findOffer(tx, rewardId), 'reward');
     const { partnerId, partner, title, titles, cost, validDays } = offer;

@@ -33,11 +33,11 @@ interface ScanRequest {
 interface Verdict {
   result: ScanResult;
   category: Category;
-  /** This very post has counted before. */
+  /** This is a retry of a request that has already been credited. */
   sameScan?: boolean;
 }
 
-/** Tells the household now, and keeps it for a phone that asks later. */
+/** Sends the scan's result to the household, and stores it for phones that fetch it later. */
 async function publishScan(
   tx: Queries,
   { householdId, codeId }: { householdId: string; codeId: string },
@@ -52,7 +52,10 @@ async function publishScan(
   else publish({ kind: 'event', householdId, name: 'codeRejected', argument: { ...scan, result } });
 }
 
-/** Judges, logs and acts on a scan. An unknown token is returned rather than thrown, so that the log keeps its row. */
+/**
+ * Validates, logs and applies a scan. An unknown token is returned rather than thrown, so that its log row is
+ * committed.
+ */
 async function processScan(
   context: Context,
   tx: Queries,
@@ -62,7 +65,7 @@ async function processScan(
 ): Promise<Verdict | undefined> {
   const { token, category: named, secondsAgo, scanId = null } = body;
   const household = isToken(token) ? await lockHouseholdOfToken(tx, { token }) : undefined;
-  // Read under the lock, so that a scan or cancel that came first shows.
+  // Read under the lock, in case another scan or a cancellation came first.
   const code = household && (await findCodeByToken(tx, { token, binId: bin.id }));
   const now = context.clock();
   const weightGrams = plausibleWeight(body.weightGrams);
@@ -90,10 +93,10 @@ async function processScan(
   const bag = result === 'already_used' ? await findDisposal(tx, { codeId }) : undefined;
   if (bag?.binId === bin.id) {
     const sameScan = scanId !== null && scanId === bag.scanId;
-    // The bin is repeating itself, which is no news to the household.
+    // A retry or a repeated read by the scanner: the household need not be notified.
     if (sameScan || isRepeatedRead(bag.verifiedAt, at)) return { result, category, sameScan };
   }
-  // A bin has now been told so, and neither a late report nor a clock that is set back may revive the code.
+  // A bin has been told that it expired, so neither a late report nor a clock that is set back may revive the code.
   if (result === 'expired' && !isAheadOfClock(code, now)) await closeCode(tx, { id: codeId, status: 'expired' });
   const lastScan = { kind, result, binId: bin.id, binName: bin.name, at: isoTime(at) };
   await publishScan(tx, { householdId: household.id, codeId }, lastScan, publish);

@@ -11,7 +11,7 @@ import { findServiceCode, replaceServiceCodes } from '../models/serviceCodes';
 import { judgeCategory, type Scan, scanTime } from '../rules/scan';
 import { dayMs, isoTime } from '../rules/time';
 
-/** Only hashes are kept, so the tokens show just once. */
+/** Only hashes are stored, so the tokens are shown just once. */
 export const makeServiceCodes = ({ database, clock }: Context): Promise<ServiceCodes> =>
   database.write(async (tx) => {
     await lockRecords(tx);
@@ -28,7 +28,7 @@ export const makeServiceCodes = ({ database, clock }: Context): Promise<ServiceC
     return { expiresAt: isoTime(expiresAt), tokens };
   });
 
-/** Undefined if the token is no service code. A test is not logged, so that it is in no figure. */
+/** Undefined if the token is not a service code. Test scans are not logged, so that they affect no statistics. */
 export async function scanServiceCode(
   tx: Queries,
   binId: string,

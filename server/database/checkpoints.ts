@@ -11,21 +11,21 @@ const writesPerCheckpoint = 3000;
 const maxGapMs = 60_000;
 const maxPasses = 8;
 const fewPages = 300;
-/** Cutting 256 MB off a file stops the server for half a second. */
+/** Truncating a file by 256 MB blocks the server for half a second. */
 const bytesPerCut = 8 * 2 ** 20;
 const maxMisses = 6;
 const cutPauseMs = 20;
 
 export interface Checkpoints {
   countWrite(): void;
-  /** Shrinks the log to nothing. SQLite cuts it only at a commit, so `commit` must make one. */
+  /** Empties the write-ahead log. SQLite truncates it only at a commit, so `commit` must make one. */
   emptyLog(commit: () => Promise<unknown>): Promise<void>;
   close(): Promise<void>;
 }
 
 /**
- * Copies the write-ahead log into the database on another thread. It buys no throughput, but once a long read has let
- * the log grow to 100 MB, SQLite's own copying stops the server for 480 ms, and this for 25.
+ * Checkpoints the write-ahead log on another thread. Throughput is the same, but once a long read has let the log grow
+ * to 100 MB, SQLite's own checkpoint blocks the server for 480 ms, and this one for 25.
  */
 export function backgroundCheckpoints(writer: Sqlite.Database, file: string): Checkpoints {
   writer.pragma('wal_autocheckpoint = 0');
@@ -45,7 +45,7 @@ export function backgroundCheckpoints(writer: Sqlite.Database, file: string): Ch
       if (checkpointed - copied < fewPages) break;
       copied = checkpointed;
     }
-    // The log starts over only once all of it is copied, which under steady writes only the writer can bring about.
+    // The log restarts only after a complete checkpoint, which under steady writes only the writer can achieve.
     if (!writer.inTransaction) writer.exec(checkpoint);
   }
 

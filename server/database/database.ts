@@ -9,35 +9,35 @@ export type HouseholdEvent = {
   [Name in HubEventName]: { kind: 'event'; householdId: string; name: Name; argument: HubArgument<Name> };
 }[HubEventName];
 
-/** News for the hubs of all servers. */
+/** A message for the hubs of all servers. */
 export type HubMessage =
   | HouseholdEvent
   | { kind: 'membership'; userId: string; householdId: string | null }
   /** Without a `tokenHash`, all of the user's sign-ins have ended. */
   | { kind: 'signedOut'; userId: string; tokenHash?: string };
 
-/** Queues a signal, which goes out once the transaction is durable and never if it is undone. */
+/** Queues a hub message, which is sent once the transaction is durable, and never if it is rolled back. */
 export type Publish = (signal: HubMessage) => void;
 
 export interface HubMessageListener {
   onMessage(signal: HubMessage): void;
-  /** While it is not connected, signals are missed. */
+  /** Hub messages are missed while the listener is disconnected. */
   onConnected(connected: boolean): void;
 }
 
-/** It must wait for nothing but `tx`: on SQLite any other wait stalls every writer. It may be run again. */
+/** It must await nothing but `tx`: on SQLite any other wait stalls every writer. It may be retried. */
 export type Write<Result> = (tx: Queries, publish: Publish) => Promise<Result>;
 
 export interface Database {
   /** For quick reads of committed data. */
   read: Queries;
-  /** For long reads: they see one snapshot and hold up nobody. */
+  /** For long reads: they see one snapshot and block no other query. */
   report<Result>(work: (snapshot: Queries) => Promise<Result>): Promise<Result>;
   /** Runs `work` as one transaction, and settles once that is durable. */
   write<Result>(work: Write<Result>): Promise<Result>;
   /** Runs schema changes, all or nothing, one process at a time. On SQLite a delete does not cascade in them. */
   changeSchema(work: (db: Queries) => Promise<void>): Promise<void>;
-  /** On SQLite, wipes the log's copies of old rows, unless a long read still needs them. It holds up nobody. */
+  /** On SQLite, wipes old rows from the write-ahead log, unless a long read still needs them. It blocks no query. */
   emptyLog(): Promise<void>;
   /** On SQLite, wipes every trace of these tables' deleted rows from the file. Writes wait meanwhile. */
   rewriteTables(tables: readonly (keyof Tables)[]): Promise<void>;
@@ -59,10 +59,10 @@ export class DatabaseUnavailable extends Error {
   }
 }
 
-/** Part of what is stored cannot be read. Only a restore mends that, so bins keep their bags as in any outage. */
+/** The database is corrupt. Only a restore fixes that, so bins keep their confirmations queued as in any outage. */
 export class DatabaseCorrupt extends DatabaseUnavailable {}
 
-/** Passes on the failures of one database's queries, and remembers damage among them. */
+/** Passes on the errors of one database's queries, and remembers whether any showed corruption. */
 export class CorruptionMonitor {
   isCorrupt = false;
 

@@ -5,7 +5,7 @@ import type Sqlite from 'better-sqlite3';
 import { DatabaseUnavailable, type HubMessage, type Write } from './database';
 import { queriesOver, statementRunner } from './sqliteQueries';
 
-/** Bounds how long one commit keeps the event loop. */
+/** Limits how long one commit blocks the event loop. */
 const maxGroup = 64;
 const lockWaitMs = 10_000;
 const lockPollMs = 2;
@@ -22,8 +22,8 @@ export interface GroupCommit {
 }
 
 /**
- * The writes that arrive together share a commit, and so one flush to disk. Each has a savepoint of
- * its own. No caller hears anything, not even a refusal, until the commit is durable.
+ * Writes that arrive together share a commit, and so one flush to disk. Each has its own savepoint. No caller gets a
+ * result, not even an error, until the commit is durable.
  */
 export function groupCommit(connection: Sqlite.Database, publish: (signal: HubMessage) => void): GroupCommit {
   const run = statementRunner(connection);
@@ -58,7 +58,7 @@ export function groupCommit(connection: Sqlite.Database, publish: (signal: HubMe
         job.resolve(result);
       };
     } catch (error) {
-      // On a full disk SQLite may have undone the whole group already.
+      // On a full disk SQLite may have rolled back the whole group already.
       if (!connection.inTransaction) throw error;
       run('rollback to job');
       run('release job');

@@ -35,7 +35,7 @@ async function open(url: string, prepare: (database: Database) => Promise<void>)
   }
 }
 
-/** Creates or migrates the database as needed, lets `fill` write to it, and says what it did through `tell`. */
+/** Creates or migrates the database as needed, lets `fill` seed it, and reports progress through `tell`. */
 export function openOrCreateDatabase(
   url: string,
   tell: (message: string) => void,

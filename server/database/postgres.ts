@@ -41,7 +41,7 @@ export function openPostgres(url: string): Database {
         await sql`select pg_advisory_xact_lock(${sql.lit(schemaLock)})`.execute(tx);
         await work(tx);
       }),
-    // PostgreSQL's files are its own to clean.
+    // PostgreSQL cleans up its own files.
     emptyLog: async () => undefined,
     rewriteTables: async () => undefined,
     isCorrupt: () => damage.isCorrupt,

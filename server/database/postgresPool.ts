@@ -22,7 +22,7 @@ export function connectionOptions(url: string): pg.ClientConfig {
   return { connectionString: url, types, connectionTimeoutMillis: 5000, keepAlive: true };
 }
 
-/** pg waits for the database to answer its goodbye, which behind a dead network would keep the process from ending. */
+/** pg waits for the database to acknowledge the disconnect, which on a dead network would keep the process alive. */
 export function closeSocketOnEnd({ connection: { stream } }: pg.Client): void {
   stream.once('finish', () => stream.destroy());
 }
@@ -30,7 +30,7 @@ export function closeSocketOnEnd({ connection: { stream } }: pg.Client): void {
 /** A pool that keeps the plans of prepared queries, and tells an outage from a fault in a query. */
 export function postgresPool(url: string, options: pg.PoolConfig, damage: CorruptionMonitor): PostgresPool {
   const pool = new pg.Pool({ ...connectionOptions(url), ...options });
-  // A dropped connection also fails the query that meets it. Unheard, these events would end the process.
+  // A dropped connection also fails the query that uses it. Without a listener, these events would crash the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
   pool.on('connect', closeSocketOnEnd);
@@ -49,7 +49,7 @@ export function postgresPool(url: string, options: pg.PoolConfig, damage: Corrup
           return damage.rethrow(failure);
         }
       };
-      // Released with an error, a connection is closed, which undoes its transaction.
+      // Releasing a connection with an error closes it, which rolls back its transaction.
       return { query, release: () => client.release(outage) } as unknown as PostgresPoolClient;
     },
     end: () => pool.end(),

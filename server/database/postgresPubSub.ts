@@ -30,7 +30,7 @@ async function listenOnce(url: string, listener: HubMessageListener, stop: Abort
     closeSocketOnEnd(client);
     await client.query(`listen ${channel}`);
     listener.onConnected(true);
-    // A cut cable raises no event, so ask.
+    // A dead connection raises no event, so ping it.
     for (;;) {
       await sleep(probeEveryMs, undefined, { signal: lost.signal });
       await client.query('select 1');

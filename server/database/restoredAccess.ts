@@ -12,7 +12,7 @@ const toReview = {
 
 const allSignInsAreBack = "Residents' sign-ins that were ended after the backup work again.";
 
-/** Ends the sign-ins that the replaced database no longer has, and says what came of that. */
+/** Ends the restored sessions that the replaced database no longer has, and returns a message about the result. */
 function keepSignInsEnded(connection: Sqlite.Database, replaced: string): string {
   if (!existsSync(replaced)) return allSignInsAreBack;
   try {

@@ -13,7 +13,7 @@ import { openSqliteThread } from './sqliteThread';
 
 const flushEveryMs = 20;
 
-/** Row by row and not page by page, so that the copy holds nothing that has been deleted. */
+/** Copies rows rather than pages, so that the copy holds no deleted data. */
 async function writeCopy(source: string, copy: string): Promise<void> {
   const thread = openSqliteThread(source, true);
   try {
@@ -25,7 +25,7 @@ async function writeCopy(source: string, copy: string): Promise<void> {
     const written = await open(copy, 'w', 0o600);
     const copying = thread.run('vacuum into ?', [copy]);
     try {
-      // Little by little: gigabytes flushed at the end would hold up the server's commits on the same disk.
+      // Flushes as it goes: gigabytes flushed at the end would delay the server's commits on the same disk.
       while (!(await Promise.race([copying, sleep(flushEveryMs)]))) await written.datasync();
       await written.sync();
     } finally {
@@ -78,21 +78,21 @@ export async function readApplicationId(file: string): Promise<number | undefine
   return header.length === 72 && header.includes('SQLite format 3') ? header.readUInt32BE(68) : undefined;
 }
 
-/** Every open connection to a WAL database holds a lock that an exclusive one cannot pass. */
+/** Every open connection to a WAL database holds a lock that blocks an exclusive one. */
 export function isInUse(file: string): boolean {
   const connection = new Sqlite(file, { timeout: 0 });
   try {
     connection.exec('pragma locking_mode = exclusive; begin exclusive; commit');
     return false;
   } catch (error) {
-    // A database too damaged to open is the very thing that a restore is for.
+    // A database too damaged to open must not block its own restore.
     return error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
   } finally {
     connection.close();
   }
 }
 
-/** With its log, which would otherwise be replayed into whatever takes its place. */
+/** Moves the write-ahead log too, which would otherwise be replayed into the database that takes its place. */
 export function moveDatabase(from: string, to: string): void {
   for (const suffix of ['', '-wal', '-shm'].filter((ending) => existsSync(from + ending))) {
     renameSync(from + suffix, to + suffix);

@@ -4,8 +4,8 @@ import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
 
 /**
- * Makes this process the only server on a SQLite file, and returns what ends that. A second one would not hear the
- * first one's signals. The lock is the system's own, on a file beside the database, so it dies with the process.
+ * Makes this process the only server on a SQLite file, and returns a function that releases the lock. A second server
+ * would miss the first one's hub messages. It is an OS lock on a file beside the database, so it ends with the process.
  */
 export function lockForServing(file: string): () => void {
   mkdirSync(dirname(file), { recursive: true });

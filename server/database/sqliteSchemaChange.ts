@@ -13,7 +13,8 @@ export async function changeSqliteSchema(file: string, work: (db: Queries) => Pr
     connection.pragma('synchronous = full');
     connection.pragma('secure_delete = on');
     connection.pragma('foreign_keys = off');
-    // The check looks up a household and a user for every code. With the usual cache, a large city's read 100 GB.
+    // The foreign key check looks up a household and a user for every code. With the default cache, it read 100 GB for
+    // a large city.
     connection.pragma('cache_size = -262144');
     await groupCommit(connection, () => undefined).write(async (db) => {
       await work(db);

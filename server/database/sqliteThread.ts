@@ -10,7 +10,7 @@ export interface SqliteThread {
 
 type Answer = { rows: unknown[] } | { message: string; code: string };
 
-/** A connection on a thread of its own, for work that would keep the event loop: better-sqlite3 blocks its caller. */
+/** A connection on its own thread, for work that would block the event loop: better-sqlite3 is synchronous. */
 export function openSqliteThread(file: string, readonly: boolean): SqliteThread {
   const filename = new URL('./sqliteThreadMain.js', import.meta.url).href;
   const thread = new Tinypool({ filename, minThreads: 1, maxThreads: 1 });

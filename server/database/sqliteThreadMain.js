@@ -1,4 +1,4 @@
-// JavaScript, because Node starts a thread from a file as it stands, in the tests too.
+// Plain JavaScript, because Node loads a worker thread's file without compiling it, in the tests too.
 import Sqlite from 'better-sqlite3';
 
 /** @type {Sqlite.Database | undefined} */
@@ -12,7 +12,7 @@ export default function run({ file, readonly, sql, parameters }) {
     if (!statement.reader) statement.run(parameters);
     return { rows: statement.reader ? statement.all(parameters) : [] };
   } catch (error) {
-    // In parts, because SQLite's error class does not survive the trip.
+    // Sent as plain fields, because SQLite's error class is lost between threads.
     const { message, code } = /** @type {{ message: string, code: string }} */ (error);
     return { message, code };
   }

@@ -40,7 +40,7 @@ export interface HouseholdRow {
   activeMonths: string;
   takenBackAt: number | null;
   codesPausedAt: number | null;
-  /** 1 while it has the pause that followed its founder. */
+  /** 1 while it is paused because its creator owned another paused household. */
   startedPaused: number;
   /** When it last issued a code that brought it near the weekly limit. */
   nearLimitAt: number | null;
@@ -74,12 +74,12 @@ export interface DisposalRow {
   category: Category;
   weightGrams: number | null;
   pointsAwarded: number;
-  /** All the bonus that this bag brought. A late bag's may belong to several weeks. */
+  /** The whole streak bonus that this bag earned. For a late bag, it may cover several weeks. */
   streakBonus: number;
   scanId: string | null;
   /** The ISO week that it counted towards. */
   week: string;
-  /** The bag's time, which a late report puts before its arrival. */
+  /** When the bag went in. For a late report, that is earlier than the report's arrival. */
   verifiedAt: number;
 }
 
@@ -89,12 +89,15 @@ interface TakeBackRow {
   points: number;
   /** The streak bonuses that went with it, if it was the last bag of its week. */
   bonus: number;
-  /** 1 for those of release 0.2.0, which left the streak alone. */
+  /** 1 for take-backs made by release 0.2.0, whose bags still count for the streak. */
   fillsWeek: number;
   at: number;
 }
 
-/** A mailbox has made a code for a household, or has stopped owning a paused one. It outlives both for a while. */
+/**
+ * Records that a mailbox issued a code for a household, or stopped owning a paused one. It is kept for a while after
+ * either is deleted.
+ */
 export interface MailboxRecordRow {
   id: string;
   mailboxHash: string;
@@ -127,9 +130,9 @@ export interface BinRow {
   keyHash: string | null;
   /** 1 from when a key is made until the bin first calls with it. */
   isKeyUnused: number;
-  /** When a replaced key was last tried, until the bin is heard with its new one. */
+  /** When a replaced key was last tried, before the bin first used its new one. */
   keyRefusedAt: number | null;
-  /** When a replaced key was last tried after that. */
+  /** When a replaced key was last tried, after the bin first used its new one. */
   oldKeyTriedAt: number | null;
   /** Null until the first heartbeat. */
   lastSeenAt: number | null;
@@ -177,11 +180,11 @@ export interface GuideRow {
   key: string;
 }
 
-/** A record as the last file that held it had it. It outlives the record, so that a deletion stays. */
+/** A record as it was last imported. It outlives the record, so that a re-import does not undo a deletion. */
 export interface ImportedRecordRow {
   kind: string;
   id: string;
-  /** What matches it to a row without an id. */
+  /** Matches the record to a file's row that has no id. */
   identity: string;
   /** The fields that files have given, as JSON. */
   stated: string;
@@ -268,12 +271,12 @@ export interface Tables {
     emailHash: string;
     passcodeHash: string;
     expiresAt: number;
-    /** The rate window that a sign-in gives its hit back to. */
+    /** The key of the network's rate limit, whose hit is refunded on sign-in. */
     networkKey: string | null;
-    /** Once it is used: the sign-in that it made, which only a repeat of the same request may replace. */
+    /** Set once it is used: the session that it created, which only a retry of the same request may replace. */
     tokenHash: string | null;
   };
-  /** One row: how far pruning believes the clock. */
+  /** One row: the time that pruning treats as now. See `pruningTime`. */
   pruning_clock: { at: number };
   rate_windows: { key: string; hits: number; endsAt: number };
   idempotency_keys: {
@@ -283,7 +286,7 @@ export interface Tables {
     requestHash: string | null;
     /** JSON, encrypted with the `Idempotency-Key`. */
     result: Uint8Array | null;
-    /** All that releases up to 0.2.0 kept of a resident's call, so such a key matches any body. */
+    /** Releases up to 0.2.0 stored only this for a resident's call, so such a key matches any request body. */
     recordId: string | null;
     createdAt: number;
   };
@@ -303,7 +306,7 @@ export interface Tables {
   household_badges: { householdId: string; badgeId: string; codeId: string; earnedAt: number };
   bins: BinRow;
   replaced_bin_keys: { keyHash: string; binId: string };
-  /** Each household's latest report that a bin did not work, until the bin next does. */
+  /** Each household's latest report that a bin did not work. Cleared when the bin next works. */
   bin_problems: { binId: string; householdId: string; at: number };
   service_codes: { tokenHash: string; category: Category; createdAt: number; expiresAt: number };
   scans: ScanRow;
@@ -318,7 +321,7 @@ export interface Tables {
   operators: { email: string };
   partner_addresses: { email: string; partnerId: string };
   staff_actions: StaffActionRow;
-  /** Each folded word of a household's name, beside all of them. */
+  /** The search index: one row for each normalised word of a household's name, with all of the name's words. */
   household_words: { word: string; householdId: string; words: string };
   staff_sign_ins: { tokenHash: string; email: string; createdAt: number; lastUsedAt: number };
   /** A picture's id is the hash of its bytes. */

@@ -11,7 +11,7 @@ export class HubConnection {
   private stage: 'opened' | 'greeted' | 'ready' = 'opened';
   private answeredPing = true;
 
-  /** `admit` runs between the client's handshake and its reply, and may throw to refuse. */
+  /** `admit` runs between the client's handshake and its reply, and may throw to reject the client. */
   constructor(
     private readonly socket: WebSocket,
     private readonly admit: () => Promise<void>,

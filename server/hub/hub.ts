@@ -29,7 +29,7 @@ export async function attachHub(server: Server, context: Context): Promise<() =>
   const most = hubConnectionsPerUser(context.settings.rateLimitFactor);
   let hearsSignals = false;
 
-  // A phone that stayed connected while signals were missed would never refetch, and might outlive its revocation.
+  // A phone that stayed connected while hub messages were missed would never refetch, and might keep revoked access.
   function setHearing(connected: boolean): void {
     hearsSignals = connected;
     if (!connected) subscribers.dismissAll('The server is restarting.');
@@ -47,7 +47,8 @@ export async function attachHub(server: Server, context: Context): Promise<() =>
     }
 
     sockets.handleUpgrade(request, socket, head, (webSocket) => {
-      // Asked again now that signals reach this listener, so that a removal or sign-out in between is not missed.
+      // Checked again now that hub messages reach this subscriber, so that a removal or sign-out in between is not
+      // missed.
       const connection = new HubConnection(webSocket, async () => {
         const { user: current } = await identifyUser(context, token);
         if (listener.householdId === undefined) subscribers.move(listener, current.householdId);

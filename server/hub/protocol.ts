@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { type HubMessage, JsonHubProtocol, MessageType, NullLogger } from '@microsoft/signalr';
 import * as z from 'zod';
 
-// SignalR has no server for Node, so this is the little of its JSON protocol that a hub without methods needs.
+// SignalR has no server for Node, so this implements the part of its JSON protocol that a hub without methods needs.
 
 const recordSeparator = '\u001e';
 const protocol = new JsonHubProtocol();

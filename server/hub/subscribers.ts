@@ -31,7 +31,7 @@ class Groups {
   }
 }
 
-/** Who is connected to this server, and which household each of them may hear. */
+/** The clients connected to this server, and the household whose events each may receive. */
 export class Subscribers {
   private readonly users = new Groups();
   private readonly households = new Groups();

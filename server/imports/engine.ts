@@ -21,7 +21,7 @@ export interface ImportResult {
 
 /** A file that has been read and checked, with no database yet involved. */
 export interface PendingImport {
-  /** Its bad rows keep it from being applied. */
+  /** True when invalid rows prevent the import. */
   isStopped: boolean;
   /** Without a database, everything is new. */
   preview(database: Database | undefined): Promise<ImportResult>;
@@ -115,14 +115,14 @@ export async function prepareImport<Fields extends object>(
     };
   }
 
-  /** Plans outside the transaction, to keep that short. Gives undefined if another import got in between. */
+  /** Plans outside the transaction, to keep that short. Returns undefined if another import committed in between. */
   async function applyAt(
     database: Database,
     revision: string | undefined,
     now: number,
   ): Promise<ImportResult | undefined> {
     const plan = await prepare(database);
-    // In the order of their keys, each page of a table is written once, and SQLite's undo log stays small.
+    // Sorted by key, so that each page of a table is written once and SQLite's undo log stays small.
     for (const rows of [plan.importedRecords, plan.additions, plan.patches]) {
       await nextTurn();
       rows.sort((a, b) => (a.id < b.id ? -1 : 1));

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 
-// The last file is stored only to find what has changed since. Digests do that in less memory, and write faster.
+// The last import is stored only to detect changes. Hashes do that in less memory, and are faster to write.
 
 export type Fingerprints<Fields> = { [Name in keyof Fields]?: Fields[Name] extends number ? number : string };
 

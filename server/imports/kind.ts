@@ -55,9 +55,9 @@ export interface ImportKind<Fields extends object> {
   isOrdered: boolean;
   /** Throws a `FileError` for a file that cannot be used at all. */
   read(bytes: Uint8Array, onProgress: OnProgress): Promise<ParsedFile<Fields>>;
-  /** What matches a record that has no id. Records that share it are told apart by their order. */
+  /** The key that matches a record without an id. Records that share it are told apart by their order. */
   identity(fields: Fields): string;
-  /** For records whose texts are translated: what matches one in that language, if `identity` has not. */
+  /** For translated records: the key that matches a record in one language, tried if `identity` finds none. */
   identityIn?(fields: Fields, language: Language): string;
   label(fields: Fields): Message;
   /** The next page of stored records, by id. */

@@ -13,7 +13,7 @@ import { forEachYielding, forEachStored } from './batches';
 export interface ExistingRecord<Fields> {
   id: string;
   stored?: CityRecord<Fields>;
-  /** As the last file that held it had it: its identity's digest, and its stated fields' fingerprints as JSON. */
+  /** From the last import: the hash of its identity, and the fingerprints of the file's fields as JSON. */
   imported?: { identity: string; stated: string };
 }
 
@@ -101,7 +101,8 @@ export async function matchEntries<Fields extends object>(
   const byIdentity = ({ identity }: Match<Fields>): string => identity;
   // The imported identity comes first, so that a record renamed in the admin is still found.
   await pairUp(byIdentity, ({ imported }) => imported?.identity, true);
-  // Where one of several at a place has come or gone, the order has shifted: the unchanged ones keep their records.
+  // If one of several records with the same identity was added or removed, the order has shifted, so unchanged rows are
+  // matched first.
   await pairUp(
     ({ entry, identity }) => identity + JSON.stringify(fingerprints(statedFields(entry))),
     ({ imported }) => imported && imported.identity + imported.stated,

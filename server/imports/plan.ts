@@ -47,7 +47,9 @@ async function allocateSortOrders<Fields>(
   return () => places[used++] ?? ++last;
 }
 
-/** Giving ids to a list that had none would double it. Several records may share an identity, so it only warns. */
+/**
+ * Adding ids to a file that had none would duplicate its records. Records may share an identity, so this only warns.
+ */
 async function warnOfDuplicates<Fields extends object>(
   kind: ImportKind<Fields>,
   matches: Match<Fields>[],

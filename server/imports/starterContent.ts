@@ -4,7 +4,7 @@ import { packagePath } from '../config/paths';
 import type { Database } from '../database/database';
 import { importRevision } from '../models/imports';
 
-/** Stored like a kind of import, by the transaction that upgrades a database's guide to this edition. */
+/** Stored as an import revision, by the transaction that upgrades a database's guide to this edition. */
 const guideEdition = 'starter guide 0.3.0';
 
 /**

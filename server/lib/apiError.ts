@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@recycling/contract';
 
-/** An answer that the caller is meant to get. Thrown inside a transaction, it undoes that transaction. */
+/** An error that is sent to the caller. Thrown inside a transaction, it rolls that transaction back. */
 export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode,

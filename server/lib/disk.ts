@@ -18,7 +18,7 @@ export async function requireRoom(path: string, databaseFile: string): Promise<v
   throw new Error(`The disk of ${path} has ${formatSize(bavail * bsize)} free, and needs ${formatSize(2 * bytes)}.`);
 }
 
-/** A database that a command makes under `sudo` must still be the service's to open. */
+/** A database created under `sudo` must still be accessible to the service's user. */
 export function giveToFolderOwner(path: string): void {
   if (process.getuid?.() !== 0) return;
   const { uid, gid } = statSync(dirname(path));
@@ -28,7 +28,7 @@ export function giveToFolderOwner(path: string): void {
 export function createFolder(path: string): void {
   if (existsSync(path)) return;
   createFolder(dirname(path));
-  // Recursive only so that another process may win the race.
+  // Recursive only so that it does not fail if another process creates the folder first.
   mkdirSync(path, { recursive: true });
   giveToFolderOwner(path);
 }

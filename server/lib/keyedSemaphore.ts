@@ -1,6 +1,6 @@
 import { ApiError } from './apiError';
 
-/** A queue for each key, from which only so many are served at once. */
+/** A semaphore for each key, which limits how many callers run at once. */
 export class KeyedSemaphore {
   private readonly slots = new Map<string, { served: number; waiting: (() => void)[] }>();
 
@@ -13,7 +13,7 @@ export class KeyedSemaphore {
     return this.slots.get(key)?.waiting.length ?? 0;
   }
 
-  /** Waits for a place, and returns what gives it up. That may be called more than once. */
+  /** Waits for a slot, and returns a function that releases it. That may be called more than once. */
   async enter(key: string): Promise<() => void> {
     const slot = this.slots.get(key) ?? { served: 0, waiting: [] };
     this.slots.set(key, slot);

@@ -3,7 +3,7 @@ import { hash, randomBytes, randomInt } from 'node:crypto';
 import { type Category, limits, tokenDivisor, tokenRemainders } from '@recycling/contract';
 import { v7 } from 'uuid';
 
-/** Ids always rise, so that new rows lie together. */
+/** UUIDv7 ids increase, so new rows are stored together. */
 export const newId = (): string => v7();
 
 function randomText(alphabet: string, length: number): string {
@@ -12,7 +12,7 @@ function randomText(alphabet: string, length: number): string {
 
 export const randomDigits = (length: number): string => randomText('0123456789', length);
 
-/** Random digits but for their remainder, which leaves about 100 bits to guess. */
+/** Random digits, except that their remainder encodes the category. That leaves about 100 bits to guess. */
 export function randomToken(category: Category): string {
   const multiples = 10n ** BigInt(limits.tokenDigits) / tokenDivisor;
   const multiple = BigInt(`0x${randomBytes(24).toString('hex')}`) % multiples;

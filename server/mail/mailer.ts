@@ -9,17 +9,17 @@ export interface Mail {
   text: string;
 }
 
-/** A `pending` mail is still being tried. A `refused` address will never take it. */
+/** `pending` mail is still being tried. `refused` means that the address was rejected permanently. */
 type Delivery = 'taken' | 'pending' | 'refused' | 'unreachable';
 
 export interface Mailer {
-  /** Tells what became of the mail in its first seconds. It never fails. */
+  /** Resolves to the mail's status after its first seconds. It never rejects. */
   send(to: string, mail: Mail): Promise<Delivery>;
   /** Logs in to the mail server and sends nothing, unless a mail has already shown whether that works. */
   tryLogin(): Promise<void>;
   /** Why the latest attempt failed, if the city's mail account or server was at fault. */
   failure(): string | null;
-  /** Gives up the mails that are pending. */
+  /** Abandons pending mail. */
   close(): void;
 }
 
@@ -30,7 +30,9 @@ const answerWithinMs = 4000;
 const firstPauseMs = 5000;
 const maxPending = 5000;
 
-/** SMTP_URL's query can set each. A host that is away shows before the answer is due, and a slow one gets its time. */
+/**
+ * SMTP_URL's query can override each. An unreachable host fails before the API must respond, and a slow one gets time.
+ */
 const defaults = {
   pool: true,
   maxConnections: 3,
@@ -50,17 +52,17 @@ function deliveryAfter({ command, response = '', responseCode = 0 }: SmtpError):
   return isAboutRecipient ? 'refused' : 'unreachable';
 }
 
-/** One recipient's refusal or greylisting says nothing against the account. A 454 is Postfix refusing to relay. */
+/** One recipient's rejection or greylisting is not a fault of the account. A 454 is Postfix refusing to relay. */
 function describeFailure(error: SmtpError): string | null {
   const { command, response, responseCode, message } = error;
   if (command === 'RCPT TO' && responseCode !== 454 && deliveryAfter(error) !== 'unreachable') return null;
   if (!response) return `The mail server cannot be reached: ${message}`;
-  // Its own words may quote a resident's address.
+  // Only the status codes, since the response text may quote a resident's address.
   const codes = /^\d{3}([ -]\d\.\d+\.\d+)?/.exec(response)?.[0] ?? 'something other than SMTP';
   return `The mail server answered ${command} with ${codes}.`;
 }
 
-/** `onChange` hears the first result of `failure`, and each that differs from the one before. */
+/** `onChange` is called with the first result of `failure`, and whenever it changes. */
 export function smtpMailer(
   smtpUrl: string,
   from: string,
@@ -99,10 +101,10 @@ export function smtpMailer(
     function shouldRetry({ error }: { error: SmtpError }): boolean {
       const delivery = deliveryAfter(error);
       noteResult(describeFailure(error));
-      // The mail server's own words may quote the address.
+      // No response text, since it may quote the address.
       const facts = { code: error.code, command: error.command, responseCode: error.responseCode };
       log[delivery === 'unreachable' ? 'error' : 'warn'](facts, 'The mail server did not take a mail');
-      // Whoever was told that it is on its way waits for it, also through an outage.
+      // Once the user has been told that the mail is on its way, keep retrying, even through an outage.
       const isAwaited = delivery === 'pending' || (delivery === 'unreachable' && isAnswered);
       settle(delivery);
       return isAwaited;

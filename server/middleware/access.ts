@@ -20,18 +20,21 @@ import { minuteMs } from '../rules/time';
 
 interface Authorized {
   caller: Partial<Callers[Access]>;
-  /** Calls of one lane take turns. */
+  /** Calls with the same key share a queue. */
   queueKey: string;
 }
 
-/** Finds who makes a call and counts it against their limit, or refuses them. */
+/** Authenticates the caller and counts the call against their rate limit. Throws if either fails. */
 export type Authorizer = (call: Call, request: Request) => Promise<Authorized>;
 
 export function readBearerToken({ headers }: IncomingMessage): string {
   return /^bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
 }
 
-/** In memory, since it guards this server's time. The limits that guard passcodes and points are in the database. */
+/**
+ * In memory, since it only protects this server's load. The limits that protect passcodes and points are in the
+ * database.
+ */
 function perMinute(most: number, what: string): (key: string) => Promise<unknown> {
   const counts = new RateLimiterMemory({ points: most, duration: minuteMs / 1000 });
   return (key) =>
@@ -40,7 +43,7 @@ function perMinute(most: number, what: string): (key: string) => Promise<unknown
     });
 }
 
-/** They only erase, and a thief who has used up the limit must not keep the owner from them. */
+/** These only revoke or erase, and a thief who has used up the rate limit must not keep the owner from them. */
 const uncounted: Call[] = [calls.signOut, calls.signOutOthers, calls.deleteAccount];
 
 export function createAuthorizer(context: Context): Authorizer {
@@ -71,7 +74,7 @@ export function createAuthorizer(context: Context): Authorizer {
       }
       case 'bin': {
         const caller = await identifyBin(context, token);
-        // Apart, so that a queue that is being emptied shuts no flap.
+        // A separate queue, so that a backlog of confirmations does not delay the checks that open the flap.
         const queueKey = `${call === calls.confirmDisposal ? 'confirmations' : 'bin'} ${caller.id}`;
         await countBinPost(queueKey);
         return { caller, queueKey };

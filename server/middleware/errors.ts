@@ -38,7 +38,7 @@ export function errorReply(error: unknown, log: Logger): ErrorReply {
 export function errorHandler(log: Logger): ErrorRequestHandler {
   return (error, _request, response, _next) => {
     const { status, headers, body } = errorReply(error, log);
-    // A download that has begun can only be broken off, so that nobody takes it for whole.
+    // A download that has begun can only be aborted, so that it is not mistaken for a complete file.
     if (response.headersSent) response.destroy();
     else response.status(status).set(headers).json(body);
   };

@@ -8,16 +8,19 @@ import { KeyedSemaphore } from '../lib/keyedSemaphore';
 import { callsAtOnce, callsWaiting } from '../rules/rateLimits';
 import { toNetwork } from '../rules/network';
 
-/** A call that waits for a report or for a database that is away gives up its place after this. */
+/** A call that waits for a report or for an unreachable database releases its slot after this. */
 const maxTurnMs = 1000;
-/** More waiting calls than any app makes at once. Such a queue is served with rests, which leave the server idle. */
+/** More waiting calls than any app makes at once. Such a queue is served with pauses, which leave the server idle. */
 const longQueue = 12;
 const restMs = 10;
 const maxRests = 10;
 const maxPipelined = 32;
 const maxStallMs = 30_000;
 
-/** Lasts until the server has had time to spare. Node accepts one connection a round, so new callers need short rounds. */
+/**
+ * Pauses until the event loop has spare time. Node accepts one connection per iteration, so new callers need short
+ * ones.
+ */
 async function rest(): Promise<void> {
   for (let count = 0; count < maxRests; count += 1) {
     const before = performance.eventLoopUtilization();
@@ -26,7 +29,7 @@ async function rest(): Promise<void> {
   }
 }
 
-/** Serves each caller a few calls at a time, so that one who floods the server waits alone. */
+/** Serves each caller a few calls at a time, so that one who floods the server delays only their own calls. */
 export class FairQueue {
   private readonly semaphore: KeyedSemaphore;
 
@@ -34,25 +37,25 @@ export class FairQueue {
     this.semaphore = new KeyedSemaphore(callsAtOnce(factor), callsWaiting(factor));
   }
 
-  /** Waits for the caller's turn, and returns what ends it. */
+  /** Waits for a slot in the caller's queue, and returns a function that releases it. */
   async take(caller: string): Promise<() => void> {
     const leave = await this.semaphore.enter(caller);
     const overrun = setTimeout(leave, maxTurnMs);
     return () => {
       clearTimeout(overrun);
-      // SQLite answers without letting go of the event loop, so other callers are heard only in this gap.
+      // SQLite queries do not yield to the event loop, so other callers' requests are read only in this gap.
       if (this.semaphore.waitingIn(caller) < longQueue) setImmediate(leave);
       else void rest().then(leave);
     };
   }
 
-  /** For what is answered without a known caller, such as a refusal or a file. */
+  /** Throttles responses that have no authenticated caller, such as errors and static files. */
   async pace(request: Request): Promise<void> {
     (await this.take(`unknown ${toNetwork(request.ip)}`))();
   }
 }
 
-/** A refusal costs little, but a flood of them from one network would still fill every turn of the event loop. */
+/** An error response is cheap, but a flood of them from one network would still saturate the event loop. */
 export function throttleErrors(queue: FairQueue): ErrorRequestHandler {
   return (error, request, _response, next) =>
     queue.pace(request).then(
@@ -63,7 +66,7 @@ export function throttleErrors(queue: FairQueue): ErrorRequestHandler {
 
 const pipelined = new WeakMap<Socket, number>();
 
-/** Keeps a connection that asks and does not read from filling the memory with replies. */
+/** Keeps a client that pipelines requests without reading the responses from filling the memory. */
 export const oneReplyAtATime: RequestHandler = (request, response, next) => {
   const { socket } = request;
   function begin(): void {

@@ -4,8 +4,8 @@ import type { Queries } from '../database/database';
 import { periodOfMonth } from '../rules/months';
 import { bagsIn, listBagTimes } from './disposals';
 
-// Each household's row lists its months with a counted bag. A confirmation writes that row anyway, and the report is
-// spared a pass over every bag: 0.8 s for a year of a million.
+// Each household's row lists its months with a counted bag. A confirmation writes that row anyway, and it saves the
+// report a scan of all bags: 0.8 s for a year with a million.
 
 /** `months` must hold, in order, every month that has a bag. */
 export async function recountActiveMonths(tx: Queries, months: Iterable<string>, timeZone: string): Promise<void> {

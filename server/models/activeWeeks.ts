@@ -24,11 +24,11 @@ export const deleteActiveWeek = prepared((db, { householdId, week }: { household
   db.deleteFrom('active_weeks').where('householdId', '=', householdId).where('week', '=', week),
 );
 
-/** Whether a bag counts for the streak. One that release 0.2.0 took back still does. */
+/** Whether a bag counts for the streak. One that was taken back under release 0.2.0 still does. */
 export const fillsWeek = sql<boolean>`not exists (
   select 1 from take_backs where take_backs."codeId" = disposals."codeId" and "fillsWeek" = 0)`;
 
-/** How many bags fill each week, of those credited since then. They are reached through the household's entries. */
+/** Counts the bags in each week, among those credited from `since` on. They are found through the point entries. */
 export const countBagsByWeek = prepared((db, { householdId, since }: { householdId: string; since: number }) =>
   db
     .selectFrom('disposals')

@@ -37,7 +37,7 @@ export async function addToTotals(
 
 const zoneRevision = 'time zone of totals';
 
-/** The zone whose days the totals go by. It is empty until a server has counted them. */
+/** The time zone of the daily totals. It is empty until a server has computed them. */
 export async function zoneOfTotals(db: Queries): Promise<string> {
   const row = await db.selectFrom('revisions').select('value').where('name', '=', zoneRevision).executeTakeFirst();
   return row?.value ?? '';
@@ -56,7 +56,7 @@ export async function changeZoneOfTotals(tx: Queries, timeZone: string): Promise
   return changed.length > 0;
 }
 
-/** Every day that has a bag or a total, in order. It hops along the indexes, so a stray date costs one step. */
+/** Every day that has a bag or a total, in order. It skips along the indexes, so a stray date costs only one step. */
 export async function daysWithBags(db: Queries, timeZone: string): Promise<string[]> {
   const days: string[] = [];
   for (let day = '', end = 0; ; end = periodOfDay(day, timeZone).end) {
@@ -73,7 +73,7 @@ export async function daysWithBags(db: Queries, timeZone: string): Promise<strin
   }
 }
 
-/** Selects a day's rows as the bags themselves, and those of deleted households, make them. */
+/** Recomputes a day's totals from the bags themselves and from the totals of deleted households. */
 function recounted(db: Queries, day: string, timeZone: string): RawBuilder<BagTotalsRow> {
   const { start, end } = periodOfDay(day, timeZone);
   const live = countedBags(db)
@@ -100,7 +100,7 @@ export async function recountDay(tx: Queries, day: string, timeZone: string): Pr
   await sql`insert into bag_totals (day, "binId", ${measureList}) ${recounted(tx, day, timeZone)}`.execute(tx);
 }
 
-/** Selects, as `id`, the day and bin of each total that its bags do not make. */
+/** Selects, as `id`, the day and bin of each total that does not match its bags. */
 export function wrongTotals(db: Queries, day: string, timeZone: string): RawBuilder<unknown> {
   const negated = measures.map((name) => sql`-${sql.ref(name)} as ${sql.ref(name)}`);
   const differences = measures.map((name) => sql`sum(${sql.ref(name)}) <> 0`);

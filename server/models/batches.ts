@@ -6,7 +6,7 @@ import { isPostgres } from '../migrations/statements';
 
 // These statements are written as text: the query builder takes longer over many values than the database does.
 
-/** Rows in one statement or page: few enough that the event loop is held for a few milliseconds. */
+/** Rows in one statement or page: few enough to block the event loop for only a few milliseconds. */
 export const batchSize = 250;
 
 export type RowPatch<Row> = Partial<Row> & { id: string };
@@ -67,7 +67,7 @@ export function patchRows<Table extends keyof Tables>(
     const settings = columns
       .filter((column) => column !== '"id"')
       .map((column) => `${column} = ${formulas[column.slice(1, -1)] ?? `patch.${column}`}`);
-    // PostgreSQL takes parameters for text, unless a row of nulls tells it each column's type.
+    // PostgreSQL treats parameters as text, unless a row of typed nulls gives each column's type.
     const types = columns.map((column) => `(select ${column} from ${table} where false)`);
     // Without the "in", SQLite reads the whole table for every batch.
     return `

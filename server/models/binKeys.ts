@@ -22,7 +22,7 @@ export async function keylessBinIds(db: Queries): Promise<string[]> {
   return (await keyless.orderBy('sortOrder').execute()).map(({ id }) => id);
 }
 
-/** Keys that end are remembered, to tell whose they were when one is tried. */
+/** Keeps the hashes of revoked keys, to identify the bin when one is tried. */
 export function rememberKeys(tx: Queries, bins: KeyHolder[]): Promise<void> {
   const ending = bins.flatMap(({ id, keyHash }) => (keyHash === null ? [] : [{ keyHash, binId: id }]));
   return insertRows(tx, 'replaced_bin_keys', ending);

@@ -73,10 +73,10 @@ export async function bumpBinListVersion(tx: Queries): Promise<void> {
   await tx.updateTable('revisions').set({ value: newId() }).where('name', '=', 'bins').execute();
 }
 
-// Spelt as its index spells it.
+// Must match the index's expression exactly.
 const silentAt = sql<number>`"lastSeenAt" + "silentAfterMs"`;
 
-/** The list changes by a write, or by one more bin falling silent. */
+/** The list changes on a write, or when another bin goes offline by missing its heartbeat. */
 export const binListVersion = preparedOne((db, { now }: { now: number }) =>
   db
     .selectFrom('revisions')

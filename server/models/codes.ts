@@ -48,7 +48,7 @@ export function pageOfCodes(
   return readPage(codes, 'codes', 'createdAt', page);
 }
 
-/** With the time at which this bin last passed a check of it. */
+/** Also returns when this bin last accepted a check of the code. */
 export const findCodeByToken = preparedOne((db, { token, binId }: { token: string; binId: string }) =>
   db
     .selectFrom('codes')
@@ -77,12 +77,12 @@ export const recentCodes = prepared((db, { householdId, since }: { householdId: 
 
 export const addCode = prepared((db, code: Omit<CodeRow, 'lastScan'>) => db.insertInto('codes').values(code));
 
-/** No code leaves a status other than active. */
+/** Only an active code can change its status. */
 export const closeCode = prepared((db, { id, status }: { id: string; status: 'expired' | 'cancelled' }) =>
   db.updateTable('codes').set({ status }).where('id', '=', id).where('status', '=', 'active'),
 );
 
-/** Its disposal tells of this scan, so the row need not. */
+/** Clears `lastScan`, since the disposal records this scan. */
 export const spendCode = prepared((db, { id }: { id: string }) =>
   db.updateTable('codes').set({ status: 'used', lastScan: null }).where('id', '=', id).where('status', '=', 'active'),
 );

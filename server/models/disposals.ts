@@ -11,7 +11,7 @@ export const findDisposal = preparedOne((db, { codeId }: { codeId: string }) =>
   db.selectFrom('disposals').select(['binId', 'scanId', 'verifiedAt']).where('codeId', '=', codeId),
 );
 
-/** The bags that count in the report, the exports, the calendar and the band: all but those taken back. */
+/** The bags that count in the report, the exports, the calendar and the city comparison: all but those taken back. */
 export function countedBags(db: Queries): SelectQueryBuilder<Tables, 'disposals', object> {
   return db
     .selectFrom('disposals')
@@ -22,7 +22,9 @@ export function bagsIn(db: Queries, { start, end }: Period): SelectQueryBuilder<
   return countedBags(db).where('verifiedAt', '>=', start).where('verifiedAt', '<', end);
 }
 
-/** Reached through the entries, which lie together by household. An index would cost each confirmation a page. */
+/**
+ * Found through the point entries, which are stored by household. An index would cost each confirmation a page write.
+ */
 export const listBagTimes = prepared((db, { householdId, ...period }: { householdId: string } & Period) =>
   bagsIn(db, period)
     .select('verifiedAt as at')

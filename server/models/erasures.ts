@@ -7,7 +7,7 @@ export const personalTables: (keyof Tables)[] = ['users', 'households', 'househo
 
 const name = 'erasures';
 
-/** Has upkeep wipe what the database's file may still hold of an address or a name. */
+/** Asks the maintenance job to wipe any trace of a deleted address or name from the database file. */
 export async function noteErasure(tx: Queries): Promise<void> {
   const value = newId();
   await tx
@@ -21,7 +21,7 @@ export async function latestErasure(db: Queries): Promise<string | undefined> {
   return (await db.selectFrom('revisions').select('value').where('name', '=', name).executeTakeFirst())?.value;
 }
 
-/** An erasure that came later stays noted. */
+/** Marks the wipe as done, unless another erasure has been recorded since `upTo`. */
 export async function settleErasures(tx: Queries, upTo: string): Promise<void> {
   await tx.deleteFrom('revisions').where('name', '=', name).where('value', '=', upTo).execute();
 }

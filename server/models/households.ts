@@ -19,7 +19,7 @@ function lock(db: Queries, id: string | Expression<string>): SelectQueryBuilder<
 
 export const lockHousehold = preparedOne((db, { id }: { id: string }) => lock(db, id));
 
-/** In one order, and all before any other write, so that this meets no deadlock. Those that are gone are left out. */
+/** Locks in a fixed order, and before any other write, to avoid deadlocks. Deleted households are left out. */
 export async function lockHouseholds(tx: Queries, ids: string[]): Promise<Map<string, HouseholdRow>> {
   const households = new Map<string, HouseholdRow>();
   for (const id of [...new Set(ids)].sort()) {
@@ -72,7 +72,7 @@ export const saveHouseholdTotals = prepared((db, { id, ...totals }: HouseholdTot
   db.updateTable('households').set(totals).where('id', '=', id),
 );
 
-/** The schema deletes its records and frees its members. */
+/** Foreign keys delete its records and detach its members. */
 export async function eraseHousehold(tx: Queries, id: string): Promise<void> {
   await tx.deleteFrom('households').where('id', '=', id).execute();
   await noteErasure(tx);

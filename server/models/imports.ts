@@ -8,7 +8,7 @@ export async function importRevision(db: Queries, kind: string): Promise<string 
   return (await db.selectFrom('imports').select('revision').where('kind', '=', kind).executeTakeFirst())?.revision;
 }
 
-/** Takes the turn to import. Returns false if another import has landed since `revision` was read. */
+/** Takes the import lock. Returns false if another import has committed since `revision` was read. */
 export async function claimImport(tx: Queries, kind: string, revision: string | undefined): Promise<boolean> {
   const next = { revision: newId() };
   const claimed = await tx

@@ -7,8 +7,8 @@ import { checkGraceMs } from '../rules/scan';
 import { streakRules } from '../rules/streak';
 import { fillsWeek } from './activeWeeks';
 
-// Bags are stored by time and entries by household. The checks sort one side to meet the other, since looking each row
-// up takes three times as long.
+// Bags are stored by time, and point entries by household. The checks sort and merge them, since looking each row up
+// takes three times as long.
 
 /** A query whose rows have an `id`. */
 type Rows = RawBuilder<unknown>;
@@ -116,7 +116,7 @@ function bonusesOfRun(column: string): RawBuilder<number> {
     else ${cap} * (${cap} + 1) / 2 - 1 + (${length} - ${cap}) * ${cap} end`;
 }
 
-// Weeks after the last active one were ahead of the clock, and may be paid in part or not at all. The best streak
+// Weeks after the last active one were dated in the future, and may be paid in part or not at all. The best streak
 // outlasts a take-back.
 const wrongStreaks = sql`
   with weeks as (
@@ -138,7 +138,7 @@ const wrongStreaks = sql`
     or ("lastActiveWeek" is not null
       and not exists (select 1 from active_weeks w where w."householdId" = h.id and week = "lastActiveWeek"))`;
 
-/** A badge that is due but not awarded is no damage: a new badge comes with each household's next bag. */
+/** A badge that is due but not awarded is not an error: a new badge is awarded with each household's next bag. */
 function unearnedBadges(badges: { id: string; rule: string }[]): Rows {
   const progress = { disposals: sql`"disposalCount"`, categories: categoriesSeen, streak: sql`"bestStreakWeeks"` };
   const earned = badges.flatMap(({ id, rule }) => {
@@ -218,7 +218,7 @@ export const ledgerChecks = (badges: { id: string; rule: string }[]): Check[] =>
 
 export interface Finding {
   invariant: string;
-  /** The ids of the first few records that break it. None means that it holds. */
+  /** The ids of the first few records that violate the invariant. Empty if it holds. */
   offenders: string[];
 }
 

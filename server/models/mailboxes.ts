@@ -19,7 +19,7 @@ export async function hashMailbox(db: Queries, email: string): Promise<string> {
   return digest(salt.value, toMailbox(email));
 }
 
-/** Holds the mailbox until the commit. On SQLite a write has the whole database to itself already. */
+/** Locks the mailbox until the commit. On SQLite a write has the whole database to itself already. */
 export async function lockMailbox(tx: Queries, mailboxHash: string): Promise<void> {
   if (isPostgres(tx)) await sql`select pg_advisory_xact_lock(hashtextextended(${mailboxHash}, 0))`.execute(tx);
 }
@@ -43,7 +43,7 @@ export const saveMailboxRecord = prepared((db, row: MailboxRecordRow) =>
     .onConflict((conflict) => conflict.columns(['householdId', 'kind', 'mailboxHash']).doUpdateSet({ at: row.at })),
 );
 
-/** When an operator resumes a household, its earlier owners are free too. */
+/** When an operator resumes a household, the pause no longer follows its former owners. */
 export async function deletePauseRecords(tx: Queries, householdId: string): Promise<void> {
   await tx.deleteFrom('mailbox_records').where('householdId', '=', householdId).where('kind', '=', 'paused').execute();
 }

@@ -7,7 +7,7 @@ export async function addPasscode(tx: Queries, passcode: Tables['passcodes']): P
   await tx.insertInto('passcodes').values(passcode).execute();
 }
 
-/** The newest few, since mail can be late. One from a clock that ran ahead is passed over. */
+/** The newest few, since mail can be late. One dated in the future by a wrong clock is ignored. */
 export function livePasscodes(db: Queries, emailHash: string, now: number): Promise<Tables['passcodes'][]> {
   return db
     .selectFrom('passcodes')

@@ -23,12 +23,12 @@ export function storedAttempt(db: Queries, id: string): Promise<QuizAttemptRow> 
   return db.selectFrom('quiz_attempts').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 }
 
-/** An attempt outlives its household for its user's sake, and its user for its household's, but not both. */
+/** Deletes attempts whose user and household are both gone. While either exists, it still needs them. */
 export async function eraseOrphanedAttempts(tx: Queries): Promise<void> {
   await tx.deleteFrom('quiz_attempts').where('userId', 'is', null).where('householdId', 'is', null).execute();
 }
 
-/** Of a pass that paid, the household keeps the points and the quiz's name, with a score of 0 out of 0. */
+/** For a pass that earned points, the household keeps the points and the quiz's name, with a score of 0 out of 0. */
 export async function eraseQuizResults(tx: Queries, userId: string): Promise<void> {
   await tx
     .deleteFrom('quiz_attempts')

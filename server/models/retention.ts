@@ -30,7 +30,7 @@ export async function pruneBatch(tx: Queries, rule: RetentionRule, now: number):
   const table = sql.table(rule.table);
   const key = sql.join(rule.primaryKey.map((column) => sql.ref(column)));
   const isOld = sql`${sql.ref(rule.timeColumn)} < ${now - rule.keptMs}`;
-  // Asked twice, so that PostgreSQL spares a row that was renewed while this waited for it.
+  // The condition is repeated, so that PostgreSQL keeps a row that was renewed while this waited for its lock.
   const { numAffectedRows } = await sql`
     delete from ${table} where (${key}) in (select ${key} from ${table} where ${isOld} limit ${rowsPerBatch}) and ${isOld}
   `.execute(tx);

@@ -3,7 +3,7 @@ import { prepared, preparedOne } from '../database/prepared';
 import type { UserRow } from '../database/tables';
 import { noteErasure } from './erasures';
 
-/** Stores `user` unless the address has one already, and returns whichever stands. */
+/** Inserts `user` unless the address already has one, and returns the stored user. */
 export function findOrAddUser(tx: Queries, user: UserRow): Promise<UserRow> {
   return tx
     .insertInto('users')
@@ -39,7 +39,7 @@ export async function changeUser(
   await tx.updateTable('users').set(change).where('id', '=', id).execute();
 }
 
-/** The schema ends their sign-ins and clears every link to them. */
+/** Foreign keys end their sessions and clear every reference to them. */
 export async function eraseUser(tx: Queries, id: string): Promise<void> {
   await tx.deleteFrom('users').where('id', '=', id).execute();
   await noteErasure(tx);

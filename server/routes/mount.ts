@@ -11,7 +11,7 @@ import type { Authorizer } from '../middleware/access';
 import { inputReader } from '../middleware/input';
 import type { FairQueue } from '../middleware/fairQueue';
 
-/** A read that is the same for every caller and that `versionOf` can vouch for without doing it. */
+/** A read that is the same for every caller, and whose version `versionOf` gives without running it. */
 interface Versioned<C extends Call> {
   versionOf(context: Context): Promise<string>;
   controller: CallController<C>;
@@ -88,7 +88,7 @@ export function mountCalls<Calls extends Record<string, Call>>(
       const input = await readInput(request, response);
       const release = await queue.take(queueKey);
       input.caller = call.access === 'anyone' ? { ...caller, release } : caller;
-      // The turn ends before a download is sent, which goes at the caller's pace.
+      // The queue slot is released before a download is sent, which goes at the caller's pace.
       const run = (): Promise<unknown> =>
         controller(context, input as Parameters<typeof controller>[1]).finally(release);
       await reply(request, response, run).finally(release);

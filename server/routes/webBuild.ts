@@ -7,7 +7,7 @@ import { packagePath } from '../config/paths';
 
 /**
  * Serves a single-page build from `dist/<name>`. Files in the `hashedFolders` have their content's hash in their name,
- * and may have a twin that the build has compressed.
+ * and may have a precompressed copy.
  */
 export function webBuild(name: string, hashedFolders: string[]): Router {
   const root = packagePath(`dist/${name}`);

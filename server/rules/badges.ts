@@ -25,7 +25,7 @@ export function badgeProgress(household: BagCount & { bestStreakWeeks: number })
   return { disposals: disposalCount, categories: splitCategories(categoriesSeen).length, streak: bestStreakWeeks };
 }
 
-/** A rule reads like `disposals>=10`. One that reads otherwise is never met. */
+/** A rule looks like `disposals>=10`. One in any other format is never met. */
 export function parseBadgeRule(rule: string): { measure: keyof BadgeProgress; least: number } | undefined {
   const [, measure, least] = /^(disposals|categories|streak) *>= *(\d+)$/.exec(rule) ?? [];
   return measure === undefined ? undefined : { measure: measure as keyof BadgeProgress, least: Number(least) };

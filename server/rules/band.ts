@@ -4,7 +4,7 @@ import { dayMs } from './time';
 
 export const bandWindowMs = 28 * dayMs;
 
-/** With fewer households than this, real percentiles would tell of a neighbour. */
+/** With fewer households than this, real percentiles would reveal a neighbour's figures. */
 const minHouseholds = 10;
 const smallCityThresholds = { p33: 2, p66: 5 };
 

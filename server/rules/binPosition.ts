@@ -1,7 +1,7 @@
 import { maxBinDistanceKm, type Position } from '@recycling/contract';
 import { getDistance } from 'geolib';
 
-/** How far from the centre it is, if no bin of this city can stand there. */
+/** Returns the distance from the city's centre if that is too far for one of its bins. */
 export function checkBinPosition(
   { lat, lon }: Position,
   center: Position,

@@ -3,7 +3,7 @@ import { type BinStatus, type Category, type Fill, fullFromPercent } from '@recy
 import { splitCategories } from './categoryList';
 import { minuteMs } from './time';
 
-/** How long a bin may say nothing, given when it promised its next heartbeat. */
+/** How long a bin may be silent before it counts as offline, given when it announced its next heartbeat. */
 export const allowedSilenceMs = (nextInSeconds?: number | null): number =>
   Math.max(30 * minuteMs, Math.round((nextInSeconds ?? 0) * 1000) + 15 * minuteMs);
 

@@ -25,8 +25,9 @@ const windowEnds = (codes: IssuedCode[], windowMs: number): number[] =>
   codes.map(({ createdAt }) => createdAt + windowMs);
 
 /**
- * Refuses `count` more codes past any limit, with the limit and the wait until all of them fit. It also tells whether
- * they bring the household near the weekly limit. `recent` holds its codes since `codeWindowMs` ago, newest first.
+ * Throws if `count` more codes would exceed a limit, with that limit and the wait until all of them fit. Also reports
+ * whether they bring the household near the weekly limit. `recent` holds its codes of the last `codeWindowMs`, newest
+ * first.
  */
 export function checkCodeLimits(
   recent: IssuedCode[],
@@ -47,7 +48,7 @@ export function checkCodeLimits(
 
   // This bounds what showing one bag again and again can earn.
   const weekly = scaledWeeklyLimit(settings);
-  // Codes from a clock that ran far ahead block nothing.
+  // Codes dated far in the future by a wrong clock do not count.
   const kept = recent.filter(
     ({ status, expiresAt }) => status !== 'cancelled' && expiresAt <= latestPlausibleExpiry(now),
   );

@@ -45,7 +45,7 @@ function unexplained(light: LightBag[], days: BinDay[]): (LightBag & { usualGram
 
 type LightBagHousehold = FirstBag & { bags: number; heaviestGrams: number; usualGrams: number };
 
-/** Households with several bags of next to no weight, each with its latest. Worst first. `days` are in order. */
+/** Households with several nearly weightless bags, each with its latest. Worst first. `days` must be sorted. */
 export function findLightBagHouseholds(light: LightBag[], days: BinDay[]): LightBagHousehold[] {
   const daysOf = groupBy(days, ({ binId }) => binId);
   const suspect = [...groupBy(light, ({ binId }) => binId)]

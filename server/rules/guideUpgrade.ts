@@ -30,7 +30,7 @@ const serialize = ({ item, aliases, category, note, language }: GuideFields): st
   JSON.stringify([item, aliases, category, note, language]);
 const meansTheSame = (a: GuideFields, b: GuideFields): boolean => a.item === b.item && a.category === b.category;
 
-/** The names that the city has decided on by turning `before` into `after`. Either is undefined if there is none. */
+/** The names that the city added, changed or deleted by turning `before` into `after`. Either may be undefined. */
 function listChangedNames(before: GuideFields | undefined, after: GuideFields | undefined): string[] {
   const [old = [], now = []] = [before, after].map((entry) => entry && listNames(entry));
   return before && after && meansTheSame(before, after)

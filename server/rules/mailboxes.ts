@@ -11,7 +11,10 @@ export function toMailbox(email: string): string {
   return isGmail ? `${name.replaceAll('.', '')}@gmail.com` : `${name}@${domain}`;
 }
 
-/** Refuses one more household. `lastCodeTimes` holds the latest code for each of the others, newest first. */
+/**
+ * Throws if the mailbox is at its limit of households. `lastCodeTimes` holds the time of its latest code for each other
+ * household, newest first.
+ */
 export function requireRoomForHousehold(lastCodeTimes: number[], rateLimitFactor: number, now: number): void {
   const max = Math.ceil(limits.householdsPerMailbox * rateLimitFactor);
   const blocking = lastCodeTimes[max - 1];

@@ -5,7 +5,7 @@ import { foldText } from '@recycling/contract';
  * change to how text folds needs a migration.
  */
 export function wordsOfName(name: string): string[] {
-  // A name of signs alone, such as emoji, is its own word.
+  // A name made only of symbols, such as emoji, is indexed as it is.
   return [...new Set((foldText(name) || name.trim()).split(/\s+/))];
 }
 

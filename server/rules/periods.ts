@@ -8,7 +8,7 @@ import { LRUCache } from 'lru-cache';
 import { ApiError } from '../lib/apiError';
 import { dayMs, isoTime, minuteMs } from './time';
 
-/** Days of the city, both included. */
+/** A range of days in the city's time zone, both ends included. */
 export interface Days {
   from: string;
   to: string;
@@ -23,7 +23,7 @@ export interface Period {
 /** A bag can be dated up to a day ahead, by its code. Anything later comes from a clock that was wrong. */
 export const latestPlausibleTime = (now: number): number => now + dayMs;
 
-/** The `ms` before `now`, without what a wrong clock has dated far ahead. */
+/** The last `ms` before `now`. It excludes records dated far in the future by a wrong clock. */
 export const lastPeriod = (ms: number, now: number): Period => ({ start: now - ms + 1, end: latestPlausibleTime(now) });
 
 function daysFrom(first: string, days: number, timeZone: string): Period {
@@ -43,7 +43,7 @@ export function parsePeriod({ from, to }: Partial<Days>, timeZone: string): Peri
   return { start, end };
 }
 
-// Remembered, since each takes a millisecond and every household's calendar asks for the same twelve.
+// Cached, since each takes a millisecond and every household's calendar asks for the same twelve.
 const weekPeriods = new LRUCache<string, Period>({
   max: 100,
   memoMethod(key) {
@@ -55,8 +55,8 @@ const weekPeriods = new LRUCache<string, Period>({
 export const periodOfWeek = (week: string, timeZone: string): Period => weekPeriods.memo(`${week} ${timeZone}`);
 
 /**
- * Names the calendar's day or week of a time. Working that out in a zone costs as much as the rest of a confirmation,
- * so the latest answer is kept: every zone's days begin on a quarter of an hour.
+ * Formats a time as its day or week in a time zone. That costs as much as the rest of a confirmation, so the latest
+ * result is cached for its quarter of an hour: every zone's days begin on one.
  */
 export function calendarName(pattern: string): (time: number, timeZone: string) => string {
   let latest = { quarter: NaN, timeZone: '', name: '' };

@@ -18,7 +18,7 @@ export function scoreAnswers(questions: Question[], answers: number[]): number {
 
 export const isPass = (score: number, total: number): boolean => score * 100 >= total * quizRules.passPercent;
 
-/** Once for a user, and only so often for a household, so that rotating accounts earn nothing. */
+/** A quiz pays once per user and a limited number of times per household, so that rotating accounts earns nothing. */
 export function pointsForPass(paidToUser: number, paidToHousehold: number): number {
   return paidToUser === 0 && paidToHousehold < quizRules.paidPassesPerHousehold ? quizRules.points : 0;
 }

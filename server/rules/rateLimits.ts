@@ -1,9 +1,9 @@
 import { lifetimes } from './lifetimes';
 import { dayMs, hourMs } from './time';
 
-/** So many hits within a window that opens at the first of them. */
+/** At most `max` hits in a fixed window that starts at the first hit. */
 export interface RateLimit {
-  /** Names the limit to the caller who has passed it. */
+  /** Names the limit in the error message. */
   what: string;
   /** Whose hits count together. */
   subject: string[];
@@ -31,16 +31,16 @@ export function passcodeMailLimits(
       hourly('for this e-mail address from this network', [email, network], 5),
       hourly('for this e-mail address', [email], 20),
     ],
-    // Left to an address that is past its own, so that its mailbox always holds a passcode that it can use.
+    // Still allowed to an address that is over its own limits, so that its mailbox always holds a usable passcode.
     trickle: { what: 'passcode at a time', subject: [email, String(digits)], max: 1, windowMs: lifetimes.passcode },
   };
 }
 
-// With an address's wrong passcodes, these two set the odds of a guess. docs/rules.md works them out.
+// With the limit on wrong passcodes, these two set the odds of a guess. docs/rules.md works them out.
 export const maxValidPasscodes = 5;
 export const longGuessPauseMs = 100;
 
-/** No factor loosens an address's own: they are all that makes six digits enough. */
+/** `factor` does not loosen the per-address limits: they are what makes six digits safe. */
 export function wrongPasscodeLimits(email: string, network: string, factor: number): RateLimit[] {
   return [
     {

@@ -10,11 +10,11 @@ import {
 import { dayMs, minuteMs } from './time';
 
 const heaviestBagGrams = 200_000;
-/** How far a bin's stopwatch may run past the code's own age. */
+/** How far the age that a bin reports for a bag may exceed the code's own age. */
 const ageSlackMs = 10 * minuteMs;
-/** How long a passed check keeps its code good, while the bag goes in. */
+/** How long a code stays valid after an accepted check, while the bag goes in. */
 export const checkGraceMs = 10 * minuteMs;
-/** Scanners read a code several times in one showing. */
+/** Scanners read a code several times while it is held up. */
 const repeatedReadMs = minuteMs;
 
 export interface ScannedCode {
@@ -22,7 +22,7 @@ export interface ScannedCode {
   category: Category;
   createdAt: number;
   expiresAt: number;
-  /** When the scanning bin last passed a check of it. */
+  /** When the scanning bin last had a check of this code accepted. */
   checkedAt: number | null;
 }
 
@@ -36,7 +36,7 @@ export interface Scan {
   secondsAgo?: number | null;
 }
 
-/** When it happened at the bin. A check is always of the moment. */
+/** When the scan happened at the bin. A check is always dated now. */
 export function scanTime(
   { createdAt, checkedAt }: Pick<ScannedCode, 'createdAt' | 'checkedAt'>,
   { kind, arrivedAt, secondsAgo }: Scan,
@@ -46,7 +46,7 @@ export function scanTime(
   return Math.max(byAge >= createdAt - ageSlackMs ? byAge : (checkedAt ?? arrivedAt), createdAt);
 }
 
-/** The code or the clock is wrong, and only time will tell which. */
+/** The expiry is implausibly far ahead, so the clock is wrong now or was wrong when the code was issued. */
 export const isAheadOfClock = ({ expiresAt }: ScannedCode, now: number): boolean =>
   expiresAt > latestPlausibleExpiry(now);
 
@@ -66,7 +66,7 @@ export function judgeScan(code: ScannedCode, scan: Scan): ScanResult {
 }
 
 export function judgeCategory(code: Pick<ScannedCode, 'category' | 'checkedAt'>, scan: Scan): ScanResult {
-  // The flap was opened on the server's word, whatever has been edited since.
+  // The server's check opened the flap, so later edits to the bin's categories do not matter.
   const wasLetIn = scan.kind === 'disposal' && code.checkedAt !== null;
   const isTaken = wasLetIn || scan.accepted.includes(code.category);
   return isTaken && (scan.named ?? code.category) === code.category ? 'ok' : 'category_mismatch';

@@ -8,7 +8,7 @@ interface Earnings {
   bagPoints: number;
 }
 
-/** Partners pay for rewards, so other points buy only as much again as bags have earned. */
+/** Partners pay for rewards, so a household may spend at most `spendingFactor` times what its bags have earned. */
 export function spendablePoints({ points, lifetimePoints, bagPoints }: Earnings): {
   spendable: number;
   overspent: number;

@@ -11,7 +11,7 @@ export interface Streak {
 
 export const streakRules = { bonusPerWeek: 5, maxPaidWeeks: 4 };
 
-/** The streak that the weeks with a bag make. Weeks after `thisWeek`, which a wrong clock leaves, wait their turn. */
+/** Computes the streak from the weeks with a bag. Weeks after `thisWeek`, left by a wrong clock, do not count yet. */
 export function computeStreak(activeWeeks: Iterable<string>, thisWeek: string): Streak {
   const bonuses = new Map<string, number>();
   let [length, bestStreakWeeks] = [0, 0];

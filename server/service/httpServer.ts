@@ -7,8 +7,8 @@ import type { Express } from 'express';
 const stopWaitMs = 10_000;
 
 /**
- * Express swaps the prototype of every request and response, which makes V8 drop its fast paths for them. Objects that
- * are born with Express's prototypes need no swap, which saves a third of a confirmation's processor time.
+ * Express swaps the prototype of every request and response, which makes V8 drop its fast paths for them. Objects
+ * created with Express's prototypes need no swap, which saves a third of a confirmation's processor time.
  */
 export function createHttpServer(app: Express): Server {
   class AppRequest extends IncomingMessage {}

@@ -19,7 +19,7 @@ export interface Service {
 
 async function runHourlyMaintenance(context: Context, stop: AbortSignal): Promise<void> {
   const logFailure = (error: unknown): void => context.log.error(error, 'Hourly maintenance failed');
-  // Starting is no proof that time has passed.
+  // The first round does not advance the pruning clock, since a restart does not prove that time has passed.
   for (let mayAdvance = false; !stop.aborted; mayAdvance = true) {
     await pruningTime(context, mayAdvance)
       .then((time) => pruneOldRows(context, stop, time))

@@ -34,7 +34,7 @@ export const lookUpVoucher: AdminController<'lookUpVoucher'> = async (
 export const markVoucherUsed: AdminController<'markVoucherUsed'> = ({ database, clock }, { caller, body, language }) =>
   database.write(async (tx, publish) => {
     await lockHousehold(tx, { id: (await voucherAtDesk(tx, caller, body.code)).householdId });
-    // Read again under the lock, so that a use or a change of code that came first shows.
+    // Read again under the lock, in case the voucher was used or its code was replaced meanwhile.
     const voucher = await voucherAtDesk(tx, caller, body.code);
     const now = clock();
     const { status } = deskView(voucher, now, language);

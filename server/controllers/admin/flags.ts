@@ -31,7 +31,7 @@ function byId<Row extends { id: string }>(rows: Row[]): (id: string) => Row {
   return (id) => orNotFound(index.get(id), 'record');
 }
 
-/** What looks wrong, latest first. `db` must be one snapshot. */
+/** Suspicious activity, latest first. `db` must be one snapshot. */
 export async function findFlags(db: Queries, settings: Settings, now: number): Promise<Flag[]> {
   const timeZone = settings.cityTimeZone;
   const week = lastPeriod(flagRules.days * dayMs, now);
@@ -50,7 +50,7 @@ export async function findFlags(db: Queries, settings: Settings, now: number): P
       start: at - flagRules.days * dayMs + 1,
       end: week.end,
     });
-    // With none, they have all been taken back.
+    // Zero means that all of its bags have been taken back.
     if (bags > 0) atLimit.push({ householdId: id, at, bags });
   }
 

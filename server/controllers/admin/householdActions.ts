@@ -13,7 +13,7 @@ import type { AdminController } from '../shared/controller';
 import { handOver, householdChanged } from '../shared/membership';
 import { unusedVoucherCode } from '../shared/voucherCodes';
 
-/** Does `work` under the household's lock. If it did something, that is logged and the household hears of it. */
+/** Runs `work` under the household's lock. If it changed something, logs that and notifies the household. */
 function actOnHousehold(
   { database, clock }: Context,
   request: { caller: Callers['operator']; body: { note?: string } },
@@ -61,7 +61,7 @@ export const reopenVoucher: AdminController<'reopenVoucher'> = async (context, r
     }
     if (context.clock() > expiresAt)
       throw new ApiError('voucher_expired', 'This voucher has expired, so nobody could use it.');
-    // The desk has seen its code, and so has any member who left while it read as used.
+    // A new code, since the desk has seen the old one, and so has any member who left while it was marked as used.
     await changeVoucher(tx, id, { usedAt: null, code: await unusedVoucherCode(tx) });
     return { action: 'voucher_reopened', subjectId: id };
   });

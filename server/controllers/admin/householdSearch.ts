@@ -16,7 +16,7 @@ async function findByCode(db: Queries, text: string): Promise<string[]> {
   const { data: code } = typedCodeSchema.safeParse(text);
   const codes = digits ? await codesBeginningWith(db, digits) : [];
   const voucher = code ? await findVoucherByCode(db, { code }) : undefined;
-  // By itself, or after the name as it is copied from a page.
+  // The household's short reference, alone or after its name, as when copied from a page.
   const reference = /(?:^|#)([\da-f]{6})$/.exec(text.trim().toLowerCase())?.[1];
   const holders = [...codes, ...(voucher ? [voucher] : [])].map(({ householdId }) => householdId);
   return reference ? [...holders, ...(await findByReference(db, reference))] : holders;

@@ -14,7 +14,7 @@ import { pointEntryView } from '../shared/pointEntryView';
 import { householdView, pageView } from '../shared/views';
 import { residentView } from './residentView';
 
-// Staff are shown no code whole: a household's code admits a member, a token opens a bin, and a voucher's buys goods.
+// Staff never see a whole code: a join code admits a member, a token opens a bin, and a voucher code buys goods.
 const voucherCodeEnd = 4;
 const scansPerCode = 6;
 

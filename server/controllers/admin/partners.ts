@@ -18,7 +18,7 @@ async function emailsByPartner(db: Queries): Promise<Map<string, string[]>> {
   return emails;
 }
 
-/** A twin's cashier would be refused the shop's vouchers. */
+/** With a duplicate partner, the cashier of one could not accept the vouchers of the other. */
 async function requireFreeName(db: Queries, name: string): Promise<void> {
   const wanted = nameKey(name);
   if ((await allPartners(db)).some((partner) => nameKey(partner.name) === wanted)) {
@@ -51,7 +51,7 @@ export const changePartner: AdminController<'changePartner'> = (context, { param
     const { emails, version, ...fields } = body;
     const before = orNotFound(await findRecord(tx, 'partners', id), 'partner');
     requireVersion(version, partnerVersion(before, (await emailsByPartner(tx)).get(id) ?? []));
-    // Twins that are stored already can still be edited.
+    // Partners that already share a name can still be edited.
     if (nameKey(fields.name) !== nameKey(before.name)) await requireFreeName(tx, fields.name);
     await changePartnerFields(tx, id, fields);
     await savePartnerAddresses(tx, id, emails);

@@ -19,7 +19,7 @@ export const uploadPicture: AdminController<'uploadPicture'> = async ({ database
   return { imageUrl: toHttpRequest(adminCalls.readPicture, { params: { id } }).url };
 };
 
-/** Slow readers of a picture share one copy of it. An id is the hash of the bytes, so none goes stale. */
+/** Slow downloads of a picture share one copy in memory. The id is the hash of the bytes, so no entry goes stale. */
 const beingRead = new LRUCache<string, { type: string; bytes: Uint8Array }>({
   maxSize: 64 * 2 ** 20,
   sizeCalculation: ({ bytes }) => bytes.length,

@@ -3,7 +3,7 @@ import type { Queries } from '../../database/database';
 import { lockRecords, saveRetirement } from '../../models/admin/records';
 import { orNotFound } from '../../lib/apiError';
 
-/** One transaction, which no other form's save can come between. */
+/** Runs `work` in one transaction, under a lock that serialises the saving of forms. */
 export function saveForm<Result>({ database }: Context, work: (tx: Queries) => Promise<Result>): Promise<Result> {
   return database.write(async (tx) => {
     await lockRecords(tx);

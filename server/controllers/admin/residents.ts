@@ -31,7 +31,7 @@ type Work = (
   publish: Publish,
 ) => Promise<StaffActionInput | undefined>;
 
-/** Does `work` under the locks of the resident and their household, and logs what it did. */
+/** Runs `work` under the locks of the resident and their household, and logs what it did. */
 function actOnResident(
   { database, clock }: Context,
   { caller, params, body }: NotedRequest,
@@ -58,7 +58,7 @@ export const changeAddress: AdminController<'changeAddress'> = async (context, r
   const before = orNotFound(await findUser(context.database.read, request.params), 'resident');
   if (before.email === email) return;
   await requireFreeAddress(context.database.read, email);
-  // The mail goes first, so that no outage lets an account change hands unannounced.
+  // The old address is mailed first, so that a mail outage cannot let an account change hands without notice.
   const delivery = await context.mailer.send(before.email, addressMail(email));
   if (delivery === 'unreachable') throw new ApiError('mail_unavailable', 'The old address cannot be mailed just now.');
 

@@ -30,7 +30,7 @@ export const changeReward: AdminController<'changeReward'> = (context, { params:
     const { stock, stockShown, version, ...terms } = body;
     requireVersion(version, rewardVersion(orNotFound(await findRecord(tx, 'rewards', id), 'reward'), 'form'));
     orNotFound(await findRecord(tx, 'partners', terms.partnerId), 'partner');
-    // By the difference, so that what was redeemed while the form was open stays gone.
+    // The stock is adjusted by the difference, so that purchases made while the form was open are not undone.
     await shiftRewards(tx, [{ id, ...terms, ...titleColumns(terms.title), stock: stock - stockShown }]);
   });
 

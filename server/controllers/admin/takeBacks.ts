@@ -84,7 +84,7 @@ export const takeBack: PlanningController<typeof adminCalls.takeBack> = {
 
         if (deletedBags > 0) {
           const span = body as BinSpan;
-          // These totals have no times, so only their count can tell that they are what the preview showed.
+          // These totals have no timestamps, so comparing counts is the only way to tell that they match the preview.
           const found = await takeBackDeletedBags(tx, span.binId, parsePeriod(span, timeZone), timeZone);
           if (found !== deletedBags) throw new ApiError('record_changed', "The deleted households' bags have changed.");
           await log(null);

@@ -65,7 +65,7 @@ async function count(
 ): Promise<boolean> {
   const { id: codeId, householdId, category, weightGrams, at } = bag;
   const household = await lockHousehold(tx, { id: householdId });
-  // Asked under the lock, so that another operator's count or a bin's late report shows.
+  // Checked under the lock, in case another operator has counted it or the bin has reported it meanwhile.
   if (!household || (await findDisposal(tx, { codeId }))) return false;
 
   // An overdue code may still be open to a late report, which must not earn a second time.
@@ -107,7 +107,7 @@ export const countBinBags: AdminController<'countBinBags'> = (context, request) 
     const { id: binId } = orNotFound(await findRecord(tx, 'bins', request.params.id), 'bin');
     const all = await countableBagsAt(tx, binId, now);
     const counts = await countByHousehold(tx, all, now);
-    // Cancelled codes escape the weekly limit, so counting them unseen would be a way round it.
+    // Cancelled codes do not count towards the weekly limit, so crediting many without review would bypass it.
     const due = all.filter(
       ({ status, householdId }) =>
         status === 'expired' || (counts.get(householdId)?.cancelled ?? 0) <= usualCancelledBags,

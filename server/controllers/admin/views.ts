@@ -7,7 +7,7 @@ import { isoTimeOrNull } from '../../rules/time';
 import { binView } from '../shared/views';
 import { binVersion } from '../shared/versions';
 
-/** Far cheaper than the whole view, for sifting a city's bins. `problems` is from `countProblems`. */
+/** Much cheaper than the full view, for filtering all of a city's bins. `problems` is from `countProblems`. */
 export function binCondition(row: BinRow, problems: Map<string, number>, now: number): BinCondition {
   return {
     retired: row.retiredAt !== null,

@@ -11,7 +11,7 @@ import { hourMs, minuteMs } from '../../rules/time';
 import { digest } from '../../lib/secrets';
 
 export interface Callers {
-  /** `release` lets the network's next call begin, before this one waits for something slow. */
+  /** `release` frees the network's slot in the request queue. Call it before waiting for something slow. */
   anyone: { network: string; release(): void };
   user: { user: UserRow; tokenHash: string };
   member: { user: UserRow; householdId: string };
@@ -43,7 +43,7 @@ export async function identifyMember(context: Context, token: string): Promise<C
   return { user, householdId: user.householdId };
 }
 
-/** Unawaited, so that no answer waits for the disk or fails when it is full. */
+/** Not awaited, so that no response waits for the disk or fails when it is full. */
 function writeInBackground({ database, log }: Context, work: (tx: Queries) => Promise<unknown>): void {
   database.write(work).catch((error: unknown) => log.warn(error));
 }
@@ -56,10 +56,10 @@ export async function identifyBin(context: Context, key: string): Promise<Caller
     if (bin.isKeyUnused || bin.keyRefusedAt !== null) writeInBackground(context, (tx) => markKeyUsed(tx, keyHash));
     return bin;
   }
-  // Only a key that the bin once had is noted, so that a stranger cannot make a bin look broken.
+  // Only a former key of this bin is recorded, so that a stranger cannot make a bin look broken.
   const former = await findBinByReplacedKey(database.read, { keyHash });
   if (former) {
-    // Once the bin uses its new key, whoever tries the old one is someone else: a flag, and no task for the crew.
+    // Once the bin uses its new key, the old one must come from someone else: that raises a flag, not a crew task.
     const column = former.isKeyUnused || former.keyHash === null ? 'keyRefusedAt' : 'oldKeyTriedAt';
     const now = clock();
     if (Math.abs(now - (former[column] ?? 0)) >= minuteMs)
@@ -76,9 +76,9 @@ export async function identifyStaff(context: Context, token: string): Promise<Ca
   const roles = signIn && (await findRoles(database.read, signIn.email));
   if (!roles) throw signInRequired();
 
-  // An operator can do far more than a cashier, so using the sign-in does not prolong it.
+  // An operator can do far more than a cashier, so activity does not extend an operator's session.
   const ageMs = now - (roles.isOperator ? signIn.createdAt : signIn.lastUsedAt);
-  // One from a clock that ran ahead would outlast its week.
+  // A session dated in the future by a wrong clock would outlast its lifetime.
   if (ageMs > lifetimes.staffSignIn || ageMs < -hourMs) throw signInRequired();
   if (!roles.isOperator && ageMs > hourMs) writeInBackground(context, (tx) => touchStaffSignIn(tx, tokenHash, now));
   return { ...roles, tokenHash };

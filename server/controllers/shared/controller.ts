@@ -8,9 +8,9 @@ import type { Callers } from './callers';
 
 export interface Download {
   type: string;
-  /** Its address will never give anything else. */
+  /** The content at this URL never changes. */
   isPermanent?: true;
-  /** With it, a browser saves the file. */
+  /** If set, the browser saves the file under this name. */
   fileName?: string;
   content: Iterable<Uint8Array> | AsyncIterable<string | Uint8Array>;
 }
@@ -22,22 +22,25 @@ export type CallController<C extends Call> = (
   request: ControllerRequest<C>,
 ) => Promise<C extends { download: unknown } ? Download : CallReply<C>>;
 
-/** A transaction that holds the caller's household. */
+/** A transaction that has locked the caller's household. */
 export interface HouseholdWrite {
   tx: Queries;
   household: HouseholdRow;
   publish: Publish;
 }
 
-/** A resident's `idempotent` call. A repeat skips `create`, and loads the record that the first call made. */
+/** Handles a resident's `idempotent` call. A retry skips `create`, and loads the record that the first call made. */
 export interface RecordController<C extends Call, Id = string> {
-  /** What the call's keys are good for. It is part of each stored key's hash, so it must never change. */
+  /** The scope of the call's idempotency keys. It is part of each stored key's hash, so it must never change. */
   keyScope(request: ControllerRequest<C>): string;
   create(context: Context, request: ControllerRequest<C>, write: HouseholdWrite): Promise<Id>;
   load(context: Context, request: ControllerRequest<C>, db: Queries, id: Id): Promise<CallReply<C>>;
 }
 
-/** Staff's `idempotent` call that searches long before it writes. `plan` runs first, and holds up no other writer. */
+/**
+ * Handles an `idempotent` staff call with a slow read phase. `plan` runs before the transaction, so it blocks no
+ * writer.
+ */
 export interface PlanningController<C extends Call> {
   plan(context: Context, request: ControllerRequest<C>): Promise<CallController<C>>;
 }

@@ -23,9 +23,11 @@ export interface Bag {
   bin: { id: string; name: string };
   weightGrams: number | null;
   scanId: string | null;
-  /** When it went in. */
+  /** When the bag went in. */
   at: number;
-  /** When the city counted it, if its bin was refused. Its points are then a correction of that time. */
+  /**
+   * When an operator credited it, if the bin's report was rejected. Its points are then a correction with that date.
+   */
   countedAt?: number;
 }
 
@@ -59,8 +61,8 @@ async function addActiveWeek(
 }
 
 /**
- * Writes all that a bag earns, which comes to the same in whatever order bags arrive. Nothing else credits one. `tx`
- * must hold the household's lock.
+ * Writes everything that a bag earns. The result does not depend on the order in which bags arrive. This is the only
+ * place that credits a bag. `tx` must hold the household's lock.
  */
 export async function creditBag(
   { clock, settings }: Context,

@@ -37,7 +37,7 @@ async function quitHousehold(
   await replaceSeenCodes(tx, household.id, publish);
 }
 
-/** Erases a user, whose row `tx` holds, and all that is theirs alone. */
+/** Erases a user and all data that is theirs alone. `tx` must hold the user's lock. */
 export async function eraseAccount(
   tx: Queries,
   user: UserRow,

@@ -37,7 +37,7 @@ async function performOnce<Result>(
   return result;
 }
 
-/** A resident's repeat gets the record as it now stands. */
+/** A resident's retry gets the record in its current state. */
 function forMember(route: RecordController<KeyedCall<'member'>, unknown>): CallController<KeyedCall<'member'>> {
   return (context, request) =>
     writeAsMember(context, request.caller, async (tx, household, publish) => {
@@ -48,10 +48,10 @@ function forMember(route: RecordController<KeyedCall<'member'>, unknown>): CallC
     });
 }
 
-/** Staff's repeat gets the first reply. */
+/** A staff retry gets the stored first response. */
 function forStaff(call: Call, { plan }: PlanningController<KeyedCall<'staff'>>): CallController<KeyedCall<'staff'>> {
   return async (context, request) => {
-    // The plan runs before the transaction, but its refusal waits until the key has been looked up.
+    // The plan runs before the transaction, but its error is thrown only after the idempotency key has been looked up.
     const planned = plan(context, request);
     await Promise.allSettled([planned]);
     return context.database.write((tx, publish) => {
@@ -66,8 +66,8 @@ function forStaff(call: Call, { plan }: PlanningController<KeyedCall<'staff'>>):
 }
 
 /**
- * Makes a call that is declared `idempotent` one transaction with its `Idempotency-Key`, so its controller must wait
- * for nothing but the database. Signing in has no caller to own a key, and keeps it with the passcode instead.
+ * Runs an `idempotent` call and stores its `Idempotency-Key` in one transaction, so its controller must await nothing
+ * but the database. Signing in has no caller to own a key, and stores it with the passcode instead.
  */
 export function withIdempotency<C extends Call>(
   call: C,

@@ -17,7 +17,9 @@ import { lastPeriod, type Period } from '../../rules/periods';
 
 const mailboxWindow = (now: number): Period => lastPeriod(lifetimes.mailboxRecord, now);
 
-/** Notes that this address's mailbox makes a code for the household, or refuses if that is one household too many. */
+/**
+ * Records that this address's mailbox issues a code for the household. Throws if it does so for too many households.
+ */
 export async function consumeHouseholdLimit(
   { clock, settings }: Context,
   tx: Queries,
@@ -49,7 +51,7 @@ export async function rememberPausedOwner(tx: Queries, household: HouseholdRow, 
 
 /** Whether this address's mailbox owns a paused household, or lately owned one that no operator has resumed. */
 export async function hasOwnedPausedHousehold(db: Queries, email: string, now: number): Promise<boolean> {
-  // Present owners first, so that one who deletes the household meanwhile is found among the records.
+  // Current owners first, so that one who deletes the household meanwhile is still found in the records.
   const mailbox = toMailbox(email);
   if ((await listPausedOwners(db)).some((owner) => toMailbox(owner.email) === mailbox)) return true;
   const mailboxHash = await hashMailbox(db, email);

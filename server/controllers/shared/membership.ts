@@ -23,7 +23,7 @@ export function requireNotPaused({ codesPausedAt }: HouseholdRow): void {
     throw new ApiError('codes_paused', 'The city has paused new codes and rewards for this household.');
 }
 
-/** One transaction that holds the caller's user row. */
+/** Runs a transaction that locks the caller's user row. */
 export function writeAsUser<Result>(
   { database }: Context,
   caller: Callers['user'],
@@ -36,7 +36,7 @@ export function writeAsUser<Result>(
   });
 }
 
-/** One transaction that holds the caller's household, and in which the caller is still a member of it. */
+/** Runs a transaction that locks the caller's household, and checks that the caller is still a member. */
 export function writeAsMember<Result>(
   { database }: Context,
   caller: Callers['member'],

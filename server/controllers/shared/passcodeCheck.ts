@@ -20,11 +20,11 @@ interface Attempt {
   body: { email: string; passcode: string };
   idempotencyKey?: string;
   replayOnly?: boolean;
-  /** A passcode that is good without having been mailed. */
+  /** A passcode that is valid without having been mailed. */
   fixedPasscode?: string;
 }
 
-/** Makes a sign-in. `replaced` is the hash of the token that an earlier try got, and whose reply was lost. */
+/** Creates a session. `replaced` is the hash of the token from an earlier attempt whose response was lost. */
 type Admit<Admission> = (tx: Queries, replaced: string | undefined, publish: Publish) => Promise<Admission>;
 
 export const wrongPasscode = (): ApiError => new ApiError('invalid_passcode', 'The passcode is wrong or has expired.');
@@ -39,7 +39,7 @@ async function findPasscode(db: Queries, attempt: Attempt, now: number): Promise
   return live.find(({ passcodeHash, tokenHash }) => passcodeHash === (tokenHash === null ? first : repeated));
 }
 
-/** Ends all of the address's passcodes and admits, if the passcode is good. */
+/** If the passcode is valid, invalidates all of the address's passcodes and creates the session. */
 async function spend<Admission extends { token: string }>(
   tx: Queries,
   publish: Publish,
@@ -53,7 +53,7 @@ async function spend<Admission extends { token: string }>(
 
   if (attempt.replayOnly && used.tokenHash === null) throw notDone();
 
-  // They led to a sign-in, so their network gets them back.
+  // They led to a sign-in, so they no longer count against their network's rate limit.
   for (const { networkKey: key } of ended) if (key !== null && key === used.networkKey) await takeHitBack(tx, { key });
   const admission = await admit(tx, used.tokenHash ?? undefined, publish);
   if (attempt.idempotencyKey !== undefined) {
@@ -67,9 +67,9 @@ const guessesOfNetwork = new KeyedSemaphore(1, 10);
 const guessesOfMany = new KeyedSemaphore(1, 1000);
 
 /**
- * No count refuses a long passcode, so guesses at one address are slowed instead. A right one must wait too, or a
- * guesser would not need to. Networks take turns within their block, and blocks with each other, so that a stranger
- * who holds thousands of neighbouring networks puts only one guess ahead of the owner's.
+ * Long passcodes have no attempt limit, so guesses at one address are throttled instead. A correct one must wait too,
+ * or a guesser would not need to. Networks take turns within their IP block, and blocks with each other, so that an
+ * attacker with thousands of neighbouring networks puts only one guess ahead of the owner's.
  */
 async function judgeSlowly({ caller, body }: Attempt, isRight: () => Promise<boolean>): Promise<boolean> {
   caller.release();
@@ -84,7 +84,7 @@ async function judgeSlowly({ caller, body }: Attempt, isRight: () => Promise<boo
   }
 }
 
-/** Uses a right passcode up and runs `admit` in the same transaction. A wrong one is counted, then refused. */
+/** Consumes a correct passcode and runs `admit` in the same transaction. A wrong one is counted, then rejected. */
 export async function withPasscode<Admission extends { token: string }>(
   { database, clock, settings }: Context,
   attempt: Attempt,
@@ -107,7 +107,7 @@ export async function withPasscode<Admission extends { token: string }>(
       await consumeRateLimits(tx, reviewerLimits, clock());
       return admit(tx, undefined, publish);
     }
-    // Counted before it is judged, so that guesses sent at once cannot outrun the limit.
+    // Counted before it is checked, so that concurrent guesses cannot exceed the limit.
     await consumeRateLimits(tx, rateLimits, clock());
     const admitted = await spend(tx, publish, attempt, clock(), admit);
     if (admitted) await refundRateLimits(tx, rateLimits);

@@ -14,7 +14,7 @@ const windowAt = (rateLimit: RateLimit, now: number): WindowAt => ({
   latestEnd: now + rateLimit.windowMs + clockSlackMs,
 });
 
-/** Of the allowances for which `passedUntil` gives a time, refuses by the one that lasts longest. */
+/** The error for the exceeded rate limit with the longest wait. `passedUntil` gives a time for each exceeded one. */
 async function longestWaitError(
   rateLimits: RateLimit[],
   now: number,
@@ -30,21 +30,21 @@ async function longestWaitError(
   return refusal;
 }
 
-/** The refusal that one more hit would meet. It writes nothing, so a flood that is past a limit costs no commit. */
+/** The error that one more hit would get, if any. It writes nothing, so a flood past a limit costs no commit. */
 export const checkRateLimits = (db: Queries, rateLimits: RateLimit[], now: number): Promise<ApiError | undefined> =>
   longestWaitError(rateLimits, now, async (rateLimit) => {
     const window = await findOpenWindow(db, windowAt(rateLimit, now));
     return window && window.hits >= rateLimit.max ? window.endsAt : undefined;
   });
 
-/** Counts one hit against each allowance, and returns the refusal if any was used up. */
+/** Counts one hit against each rate limit, and returns the error if any is exceeded. */
 export const countHits = (tx: Queries, rateLimits: RateLimit[], now: number): Promise<ApiError | undefined> =>
   longestWaitError(rateLimits, now, async (rateLimit) => {
     const window = await addHit(tx, { ...windowAt(rateLimit, now), endsAt: now + rateLimit.windowMs });
     return window && window.hits > rateLimit.max ? window.endsAt : undefined;
   });
 
-/** Counts one hit against each allowance, or refuses if any is used up. */
+/** Counts one hit against each rate limit, and throws if any is exceeded. */
 export async function consumeRateLimits(tx: Queries, rateLimits: RateLimit[], now: number): Promise<void> {
   const refusal = await countHits(tx, rateLimits, now);
   if (refusal) throw refusal;

@@ -12,7 +12,7 @@ import { toCityDay } from '../../rules/periods';
 import { computeStreak } from '../../rules/streak';
 import { dayMs } from '../../rules/time';
 
-/** Takes `week` out of the household's weeks, and returns the bonus that was paid beyond what the rest make. */
+/** Removes `week` from the household's active weeks, and returns the streak bonus that is now overpaid. */
 async function removeActiveWeek(tx: Queries, householdId: string, week: string): Promise<number> {
   const paid = await readActiveWeeks(tx, householdId);
   let excess = paid.get(week) ?? 0;
@@ -65,7 +65,7 @@ export async function takeBackBags(
 
   const months = bags.map(({ verifiedAt }) => monthOfDay(toCityDay(verifiedAt, settings.cityTimeZone)));
   await dropEmptyMonths(tx, householdId, months, settings.cityTimeZone);
-  // Weeks after the last active one were ahead of the clock, and still wait for a bag to pay them.
+  // Weeks after the last active one were dated in the future, and stay unpaid until a later bag.
   const weeks = (await readActiveWeeks(tx, householdId)).keys();
   const lastActiveWeek = household.lastActiveWeek && computeStreak(weeks, household.lastActiveWeek).lastActiveWeek;
   await changeHousehold(tx, householdId, { lastActiveWeek, takenBackAt: at });

@@ -2,8 +2,8 @@ import type { BinRow, EpisodeRow, GuideRow, RewardRow, Tables } from '../../data
 import { ApiError } from '../../lib/apiError';
 import { digest } from '../../lib/secrets';
 
-// A version is a digest of what a record's form can change, so an import changes it as a form does.
-// What changes by itself is left out: a bin's status, and the stock that purchases take.
+// A version is a hash of the fields that a record's form can change, so an import changes it too. Fields that change by
+// themselves are left out: a bin's status, and the stock that purchases use up.
 
 const hashVersion = (...fields: unknown[]): string => digest(JSON.stringify(fields)).slice(0, 16);
 
@@ -34,8 +34,8 @@ export function requireVersion(seen: string | undefined, current: string): void 
 }
 
 /**
- * For an action that finds itself already done. With a new idempotency key it is no repeat, so a colleague was first,
- * and the caller must hear that their note is not kept.
+ * For an action that is already done. A new idempotency key means that this is not a retry: a colleague was first, and
+ * the caller must be told that their note was not saved.
  */
 export function refuseUnlessRepeat({ idempotencyKey }: { caller: object; idempotencyKey?: string }): void {
   if (idempotencyKey) throw recordChanged();

@@ -25,7 +25,7 @@ import { spendablePoints } from '../../rules/spending';
 import { isoTime, isoTimeOrNull } from '../../rules/time';
 import { toIsoWeek } from '../../rules/weeks';
 
-// Rows as callers see them. Each view lists its fields, so that a new column cannot leak.
+// Maps rows to API responses. Each view lists its fields, so that a new column cannot leak.
 
 const roleOf = (userId: string, household: HouseholdRow | undefined): Member['role'] =>
   household?.ownerId === userId ? 'owner' : 'member';

@@ -75,7 +75,7 @@ export function rewardsKind(options: ImportOptions): ImportKind<Fields> {
             ...(title && titleColumns(title)),
             stock: stock === undefined || !base ? undefined : stock - base.stock,
           }));
-          // A row whose only news is its partner's address has nothing to set.
+          // A row that changes only its partner's address has nothing to update.
           await shiftRewards(
             tx,
             rows.filter(({ id, ...columns }) => Object.values(columns).some((value) => value !== undefined)),

@@ -34,7 +34,7 @@ async function* readRows(utf8: Buffer, delimiter: string): AsyncGenerator<GridBa
       const line = currentLine();
       const cells = record.map(cleanCell);
       const wrapped = record.filter((cell) => /[\r\n]/.test(cell));
-      // A lone quote reaches to the next one, and takes the rows between for its text.
+      // An unclosed quote runs on to the next one, and swallows the rows in between.
       const hasSwallowedRows = wrapped.some((cell) => cell.startsWith('"') && cell.includes(delimiter));
       if (cells.some(Boolean)) rows.push({ line, cells, error: hasSwallowedRows ? 'openQuote' : undefined });
       linesInRecords += 1 + (wrapped.join().match(lineBreaks)?.length ?? 0);

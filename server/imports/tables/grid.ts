@@ -3,7 +3,7 @@ import type { Message } from '../message';
 /** A row that is not empty. */
 export interface GridRow {
   line: number;
-  /** As they show. */
+  /** The cells as they are displayed. */
   cells: string[];
   /** By column, the value behind a number or a date that shows as something else. A date's is its ISO day. */
   values?: Record<number, string>;

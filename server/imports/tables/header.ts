@@ -59,7 +59,7 @@ function readHeader<Column extends string>(
   return header;
 }
 
-/** Reads FIELD=HEADER pairs. With no header, the field's column is passed over. */
+/** Parses FIELD=HEADER pairs. With an empty header, the field's column is ignored. */
 function namedColumns(pairs: string[], columns: string[]): Record<string, string> {
   const named = pairs.map((pair) => {
     const [, field, header = ''] = /^([^=]+)=(.*)$/.exec(pair.trim()) ?? [];
@@ -71,7 +71,7 @@ function namedColumns(pairs: string[], columns: string[]): Record<string, string
   return Object.fromEntries(named);
 }
 
-/** The row, of all sheets or delimiters, that names the most columns. Titles above it are passed over. */
+/** Finds the row that names the most columns, across all sheets or delimiters. Title rows above it are skipped. */
 export function findHeader<Column extends string>(
   allGrids: Grid[],
   { headerAliases, checkColumns }: HeaderSchema<Column>,

@@ -1,4 +1,4 @@
-// JavaScript, because Node starts a thread from a file as it stands, in the tests too.
+// Plain JavaScript, because Node loads a worker thread's file without compiling it, in the tests too.
 import { parentPort, workerData } from 'node:worker_threads';
 
 /**

@@ -54,7 +54,7 @@ function tableRow<Column extends string>(
   return { line, cells, idValue: values?.[positions.get('id' as Column) ?? -1] };
 }
 
-/** An empty row but for a running number or a remark in an unused column. Two used columns are too few to tell. */
+/** Whether a row holds only a running number or a remark in an unused column. Two used columns are too few to tell. */
 function isBlankRow({ cells }: GridRow, used: number[]): boolean {
   if (used.length < 3 || used.some((index) => cells[index])) return false;
   const [text = '', another] = cells.filter(Boolean);

@@ -2,7 +2,7 @@ import { foldText } from '@recycling/contract';
 
 import { RowError, quoted } from '../message';
 
-/** Thousands parted by one mark, and decimals that are all zero after another. */
+/** Digits with an optional thousands separator, and optional all-zero decimals after a different separator. */
 const whole = /^\+?(\d+|[1-9]\d{0,2}([ .,'’])\d{3}(?:\2\d{3})*)(?:([.,])0+)?$/;
 const ambiguousNumber = /^\+?([1-9]\d{0,2})[.,]000$/;
 

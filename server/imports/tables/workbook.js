@@ -14,7 +14,7 @@ import { format, isDateFormat } from 'numfmt';
 const shortDate = { stored: 'm/d/yy', shown: 'd.m.yyyy.' };
 const daysFrom1900To1904 = 1462;
 
-/** At least so many of a part's rows are not empty. */
+/** A lower bound on the number of non-empty rows in a part. */
 function countFilledRows(/** @type {Uint8Array} */ part) {
   const xml = Buffer.from(part.buffer, part.byteOffset, part.length);
   let count = 0;

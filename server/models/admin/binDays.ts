@@ -14,7 +14,7 @@ export async function refusalsIn(db: Queries, binId: string, { start, end }: Per
   const { count } = await db
     .selectFrom('scans')
     .select((eb) => eb.fn.countAll<number>().as('count'))
-    // Both, so that each word is a range in the index of refused scans.
+    // Both conditions, so that each result value is a range in the partial index of rejected scans.
     .where('result', '<>', sql.lit('ok'))
     .where('result', 'in', [...rejectionSchema.options, 'unknown_token'])
     .where('at', '>=', start)

@@ -4,7 +4,7 @@ import type { Queries } from '../../database/database';
 import type { DisposalRow, VoucherRow } from '../../database/tables';
 import { countedBags } from '../disposals';
 
-/** A row's place in an export, which runs from the oldest. */
+/** A row's position in an export, which is sorted oldest first. */
 export interface Place {
   at: number;
   id: string;

@@ -32,7 +32,7 @@ export function daysOfLightBins(db: Queries, period: Period, days: Days): Promis
     .execute();
 }
 
-/** Households' first bags, by bin and time, but for those with too few others around them to be part of a crowd. */
+/** Households' first bags, by bin and time, without those that have too few others near them to form a cluster. */
 export async function crowdedFirstBags(db: Queries, { start, end }: Period): Promise<FirstBag[]> {
   const reach = sql.lit(flagRules.crowdMinutes * minuteMs);
   const { rows } = await sql<FirstBag>`

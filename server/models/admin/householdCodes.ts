@@ -26,7 +26,10 @@ export function pageOfSettledCodes(db: Queries, householdId: string, page: PageQ
 
 export type ScanOfCode = ScanRow & { binName: string; scanCount: number };
 
-/** Newest first. A code may have been shown any number of times, so only the newest few come, and its first bag. */
+/**
+ * Newest first. A code may be scanned any number of times, so this returns only its newest scans and its first
+ * disposal.
+ */
 export function scansOfCodes(db: Queries, codeIds: string[], newest: number): Promise<ScanOfCode[]> {
   if (codeIds.length === 0) return Promise.resolve([]);
   const ranked = db

@@ -17,7 +17,7 @@ function namesWith(db: Queries, beginning: string): SelectQueryBuilder<Tables, '
     .orderBy('householdId');
 }
 
-/** Most names share a word such as "home", so a search walks the index along its rarest. */
+/** Most names share a word such as "home", so a search scans the index for its rarest word. */
 async function planWalk(db: Queries, words: string[]): Promise<{ index: number; isLong: boolean }> {
   if (words.length === 1) return { index: 0, isLong: false };
   const counts = [];
@@ -38,7 +38,7 @@ export async function pageOfNamed(database: Database, words: string[], page: Pag
 }
 
 async function walk(db: Queries, words: string[], rarest: number, { cursor, limit }: PageQuery): Promise<Page<string>> {
-  // The cursor holds which word is walked, in place of a time, and the last row's household and word.
+  // In place of a time, the cursor holds the index of the scanned word, with the last row's household and word.
   const after = cursor === undefined ? undefined : parseCursor(cursor);
   const walkedIndex = after?.time ?? rarest;
   const walked = words[walkedIndex] ?? lastCharacter;
@@ -54,7 +54,7 @@ async function walk(db: Queries, words: string[], rarest: number, { cursor, limi
 
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   return {
-    // A name with two such words is listed under one.
+    // A name with two matching words is listed only once.
     items: rows
       .slice(0, limit)
       .filter((row) => row.word === row.words.split(' ').find((word) => word.startsWith(walked)))
@@ -65,7 +65,7 @@ async function walk(db: Queries, words: string[], rarest: number, { cursor, limi
 
 /** The households whose id ends in these six characters. */
 export async function findByReference(db: Queries, reference: string): Promise<string[]> {
-  // Spelt as its index spells it.
+  // Must match the index's expression exactly.
   const found = db
     .selectFrom('households')
     .select('id')

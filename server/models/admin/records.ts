@@ -36,7 +36,7 @@ export async function lockRecords(tx: Queries): Promise<void> {
     .execute();
 }
 
-/** Null brings the record back. Returns undefined if there is none. */
+/** A null `retiredAt` restores the record. Returns undefined if there is no such record. */
 export async function saveRetirement(
   tx: Queries,
   table: Retirable,

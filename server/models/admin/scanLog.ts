@@ -39,7 +39,7 @@ type LoggedScan = ScanRow & {
   householdId: string | null;
 };
 
-// The city counts only a bag whose code was never used, so a refused report of a used code is not that bag's.
+// Operators credit only bags whose code was never used, so a rejected report of a used code gets no outcome.
 const bagOutcome = sql<BagOutcome | null>`case
   when scans.kind = 'check' or (scans.result = 'ok') <> (codes.status = 'used') then null
   when exists (select 1 from take_backs where "codeId" = codes.id) then 'taken_back'
@@ -59,7 +59,7 @@ export function pageOfScans(
   { binId, result, codeIds, period }: ScanFilter,
   page: PageQuery,
 ): Promise<Page<LoggedScan>> {
-  // Left joins all, so that the log's own order drives the query.
+  // Only left joins, so that the scan log's own order drives the query.
   let scans = db
     .selectFrom('scans')
     .leftJoin('bins', 'bins.id', 'scans.binId')
@@ -72,7 +72,7 @@ export function pageOfScans(
   if (codeIds) scans = scans.where('scans.codeId', 'in', codeIds);
   if (binId) scans = scans.where('scans.binId', '=', binId);
   if (result) scans = scans.where('result', '=', result);
-  // Spelt as the index of refused scans spells it, or SQLite would not use that.
+  // Must match the condition of the index of rejected scans exactly, or SQLite would not use it.
   if (result && result !== 'ok') scans = scans.where('result', '<>', sql.lit('ok'));
   return readPage(scans, 'scans', 'at', page);
 }

@@ -4,7 +4,7 @@ import type { Tables } from '../../database/tables';
 export interface StaffRoles {
   email: string;
   isOperator: boolean;
-  /** Retired ones too, since the vouchers that they have sold stay good. */
+  /** Includes retired partners, since the vouchers that they have sold stay valid. */
   partners: { id: string; name: string }[];
 }
 

@@ -26,11 +26,11 @@ export async function logStaffAction(
 export async function eraseStaffNotes(tx: Queries, { id, email, householdId, createdAt }: UserRow): Promise<void> {
   const notes = tx.updateTable('staff_actions').set({ note: '' });
   const loggedIn = tx.selectFrom('staff_actions').select('householdId').where('userId', '=', id);
-  // Or joining with a new account and deleting it would wipe what staff have noted of a cheat.
+  // Otherwise joining with a new account and deleting it would wipe the staff's earlier notes about a cheat.
   const sinceSignUp = notes.where('at', '>=', createdAt);
   await sinceSignUp.where('householdId', '=', householdId ?? '').execute();
   await sinceSignUp.where('householdId', 'in', loggedIn).execute();
-  // Spelt as the index of notes with addresses spells it.
+  // Must match the condition of the index of notes with addresses exactly.
   await notes.where(sql<boolean>`note like '%@%' and replace(lower(note), ${email}, '') <> lower(note)`).execute();
 }
 

@@ -14,14 +14,14 @@ export type RefusedBag = Omit<UncountedBag, 'at' | 'countableAt' | 'householdBag
 };
 type RefusedBags = SelectQueryBuilder<{ bags: RefusedBag }, 'bags', RefusedBag>;
 
-/** Spelt as the index of refused bags spells it, or SQLite would not use that. */
+/** Must match the condition of the index of rejected bags exactly, or SQLite would not use it. */
 const isRefusedBag = (scans: string): Expression<boolean> =>
   sql`${sql.table(scans)}.kind = 'disposal'
     and ${sql.table(scans)}.result in (${sql.join(uncountedResults.map((result) => sql.lit(result)))})`;
 
-/** The first refused report of a bag on each code that has not been used, while the scan log holds it. */
+/** The first rejected disposal of each unused code, for as long as the scan log keeps it. */
 function refusedBags(db: Queries, now: number): RefusedBags {
-  // A time from a clock that ran far ahead gives way to the nearest one that can be true.
+  // A time far in the future, from a wrong clock, is replaced by the nearest plausible one.
   const bagTime = sql`case when coalesce(s."bagAt", s.at) <= ${latestPlausibleTime(now)} then coalesce(s."bagAt", s.at)
     when s.at <= ${now} then s.at when codes."expiresAt" <= ${now} then codes."expiresAt" else ${now} end`;
   // Cross joins, so that SQLite starts from the few refused bags.
