@@ -26,7 +26,7 @@ export class Agent {
     readonly heartbeats: Heartbeats,
   ) {}
 
-  /** Takes up what an earlier run left, and answers that through `answerLeftover`. */
+  /** Resumes the confirmations that an earlier run left, and reports their results through `answerLeftover`. */
   static async start(
     deps: AgentDeps,
     { checkTimeoutMs, heartbeatMs, onlineOnly }: AgentOptions,

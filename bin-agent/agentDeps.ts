@@ -1,7 +1,7 @@
 import type { ApiClient } from './apiClient';
 import type { QueueFolder } from './queueFolder';
 
-/** Prints an input line's one answer. */
+/** Prints the single response to an input line. */
 export type Answer = (reply: object) => void;
 
 /** In milliseconds. */
@@ -17,8 +17,8 @@ export interface AgentDeps {
   api: ApiClient;
   folder: QueueFolder;
   clock: BinClock;
-  /** Fires when the agent is told to stop, or its key is refused. */
+  /** Aborts when the agent is told to stop, or its key is rejected. */
   stop: AbortSignal;
-  /** For people. Standard output is kept for the firmware. */
+  /** Logs a message for people. Standard output is kept for the firmware. */
   log(message: string): void;
 }

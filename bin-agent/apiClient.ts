@@ -15,7 +15,7 @@ import type { BinClock } from './agentDeps';
 import type { ErrorReply } from './inputLine';
 import type { Transport, TransportResponse } from './transport';
 
-/** People are waiting for their points, so no header may hold up the queue for long. */
+/** People are waiting for their points, so a `Retry-After` header may not hold up the queue for long. */
 const maxRetryAfterMs = 15 * 60_000;
 /** A `Date` header is known to be right to within this. */
 const dateToleranceMs = 60_000;
@@ -29,7 +29,7 @@ export class RequestError extends Error {
     super(message);
   }
 
-  /** The server has judged what was scanned, and would say the same again. */
+  /** The server has decided on this scan, and a retry would get the same result. */
   get isFinal(): boolean {
     return ['bad_request', 'unknown_token', 'too_large'].includes(this.code);
   }
@@ -39,7 +39,7 @@ export class RequestError extends Error {
     return ['unauthorized', 'wrong_bin'].includes(this.code);
   }
 
-  /** The server has answered, so the bin must not decide for itself. */
+  /** The server has responded, so the bin must not fall back to its offline decision. */
   get isVerdict(): boolean {
     return this.isFinal || this.isAuthError || this.code === 'rate_limited';
   }
@@ -55,7 +55,7 @@ function parseRetryAfter({ headers: { 'retry-after': asked = '', date = '' } }: 
   return ms > 0 ? Math.min(ms, maxRetryAfterMs) : 0;
 }
 
-/** Only what the contract declares is believed: a captive portal or a proxy answers 200, 401 and 404 too. */
+/** Accepts only responses that match the contract: a captive portal or a proxy also returns 200, 401 and 404. */
 function parseResponse<C extends Call>(
   call: C,
   response: TransportResponse,
@@ -79,7 +79,9 @@ interface ApiClientOptions {
   transport: Transport;
 }
 
-/** Makes the bin's calls, and learns the time from their replies. It emits `time` when that is new, or has jumped. */
+/**
+ * Makes the bin's calls, and takes the time from their responses. Emits `time` when it is first known, or has jumped.
+ */
 export class ApiClient extends EventEmitter<{ time: []; authError: [RequestError] }> {
   readonly binId: string;
   /** The server's clock less the bin's monotonic one. */
@@ -124,7 +126,7 @@ export class ApiClient extends EventEmitter<{ time: []; authError: [RequestError
         parseRetryAfter(response),
       );
     }
-    // An empty reply could be a portal's.
+    // An empty response could come from a captive portal.
     if (response.body) this.learnTime(Date.parse(response.headers.date ?? ''), sentAt);
     if (parsed instanceof RequestError) throw parsed;
     return parsed.reply;

@@ -23,7 +23,7 @@ const offlineError: ErrorReply = {
   message: 'The server is out of reach, and this names no category.',
 };
 
-/** This only opens a flap: the server judges the code when the bag is reported. */
+/** This only opens a flap: the server validates the code when the bag is reported. */
 function decideOffline(token: string, accepted: Category[]): object | undefined {
   const category = categoryNamedBy(token);
   return category && { result: accepted.includes(category) ? 'ok' : 'category_mismatch', category, offline: true };
@@ -39,7 +39,7 @@ function askServer(api: ApiClient, token: string, deadline: AbortSignal): Promis
   });
 }
 
-/** Answers a scan after `turn`, the check before it. Its timeout runs from now. */
+/** Checks a scan once `turn`, the previous check, has finished. Its timeout runs from now. */
 export async function check(token: string, turn: Promise<unknown>, checker: CheckDeps): Promise<object> {
   const { api, connection, outbox, onlineOnly } = checker;
   const deadline = AbortSignal.timeout(connection.checkTimeoutMs);

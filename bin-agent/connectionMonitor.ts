@@ -7,8 +7,8 @@ import type { RequestError } from './apiClient';
 import { backgroundTimeoutMs, withTimeout } from './timers';
 
 /**
- * Knows whether the server answers in time for someone who stands at the bin, and emits `change` when that changes. It
- * finds out by asking for the bin's settings, which also keeps them fresh.
+ * Tracks whether the server responds fast enough for someone who stands at the bin, and emits `change` when that
+ * changes. It probes by fetching the bin's settings, which also keeps them fresh.
  */
 export class ConnectionMonitor extends EventEmitter<{ change: [] }> {
   isDown = false;
@@ -17,7 +17,7 @@ export class ConnectionMonitor extends EventEmitter<{ change: [] }> {
   constructor(
     private readonly deps: AgentDeps,
     readonly checkTimeoutMs: number,
-    /** What the bin takes, if the server has ever said. */
+    /** The categories that the bin accepts, once the server has sent them. */
     public categories: Category[] | undefined,
   ) {
     super();

@@ -15,7 +15,7 @@ const urgentPart = ({ status, fault, fill }: BinState): string =>
 /** Refreshes the settings and reports the firmware's latest state: on a schedule, and at once when it matters. */
 export class Heartbeats {
   private sending: Promise<void> = Promise.resolve();
-  /** One is waiting for its turn, and will carry whatever the state is by then. */
+  /** A heartbeat is queued, and will carry the state as it is when it is sent. */
   private isQueued = false;
   private isHeard = false;
   private hasReported = false;
@@ -43,7 +43,7 @@ export class Heartbeats {
   async report({ nextInSeconds, ...given }: BinState): Promise<boolean> {
     const { folder, clock } = this.deps;
     const before = this.state;
-    // A reading that is left out keeps its last value, but a fault that is left out is over.
+    // An omitted reading keeps its last value, but an omitted fault is cleared.
     this.state = { ...before, fault: undefined, ...given };
     folder.saveState(this.state, before);
 

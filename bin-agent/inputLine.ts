@@ -7,7 +7,7 @@ const maxLineLength = 4096;
 export const refSchema = z.union([idSchema, z.number()]).optional().catch(undefined);
 export type Ref = NonNullable<z.infer<typeof refSchema>>;
 
-// The bag is in, so an optional value that makes no sense is left out and costs no points.
+// The bag is already in, so an invalid optional value is dropped rather than cost the household its points.
 const { category, weightGrams } = calls.confirmDisposal.body.shape;
 export const bagSchema = z.object({
   deposited: scannedTextSchema,
@@ -18,7 +18,7 @@ export const bagSchema = z.object({
 const reportSchema = calls.reportHeartbeat.body.omit({ binId: true });
 export type BinState = z.infer<typeof reportSchema>;
 
-/** A value that makes no sense is left out. */
+/** An invalid value is dropped. */
 export const binStateSchema = reportSchema.transform(
   (state) =>
     Object.fromEntries(Object.entries(state).filter(([, value]) => value !== null && value !== undefined)) as BinState,
@@ -45,7 +45,7 @@ const badRequest = (message: string): ErrorReply => ({ error: 'bad_request', mes
 const toValidationError = ({ issues }: z.ZodError): ErrorReply =>
   badRequest(issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('; '));
 
-// What printf makes of a sensor that has no reading, none of which is JSON.
+// For replacing what printf writes for a sensor with no reading, which is not valid JSON.
 const sensors = ['weightGrams', 'batteryPercent', ...categories].join('|');
 const missingReading = new RegExp(String.raw`("(?:${sensors})"\s*:)\s*(?:[+-]?(?:nan|inf|infinity)\s*)?(?=[,}])`, 'gi');
 

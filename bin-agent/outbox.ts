@@ -16,13 +16,13 @@ const wallToleranceMs = 2 * 60_000;
 interface QueuedBag {
   confirmation: Confirmation;
   answer: Answer;
-  /** When the bag went in, by the monotonic clock. One that an earlier run left has none. */
+  /** When the bag went in, by the monotonic clock. Undefined for a bag from an earlier run. */
   since?: number;
   /** Settles when it may be sent. */
   ready?: Promise<unknown>;
 }
 
-/** Sends confirmations one at a time, each until the server has judged it. */
+/** Sends confirmations one at a time, and retries each until the server has accepted or rejected it. */
 export class Outbox {
   private readonly bags = new Set<QueuedBag>();
   private sending: Promise<void> | undefined;
@@ -38,7 +38,7 @@ export class Outbox {
     deps.stop.addEventListener('abort', () => this.retryNow());
     connection.on('change', () => {
       if (connection.isDown) return;
-      // Or one lost reply after an outage would cost the longest pause.
+      // Resets the backoff, or one lost response after an outage would cost the longest pause.
       this.failures = 0;
       this.retryNow();
     });
@@ -59,7 +59,7 @@ export class Outbox {
     this.enqueue({ confirmation, answer, since, ready: Promise.all([turn, this.store(confirmation, since)]) });
   }
 
-  /** Takes up one that an earlier run stored. */
+  /** Queues a confirmation that an earlier run stored. */
   resume(confirmation: Confirmation, answer: Answer): void {
     this.enqueue({ confirmation, answer });
   }
@@ -144,7 +144,7 @@ export class Outbox {
       api.send(calls.confirmDisposal, { body }, signal),
     ).catch((error: RequestError) => {
       if (error.isFinal) return error.answer;
-      // To the back, so that one which the server fails on holds up no other.
+      // Moved to the back, so that a confirmation that makes the server fail does not block the others.
       if (error.code === 'internal' && this.bags.delete(bag)) this.bags.add(bag);
       throw error;
     });
@@ -154,7 +154,7 @@ export class Outbox {
     this.bags.delete(bag);
     bag.answer(reply);
     if (this.connection.isDown) void this.connection.probe();
-    // Another bin that shares the folder stored it, and may well take this category.
+    // It was stored by another bin that shares the folder and may accept this category, so its file is kept.
     if (binId !== api.binId && 'result' in reply && reply.result === 'category_mismatch') return;
     folder.remove(bag.confirmation);
   }

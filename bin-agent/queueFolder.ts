@@ -16,7 +16,7 @@ const confirmationSchema = bagSchema.extend({
   binId: idSchema,
   /** When the bag went in, by the bin's wall clock. */
   depositedAt: timeSchema,
-  /** The same by the server's clock, if that run heard the server. */
+  /** The same by the server's clock, if that run knew the server's time. */
   serverTime: timeSchema,
 });
 export type Confirmation = z.infer<typeof confirmationSchema>;
@@ -47,8 +47,8 @@ async function replaceFile(file: string, content: string): Promise<void> {
 }
 
 /**
- * What must outlive a power cut. Each confirmation has a file of its own, so no write can damage another. A write
- * never throws: on a full disk it is kept in memory, and repeated until it succeeds.
+ * Stores what must survive a power cut. Each confirmation has its own file, so no write can damage another. A write
+ * never throws: on a full disk it is kept in memory, and retried until it succeeds.
  */
 export class QueueFolder {
   /** The content that each file should have, and does not have yet. */

@@ -67,7 +67,7 @@ export async function serveFirmware(given: unknown, stopping: AbortController): 
   const { server, bin: binId, onlineOnly } = options;
 
   let authError: RequestError | undefined;
-  // The firmware has gone. What it wrote is still stored.
+  // The firmware has closed the pipe. What it already wrote is still stored.
   process.stdout.on('error', () => stopping.abort());
   const key = process.env.BIN_KEY?.trim() ?? '';
   const api = new ApiClient({ server, binId, key, clock, transport: createTransport(server, clock) });

@@ -1,4 +1,4 @@
-// Expo compiles this one file itself, and tsx what it imports.
+// Expo compiles only this file. tsx compiles what it imports.
 import 'tsx/cjs';
 
 import type { ConfigContext, ExpoConfig } from 'expo/config';

@@ -18,7 +18,10 @@ const phoneEntries = process.env.SENTRY_DSN
   ? { '@/device/crashReports': require.resolve('./device/sentryReports.ts') }
   : {};
 
-/** Libraries cut down to what the app names. The development server keeps them whole, since the app changes under it. */
+/**
+ * Libraries cut down to the exports that the app uses. The development server keeps them whole, since the app changes
+ * while it runs.
+ */
 async function cutDownEntries() {
   if (process.env.NODE_ENV !== 'production') return {};
   const sources = appSources();
@@ -35,7 +38,7 @@ async function cutDownEntries() {
 
 module.exports = cutDownEntries().then((cutDown) => {
   const config = getDefaultConfig(__dirname);
-  // A module runs when it is first used, so the way to a QR waits for none that it does not need.
+  // A module runs when it is first used, so that showing a QR code waits for none that it does not need.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
   });

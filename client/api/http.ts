@@ -38,7 +38,7 @@ async function sendOnce<C extends Call>(
   const isAnswering = response !== undefined && response.status < 500;
   if (isAnswering !== useConnection.getState().isAnswering) useConnection.setState({ isAnswering });
   if (!response) throw new ApiError('no_answer');
-  // The phone's own idea of the network can lag behind. A reply from before the signal went proves nothing.
+  // The phone's network status can lag behind. A response to a request sent before it went offline proves nothing.
   if (wasOffline) useConnection.setState({ isOnline: true });
   // A late reply must not reach the next person who signs in.
   if (session !== useSession.getState().session) throw new ApiError('unauthorized');
@@ -70,7 +70,7 @@ export const send: typeof sendOnce = (call, request, ...rest) =>
     throw failure;
   });
 
-/** For a write that may be a repeat. Returns nothing when the error code means that it is already done. */
+/** For a write that may be a retry. Returns nothing when the error code means that it is already done. */
 export const sendUnlessDone = <C extends Call>(call: C, request: CallRequest<C>): Promise<CallReply<C> | undefined> =>
   send(call, request).catch((error) =>
     hasErrorCode(error, ...(call.doneIf ?? [])) ? undefined : Promise.reject(error),

@@ -6,7 +6,7 @@ import { serverUrl } from './serverUrl';
 export type HubHandlers = { [Name in HubEventName]: (argument: HubArgument<Name>) => void };
 
 interface Hub {
-  /** Tries at once if the hub is down, without waiting out the backoff. */
+  /** Reconnects at once if the hub is down, without waiting out the backoff. */
   reconnectNow: () => void;
   close: () => void;
 }
@@ -22,7 +22,7 @@ export function openHub(token: string, handlers: HubHandlers, onLiveChange: (isL
       transport: HttpTransportType.WebSockets,
       skipNegotiation: true,
     })
-    // Its log lines hold the address, and so the token.
+    // Its log lines contain the URL, and so the token.
     .configureLogging(LogLevel.None)
     .build();
   let waitMs = firstWaitMs;
@@ -32,7 +32,7 @@ export function openHub(token: string, handlers: HubHandlers, onLiveChange: (isL
 
   function retryLater(): void {
     if (isClosed) return;
-    // Said after each failed start too: a refused WebSocket gives no reason, so the caller must ask for one.
+    // Also called after each failed start: a rejected WebSocket gives no reason, so the caller must find it out.
     onLiveChange(false);
     // The jitter keeps a whole city from returning at once after a restart.
     timer = setTimeout(connect, waitMs * (0.5 + Math.random() / 2));
@@ -50,7 +50,7 @@ export function openHub(token: string, handlers: HubHandlers, onLiveChange: (isL
 
   for (const name of Object.keys(hubEvents) as HubEventName[]) {
     connection.on(name, (argument: unknown) => {
-      // The hub's client catches what a handler throws, so an event that cannot be read is passed over.
+      // The SignalR client catches what a handler throws, so an event that cannot be parsed is ignored.
       if (!isClosed) handlers[name](parseTolerantly<unknown>(hubEvents[name], argument) as never);
     });
   }

@@ -23,7 +23,7 @@ interface Props {
   onConfirm?: () => void;
   onDismiss: () => void;
   isDestructive?: boolean;
-  /** The write that confirming starts, for its spinner and its failure. */
+  /** The mutation that confirming starts, for its spinner and its error. */
   write?: { isPending: boolean; failure?: { text: string; isOutcomeUnknown: boolean } };
   children?: ReactNode;
 }
@@ -44,7 +44,7 @@ export function ConfirmDialog({
   const { top, bottom } = useSafeAreaInsets();
   const animation = useReducedMotion() ? 'none' : 'fade';
   const isOpening = useDoubleTapGuard();
-  // A request cannot be called back, so its outcome must be seen.
+  // A request cannot be cancelled, so the dialog stays open until its outcome is shown.
   const canDismiss = !write?.isPending;
   // After a lost reply, "Cancel" or "Keep it" would claim that nothing has happened.
   const mayBeDone = write?.failure?.isOutcomeUnknown;

@@ -8,7 +8,7 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Screen } from './Screen';
 
-/** Offers a way on when a screen throws, or its code cannot be fetched. */
+/** Offers a retry when a screen throws, or its code cannot be fetched. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {
   override state = { hasCrashed: false };
 

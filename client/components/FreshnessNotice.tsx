@@ -7,7 +7,7 @@ import type { ApiQuery } from '@/hooks/useApiQuery';
 
 import { Notice } from './Notice';
 
-/** Says so when what is shown comes from the cache because the server cannot be reached, or cannot be cached. */
+/** Tells the user when cached data is shown because the server is unreachable, or when data cannot be cached. */
 export function FreshnessNotice({ reads }: { reads: ApiQuery<unknown>[] }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

@@ -10,7 +10,7 @@ interface Props {
   size?: number;
 }
 
-/** Decoration: the words beside it carry the meaning. It holds its place while the font loads. */
+/** Decorative: the text beside it carries the meaning. It keeps its size while the font loads. */
 export const Icon = memo(function Icon({ name, color, size = 22 }: Props): ReactElement {
   return (
     <View aria-hidden style={[styles.box, { width: size, height: size }]}>

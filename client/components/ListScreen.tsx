@@ -48,7 +48,7 @@ export function ListScreen<Item extends { id: string }>({
         }
         ListEmptyComponent={<QueryBoundary read={read}>{() => empty}</QueryBoundary>}
         ListFooterComponent={<ListFooter {...read} />}
-        // After a failure only the button asks again, or each change of the footer would.
+        // After a failure only the button retries, or each change of the footer would trigger a request.
         onEndReached={read.hasNextPageFailed ? undefined : read.loadMore}
         onEndReachedThreshold={2}
         windowSize={7}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from './ConfirmDialog';
 import { NeedsConnection } from './NeedsConnection';
 
-/** Asks before a change that needs the server. */
+/** A confirmation dialog for a change that needs the server. */
 export function MutationDialog({
   children,
   ...dialog

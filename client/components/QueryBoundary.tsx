@@ -12,7 +12,7 @@ interface Props<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** A read's data, cached or fresh. With none, a spinner, or the failure and a retry. */
+/** Renders a query's data, cached or fresh. Without data, shows a spinner, or the error and a retry button. */
 export function QueryBoundary<Data>({ read: { data, failure, refresh }, children }: Props<Data>): ReactNode {
   const { t } = useTranslation();
   if (data !== undefined) return children(data);

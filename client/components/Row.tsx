@@ -24,7 +24,7 @@ interface Props extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-lab
   isCard?: boolean;
 }
 
-/** A line of a list or of the settings. */
+/** A row of a list or of the settings. */
 export function Row({
   title,
   hint,

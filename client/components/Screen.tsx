@@ -10,9 +10,9 @@ import { PullToRefresh } from './PullToRefresh';
 import { type FrameProps, ScreenFrame } from './ScreenFrame';
 
 interface Props extends FrameProps {
-  /** What the screen shows. A pull refreshes these, and a notice says when they are out of date. */
+  /** The screen's queries. Pull to refresh refetches them, and a notice says when they are out of date. */
   reads?: ApiQuery<unknown>[];
-  /** Stands above that notice, which so cannot move it under a thumb. */
+  /** Rendered above that notice, so that it does not shift under a thumb when the notice appears. */
   header?: ReactNode;
   children: ReactNode;
 }

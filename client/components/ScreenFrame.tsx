@@ -13,7 +13,7 @@ import { IconButton } from './IconButton';
 
 export interface FrameProps {
   title?: string;
-  /** Given on a stacked screen. A tab has none, and its bar keeps it clear of the home bar. */
+  /** Set on a stack screen. A tab screen has none, and the tab bar keeps it clear of the home bar. */
   onBack?: () => void;
   /** A small picture before the title, where there is room. */
   emblem?: ReactNode;

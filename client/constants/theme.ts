@@ -9,7 +9,7 @@ export const sizes = { target: 48, control: 56, widestPage: 560 } as const;
 const typeSize = (points: number): number =>
   Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
 
-/** A length that grows with the user's text size, so that columns wrap before their words do. */
+/** A length that grows with the user's text size, so that columns wrap before their words break. */
 export const textRoom = (points: number): number =>
   Platform.OS === 'web' ? typeSize(points) : points * PixelRatio.getFontScale();
 

@@ -16,7 +16,7 @@ function database(): SQLiteDatabase {
   return (opened = connection);
 }
 
-/** Text that outlives the app. Reads are synchronous, so the first frame already has it. */
+/** Persistent text storage. Reads are synchronous, so the first frame already has the data. */
 export const cacheStorage = withMemoryFallback({
   read: (key) =>
     database().getFirstSync<{ value: string }>('select value from shelf where key = ?', key)?.value ?? null,

@@ -1,7 +1,7 @@
-/** The link of an invitation opens the web app, so a phone's own app is never started by one. */
+/** An invitation link opens the web app, so the native app never receives one. */
 export const invitation = {
   code: (): string => '',
   clear(): void {},
-  /** Hears of a link that is opened while the app runs. Returns a function that stops it. */
+  /** Listens for links opened while the app runs. Returns a function that unsubscribes. */
   subscribe: (_listener: (code: string) => void) => (): void => {},
 };

@@ -22,6 +22,6 @@ export async function askForLocation(isUserInitiated: boolean): Promise<void> {
     const { status } = await Location.getForegroundPermissionsAsync();
     if (isUserInitiated || status === 'undetermined') await Location.requestForegroundPermissionsAsync();
   } catch {
-    // A browser that has no location counts as a refusal.
+    // A browser without geolocation is treated as a denied permission.
   }
 }

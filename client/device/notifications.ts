@@ -16,7 +16,7 @@ export interface Reminder extends Omit<CodeNotification, 'codeId'> {
   inSeconds: number;
 }
 
-// Android never raises the importance of a channel that exists, so the one without banners is replaced.
+// Android never raises the importance of an existing channel, so this one replaces the old one without banners.
 const channelId = 'codeBanners';
 const earlierChannelId = 'codes';
 const enqueue = createSerialQueue();
@@ -84,7 +84,7 @@ export const notifications = {
     enqueue(async () => (await load())?.dismissAllNotificationsAsync());
   },
 
-  /** Hears of taps on a notification, the one that launched the app included. */
+  /** Listens for taps on a notification, including the one that launched the app. */
   onOpen(open: (codeId: string) => void): () => void {
     const subscription = load().then((library) => {
       const respond = (response?: ExpoNotifications.NotificationResponse | null): void => {

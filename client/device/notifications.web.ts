@@ -13,7 +13,7 @@ async function getWorker(): Promise<ServiceWorkerRegistration | undefined> {
 
 export const notifications: typeof phoneNotifications = {
   async requestPermission() {
-    // Browsers hold it against a site that asks unprompted.
+    // Browsers penalise a site that asks without a user gesture.
     if (navigator.userActivation?.isActive) await globalThis.Notification?.requestPermission();
     return isAllowed();
   },

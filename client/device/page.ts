@@ -1,4 +1,4 @@
-// A phone's app has no page around it.
+// Does nothing in the native app, which has no web page.
 export function setPageMetadata(_languageTag: string, _title: string): void {}
 
 export async function registerServiceWorker(): Promise<void> {}

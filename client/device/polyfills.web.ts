@@ -5,7 +5,7 @@ import * as z from 'zod';
 // The page's security policy forbids the `eval` that zod would try.
 z.config({ jitless: true });
 
-// Takes covered screens out of the layout, and so out of the keyboard's reach.
+// Takes covered screens out of the layout, and so out of the tab order.
 enableScreens();
 
 // Without a deadline, a list draws further rows only when the browser is idle. Chromium may then not call back after

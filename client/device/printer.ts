@@ -14,7 +14,7 @@ const sentFile = (): File => new File(Paths.cache, 'codes.pdf');
 
 interface Printer {
   print(html: string, title: string): Promise<void>;
-  /** Left out where the print window is the way to a PDF. */
+  /** Shares the sheet as a PDF. Undefined where the print dialog already offers that. */
   send?(html: string, title: string): Promise<void>;
   /** Removes the last sheet, which must outlast the share sheet, since the chosen app may read it later. */
   clear(): void;

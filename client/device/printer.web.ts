@@ -2,7 +2,7 @@ import type { printer as phonePrinter } from './printer';
 
 const id = 'printed';
 
-// A phone's browser cannot print a frame, so the sheet goes into this page, and is all of it that prints.
+// A mobile browser cannot print an iframe, so the sheet is added to this page, and all else is hidden in print.
 const style = `<style>
   #${id} { display: none }
   @media print {

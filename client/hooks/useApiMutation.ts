@@ -11,18 +11,20 @@ export interface ApiMutation<Input, Result> {
   /** The input of the latest run. */
   input: Input | undefined;
   failure: ErrorDescription | undefined;
-  /** The user has walked away from the failure. */
+  /** Clears the error. */
   reset: () => void;
 }
 
 interface Options<Input, Result> {
-  /** Inputs of one name are tries at the same thing. By default, only equal inputs are. */
+  /**
+   * Inputs with the same id are retries of one write, and share an idempotency key. By default, only equal inputs do.
+   */
   attemptId?: (input: Input) => string;
-  /** A try whose reply was lost, and which the user did not repeat, turns out to have gone through. */
+  /** Called when an attempt whose response was lost, and which the user did not retry, turns out to have succeeded. */
   onFoundDone?: (result: Result) => void;
 }
 
-/** A change on the server. A try keeps its idempotency key until its outcome is known, so a retry is safe. */
+/** A write to the server. An attempt keeps its idempotency key until its outcome is known, so a retry is safe. */
 export function useApiMutation<Input, Result>(
   action: (input: Input, idempotencyKey: string) => Promise<Result>,
   { attemptId = (input) => JSON.stringify([input]), onFoundDone }: Options<Input, Result> = {},
@@ -41,7 +43,7 @@ export function useApiMutation<Input, Result>(
     },
   });
 
-  // As a read of the household, this asks again on every hub event and when the signal returns.
+  // As a household query, this runs again on every hub event and when the connection returns.
   useQuery({
     queryKey: ['household', 'attempts', useId()],
     queryFn: async () => (onFoundDone && (await attempts.resolveCompleted(onFoundDone))) ?? null,

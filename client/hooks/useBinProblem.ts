@@ -10,7 +10,7 @@ import { showDirections } from '@/services/sharing';
 export interface BinProblem {
   /** The bin that was reported, until `close`. */
   bin: Bin | undefined;
-  /** Until then, the report waits on the phone. */
+  /** False while the report is queued on the phone. */
   isSent: boolean;
   next: NearBin | undefined;
   report: (bin: Bin) => void;
@@ -18,7 +18,7 @@ export interface BinProblem {
   close: () => void;
 }
 
-/** Tells the city that a bin did not work, now or once there is a signal, and finds the next bin. */
+/** Reports a broken bin to the city, now or once the phone is online, and finds the next bin. */
 export function useBinProblem(category?: Category): BinProblem {
   const {
     variables: bin,

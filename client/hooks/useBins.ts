@@ -12,13 +12,13 @@ import { type ApiQuery, useApiQuery } from './useApiQuery';
 
 const maxAlternatives = 5;
 
-/** A bin's status changes with no hub event, so the list is fetched again while it is watched. */
+/** No hub event reports a bin's status, so the list is polled while it is on screen. */
 export function useBins(isWatched: boolean): ApiQuery<Bin[]> {
   const read = useApiQuery({ ...binsQuery, enabled: isWatched, refetchInterval: binsQuery.staleTime });
   return { ...read, data: read.data?.items };
 }
 
-/** The bins for a category as their markers show them: with that category alone, and so with its sign. */
+/** The bins for a category, each reduced to that category, so that its marker shows only that icon. */
 export const useMarkedBins = (bins: Bin[], category: Category | undefined): Bin[] =>
   useMemo(
     () => (category ? filterBins(bins, category).map((bin) => ({ ...bin, categories: [category] })) : bins),

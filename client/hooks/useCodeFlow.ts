@@ -25,7 +25,7 @@ interface CodeView {
   hasSignal: boolean;
 }
 
-/** Buzzes when a bin answers the code on the screen. */
+/** Vibrates when a bin scans the code on the screen. */
 function useHaptics(code: Code | undefined): void {
   const id = code?.id;
   const rejection = code && findRejection(code);
@@ -37,7 +37,7 @@ function useHaptics(code: Code | undefined): void {
   }, [id, answer]);
 }
 
-/** Feeds Code view's reducer with the codes, the clock and the signal, and does what the phone must do meanwhile. */
+/** Feeds the code screen's reducer with the codes, the clock and the connection state, and runs its side effects. */
 export function useCodeFlow(codeId: string, chosenIds: string[] | undefined): CodeView {
   const household = useCodes();
   const { hasSignal } = household;

@@ -11,7 +11,7 @@ import { useCodes } from './useCodes';
 export interface CodeRequest {
   /** Makes a new code for each bag. */
   make: (categories: Category[]) => void;
-  /** Takes this member's ready codes, and makes the rest. Offline or at a limit, it takes any member's. */
+  /** Reuses this member's ready codes, and creates the rest. Offline or at a limit, it reuses any member's. */
   takeOrMake: (categories: Category[]) => void;
   /** Whether `takeOrMake` would need no new code for this category. */
   hasCodeFor: (category: Category) => boolean;
@@ -67,7 +67,7 @@ export function useCodeRequest(onReady: (firstId: string, ids: string[]) => void
     hasCodeFor: (category) => missingCategories(plan([category]).bags).length === 0,
     busyWith: isPending ? asked : undefined,
     failure,
-    // Codes that were taken for the first try may have been used since.
+    // Chooses the codes again, since those reused in the first attempt may have been used since.
     retry: () => (input?.bags === input?.fallback ? make : takeOrMake)(asked),
     reset,
     room,

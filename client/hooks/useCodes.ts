@@ -37,7 +37,7 @@ export function useCodes(): HouseholdCodes {
   return { codes: useCurrent(read.data?.items), read, hasSignal };
 }
 
-/** The server's pages, or until they come, the codes that the phone has. It has every Waiting one. */
+/** The server's pages or, until they load, the cached codes, which include every Waiting one. */
 export function useCodeHistory(filter: CodeStatus | 'waiting' | undefined): ApiListQuery<Code> {
   const { codes, read } = useCodes();
   const isLocal = filter === 'waiting';
@@ -46,7 +46,7 @@ export function useCodeHistory(filter: CodeStatus | 'waiting' | undefined): ApiL
 
   const items = useMemo(() => {
     const recent = new Map(codes.map((code) => [code.id, code]));
-    // A code that the phone does not have is too old for the clock to change it.
+    // A code that is not cached is too old for its status to change with time.
     const all: Code[] = pages?.map((code) => recent.get(code.id) ?? code) ?? [...codes].reverse();
     return all.filter((code) => !filter || filter === (code.isWaiting ? 'waiting' : code.status));
   }, [codes, filter, pages]);
@@ -68,7 +68,7 @@ export function useMakerName({ createdBy }: DisposalCode): string | undefined {
   return account?.household?.members.find(({ id }) => id === createdBy)?.displayName;
 }
 
-/** The user has this screen before their eyes. */
+/** Whether this screen is focused and the app is in the foreground. */
 export function useIsWatched(): boolean {
   const isFocused = useIsFocused();
   return useConnection((connection) => connection.isForeground) && isFocused;

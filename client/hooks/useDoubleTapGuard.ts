@@ -3,8 +3,8 @@ import { useEffect, useState } from 'react';
 const doubleTapMs = 400;
 
 /**
- * True for a moment after mounting, and after `isShown` turns true again. What appears under the finger must not take
- * the second half of a double tap.
+ * True for a moment after mounting, and after `isShown` turns true again, so that a control that appears under the
+ * finger can ignore the second tap of a double tap.
  */
 export function useDoubleTapGuard(isShown = true, startsOpen = false): boolean {
   const [isOpening, setIsOpening] = useState(!startsOpen);

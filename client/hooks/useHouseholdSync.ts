@@ -10,11 +10,11 @@ import { useSession } from '@/store/session';
 import { useApiInfiniteQuery } from './useApiQuery';
 import { useCityWeek } from './useStreak';
 
-/** Runs while the user is in a household: listens to the hub, and stocks up on what is needed with no signal. */
+/** Runs while the user is in a household: listens to the hub, and prefetches what is needed offline. */
 export function useHouseholdSync(): void {
   const token = useSession((state) => state.session?.token);
   useEffect(() => (token ? subscribeToHub(token) : undefined), [token]);
-  // Followed on every screen, so that a voucher which another member got is on this phone too.
+  // Kept active on every screen, so that a voucher bought by another member is cached on this phone too.
   useApiInfiniteQuery(vouchersQuery);
 
   // No hub event marks the start of a week.

@@ -7,7 +7,7 @@ import { usePreferences } from '@/store/preferences';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 import { type ApiQuery, useApiQuery } from './useApiQuery';
 
-/** Each `imageUrl` is a whole address, or empty. */
+/** Each `imageUrl` is an absolute URL, or empty. */
 export function useEpisodes(): ApiQuery<Episode[]> {
   const read = useApiQuery(episodesQuery(usePreferences().language));
   useRefetchOnFocus(episodesKey);

@@ -19,7 +19,7 @@ interface BinAdvice {
   isFromCentre: boolean;
 }
 
-/** Where to take a bag. Undefined until the bins are known, and after a refusal until they have been asked for again. */
+/** Where to take a bag. Undefined until the bins are loaded, and after a bin's rejection until they are refetched. */
 export function useNearestBin(category: Category, refusingBinId?: string): BinAdvice | undefined {
   // No hub event says that a bin has filled up.
   const { data, refresh } = useApiQuery({ ...binsQuery, refetchInterval: useIsWatched() && refreshEveryMs });

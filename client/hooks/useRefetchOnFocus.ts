@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 
 import { queryClient, type ScopedKey } from '@/services/queryClient';
 
-/** A tab stays mounted, so what no hub event covers is read again when the user comes back to it. */
+/** A tab stays mounted, so data that no hub event covers is refetched when the user returns to it. */
 export function useRefetchOnFocus(queryKey: ScopedKey): void {
   useFocusEffect(
     useCallback(() => {

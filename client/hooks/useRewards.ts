@@ -21,7 +21,7 @@ export function useRewards(household: Household | null | undefined): ApiListQuer
 const statusAt = ({ status, expiresAt }: Voucher, now: number): Voucher['status'] =>
   status === 'issued' ? voucherStatusAt(false, Date.parse(expiresAt), now) : status;
 
-/** Turns to expired on the server's clock, with or without a signal. */
+/** Changes to expired by the server's clock, even offline. */
 export const useVoucherStatus = (voucher: Voucher): Voucher['status'] =>
   useServerClock((now) => statusAt(voucher, now));
 

@@ -25,7 +25,7 @@ export function useStreakFacts(): StreakFacts {
   );
 }
 
-/** The one streak that every screen shows. It follows the clock, with or without a signal. */
+/** The streak that every screen shows. It follows the clock, even offline. */
 export function useStreak(): Streak {
   const facts = useStreakFacts();
   return {

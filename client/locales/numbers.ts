@@ -4,7 +4,7 @@ import i18next, { type FormatterModule } from 'i18next';
 export const formatNumber = (value: number, locale: string = i18next.language): string =>
   value.toLocaleString(locale, { maximumFractionDigits: 1 });
 
-/** Writes every number that fills a blank in a text. Pass a year or a code as a string. */
+/** Formats every number that is interpolated into a text. Pass a year or a code as a string. */
 export const numberFormatter: FormatterModule = {
   type: 'formatter',
   init() {},

@@ -5,7 +5,7 @@ import { useSession } from '@/store/session';
 
 import { SignedIn } from './afterSignIn';
 
-/** The key starts every screen afresh for another user. */
+/** The `key` remounts every screen when the user changes. */
 export function RootNavigator(): ReactElement {
   const { session } = useSession();
   return session ? <SignedIn key={session.token} /> : <SignInScreen />;

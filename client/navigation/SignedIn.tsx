@@ -8,7 +8,7 @@ import { accountQuery } from '@/services/accounts';
 
 import { HouseholdNavigator } from './HouseholdNavigator';
 
-/** The key starts every screen afresh for another household. */
+/** The `key` remounts every screen when the household changes. */
 export function SignedIn(): ReactElement {
   const account = useApiQuery(accountQuery);
   if (!account.data) return <AccountLoadingScreen account={account} />;

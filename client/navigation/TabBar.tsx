@@ -23,7 +23,7 @@ const tabRole = Platform.OS === 'ios' ? 'button' : 'tab';
 const oneRowWidth = 300;
 
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
-  // Large labels take two rows, and the icons' room.
+  // Large labels take two rows, which leaves no room for icons.
   const hasIcons = useWindowDimensions().width >= oneRowWidth * useTextScale();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>

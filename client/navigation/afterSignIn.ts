@@ -1,2 +1,2 @@
-// A phone has all of the app's code at hand.
+// The native app has all of its code in one bundle.
 export { SignedIn } from './SignedIn';

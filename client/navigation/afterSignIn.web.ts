@@ -1,6 +1,6 @@
 import { lazyComponent } from '@/components/lazyComponent';
 
-// Sign in does not wait for this code, which comes while the user types.
+// The sign-in screen does not wait for this code, which loads while the user types.
 const loading = import('./SignedIn');
 
 export const SignedIn = lazyComponent(async () => (await loading).SignedIn);

@@ -14,7 +14,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   NewCode: undefined;
-  /** Without `chosenIds`, it shows the code among its trip. */
+  /** Without `chosenIds`, the code is shown with the other codes of its trip. */
   CodeView: { codeId: string; chosenIds?: string[] };
   PaperCodes: undefined;
   CodesHistory: undefined;

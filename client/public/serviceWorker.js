@@ -1,5 +1,5 @@
-// Keeps the web build's own files, so that it starts with no signal. It never sees the API's replies.
-// The export puts `self.buildFiles` above this line.
+// Caches the web build's files, so that it starts offline. It never handles API responses. The export adds
+// `self.buildFiles` above this line.
 const cacheName = 'app-shell';
 const page = self.registration.scope;
 const shell = [page, ...self.buildFiles.map((file) => new URL(file, page).href)];

@@ -33,7 +33,7 @@ export function areaCovering(points: Position[]): Area {
   return areaAround({ lat: (low.lat + high.lat) / 2, lon: (low.lon + high.lon) / 2 }, [low, high], doorstepSpan);
 }
 
-/** Zooming in would not part these, so they share a marker and open together. */
+/** Zooming in would not separate these, so they share a marker and open together. */
 export const isOnePlace = (points: Position[]): boolean => metresBetween(...findCorners(points)) <= onePlaceMetres;
 
 export const filterBins = (bins: Bin[], category: Category | undefined): Bin[] =>
@@ -52,7 +52,10 @@ export const nearestFirst = (bins: Bin[], from: Position): Bin[] =>
     .sort((a, b) => a.metres - b.metres)
     .map(({ bin }) => bin);
 
-/** Around the user and their nearest bins. For someone unplaced or out of town, around the city's centre and every bin. */
+/**
+ * Around the user and their nearest bins. If the user's position is unknown or out of town, around the city's centre
+ * and every bin.
+ */
 export function openingArea(bins: Bin[], centre: Position, user?: Position | null): Area {
   const nearby = user ? nearestFirst(bins, user).slice(0, nearbyBins) : [];
   const isInTown = user && nearby.some((bin) => metresBetween(user, bin) < outOfTownMetres);

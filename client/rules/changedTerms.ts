@@ -1,2 +1,2 @@
-/** The refusals after which the same reward may be bought on its new terms. */
+/** The error codes after which the same reward may be bought on its new terms. */
 export const changedTerms = ['cost_changed', 'reward_changed'];

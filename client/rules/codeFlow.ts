@@ -4,12 +4,12 @@ import { type Code, isReady, isScannable, latestVisit } from './codes';
 
 // Time to read the points, and to take the phone from the scanner before another code shows.
 const moveOnAfterMs = 3000;
-// A bin with a signal answers sooner than this.
+// A bin that is online responds sooner than this.
 const silenceMs = 10_000;
 
 type Destination = { codeId: string } | { exit: NavigationAction };
 
-/** Code view, from the first QR of a visit to its summary. */
+/** The state of the code screen, from the first QR code of a visit to a bin to its summary. */
 export interface CodeFlow {
   shownId: string;
   /** `movingOn` is the pause after a bag of a trip has gone in. */
@@ -20,9 +20,9 @@ export interface CodeFlow {
   offeredIds: string[];
   /** Those of them whose bags have gone in. */
   bags: { id: string; at: number }[];
-  /** Whether "My bag is in" can help. */
+  /** Whether to offer the "My bag is in" button. */
   offersMark: boolean;
-  /** The QR has shown with no signal, so only the user knows whether its bag went in. */
+  /** The QR code was shown offline, so only the user knows whether its bag went in. */
   mustAsk: boolean;
   /** Set while the user is being asked that. */
   leavingFor?: Destination;
@@ -56,7 +56,7 @@ export function codesAhead({ shownId }: CodeFlow, codes: Code[]): Code[] {
   return [...codes.slice(index + 1), ...codes.slice(0, Math.max(index, 0))].filter(isReady);
 }
 
-/** The codes whose bags went in at this visit to the bin. Two or more make a summary. */
+/** The codes whose bags went in at this visit to the bin. Two or more get a summary. */
 export const visitCodes = ({ bags }: CodeFlow, codes: Code[]): Code[] =>
   latestVisit(bags).flatMap((bag) => codes.find(({ id }) => id === bag.id) ?? []);
 
@@ -106,7 +106,7 @@ function watchQr(flow: CodeFlow, { codes, now, hasSignal }: FlowEvent): CodeFlow
   }
   const wasOffered = flow.offeredIds.includes(code.id);
   const mustAsk = flow.mustAsk || !hasSignal;
-  // A refusal is a word from a bin, so the silence is counted from there.
+  // A rejected scan is also a response from a bin, so the wait is counted from there.
   const lastWord = Math.max(flow.since, code.lastScan ? Date.parse(code.lastScan.at) : 0);
   const offersMark = flow.offersMark || mustAsk || code.passedAt !== null || now - lastWord >= silenceMs;
   if (wasOffered && mustAsk === flow.mustAsk && offersMark === flow.offersMark) return flow;

@@ -16,15 +16,15 @@ const visitMs = 30 * minuteMs;
 export const storedCodeSchema = disposalCodeSchema.extend({
   /** Its bag has earned points, or lost its chance to, and the user has not seen that yet. */
   isNews: z.boolean().optional(),
-  /** A cancel got no answer. The next read of the code ends the doubt. */
+  /** A request to cancel it got no response. The next fetch of the code clears this. */
   mayBeCancelled: z.boolean().optional(),
 });
 export type StoredCode = z.infer<typeof storedCodeSchema>;
 
-/** A code as it stands at some moment, with or without a signal. */
+/** A code with its status at a given moment, which can be worked out offline. */
 export type Code = StoredCode & { isWaiting?: boolean };
 
-/** A bin with no signal can report a bag for some days after its code's expiry. */
+/** A bin that was offline can report a bag for some days after its code's expiry. */
 export const isInReportingTime = ({ expiresAt }: DisposalCode, now: number): boolean =>
   now <= Date.parse(expiresAt) + limits.lateReportDays * dayMs;
 
@@ -44,7 +44,7 @@ export function stateAt(code: DisposalCode, now: number): Pick<Code, 'status' | 
 /** Its QR can be shown. */
 export const isScannable = ({ status, isWaiting }: Code): boolean => status === 'active' && !isWaiting;
 
-/** It can be offered for a bag: nothing suggests that another bag has it. */
+/** Whether it can be offered for a bag: nothing suggests that it is meant for another. */
 export const isReady = (code: Code): boolean =>
   isScannable(code) && !code.printed && code.passedAt === null && !code.mayBeCancelled;
 
@@ -66,6 +66,7 @@ export const totalPoints = ({ pointsAwarded, streakBonus }: Receipt): number => 
 export const oldestFirst = (a: DisposalCode, b: DisposalCode): number =>
   Date.parse(a.createdAt) - Date.parse(b.createdAt) || (a.id < b.id ? -1 : 1);
 
+/** A trip is the set of codes that one member issued together, for several bags. */
 export const isSameTrip = (a: DisposalCode, b: DisposalCode): boolean =>
   a.createdBy === b.createdBy && a.createdAt === b.createdAt;
 
@@ -75,7 +76,7 @@ export function latestVisit<Bag extends { at: number }>(bags: Bag[]): Bag[] {
   return bags.filter(({ at }) => latest - at <= visitMs).sort((a, b) => a.at - b.at);
 }
 
-/** What "Same as last time" stands for. */
+/** The categories for the "Same as last time" button. */
 export function lastBags(codes: DisposalCode[]): Category[] {
   const bags = codes.flatMap(({ category, receipt }) => (receipt ? { category, at: Date.parse(receipt.usedAt) } : []));
   return latestVisit(bags)
@@ -83,7 +84,7 @@ export function lastBags(codes: DisposalCode[]): Category[] {
     .map(({ category }) => category);
 }
 
-/** A bag, and the code that it has so far. */
+/** A bag, and the code assigned to it, if any. */
 export interface Bag {
   category: Category;
   codeId?: string;
@@ -103,11 +104,11 @@ export const missingCategories = (bags: Bag[]): Category[] =>
   bags.filter(({ codeId }) => !codeId).map(({ category }) => category);
 
 /**
- * Takes in what the server says of a code. `isNew` means that the code was made since the phone's last full read, so
- * nobody here has seen its receipt.
+ * Merges the server's version of a code into the cached one. `isNew` means that the code was issued since the phone's
+ * last full fetch, so nobody here has seen its receipt.
  */
 export function mergeCode(known: StoredCode | undefined, told: StoredCode, isNew: boolean): StoredCode {
-  // A reply that a hub event has overtaken must not bring the QR back.
+  // A response that is older than a hub event must not bring the QR code back.
   if (known?.receipt && !told.receipt) return known;
   const isCredited = told.receipt !== undefined && (known ? !known.receipt : isNew);
   const isLost = known !== undefined && known.bagIn && !isClosed(known) && isClosed(told);

@@ -2,7 +2,7 @@ import { emailSchema } from '@recycling/contract';
 import { run } from '@zootools/email-spell-checker';
 
 const commonDomains = ['gmail.com', 'hotmail.com', 'outlook.com', 'yahoo.com', 'icloud.com'];
-/** Real domains that look like a slip for one of those. */
+/** Real domains that look like typos of those above. */
 const lookalikes = ['mail.com', 'email.com', 'ymail.com', 'yahoo.ca'];
 
 /** The address that was probably meant, if its domain is close to a common one. */

@@ -2,7 +2,7 @@ import { type Bin, type Category, type Position, acceptsNow } from '@recycling/c
 
 const metresPerDegree = 111_195;
 
-/** As the crow flies. Treating the earth as flat is exact enough within one city. */
+/** Straight-line distance. Treating the earth as flat is exact enough within one city. */
 export function metresBetween(a: Position, b: Position): number {
   const eastward = (a.lon - b.lon) * Math.cos(((a.lat + b.lat) / 2) * (Math.PI / 180));
   return Math.hypot(a.lat - b.lat, eastward) * metresPerDegree;

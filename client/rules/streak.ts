@@ -54,7 +54,7 @@ export function streakAt(now: number, { currentStreakWeeks, lastActiveWeek, wait
   }
   if (thisWeek - lastActive > 1) return { weeks: 0, state: 'waiting' };
 
-  // A code from last week may have been used then, so it does not let this week off.
+  // A Waiting code from last week may have been used then, so it does not count for this week.
   const hasBag = lastActive >= thisWeek || waiting.some((code) => weekOf(code.passedAt ?? code.createdAt) === thisWeek);
   if (hasBag || currentStreakWeeks === 0) return { weeks: currentStreakWeeks, state: 'settled' };
   const isSunday = countWeeks(cityTime(now, timeZone) + dayMs) > thisWeek;

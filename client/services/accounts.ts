@@ -28,7 +28,7 @@ export async function signIn(body: { email: string; passcode: string }, idempote
 
 export const signOutOutbox = createOutbox(secureStorage, () => 'signOuts', revokeSession);
 
-/** Wipes the phone at once. The server is told as soon as it can be. */
+/** Clears the phone's data at once. The server is told as soon as it can be reached. */
 export function signOut(): void {
   const { session } = useSession.getState();
   if (session) signOutOutbox.add(session.token);
@@ -40,17 +40,20 @@ export function updateCachedHousehold(change: (household: Household | null) => H
     accountKey,
     (account) => account && { ...account, household: change(account.household) },
   );
-  // Also ends any older read that is still on its way.
+  // Also cancels any older fetch that is still in flight.
   queryClient.invalidateQueries({ queryKey: accountKey });
 }
 
-/** With no household in the answer, the user has one already: the one that they asked for, or an earlier try's. */
+/**
+ * If `enter` returns no household, the user already has one: the one that they asked for, or one from an earlier
+ * attempt.
+ */
 async function enterHousehold(
   displayName: string,
   enter: () => Promise<Household | undefined>,
   isAskedFor: (household: Household) => boolean,
 ): Promise<void> {
-  // First, so that the other members never see the name that came from the address.
+  // First, so that the other members never see the default name, which comes from the e-mail address.
   if (displayName !== '') await renameUser(displayName);
   // Cleared beforehand, since the account may be read again, and Home shown, before the reply comes.
   invitation.clear();

@@ -6,7 +6,7 @@ import { cacheStorage } from '@/device/cacheStorage';
 import { createOutbox } from './outbox';
 import { storageKey } from './queryClient';
 
-/** The ids of bins that did not work, until the city has been told. */
+/** The ids of broken bins that have not been reported to the server yet. */
 export const binProblemOutbox = createOutbox(
   cacheStorage,
   () => storageKey(['household', 'binProblems']),

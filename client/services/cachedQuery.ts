@@ -12,7 +12,7 @@ type Cursor = string | undefined;
 export type Pages<Item> = InfiniteData<Page<Item>, Cursor>;
 export type PagedQuery<Item> = UseInfiniteQueryOptions<Page<Item>, Error, Pages<Item>, ScopedKey, Cursor>;
 
-/** A read whose last answer is kept on the phone, and shown until a newer one arrives. */
+/** A query whose last result is stored on the phone, and shown until a newer one arrives. */
 export function cachedQuery<Data>(key: ScopedKey, schema: z.ZodType<Data>, fetch: () => Promise<Data>): Query<Data> {
   return {
     queryKey: key,
@@ -23,7 +23,7 @@ export function cachedQuery<Data>(key: ScopedKey, schema: z.ZodType<Data>, fetch
   };
 }
 
-/** A cached read that is one call and nothing more. */
+/** A cached query that makes a single API call. */
 export const cachedCall = <C extends Call>(
   key: ScopedKey,
   call: C,

@@ -1,4 +1,4 @@
-// The phone keeps the household's recent codes in one cached read. Everything else about them is derived from it.
+// The phone keeps the household's recent codes in one cached query. Everything else about them is derived from it.
 import {
   calls,
   type Category,
@@ -57,7 +57,7 @@ const unsentMarks = createOutbox(
 const cachedList = (): CodeList => queryClient.getQueryData(codesKey) ?? { items: [], isComplete: false };
 const findCached = (id: string): StoredCode | undefined => cachedList().items.find((code) => code.id === id);
 
-/** What the server says, with the marks that it has not heard of yet. */
+/** Merges the server's codes with the cache, and with the marks that have not been sent yet. */
 function merge(told: StoredCode[]): StoredCode[] {
   const unsent = unsentMarks.list();
   return told.map((code) => {
@@ -74,7 +74,7 @@ function cacheCodes(told: StoredCode[]): void {
   queryClient.setQueryData<CodeList>(codesKey, { items: [...byId.values()].sort(oldestFirst), isComplete });
 }
 
-/** Shows a change at once. Reading again also ends any older read, which would undo it. */
+/** Shows a change at once. The refetch also cancels any older fetch, which would undo it. */
 function acceptReply(codes: StoredCode[]): void {
   cacheCodes(codes);
   queryClient.invalidateQueries({ queryKey: codesKey });
@@ -92,7 +92,7 @@ export function markAsSeen(ids: string[]): void {
   queryClient.setQueryData<CodeList>(codesKey, { ...cachedList(), items });
 }
 
-/** The city can count the bag of a code that is too old to be listed here. The ledger tells of it. */
+/** An operator can credit the bag of a code that is too old to be listed here. The points history reveals those. */
 async function readCountedCodes(listed: DisposalCode[]): Promise<DisposalCode[]> {
   const { items } = await send(calls.listPoints, { query: { side: 'earned', limit: pageSize } });
   const ids = items
@@ -115,14 +115,14 @@ async function readRecentCodes(newer: DisposalCode[] = [], cursor?: string): Pro
 
 async function readCodeList(): Promise<CodeList> {
   const items = merge(await readRecentCodes()).sort(oldestFirst);
-  // The server answers, whatever the phone thinks of its signal.
+  // The server is reachable, whatever the phone's network status says.
   unsentMarks.flush();
   return { items, isComplete: true };
 }
 
 const releasedTripSchema = z.object({ setAsideAt: z.record(z.string(), z.number()), inDoubt: z.array(z.string()) });
 
-/** 0.1.0 and 0.2.0 stored codes in several lists, and 0.2.0 kept "My bag is in" to the phone. */
+/** 0.1.0 and 0.2.0 stored codes in several lists, and 0.2.0 stored "My bag is in" only on the phone. */
 function upgradeStoredCodes(): CodeList | undefined {
   const trip = readStored(cacheStorage, 'trip', releasedTripSchema);
   const open = readCached(['household', 'openCodes'], disposalCodeSchema.array());
@@ -172,7 +172,7 @@ export const historyQuery = (status: CodeStatus | undefined): PagedQuery<Disposa
   ...pagedQuery([...historyKey, status ?? 'all'], calls.listCodes.reply, (cursor) =>
     send(calls.listCodes, { query: { status, cursor } }),
   ),
-  // Not stored: with no signal, the history shows the recent codes.
+  // Not stored: offline, the history shows the recent codes.
   initialData: undefined,
   meta: undefined,
 });
@@ -183,7 +183,10 @@ async function issueCodes(categories: Category[], idempotencyKey: string): Promi
   return (await send(calls.issueCodes, { body: { categories }, idempotencyKey })).items;
 }
 
-/** Makes a code for each bag that has none, all or none. If the server refuses, `fallback` is taken where it is whole. */
+/**
+ * Issues a code for each bag that has none, all or nothing. If the server refuses, returns `fallback` if that has a
+ * code for every bag.
+ */
 export async function completeBags({ bags, fallback }: { bags: Bag[]; fallback: Bag[] }, key: string): Promise<Bag[]> {
   const missing = missingCategories(bags);
   if (missing.length === 0) return bags;
@@ -196,13 +199,14 @@ export async function completeBags({ bags, fallback }: { bags: Bag[]; fallback: 
     throw error;
   }
   acceptReply(issued);
-  // The key may be that of a try whose reply was lost, and whose codes have found other bags since.
+  // The idempotency key may belong to an attempt whose response was lost, and whose codes have since been used for
+  // other bags.
   const ready = merge(issued).filter((code) => isReady({ ...code, ...stateAt(code, Date.parse(code.createdAt)) }));
   const further = assignCodes(bags, ready);
   return completeBags({ bags: further, fallback }, [issued[0]?.id, ...missingCategories(further)].join('-'));
 }
 
-/** Works with no signal: the mark is stored, and sent when it can be. */
+/** Works offline: the mark is stored, and sent when the server can be reached. */
 export function setMark(id: string, mark: Mark): void {
   unsentMarks.add(`${mark} ${id}`);
   updateCode(id, { [mark]: true });
@@ -214,7 +218,7 @@ export async function clearMark({ id, mark }: { id: string; mark: Mark }): Promi
   acceptReply([await send(calls.markCode, { params: { id }, body: { [mark]: false } })]);
 }
 
-/** Answers with the code as it now is, which is not cancelled if a bin, the clock or another member came first. */
+/** Returns the code's current state, which is not cancelled if it was used, expired or marked first. */
 export async function cancelCode(id: string): Promise<DisposalCode> {
   try {
     const code = await send(calls.cancelCode, { params: { id } });

@@ -26,7 +26,7 @@ function flushOutboxes(): void {
   binProblemOutbox.flush();
 }
 
-/** Sends what has waited, and fetches whatever may have changed while the app was not listening. */
+/** Sends the queued writes, and refetches whatever may have changed while the app was disconnected. */
 export function resync(): void {
   flushOutboxes();
   refreshHousehold();
@@ -41,14 +41,14 @@ export function watchConnection(): () => void {
   const appState = AppState.addEventListener('change', (state) =>
     useConnection.setState({ isForeground: state === 'active' }),
   );
-  // A phone can go on saying "offline" after the network is back. Any answer overrules it.
+  // A phone can keep reporting "offline" after the network is back. Any response from the server overrides that.
   const probe = setInterval(() => {
     const { isOnline, isForeground } = useConnection.getState();
     if (!isOnline && isForeground) send(calls.readHealth, {}).catch(() => undefined);
   }, probeEveryMs);
   flushOutboxes();
   const stopResyncing = onResume(resync);
-  // The server words some answers in the user's language.
+  // Some of the server's responses are in the user's language.
   const stopWatchingLanguage = usePreferences.subscribe((now, before) => {
     if (now.language !== before.language) queryClient.invalidateQueries();
   });

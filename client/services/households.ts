@@ -16,7 +16,7 @@ function refetchAndRethrow(error: unknown): never {
   throw error;
 }
 
-/** `joinCode` is the code to replace. It tells a retry from the next replacement, which needs a key of its own. */
+/** `joinCode` is the code to replace. It tells a retry from the next replacement, which needs a new idempotency key. */
 export async function regenerateJoinCode(
   { id }: Pick<Household, 'id' | 'joinCode'>,
   idempotencyKey: string,

@@ -12,7 +12,7 @@ import { resync, onResume } from './connection';
 import { localPushNotifier, receiptNotification } from './pushNotifier';
 import { accountKey, queryClient, refreshHousehold } from './queryClient';
 
-// An event leaves out a scan's kind and time, which the next read brings.
+// A hub event has no scan kind or time, so these stand in until the next fetch.
 const justChecked = (): { kind: 'check'; at: string } => ({ kind: 'check', at: new Date(serverNow()).toISOString() });
 
 // Each event goes straight into the cache, so the screen changes before any refetch.
@@ -44,7 +44,7 @@ const handlers: HubHandlers = {
 function onLiveChange(isLive: boolean): void {
   useConnection.setState({ isLive });
   if (isLive) resync();
-  // The server also hangs up on, or refuses, someone who was removed or signed out.
+  // The server also disconnects or rejects a user who was removed or signed out.
   else queryClient.invalidateQueries({ queryKey: accountKey }, { cancelRefetch: false });
 }
 

@@ -9,7 +9,7 @@ interface Unanswered<Result> {
 const newKey = (): string =>
   [Date.now(), Math.random(), Math.random()].map((part) => part.toString(36).replace('0.', '')).join('-');
 
-/** The tries at one kind of write whose outcome is not known, by name. */
+/** The attempts at one kind of write whose outcome is unknown, by name. */
 class Attempts<Result> {
   private readonly unanswered = new Map<string, Unanswered<Result>>();
 
@@ -17,7 +17,10 @@ class Attempts<Result> {
     return this.unanswered.size > 0;
   }
 
-  /** Only success ends a key that went unanswered: a later refusal, such as a rate limit, says nothing of that try. */
+  /**
+   * Once an attempt goes unanswered, its idempotency key is kept until a success: a later error, such as a rate limit,
+   * says nothing about that attempt.
+   */
   async run(name: string, write: (key: string) => Promise<Result>): Promise<Result> {
     const key = this.unanswered.get(name)?.key ?? newKey();
     try {
@@ -31,7 +34,7 @@ class Attempts<Result> {
     }
   }
 
-  /** Ends each try that the server has done, but for the one named. Repeating it then only fetches its result. */
+  /** Settles each attempt, other than `except`, that the server has completed. Retrying one only fetches its result. */
   async resolveCompleted(onDone: (result: Result) => void, except?: string): Promise<void> {
     for (const [name, { key, write, wasDone }] of [...this.unanswered]) {
       if (name === except || !(await wasDone?.())) continue;
@@ -49,7 +52,7 @@ export function clearAttempts(): void {
   byAction = new WeakMap();
 }
 
-/** These outlast the screen that made them, and end with the sign-in. */
+/** Attempts outlive the screen that made them, and are cleared when the session ends. */
 export function getAttempts<Result>(action: (input: never, key: string) => Promise<Result>): Attempts<Result> {
   if (!byAction.has(action)) byAction.set(action, new Attempts());
   return byAction.get(action) as Attempts<Result>;

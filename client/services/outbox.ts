@@ -6,7 +6,7 @@ import { readStored, writeStored } from '@/device/storedJson';
 interface Outbox {
   /** Stores the item, and tries it at once. Resolves to whether the server has accepted it. */
   add: (item: string) => Promise<boolean>;
-  /** Tries all that is stored. */
+  /** Tries to send every stored item. */
   flush: () => Promise<void>;
   list: () => string[];
   /** Returns whether the item was still unsent. */
@@ -15,7 +15,9 @@ interface Outbox {
 
 const outboxSchema = z.array(z.string());
 
-/** For writes that nobody waits for, and that do no harm twice. Each is stored until the server has accepted or refused it. */
+/**
+ * A queue for background writes that are safe to repeat. Each is stored until the server has accepted or rejected it.
+ */
 export function createOutbox(
   storage: Parameters<typeof readStored>[0],
   currentKey: () => string,

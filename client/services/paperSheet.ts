@@ -43,7 +43,7 @@ function slipOf({ category, token, expiresAt }: DisposalCode): string {
   </section>`;
 }
 
-/** The codes as HTML, one slip for each bag. It holds no name, since paper gets lost, and so no text of a user's. */
+/** The codes as HTML, one slip for each bag. It has no names, since paper gets lost, and so no user text to escape. */
 export const renderPaperSheet = (codes: DisposalCode[]): string => `<style>${style}</style>
   <div class="sheet">
     <h1>${t('paper.heading')}</h1>

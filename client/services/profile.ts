@@ -25,7 +25,7 @@ const isSignedOut = (): Promise<boolean> =>
     (error: unknown) => hasErrorCode(error, 'unauthorized'),
   );
 
-// A sign-in can end for other reasons, so its end means "deleted" only after a try that may have gone through.
+// A session can end for other reasons, so its end means "deleted" only after an attempt that may have succeeded.
 let sessionInDoubt: unknown;
 
 export async function deleteAccount(query: AccountDeletion): Promise<void> {

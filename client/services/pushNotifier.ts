@@ -6,7 +6,7 @@ import { totalPoints } from '@/rules/codes';
 
 /** Where notifications come from. A push vendor would be another implementation of this. */
 export interface PushNotifier {
-  /** Answers whether the phone lets the app notify. */
+  /** Resolves to whether the app may show notifications. */
   register(): Promise<boolean>;
   /** Returns a function that ends the subscription. */
   onMessage(handler: (message: CodeNotification) => void): () => void;

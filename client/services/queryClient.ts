@@ -6,7 +6,7 @@ import { readStored, writeStored } from '@/device/storedJson';
 import { cacheStorage } from '@/device/cacheStorage';
 import { useSession } from '@/store/session';
 
-/** What a read belongs to. `household` reads are dropped when the user's household changes. */
+/** The first element is the query's scope. `household` queries are dropped when the user's household changes. */
 export type ScopedKey = readonly ['account' | 'household' | 'city', ...string[]];
 
 export const accountKey: ScopedKey = ['account'];
@@ -16,7 +16,7 @@ export const storageKey = (key: QueryKey): string => `cache/${useSession.getStat
 function handleNoHousehold(error: unknown): void {
   if (!hasErrorCode(error, 'no_household')) return;
   queryClient.setQueryData<Account>(accountKey, (account) => account && { ...account, household: null });
-  // The account says how it was lost.
+  // The refetched account says why the user no longer has the household.
   queryClient.invalidateQueries({ queryKey: accountKey });
 }
 
@@ -39,7 +39,7 @@ export async function refreshHousehold(): Promise<void> {
   await queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'city' });
 }
 
-/** A late reply must not follow the user out of a household. */
+/** Guards against a late response from a household that the user has left. */
 export const isOwnHousehold = (id: string): boolean =>
   id === queryClient.getQueryData<Account>(accountKey)?.household?.id;
 

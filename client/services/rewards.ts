@@ -27,7 +27,7 @@ async function readVouchers(cursor: string | undefined): Promise<Page<Voucher>> 
 
 export const vouchersQuery = pagedQuery(['household', 'vouchers'], calls.listVouchers.reply, readVouchers);
 
-/** Keeps a new voucher on the phone, even if the signal goes before the list is read again. */
+/** Caches a new voucher, in case the phone goes offline before the list is refetched. */
 function cacheVoucher(voucher: Voucher): void {
   if (!isOwnHousehold(voucher.householdId)) return;
   queryClient.setQueryData<Pages<Voucher>>(vouchersQuery.queryKey, (list) => {
@@ -50,7 +50,7 @@ export async function redeemReward({ id, cost, version }: Reward, idempotencyKey
     mustShowTerms = hasErrorCode(error, ...changedTerms);
     throw error;
   } finally {
-    // After a refusal or a lost reply too, the stock and balance on the screen are out of date.
+    // The stock and balance on screen may also be out of date after an error or a lost response.
     refreshHousehold();
     const offers = queryClient.invalidateQueries({ queryKey: rewardsQuery.queryKey });
     if (mustShowTerms) await offers;

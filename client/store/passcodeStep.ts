@@ -16,7 +16,9 @@ function storedStep(): PasscodeStep | undefined {
   return undefined;
 }
 
-/** Whose passcode is awaited. It is stored, since a phone may drop the app while its owner reads the mail. */
+/**
+ * The address whose passcode is awaited. It is stored, since a phone may kill the app while the user reads the mail.
+ */
 export const usePasscodeStep = create<{ step: PasscodeStep | undefined }>(() => ({ step: storedStep() }));
 
 export function setPasscodeStep(email: string, wasMailed: boolean): void {

@@ -24,7 +24,7 @@ export const useDraftStore = create<DraftStore>()(
   }),
 );
 
-/** Undefined forgets it. */
+/** Undefined deletes the entry. */
 export function setInDraftStore<Kind extends keyof DraftStore>(
   kind: Kind,
   name: string,

@@ -12,7 +12,7 @@ import axios, { type AxiosResponse } from 'axios';
 
 import { useSession } from './session';
 
-/** What the person saw is no longer what is stored, through someone else's write or a lost one of their own. */
+/** The stored record has changed since it was shown, by someone else's write or by one whose response was lost. */
 export const isStale = (error: unknown): boolean => hasErrorCode(error, 'record_changed', 'key_reused');
 
 export async function send<C extends Call>(

@@ -8,9 +8,9 @@ import { browserStorage } from './storage';
 interface Session {
   token: string | null;
   language: Locale;
-  /** Whose passcode is awaited, so that a reload while they read the mail loses nothing. */
+  /** The address whose passcode is awaited, so that a reload while the user reads the mail loses nothing. */
   passcodeStep: { email: string; since: number } | null;
-  /** Signed out here, but still good on the server until it can be told. */
+  /** Tokens that are signed out here, but stay valid until the server can be reached. */
   tokensToEnd: string[];
 }
 

@@ -9,7 +9,7 @@ const axis = { tick: { fill: palette.hint, fontSize: 13 }, tickLine: false, axis
 
 interface Props {
   title: string;
-  /** A bar for each, which stacks the `series`. */
+  /** One bar per row, which stacks the `series`. */
   rows: { day: string }[];
   series: { key: string; name: string; colour: string }[];
   height: number;

@@ -2,7 +2,7 @@ import { createContext, type ReactElement, type ReactNode, use, useState } from 
 
 const DialogContext = createContext<(dialog: ReactNode) => void>(() => undefined);
 
-/** Holds a dialog apart from the row that opened it, which a refresh may take away while something is typed. */
+/** Renders a dialog outside the row that opened it, since a refetch may remove that row while the user types. */
 export function DialogHost({ children }: { children: ReactNode }): ReactElement {
   const [dialog, setDialog] = useState<ReactNode>();
   return (

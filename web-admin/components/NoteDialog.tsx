@@ -10,7 +10,7 @@ import { FormDialog } from './form/FormDialog';
 type Noted<Shape extends z.ZodRawShape> = z.output<z.ZodObject<Shape>> & { note: string };
 
 interface Props<Shape extends z.ZodRawShape> {
-  /** The words on the button that does it. */
+  /** The label of the submit button. */
   label: string;
   title: string;
   effect: string;
@@ -20,12 +20,12 @@ interface Props<Shape extends z.ZodRawShape> {
   disabled?: boolean;
   /** It cannot be undone, so its button is red. */
   isFinal?: boolean;
-  /** A text that it resolves to is shown as the outcome. */
+  /** If it resolves to a text, that is shown as the outcome. */
   run: (values: Noted<Shape>, idempotencyKey: string) => Promise<string | void>;
   children?: ReactNode;
 }
 
-/** Asks why, for the staff log, and then acts. */
+/** Asks for a reason, for the staff log, and then runs the action. */
 export function NoteDialog<Shape extends z.ZodRawShape>(props: Props<Shape> & { onClose: () => void }): ReactElement {
   const { label, title, effect, noteHint, fields, disabled, isFinal, onClose, children } = props;
   const { t } = useTranslation();

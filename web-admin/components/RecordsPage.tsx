@@ -25,10 +25,10 @@ interface Props<Row> {
   Editor: ComponentType<EditorProps<Row>>;
   /** Deletes a record, or retires it and brings it back. */
   removal: Call;
-  /** What bringing a retired one back does. */
+  /** Describes what restoring a retired record does. */
   describeRestore?: (row: Row) => string;
   importKind?: ImportQuery['kind'];
-  /** To related pages, beside the search. */
+  /** Links to related pages, shown beside the search. */
   links?: ReactNode;
   moreActions?: (row: Row) => ReactNode;
   /** Shown above the list. */

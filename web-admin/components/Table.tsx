@@ -8,7 +8,7 @@ interface Props<Row> {
   label: string;
   rows: Row[];
   columns: Columns<Row>;
-  /** What to do when there are no rows. */
+  /** Shown when there are no rows. It should say what to do next. */
   empty: string;
   pageSize?: number;
 }

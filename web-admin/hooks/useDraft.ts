@@ -11,7 +11,7 @@ interface DraftHandle<Row, Values> {
   discard(): void;
 }
 
-/** The unsaved form of an area. Whoever else signs in at this tab does not see it. */
+/** The unsaved form of an area. Another user who signs in at this tab does not see it. */
 export function useDraft<Row, Values>(area: string): DraftHandle<Row, Values> {
   const name = `${useStaff()?.email} ${area}`;
   const [restored] = useState(() => useDraftStore.getState().drafts[name] as Draft<Row, Values> | undefined);

@@ -3,8 +3,8 @@ import i18next, { type ParseKeys, t } from 'i18next';
 import type * as z from 'zod';
 
 /**
- * A failure in a clerk's words. The texts under `AREA.errors` come before those under `errors`, and in each the
- * refused field's name comes before the error's code.
+ * An error message for staff. Translations under `AREA.errors` take precedence over those under `errors`, and in each
+ * the invalid field's name over the error code.
  */
 export function describeError(error: Error | null | undefined, area?: string): string | undefined {
   if (!error) return undefined;
@@ -16,7 +16,7 @@ export function describeError(error: Error | null | undefined, area?: string): s
 const isBlank = (value: unknown): boolean =>
   value && typeof value === 'object' ? Object.values(value).every(isBlank) : !String(value ?? '').trim();
 
-/** What a schema finds wrong, in a clerk's words. A schema of the admin's own may give a text's key as its message. */
+/** A validation message for staff. The admin's own schemas may give a translation key as their message. */
 export function describeIssue(issue: z.core.$ZodIssue): string {
   if (i18next.exists(issue.message)) return t(issue.message as ParseKeys);
   if (issue.code === 'too_small' || issue.code === 'too_big') {

@@ -58,7 +58,7 @@ function FoundVoucher({ found, onNext }: { found: DeskReply; onNext: () => void 
     },
   );
   const refusal = marking.error instanceof ApiError ? verdictsByError[marking.error.code] : undefined;
-  // Another till was first: this tells when.
+  // If another till used the voucher first, this finds out when.
   const { data: latest } = useQuery({
     queryKey: [adminCalls.lookUpVoucher.path, code],
     queryFn: () => askDesk(adminCalls.lookUpVoucher, { body: { code } }),
@@ -66,7 +66,7 @@ function FoundVoucher({ found, onNext }: { found: DeskReply; onNext: () => void 
     gcTime: 0,
   });
   const { usedAt, wasUsedEarlier } = marking.data ?? latest ?? found;
-  // "Used" may be this till's own doing, if its answer was lost.
+  // This till may itself have marked it as used, if the response was lost.
   const isUnsure = marking.isOutcomeOpen && (marking.isError || status === 'used');
   const outcome = marking.isSuccess ? 'accepted' : (refusal ?? (isUnsure ? 'unsure' : status));
   const verdict = wasUsedEarlier ? 'used' : outcome;
@@ -88,7 +88,7 @@ function FoundVoucher({ found, onNext }: { found: DeskReply; onNext: () => void 
         <p className="hint">{t(usedAt ? 'desk.usedAt' : 'desk.validUntil', { time: cityTime(usedAt ?? expiresAt) })}</p>
       </div>
       {isOpen && <ErrorNotice message={describeError(marking.error, 'desk')} />}
-      {/* It stays in place, so that a double tap cannot dismiss the verdict. */}
+      {/* The button stays in place, so that a double tap cannot dismiss the result. */}
       <button
         type="button"
         className="primary"
@@ -104,7 +104,7 @@ function FoundVoucher({ found, onNext }: { found: DeskReply; onNext: () => void 
   );
 }
 
-/** A hand scanner types the whole address that is in the voucher's QR code. */
+/** A hand scanner types the whole URL from the voucher's QR code. */
 const readCode = (text: string): string => text.slice(text.lastIndexOf('#') + 1);
 
 export function DeskPage(): ReactElement {
@@ -121,7 +121,7 @@ export function DeskPage(): ReactElement {
 
   const { mutate } = lookUp;
   useEffect(() => {
-    // The code then leaves the address, so that scanning it again looks it up again.
+    // Removes the code from the URL, so that scanning it again repeats the lookup.
     if (hash) mutate(hash, { onSuccess: () => navigate({ hash: '' }, { replace: true }) });
   }, [hash, mutate, navigate]);
 

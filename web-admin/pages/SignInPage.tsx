@@ -20,7 +20,7 @@ const mailPasscode = (email: string): Promise<void> =>
 function AddressStep({ email, onType }: { email: string; onType: (email: string) => void }): ReactElement {
   const { t } = useTranslation();
   const mailing = useMutation({ mutationFn: () => mailPasscode(email) });
-  // What is no address gets the server's refusal, and no mail.
+  // An invalid address is sent anyway: the server responds with its error, and mails nothing.
   const skipMail = (): void => (emailSchema.safeParse(email).success ? showPasscodeStep(email) : mailing.mutate());
   return (
     <>

@@ -26,7 +26,7 @@ const middle = { x: 0.5, y: 0.5 };
 const drawingMs = 600;
 
 function Pin({ coordinate, bins, onOpen }: PinProps): ReactElement {
-  // Android copies a tracked marker into a bitmap on every frame, so it is tracked only while its look settles.
+  // Android redraws a marker with `tracksViewChanges` on every frame, so that is on only briefly after it changes.
   const look = describeMarker(bins);
   const [drawnLook, setDrawnLook] = useState<string>();
   useEffect(() => {

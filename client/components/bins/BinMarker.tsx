@@ -15,7 +15,7 @@ export const markerSize = sizes.target + 8;
 
 const nameOf = (category: Category): string => t(`categories.${category}.name`);
 
-/** A category of a working bin, with a word on it if its own part is full. */
+/** A category of a working bin, with a note if its compartment is full. */
 export const describeCategory = (bin: Bin, category: Category): string =>
   bin.status === 'online' && bin.fullCategories.includes(category)
     ? t('map.fullCategory', { category: nameOf(category) })
@@ -104,7 +104,7 @@ const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 const outlined = { borderWidth: edge, borderColor: palette.card, boxShadow: `0 1px 4px ${palette.text}55` };
 
 const styles = StyleSheet.create({
-  // A phone draws the marker from this view, so it is not collapsable: flattened away, it leaves the marker cropped.
+  // A phone draws the marker from this view. It must not be collapsable, or the marker is cropped.
   room: { ...centred, width: markerSize, height: markerSize },
   tile: {
     ...outlined,

@@ -30,7 +30,7 @@ function BinRow({ bin, metres, onPress }: { bin: Bin; metres?: number; onPress: 
   );
 }
 
-/** A dead bin has read nothing, and bins stand close together, so only the resident knows which it was. */
+/** A dead bin records no scan, and bins stand close together, so only the resident knows which it was. */
 function BinChoices({ onChoose }: { onChoose: (bin: Bin) => void }): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');

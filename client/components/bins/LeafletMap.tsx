@@ -26,7 +26,7 @@ function useDrawing(map: L.Map | undefined, draw: (at: Position) => L.Layer, at:
   }, [map, draw, at]);
 }
 
-/** Draws the city's tiles, if it has any. True once one has come, which with no signal may be never. */
+/** Draws the city's map tiles, if it has any. Returns true once one has loaded, which may never happen offline. */
 function useStreets(map: L.Map | undefined, tilesUrl: string | undefined): boolean {
   const [loadedUrl, setLoadedUrl] = useState<string>();
   useEffect(() => {
@@ -123,7 +123,7 @@ export function LeafletMap({
     };
   }, [map, bins]);
 
-  // Every move makes new `pins`. The buttons leave when a bin is chosen, and the language changes the rings' units.
+  // Every move makes new `pins`. Choosing a bin hides the buttons, and the language changes the rings' units.
   useEffect(
     () => map && writeLabels(map, [...nameLabels(pins), ...(ringsCentre ? ringLabels(ringsCentre) : [])]),
     [map, pins, ringsCentre, first, i18n.language],

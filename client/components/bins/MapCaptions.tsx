@@ -7,7 +7,7 @@ import { formatDistance } from '@/locales/formats';
 const longestBar = 100;
 const roundMetres = [10, 100, 1000, 10_000].flatMap((power) => [power, 2 * power, 5 * power]);
 
-/** The web map's scale, in the app's own script, and whom its streets are from. */
+/** The web map's scale, in the app's script, and the attribution of its tiles. */
 export function MapCaptions({ metresPerPixel, credit }: { metresPerPixel: number; credit?: string }): ReactElement {
   const metres = roundMetres.filter((round) => round <= longestBar * metresPerPixel).at(-1) ?? 10;
   return (

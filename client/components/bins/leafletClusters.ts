@@ -11,7 +11,7 @@ export interface Pin extends Position {
 
 type Point = PointFeature<{ bin: Bin }>;
 
-// Supercluster knows whole zoom levels alone, so the zoom goes into the size of its one level's world.
+// Supercluster supports only whole zoom levels, so this uses one level and scales its `extent` by the zoom.
 const indexAt = (points: Point[], zoom: number): Supercluster<{ bin: Bin }> =>
   new Supercluster<{ bin: Bin }>({ radius: markerSize + 4, extent: 256 * 2 ** zoom, maxZoom: 0 }).load(points);
 

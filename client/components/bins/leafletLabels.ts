@@ -32,7 +32,7 @@ function labelElement({ text }: MapLabel): HTMLElement {
   return element;
 }
 
-/** Writes the labels that have room between the markers and whatever floats over the map. Returns their eraser. */
+/** Draws the labels that fit between the markers and the map's overlays. Returns a function that removes them. */
 export function writeLabels(map: L.Map, labels: MapLabel[]): () => void {
   const container = map.getContainer();
   const drawn = labels.map((label) => ({ label, element: labelElement(label) }));

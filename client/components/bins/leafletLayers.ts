@@ -27,7 +27,7 @@ export const createMap = (container: HTMLElement, isStill: boolean): L.Map =>
 export const drawStreets = (tilesUrl: string): L.TileLayer =>
   L.tileLayer(tilesUrl, { ...zooms, maxNativeZoom: 18, referrerPolicy: 'strict-origin' });
 
-/** With no streets, rings around the city's centre give the bearings. */
+/** Without map tiles, distance rings around the city's centre help with orientation. */
 export function drawRings(centre: Position): L.LayerGroup {
   const line = { color: palette.green, weight: 1, opacity: 0.35, dashArray: '4 5', interactive: false };
   return L.layerGroup(

@@ -27,7 +27,7 @@ interface Props {
   onStep: ((step: 1 | -1) => void) | undefined;
 }
 
-/** Says which bag shows and which are in, and does by button what a swipe does. */
+/** Shows which bag's code is on screen and which bags are in, with buttons as an alternative to swiping. */
 export function CodePager({ codes, shown, onStep }: Props): ReactElement {
   const { t } = useTranslation();
   const position = t('trip.position', { position: codes.indexOf(shown) + 1, total: codes.length });

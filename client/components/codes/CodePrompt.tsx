@@ -37,7 +37,7 @@ function PutItIn({ binName }: { binName: string }): ReactElement {
   );
 }
 
-/** Which bin said no and why, and where to go instead. */
+/** Which bin rejected the code and why, and where to go instead. */
 export function RejectionNotice(props: { code: Code; rejection: Rejection; otherBin?: string }): ReactElement {
   const { t } = useTranslation();
   const { code, rejection, otherBin } = props;

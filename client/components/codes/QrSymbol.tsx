@@ -6,7 +6,7 @@ import { drawQr } from '@/rules/qrDrawing';
 
 interface Props {
   text: string;
-  /** The side of the square that it may fill. */
+  /** The side of the square available to it. */
   room: number;
   /** What a screen reader calls it. */
   label?: string;

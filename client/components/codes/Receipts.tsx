@@ -23,7 +23,7 @@ interface OutcomeProps {
   /** Left out for points, which get a green tick and a large figure. */
   icon?: IconName;
   tone?: Tone;
-  /** It is announced, and a tick springs in. The words are there in the first frame. */
+  /** If set, the outcome is announced and its tick is animated. The text is there from the first frame. */
   isNews: boolean;
 }
 
@@ -64,7 +64,7 @@ function Gain({ points }: { points: number }): ReactElement {
   );
 }
 
-/** One total for one or more confirmed bags, over what it is made of. */
+/** The total points for one or more confirmed bags, with a breakdown below. */
 export function Receipts({
   receipts,
   hint,

@@ -68,7 +68,7 @@ function Matches({ matches, ...choosing }: Choosing & { matches: GuideMatch[] })
   );
 }
 
-/** What the guide says to a query. A guess makes no code until it has been tapped, and so become the answer. */
+/** The guide's results for a query. A guess offers no code until the user taps it to confirm it. */
 export function GuideResults({ query, ...choosing }: Choosing & { query: string }): ReactElement {
   return (
     <View aria-live="polite" style={styles.list}>

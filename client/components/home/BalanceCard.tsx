@@ -33,7 +33,7 @@ function StreakPill(): ReactElement {
 interface Props {
   points: number;
   onPress?: () => void;
-  /** The ways to a code. */
+  /** The buttons that get a code. */
   children?: ReactNode;
 }
 

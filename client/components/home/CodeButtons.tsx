@@ -19,11 +19,11 @@ interface Props {
   hasCodeFor: (category: Category) => boolean;
   onChoose: (bags: Category[]) => void;
   onNew: () => void;
-  /** Why no code came, next to the buttons that asked for it. */
+  /** Why no code was issued, shown next to the buttons. */
   notice: ReactNode;
 }
 
-/** Home's ways to a code, on the balance card. */
+/** Home's buttons for getting a code, on the balance card. */
 export function CodeButtons({ lastBags, busyWith, hasCodeFor, onChoose, onNew, notice }: Props): ReactElement {
   const { t } = useTranslation();
   const isRepeating = busyWith !== undefined && busyWith.length > 1;

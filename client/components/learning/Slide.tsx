@@ -7,7 +7,7 @@ import { radius, space } from '@/constants/theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 
-/** The text carries the lesson, so a picture that cannot be had is left out. */
+/** The text carries the lesson, so a picture that fails to load is left out. */
 export function Slide({ slide: { text, imageUrl } }: { slide: Episode['slides'][number] }): ReactElement {
   const [brokenUrl, setBrokenUrl] = useState<string>();
   return (

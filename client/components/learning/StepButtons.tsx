@@ -8,7 +8,7 @@ import { TileGrid } from '../TileGrid';
 interface Props {
   /** Left out where there is no way back. */
   onPrevious?: () => void;
-  /** The button that leads on. */
+  /** The button for the next step. */
   children: ReactNode;
 }
 

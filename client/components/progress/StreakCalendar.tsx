@@ -16,7 +16,7 @@ export function StreakCalendar({ weeks }: { weeks: Achievements['weeks'] }): Rea
   const { t } = useTranslation();
   const thisWeek = useCityWeek();
   const cells = weeks.map(({ week, disposals }) => {
-    // With no signal, the newest week here may be over.
+    // Offline, the newest cached week may already be over.
     const isNow = weekNumber(week) === thisWeek;
     const day = formatWeekStart(week);
     const name = isNow ? t('progress.thisWeek') : t('progress.weekOf', { day });

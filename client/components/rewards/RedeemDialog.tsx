@@ -9,11 +9,11 @@ import { AppText } from '../AppText';
 import { ConfirmDialog } from '../ConfirmDialog';
 
 interface Props {
-  /** As the list has it now. */
+  /** The reward as the list now has it. */
   reward: Reward;
   /** Outlives the dialog, so that a later try after a lost reply still has the same idempotency key. */
   redeem: ApiMutation<Reward, Voucher>;
-  /** Is given the voucher, or nothing if the user backed out. */
+  /** Called with the voucher, or with nothing if the user backed out. */
   onClose: (voucher?: Voucher) => void;
 }
 
@@ -21,7 +21,7 @@ export function RedeemDialog({ reward, redeem, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { failure } = redeem;
   const haveTermsChanged = changedTerms.includes(failure?.code ?? '');
-  // The terms change on the screen only together with the words that say so.
+  // New terms are shown only together with the message that they have changed.
   const [asked, setAsked] = useState(reward);
   const shown = haveTermsChanged ? reward : asked;
   const { title, partner, cost, validDays } = shown;

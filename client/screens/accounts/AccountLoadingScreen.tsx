@@ -8,7 +8,7 @@ import { Screen } from '@/components/Screen';
 import type { ApiQuery } from '@/hooks/useApiQuery';
 import { signOut } from '@/services/accounts';
 
-/** Stands between sign-in and Home, so that Home never shows a balance that it does not know. */
+/** Shown between sign-in and Home, so that Home never appears before the balance is known. */
 export function AccountLoadingScreen({ account }: { account: ApiQuery<Account> }): ReactElement {
   const { t } = useTranslation();
   return (

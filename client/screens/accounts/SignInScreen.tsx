@@ -142,7 +142,7 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const { step } = usePasscodeStep();
   const address = useField(emailSchema, t('signIn.emailInvalid'), step?.email);
-  // Read ahead, for the failure that says to tell the city.
+  // Prefetched for the error message that says to contact the city.
   useContact();
   return (
     <WelcomeFrame>

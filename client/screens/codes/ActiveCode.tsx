@@ -91,7 +91,7 @@ function Details({ code, hasSignal, offersMark, pager, onOpenBin }: Props): Reac
         <CodePrompt code={code} hasSignal={hasSignal} otherBin={bin?.name} />
         {offersMark && !isTall && <MarkButton id={id} />}
         {pager}
-        {/* Outside the guard, whose new key would close its dialog. */}
+        {/* Outside the `TapGuard`, whose changing key would close this button's dialog. */}
         <BinProblemButton category={category} />
         <TapGuard key={String(offersMark)} style={styles.rows}>
           {passedAt && <ClearMarkButton id={id} mark="bagIn" label={t('codes.bagDidNotGoIn')} />}
@@ -130,7 +130,7 @@ function Details({ code, hasSignal, offersMark, pager, onOpenBin }: Props): Reac
   );
 }
 
-/** The QR, which never moves, over all that may scroll. */
+/** The QR code, which never moves, above the content that scrolls. */
 export function ActiveCode(props: Props): ReactElement {
   const { t } = useTranslation();
   const { token, category } = props.code;

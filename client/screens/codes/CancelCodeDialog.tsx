@@ -13,7 +13,7 @@ import { cancelCode } from '@/services/codes';
 
 interface Props {
   code: Code;
-  /** Is given the code as it now is, or nothing if the user kept it. */
+  /** Called with the updated code, or with nothing if the user kept it. */
   onClose: (after?: DisposalCode) => void;
 }
 

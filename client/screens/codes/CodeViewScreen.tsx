@@ -23,7 +23,7 @@ import { setMark } from '@/services/codes';
 import { ActiveCode } from './ActiveCode';
 import { EndedCode, TripSummary } from './EndedCode';
 
-/** Draws the step that `rules/codeFlow.ts` is at. */
+/** Renders the current step of `rules/codeFlow.ts`. */
 export function CodeViewScreen({ navigation, route: { params } }: StackProps<'CodeView'>): ReactElement {
   const { t } = useTranslation();
   const { flow, dispatch, codes, shown, hasSignal } = useCodeFlow(params.codeId, params.chosenIds);

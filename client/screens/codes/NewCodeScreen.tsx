@@ -35,7 +35,7 @@ export function NewCodeScreen({ navigation }: StackProps<'NewCode'>): ReactEleme
   const openCode = (codeId: string, chosenIds?: string[]): void =>
     navigation.replace('CodeView', { codeId, chosenIds });
   const { make, busyWith, failure, retry, reset, room } = useCodeRequest(openCode);
-  // Undefined while a tile makes its code at once.
+  // Undefined in single-bag mode, where tapping a tile issues its code at once.
   const [bags, setBags] = useState<Category[]>();
   const [query, setQuery] = useState('');
   const [cancellingId, setCancellingId] = useState<string>();
@@ -43,7 +43,7 @@ export function NewCodeScreen({ navigation }: StackProps<'NewCode'>): ReactEleme
   const active = codes.filter(({ status }) => status === 'active');
   const cancelling = codes.find(({ id }) => id === cancellingId);
   const isBusy = busyWith !== undefined;
-  // The fifth code must not flash the limit on its way to Code view.
+  // Issuing the last allowed code must not flash the limit notice before the code screen opens.
   const isAtLimit = room <= 0 && !isBusy;
   const isBlocked = isAtLimit || !isOnline;
   const isFull = bags !== undefined && bags.length >= room;

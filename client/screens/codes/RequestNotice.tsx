@@ -12,7 +12,7 @@ import { serverNow } from '@/store/serverClock';
 
 const minuteMs = 60_000;
 
-/** The household's places for active codes are taken, or too few for the bags. */
+/** The household is at its limit of active codes, or has too few left for these bags. */
 export function ActiveLimitNotice({ liftsAt }: { liftsAt?: string }): ReactElement {
   const { t } = useTranslation();
   const active = useCodes().codes.filter(({ status }) => status === 'active');

@@ -53,7 +53,7 @@ function NoCodes({ hasDisposals }: { hasDisposals: boolean }): ReactElement {
   );
 }
 
-/** All that is under the balance card. */
+/** Everything below the balance card. */
 const Feed = memo(function Feed({
   navigation,
   household,
@@ -120,10 +120,10 @@ export function HomeScreen({ navigation }: Navigation): ReactNode {
   const account = useApiQuery(accountQuery);
   const band = useApiQuery(bandQuery);
   const { codes, read } = useCodes();
-  // A new code's QR is drawn before its row.
+  // Deferred, so that a new code's QR is drawn before its row here.
   const listedCodes = useDeferredValue(codes);
   const request = useCodeRequest((codeId, chosenIds) => navigation.navigate('CodeView', { codeId, chosenIds }));
-  // A failure would be out of date on the way back.
+  // An error would be out of date when the user comes back.
   useEffect(() => navigation.addListener('blur', request.reset), [navigation, request.reset]);
   if (!account.data?.household) return null;
 

@@ -22,7 +22,9 @@ interface Props {
   onClose: () => void;
 }
 
-/** Closes a dialog once the household shows its change, whether or not the reply came. `outcome` says what is so. */
+/**
+ * Closes a dialog once the household shows its change, even if the response was lost. `outcome` is the toast's text.
+ */
 function useCloseOn(outcome: string | undefined, onClose: () => void): void {
   useEffect(() => {
     if (outcome === undefined) return;

@@ -49,7 +49,7 @@ export function EpisodeScreen({ navigation, route }: StackProps<'Episode'>): Rea
     </StepButtons>
   );
 
-  // The key starts each slide at its top.
+  // The `key` resets the scroll position for each slide.
   return (
     <Screen key={position} {...frame} reads={[episodes]} footer={buttons}>
       <AppText variant="section" role="heading" aria-level={2}>

@@ -18,7 +18,7 @@ export function LearnScreen({ navigation }: TabProps<'Learn'>): ReactElement {
       read={useEpisodes()}
       header={<AppText color={palette.hint}>{t('learning.intro', { points: quizRules.points })}</AppText>}
       renderItem={(episode) => (
-        // A quiz's Done button lies over these rows.
+        // A quiz's Done button is in the same place, so a double tap on it would hit these rows.
         <TapGuard>
           <EpisodeRow episode={episode} onPress={() => navigation.navigate('Episode', { episodeId: episode.id })} />
         </TapGuard>

@@ -59,7 +59,7 @@ export function QuizQuestions({
     </>
   );
 
-  // The key starts each question at its top.
+  // The `key` resets the scroll position for each question.
   return (
     <Screen key={index} {...frame} footer={footer}>
       {hasChanged && <Notice tone="warning" text={t('learning.changed')} />}

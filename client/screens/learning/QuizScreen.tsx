@@ -19,7 +19,7 @@ export function QuizScreen({ navigation, route }: StackProps<'Quiz'>): ReactElem
   const quiz = useQuiz(route.params.quizId);
   const [outcome, setOutcome] = useState<QuizOutcome>();
   const [begunOn, setBegunOn] = useState<string>();
-  // The first outcome stands: answers that have paid are shown, even if their reply was lost and others followed.
+  // The first outcome wins, so that an attempt that earned points is shown even if its response was lost.
   const show = (scored: QuizOutcome): void => setOutcome((shown) => shown ?? scored);
   const scoring = useApiMutation(attemptQuiz, {
     onFoundDone(found) {

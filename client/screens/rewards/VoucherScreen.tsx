@@ -14,7 +14,7 @@ export function VoucherScreen({ navigation, route }: StackProps<'Voucher'>): Rea
   const opened = route.params.voucher;
   // The list follows the hub: the partner may take the voucher, or its code may change, while it shows.
   const listed = vouchers.data?.find(({ id }) => id === opened.id);
-  // Once it has ended, it may be pages further down.
+  // A voucher that is no longer usable may be on a later page.
   const readOn = listed || vouchers.failure || vouchers.isLoadingMore ? undefined : vouchers.loadMore;
   useEffect(() => void readOn?.(), [readOn]);
   const voucher = listed ?? opened;

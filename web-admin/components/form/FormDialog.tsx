@@ -20,7 +20,7 @@ interface Action<Values> {
 
 interface Props<Values extends FieldValues> {
   title: string;
-  /** The group of texts that explains the server's errors. */
+  /** The group of translations that explains the server's errors. */
   area?: string;
   schema?: z.ZodType<Values, Values>;
   initial?: DefaultValues<Values>;
@@ -78,7 +78,8 @@ export function FormDialog<Values extends FieldValues>(props: Props<Values>): Re
     event.preventDefault();
     if (!isSubmitting && (!isUnsaved || confirm(t('forms.discard')))) dialog.current?.close();
   }
-  // Left to the browser, a second Escape would close it unasked. The focus may be outside, after a button was disabled.
+  // Handled here, or a second Escape would close the dialog without asking. The focus may be outside it, after a button
+  // was disabled.
   const onKey = useEffectEvent((event: KeyboardEvent) => event.key === 'Escape' && closeIfAllowed(event));
   useEffect(() => {
     addEventListener('keydown', onKey);
@@ -113,7 +114,7 @@ export function FormDialog<Values extends FieldValues>(props: Props<Values>): Re
                 <button
                   className="primary"
                   disabled={isBusy || action.disabled}
-                  // The second half of a double click would apply a preview unseen.
+                  // The second click of a double click would apply a preview before it has been seen.
                   onClick={(event) => event.detail > 1 && event.preventDefault()}
                 >
                   {action.label}

@@ -5,7 +5,7 @@ import { ErrorNotice } from '../ErrorNotice';
 import { FormField } from './FormField';
 
 interface Props {
-  /** The group of texts that explains the server's errors. */
+  /** The group of translations that explains the server's errors. */
   area: string;
   label: string;
   hint: string;

@@ -43,7 +43,7 @@ export function ImportDialog({ kind, onClose }: { kind: ImportQuery['kind']; onC
       setResult({ of: given, report: await callApi(adminCalls.importFile, request) });
     } catch (error) {
       if (!(error instanceof ApiError && ['bad_request', 'too_large'].includes(error.code))) throw error;
-      // The server says what is wrong with a file in the clerk's words and language.
+      // The server's message is already written for staff, in their language.
       setResult({ of: given, refusal: error.message });
     }
   }
@@ -63,7 +63,7 @@ export function ImportDialog({ kind, onClose }: { kind: ImportQuery['kind']; onC
             <input
               type="file"
               {...control}
-              // Emptied first, so that choosing the same file after mending it counts as a change.
+              // Cleared first, so that choosing the same file after fixing it fires a change event.
               onClick={({ currentTarget }) => {
                 currentTarget.value = '';
                 give({ file: undefined });

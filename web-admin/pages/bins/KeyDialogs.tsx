@@ -8,7 +8,7 @@ import { FormDialog } from '../../components/form/FormDialog';
 import { FormField } from '../../components/form/FormField';
 import { NameAndDetail, Table } from '../../components/Table';
 
-/** Bins that were seen without a key must still have none, or a key that works would be ended unawares. */
+/** Bins that were shown without a key must still have none, or a working key could be revoked by accident. */
 async function makeKeys(bins: ManagedBin[], idempotencyKey: string): Promise<{ key: string }[]> {
   const body = { binIds: bins.map(({ id }) => id), keyless: bins.every(({ hasKey }) => !hasKey) };
   return (await callApi(adminCalls.makeBinKeys, { body, idempotencyKey })).items;

@@ -46,7 +46,7 @@ export function TakeBackDialog({ bin, day, onClose }: Props): ReactElement {
     queryKey: [adminCalls.previewTakeBack.path, span],
     queryFn: span ? () => callApi(adminCalls.previewTakeBack, { body: span }) : skipToken,
     gcTime: 0,
-    // It must not change under the operator's ticks, and a retry must send the same body.
+    // The list must not change while the operator ticks boxes, and a retry must send the same body.
     staleTime: 'static',
   });
   const [ticked, setTicked] = useState<{ id: string; bags: number }[]>([]);

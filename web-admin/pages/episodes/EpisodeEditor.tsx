@@ -30,7 +30,7 @@ const blankQuestion = { prompt: perLanguage(''), options: [perLanguage(''), perL
 function Question({ name }: { name: string }): ReactElement {
   const { t } = useTranslation();
   const { field: right } = useController({ name: `${name}.correctIndex` });
-  // The mark follows its answer. If that is removed, the form asks for a new one.
+  // Keeps the same answer marked as correct. If that one is removed, the form asks for a new one.
   const followRemoval = (index: number): void =>
     right.onChange(index === right.value ? unmarked : right.value - Number(index < right.value));
   const followSwap = (upper: number): void =>

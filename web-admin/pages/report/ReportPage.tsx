@@ -49,7 +49,7 @@ export function ReportPage(): ReactElement {
     twelveMonths: monthRange(today, 11, 12),
   };
   const [{ from, to }, setTyped] = useState<Record<keyof Days, TypedDay>>(months.thisMonth);
-  // A day's field keeps what is typed in it, so choosing a month makes new ones.
+  // A date field keeps what was typed in it, so choosing a month remounts the fields.
   const [choices, setChoices] = useState(0);
   const missing = (day: TypedDay): string | undefined => (day ? undefined : t('forms.validation.required'));
   const backwards = isBackwards(from, to) ? t('errors.to') : undefined;
