@@ -1,4 +1,5 @@
 import { type Category, limits } from '@recycling/contract';
+import { useRef } from 'react';
 
 import { assignCodes, type Bag, isReady, missingCategories } from '@/rules/codes';
 import { completeBags } from '@/services/codes';
@@ -31,6 +32,7 @@ export function useCodeRequest(onReady: (firstId: string, ids: string[]) => void
   const { run, input, isPending, failure, reset } = useApiMutation(completeBags, {
     attemptId: ({ bags }) => missingCategories(bags).join(),
   });
+  const takesReady = useRef(false);
   const room = limits.activeCodes - codes.filter(({ status }) => status === 'active').length;
 
   function finish(bags: Bag[]): void {
@@ -39,6 +41,7 @@ export function useCodeRequest(onReady: (firstId: string, ids: string[]) => void
   }
 
   function make(categories: Category[]): void {
+    takesReady.current = false;
     const bags = categories.map((category) => ({ category }));
     run({ bags, fallback: bags }, finish);
   }
@@ -55,6 +58,7 @@ export function useCodeRequest(onReady: (firstId: string, ids: string[]) => void
 
   function takeOrMake(categories: Category[]): void {
     if (isPending) return;
+    takesReady.current = true;
     const planned = plan(categories);
     if (missingCategories(planned.bags).length > 0) run(planned, finish);
     else finish(planned.bags);
@@ -68,7 +72,7 @@ export function useCodeRequest(onReady: (firstId: string, ids: string[]) => void
     busyWith: isPending ? asked : undefined,
     failure,
     // Chooses the codes again, since those reused in the first attempt may have been used since.
-    retry: () => (input?.bags === input?.fallback ? make : takeOrMake)(asked),
+    retry: () => (takesReady.current ? takeOrMake : make)(asked),
     reset,
     room,
   };

@@ -7,7 +7,7 @@ import { formatMinutes } from '@/locales/formats';
 import { type Code, minutesLeft, stateAt, type StoredCode } from '@/rules/codes';
 import { accountQuery } from '@/services/accounts';
 import { codesQuery, historyQuery } from '@/services/codes';
-import { useConnection } from '@/store/connection';
+import { hasSignal, useConnection } from '@/store/connection';
 
 import { type ApiListQuery, type ApiQuery, useApiInfiniteQuery, useApiQuery } from './useApiQuery';
 import { useServerClock } from './useServerClock';
@@ -33,8 +33,7 @@ interface HouseholdCodes {
 
 export function useCodes(): HouseholdCodes {
   const read = useApiQuery(codesQuery);
-  const hasSignal = useConnection(({ isOnline, isAnswering }) => isOnline && isAnswering);
-  return { codes: useCurrent(read.data?.items), read, hasSignal };
+  return { codes: useCurrent(read.data?.items), read, hasSignal: useConnection(hasSignal) };
 }
 
 /** The server's pages or, until they load, the cached codes, which include every Waiting one. */

@@ -25,6 +25,7 @@ import {
   type StoredCode,
   storedCodeSchema,
 } from '@/rules/codes';
+import { hasSignal, useConnection } from '@/store/connection';
 import { serverNow } from '@/store/serverClock';
 
 import { cachedQuery, type PagedQuery, pagedQuery, type Query } from './cachedQuery';
@@ -195,7 +196,8 @@ export async function completeBags({ bags, fallback }: { bags: Bag[]; fallback: 
     issued = await issueCodes(missing, key);
   } catch (error) {
     queryClient.invalidateQueries({ queryKey: codesKey });
-    if (!isOutcomeUnknown(error) && missingCategories(fallback).length === 0) return fallback;
+    const isRefused = !isOutcomeUnknown(error) || hasErrorCode(error, 'rate_limited');
+    if (isRefused && missingCategories(fallback).length === 0) return fallback;
     throw error;
   }
   acceptReply(issued);
@@ -214,7 +216,10 @@ export function setMark(id: string, mark: Mark): void {
 
 /** Never queued, since by the time it arrived, another member may have set the mark for a bag that is in. */
 export async function clearMark({ id, mark }: { id: string; mark: Mark }): Promise<void> {
-  if (unsentMarks.remove(`${mark} ${id}`)) return updateCode(id, { [mark]: false });
+  const wasUnsent = unsentMarks.remove(`${mark} ${id}`);
+  if (wasUnsent && !hasSignal(useConnection.getState())) return updateCode(id, { [mark]: false });
+  // A mark that looks unsent may be on its way, or only its reply may have been lost.
+  await unsentMarks.settled();
   acceptReply([await send(calls.markCode, { params: { id }, body: { [mark]: false } })]);
 }
 

@@ -11,6 +11,8 @@ interface Outbox {
   list: () => string[];
   /** Returns whether the item was still unsent. */
   remove: (item: string) => boolean;
+  /** Resolves once the attempts that are under way have ended. */
+  settled: () => Promise<unknown>;
 }
 
 const outboxSchema = z.array(z.string());
@@ -24,6 +26,7 @@ export function createOutbox(
   deliver: (item: string) => Promise<unknown>,
 ): Outbox {
   const stored = (key: string): string[] => readStored(storage, key, outboxSchema) ?? [];
+  let underWay: Promise<unknown> = Promise.resolve();
 
   function remove(item: string, key = currentKey()): boolean {
     const left = new Set(stored(key));
@@ -32,7 +35,7 @@ export function createOutbox(
     return wasThere;
   }
 
-  async function attempt(key: string, item: string): Promise<boolean> {
+  async function sendItem(key: string, item: string): Promise<boolean> {
     try {
       await deliver(item);
       remove(item, key);
@@ -43,8 +46,15 @@ export function createOutbox(
     }
   }
 
+  function attempt(key: string, item: string): Promise<boolean> {
+    const sending = sendItem(key, item);
+    underWay = underWay.then(() => sending);
+    return sending;
+  }
+
   return {
     remove,
+    settled: () => underWay,
     list: () => stored(currentKey()),
     add(item) {
       const key = currentKey();

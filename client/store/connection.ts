@@ -15,3 +15,5 @@ export const useConnection = create<Connection>(() => ({
   isLive: false,
   isForeground: true,
 }));
+
+export const hasSignal = ({ isOnline, isAnswering }: Connection): boolean => isOnline && isAnswering;

@@ -234,3 +234,25 @@ test('no double tap makes a code that nobody chose', async ({ city, phone }) => 
 
   await expect(phone.text('No codes yet')).toBeVisible();
 });
+
+test('"Try again" after "Same as last time" has failed still takes the ready code', async ({ city, phone }) => {
+  const [ana, bin] = [await city.owner(), await city.bin()];
+  for (const category of ['glass', 'paper'] as const) await ana.dispose(bin, category);
+  await ana.issue('glass');
+  await phone.openAs(ana);
+  await expect(phone.button(/^Glass/)).toBeVisible();
+  await phone.page.route('**/codes*', (route) => route.abort());
+  await phone.tap(/^Same as last time/);
+  await expect(phone.text(/^No answer from the server/)).toBeVisible();
+  // The second try is planned with a server that is known not to answer.
+  const failed = phone.page.waitForEvent('requestfailed', (request) => request.method() === 'POST');
+  await phone.button('Try again').first().click();
+  await failed;
+
+  await phone.page.unrouteAll();
+  await phone.button('Try again').first().click();
+
+  await expect(phone.text('Bag 1 of 2')).toBeVisible();
+  const active = (await listCodes(ana)).filter(({ status }) => status === 'active');
+  expect(active.map(({ category }) => category).sort()).toEqual(['glass', 'paper']);
+});

@@ -32,7 +32,8 @@ export async function listBackups(folder: string, now: number, timeZone: string)
   for (const { name } of entries.filter((entry) => entry.isFile())) {
     const [, day] = /^city-(\d{4}-\d\d-\d\d)\.sqlite$/.exec(name) ?? [];
     const path = join(folder, name);
-    const id = day && (await readApplicationId(path));
+    // Someone else's copy may be unreadable, which must not stop the server's own.
+    const id = day && (await readApplicationId(path).catch(() => undefined));
     if (!day || id === undefined) continue;
     const { start, end } = periodOfDay(day, timeZone);
     // Its name counts too, since copying a file gives it a new time.

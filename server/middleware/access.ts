@@ -22,6 +22,8 @@ interface Authorized {
   caller: Partial<Callers[Access]>;
   /** Calls with the same key share a queue. */
   queueKey: string;
+  /** The caller is past their rate limit, so a call with an idempotency key may only get its stored reply. */
+  overLimit?: ApiError;
 }
 
 /** Authenticates the caller and counts the call against their rate limit. Throws if either fails. */
@@ -55,6 +57,15 @@ export function createAuthorizer(context: Context): Authorizer {
   return async (call, request) => {
     const token = readBearerToken(request);
     const isCounted = call.method !== 'get' && !uncounted.includes(call);
+    async function countWrite(count: typeof countUserWrite, key: string): Promise<ApiError | undefined> {
+      try {
+        if (isCounted) await count(key);
+      } catch (error) {
+        if (call.idempotent && request.get('Idempotency-Key')) return error as ApiError;
+        throw error;
+      }
+    }
+
     switch (call.access) {
       case 'anyone': {
         const network = toNetwork(request.ip);
@@ -63,14 +74,20 @@ export function createAuthorizer(context: Context): Authorizer {
       case 'user':
       case 'member': {
         const caller = await (call.access === 'user' ? identifyUser : identifyMember)(context, token);
-        if (isCounted) await countUserWrite(caller.user.id);
-        return { caller, queueKey: `user ${caller.user.id}` };
+        return {
+          caller,
+          queueKey: `user ${caller.user.id}`,
+          overLimit: await countWrite(countUserWrite, caller.user.id),
+        };
       }
       case 'staff':
       case 'operator': {
         const caller = await (call.access === 'staff' ? identifyStaff : identifyOperator)(context, token);
-        if (isCounted) await countStaffWrite(caller.email);
-        return { caller, queueKey: `staff ${caller.email}` };
+        return {
+          caller,
+          queueKey: `staff ${caller.email}`,
+          overLimit: await countWrite(countStaffWrite, caller.email),
+        };
       }
       case 'bin': {
         const caller = await identifyBin(context, token);

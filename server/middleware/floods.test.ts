@@ -48,7 +48,11 @@ test("a caller's calls are served two at a time, and a bin's does not wait behin
   const { database } = city.context;
   const { write } = database;
   const { promise: held, resolve: release } = heldUntilReleased();
-  const writes = vi.spyOn(database, 'write').mockImplementation((work) => held.then(() => write(work)));
+  const writes = vi.fn((work) => held.then(() => write(work)));
+  // The server's own maintenance writes too, at a moment of its choosing.
+  vi.spyOn(database, 'write').mockImplementation((work) =>
+    (/renameUser/.test(new Error().stack) ? writes : write)(work),
+  );
   // No turn runs out, however slow the machine is.
   const timeout = globalThis.setTimeout;
   vi.stubGlobal('setTimeout', (run, ms, ...rest) => timeout(run, ms === 1000 ? 60_000 : ms, ...rest));
@@ -68,7 +72,7 @@ function heldUntilReleased() {
   return { promise: new Promise<void>((release) => (resolve = release)), resolve };
 }
 
-test('a lane that is full refuses at once, and serves those who wait in order', async () => {
+test('a queue that is full refuses at once, and serves those who wait in order', async () => {
   const semaphore = new KeyedSemaphore(1, 2);
   const leave = await semaphore.enter('a');
   const served = [];
@@ -99,4 +103,17 @@ async function askOnOneSocket(count: number) {
 test('a few requests sent ahead on one socket are all answered, and 500 get it dropped', async () => {
   expect(await askOnOneSocket(5)).toBe(5);
   expect(await askOnOneSocket(500)).toBe(0);
+});
+
+test('past the limit on writes, a repeat still gets its stored reply, and a new key is refused', async () => {
+  const city = await TestCity.start();
+  const owner = await city.owner();
+  const issue = (idempotencyKey: string) =>
+    owner.attempt(calls.issueCode, { body: { category: 'glass' }, idempotencyKey });
+  const first = await issue('first');
+  for (let count = 0; count < 120; count += 1) await owner.attempt(calls.renameUser, { body: { displayName: 'Ana' } });
+
+  expect((await issue('first')).body).toEqual(first.body);
+  expect((await issue('second')).body.error).toBe('rate_limited');
+  expect((await owner.call(calls.listCodes)).items).toHaveLength(1);
 });

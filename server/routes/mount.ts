@@ -84,10 +84,11 @@ export function mountCalls<Calls extends Record<string, Call>>(
     const readInput = inputReader(call);
 
     router[call.method](call.path.replace(pathParameter, ':$1'), async (request, response) => {
-      const { caller, queueKey } = await authorize(call, request);
+      const { caller, queueKey, overLimit } = await authorize(call, request);
       const input = await readInput(request, response);
       const release = await queue.take(queueKey);
       input.caller = call.access === 'anyone' ? { ...caller, release } : caller;
+      input.overLimit = overLimit;
       // The queue slot is released before a download is sent, which goes at the caller's pace.
       const run = (): Promise<unknown> =>
         controller(context, input as Parameters<typeof controller>[1]).finally(release);

@@ -1,6 +1,7 @@
 import { calls } from '@recycling/contract';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { useConnection } from '@/store/connection';
 import { phone } from '@/testing/fakePhone';
 import { answer, resetServer, server } from '@/testing/fakeServer';
 import { launchAtHome, moveAppTo, serveHousehold, tap } from '@/testing/launch';
@@ -86,4 +87,26 @@ test('Home tells of an old bag that the city has counted, past the newest page o
   act(() => void server.hub.householdChanged({}));
 
   expect(await screen.findByText('+10 points')).toBeOnTheScreen();
+});
+
+test('undoing a mark that is still on its way clears it on the server too', async () => {
+  const code = { ...activeCode('glass'), lastScan, passedAt: lastScan.at };
+  await launchAtHome([code]);
+  const sent = [];
+  let arrive;
+  const arrival = new Promise((resolve) => (arrive = resolve));
+  answer(calls.markCode, async ({ data }) => {
+    if (data.bagIn) await arrival;
+    sent.push(data);
+    return { ...code, ...data };
+  });
+  await tap(/^Glass/);
+  await tap('My bag is in');
+  await screen.findByText('Undo: the bag is not in');
+  act(() => useConnection.setState({ isAnswering: true }));
+  await tap('Undo: the bag is not in');
+
+  await act(async () => arrive());
+
+  await waitFor(() => expect(sent.at(-1)).toEqual({ bagIn: false }));
 });

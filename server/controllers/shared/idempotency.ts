@@ -9,7 +9,7 @@ import type { CallController, PlanningController, RecordController } from './con
 import { writeAsMember } from './membership';
 
 type KeyedCall<Access> = Call & { access: Access; idempotent: true };
-type KeyedRequest = CallInput<KeyedCall<Call['access']>> & { params?: unknown; body?: unknown };
+type KeyedRequest = CallInput<KeyedCall<Call['access']>> & { params?: unknown; body?: unknown; overLimit?: ApiError };
 
 /**
  * Runs `perform` and stores its result, unless this key has succeeded before: then it returns the stored result.
@@ -17,7 +17,7 @@ type KeyedRequest = CallInput<KeyedCall<Call['access']>> & { params?: unknown; b
  */
 async function performOnce<Result>(
   tx: Queries,
-  { idempotencyKey, replayOnly, body }: KeyedRequest,
+  { idempotencyKey, replayOnly, body, overLimit }: KeyedRequest,
   { secret, ...row }: { secret: string; householdId: string | null; createdAt: number },
   perform: () => Promise<Result>,
 ): Promise<Result> {
@@ -30,6 +30,7 @@ async function performOnce<Result>(
     if (earlier.requestHash === requestHash) return earlier.result && JSON.parse(decrypt(earlier.result, secret));
     throw new ApiError('key_reused', 'A call with this Idempotency-Key and another body has succeeded.');
   }
+  if (overLimit) throw overLimit;
   if (replayOnly) throw notDone();
 
   const result = await perform();
