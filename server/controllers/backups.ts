@@ -6,7 +6,7 @@ import { keptBackups } from '../config/settings';
 import { isQuietHour } from './maintenance';
 import { readApplicationId, withCopy } from '../database/sqliteCopies';
 import type { Context } from '../lib/context';
-import { requireRoom } from '../lib/disk';
+import { removeGradually, requireRoom } from '../lib/disk';
 import { periodOfDay, toCityDay } from '../rules/periods';
 import { hourMs, minuteMs } from '../rules/time';
 
@@ -75,5 +75,5 @@ export async function backUpIfDue(context: Context): Promise<void> {
   context.log.info(`Backed up to ${target}`);
 
   const others = earlier.filter(({ path, isNightly }) => isNightly && path !== target);
-  for (const { path } of others.slice(keptBackups - 1)) await rm(path, { force: true });
+  for (const { path } of others.slice(keptBackups - 1)) await removeGradually(path);
 }

@@ -1,6 +1,8 @@
 import { existsSync, lchownSync, mkdirSync, statSync } from 'node:fs';
-import { stat, statfs } from 'node:fs/promises';
+import { open, rm, stat, statfs } from 'node:fs/promises';
 import { dirname } from 'node:path';
+
+const bytesPerCut = 16 * 2 ** 20;
 
 export const formatSize = (bytes: number): string =>
   `${(bytes / 1e6).toLocaleString('en', { minimumFractionDigits: 1, maximumFractionDigits: 1 })} MB`;
@@ -16,6 +18,22 @@ export async function requireRoom(path: string, databaseFile: string): Promise<v
   const [{ bavail, bsize }, bytes] = await Promise.all([statfs(path), databaseBytes(databaseFile)]);
   if (bavail * bsize >= 2 * bytes) return;
   throw new Error(`The disk of ${path} has ${formatSize(bavail * bsize)} free, and needs ${formatSize(2 * bytes)}.`);
+}
+
+/** Frees a large file in steps, because freeing a gigabyte at once holds up every flush on its disk for 400 ms. */
+export async function removeGradually(path: string): Promise<void> {
+  const file = await open(path, 'r+').catch(() => undefined);
+  try {
+    await rm(path, { force: true });
+    const { size = 0, nlink } = (await file?.stat()) ?? {};
+    // A hard link, such as someone's snapshot, keeps its contents.
+    for (let left = size - bytesPerCut; file && nlink === 0 && left > 0; left -= bytesPerCut) {
+      await file.truncate(left);
+      await file.sync();
+    }
+  } finally {
+    await file?.close();
+  }
 }
 
 /** A database created under `sudo` must still be accessible to the service's user. */
