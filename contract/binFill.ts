@@ -12,7 +12,7 @@ export const fillSchema = z.partialRecord(categorySchema, percentSchema);
 export type Fill = z.infer<typeof fillSchema>;
 
 /** Drops invalid readings, so that a faulty sensor does not get its bin's heartbeat rejected. */
-function soundReadings(given: unknown): Fill | undefined {
+function keepValidReadings(given: unknown): Fill | undefined {
   const readings = z.record(z.string(), z.unknown()).safeParse(given).data;
   if (!readings) return undefined;
   const sound = categories.filter((category) => percentSchema.safeParse(readings[category]).success);
@@ -21,7 +21,7 @@ function soundReadings(given: unknown): Fill | undefined {
 }
 
 export const reportedFillSchema = z
-  .preprocess(soundReadings, fillSchema.optional())
+  .preprocess(keepValidReadings, fillSchema.optional())
   .optional()
   .describe('Per cent by category. Without it, the last one holds.');
 

@@ -6,7 +6,7 @@ import pino from 'pino';
 
 import type { Settings } from '../config/settings';
 import { loadSettings } from '../config/settingsFile';
-import { requireSoundDatabase, runChecks } from '../controllers/checks';
+import { requireHealthyDatabase, runChecks } from '../controllers/checks';
 import { describeDatabase, isPostgresUrl, openExistingDatabase } from '../database/open';
 import { passesIntegrityCheck } from '../database/sqliteCopies';
 import { databaseBytes, formatSize } from '../lib/disk';
@@ -45,7 +45,7 @@ async function checkServiceMail({ databaseUrl }: Settings): Promise<string | nul
 }
 
 async function checkDatabase({ databaseUrl }: Settings): Promise<void> {
-  await usingDatabase(openExistingDatabase(databaseUrl), requireSoundDatabase);
+  await usingDatabase(openExistingDatabase(databaseUrl), requireHealthyDatabase);
   if (isPostgresUrl(databaseUrl) || (await passesIntegrityCheck(databaseUrl))) return;
   throw new Error('The database is damaged.');
 }

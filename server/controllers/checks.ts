@@ -20,7 +20,7 @@ interface Subject {
   mailFailure: string | null;
 }
 
-export async function requireSoundDatabase(database: Database): Promise<void> {
+export async function requireHealthyDatabase(database: Database): Promise<void> {
   await probeDatabase(database.read);
   if (database.isCorrupt()) throw new Error('The database is damaged.');
 }
@@ -65,7 +65,7 @@ const underWay = new WeakMap<Database, Promise<CheckName[]>>();
 
 /** Callers share one run, so a backup disk that hangs ties up one of Node's few file threads, and not all of them. */
 export function listFailingChecks({ database, settings, clock, mailer }: Context): Promise<CheckName[]> {
-  const checkDatabase = (): Promise<void> => requireSoundDatabase(database);
+  const checkDatabase = (): Promise<void> => requireHealthyDatabase(database);
   const failing =
     underWay.get(database) ??
     runChecks({ settings, now: clock(), checkDatabase, mailFailure: mailer.failure() })

@@ -26,9 +26,9 @@ export function pruningTime({ database, clock }: Context, mayAdvance: boolean): 
     const now = clock();
     const before = (await readPruningClock(tx)) ?? now;
     const stepMs = mayAdvance ? maxStepMs : 0;
-    const believed = Math.min(Math.max(now, before - stepMs), before + stepMs);
-    await setPruningClock(tx, believed);
-    return Math.min(now, believed);
+    const pruningClock = Math.min(Math.max(now, before - stepMs), before + stepMs);
+    await setPruningClock(tx, pruningClock);
+    return Math.min(now, pruningClock);
   });
 }
 

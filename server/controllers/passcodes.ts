@@ -24,14 +24,14 @@ async function mailPasscode(
   const digits = isGuessed ? limits.longPasscodeDigits : limits.passcodeDigits;
   // A separate limit, so that residents on the office's network cannot use up the staff's passcode mails.
   const pool = (await findRoles(database.read, email)) ? `${network} staff` : network;
-  const { ofNetwork, ofAddress, trickle } = passcodeMailLimits(email, pool, digits, factor);
+  const { ofNetwork, ofAddress, minimum } = passcodeMailLimits(email, pool, digits, factor);
 
   async function requireRoom(judge: typeof countHits, db = database.read): Promise<void> {
     const pastNetwork = await judge(db, [ofNetwork], now);
     if (pastNetwork) throw pastNetwork;
-    const [pastAddress, pastTrickle] = [await judge(db, ofAddress, now), await judge(db, [trickle], now)];
-    if (!pastAddress || !pastTrickle) return;
-    const waitMs = Math.min(...[pastAddress, pastTrickle].map(({ retryAfterMs = 0 }) => retryAfterMs));
+    const [pastAddress, pastMinimum] = [await judge(db, ofAddress, now), await judge(db, [minimum], now)];
+    if (!pastAddress || !pastMinimum) return;
+    const waitMs = Math.min(...[pastAddress, pastMinimum].map(({ retryAfterMs = 0 }) => retryAfterMs));
     throw new ApiError('rate_limited', pastAddress.message, waitMs);
   }
 
@@ -55,7 +55,7 @@ async function mailPasscode(
   if (delivery === 'refused') throw new ApiError('bad_address', 'The mail server refuses this address. Check it.');
   if (delivery === 'unreachable') {
     await database.write(async (tx) => {
-      await refundRateLimits(tx, [ofNetwork, ...ofAddress, trickle]);
+      await refundRateLimits(tx, [ofNetwork, ...ofAddress, minimum]);
       // Otherwise it would displace an earlier passcode that did arrive.
       await erasePasscodes(tx, 'id', id);
     });

@@ -25,7 +25,7 @@ export interface GroupCommit {
  * Writes that arrive together share a commit, and so one flush to disk. Each has its own savepoint. No caller gets a
  * result, not even an error, until the commit is durable.
  */
-export function groupCommit(connection: Sqlite.Database, publish: (signal: HubMessage) => void): GroupCommit {
+export function groupCommit(connection: Sqlite.Database, publish: (message: HubMessage) => void): GroupCommit {
   const run = statementRunner(connection);
   const tx = queriesOver(run);
   const waiting: Job[] = [];
@@ -48,13 +48,13 @@ export function groupCommit(connection: Sqlite.Database, publish: (signal: HubMe
 
   /** Returns what to do once the commit is durable. */
   async function attempt(job: Job): Promise<() => void> {
-    const signals: HubMessage[] = [];
+    const messages: HubMessage[] = [];
     run('savepoint job');
     try {
-      const result = await job.work(tx, (signal) => signals.push(signal));
+      const result = await job.work(tx, (message) => messages.push(message));
       run('release job');
       return () => {
-        signals.forEach(publish);
+        messages.forEach(publish);
         job.resolve(result);
       };
     } catch (error) {

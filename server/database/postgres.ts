@@ -25,9 +25,9 @@ export function openPostgres(url: string): Database {
       pRetry(
         () =>
           quick.transaction().execute(async (tx) => {
-            const signals: HubMessage[] = [];
-            const result = await work(tx, (signal) => signals.push(signal));
-            await sendHubMessages(tx, signals);
+            const messages: HubMessage[] = [];
+            const result = await work(tx, (message) => messages.push(message));
+            await sendHubMessages(tx, messages);
             return result;
           }),
         {

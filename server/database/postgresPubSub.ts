@@ -11,9 +11,9 @@ const probeEveryMs = 10_000;
 const reconnectAfterMs = 500;
 
 /** PostgreSQL delivers these when `tx` commits. */
-export async function sendHubMessages(tx: Queries, signals: HubMessage[]): Promise<void> {
-  if (signals.length === 0) return;
-  const payloads = signals.map((signal) => JSON.stringify(signal));
+export async function sendHubMessages(tx: Queries, messages: HubMessage[]): Promise<void> {
+  if (messages.length === 0) return;
+  const payloads = messages.map((message) => JSON.stringify(message));
   await sql`select pg_notify(${channel}, payload) from unnest(${payloads}::text[]) as payload`.execute(tx);
 }
 
@@ -47,7 +47,7 @@ async function listenOnce(url: string, listener: HubMessageListener, stop: Abort
 export function receiveHubMessages(url: string, listener: HubMessageListener, stop: AbortSignal): Promise<void> {
   return new Promise((attempted) => {
     const watched: HubMessageListener = {
-      onMessage: (signal) => listener.onMessage(signal),
+      onMessage: (message) => listener.onMessage(message),
       onConnected(connected) {
         listener.onConnected(connected);
         attempted();

@@ -39,7 +39,7 @@ export async function openSqlite(file: string): Promise<Database> {
   const listeners: HubMessageListener[] = [];
   const checkpoints = backgroundCheckpoints(writer, file);
   const reports = sqliteReports(file);
-  const commits = groupCommit(writer, (signal) => listeners.forEach((listener) => listener.onMessage(signal)));
+  const commits = groupCommit(writer, (message) => listeners.forEach((listener) => listener.onMessage(message)));
 
   return {
     // The writer's cache outlasts commits, but a read must never see a group that is not yet durable.

@@ -27,11 +27,11 @@ export async function attachHub(server: Server, context: Context): Promise<() =>
   const sockets = new WebSocketServer({ noServer: true, clientTracking: false, maxPayload: maxMessageBytes });
   const subscribers = new Subscribers();
   const most = hubConnectionsPerUser(context.settings.rateLimitFactor);
-  let hearsSignals = false;
+  let isListening = false;
 
   // A phone that stayed connected while hub messages were missed would never refetch, and might keep revoked access.
-  function setHearing(connected: boolean): void {
-    hearsSignals = connected;
+  function setListening(connected: boolean): void {
+    isListening = connected;
     if (!connected) subscribers.dismissAll('The server is restarting.');
   }
 
@@ -41,7 +41,7 @@ export async function attachHub(server: Server, context: Context): Promise<() =>
     // A browser cannot give a WebSocket a header.
     const token = readBearerToken(request) || (new URLSearchParams(query).get('access_token') ?? '');
     const { user, tokenHash } = await identifyUser(context, token);
-    if (!hearsSignals) throw new ApiError('unavailable', 'The hub is not ready. Try again.', retryAfterMs);
+    if (!isListening) throw new ApiError('unavailable', 'The hub is not ready. Try again.', retryAfterMs);
     if (subscribers.connectionsOf(user.id) >= most) {
       throw new ApiError('rate_limited', `The limit is ${most} hub connections for each user.`, retryAfterMs);
     }
@@ -63,7 +63,7 @@ export async function attachHub(server: Server, context: Context): Promise<() =>
     socket.on('error', () => socket.destroy());
     accept(request, socket, head).catch((error: unknown) => refuseUpgrade(socket, errorReply(error, context.log)));
   });
-  await context.database.listen({ onMessage: (signal) => subscribers.deliver(signal), onConnected: setHearing });
+  await context.database.listen({ onMessage: (message) => subscribers.deliver(message), onConnected: setListening });
 
-  return () => setHearing(false);
+  return () => setListening(false);
 }

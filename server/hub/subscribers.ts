@@ -55,17 +55,17 @@ export class Subscribers {
     if (householdId) this.households.add(householdId, listener);
   }
 
-  deliver(signal: HubMessage): void {
-    if (signal.kind === 'event') {
-      for (const { connection } of this.households.of(signal.householdId)) {
-        connection.send(eventFrame(signal.name, signal.argument));
+  deliver(message: HubMessage): void {
+    if (message.kind === 'event') {
+      for (const { connection } of this.households.of(message.householdId)) {
+        connection.send(eventFrame(message.name, message.argument));
       }
       return;
     }
-    for (const listener of this.users.of(signal.userId)) {
-      if (signal.kind === 'membership') {
-        this.move(listener, signal.householdId);
-      } else if (signal.tokenHash === undefined || signal.tokenHash === listener.tokenHash) {
+    for (const listener of this.users.of(message.userId)) {
+      if (message.kind === 'membership') {
+        this.move(listener, message.householdId);
+      } else if (message.tokenHash === undefined || message.tokenHash === listener.tokenHash) {
         this.dismiss(listener, 'This sign-in has ended.', false);
       }
     }

@@ -18,7 +18,7 @@ export function passcodeMailLimits(
   network: string,
   digits: number,
   factor: number,
-): { ofNetwork: RateLimit; ofAddress: RateLimit[]; trickle: RateLimit } {
+): { ofNetwork: RateLimit; ofAddress: RateLimit[]; minimum: RateLimit } {
   const hourly = (what: string, subject: string[], most: number): RateLimit => ({
     what: `passcodes an hour ${what}`,
     subject,
@@ -32,7 +32,7 @@ export function passcodeMailLimits(
       hourly('for this e-mail address', [email], 20),
     ],
     // Still allowed to an address that is over its own limits, so that its mailbox always holds a usable passcode.
-    trickle: { what: 'passcode at a time', subject: [email, String(digits)], max: 1, windowMs: lifetimes.passcode },
+    minimum: { what: 'passcode at a time', subject: [email, String(digits)], max: 1, windowMs: lifetimes.passcode },
   };
 }
 

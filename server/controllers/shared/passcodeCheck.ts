@@ -71,7 +71,7 @@ const guessesOfMany = new KeyedSemaphore(1, 1000);
  * or a guesser would not need to. Networks take turns within their IP block, and blocks with each other, so that an
  * attacker with thousands of neighbouring networks puts only one guess ahead of the owner's.
  */
-async function judgeSlowly({ caller, body }: Attempt, isRight: () => Promise<boolean>): Promise<boolean> {
+async function checkThrottled({ caller, body }: Attempt, isRight: () => Promise<boolean>): Promise<boolean> {
   caller.release();
   const places = [];
   try {
@@ -97,7 +97,7 @@ export async function withPasscode<Admission extends { token: string }>(
 
   if (isLong) {
     const isRight = async (): Promise<boolean> => isFixed || !!(await findPasscode(database.read, attempt, clock()));
-    if (!(await judgeSlowly(attempt, isRight))) throw wrongPasscode();
+    if (!(await checkThrottled(attempt, isRight))) throw wrongPasscode();
   }
   const refusal = await checkRateLimits(database.read, rateLimits, clock());
   if (refusal) throw refusal;
