@@ -51,7 +51,9 @@ export class Heartbeats {
     const isUrgent = !this.hasReported || urgentPart(this.state) !== urgentPart(before);
     this.hasReported = true;
     if (nextInSeconds) this.wakesAt = clock.monotonic() + nextInSeconds * 1000;
-    if (isUrgent || nextInSeconds || clock.monotonic() >= this.dueAt) this.beat();
+    if (isUrgent || nextInSeconds) this.beat();
+    await this.sending;
+    if (clock.monotonic() >= this.dueAt) this.beat();
     const isHeard = await this.sending.then(() => this.isHeard);
     await folder.flush();
     return isHeard;
@@ -76,7 +78,8 @@ export class Heartbeats {
     this.cancelAlarm();
     let error = await this.connection.probe();
     this.isQueued = false;
-    const nextInSeconds = Math.round(Math.max(this.intervalMs, this.wakesAt - clock.monotonic()) / 1000);
+    const sentAt = clock.monotonic();
+    const nextInSeconds = Math.round(Math.max(this.intervalMs, this.wakesAt - sentAt) / 1000);
     const body = { binId: api.binId, ...this.state, nextInSeconds };
     error ??= await withTimeout(backgroundTimeoutMs, stop, (signal) =>
       api.send(calls.reportHeartbeat, { body }, signal),
@@ -92,7 +95,8 @@ export class Heartbeats {
       this.failures === 0
         ? this.intervalMs
         : Math.max(backoffMs(this.failures - 1, firstRetryMs, this.intervalMs), error?.retryAfterMs ?? 0);
-    this.dueAt = clock.monotonic() + pauseMs;
-    this.cancelAlarm = setAlarm(clock, pauseMs, () => this.beat());
+    // The server counts from when it was sent, and the bin may have been suspended before the reply was read.
+    this.dueAt = (this.failures === 0 ? sentAt : clock.monotonic()) + pauseMs;
+    this.cancelAlarm = setAlarm(clock, Math.max(this.dueAt - clock.monotonic(), 0), () => this.beat());
   }
 }
