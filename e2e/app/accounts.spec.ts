@@ -39,7 +39,7 @@ test('the next person to sign in sees nothing of the last, even when their own r
   const ana = await city.owner('Kovač home');
   const code = await ana.issue('glass');
   await phone.openAs(ana);
-  expect(await everythingKept(phone)).toContain(code.token);
+  await expect.poll(() => everythingKept(phone)).toContain(code.token);
 
   await phone.openTab('Settings');
   await phone.tap('Sign out');
