@@ -60,7 +60,8 @@ export class Phone {
   async openAs(resident: Resident): Promise<void> {
     await this.launch();
     await this.signIn(resident.user.email);
-    await expect(this.button('New code')).toBeVisible();
+    // The list under the balance card, with its spinners, is drawn after the card.
+    await expect(this.button(/^Codes history/)).toBeVisible();
     await expect(this.page.getByRole('progressbar')).toHaveCount(0);
   }
 
