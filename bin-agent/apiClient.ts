@@ -17,8 +17,8 @@ import type { Transport, TransportResponse } from './transport';
 
 /** People are waiting for their points, so a `Retry-After` header may not hold up the queue for long. */
 const maxRetryAfterMs = 15 * 60_000;
-/** A `Date` header is known to be right to within this. */
-const dateToleranceMs = 60_000;
+/** No call waits longer than this, so a reply's `Date` is right to within it. */
+const maxReplyAgeMs = 60_000;
 
 export class RequestError extends Error {
   constructor(
@@ -117,6 +117,11 @@ export class ApiClient extends EventEmitter<{ time: []; authError: [RequestError
         throw new RequestError('unavailable', `No answer from ${server}: ${reason}`);
       },
     );
+    const readAt = clock.monotonic();
+    // An old reply tells nothing of the time or the network as they are now.
+    if (readAt - sentAt > maxReplyAgeMs) {
+      throw new RequestError('unavailable', `The bin was suspended before it read the answer from ${server}.`);
+    }
 
     const parsed = parseResponse(call, response);
     if (!parsed) {
@@ -127,16 +132,14 @@ export class ApiClient extends EventEmitter<{ time: []; authError: [RequestError
       );
     }
     // An empty response could come from a captive portal.
-    if (response.body) this.learnTime(Date.parse(response.headers.date ?? ''), sentAt);
+    if (response.body) this.learnTime(Date.parse(response.headers.date ?? ''), readAt);
     if (parsed instanceof RequestError) throw parsed;
     return parsed.reply;
   }
 
-  private learnTime(date: number, sentAt: number): void {
-    const now = this.options.clock.monotonic();
-    // The bin may have been suspended while the reply was waiting to be read.
-    if (Number.isNaN(date) || now - sentAt > dateToleranceMs) return;
-    const hasJumped = Math.abs(date - (this.toServerTime(now) ?? Infinity)) > dateToleranceMs;
+  private learnTime(date: number, now: number): void {
+    if (Number.isNaN(date)) return;
+    const hasJumped = Math.abs(date - (this.toServerTime(now) ?? Infinity)) > maxReplyAgeMs;
     this.clockOffsetMs = date - now;
     if (hasJumped) this.emit('time');
   }

@@ -76,6 +76,19 @@ test('a line that announces a sleep goes at once, and keeps the bin online for t
   await expect.poll(() => heartbeats().at(-1).nextInSeconds, patiently).toBe(3600);
 });
 
+test('a reply from before a sleep does not make a captive portal pass for the server', async () => {
+  const { start, sleep, proxy } = await startSleepingBin();
+  const agent = start();
+  await agent.ask({ status: 'online' });
+  proxy.intercept = () => {
+    sleep(120);
+    proxy.intercept = () => ({ status: 204, body: '' });
+    return 'pass';
+  };
+
+  expect(await agent.ask({ status: 'full' })).toMatchObject({ heard: false });
+});
+
 test('staff see battery, firmware and fault, and the fault stays through a restart until a line lacks it', async () => {
   const { city, bin, start, sleep } = await startSleepingBin();
   const operator = await signInOperator(city);
