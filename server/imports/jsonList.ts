@@ -1,5 +1,5 @@
 import { importLimits } from '@recycling/contract';
-import { parse, printParseErrorCode, visit } from 'jsonc-parser';
+import { parse, type ParseError, printParseErrorCode, visit } from 'jsonc-parser';
 
 import { tooManyRows } from './limits';
 import { decode } from './text';
@@ -12,6 +12,13 @@ export interface ListedObject {
 
 const maxDepth = 20;
 const lenient = { allowTrailingComma: true };
+
+export function jsonSyntaxError(text: string, { error, offset }: ParseError): FileError {
+  const lines = text.slice(0, offset).split(/\r\n?|\n/);
+  const words = printParseErrorCode(error).replace(/\B[A-Z]/g, ' $&');
+  const cause = message('notJson', { error: words.toLowerCase(), at: (lines.at(-1)?.length ?? 0) + 1 });
+  return new FileError('unreadableFrom', { line: lines.length, cause });
+}
 
 /** Reads a JSON array of objects, as typed by hand: comments and trailing commas are allowed. */
 export function readJsonList(bytes: Uint8Array, encoding: string | undefined): ListedObject[] {
@@ -43,9 +50,8 @@ export function readJsonList(bytes: Uint8Array, encoding: string | undefined): L
         const source = text.slice(start.offset, end + 1);
         objects.push({ line: start.line + 1, read: () => parse(source, [], lenient) as Record<string, unknown> });
       },
-      onError(code, _offset, _length, line, column) {
-        const error = printParseErrorCode(code).replace(/\B[A-Z]/g, ' $&');
-        fail(line, message('notJson', { error: error.toLowerCase(), at: column + 1 }));
+      onError(error, offset, length) {
+        throw jsonSyntaxError(text, { error, offset, length });
       },
     },
     { ...lenient, allowEmptyContent: true },

@@ -102,7 +102,30 @@ test('GeoJSON points are bins, with their properties as the columns', async () =
     ],
     badRows: [3, 4].map((line) => ({ line, message: 'its geometry is not a point' })),
   });
-  await expect(read('bins', file.slice(0, -9))).rejects.toThrow('is no FeatureCollection that can be read');
+  await expect(read('bins', file.slice(0, -9))).rejects.toThrow('cannot be read from line 1 on: it is not JSON');
+  await expect(read('bins', JSON.stringify(features[0]))).rejects.toThrow('is no FeatureCollection that can be read');
+});
+
+test('GeoJSON may have comments and trailing commas, and a text that looks like a comment stays', async () => {
+  const file = `// Surveyed in May
+    { /* [1] */ "features": [
+      { "properties": { "name": "Trg // 2 /* a */", "glass": 1, }, // moved
+        "geometry": { "type": "Point", "coordinates": [16.71, 44.98] } },
+    ] }`;
+  expect(await tryFile('bins', file)).toMatchObject({
+    items: [{ name: 'Trg // 2 /* a */', lat: 44.98, lon: 16.71, categories: ['glass'] }],
+    badRows: [],
+  });
+});
+
+test.each([
+  ['{\r\n"features": [\r\n{} {}]}', 'line 3 on: it is not JSON (comma expected at column 4)'],
+  ["{'features': []}", 'line 1 on: it is not JSON (invalid symbol at column 2)'],
+  ['{\n  features: []}', 'line 2 on: it is not JSON (invalid symbol at column 3)'],
+  ['```json\n{"features": []}\n```', 'line 1 on: it is not JSON (invalid symbol at column 1)'],
+  ['// Bins\n[{"name": "Trg"}]', 'The file is a JSON list'],
+])('the refusal of %j names its cause', async (file, cause) => {
+  await expect(read('bins', file)).rejects.toThrow(cause);
 });
 
 test('a repeated id names both lines', async () => {

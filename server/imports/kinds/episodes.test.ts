@@ -31,15 +31,15 @@ async function setUp() {
 
 test('an episode follows the starter ones, keeps its ids, and its quiz pays once though it is imported again', async () => {
   const { resident, apply, imported } = await setUp();
-  const collectRowError = (answer) =>
+  const attemptQuiz = (answer) =>
     resident.call(calls.attemptQuiz, { params: { id: 'q1' }, body: { answers: [answer] } });
   await apply(episode({ quiz: { id: 'q1', questions: [question] } }));
   expect(await imported()).toMatchObject([{ id: 'e1', title: 'Cups', quizId: 'q1', slides: episode().slides }]);
-  expect(await collectRowError(1)).toMatchObject({ pointsAwarded: 5 });
+  expect(await attemptQuiz(1)).toMatchObject({ pointsAwarded: 5 });
 
   const changed = episode({ title: 'Mugs', quiz: { questions: [{ ...question, correctIndex: 0 }] } });
   expect((await apply(changed)).changes[0].fields.map(({ name }) => name)).toEqual(['title', 'quiz']);
-  expect(await collectRowError(0)).toMatchObject({ passed: true, pointsAwarded: 0 });
+  expect(await attemptQuiz(0)).toMatchObject({ passed: true, pointsAwarded: 0 });
   expect((await apply(changed)).counts).toMatchObject({ unchanged: 1 });
 });
 
@@ -95,3 +95,8 @@ test.each([
 ])('a file that is no list of episodes is refused (%#)', (file, message) =>
   expect(read('episodes', file)).rejects.toThrow(message),
 );
+
+test('a number in quotation marks is refused as that', async () => {
+  const { badRows } = await tryFile('episodes', list(episode({ durationMin: '3' })));
+  expect(badRows[0].message).toBe('episode 1 ("Cups"): durationMin must be a number without quotation marks');
+});

@@ -49,6 +49,9 @@ export function describeIssue(issue: z.core.$ZodIssue, column: MessageValue): Me
   const describe = (key: Message['key'], limit: unknown = 0): Message =>
     message(key, { column, reason: issue.message, limit: Number(limit) });
   if (issue.input === '') return describe('blank');
+  if (issue.code === 'invalid_type' && issue.expected === 'number' && typeof issue.input === 'string') {
+    return describe('quotedNumber');
+  }
   if (issue.code === 'custom' && issue.params?.longest) return describe('tooLong', issue.params.longest);
   if (issue.code === 'too_big') return describe(issue.origin === 'string' ? 'tooLong' : 'tooBig', issue.maximum);
   return issue.code === 'too_small' ? describe('tooSmall', issue.minimum) : describe('invalid');

@@ -1,4 +1,7 @@
+import { parse } from 'jsonc-parser';
+
 /**
+ * @import { ParseError } from 'jsonc-parser'
  * @import { GridRow } from './grid'
  * @import { Sheet, SheetJob } from './sheets'
  * @typedef {{ id?: unknown, properties?: Record<string, unknown>, geometry?: { type: string, coordinates: unknown[] } }} Feature
@@ -12,13 +15,18 @@ function toCell(/** @type {unknown} */ value) {
 
 /**
  * A FeatureCollection as one table: the point and the properties are its columns, and its header is line 0.
+ * Comments and trailing commas are allowed. A syntax error is thrown with its `ParseError` as the cause.
  * @param {string} text
  * @param {SheetJob['limits']} limits
  * @returns {Sheet[]}
  */
 export function readGeoJson(text, { maxColumns }) {
+  /** @type {ParseError[]} */
+  const errors = [];
+  const collection = parse(text, errors, { allowTrailingComma: true });
+  if (errors.length > 0) throw new SyntaxError('It is not JSON.', { cause: errors[0] });
   /** @type {Feature[]} */
-  const features = JSON.parse(text).features;
+  const features = collection.features;
   /** @type {Set<string>} */
   const keys = new Set();
   for (const { properties } of features) for (const key of Object.keys(properties ?? {})) keys.add(key);

@@ -3,8 +3,10 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Worker } from 'node:worker_threads';
 
 import { importLimits } from '@recycling/contract';
+import type { ParseError } from 'jsonc-parser';
 
 import { batchSize } from '../../models/batches';
+import { jsonSyntaxError } from '../jsonList';
 import { tooManyRows } from '../limits';
 import { FileError, FileTooLargeError, message, quoted } from '../message';
 import { type Grid, type GridRow, cleanCell, maxHeaderRow, maxColumns } from './grid';
@@ -46,10 +48,11 @@ async function readSheets(file: SheetJob['file']): Promise<SerializedSheet[]> {
   try {
     [sheets] = await once(thread, 'message', { signal: AbortSignal.timeout(maxReadMs) });
   } catch (error) {
-    const { code } = error as NodeJS.ErrnoException;
+    const { code, cause } = error as NodeJS.ErrnoException;
     if (code === 'ERR_WORKER_OUT_OF_MEMORY') throw new FileTooLargeError('tooManyCells');
     if (code === 'ABORT_ERR') throw new FileTooLargeError('tooSlow', { limit: maxReadMs / 1000 });
-    throw new FileError(typeof file === 'string' ? 'damagedGeoJson' : 'damagedWorkbook');
+    if (typeof file !== 'string') throw new FileError('damagedWorkbook');
+    throw cause ? jsonSyntaxError(file, cause as ParseError) : new FileError('damagedGeoJson');
   } finally {
     await thread.terminate();
   }

@@ -1,4 +1,5 @@
 import { importLimits, type ImportOptions } from '@recycling/contract';
+import { stripComments } from 'jsonc-parser';
 
 import type { Entry, OnProgress, ParsedFile } from '../kind';
 import { tooManyRows } from '../limits';
@@ -28,6 +29,9 @@ interface TableRow<Column extends string> {
   idValue: string | undefined;
 }
 
+const sniffedLength = 16 * 1024;
+/** Also with wrongly quoted keys or in a Markdown fence, so that the error is about JSON and not about a table. */
+const jsonObjectStart = /^(```\w*)?\{(["']|\w+:)/;
 const failedFormula = /^#(N\/A|[A-Z/0]{3,12}[!?]|#+)$/;
 
 function readGrids(bytes: Uint8Array, options: ImportOptions): Promise<Grid[]> {
@@ -35,8 +39,9 @@ function readGrids(bytes: Uint8Array, options: ImportOptions): Promise<Grid[]> {
   if (signature === 'd0cf11e0') throw new FileError('oldWorkbook');
   if (signature === '504b0304') return sheetGrids(bytes);
   const { text, encoding } = decode(bytes, options.encoding);
-  if (/^\s*\[\s*[[{\]]/.test(text)) throw new FileError('jsonList');
-  return /^\s*\{\s*"/.test(text) ? sheetGrids(text) : delimitedGrids(text, encoding);
+  const start = stripComments(text.slice(0, sniffedLength)).replace(/\s/g, '');
+  if (/^\[[[{\]]/.test(start)) throw new FileError('jsonList');
+  return jsonObjectStart.test(start) ? sheetGrids(text) : delimitedGrids(text, encoding);
 }
 
 function tableRow<Column extends string>(
