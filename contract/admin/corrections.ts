@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { type Call, pageSchema, pageQuerySchema } from '../call';
 import { categorySchema, idSchema, timeSchema } from '../fields';
-import { watchedHouseholdSchema } from './flags';
+import { householdSummarySchema } from './flags';
 import { daySchema } from './report';
 import { noteSchema } from './staffLog';
 
@@ -43,7 +43,7 @@ const previewSchema = z.object({
   asOf: timeSchema,
   bags: z.int(),
   households: z.int(),
-  items: z.array(watchedHouseholdSchema.extend({ bags: z.int() })).describe('The households, most bags first.'),
+  items: z.array(householdSummarySchema.extend({ bags: z.int() })).describe('The households, most bags first.'),
   deletedBags: z.int().describe("Deleted households' bags on the span's whole days, besides `bags`."),
 });
 export type TakeBackPreview = z.infer<typeof previewSchema>;

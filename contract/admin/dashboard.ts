@@ -3,7 +3,7 @@ import * as z from 'zod';
 import type { Call } from '../call';
 import { failingChecksSchema } from '../checks';
 import { byCategory } from '../fields';
-import { flagSchema, watchedHouseholdSchema } from './flags';
+import { flagSchema, householdSummarySchema } from './flags';
 import { managedBinSchema } from './records';
 import { daySchema } from './report';
 
@@ -23,7 +23,7 @@ const dashboardSchema = z.object({
   binsInTrouble: z.array(managedBinSchema),
   uncountedBags: z.int(),
   flags: z.array(flagSchema).describe('What has looked wrong in the last 7 days, latest first.'),
-  paused: z.array(watchedHouseholdSchema),
+  paused: z.array(householdSummarySchema),
 });
 export type Dashboard = z.infer<typeof dashboardSchema>;
 

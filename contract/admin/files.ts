@@ -30,6 +30,16 @@ export const exportTypes = {
 } as const;
 export type ExportFormat = keyof typeof exportTypes;
 
+/** csv-stringify's options for each file that staff may open in Excel. */
+export const csvOptions = {
+  escape_formulas: true,
+  cast: {
+    // Where the list separator is a semicolon, as in Bosnia, Excel begins a cell after one, even inside quotes.
+    string: (text: string): string => text.replace(/;(?=[\s"]*[=+\-@])/g, ";'"),
+    date: (time: Date): string => time.toISOString(),
+  },
+};
+
 const exportQuerySchema = z.object({
   from: daySchema.optional(),
   to: daySchema.optional(),

@@ -18,27 +18,27 @@ export const flagRules = {
 } as const;
 
 const binSchema = z.object({ id: z.string(), name: z.string() });
-export const watchedHouseholdSchema = binSchema.extend({ createdAt: timeSchema, pausedAt: timeSchema.nullable() });
-export type WatchedHousehold = z.infer<typeof watchedHouseholdSchema>;
+export const householdSummarySchema = binSchema.extend({ createdAt: timeSchema, pausedAt: timeSchema.nullable() });
+export type HouseholdSummary = z.infer<typeof householdSummarySchema>;
 
 const flag = z.object({ id: z.string(), at: timeSchema.describe('When it last happened.') });
 
 export const flagSchema = z.discriminatedUnion('kind', [
   flag.extend({
     kind: z.literal('light_bags'),
-    household: watchedHouseholdSchema,
+    household: householdSummarySchema,
     bin: binSchema.describe('Where the latest one went in.'),
     bags: z.int(),
     heaviestGrams: z.int(),
     usualGrams: z.int().describe("The average of that bin's other bags."),
   }),
-  flag.extend({ kind: z.literal('weekly_limit'), household: watchedHouseholdSchema, bags: z.int(), limit: z.int() }),
+  flag.extend({ kind: z.literal('weekly_limit'), household: householdSummarySchema, bags: z.int(), limit: z.int() }),
   flag.extend({
     kind: z.literal('new_households'),
     bin: binSchema,
     since: timeSchema,
     count: z.int(),
-    households: z.array(watchedHouseholdSchema).describe('The first 20 of those that brought their first bag.'),
+    households: z.array(householdSummarySchema).describe('The first 20 of those that brought their first bag.'),
   }),
   flag.extend({
     kind: z.literal('deleted_households'),

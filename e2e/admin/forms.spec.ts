@@ -231,7 +231,7 @@ test("bringing back a retired partner's reward, and a silent bin's status, say w
 test('keyless bins get their keys in one download, even if the first reply is lost', async ({ city, office }) => {
   const { screen } = office;
   const admin = await office.caller();
-  for (const name of ['=Trg', 'Pećani', 'Urije'])
+  for (const name of ['=Trg', 'Pećani;=1', 'Urije'])
     await admin.call(adminCalls.addBin, { body: { ...place, id: name.slice(1), name } });
   await office.open('Bins');
   await expect(screen.text(/^3 bins have no key/)).toBeVisible();
@@ -248,7 +248,7 @@ test('keyless bins get their keys in one download, even if the first reply is lo
   await check(office, 'Keys');
   const [download] = await Promise.all([screen.page.waitForEvent('download'), screen.tap('Make keys and download')]);
   const rows = parse(await readFile(await download.path()), { columns: true, bom: true });
-  expect(rows.map(({ name }) => name)).toEqual(["'=Trg", 'Pećani']);
+  expect(rows.map(({ name }) => name)).toEqual(["'=Trg", "Pećani;'=1"]);
   for (const { id, key } of rows) {
     expect(await new StandInBin(() => city.url, key, id).call(calls.readBinSettings)).toEqual({
       categories: ['glass'],

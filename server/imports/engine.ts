@@ -37,11 +37,12 @@ async function rejectDuplicateIds<Fields>(parsed: ParsedFile<Fields>): Promise<P
   const entries: ParsedFile<Fields>['entries'] = [];
   await forEachYielding(parsed.entries, (entry) => {
     const { id, line } = entry;
-    if (id !== undefined && lines.has(id)) {
-      badRows.push({ line, error: message('repeated', { column: 'id', text: quoted(id), line: lines.get(id) ?? 0 }) });
+    const earlier = id && lines.get(id);
+    if (earlier) {
+      badRows.push({ line, error: message('repeated', { column: 'id', text: quoted(id), line: earlier }) });
       return;
     }
-    if (id !== undefined) lines.set(id, line);
+    if (id) lines.set(id, line);
     entries.push(entry);
   });
   return { ...parsed, entries, badRows: badRows.sort((a, b) => a.line - b.line) };

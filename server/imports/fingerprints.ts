@@ -4,13 +4,13 @@ import { hash } from 'node:crypto';
 
 export type Fingerprints<Fields> = { [Name in keyof Fields]?: Fields[Name] extends number ? number : string };
 
-export const digest = (text: string): string => hash('sha256', text, 'buffer').toString('base64url', 0, 9);
+export const shortHash = (text: string): string => hash('sha256', text, 'buffer').toString('base64url', 0, 9);
 
 /** Numbers are kept as they are, so that the change in a reward's stock can be worked out. */
 export function fingerprints<Fields extends object>(fields: Partial<Fields>): Fingerprints<Fields> {
   const digests = Object.entries(fields).map(([name, value]) => [
     name,
-    typeof value === 'number' ? value : digest(JSON.stringify(value)),
+    typeof value === 'number' ? value : shortHash(JSON.stringify(value)),
   ]);
   return Object.fromEntries(digests) as Fingerprints<Fields>;
 }

@@ -5,7 +5,7 @@ import { languages } from '@recycling/contract';
 import type { Queries } from '../database/database';
 import type { CityRecord } from '../models/batches';
 import { importedRecordsAfter } from '../models/imports';
-import { digest, fingerprints } from './fingerprints';
+import { shortHash, fingerprints } from './fingerprints';
 import type { Entry, ImportKind } from './kind';
 import { forEachYielding, forEachStored } from './batches';
 
@@ -40,10 +40,12 @@ export interface Match<Fields> {
   known: ExistingRecord<Fields> | undefined;
 }
 
-export function statedFields<Fields extends object>({ fields, omitted }: Entry<Fields>): Partial<Fields> {
-  const stated = Object.entries(fields).filter(([name]) => !omitted.includes(name as keyof Fields));
-  return Object.fromEntries(stated) as Partial<Fields>;
+export function pickFields<T extends object>(fields: Partial<T>, isWanted: (name: keyof T) => boolean): Partial<T> {
+  return Object.fromEntries(Object.entries(fields).filter(([name]) => isWanted(name as keyof T))) as Partial<T>;
 }
+
+export const statedFields = <Fields extends object>({ fields, omitted }: Entry<Fields>): Partial<Fields> =>
+  pickFields<Fields>(fields, (name) => !omitted.includes(name));
 
 async function groupBy<Item>(items: Item[], toKey: (item: Item) => string | undefined): Promise<Map<string, Item[]>> {
   const groups = new Map<string, Item[]>();
@@ -69,7 +71,7 @@ export async function matchEntries<Fields extends object>(
     taken.add(id);
   };
   await forEachYielding(entries, (entry) => {
-    const match = { entry, identity: digest(kind.identity(entry.fields)), id: '', known: undefined };
+    const match = { entry, identity: shortHash(kind.identity(entry.fields)), id: '', known: undefined };
     if (entry.id !== undefined) assign(match, entry.id);
     matches.push(match);
   });
@@ -108,7 +110,7 @@ export async function matchEntries<Fields extends object>(
     ({ imported }) => imported && imported.identity + imported.stated,
   );
   await pairUp(byIdentity, ({ imported }) => imported?.identity);
-  await pairUp(byIdentity, ({ stored }) => stored && digest(kind.identity(stored.fields)));
+  await pairUp(byIdentity, ({ stored }) => stored && shortHash(kind.identity(stored.fields)));
   const { identityIn } = kind;
   if (identityIn) {
     for (const language of languages) {

@@ -3,9 +3,9 @@ import { isDeepStrictEqual } from 'node:util';
 import type { ImportReport } from '@recycling/contract';
 
 import type { ImportedRecordRow } from '../database/tables';
-import { digest, type Fingerprints, fingerprints } from './fingerprints';
+import { shortHash, type Fingerprints, fingerprints } from './fingerprints';
 import type { Entry, ImportKind, OnProgress, Writes } from './kind';
-import { type ExistingRecord, type Match, matchEntries, statedFields } from './match';
+import { type ExistingRecord, type Match, matchEntries, pickFields, statedFields } from './match';
 import { forEachYielding } from './batches';
 import { type Message, message, quoted } from './message';
 
@@ -21,17 +21,8 @@ export interface Plan<Fields> extends Writes<Fields> {
   notes: Message[];
 }
 
-function pick<Fields extends object>(
-  fields: Partial<Fields>,
-  isWanted: (name: keyof Fields) => boolean,
-): Partial<Fields> {
-  return Object.fromEntries(
-    Object.entries(fields).filter(([name]) => isWanted(name as keyof Fields)),
-  ) as Partial<Fields>;
-}
-
 const differing = <Fields extends object>(fields: Partial<Fields>, from: Fields): Partial<Fields> =>
-  pick(fields, (name) => !isDeepStrictEqual(fields[name], from[name]));
+  pickFields(fields, (name) => !isDeepStrictEqual(fields[name], from[name]));
 
 /** The file's records take the positions that they already hold, in the file's order. Other records do not move. */
 async function allocateSortOrders<Fields>(
@@ -61,7 +52,7 @@ async function warnOfDuplicates<Fields extends object>(
   await forEachYielding(matches, ({ id }) => inFile.add(id));
   const notInFile = new Map<string, string>();
   await forEachYielding([...known.values()], ({ id, stored }) => {
-    if (stored && !inFile.has(id)) notInFile.set(digest(kind.identity(stored.fields)), id);
+    if (stored && !inFile.has(id)) notInFile.set(shortHash(kind.identity(stored.fields)), id);
   });
   const [first, ...others] = newRecords.filter(({ identity }) => notInFile.has(identity));
   if (!first) return [];
@@ -103,7 +94,7 @@ export async function planImport<Fields extends object>(
     const stated = statedFields(entry);
     const lastImported = JSON.parse(imported?.stated ?? '{}') as Fingerprints<Fields>;
     const digests = fingerprints(stated);
-    const updates = pick(stated, (name) => digests[name] !== lastImported[name]);
+    const updates = pickFields(stated, (name) => digests[name] !== lastImported[name]);
     const hasUpdates = Object.keys(updates).length > 0;
     const list = (action: 'add' | 'change', fields: Plan<Fields>['changes'][number]['fields']): void => {
       if (plan.changes.length === maxReportListLength) return;

@@ -9,7 +9,7 @@ import { claimImport, importRevision } from '../models/imports';
 import { type GuideUpgrade, planGuideUpgrade } from '../rules/guideUpgrade';
 import { guideIdentity } from '../rules/names';
 import { prepareImport } from './engine';
-import { digest } from './fingerprints';
+import { shortHash } from './fingerprints';
 import type { ImportKind } from './kind';
 import { guideKind } from './kinds/guide';
 import { loadExisting } from './match';
@@ -34,7 +34,7 @@ async function planUpgrade(db: Queries): Promise<GuideUpgrade> {
     earlier: await readGuide(`content/earlier/guide-${release}.csv`),
     current,
     stored: known.flatMap(({ stored }) => stored ?? []),
-    findImportedId: (entry) => imported.get(digest(guideIdentity(entry))),
+    findImportedId: (entry) => imported.get(shortHash(guideIdentity(entry))),
   });
 }
 

@@ -12,7 +12,7 @@ import { randomReadableCode } from '../../lib/secrets';
 import { replaceBinKey, replaceBinKeys } from '../binKeys';
 import type { AdminController } from '../shared/controller';
 import { wholeList } from '../shared/views';
-import { retiring, saveForm } from './records';
+import { createRetireController, withRecordsLock } from './records';
 import { binVersion, recordChanged, requireVersion } from '../shared/versions';
 import { managedBinView } from './views';
 
@@ -29,7 +29,7 @@ export const listAllBins: AdminController<'listAllBins'> = async ({ database, cl
 };
 
 export const addBin: AdminController<'addBin'> = (context, { body }) =>
-  saveForm(context, async (tx) => {
+  withRecordsLock(context, async (tx) => {
     const { id = `b-${randomReadableCode(8).toLowerCase()}`, ...fields } = body;
     if (await findRecord(tx, 'bins', id))
       throw new ApiError('id_taken', 'id: another bin has it, perhaps a retired one');
@@ -40,13 +40,13 @@ export const addBin: AdminController<'addBin'> = (context, { body }) =>
   });
 
 export const changeBin: AdminController<'changeBin'> = (context, { params, body: { version, ...fields } }) =>
-  saveForm(context, async (tx) => {
+  withRecordsLock(context, async (tx) => {
     requireVersion(version, binVersion(orNotFound(await findRecord(tx, 'bins', params.id), 'bin')));
     requireValidPosition(context, fields);
     await changeBinRecords(tx, [{ id: params.id, fields }], context.clock());
   });
 
-export const retireBin: AdminController<'retireBin'> = retiring('bins', bumpBinListVersion);
+export const retireBin: AdminController<'retireBin'> = createRetireController('bins', bumpBinListVersion);
 
 export const makeBinKey: AdminController<'makeBinKey'> = async ({ database }, { params }) => ({
   key: await replaceBinKey(database, params.id),

@@ -10,8 +10,8 @@ import { daysOfWeek } from '../../rules/periods';
 import { toIsoWeek, weeksUpTo } from '../../rules/weeks';
 import { listFailingChecks } from '../checks';
 import type { AdminController } from '../shared/controller';
-import { findFlags, watchedView } from './flags';
-import { binCondition, managedBinView } from './views';
+import { findFlags } from './flags';
+import { binCondition, householdSummaryView, managedBinView } from './views';
 
 export const readDashboard: AdminController<'readDashboard'> = async (context) => {
   const { database, clock, settings } = context;
@@ -38,7 +38,7 @@ export const readDashboard: AdminController<'readDashboard'> = async (context) =
         .map((bin) => managedBinView(bin, problems, now)),
       uncountedBags: await countUncountedBags(db, now),
       flags: await findFlags(db, settings, now),
-      paused: (await pausedHouseholds(db)).map(watchedView),
+      paused: (await pausedHouseholds(db)).map(householdSummaryView),
     };
   });
 };

@@ -13,7 +13,7 @@ import type { AdminController } from '../shared/controller';
 import { householdChanged } from '../shared/membership';
 
 /** Another partner's voucher is answered like one that does not exist. */
-async function voucherAtDesk(db: Queries, caller: Callers['staff'], code: string): Promise<VoucherRow> {
+async function findDeskVoucher(db: Queries, caller: Callers['staff'], code: string): Promise<VoucherRow> {
   const voucher = await findVoucherByCode(db, { code });
   const isTheirs = caller.isOperator || caller.partners.some(({ id }) => id === voucher?.partnerId);
   return orNotFound(isTheirs ? voucher : undefined, 'voucher');
@@ -29,13 +29,13 @@ function deskView(voucher: VoucherRow, now: number, language: Locale): DeskVouch
 export const lookUpVoucher: AdminController<'lookUpVoucher'> = async (
   { database, clock },
   { caller, body, language },
-) => deskView(await voucherAtDesk(database.read, caller, body.code), clock(), language);
+) => deskView(await findDeskVoucher(database.read, caller, body.code), clock(), language);
 
 export const markVoucherUsed: AdminController<'markVoucherUsed'> = ({ database, clock }, { caller, body, language }) =>
   database.write(async (tx, publish) => {
-    await lockHousehold(tx, { id: (await voucherAtDesk(tx, caller, body.code)).householdId });
+    await lockHousehold(tx, { id: (await findDeskVoucher(tx, caller, body.code)).householdId });
     // Read again under the lock, in case the voucher was used or its code was replaced meanwhile.
-    const voucher = await voucherAtDesk(tx, caller, body.code);
+    const voucher = await findDeskVoucher(tx, caller, body.code);
     const now = clock();
     const { status } = deskView(voucher, now, language);
     if (status === 'used') throw new ApiError('voucher_used', 'This voucher has been used already.');

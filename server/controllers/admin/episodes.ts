@@ -4,7 +4,7 @@ import { orNotFound } from '../../lib/apiError';
 import { newId } from '../../lib/secrets';
 import type { AdminController } from '../shared/controller';
 import { wholeList } from '../shared/views';
-import { retiring, saveForm } from './records';
+import { createRetireController, withRecordsLock } from './records';
 import { episodeVersion, requireVersion } from '../shared/versions';
 
 export const listAllEpisodes: AdminController<'listAllEpisodes'> = async ({ database }) =>
@@ -15,8 +15,8 @@ export const listAllEpisodes: AdminController<'listAllEpisodes'> = async ({ data
     }),
   );
 
-export const addEpisode: AdminController<'addEpisode'> = ({ database }, { body: fields }) =>
-  database.write(async (tx) => {
+export const addEpisode: AdminController<'addEpisode'> = (context, { body: fields }) =>
+  withRecordsLock(context, async (tx) => {
     const id = newId();
     await addEpisodes(tx, [{ id, sortOrder: await nextSortOrder(tx, 'episodes'), fields }]);
     return { id };
@@ -24,9 +24,9 @@ export const addEpisode: AdminController<'addEpisode'> = ({ database }, { body: 
 
 /** The quiz keeps its id, so that an edit does not make it pay a second time. */
 export const changeEpisode: AdminController<'changeEpisode'> = (context, { params, body: { version, ...fields } }) =>
-  saveForm(context, async (tx) => {
+  withRecordsLock(context, async (tx) => {
     requireVersion(version, episodeVersion(orNotFound(await findRecord(tx, 'episodes', params.id), 'episode')));
     await changeEpisodes(tx, [{ id: params.id, fields }]);
   });
 
-export const retireEpisode: AdminController<'retireEpisode'> = retiring('episodes');
+export const retireEpisode: AdminController<'retireEpisode'> = createRetireController('episodes');

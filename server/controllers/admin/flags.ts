@@ -1,4 +1,4 @@
-import { type Flag, flagRules, type WatchedHousehold } from '@recycling/contract/admin';
+import { type Flag, flagRules } from '@recycling/contract/admin';
 
 import type { Settings } from '../../config/settings';
 import type { Queries } from '../../database/database';
@@ -11,20 +11,16 @@ import {
   householdsAmong,
   householdsNearLimit,
   lightBagsIn,
-  type WatchedRow,
 } from '../../models/admin/flags';
 import { listBagTimes } from '../../models/disposals';
 import { orNotFound } from '../../lib/apiError';
 import { scaledWeeklyLimit } from '../../rules/codeLimits';
 import { findFirstBagClusters, findLightBagHouseholds } from '../../rules/flags';
 import { toCityDay, lastPeriod, periodOfDay } from '../../rules/periods';
-import { dayMs, isoTime, isoTimeOrNull } from '../../rules/time';
+import { dayMs, isoTime } from '../../rules/time';
+import { householdSummaryView } from './views';
 
 const maxNamed = 20;
-
-export function watchedView({ id, name, createdAt, codesPausedAt }: WatchedRow): WatchedHousehold {
-  return { id, name, createdAt: isoTime(createdAt), pausedAt: isoTimeOrNull(codesPausedAt) };
-}
 
 function byId<Row extends { id: string }>(rows: Row[]): (id: string) => Row {
   const index = new Map(rows.map((row) => [row.id, row]));
@@ -40,32 +36,28 @@ export async function findFlags(db: Queries, settings: Settings, now: number): P
   const period = { start: periodOfDay(days.from, timeZone).start, end: periodOfDay(days.to, timeZone).end };
 
   const light = (await lightBagsIn(db, period)).map((bag) => ({ ...bag, day: toCityDay(bag.at, timeZone) }));
-  const habits = findLightBagHouseholds(light, await daysOfLightBins(db, period, days)).slice(0, flagRules.mostOfAKind);
-  const crowded = findFirstBagClusters(await crowdedFirstBags(db, period)).slice(0, flagRules.mostOfAKind);
+  const withLightBags = findLightBagHouseholds(light, await daysOfLightBins(db, period, days)).slice(
+    0,
+    flagRules.mostOfAKind,
+  );
+  const clusters = findFirstBagClusters(await crowdedFirstBags(db, period)).slice(0, flagRules.mostOfAKind);
   const deleted = await binsOfDeletedHouseholds(db, days);
   const atLimit = [];
   for (const { id, at } of await householdsNearLimit(db, week)) {
-    const { length: bags } = await listBagTimes(db, {
-      householdId: id,
-      start: at - flagRules.days * dayMs + 1,
-      end: week.end,
-    });
+    const start = at - flagRules.days * dayMs + 1;
+    const bags = (await listBagTimes(db, { householdId: id, start, end: week.end })).length;
     // Zero means that all of its bags have been taken back.
     if (bags > 0) atLimit.push({ householdId: id, at, bags });
   }
 
-  const named = crowded.flatMap(({ householdIds }) => householdIds.slice(0, maxNamed));
-  const householdIds = [...named, ...[...habits, ...atLimit].map(({ householdId }) => householdId)];
-  const household = byId((await householdsAmong(db, householdIds)).map(watchedView));
-  const bin = byId(
-    await binsAmong(
-      db,
-      [...habits, ...crowded, ...deleted].map(({ binId }) => binId),
-    ),
-  );
+  const named = clusters.flatMap(({ householdIds }) => householdIds.slice(0, maxNamed));
+  const householdIds = [...named, ...[...withLightBags, ...atLimit].map(({ householdId }) => householdId)];
+  const household = byId((await householdsAmong(db, householdIds)).map(householdSummaryView));
+  const binIds = [...withLightBags, ...clusters, ...deleted].map(({ binId }) => binId);
+  const bin = byId(await binsAmong(db, binIds));
 
   const flags: Flag[] = [
-    ...habits.map(({ householdId, binId, at, bags, heaviestGrams, usualGrams }): Flag => {
+    ...withLightBags.map(({ householdId, binId, at, bags, heaviestGrams, usualGrams }): Flag => {
       const evidence = { household: household(householdId), bin: bin(binId), bags, heaviestGrams, usualGrams };
       return { kind: 'light_bags', id: `light ${householdId}`, at: isoTime(at), ...evidence };
     }),
@@ -73,7 +65,7 @@ export async function findFlags(db: Queries, settings: Settings, now: number): P
       const evidence = { household: household(householdId), bags, limit: scaledWeeklyLimit(settings) };
       return { kind: 'weekly_limit', id: `limit ${householdId}`, at: isoTime(at), ...evidence };
     }),
-    ...crowded.map(({ binId, since, at, householdIds: ids }): Flag => {
+    ...clusters.map(({ binId, since, at, householdIds: ids }): Flag => {
       const evidence = {
         bin: bin(binId),
         since: isoTime(since),

@@ -8,11 +8,11 @@ import { guideIdentity } from '../../rules/names';
 import { newId } from '../../lib/secrets';
 import type { AdminController } from '../shared/controller';
 import { guideEntryView, wholeList } from '../shared/views';
-import { saveForm } from './records';
+import { withRecordsLock } from './records';
 import { guideEntryVersion, requireVersion } from '../shared/versions';
 
 /** Two entries for one item could send it to two bins. */
-async function requireNoTwin(db: Queries, id: string, fields: GuideFields): Promise<void> {
+async function requireUniqueItem(db: Queries, id: string, fields: GuideFields): Promise<void> {
   const identity = guideIdentity(fields);
   if ((await guideEntries(db)).some((row) => row.id !== id && guideIdentity(guideEntryView(row)) === identity)) {
     throw new ApiError('bad_request', 'item: is already in the guide');
@@ -29,9 +29,9 @@ export const listGuideEntries: AdminController<'listGuideEntries'> = async ({ da
   );
 
 export const addGuideEntry: AdminController<'addGuideEntry'> = (context, { body: fields }) =>
-  saveForm(context, async (tx) => {
+  withRecordsLock(context, async (tx) => {
     const id = newId();
-    await requireNoTwin(tx, id, fields);
+    await requireUniqueItem(tx, id, fields);
     await addGuideEntries(tx, [{ id, sortOrder: await nextSortOrder(tx, 'guide_entries'), fields }]);
     return { id };
   });
@@ -40,9 +40,9 @@ export const changeGuideEntry: AdminController<'changeGuideEntry'> = (
   context,
   { params: { id }, body: { version, ...fields } },
 ) =>
-  saveForm(context, async (tx) => {
+  withRecordsLock(context, async (tx) => {
     requireVersion(version, guideEntryVersion(orNotFound(await findRecord(tx, 'guide_entries', id), 'guide entry')));
-    await requireNoTwin(tx, id, fields);
+    await requireUniqueItem(tx, id, fields);
     await changeGuideEntries(tx, [{ id, fields }]);
   });
 

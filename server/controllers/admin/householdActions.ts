@@ -2,34 +2,28 @@ import type { Context } from '../../lib/context';
 import type { Queries } from '../../database/database';
 import type { HouseholdRow } from '../../database/tables';
 import { findVoucherHolder } from '../../models/admin/residents';
-import { type StaffActionInput, logStaffAction } from '../../models/admin/staffLog';
+import type { StaffActionInput } from '../../models/admin/staffLog';
 import { changeHousehold, lockHousehold } from '../../models/households';
 import { deletePauseRecords } from '../../models/mailboxes';
 import { changeVoucher, storedVoucher } from '../../models/vouchers';
 import { orNotFound, ApiError } from '../../lib/apiError';
-import type { Callers } from '../shared/callers';
 import { refuseUnlessRepeat } from '../shared/versions';
 import type { AdminController } from '../shared/controller';
 import { handOver, householdChanged } from '../shared/membership';
 import { unusedVoucherCode } from '../shared/voucherCodes';
+import { logAction, type NotedRequest } from './staffLog';
 
 /** Runs `work` under the household's lock. If it changed something, logs that and notifies the household. */
 function actOnHousehold(
-  { database, clock }: Context,
-  request: { caller: Callers['operator']; body: { note?: string } },
+  context: Context,
+  request: NotedRequest,
   householdId: string,
   work: (tx: Queries, household: HouseholdRow) => Promise<StaffActionInput | undefined>,
 ): Promise<void> {
-  return database.write(async (tx, publish) => {
+  return context.database.write(async (tx, publish) => {
     const action = await work(tx, orNotFound(await lockHousehold(tx, { id: householdId }), 'household'));
     if (!action) return refuseUnlessRepeat(request);
-    await logStaffAction(tx, {
-      ...action,
-      householdId,
-      at: clock(),
-      operator: request.caller.email,
-      note: request.body.note ?? '',
-    });
+    await logAction(context, tx, request, { ...action, householdId });
     publish(householdChanged(householdId));
   });
 }

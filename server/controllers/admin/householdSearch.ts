@@ -7,9 +7,8 @@ import { residentsWith } from '../../models/admin/residents';
 import { codesBeginningWith } from '../../models/admin/scanLog';
 import { findVoucherByCode } from '../../models/vouchers';
 import { wordsOfName } from '../../rules/nameSearch';
-import { isoTime, isoTimeOrNull } from '../../rules/time';
 import type { AdminController } from '../shared/controller';
-import { residentView } from './residentView';
+import { householdSummaryView, residentView } from './views';
 
 async function findByCode(db: Queries, text: string): Promise<string[]> {
   const { data: digits } = codeDigitsSchema.safeParse(text);
@@ -22,10 +21,8 @@ async function findByCode(db: Queries, text: string): Promise<string[]> {
   return reference ? [...holders, ...(await findByReference(db, reference))] : holders;
 }
 
-export const searchHouseholds: AdminController<'searchHouseholds'> = async (
-  { database },
-  { body: { text, cursor } },
-) => {
+export const searchHouseholds: AdminController<'searchHouseholds'> = async ({ database }, { body }) => {
+  const { text, cursor } = body;
   const db = database.read;
   const { data: email } = emailSchema.safeParse(text);
   const [resident] = email ? await residentsWith(db, 'email', email) : [];
@@ -34,9 +31,11 @@ export const searchHouseholds: AdminController<'searchHouseholds'> = async (
   const ids = [...(cursor ? [] : exact), ...named.items.filter((id) => !exact.includes(id))];
 
   return {
-    items: (await householdsWithOwners(db, ids)).map(({ id, name, ownerEmail, points, createdAt, codesPausedAt }) => {
-      return { id, name, ownerEmail, points, createdAt: isoTime(createdAt), pausedAt: isoTimeOrNull(codesPausedAt) };
-    }),
+    items: (await householdsWithOwners(db, ids)).map((row) => ({
+      ...householdSummaryView(row),
+      ownerEmail: row.ownerEmail,
+      points: row.points,
+    })),
     nextCursor: named.nextCursor,
     resident: resident?.householdId === null ? residentView(resident) : null,
   };

@@ -12,7 +12,7 @@ import { readTitle } from '../../rules/titles';
 import type { AdminController } from '../shared/controller';
 import { pointEntryView } from '../shared/pointEntryView';
 import { householdView, pageView } from '../shared/views';
-import { residentView } from './residentView';
+import { residentView } from './views';
 
 // Staff never see a whole code: a join code admits a member, a token opens a bin, and a voucher code buys goods.
 const voucherCodeEnd = 4;
@@ -36,16 +36,11 @@ export const listHouseholdPoints: AdminController<'listHouseholdPoints'> = async
     pointEntryView(row, request.language),
   );
 
-function bagOf(code: SettledCode, status: ManagedCode['status'], scans: ScanOfCode[]): ManagedCode['bag'] {
+function bagView(code: SettledCode, status: ManagedCode['status'], scans: ScanOfCode[]): ManagedCode['bag'] {
   if (code.verifiedAt !== null) {
     const state = code.takenBackAt !== null ? 'taken_back' : status === 'used' ? 'confirmed' : 'counted';
-    return {
-      state,
-      countableAt: null,
-      at: isoTime(code.verifiedAt),
-      binName: code.binName,
-      weightGrams: code.weightGrams,
-    };
+    const { binName, weightGrams } = code;
+    return { state, countableAt: null, at: isoTime(code.verifiedAt), binName, weightGrams };
   }
   const report = scans.findLast(({ kind }) => kind === 'disposal');
   if (!report) return null;
@@ -59,17 +54,11 @@ function bagOf(code: SettledCode, status: ManagedCode['status'], scans: ScanOfCo
   };
 }
 
-export const listHouseholdCodes: AdminController<'listHouseholdCodes'> = async (
-  { database, clock },
-  { params, query },
-) => {
+export const listHouseholdCodes: AdminController<'listHouseholdCodes'> = async ({ database, clock }, request) => {
   const db = database.read;
-  const codes = await pageOfSettledCodes(db, params.id, query);
-  const allScans = await scansOfCodes(
-    db,
-    codes.items.map(({ id }) => id),
-    scansPerCode,
-  );
+  const codes = await pageOfSettledCodes(db, request.params.id, request.query);
+  const codeIds = codes.items.map(({ id }) => id);
+  const allScans = await scansOfCodes(db, codeIds, scansPerCode);
   return pageView(codes, (code) => {
     const status = codeStatusAt(code.status, code.expiresAt, clock());
     const scans = allScans.filter(({ codeId }) => codeId === code.id);
@@ -79,7 +68,7 @@ export const listHouseholdCodes: AdminController<'listHouseholdCodes'> = async (
       status,
       createdAt: isoTime(code.createdAt),
       digits: code.token.slice(0, limits.referenceDigits),
-      bag: bagOf(code, status, scans),
+      bag: bagView(code, status, scans),
       scans: scans.map(({ id, at, binId, binName, kind, result }) => {
         return { id, at: isoTime(at), binId, binName, kind, result };
       }),

@@ -7,7 +7,7 @@ import { nameKey } from '../../rules/names';
 import { newId } from '../../lib/secrets';
 import type { AdminController } from '../shared/controller';
 import { wholeList } from '../shared/views';
-import { retiring, saveForm } from './records';
+import { createRetireController, withRecordsLock } from './records';
 import { partnerVersion, requireVersion } from '../shared/versions';
 
 async function emailsByPartner(db: Queries): Promise<Map<string, string[]>> {
@@ -38,7 +38,7 @@ export const listPartners: AdminController<'listPartners'> = async ({ database: 
 };
 
 export const addPartner: AdminController<'addPartner'> = (context, { body: { emails, ...fields } }) =>
-  saveForm(context, async (tx) => {
+  withRecordsLock(context, async (tx) => {
     const id = newId();
     await requireFreeName(tx, fields.name);
     await addMissingPartners(tx, [{ id, ...fields, retiredAt: null }]);
@@ -47,7 +47,7 @@ export const addPartner: AdminController<'addPartner'> = (context, { body: { ema
   });
 
 export const changePartner: AdminController<'changePartner'> = (context, { params: { id }, body }) =>
-  saveForm(context, async (tx) => {
+  withRecordsLock(context, async (tx) => {
     const { emails, version, ...fields } = body;
     const before = orNotFound(await findRecord(tx, 'partners', id), 'partner');
     requireVersion(version, partnerVersion(before, (await emailsByPartner(tx)).get(id) ?? []));
@@ -57,4 +57,4 @@ export const changePartner: AdminController<'changePartner'> = (context, { param
     await savePartnerAddresses(tx, id, emails);
   });
 
-export const retirePartner: AdminController<'retirePartner'> = retiring('partners');
+export const retirePartner: AdminController<'retirePartner'> = createRetireController('partners');

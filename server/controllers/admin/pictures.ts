@@ -20,14 +20,14 @@ export const uploadPicture: AdminController<'uploadPicture'> = async ({ database
 };
 
 /** Slow downloads of a picture share one copy in memory. The id is the hash of the bytes, so no entry goes stale. */
-const beingRead = new LRUCache<string, { type: string; bytes: Uint8Array }>({
+const pictureCache = new LRUCache<string, { type: string; bytes: Uint8Array }>({
   maxSize: 64 * 2 ** 20,
   sizeCalculation: ({ bytes }) => bytes.length,
 });
 
 export const readPicture: AdminController<'readPicture'> = async ({ database }, { params }) => {
   const { type, bytes } =
-    beingRead.get(params.id) ?? orNotFound(await findPicture(database.read, params.id), 'picture');
-  beingRead.set(params.id, { type, bytes });
+    pictureCache.get(params.id) ?? orNotFound(await findPicture(database.read, params.id), 'picture');
+  pictureCache.set(params.id, { type, bytes });
   return { type, isPermanent: true, content: [bytes] };
 };

@@ -5,24 +5,18 @@ import type { Publish, Queries } from '../../database/database';
 import type { HouseholdRow, UserRow } from '../../database/tables';
 import { addressMail } from '../../mail/addressMail';
 import { endAllSignIns, residentsWith, saveAddress } from '../../models/admin/residents';
-import { type StaffActionInput, logStaffAction } from '../../models/admin/staffLog';
+import type { StaffActionInput } from '../../models/admin/staffLog';
 import { lockHousehold } from '../../models/households';
 import { erasePasscodes } from '../../models/passcodes';
 import { findUser, lockUser, listMembers } from '../../models/users';
 import { orNotFound, ApiError } from '../../lib/apiError';
 import { digest } from '../../lib/secrets';
-import type { Callers } from '../shared/callers';
 import type { AdminController } from '../shared/controller';
 import { eraseAccount } from '../shared/erasure';
 import { rememberPausedOwner } from '../shared/mailboxes';
 import { replaceSeenCodes } from '../shared/joinCodes';
 import { householdChanged } from '../shared/membership';
-
-interface NotedRequest {
-  caller: Callers['operator'];
-  params: { id: string };
-  body: { note: string };
-}
+import { logAction, type NotedRequest } from './staffLog';
 
 type Work = (
   tx: Queries,
@@ -33,17 +27,17 @@ type Work = (
 
 /** Runs `work` under the locks of the resident and their household, and logs what it did. */
 function actOnResident(
-  { database, clock }: Context,
-  { caller, params, body }: NotedRequest,
+  context: Context,
+  request: NotedRequest & { params: { id: string } },
   work: Work,
 ): Promise<void> {
-  return database.write(async (tx, publish) => {
-    const user = orNotFound(await lockUser(tx, params.id), 'resident');
+  return context.database.write(async (tx, publish) => {
+    const user = orNotFound(await lockUser(tx, request.params.id), 'resident');
     const household = user.householdId === null ? undefined : await lockHousehold(tx, { id: user.householdId });
-    const deed = await work(tx, user, household, publish);
-    if (!deed) return;
-    const householdId = deed.action === 'household_erased' ? null : user.householdId;
-    await logStaffAction(tx, { ...deed, householdId, at: clock(), operator: caller.email, note: body.note });
+    const entry = await work(tx, user, household, publish);
+    if (!entry) return;
+    const householdId = entry.action === 'household_erased' ? null : user.householdId;
+    await logAction(context, tx, request, { ...entry, householdId });
   });
 }
 

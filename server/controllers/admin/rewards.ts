@@ -5,7 +5,7 @@ import { titleColumns, readTitle } from '../../rules/titles';
 import { newId } from '../../lib/secrets';
 import type { AdminController } from '../shared/controller';
 import { wholeList } from '../shared/views';
-import { retiring, saveForm } from './records';
+import { createRetireController, withRecordsLock } from './records';
 import { requireVersion, rewardVersion } from '../shared/versions';
 
 export const listAllRewards: AdminController<'listAllRewards'> = async ({ database }) =>
@@ -26,7 +26,7 @@ export const addReward: AdminController<'addReward'> = ({ database, clock }, { b
   });
 
 export const changeReward: AdminController<'changeReward'> = (context, { params: { id }, body }) =>
-  saveForm(context, async (tx) => {
+  withRecordsLock(context, async (tx) => {
     const { stock, stockShown, version, ...terms } = body;
     requireVersion(version, rewardVersion(orNotFound(await findRecord(tx, 'rewards', id), 'reward'), 'form'));
     orNotFound(await findRecord(tx, 'partners', terms.partnerId), 'partner');
@@ -34,4 +34,4 @@ export const changeReward: AdminController<'changeReward'> = (context, { params:
     await shiftRewards(tx, [{ id, ...terms, ...titleColumns(terms.title), stock: stock - stockShown }]);
   });
 
-export const retireReward: AdminController<'retireReward'> = retiring('rewards');
+export const retireReward: AdminController<'retireReward'> = createRetireController('rewards');

@@ -4,16 +4,17 @@ import type { Queries } from '../../database/database';
 import { ApiError, orNotFound } from '../../lib/apiError';
 import type { Context } from '../../lib/context';
 import { findRecord } from '../../models/admin/records';
-import { logStaffAction } from '../../models/admin/staffLog';
 import { type BagOwner, findBagOwner, listBagsOfBin } from '../../models/admin/takeBacks';
 import { countDeletedBags, takeBackDeletedBags } from '../../models/deletedTotals';
 import { lockHouseholds } from '../../models/households';
 import { groupBy } from '../../rules/collections';
 import { parsePeriod } from '../../rules/periods';
-import { isoTime, isoTimeOrNull } from '../../rules/time';
+import { isoTime } from '../../rules/time';
 import type { AdminController, PlanningController } from '../shared/controller';
 import { householdChanged, pointsChanged } from '../shared/membership';
 import { takeBackBags } from '../shared/takeBack';
+import { logAction } from './staffLog';
+import { householdSummaryView } from './views';
 
 async function findBagsInSpan(
   { settings }: Context,
@@ -31,10 +32,10 @@ export const previewTakeBack: AdminController<'previewTakeBack'> = (context, { b
   const asOf = context.clock();
   return context.database.report(async (db) => {
     const bags = await findBagsInSpan(context, db, span, asOf);
-    const items = [...groupBy(bags, ({ householdId }) => householdId).values()].map((own) => {
-      const { householdId: id, name, createdAt, codesPausedAt } = own[0];
-      return { id, name, createdAt: isoTime(createdAt), pausedAt: isoTimeOrNull(codesPausedAt), bags: own.length };
-    });
+    const items = [...groupBy(bags, ({ householdId }) => householdId).values()].map((own) => ({
+      ...householdSummaryView({ ...own[0], id: own[0].householdId }),
+      bags: own.length,
+    }));
     return {
       asOf: isoTime(asOf),
       bags: bags.length,
@@ -58,18 +59,17 @@ async function findChosenBags(context: Context, body: TakeBackBody): Promise<Bag
 }
 
 export const takeBack: PlanningController<typeof adminCalls.takeBack> = {
-  async plan(context, { caller, body }) {
-    const { codeId, note, deletedBags = 0 } = body;
+  async plan(context, request) {
+    const { body } = request;
+    const { codeId, deletedBags = 0 } = body;
     const timeZone = context.settings.cityTimeZone;
     const bagsByHousehold = groupBy(await findChosenBags(context, body), ({ householdId }) => householdId);
     const action = codeId
       ? ({ action: 'bag_taken_back', subjectId: codeId } as const)
       : ({ action: 'bags_taken_back', subjectId: body.binId } as const);
 
-    return ({ database, clock }) =>
+    return ({ database }) =>
       database.write(async (tx, publish) => {
-        const log = (householdId: string | null): Promise<void> =>
-          logStaffAction(tx, { householdId, at: clock(), operator: caller.email, note, ...action });
         const total = { bags: deletedBags, points: 0 };
         for (const household of (await lockHouseholds(tx, [...bagsByHousehold.keys()])).values()) {
           const codeIds = bagsByHousehold.get(household.id)?.map((bag) => bag.codeId) ?? [];
@@ -77,7 +77,7 @@ export const takeBack: PlanningController<typeof adminCalls.takeBack> = {
           if (bags === 0) continue;
           total.bags += bags;
           total.points += points;
-          await log(household.id);
+          await logAction(context, tx, request, { ...action, householdId: household.id });
           publish(pointsChanged(household.id, household.points - points));
           publish(householdChanged(household.id));
         }
@@ -87,7 +87,7 @@ export const takeBack: PlanningController<typeof adminCalls.takeBack> = {
           // These totals have no timestamps, so comparing counts is the only way to tell that they match the preview.
           const found = await takeBackDeletedBags(tx, span.binId, parsePeriod(span, timeZone), timeZone);
           if (found !== deletedBags) throw new ApiError('record_changed', "The deleted households' bags have changed.");
-          await log(null);
+          await logAction(context, tx, request, { ...action, householdId: null });
         }
         return total;
       });

@@ -1,9 +1,11 @@
 import type { Fill } from '@recycling/contract';
-import type { BinCondition, ManagedBin } from '@recycling/contract/admin';
+import type { BinCondition, HouseholdSummary, ManagedBin, ManagedResident } from '@recycling/contract/admin';
 
 import type { BinRow } from '../../database/tables';
+import type { WatchedRow } from '../../models/admin/flags';
+import type { ResidentRow } from '../../models/admin/residents';
 import { binStatusAt, listFullCategories, isSilent } from '../../rules/binStatus';
-import { isoTimeOrNull } from '../../rules/time';
+import { isoTime, isoTimeOrNull } from '../../rules/time';
 import { binView } from '../shared/views';
 import { binVersion } from '../shared/versions';
 
@@ -32,4 +34,12 @@ export function managedBinView(row: BinRow, problems: Map<string, number>, now: 
     firmware: row.firmware,
     testedAt: isoTimeOrNull(row.testedAt),
   };
+}
+
+export function householdSummaryView({ id, name, createdAt, codesPausedAt }: WatchedRow): HouseholdSummary {
+  return { id, name, createdAt: isoTime(createdAt), pausedAt: isoTimeOrNull(codesPausedAt) };
+}
+
+export function residentView({ id, email, displayName, createdAt, signIns }: ResidentRow): ManagedResident {
+  return { id, email, displayName, signIns, createdAt: isoTime(createdAt) };
 }

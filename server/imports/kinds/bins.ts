@@ -73,18 +73,14 @@ const isPlacement = (text = ''): boolean => /^(underground|overground|surface|in
 function readStatus(text: string): BinFields['status'] {
   const found = status.find(text);
   if (found) return found;
-  const error = message('noneOf', {
-    column: 'status',
-    text: quoted(text),
-    words: binFieldsSchema.shape.status.options,
-  });
-  throw new RowError('unknownStatus', { error });
+  const words = binFieldsSchema.shape.status.options;
+  throw new RowError('unknownStatus', { error: message('noneOf', { column: 'status', text: quoted(text), words }) });
 }
 
 function readBinCategories(cells: Cells<Column>, fallback: Category[] | undefined): Category[] {
   const ticked = categories.filter((category) => yesOrNo.read(category, cells[category] ?? '') === 'yes');
-  const isSilent = !cells.categories && categories.every((category) => !cells[category]);
-  return isSilent ? (fallback ?? []) : [...ticked, ...readCategories('categories', cells.categories ?? '')];
+  const namesNone = !cells.categories && categories.every((category) => !cells[category]);
+  return namesNone ? (fallback ?? []) : [...ticked, ...readCategories('categories', cells.categories ?? '')];
 }
 
 function binTable(options: ImportOptions, cityCenter: Position): TableSchema<Column, BinFields> {

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import type { EpisodeWithQuizId } from '../../models/admin/episodes';
 import { readJsonList } from '../jsonList';
 import type { Entry, OnProgress, ParsedFile } from '../kind';
-import { collectRowError, describeIssue } from '../tables/cells';
+import { describeIssue } from '../tables/cells';
 import { forEachYielding } from '../batches';
 import { RowError, type Message, message, quoted } from '../message';
 
@@ -55,6 +55,12 @@ function readEpisode(given: unknown): Omit<Entry<EpisodeWithQuizId>, 'line'> {
   return { id, fields, omitted: quizId ? [] : ['quizId'] };
 }
 
+function describeTitle({ title, id }: Record<string, unknown>): string {
+  const validTitle = episodeFieldsSchema.shape.title.safeParse(title).data ?? '';
+  const name = inLanguage(validTitle, 'en') || optionalId.safeParse(id).data;
+  return name ? ` (${quoted(name)})` : '';
+}
+
 export async function readEpisodes(
   bytes: Uint8Array,
   encoding: string | undefined,
@@ -64,20 +70,13 @@ export async function readEpisodes(
   const objects = readJsonList(bytes, encoding);
   await forEachYielding(objects, ({ line, read }, index) => {
     const given = read();
-    collectRowError(parsed, line, () => {
-      try {
-        parsed.entries.push({ line, ...readEpisode(given) });
-      } catch (error) {
-        if (!(error instanceof RowError)) throw error;
-        const title = episodeFieldsSchema.shape.title.safeParse(given.title).data ?? '';
-        const name = inLanguage(title, 'en') || optionalId.safeParse(given.id).data;
-        throw new RowError('badEpisode', {
-          number: index + 1,
-          title: name ? ` (${quoted(name)})` : '',
-          errors: error.detail,
-        });
-      }
-    });
+    try {
+      parsed.entries.push({ line, ...readEpisode(given) });
+    } catch (error) {
+      if (!(error instanceof RowError)) throw error;
+      const values = { number: index + 1, title: describeTitle(given), errors: error.detail };
+      parsed.badRows.push({ line, error: message('badEpisode', values) });
+    }
     onProgress('Checking', index + 1, objects.length);
   });
   return parsed;

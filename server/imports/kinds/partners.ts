@@ -33,7 +33,7 @@ export async function findPartners(db: Queries | undefined, rewards: PartnerRefe
   );
 
   const added = new Set<Partner>();
-  const addresses = new Map<string, string>();
+  const addresses = new Map<string, { id: string; address: string }>();
   const retired = new Set<Partner>();
   const idsByName = new Map<string, string>();
   function findOrAddId(name: string): string {
@@ -49,7 +49,7 @@ export async function findPartners(db: Queries | undefined, rewards: PartnerRefe
   }
   await forEachYielding(rewards, ({ partner, address }) => {
     const id = partner && findOrAddId(partner);
-    if (id && address) addresses.set(id, address);
+    if (id && address) addresses.set(id, { id, address });
   });
 
   return {
@@ -57,12 +57,7 @@ export async function findPartners(db: Queries | undefined, rewards: PartnerRefe
     findOrAddId,
     async save(tx) {
       for await (const batch of inBatches([...added])) await addMissingPartners(tx, batch);
-      for await (const batch of inBatches([...addresses])) {
-        await patchPartners(
-          tx,
-          batch.map(([id, address]) => ({ id, address })),
-        );
-      }
+      for await (const batch of inBatches([...addresses.values()])) await patchPartners(tx, batch);
     },
   };
 }

@@ -1,4 +1,4 @@
-import { adminCalls, type ManagedBin, maxKeysAtOnce } from '@recycling/contract/admin';
+import { adminCalls, csvOptions, type ManagedBin, maxKeysAtOnce } from '@recycling/contract/admin';
 import { stringify } from 'csv-stringify/browser/esm/sync';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -54,12 +54,7 @@ export function KeyDialog({ bin, onClose }: { bin: ManagedBin; onClose: () => vo
 }
 
 function saveKeys(keys: object[]): void {
-  const text = stringify(keys, {
-    header: true,
-    columns: ['id', 'name', 'address', 'key'],
-    bom: true,
-    escape_formulas: true,
-  });
+  const text = stringify(keys, { ...csvOptions, bom: true, header: true, columns: ['id', 'name', 'address', 'key'] });
   saveFile(new Blob([text], { type: 'text/csv' }), 'bin-keys.csv');
 }
 

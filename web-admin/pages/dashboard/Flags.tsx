@@ -1,5 +1,5 @@
 import { tones } from '@recycling/contract';
-import { type Flag, flagRules, type WatchedHousehold } from '@recycling/contract/admin';
+import { type Flag, flagRules, type HouseholdSummary } from '@recycling/contract/admin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,7 @@ import { Section } from '../../components/Section';
 import { NameAndDetail, Table } from '../../components/Table';
 import { useCityTime } from '../../hooks/useStaff';
 
-function Household({ household }: { household: WatchedHousehold }): ReactElement {
+function Household({ household }: { household: HouseholdSummary }): ReactElement {
   const { t } = useTranslation();
   return (
     <p>
