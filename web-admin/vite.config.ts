@@ -8,5 +8,5 @@ export default defineConfig({
   plugins: [react()],
   logLevel: 'warn',
   build: { outDir: '../dist/admin', emptyOutDir: true, chunkSizeWarningLimit: 600 },
-  server: { proxy: { '/admin/api': server, '/auth': server, '/pictures': server } },
+  server: { proxy: { '/admin/api': server, '/auth': server, '/city': server, '/pictures': server } },
 });

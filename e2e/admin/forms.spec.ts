@@ -145,6 +145,38 @@ test('an unsaved episode outlives Back, a reload and an ended sign-in, until it 
   await expect(screen.field('Title in English')).toBeEmpty();
 });
 
+test('a change that was undone does not come back after a reload', async ({ office }) => {
+  const { screen } = office;
+  const drafts = () => screen.page.evaluate(() => sessionStorage['recycling-admin-unfinished'] ?? '');
+  await office.open('Partners');
+  await screen.tap('Add partner');
+  await office.fill({ Name: 'Klas' });
+  await expect.poll(drafts).toContain('Klas');
+  await office.fill({ Name: '' });
+  await expect.poll(drafts).not.toContain('Klas');
+
+  await screen.page.reload();
+  await screen.tap('Add partner');
+  await expect(screen.field('Name')).toBeEmpty();
+});
+
+test('a picture whose upload failed can be chosen again', async ({ office }) => {
+  const { screen } = office;
+  const picture = { name: 'a.png', mimeType: 'image/png', buffer: await screen.page.screenshot() };
+  const input = office.dialog.getByLabel('Picture', { exact: true });
+  await office.loseReplies(/api\/pictures/);
+  await office.open('Episodes');
+  await screen.tap('Add episode');
+  await input.setInputFiles(picture);
+  await expect(input).toHaveAccessibleDescription(/^The server did not answer/);
+
+  // A browser fires no change event for the file that the field already holds.
+  await input.dispatchEvent('click');
+  await expect(input).toHaveValue('');
+  await input.setInputFiles(picture);
+  await expect(office.dialog.getByRole('img', { name: 'Picture' })).toBeVisible();
+});
+
 test('nothing is chosen for the clerk, and each fault is worded at its field', async ({ office }) => {
   const { screen } = office;
   const choice = (name) => office.dialog.getByRole('combobox', { name, exact: true });

@@ -31,3 +31,30 @@ test('a household is found by its sign, and each search is still there after Bac
     await expect(field).toHaveValue(text);
   }
 });
+
+test("a searched address stays out of the browser's history, and the menu leads back to the log", async ({
+  office,
+}) => {
+  const { screen } = office;
+  await office.open('Households');
+  await office.fill({ 'Address, name or code': 'ana@example.org' });
+  await screen.tap('Find');
+  await expect(screen.text(/^No household matches/)).toBeVisible();
+  expect(await screen.page.evaluate(() => location.href + JSON.stringify(history.state))).not.toContain('ana@');
+
+  await office.open('Households');
+  await expect(screen.page.getByRole('heading', { name: 'Staff log' })).toBeVisible();
+  await expect(screen.field('Address, name or code')).toBeEmpty();
+});
+
+test('a page whose script cannot be loaded says so, and opens at the next try', async ({ office }) => {
+  const { screen } = office;
+  await screen.page.route(/BinPage-/, (route) => route.abort());
+  await office.open('Bins');
+  await screen.page.getByRole('link', { name: /^Centar/ }).click();
+  await expect(screen.page.getByRole('alert')).toContainText('That did not work');
+
+  await screen.page.unrouteAll({ behavior: 'wait' });
+  await screen.tap('Try again');
+  await expect(screen.page.getByRole('heading', { level: 1 })).toHaveText(/^Centar/);
+});

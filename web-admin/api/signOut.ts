@@ -4,7 +4,7 @@ import { adminCalls } from '@recycling/contract/admin';
 import { send } from './http';
 import { useSession } from './session';
 
-async function endTokens(): Promise<void> {
+export async function revokeTokens(): Promise<void> {
   for (const token of useSession.getState().tokensToEnd) {
     const hasEnded = await send(adminCalls.signOutStaff, {}, token).then(
       () => true,
@@ -21,8 +21,5 @@ export function signOut(): void {
     token: null,
     tokensToEnd: token ? [...tokensToEnd, token] : tokensToEnd,
   }));
-  void endTokens();
+  void revokeTokens();
 }
-
-addEventListener('online', endTokens);
-void endTokens();

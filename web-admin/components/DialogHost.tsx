@@ -1,4 +1,5 @@
 import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
+import type { IconType } from 'react-icons';
 
 const DialogContext = createContext<(dialog: ReactNode) => void>(() => undefined);
 
@@ -18,18 +19,16 @@ interface ButtonProps {
   /** Tells one row's button from the next for a screen reader. */
   ariaLabel?: string;
   className?: string;
+  Icon?: IconType;
   dialog: (close: () => void) => ReactNode;
 }
 
-export function DialogButton({ label, ariaLabel, className, dialog }: ButtonProps): ReactElement {
+export function DialogButton({ label, ariaLabel, className, Icon, dialog }: ButtonProps): ReactElement {
   const show = use(DialogContext);
+  const open = (): void => show(dialog(() => show(undefined)));
   return (
-    <button
-      type="button"
-      className={className}
-      aria-label={ariaLabel}
-      onClick={() => show(dialog(() => show(undefined)))}
-    >
+    <button type="button" className={className} aria-label={ariaLabel} onClick={open}>
+      {Icon && <Icon aria-hidden />}
       {label}
     </button>
   );

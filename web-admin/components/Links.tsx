@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 
+import { PausedPill } from './Pill';
+
 interface Named {
   id: string;
   name: string;
@@ -9,11 +11,14 @@ interface Named {
 /** Tells two households with one name apart. The end of an id is random. */
 export const shortReference = (householdId: string): string => `#${householdId.slice(-6)}`;
 
-export function HouseholdLink({ id, name }: Named): ReactElement {
+export function HouseholdLink({ id, name, pausedAt }: Named & { pausedAt?: string | null }): ReactElement {
   return (
-    <Link className="record-link" to={`/households/${id}`}>
-      {name} <small>{shortReference(id)}</small>
-    </Link>
+    <>
+      <Link className="record-link" to={`/households/${id}`}>
+        {name} <small>{shortReference(id)}</small>
+      </Link>{' '}
+      {pausedAt && <PausedPill />}
+    </>
   );
 }
 

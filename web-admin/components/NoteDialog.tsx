@@ -19,7 +19,7 @@ interface Props<Shape extends z.ZodRawShape> {
   fields?: Shape;
   disabled?: boolean;
   /** It cannot be undone, so its button is red. */
-  isFinal?: boolean;
+  isDestructive?: boolean;
   /** If it resolves to a text, that is shown as the outcome. */
   run: (values: Noted<Shape>, idempotencyKey: string) => Promise<string | void>;
   children?: ReactNode;
@@ -27,7 +27,7 @@ interface Props<Shape extends z.ZodRawShape> {
 
 /** Asks for a reason, for the staff log, and then runs the action. */
 export function NoteDialog<Shape extends z.ZodRawShape>(props: Props<Shape> & { onClose: () => void }): ReactElement {
-  const { label, title, effect, noteHint, fields, disabled, isFinal, onClose, children } = props;
+  const { label, title, effect, noteHint, fields, disabled, isDestructive, onClose, children } = props;
   const { t } = useTranslation();
   const [outcome, setOutcome] = useState<string>();
   if (outcome) {
@@ -52,7 +52,7 @@ export function NoteDialog<Shape extends z.ZodRawShape>(props: Props<Shape> & { 
       action={{ label, run, disabled }}
       onClose={onClose}
     >
-      <p className={isFinal ? 'final' : undefined}>{effect}</p>
+      <p className={isDestructive ? 'destructive' : undefined}>{effect}</p>
       {children}
       <TextField name="note" label={t('helpdesk.note')} hint={noteHint ?? t('helpdesk.noteHint')} />
     </FormDialog>

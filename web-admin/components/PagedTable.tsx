@@ -2,7 +2,7 @@ import type { Page } from '@recycling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Pages } from '../hooks/usePages';
+import type { Pages } from '../hooks/useApiPages';
 import { QueryBoundary } from './QueryBoundary';
 import { type Columns, Table } from './Table';
 

@@ -21,6 +21,11 @@ export function RetiredPill(): ReactElement {
   return <Pill tone={tones.neutral}>{t('common.retired')}</Pill>;
 }
 
+export function PausedPill(): ReactElement {
+  const { t } = useTranslation();
+  return <Pill tone={tones.warning}>{t('households.paused')}</Pill>;
+}
+
 export function BinStatusPill({ bin: { retired, isSilent, status } }: { bin: ManagedBin }): ReactElement {
   const { t } = useTranslation();
   if (retired) return <RetiredPill />;

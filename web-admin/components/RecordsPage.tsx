@@ -7,7 +7,8 @@ import { MdAdd, MdUpload } from 'react-icons/md';
 
 import { callApi } from '../api/http';
 import { useDraft } from '../hooks/useDraft';
-import { useKeptState } from '../hooks/useKeptState';
+import { usePageState } from '../hooks/usePageState';
+import { DialogButton } from './DialogHost';
 import { FormDialog } from './form/FormDialog';
 import type { EditorProps, RecordArea } from './form/RecordForm';
 import { ImportDialog } from './imports/ImportDialog';
@@ -36,17 +37,12 @@ interface Props<Row> {
 }
 
 export function RecordsPage<Row extends { id: string; retired?: boolean }>(props: Props<Row>): ReactElement {
-  const { area, query, getName, getSearchTerms, columns, Editor, removal, describeRestore, importKind, moreActions } =
-    props;
+  const { area, query, getName, getSearchTerms, columns, Editor, removal, describeRestore, importKind } = props;
   const { t } = useTranslation();
   const draft = useDraft<Row, unknown>(area);
   const [editing, setEditing] = useState<{ record?: Row; loadedAt?: number } | undefined>(draft.restored);
-  const [dialog, setDialog] = useState<ReactNode>();
-  const [search, setSearch] = useKeptState('search', '');
-  const close = (): void => setDialog(undefined);
+  const [search, setSearch] = usePageState('search', '');
   const [title, add] = [t(`common.nav.${area}`), t(`${area}.add`)];
-  const removalLabel = (row: Row): string =>
-    t(`records.${row.retired ? 'bringBack' : removal.body ? 'retire' : 'delete'}`);
   const wanted = foldText(search);
   const matches = (row: Row): boolean =>
     !wanted || foldText([getName(row), ...getSearchTerms(row)].join(' ')).includes(wanted);
@@ -59,34 +55,35 @@ export function RecordsPage<Row extends { id: string; retired?: boolean }>(props
     setEditing(record && { record, loadedAt: dataUpdatedAt });
   }
 
-  function remove(row: Row): void {
-    const request = { params: row, body: removal.body && { retired: !row.retired } };
-    setDialog(
-      <FormDialog
-        title={t('records.question', { action: removalLabel(row), name: getName(row) })}
-        action={{
-          label: removalLabel(row),
-          run: (_values, idempotencyKey) => callApi(removal, { ...request, idempotencyKey }),
-        }}
-        onClose={close}
-      >
-        <p>{row.retired ? describeRestore?.(row) : t(`${area}.removal`)}</p>
-      </FormDialog>,
+  function rowActions(row: Row): ReactElement {
+    const name = getName(row);
+    const withName = (action: string): string => t('records.actionOn', { action, name });
+    const edit = t('records.edit');
+    const remove = t(`records.${row.retired ? 'bringBack' : removal.body ? 'retire' : 'delete'}`);
+    const run = (_values: object, idempotencyKey: string): Promise<unknown> =>
+      callApi(removal, { params: row, body: removal.body && { retired: !row.retired }, idempotencyKey });
+    return (
+      <div className="row-actions">
+        {props.moreActions?.(row)}
+        <button type="button" aria-label={withName(edit)} onClick={() => setEditing({ record: row })}>
+          {edit}
+        </button>
+        <DialogButton
+          label={remove}
+          ariaLabel={withName(remove)}
+          dialog={(close) => (
+            <FormDialog
+              title={t('records.question', { action: remove, name })}
+              action={{ label: remove, run }}
+              onClose={close}
+            >
+              <p>{row.retired ? describeRestore?.(row) : t(`${area}.removal`)}</p>
+            </FormDialog>
+          )}
+        />
+      </div>
     );
   }
-
-  const rowButton = (row: Row, action: string, onClick: () => void): ReactElement => (
-    <button type="button" aria-label={t('records.actionOn', { action, name: getName(row) })} onClick={onClick}>
-      {action}
-    </button>
-  );
-  const rowActions = (row: Row): ReactElement => (
-    <div className="row-actions">
-      {moreActions?.(row)}
-      {rowButton(row, t('records.edit'), () => setEditing({ record: row }))}
-      {rowButton(row, removalLabel(row), () => remove(row))}
-    </div>
-  );
 
   const actions = (
     <>
@@ -99,9 +96,11 @@ export function RecordsPage<Row extends { id: string; retired?: boolean }>(props
         onChange={({ target }) => setSearch(target.value)}
       />
       {importKind && (
-        <button type="button" onClick={() => setDialog(<ImportDialog kind={importKind} onClose={close} />)}>
-          <MdUpload aria-hidden /> {t('records.import')}
-        </button>
+        <DialogButton
+          label={t('records.import')}
+          Icon={MdUpload}
+          dialog={(close) => <ImportDialog kind={importKind} onClose={close} />}
+        />
       )}
       <button type="button" className="primary" onClick={() => setEditing({})}>
         <MdAdd aria-hidden /> {add}
@@ -131,7 +130,6 @@ export function RecordsPage<Row extends { id: string; retired?: boolean }>(props
           onClose={() => setEditing(undefined)}
         />
       )}
-      {dialog}
     </Page>
   );
 }

@@ -1,6 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Section } from './Section';
+
 /** Each heading, with what its column shows. */
 export type Columns<Row> = Record<string, (row: Row) => ReactNode>;
 
@@ -9,7 +11,7 @@ interface Props<Row> {
   rows: Row[];
   columns: Columns<Row>;
   /** Shown when there are no rows. It should say what to do next. */
-  empty: string;
+  empty?: string;
   pageSize?: number;
 }
 
@@ -48,6 +50,17 @@ export function Table<Row extends { id: string }>(props: Props<Row>): ReactEleme
         </button>
       )}
     </>
+  );
+}
+
+/** A table with its label as a heading. */
+export function TableSection<Row extends { id: string }>(
+  props: Props<Row> & { hint?: string; actions?: ReactNode },
+): ReactElement {
+  return (
+    <Section title={props.label} hint={props.hint} actions={props.actions}>
+      <Table {...props} />
+    </Section>
   );
 }
 

@@ -1,12 +1,13 @@
 import { tones } from '@recycling/contract';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { MdWarningAmber } from 'react-icons/md';
 
-export function Warning({ children }: { children: string }): ReactElement {
+export function Warning({ text, children }: { text: string; children?: ReactNode }): ReactElement {
   return (
-    <div className="to-do" style={{ color: tones.warning.ink, background: tones.warning.tint }}>
+    <div className="warning" style={{ color: tones.warning.ink, background: tones.warning.tint }}>
       <MdWarningAmber aria-hidden />
-      <p>{children}</p>
+      <p>{text}</p>
+      {children}
     </div>
   );
 }

@@ -32,7 +32,7 @@ interface MutationOptions {
 export function useApiMutation<Input = void, Result = void>(
   send: (input: Input, idempotencyKey: string) => Promise<Result>,
   { mutationName, retries = 0 }: MutationOptions = {},
-): UseMutationResult<Result, Error, Input> & { isOutcomeOpen: boolean } {
+): UseMutationResult<Result, Error, Input> & { isUnconfirmed: boolean } {
   const [ownName] = useState(randomKey);
   const name = mutationName ?? ownName;
   const mutation = useMutation({
@@ -50,5 +50,5 @@ export function useApiMutation<Input = void, Result = void>(
       setInDraftStore('keys', name, undefined);
     },
   });
-  return { ...mutation, isOutcomeOpen: useDraftStore(({ keys }) => keys[name] !== undefined) };
+  return { ...mutation, isUnconfirmed: useDraftStore(({ keys }) => keys[name] !== undefined) };
 }

@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { type Draft, setInDraftStore, useDraftStore } from '../api/drafts';
 import { useStaff } from './useStaff';
 
-interface DraftHandle<Row, Values> {
+export interface DraftHandle<Row, Values> {
   name: string;
   /** What was there when the component mounted. */
   restored: Draft<Row, Values> | undefined;
-  keep(draft: Draft<Row, Values>): void;
+  /** Undefined means that the form has no changes. */
+  save(draft: Draft<Row, Values> | undefined): void;
   discard(): void;
 }
 
@@ -18,7 +19,7 @@ export function useDraft<Row, Values>(area: string): DraftHandle<Row, Values> {
   return {
     name,
     restored,
-    keep: (draft) => setInDraftStore('drafts', name, draft),
+    save: (draft) => setInDraftStore('drafts', name, draft),
     discard() {
       setInDraftStore('drafts', name, undefined);
       setInDraftStore('keys', name, undefined);

@@ -8,7 +8,8 @@ import { useLocation, useNavigate } from 'react-router';
 
 import { send } from '../api/http';
 import { ErrorNotice } from '../components/ErrorNotice';
-import { OneFieldForm } from '../components/form/OneFieldForm';
+import { CardForm } from '../components/form/CardForm';
+import { Input } from '../components/form/FormField';
 import { NarrowPage } from '../components/NarrowPage';
 import { useApiMutation } from '../hooks/useApi';
 import { useCityTime, useStaff } from '../hooks/useStaff';
@@ -37,7 +38,7 @@ const atTillMs = 10 * 60_000;
 type DeskCall = typeof adminCalls.lookUpVoucher | typeof adminCalls.markVoucherUsed;
 type DeskReply = DeskVoucher & { wasUsedEarlier: boolean };
 
-async function askDesk<C extends DeskCall>(call: C, request: CallRequest<C>): Promise<DeskReply> {
+async function callDesk<C extends DeskCall>(call: C, request: CallRequest<C>): Promise<DeskReply> {
   const { data, headers } = await send(call, request);
   const voucher = parseReply<DeskCall>(call, data);
   // By the server's clock, since a till's may be wrong.
@@ -50,25 +51,22 @@ function FoundVoucher({ found, onNext }: { found: DeskReply; onNext: () => void 
   const { t } = useTranslation();
   const cityTime = useCityTime();
   const { code, title, partner, status, expiresAt } = found;
-  const marking = useApiMutation(
-    (_: void, idempotencyKey) => askDesk(adminCalls.markVoucherUsed, { body: { code }, idempotencyKey }),
-    {
-      mutationName: `desk ${code}`,
-      retries: 2,
-    },
+  const markUsed = useApiMutation(
+    (_: void, idempotencyKey) => callDesk(adminCalls.markVoucherUsed, { body: { code }, idempotencyKey }),
+    { mutationName: `desk ${code}`, retries: 2 },
   );
-  const refusal = marking.error instanceof ApiError ? verdictsByError[marking.error.code] : undefined;
+  const refusal = markUsed.error instanceof ApiError ? verdictsByError[markUsed.error.code] : undefined;
   // If another till used the voucher first, this finds out when.
   const { data: latest } = useQuery({
     queryKey: [adminCalls.lookUpVoucher.path, code],
-    queryFn: () => askDesk(adminCalls.lookUpVoucher, { body: { code } }),
+    queryFn: () => callDesk(adminCalls.lookUpVoucher, { body: { code } }),
     enabled: refusal === 'used',
     gcTime: 0,
   });
-  const { usedAt, wasUsedEarlier } = marking.data ?? latest ?? found;
+  const { usedAt, wasUsedEarlier } = markUsed.data ?? latest ?? found;
   // This till may itself have marked it as used, if the response was lost.
-  const isUnsure = marking.isOutcomeOpen && (marking.isError || status === 'used');
-  const outcome = marking.isSuccess ? 'accepted' : (refusal ?? (isUnsure ? 'unsure' : status));
+  const isUnsure = markUsed.isUnconfirmed && (markUsed.isError || status === 'used');
+  const outcome = markUsed.isSuccess ? 'accepted' : (refusal ?? (isUnsure ? 'unsure' : status));
   const verdict = wasUsedEarlier ? 'used' : outcome;
   const isOpen = verdict === 'issued' || verdict === 'unsure';
   const { tone, Icon } = verdictStyles[verdict];
@@ -87,17 +85,17 @@ function FoundVoucher({ found, onNext }: { found: DeskReply; onNext: () => void 
         </p>
         <p className="hint">{t(usedAt ? 'desk.usedAt' : 'desk.validUntil', { time: cityTime(usedAt ?? expiresAt) })}</p>
       </div>
-      {isOpen && <ErrorNotice message={describeError(marking.error, 'desk')} />}
+      {isOpen && <ErrorNotice message={describeError(markUsed.error, 'desk')} />}
       {/* The button stays in place, so that a double tap cannot dismiss the result. */}
       <button
         type="button"
         className="primary"
-        disabled={!isOpen || marking.isPending}
-        onClick={() => marking.mutate()}
+        disabled={!isOpen || markUsed.isPending}
+        onClick={() => markUsed.mutate()}
       >
         {t('desk.markUsed')}
       </button>
-      <button type="button" disabled={marking.isPending} onClick={onNext}>
+      <button type="button" disabled={markUsed.isPending} onClick={onNext}>
         {t('desk.next')}
       </button>
     </div>
@@ -114,7 +112,7 @@ export function DeskPage(): ReactElement {
   const { hash } = useLocation();
   const navigate = useNavigate();
   const lookUp = useMutation({
-    mutationFn: (text: string) => askDesk(adminCalls.lookUpVoucher, { body: { code: readCode(text) } }),
+    mutationFn: (text: string) => callDesk(adminCalls.lookUpVoucher, { body: { code: readCode(text) } }),
     onSuccess: () => setCode(''),
     onError: (_error, text) => setCode(readCode(text)),
   });
@@ -131,21 +129,18 @@ export function DeskPage(): ReactElement {
       {lookUp.data ? (
         <FoundVoucher found={lookUp.data} onNext={lookUp.reset} />
       ) : (
-        <OneFieldForm
-          area="desk"
-          label={t('desk.code')}
-          hint={t('desk.hint')}
-          button={t('desk.lookUp')}
-          input={{
-            value: code,
-            className: 'code',
-            autoCapitalize: 'characters',
-            autoComplete: 'off',
-            spellCheck: false,
-          }}
-          onType={setCode}
-          mutation={{ ...lookUp, mutate: () => mutate(code) }}
-        />
+        <CardForm area="desk" button={t('desk.lookUp')} mutation={{ ...lookUp, mutate: () => mutate(code) }}>
+          <Input
+            label={t('desk.code')}
+            hint={t('desk.hint')}
+            className="code"
+            autoFocus
+            autoCapitalize="characters"
+            spellCheck={false}
+            value={code}
+            onChange={({ target }) => setCode(target.value)}
+          />
+        </CardForm>
       )}
     </NarrowPage>
   );

@@ -49,7 +49,7 @@ export function PartnersPage(): ReactElement {
       }}
       Editor={PartnerEditor}
       removal={adminCalls.retirePartner}
-      describeRestore={() => t('partners.comeback')}
+      describeRestore={() => t('partners.restore')}
     />
   );
 }

@@ -89,7 +89,7 @@ export function RewardsPage(): ReactElement {
       }}
       Editor={RewardEditor}
       removal={adminCalls.retireReward}
-      describeRestore={({ partnerRetired }) => t(partnerRetired ? 'rewards.returnWithoutPartner' : 'rewards.comeback')}
+      describeRestore={({ partnerRetired }) => t(partnerRetired ? 'rewards.returnWithoutPartner' : 'rewards.restore')}
       importKind="rewards"
     />
   );

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { callApi } from '../api/http';
 import { useSession } from '../api/session';
-import { OneFieldForm } from '../components/form/OneFieldForm';
+import { CardForm } from '../components/form/CardForm';
+import { Input } from '../components/form/FormField';
 import { NarrowPage } from '../components/NarrowPage';
 import { PhoneFrame } from '../components/PhoneFrame';
 import { useApiQuery, useApiMutation } from '../hooks/useApi';
@@ -24,15 +25,18 @@ function AddressStep({ email, onType }: { email: string; onType: (email: string)
   const skipMail = (): void => (emailSchema.safeParse(email).success ? showPasscodeStep(email) : mailing.mutate());
   return (
     <>
-      <OneFieldForm
-        area="signIn"
-        label={t('signIn.email')}
-        hint={t('signIn.hint')}
-        button={t('signIn.sendPasscode')}
-        input={{ value: email, inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none' }}
-        onType={onType}
-        mutation={mailing}
-      />
+      <CardForm area="signIn" button={t('signIn.sendPasscode')} mutation={mailing}>
+        <Input
+          label={t('signIn.email')}
+          hint={t('signIn.hint')}
+          autoFocus
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          value={email}
+          onChange={({ target }) => onType(target.value)}
+        />
+      </CardForm>
       <button type="button" className="quiet" onClick={skipMail}>
         {t('signIn.havePasscode')}
       </button>
@@ -58,15 +62,21 @@ function PasscodeStep({ email }: { email: string }): ReactElement {
 
   return (
     <>
-      <OneFieldForm
+      <CardForm
         area={mailing.error ? 'signIn' : 'signIn.guess'}
-        label={t('signIn.passcode')}
-        hint={t(mailing.isSuccess ? 'signIn.resent' : 'signIn.passcodeHint', { email })}
         button={t('signIn.title')}
-        input={{ value: passcode, inputMode: 'numeric', autoComplete: 'one-time-code' }}
-        onType={setPasscode}
         mutation={{ ...signing, error: mailing.error ?? signing.error }}
-      />
+      >
+        <Input
+          label={t('signIn.passcode')}
+          hint={t(mailing.isSuccess ? 'signIn.resent' : 'signIn.passcodeHint', { email })}
+          autoFocus
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          value={passcode}
+          onChange={({ target }) => setPasscode(target.value)}
+        />
+      </CardForm>
       <button type="button" className="quiet" disabled={mailing.isPending} onClick={resend}>
         {t('signIn.resend')}
       </button>

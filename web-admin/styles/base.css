@@ -80,7 +80,7 @@ legend::first-letter {
   text-transform: uppercase;
 }
 .error-notice,
-.to-do {
+.warning {
   display: flex;
   align-items: center;
   gap: 10px;
@@ -89,11 +89,11 @@ legend::first-letter {
   background: var(--dangerTint);
   color: var(--danger);
 }
-.to-do {
+.warning {
   flex-wrap: wrap;
 }
 .error-notice p,
-.to-do p {
+.warning p {
   flex: 1;
   min-width: 0;
 }

@@ -89,40 +89,32 @@
 .heading > :first-child {
   flex: 1 1 20rem;
 }
-.narrow {
-  max-width: 36rem;
-}
-.figures,
-.halves,
+.stats,
 .pair {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(100%, var(--least)), 1fr));
   gap: 16px;
 }
-.figures {
+.stats {
   --least: 12.5rem;
-}
-.halves {
-  --least: 27rem;
-  margin-top: 8px;
 }
 .pair {
   --least: 12rem;
 }
-.figure {
+.stat {
   display: flex;
   align-items: center;
   gap: 14px;
   padding: 16px;
   font-size: 0.875rem;
 }
-.figure svg {
+.stat svg {
   width: 48px;
   height: 48px;
   padding: 11px;
   border-radius: 12px;
 }
-.figure strong {
+.stat strong {
   display: block;
   font-size: 1.75rem;
   font-weight: 800;

@@ -25,7 +25,7 @@ main button[aria-pressed='true'] {
   background: var(--text);
   color: var(--onGreen);
 }
-dialog:has(.final) .primary:enabled {
+dialog:has(.destructive) .primary:enabled {
   border-color: var(--danger);
   background: var(--danger);
 }
@@ -84,14 +84,12 @@ details .record-link {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(10rem, 1fr));
   gap: 12px 16px;
-  margin: 0;
 }
 .facts dt {
   color: var(--hint);
   font-size: 0.875rem;
 }
 .facts dd {
-  margin: 0;
   font-weight: 600;
   overflow-wrap: anywhere;
 }
@@ -132,7 +130,7 @@ details .record-link {
   main:has(> dialog[open]) > :not(dialog),
   dialog::backdrop,
   dialog :is(h2, footer),
-  .figure svg,
+  .stat svg,
   button {
     display: none;
   }
@@ -154,13 +152,13 @@ details .record-link {
     padding: 3px 8px;
   }
   tr,
-  .figure {
+  .stat {
     break-inside: avoid;
   }
   .heading {
     break-after: avoid;
   }
-  .figures {
+  .stats {
     --least: 8rem;
   }
 }

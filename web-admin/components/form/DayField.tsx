@@ -2,15 +2,12 @@ import type { ReactElement, SyntheticEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { FormField } from './FormField';
+import { Input, type Labels } from './FormField';
 
 /** A day such as 2027-01-31, undefined while the field is empty, or null while it holds no real day. */
 export type TypedDay = string | undefined | null;
 
-interface Props {
-  label: string;
-  hint?: string;
-  error?: string;
+interface Props extends Labels {
   day: TypedDay;
   onChange: (day: TypedDay) => void;
 }
@@ -22,18 +19,15 @@ export function DayField({ day, error, onChange, ...labels }: Props): ReactEleme
     onChange(value === '' && !validity.badInput ? undefined : (z.iso.date().safeParse(value).data ?? null));
   }
   return (
-    <FormField {...labels} error={day === null ? t('forms.validation.day') : error}>
-      {(control) => (
-        <input
-          type="date"
-          max="9999-12-31"
-          defaultValue={day ?? ''}
-          {...control}
-          onChange={read}
-          onKeyUp={read}
-          onBlur={read}
-        />
-      )}
-    </FormField>
+    <Input
+      {...labels}
+      error={day === null ? t('forms.validation.day') : error}
+      type="date"
+      max="9999-12-31"
+      defaultValue={day ?? ''}
+      onChange={read}
+      onKeyUp={read}
+      onBlur={read}
+    />
   );
 }

@@ -103,7 +103,7 @@ export function FormDialog<Values extends FieldValues>(props: Props<Values>): Re
             <ErrorNotice message={canReload ? t('forms.changed') : notice} />
             <div className="actions">
               <button type="button" disabled={isSubmitting} onClick={closeIfAllowed}>
-                {t(action && !(mutation.isError && mutation.isOutcomeOpen) ? 'forms.cancel' : 'forms.close')}
+                {t(action && !(mutation.isError && mutation.isUnconfirmed) ? 'forms.cancel' : 'forms.close')}
               </button>
               {canReload && (
                 <button type="button" onClick={onReload}>

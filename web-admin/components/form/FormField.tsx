@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useId } from 'react';
+import { type ComponentProps, type ReactElement, type ReactNode, useId } from 'react';
 
 interface ControlProps {
   id: string;
@@ -6,10 +6,13 @@ interface ControlProps {
   'aria-invalid': boolean;
 }
 
-interface Props {
+export interface Labels {
   label: string;
   hint?: string;
   error?: string;
+}
+
+interface Props extends Labels {
   children: (control: ControlProps) => ReactNode;
 }
 
@@ -25,5 +28,21 @@ export function FormField({ label, hint, error, children }: Props): ReactElement
       {children({ id, 'aria-describedby': `${id}-note`, 'aria-invalid': Boolean(error) })}
       <div id={`${id}-note`}>{error ? <FieldErrorText message={error} /> : hint && <small>{hint}</small>}</div>
     </div>
+  );
+}
+
+export function Input({ label, hint, error, ...input }: Labels & ComponentProps<'input'>): ReactElement {
+  return (
+    <FormField label={label} hint={hint} error={error}>
+      {(control) => <input autoComplete="off" {...control} {...input} />}
+    </FormField>
+  );
+}
+
+export function Select({ label, hint, error, ...select }: Labels & ComponentProps<'select'>): ReactElement {
+  return (
+    <FormField label={label} hint={hint} error={error}>
+      {(control) => <select {...control} {...select} />}
+    </FormField>
   );
 }

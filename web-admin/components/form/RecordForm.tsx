@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type * as z from 'zod';
 
 import { callApi } from '../../api/http';
-import { useDraft } from '../../hooks/useDraft';
+import { type DraftHandle, useDraft } from '../../hooks/useDraft';
 import { FormDialog } from './FormDialog';
 
 export type RecordArea = 'bins' | 'partners' | 'rewards' | 'episodes' | 'guide';
@@ -31,11 +31,13 @@ interface Props<Row, Values> extends EditorProps<Row> {
   children: ReactNode;
 }
 
-function DraftKeeper<Values>({ always, onChange }: { always: boolean; onChange: (values: Values) => void }): null {
+function DraftAutosave({ record, draft }: { record: unknown; draft: DraftHandle<unknown, unknown> }): null {
   const { getValues } = useFormContext();
-  const isUnsaved = useFormState().isDirty || always;
+  const isUnsaved = useFormState().isDirty || draft.restored;
   const values = useWatch();
-  useEffect(() => void (isUnsaved && onChange(getValues() as Values)), [values, isUnsaved, getValues, onChange]);
+  useEffect(() => {
+    draft.save(isUnsaved ? { record, values: getValues() } : undefined);
+  }, [values, isUnsaved, getValues, draft, record]);
   return null;
 }
 
@@ -69,10 +71,7 @@ export function RecordForm<Row extends { id: string; version: string }, Values e
         onClose();
       }}
     >
-      <DraftKeeper
-        always={Boolean(draft.restored)}
-        onChange={(typed: Values) => draft.keep({ record, values: typed })}
-      />
+      <DraftAutosave record={record} draft={draft} />
       {children}
     </FormDialog>
   );

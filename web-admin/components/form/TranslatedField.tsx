@@ -2,9 +2,8 @@ import { byLanguage, type Language, languages, type Translated } from '@recyclin
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from './fields';
+import { TextField, useFieldError } from './fields';
 import { FieldErrorText } from './FormField';
-import { useFieldError } from './useFieldError';
 
 /** A text for everybody becomes the first language's, which the app shows where another is empty. */
 export const perLanguage = (text: Translated): Record<Language, string> =>

@@ -1,14 +1,18 @@
 import { type ReactElement, useState } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
+import { type FieldError, get, useController, useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldErrorText, FormField } from './FormField';
-import { useFieldError } from './useFieldError';
+import { FieldErrorText, FormField, Input, Select } from './FormField';
 
 interface FieldProps {
   name: string;
   label: string;
   hint?: string;
+}
+
+export function useFieldError(name: string): string | undefined {
+  const error = get(useFormState().errors, name) as FieldError | undefined;
+  return error?.message ?? error?.root?.message;
 }
 
 export function TextField({ name, rows, ...labels }: FieldProps & { rows?: number }): ReactElement {
@@ -37,11 +41,7 @@ export function NumberField({ name, isDecimal, isOptional, ...labels }: NumberPr
   const parse = (typed: unknown): number | null =>
     isOptional && !String(typed ?? '').trim() ? null : (isDecimal ? parseDecimal : parseWholeNumber)(typed);
   const field = useFormContext().register(name, { setValueAs: parse });
-  return (
-    <FormField {...labels} error={useFieldError(name)}>
-      {(control) => <input inputMode={isDecimal ? 'decimal' : 'numeric'} autoComplete="off" {...control} {...field} />}
-    </FormField>
-  );
+  return <Input {...labels} error={useFieldError(name)} inputMode={isDecimal ? 'decimal' : 'numeric'} {...field} />;
 }
 
 export function Options({ names }: { names: Record<string, string> }): ReactElement[] {
@@ -60,23 +60,20 @@ export function SelectField({ name, names, ...labels }: FieldProps & { names: Re
   const { t } = useTranslation();
   const { field } = useController({ name });
   return (
-    <FormField {...labels} error={useFieldError(name)}>
-      {(control) => (
-        <select
-          {...control}
-          {...field}
-          value={field.value === undefined ? noChoice : (field.value ?? '')}
-          onChange={({ target }) => field.onChange(target.value || null)}
-        >
-          {field.value === undefined && (
-            <option value={noChoice} disabled>
-              {t('forms.choose')}
-            </option>
-          )}
-          <Options names={names} />
-        </select>
+    <Select
+      {...labels}
+      error={useFieldError(name)}
+      {...field}
+      value={field.value === undefined ? noChoice : (field.value ?? '')}
+      onChange={({ target }) => field.onChange(target.value || null)}
+    >
+      {field.value === undefined && (
+        <option value={noChoice} disabled>
+          {t('forms.choose')}
+        </option>
       )}
-    </FormField>
+      <Options names={names} />
+    </Select>
   );
 }
 

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { callApi } from '../../api/http';
 import { ErrorNotice } from '../ErrorNotice';
 import { FormDialog } from '../form/FormDialog';
-import { FormField } from '../form/FormField';
+import { Input } from '../form/FormField';
 import { type ImportChoices, ImportOptions } from './ImportOptions';
 import { ImportSummary } from './ImportSummary';
 
-type Given = ImportChoices & { file?: File };
+type ImportInput = ImportChoices & { file?: File };
 
-function queryOf({ categories = [], headings = {}, file, sheet, ...plain }: Given): Partial<ImportQuery> {
+function toQuery({ categories = [], headings = {}, file, sheet, ...plain }: ImportInput): Partial<ImportQuery> {
   const columns = Object.entries(headings).flatMap(([field, heading]) =>
     heading === null || heading.trim() ? `${field}=${heading ?? ''}` : [],
   );
@@ -27,56 +27,50 @@ function queryOf({ categories = [], headings = {}, file, sheet, ...plain }: Give
 /** Only what has been previewed can be applied: any change asks for a new preview. */
 export function ImportDialog({ kind, onClose }: { kind: ImportQuery['kind']; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const [given, setGiven] = useState<Given>({});
-  const [result, setResult] = useState<{ of: Given; report?: ImportReport; refusal?: string }>();
-  const report = result?.of === given ? result.report : undefined;
+  const [input, setInput] = useState<ImportInput>({});
+  const [result, setResult] = useState<{ input: ImportInput; report?: ImportReport; error?: string }>();
+  const report = result?.input === input ? result.report : undefined;
   const apply = report?.outcome === 'previewed';
-  const give = (change: Given): void => setGiven({ ...given, ...change });
-  const isTooLarge = (given.file?.size ?? 0) > importLimits.megabytes * 2 ** 20;
+  const update = (change: ImportInput): void => setInput({ ...input, ...change });
+  const isTooLarge = (input.file?.size ?? 0) > importLimits.megabytes * 2 ** 20;
 
   const outcome = useRef<HTMLDivElement>(null);
   useEffect(() => void (result && outcome.current?.scrollIntoView({ block: 'nearest' })), [result]);
 
   async function run(): Promise<void> {
-    const request = { query: { ...queryOf(given), kind, apply }, body: given.file ?? new Blob() };
+    const request = { query: { ...toQuery(input), kind, apply }, body: input.file ?? new Blob() };
     try {
-      setResult({ of: given, report: await callApi(adminCalls.importFile, request) });
+      setResult({ input, report: await callApi(adminCalls.importFile, request) });
     } catch (error) {
       if (!(error instanceof ApiError && ['bad_request', 'too_large'].includes(error.code))) throw error;
       // The server's message is already written for staff, in their language.
-      setResult({ of: given, refusal: error.message });
+      setResult({ input, error: error.message });
     }
   }
   const label = t(apply ? 'imports.apply' : 'imports.preview');
-  const action = { label, run, staysOpen: true, disabled: !given.file || isTooLarge };
+  const action = { label, run, staysOpen: true, disabled: !input.file || isTooLarge };
   const isDone = report?.outcome === 'applied';
 
   return (
     <FormDialog title={t(`imports.titles.${kind}`)} action={isDone ? undefined : action} isWide onClose={onClose}>
       <div className="stack" hidden={isDone}>
-        <FormField
+        <Input
           label={t('imports.file')}
           hint={t(`imports.formats.${kind}`)}
           error={isTooLarge ? t('imports.tooLarge', { limit: importLimits.megabytes }) : undefined}
-        >
-          {(control) => (
-            <input
-              type="file"
-              {...control}
-              // Cleared first, so that choosing the same file after fixing it fires a change event.
-              onClick={({ currentTarget }) => {
-                currentTarget.value = '';
-                give({ file: undefined });
-              }}
-              onChange={({ target }) => give({ file: target.files?.[0] })}
-            />
-          )}
-        </FormField>
-        <ImportOptions kind={kind} choices={given} onChange={give} />
+          type="file"
+          // Cleared first, so that choosing the same file after fixing it fires a change event.
+          onClick={({ currentTarget }) => {
+            currentTarget.value = '';
+            update({ file: undefined });
+          }}
+          onChange={({ target }) => update({ file: target.files?.[0] })}
+        />
+        <ImportOptions kind={kind} choices={input} onChange={update} />
       </div>
       <div className="stack" ref={outcome}>
         {/* It stays while the options that it asks for are filled in. */}
-        <ErrorNotice message={result?.of.file === given.file ? result?.refusal : undefined} />
+        <ErrorNotice message={result?.input.file === input.file ? result?.error : undefined} />
         {report && <ImportSummary report={report} />}
       </div>
     </FormDialog>

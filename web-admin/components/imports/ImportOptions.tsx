@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Options } from '../form/fields';
-import { FormField } from '../form/FormField';
+import { Input, Select } from '../form/FormField';
 
 export interface ImportChoices extends Partial<Pick<ImportQuery, 'encoding' | 'sheet' | 'language' | 'skipBadRows'>> {
   categories?: Category[];
@@ -18,15 +18,6 @@ interface Props {
   onChange: (change: ImportChoices) => void;
 }
 
-const encodings = {
-  '': 'unicode',
-  'windows-1250': 'latin',
-  'windows-1251': 'cyrillic',
-  cp852: 'dos',
-  'iso-8859-2': 'iso',
-  'windows-1252': 'western',
-} as const;
-
 const fields = {
   bins: ['id', 'name', 'address', 'lat', 'lon', 'position', 'categories', 'status'],
   rewards: ['id', 'partner', 'address', 'title', 'cost', 'stock', 'validDays', 'perHousehold'],
@@ -37,7 +28,7 @@ const required: string[] = ['partner', 'title', 'cost', 'stock', 'validDays', 'i
 
 function Headings({ kind, choices: { headings = {} }, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const give = (field: string, heading: string | null): void =>
+  const update = (field: string, heading: string | null): void =>
     onChange({ headings: { ...headings, [field]: heading } });
   return (
     <details>
@@ -49,23 +40,19 @@ function Headings({ kind, choices: { headings = {} }, onChange }: Props): ReactE
             const column = t(`imports.fields.${field}`);
             return (
               <div key={field}>
-                <FormField label={column}>
-                  {(control) => (
-                    <input
-                      {...control}
-                      maxLength={100}
-                      value={headings[field] ?? ''}
-                      disabled={headings[field] === null}
-                      onChange={({ target }) => give(field, target.value)}
-                    />
-                  )}
-                </FormField>
+                <Input
+                  label={column}
+                  maxLength={100}
+                  value={headings[field] ?? ''}
+                  disabled={headings[field] === null}
+                  onChange={({ target }) => update(field, target.value)}
+                />
                 {!required.includes(field) && (
                   <label className="choice">
                     <input
                       type="checkbox"
                       aria-label={t('imports.leaveOutNamed', { column })}
-                      onChange={({ target }) => give(field, target.checked ? null : '')}
+                      onChange={({ target }) => update(field, target.checked ? null : '')}
                     />
                     {t('imports.leaveOut')}
                   </label>
@@ -83,7 +70,6 @@ export function ImportOptions(props: Props): ReactElement {
   const { kind, choices, onChange } = props;
   const { t } = useTranslation();
   const isTable = fields[kind].length > 0;
-  const encodingNames = Object.entries(encodings).map(([name, key]) => [name, t(`imports.encodings.${key}`)]);
   const tick = (ticked: Category, isOn: boolean): void =>
     onChange({
       categories: categories.filter((each) => (each === ticked ? isOn : choices.categories?.includes(each))),
@@ -92,28 +78,28 @@ export function ImportOptions(props: Props): ReactElement {
   return (
     <>
       <div className="pair">
-        <FormField label={t('imports.encoding')} hint={t('imports.encodingHint')}>
-          {(control) => (
-            <select {...control} onChange={({ target }) => onChange({ encoding: target.value || undefined })}>
-              <Options names={Object.fromEntries(encodingNames)} />
-            </select>
-          )}
-        </FormField>
+        <Select
+          label={t('imports.encoding')}
+          hint={t('imports.encodingHint')}
+          onChange={({ target }) => onChange({ encoding: target.value || undefined })}
+        >
+          <Options names={{ '': t('imports.unicode'), ...t('imports.encodings', { returnObjects: true }) }} />
+        </Select>
         {isTable && (
-          <FormField label={t('imports.sheet')} hint={t('imports.sheetHint')}>
-            {(control) => (
-              <input {...control} maxLength={100} onChange={({ target }) => onChange({ sheet: target.value })} />
-            )}
-          </FormField>
+          <Input
+            label={t('imports.sheet')}
+            hint={t('imports.sheetHint')}
+            maxLength={100}
+            onChange={({ target }) => onChange({ sheet: target.value })}
+          />
         )}
         {kind === 'guide' && (
-          <FormField label={t('imports.language')}>
-            {(control) => (
-              <select {...control} onChange={({ target }) => onChange({ language: target.value || undefined })}>
-                <Options names={{ '': t('imports.noLanguage'), ...byLanguage((each) => languageInfo[each].name) }} />
-              </select>
-            )}
-          </FormField>
+          <Select
+            label={t('imports.language')}
+            onChange={({ target }) => onChange({ language: target.value || undefined })}
+          >
+            <Options names={{ '': t('imports.noLanguage'), ...byLanguage((each) => languageInfo[each].name) }} />
+          </Select>
         )}
       </div>
       {kind === 'bins' && (

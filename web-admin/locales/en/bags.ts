@@ -15,18 +15,19 @@ export const bags = {
   countBag: {
     label: 'Count',
     title: 'Count this bag?',
-    effect: 'It earns what it would have, streak and badges included. The household sees that in its history.',
+    effect:
+      '{{subject}}. It earns what it would have, streak and badges included. The household sees that in its history.',
   },
   dismissBag: {
     label: 'Dismiss',
     title: 'Dismiss this bag?',
-    effect: 'It leaves the list and earns nothing. It can still be counted on the household’s page.',
+    effect: '{{subject}}. It leaves the list and earns nothing. It can still be counted on the household’s page.',
   },
   takeBack: {
     label: 'Take back',
     title: 'Take this bag back?',
     effect:
-      'Its points, and any streak bonus that rests on it, go as far as the balance goes, and it leaves the report. This cannot be undone.',
+      '{{subject}}. Its points, and any streak bonus that rests on it, go as far as the balance goes, and it leaves the report. This cannot be undone.',
   },
   takenBack: 'Bags taken back: {{bags, number}}. Points taken back: {{points, number}}.',
   countBin: {

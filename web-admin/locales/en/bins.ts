@@ -3,7 +3,7 @@ export const bins = {
   add: 'Add bin',
   edit: 'Edit bin',
   removal: 'It leaves the map and its key ends. Its disposals and scans stay.',
-  comeback: 'It returns to the map, as offline until it has a new key.',
+  restore: 'It returns to the map, as offline until it has a new key.',
   bin: 'Bin',
   id: 'Id',
   name: 'Name',

@@ -37,7 +37,7 @@ export const dashboard = {
     },
     new_households: {
       name: 'Many new households at one bin',
-      evidence: '{{total, number}} households brought their first bag here within minutes, from {{since}}.',
+      evidence: '{{count, number}} households brought their first bag here within minutes, from {{since}}.',
     },
     replaced_key: {
       name: 'A replaced key was tried',

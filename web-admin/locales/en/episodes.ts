@@ -3,7 +3,7 @@ export const episodes = {
   add: 'Add episode',
   edit: 'Edit episode',
   removal: 'It leaves the app. The points that its quiz has paid stay.',
-  comeback: 'It shows in the app again.',
+  restore: 'It shows in the app again.',
   episode: 'Episode',
   title: 'Title',
   minutes: 'Minutes',
@@ -36,7 +36,7 @@ export const episodes = {
     en: 'Picture',
     sr: 'Local picture, if it differs',
   },
-  pictureLimits: '{{types}}, up to {{megabytes}} MB',
+  pictureLimits: 'PNG, JPEG, WEBP, up to {{megabytes}} MB',
   uploading: 'Uploading…',
   removePicture: 'Remove picture',
   picture: {

@@ -3,7 +3,7 @@ export const partners = {
   add: 'Add partner',
   edit: 'Edit partner',
   removal: 'Its rewards leave the app. Vouchers already sold stay good, and its desk can still take them.',
-  comeback: 'Its rewards show in the app again, except those that are retired themselves.',
+  restore: 'Its rewards show in the app again, except those that are retired themselves.',
   partner: 'Partner',
   name: 'Name',
   kind: 'Kind of business',

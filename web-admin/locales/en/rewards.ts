@@ -3,7 +3,7 @@ export const rewards = {
   add: 'Add reward',
   edit: 'Edit reward',
   removal: 'It leaves the app. Vouchers already sold stay good.',
-  comeback: 'It shows in the app again.',
+  restore: 'It shows in the app again.',
   returnWithoutPartner: 'Its partner is retired, so it stays out of the app until you bring the partner back too.',
   reward: 'Reward',
   title: 'Title',

@@ -15,18 +15,19 @@ export const bags = {
   countBag: {
     label: 'Priznaj',
     title: 'Priznati ovu vreću?',
-    effect: 'Donosi ono što bi i inače donijela, uključujući niz i značke. Domaćinstvo to vidi u svojoj istoriji.',
+    effect:
+      '{{subject}}. Donosi ono što bi i inače donijela, uključujući niz i značke. Domaćinstvo to vidi u svojoj istoriji.',
   },
   dismissBag: {
     label: 'Odbaci',
     title: 'Odbaciti ovu vreću?',
-    effect: 'Nestaje sa spiska i ne donosi ništa. I dalje se može priznati na stranici domaćinstva.',
+    effect: '{{subject}}. Nestaje sa spiska i ne donosi ništa. I dalje se može priznati na stranici domaćinstva.',
   },
   takeBack: {
     label: 'Poništi',
     title: 'Poništiti ovu vreću?',
     effect:
-      'Njeni bodovi, i bonus za niz koji od nje zavisi, oduzimaju se koliko ih na računu ima, a ona nestaje iz izvještaja. Ovo se ne može vratiti.',
+      '{{subject}}. Njeni bodovi, i bonus za niz koji od nje zavisi, oduzimaju se koliko ih na računu ima, a ona nestaje iz izvještaja. Ovo se ne može vratiti.',
   },
   takenBack: 'Poništeno vreća: {{bags, number}}. Oduzeto bodova: {{points, number}}.',
   countBin: {

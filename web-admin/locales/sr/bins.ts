@@ -3,7 +3,7 @@ export const bins = {
   add: 'Dodaj kontejner',
   edit: 'Uredi kontejner',
   removal: 'Nestaje sa mape i ključ mu prestaje da važi. Odlaganja i skeniranja ostaju.',
-  comeback: 'Vraća se na mapu, ali je van mreže dok ne dobije novi ključ.',
+  restore: 'Vraća se na mapu, ali je van mreže dok ne dobije novi ključ.',
   bin: 'Kontejner',
   id: 'Šifra',
   name: 'Naziv',

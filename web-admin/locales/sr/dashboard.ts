@@ -38,7 +38,7 @@ export const dashboard = {
     },
     new_households: {
       name: 'Mnogo novih domaćinstava na jednom kontejneru',
-      evidence: 'Domaćinstava koja su ovdje za nekoliko minuta donijela prvu vreću: {{total, number}}, od {{since}}.',
+      evidence: 'Domaćinstava koja su ovdje za nekoliko minuta donijela prvu vreću: {{count, number}}, od {{since}}.',
     },
     replaced_key: {
       name: 'Pokušaj sa zamijenjenim ključem',

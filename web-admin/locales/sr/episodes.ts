@@ -3,7 +3,7 @@ export const episodes = {
   add: 'Dodaj epizodu',
   edit: 'Uredi epizodu',
   removal: 'Nestaje iz aplikacije. Bodovi osvojeni na njenom kvizu ostaju.',
-  comeback: 'Ponovo se prikazuje u aplikaciji.',
+  restore: 'Ponovo se prikazuje u aplikaciji.',
   episode: 'Epizoda',
   title: 'Naslov',
   minutes: 'Minuta',
@@ -36,7 +36,7 @@ export const episodes = {
     en: 'Slika',
     sr: 'Slika za naš jezik, ako se razlikuje',
   },
-  pictureLimits: '{{types}}, do {{megabytes}} megabajta',
+  pictureLimits: 'PNG, JPEG, WEBP, do {{megabytes}} megabajta',
   uploading: 'Slanje…',
   removePicture: 'Ukloni sliku',
   picture: {

@@ -3,7 +3,7 @@ export const partners = {
   add: 'Dodaj partnera',
   edit: 'Uredi partnera',
   removal: 'Njegove nagrade nestaju iz aplikacije. Već izdati vaučeri važe i partner ih i dalje može primati.',
-  comeback: 'Njegove nagrade se vraćaju u aplikaciju, osim onih koje su i same povučene.',
+  restore: 'Njegove nagrade se vraćaju u aplikaciju, osim onih koje su i same povučene.',
   partner: 'Partner',
   name: 'Naziv',
   kind: 'Djelatnost',

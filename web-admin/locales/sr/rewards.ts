@@ -3,7 +3,7 @@ export const rewards = {
   add: 'Dodaj nagradu',
   edit: 'Uredi nagradu',
   removal: 'Nestaje iz aplikacije. Već izdati vaučeri i dalje važe.',
-  comeback: 'Ponovo se prikazuje u aplikaciji.',
+  restore: 'Ponovo se prikazuje u aplikaciji.',
   returnWithoutPartner: 'Njen partner je povučen, pa je neće biti u aplikaciji dok ne vratite i partnera.',
   reward: 'Nagrada',
   title: 'Naziv',

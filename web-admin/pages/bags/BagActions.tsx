@@ -21,9 +21,7 @@ export function SettleBag({ codeId: id, subject, how }: Props & { how: 'countBag
   const { t } = useTranslation();
   return (
     <NoteButton
-      label={t(`bags.${how}.label`)}
-      title={t(`bags.${how}.title`)}
-      effect={`${subject}. ${t(`bags.${how}.effect`)}`}
+      {...t(`bags.${how}`, { returnObjects: true, subject })}
       subject={subject}
       run={(body, idempotencyKey) => callApi(adminCalls[how], { params: { id }, body, idempotencyKey })}
     />
@@ -36,14 +34,7 @@ export function TakeBagBack({ codeId, subject }: Props): ReactElement {
     return t('bags.takenBack', await callApi(adminCalls.takeBack, { body: { codeId, note }, idempotencyKey }));
   }
   return (
-    <NoteButton
-      label={t('bags.takeBack.label')}
-      title={t('bags.takeBack.title')}
-      effect={`${subject}. ${t('bags.takeBack.effect')}`}
-      subject={subject}
-      isFinal
-      run={run}
-    />
+    <NoteButton {...t('bags.takeBack', { returnObjects: true, subject })} subject={subject} isDestructive run={run} />
   );
 }
 
@@ -53,13 +44,5 @@ export function CountBinBags({ bin }: { bin: { id: string; name: string } }): Re
     const { bags, left } = await callApi(adminCalls.countBinBags, { params: bin, body, idempotencyKey });
     return t(left > 0 ? 'bags.countBin.doneBut' : 'bags.countBin.done', { bags, left });
   }
-  return (
-    <NoteButton
-      className="primary"
-      label={t('bags.countBin.label')}
-      title={t('bags.countBin.title', { name: bin.name })}
-      effect={t('bags.countBin.effect')}
-      run={run}
-    />
-  );
+  return <NoteButton className="primary" {...t('bags.countBin', { returnObjects: true, name: bin.name })} run={run} />;
 }

@@ -9,7 +9,7 @@ import { Page } from '../../components/Page';
 import { PagedTable } from '../../components/PagedTable';
 import { CategoryPill, Pill } from '../../components/Pill';
 import { useApiQuery } from '../../hooks/useApi';
-import { usePages } from '../../hooks/usePages';
+import { useApiPages } from '../../hooks/useApiPages';
 import { useCityTime } from '../../hooks/useStaff';
 import { formatNumber } from '../../locales/formats';
 import { CountableAt, CountBinBags, SettleBag } from './BagActions';
@@ -22,7 +22,7 @@ export function UncountedBagsPage(): ReactElement {
   const binId = parameters.get('bin');
   const bins = useApiQuery(adminCalls.listAllBins, {}).data?.items ?? [];
   const bin = bins.find(({ id }) => id === binId);
-  const query = usePages(adminCalls.listUncountedBags, { query: { binId: binId ?? undefined } });
+  const query = useApiPages(adminCalls.listUncountedBags, { query: { binId: binId ?? undefined } });
 
   function renderActions({ id, householdName, binName, at, countableAt }: UncountedBag): ReactElement {
     const subject = `${householdName}, ${binName}, ${cityTime(at)}`;

@@ -2,7 +2,7 @@ import type { ManagedBin } from '@recycling/contract/admin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormField } from '../../components/form/FormField';
+import { Select } from '../../components/form/FormField';
 
 interface Props {
   bins: ManagedBin[];
@@ -13,15 +13,11 @@ interface Props {
 export function BinFilter({ bins, binId, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <FormField label={t('bins.bin')}>
-      {(control) => (
-        <select {...control} value={binId ?? ''} onChange={({ target }) => onChange(target.value || null)}>
-          <option value="">{t('helpdesk.anyBin')}</option>
-          {bins.map(({ id, name }) => (
-            <option key={id} value={id}>{`${name} (${id})`}</option>
-          ))}
-        </select>
-      )}
-    </FormField>
+    <Select label={t('bins.bin')} value={binId ?? ''} onChange={({ target }) => onChange(target.value || null)}>
+      <option value="">{t('helpdesk.anyBin')}</option>
+      {bins.map(({ id, name }) => (
+        <option key={id} value={id}>{`${name} (${id})`}</option>
+      ))}
+    </Select>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useSearchParams } from 'react-router';
 
-import { DatedChart } from '../../components/DatedChart';
+import { StackedBarChart } from '../../components/StackedBarChart';
 import { DialogButton } from '../../components/DialogHost';
 import { DayField, type TypedDay } from '../../components/form/DayField';
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -13,7 +13,7 @@ import { BinStatusPill } from '../../components/Pill';
 import { Section } from '../../components/Section';
 import { Warning } from '../../components/Warning';
 import { useApiQuery } from '../../hooks/useApi';
-import { useKeptState } from '../../hooks/useKeptState';
+import { usePageState } from '../../hooks/usePageState';
 import { useCityTime } from '../../hooks/useStaff';
 import { formatNumber } from '../../locales/formats';
 import { KeyDialog } from './KeyDialogs';
@@ -83,7 +83,7 @@ function BinDetails({ bin }: { bin: ManagedBin & { days: BinDay[] } }): ReactEle
   const { t } = useTranslation();
   const cityTime = useCityTime();
   const today = bin.days.at(-1)?.day ?? '';
-  const [day, setDay] = useKeptState<TypedDay>('day', today);
+  const [day, setDay] = usePageState<TypedDay>('day', today);
   const tasks = useCrewTasks()(bin);
   const hasUncounted = useApiQuery(adminCalls.listUncountedBags, { query: { binId: bin.id, limit: 1 } }).data?.items[0];
   const actions = (
@@ -109,13 +109,13 @@ function BinDetails({ bin }: { bin: ManagedBin & { days: BinDay[] } }): ReactEle
       hint={[bin.address, `${t('bins.id')} ${bin.id}`].filter(Boolean).join(' · ')}
       actions={actions}
     >
-      {bin.keyRefusedAt && <Warning>{t('binPage.keyRefused', { time: cityTime(bin.keyRefusedAt) })}</Warning>}
-      {!bin.hasKey && !bin.retired && <Warning>{t('binPage.keyless')}</Warning>}
-      {tasks.length > 0 && <Warning>{`${t('crew.task')}: ${tasks.join(' · ')}`}</Warning>}
+      {bin.keyRefusedAt && <Warning text={t('binPage.keyRefused', { time: cityTime(bin.keyRefusedAt) })} />}
+      {!bin.hasKey && !bin.retired && <Warning text={t('binPage.keyless')} />}
+      {tasks && <Warning text={`${t('crew.task')}: ${tasks}`} />}
       <Health bin={bin} />
       <div className="third-and-rest">
         <FillLevels bin={bin} />
-        <DatedChart
+        <StackedBarChart
           title={t('binPage.days', { days: bin.days.length })}
           rows={bin.days}
           series={[

@@ -2,13 +2,13 @@ import { categoryTones, tones } from '@recycling/contract';
 import { adminCalls, type ManagedBin } from '@recycling/contract/admin';
 import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MdKey } from 'react-icons/md';
 import { Link } from 'react-router';
 
 import { DialogButton } from '../../components/DialogHost';
 import { BinLink } from '../../components/Links';
 import { BinStatusPill, CategoryPill, Pill } from '../../components/Pill';
 import { RecordsPage } from '../../components/RecordsPage';
+import { Warning } from '../../components/Warning';
 import { useApiQuery } from '../../hooks/useApi';
 import { useCityTime } from '../../hooks/useStaff';
 import { BinEditor } from './BinEditor';
@@ -83,7 +83,7 @@ export function BinsPage(): ReactElement {
       }
       Editor={BinEditor}
       removal={adminCalls.retireBin}
-      describeRestore={() => t('bins.comeback')}
+      describeRestore={() => t('bins.restore')}
       importKind="bins"
       links={
         <>
@@ -95,14 +95,12 @@ export function BinsPage(): ReactElement {
       }
     >
       {keyless.length > 0 && (
-        <div className="to-do" style={{ color: tones.warning.ink, background: tones.warning.tint }}>
-          <MdKey aria-hidden />
-          <p>{t('bins.keys.keyless', { count: keyless.length })}</p>
+        <Warning text={t('bins.keys.keyless', { count: keyless.length })}>
           <DialogButton
             label={t('bins.keys.makeAll')}
             dialog={(close) => <MissingKeysDialog keyless={keyless} onClose={close} />}
           />
-        </div>
+        </Warning>
       )}
     </RecordsPage>
   );

@@ -35,7 +35,7 @@ export function CrewSheetPage(): ReactElement {
                 </>
               ),
               [t('bins.address')]: ({ address, lat, lon }) => address || `${lat}, ${lon}`,
-              [t('crew.task')]: (bin) => describeTasks(bin).join(' · '),
+              [t('crew.task')]: describeTasks,
             }}
             empty={t('crew.none')}
           />

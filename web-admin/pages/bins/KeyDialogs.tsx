@@ -92,7 +92,6 @@ export function MissingKeysDialog({ keyless, onClose }: { keyless: ManagedBin[];
               [t('bins.bin')]: ({ name, address }) => <NameAndDetail name={name} detail={address} />,
               [t('bins.id')]: ({ id }) => id,
             }}
-            empty=""
           />
         </>
       )}

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 
 import { callApi } from '../../api/http';
 import { ErrorNotice } from '../../components/ErrorNotice';
-import { FormField } from '../../components/form/FormField';
+import { Input } from '../../components/form/FormField';
 import { NoteDialog } from '../../components/NoteDialog';
 import { useStaff } from '../../hooks/useStaff';
 import { describeError } from '../../locales/errorMessages';
@@ -73,26 +73,24 @@ export function TakeBackDialog({ bin, day, onClose }: Props): ReactElement {
       title={t('binPage.takeBack.title', { name: bin.name })}
       effect={t('binPage.takeBack.effect')}
       disabled={ticked.length === 0 || isTooMany}
-      isFinal
+      isDestructive
       run={run}
       onClose={onClose}
     >
       <div className="pair">
         {(['from', 'to'] as const).map((end) => (
-          <FormField key={end} label={t(`binPage.takeBack.${end}`)} error={validate(end)}>
-            {(control) => (
-              <input
-                type="datetime-local"
-                max="9999-12-31T23:59"
-                defaultValue={typed[end]}
-                {...control}
-                onChange={({ target }) => {
-                  setTyped({ ...typed, [end]: target.value });
-                  setTicked([]);
-                }}
-              />
-            )}
-          </FormField>
+          <Input
+            key={end}
+            label={t(`binPage.takeBack.${end}`)}
+            error={validate(end)}
+            type="datetime-local"
+            max="9999-12-31T23:59"
+            defaultValue={typed[end]}
+            onChange={({ target }) => {
+              setTyped({ ...typed, [end]: target.value });
+              setTicked([]);
+            }}
+          />
         ))}
       </div>
       <ErrorNotice message={describeError(preview.error)} onRetry={() => preview.refetch()} />

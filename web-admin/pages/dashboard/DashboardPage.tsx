@@ -4,19 +4,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
-import { DatedChart } from '../../components/DatedChart';
+import { StackedBarChart } from '../../components/StackedBarChart';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { BinLink, HouseholdLink } from '../../components/Links';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { Page } from '../../components/Page';
 import { BinStatusPill } from '../../components/Pill';
-import { Section } from '../../components/Section';
-import { Table } from '../../components/Table';
+import { TableSection } from '../../components/Table';
 import { Warning } from '../../components/Warning';
 import { useApiQuery } from '../../hooks/useApi';
 import { useCityTime } from '../../hooks/useStaff';
 import { useCrewTasks } from '../bins/useCrewTasks';
-import { Figures } from './Figures';
+import { Stats } from './Stats';
 import { Flags } from './Flags';
 
 function FailingChecks({ names }: { names: Dashboard['failingChecks'] }): ReactElement | null {
@@ -27,7 +26,7 @@ function FailingChecks({ names }: { names: Dashboard['failingChecks'] }): ReactE
 
 function UnspentPoints(points: Dashboard['points']): ReactElement {
   const line = useTranslation().t('dashboard.points', { ...points });
-  return points.unspent > points.stockCost ? <Warning>{line}</Warning> : <p>{line}</p>;
+  return points.unspent > points.stockCost ? <Warning text={line} /> : <p>{line}</p>;
 }
 
 function BinsToVisit({ bins }: { bins: Dashboard['binsInTrouble'] }): ReactElement {
@@ -39,20 +38,19 @@ function BinsToVisit({ bins }: { bins: Dashboard['binsInTrouble'] }): ReactEleme
     </Link>
   );
   return (
-    <Section title={t('dashboard.toVisit')} actions={crewSheet}>
-      <Table
-        label={t('dashboard.toVisit')}
-        rows={bins}
-        pageSize={10}
-        columns={{
-          [t('bins.bin')]: BinLink,
-          [t('bins.address')]: ({ address }) => address,
-          [t('common.status')]: (bin) => <BinStatusPill bin={bin} />,
-          [t('crew.task')]: (bin) => describeTasks(bin).join(' · '),
-        }}
-        empty={t('crew.none')}
-      />
-    </Section>
+    <TableSection
+      label={t('dashboard.toVisit')}
+      actions={crewSheet}
+      rows={bins}
+      pageSize={10}
+      columns={{
+        [t('bins.bin')]: BinLink,
+        [t('bins.address')]: ({ address }) => address,
+        [t('common.status')]: (bin) => <BinStatusPill bin={bin} />,
+        [t('crew.task')]: describeTasks,
+      }}
+      empty={t('crew.none')}
+    />
   );
 }
 
@@ -60,18 +58,16 @@ function Paused({ households }: { households: Dashboard['paused'] }): ReactEleme
   const { t } = useTranslation();
   const cityTime = useCityTime();
   return (
-    <Section title={t('dashboard.paused')}>
-      <Table
-        label={t('dashboard.paused')}
-        rows={households}
-        pageSize={10}
-        columns={{
-          [t('helpdesk.household')]: HouseholdLink,
-          [t('dashboard.pausedSince')]: ({ pausedAt }) => pausedAt && cityTime(pausedAt),
-        }}
-        empty=""
-      />
-    </Section>
+    <TableSection
+      label={t('dashboard.paused')}
+
+      rows={households}
+      pageSize={10}
+      columns={{
+        [t('helpdesk.household')]: ({ id, name }) => <HouseholdLink id={id} name={name} />,
+        [t('dashboard.pausedSince')]: ({ pausedAt }) => pausedAt && cityTime(pausedAt),
+      }}
+    />
   );
 }
 
@@ -88,9 +84,9 @@ export function DashboardPage(): ReactElement {
         {(dashboard) => (
           <>
             <FailingChecks names={dashboard.failingChecks} />
-            <Figures {...dashboard} />
+            <Stats {...dashboard} />
             <UnspentPoints {...dashboard.points} />
-            <DatedChart
+            <StackedBarChart
               title={t('dashboard.chart')}
               rows={dashboard.weeks.map((week) => ({ ...week, day: week.firstDay }))}
               series={series}

@@ -4,9 +4,8 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { NumberField } from '../../components/form/fields';
+import { NumberField, useFieldError } from '../../components/form/fields';
 import { FieldErrorText } from '../../components/form/FormField';
-import { useFieldError } from '../../components/form/useFieldError';
 import { type EditorProps, RecordForm } from '../../components/form/RecordForm';
 import { perLanguage, TranslatedField } from '../../components/form/TranslatedField';
 import { FieldArray } from './FieldArray';

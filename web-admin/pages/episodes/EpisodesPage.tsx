@@ -34,7 +34,7 @@ export function EpisodesPage(): ReactElement {
       }}
       Editor={EpisodeEditor}
       removal={adminCalls.retireEpisode}
-      describeRestore={() => t('episodes.comeback')}
+      describeRestore={() => t('episodes.restore')}
       importKind="episodes"
     />
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MdAdd } from 'react-icons/md';
 
 import { FieldErrorText } from '../../components/form/FormField';
-import { useFieldError } from '../../components/form/useFieldError';
+import { useFieldError } from '../../components/form/fields';
 
 interface Props {
   name: string;
@@ -31,6 +31,14 @@ export function FieldArray({ name, part, blank, most, onRemove, onSwap, children
     remove(index);
     onRemove?.(index);
   }
+  function renderButton(action: string, index: number, run: (index: number) => void): ReactElement {
+    const label = t('records.actionOn', { action, name: partName(index) });
+    return (
+      <button type="button" aria-label={label} onClick={() => run(index)}>
+        {action}
+      </button>
+    );
+  }
 
   return (
     <>
@@ -38,22 +46,8 @@ export function FieldArray({ name, part, blank, most, onRemove, onSwap, children
         <fieldset key={id} className="part stack">
           <legend>{partName(index)}</legend>
           <div className="row-actions">
-            {index > 0 && (
-              <button
-                type="button"
-                aria-label={t('records.actionOn', { action: t('episodes.moveUp'), name: partName(index) })}
-                onClick={() => moveUp(index)}
-              >
-                {t('episodes.moveUp')}
-              </button>
-            )}
-            <button
-              type="button"
-              aria-label={t('records.actionOn', { action: t('episodes.remove'), name: partName(index) })}
-              onClick={() => drop(index)}
-            >
-              {t('episodes.remove')}
-            </button>
+            {index > 0 && renderButton(t('episodes.moveUp'), index, moveUp)}
+            {renderButton(t('episodes.remove'), index, drop)}
           </div>
           {children(`${name}.${index}`, index)}
         </fieldset>

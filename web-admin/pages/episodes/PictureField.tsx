@@ -15,10 +15,7 @@ export function PictureField({ name, label }: { name: string; label: string }): 
   // In an effect, so that the picture follows a slide that has moved, and is dropped with one that is removed.
   const setPicture = useEffectEvent((imageUrl: string) => field.onChange(imageUrl));
   useEffect(() => void (upload.data && setPicture(upload.data.imageUrl)), [upload.data]);
-  const limits = t('episodes.pictureLimits', {
-    types: 'PNG, JPEG, WEBP',
-    megabytes: adminCalls.uploadPicture.uploadMb,
-  });
+  const limits = t('episodes.pictureLimits', { megabytes: adminCalls.uploadPicture.uploadMb });
 
   return (
     <FormField
@@ -39,6 +36,8 @@ export function PictureField({ name, label }: { name: string; label: string }): 
             type="file"
             accept={pictureTypes.join()}
             {...control}
+            // Cleared first, so that choosing the same file after a failure fires a change event.
+            onClick={({ currentTarget }) => (currentTarget.value = '')}
             onChange={({ target: { files } }) => files?.[0] && upload.mutate(files[0])}
           />
         )

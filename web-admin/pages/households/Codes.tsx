@@ -6,7 +6,7 @@ import { BinLink } from '../../components/Links';
 import { PagedTable } from '../../components/PagedTable';
 import { CategoryPill } from '../../components/Pill';
 import { NameAndDetail } from '../../components/Table';
-import { usePages } from '../../hooks/usePages';
+import { useApiPages } from '../../hooks/useApiPages';
 import { useCityTime } from '../../hooks/useStaff';
 import { CountableAt, SettleBag, TakeBagBack } from '../bags/BagActions';
 import { BagStatePill, CodeStatusPill, ScanResultPill } from '../scans/Pills';
@@ -20,7 +20,7 @@ function Scans({ code: { scans, scanCount } }: { code: ManagedCode }): ReactElem
       <summary>{t('households.codes.scans', { count: scanCount })}</summary>
       {scans.map((scan) => (
         <p key={scan.id} className="scan">
-          {t(`scans.steps.${scan.kind}`)} <ScanResultPill scan={scan} />
+          {t(`scans.steps.${scan.kind}`)} <ScanResultPill {...scan} />
           <small>
             <BinLink id={scan.binId} name={scan.binName} />, {cityTime(scan.at)}
           </small>
@@ -59,7 +59,7 @@ export function Codes({ householdId }: { householdId: string }): ReactElement {
   return (
     <PagedTable
       label={t('households.tabs.codes')}
-      query={usePages(adminCalls.listHouseholdCodes, { params: { id: householdId } })}
+      query={useApiPages(adminCalls.listHouseholdCodes, { params: { id: householdId } })}
       columns={{
         [t('scans.code')]: ({ digits, createdAt }) => <NameAndDetail name={digits} detail={cityTime(createdAt)} />,
         [t('common.status')]: ({ category, status }) => (

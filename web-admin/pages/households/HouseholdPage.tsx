@@ -6,7 +6,7 @@ import { MdCardGiftcard, MdLocalFireDepartment, MdStars } from 'react-icons/md';
 import { useParams } from 'react-router';
 
 import { callApi } from '../../api/http';
-import { Figure } from '../../components/Figure';
+import { StatCard } from '../../components/StatCard';
 import { shortReference } from '../../components/Links';
 import { QueryBoundary } from '../../components/QueryBoundary';
 import { NoteButton } from '../../components/NoteDialog';
@@ -26,12 +26,9 @@ type ListName = keyof typeof lists;
 
 function PauseButton({ household: { id, name, pausedAt } }: { household: ManagedHousehold }): ReactElement {
   const { t } = useTranslation();
-  const action = pausedAt ? 'resume' : 'pause';
   return (
     <NoteButton
-      label={t(`households.${action}.label`)}
-      title={t(`households.${action}.title`, { name })}
-      effect={t(`households.${action}.effect`)}
+      {...t(pausedAt ? 'households.resume' : 'households.pause', { returnObjects: true, name })}
       run={({ note }, idempotencyKey) =>
         callApi(adminCalls.pauseHousehold, { params: { id }, body: { paused: !pausedAt, note }, idempotencyKey })
       }
@@ -45,6 +42,7 @@ function HouseholdDetails({ household }: { household: ManagedHousehold }): React
   const [shown, setShown] = useState<ListName>('codes');
   const List = lists[shown];
   const { id, name, points, spendable = 0, pausedAt } = household;
+  const pauseKey = household.startedPaused ? 'households.startedPaused' : 'households.pausedSince';
 
   return (
     <Page
@@ -52,29 +50,23 @@ function HouseholdDetails({ household }: { household: ManagedHousehold }): React
       hint={t('households.since', { reference: shortReference(id), time: cityTime(household.createdAt) })}
       actions={<PauseButton household={household} />}
     >
-      {pausedAt && (
-        <Warning>
-          {t(household.startedPaused ? 'households.startedPaused' : 'households.pausedSince', {
-            time: cityTime(pausedAt),
-          })}
-        </Warning>
-      )}
-      <div className="figures">
-        <Figure
+      {pausedAt && <Warning text={t(pauseKey, { time: cityTime(pausedAt) })} />}
+      <div className="stats">
+        <StatCard
           label={t('households.points')}
           value={formatNumber(points)}
           note={t('households.earned', { points: household.lifetimePoints })}
           tone={tones.good}
           Icon={MdStars}
         />
-        <Figure
+        <StatCard
           label={t('households.maySpend')}
           value={formatNumber(Math.min(points, spendable))}
           note={t('households.maySpendWhy')}
           tone={tones.info}
           Icon={MdCardGiftcard}
         />
-        <Figure
+        <StatCard
           label={t('households.streak')}
           value={formatNumber(household.currentStreakWeeks)}
           note={t('households.bestStreak', { weeks: household.bestStreakWeeks })}

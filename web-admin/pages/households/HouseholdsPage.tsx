@@ -1,25 +1,25 @@
-import { tones, limits } from '@recycling/contract';
+import { limits } from '@recycling/contract';
 import { adminCalls, type FoundHousehold } from '@recycling/contract/admin';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocation, useNavigate } from 'react-router';
+import { useLocation } from 'react-router';
 
-import { FormField } from '../../components/form/FormField';
+import { Input } from '../../components/form/FormField';
 import { HouseholdLink } from '../../components/Links';
 import { Page } from '../../components/Page';
 import { PagedTable } from '../../components/PagedTable';
-import { Pill } from '../../components/Pill';
 import { Section } from '../../components/Section';
-import { usePages } from '../../hooks/usePages';
+import { usePageState } from '../../hooks/usePageState';
+import { useApiPages } from '../../hooks/useApiPages';
 import { useCityTime } from '../../hooks/useStaff';
 import { formatNumber } from '../../locales/formats';
 import { Members } from './Members';
 import { StaffLog } from './StaffLog';
 
-function Found({ text }: { text: string }): ReactElement {
+function SearchResults({ text }: { text: string }): ReactElement {
   const { t } = useTranslation();
   const cityTime = useCityTime();
-  const query = usePages(adminCalls.searchHouseholds, { body: { text } });
+  const query = useApiPages(adminCalls.searchHouseholds, { body: { text } });
   const resident = query.data?.pages[0]?.resident;
   if (resident) {
     return (
@@ -33,12 +33,7 @@ function Found({ text }: { text: string }): ReactElement {
       label={t('common.nav.households')}
       query={query}
       columns={{
-        [t('helpdesk.household')]: (household) => (
-          <>
-            <HouseholdLink {...household} />{' '}
-            {household.pausedAt && <Pill tone={tones.warning}>{t('households.paused')}</Pill>}
-          </>
-        ),
+        [t('helpdesk.household')]: HouseholdLink,
         [t('households.ownerRole')]: ({ ownerEmail }) => ownerEmail,
         [t('households.points')]: ({ points }) => formatNumber(points),
         [t('households.search.created')]: ({ createdAt }) => cityTime(createdAt),
@@ -48,49 +43,47 @@ function Found({ text }: { text: string }): ReactElement {
   );
 }
 
-export function HouseholdsPage(): ReactElement {
+function Search(): ReactElement {
   const { t } = useTranslation();
-  const navigate = useNavigate();
-  // In the history's state, so that Back returns to it and no address or code lands in a URL.
-  const { state, key } = useLocation();
-  const text = String(state ?? '');
-  const [typed, setTyped] = useState({ key, text });
-  const shown = typed.key === key ? typed.text : text;
+  const [typed, setTyped] = usePageState('typed', '');
+  const [search, setSearch] = usePageState('search', { text: '', at: 0 });
 
   return (
-    <Page title={t('common.nav.households')} hint={t('households.hint')}>
+    <>
       <form
         className="card filters"
         role="search"
         onSubmit={(event) => {
           event.preventDefault();
-          void navigate('.', { state: shown.trim(), replace: true });
+          setSearch({ text: typed.trim(), at: event.timeStamp });
         }}
       >
-        <FormField
+        <Input
           label={t('households.search.label')}
           hint={t('households.search.hint', { digits: limits.referenceDigits })}
-        >
-          {(control) => (
-            <input
-              autoFocus
-              autoComplete="off"
-              maxLength={254}
-              value={shown}
-              {...control}
-              onChange={({ target }) => setTyped({ key, text: target.value })}
-            />
-          )}
-        </FormField>
+          autoFocus
+          maxLength={254}
+          value={typed}
+          onChange={({ target }) => setTyped(target.value)}
+        />
         <button className="primary">{t('households.search.find')}</button>
       </form>
-      {text ? (
-        <Found key={key} text={text} />
+      {search.text ? (
+        <SearchResults key={search.at} text={search.text} />
       ) : (
         <Section title={t('households.tabs.log')}>
           <StaffLog />
         </Section>
       )}
+    </>
+  );
+}
+
+export function HouseholdsPage(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Page title={t('common.nav.households')} hint={t('households.hint')}>
+      <Search key={useLocation().key} />
     </Page>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { PagedTable } from '../../components/PagedTable';
 import { Pill } from '../../components/Pill';
 import { NameAndDetail } from '../../components/Table';
-import { usePages } from '../../hooks/usePages';
+import { useApiPages } from '../../hooks/useApiPages';
 import { useCityTime } from '../../hooks/useStaff';
 
 export function Ledger({ householdId }: { householdId: string }): ReactElement {
@@ -18,7 +18,7 @@ export function Ledger({ householdId }: { householdId: string }): ReactElement {
   return (
     <PagedTable
       label={t('households.tabs.ledger')}
-      query={usePages(adminCalls.listHouseholdPoints, { params: { id: householdId } })}
+      query={useApiPages(adminCalls.listHouseholdPoints, { params: { id: householdId } })}
       columns={{
         [t('helpdesk.time')]: ({ at }) => cityTime(at),
         [t('households.ledger.reason')]: (entry) => (

@@ -11,25 +11,19 @@ import { Pill } from '../../components/Pill';
 import { Table } from '../../components/Table';
 
 interface Props {
-  member: ManagedResident;
+  members: ManagedResident[];
   /** None for an account that is in no household. */
   household?: ManagedHousehold;
 }
 
-function MemberActions({ member, household }: Props): ReactElement {
+function MemberActions({ member, household }: { member: ManagedResident; household?: ManagedHousehold }): ReactElement {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const params = { id: member.id };
   const isOwner = household?.ownerId === member.id;
   const withHousehold = household?.members.length === 1;
-  const dialogTexts = (
-    action: 'owner' | 'address' | 'signOut' | 'erase',
-  ): Record<'label' | 'title' | 'effect' | 'subject', string> => ({
-    label: t(`households.${action}.label`),
-    title: t(`households.${action}.title`, { name: member.displayName }),
-    effect: t(`households.${action}.effect`, { email: member.email }),
-    subject: member.email,
-  });
+  const subject = member.email;
+  const textOptions = { returnObjects: true, name: member.displayName, email: member.email } as const;
 
   async function erase({ note }: { note: string }, idempotencyKey: string): Promise<string> {
     await callApi(adminCalls.eraseResident, { params, body: { note, withHousehold }, idempotencyKey });
@@ -40,28 +34,31 @@ function MemberActions({ member, household }: Props): ReactElement {
     <div className="row-actions wrapping">
       {household && !isOwner && (
         <NoteButton
-          {...dialogTexts('owner')}
+          {...t('households.owner', textOptions)}
+          subject={subject}
           run={({ note }, idempotencyKey) =>
             callApi(adminCalls.changeOwner, { params: household, body: { userId: member.id, note }, idempotencyKey })
           }
         />
       )}
       <NoteButton
-        {...dialogTexts('address')}
+        {...t('households.address', textOptions)}
+        subject={subject}
         fields={{ email: emailSchema }}
         run={(body) => callApi(adminCalls.changeAddress, { params, body })}
       >
         <TextField name="email" label={t('households.address.new')} />
       </NoteButton>
       <NoteButton
-        {...dialogTexts('signOut')}
+        {...t('households.signOut', textOptions)}
+        subject={subject}
         run={(body, idempotencyKey) => callApi(adminCalls.endSignIns, { params, body, idempotencyKey })}
       />
       <NoteButton
-        {...dialogTexts('erase')}
-        noteHint={t('households.erase.noteHint')}
+        {...t('households.erase', textOptions)}
+        subject={subject}
         disabled={isOwner && !withHousehold}
-        isFinal
+        isDestructive
         run={erase}
       >
         {isOwner && <strong>{t(`households.erase.${withHousehold ? 'withHousehold' : 'ownerFirst'}`)}</strong>}
@@ -70,13 +67,7 @@ function MemberActions({ member, household }: Props): ReactElement {
   );
 }
 
-export function Members({
-  members,
-  household,
-}: {
-  members: ManagedResident[];
-  household?: ManagedHousehold;
-}): ReactElement {
+export function Members({ members, household }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Table
@@ -93,7 +84,6 @@ export function Members({
         [t('households.signIns')]: ({ signIns }) => signIns,
         [t('common.actions')]: (member) => <MemberActions member={member} household={household} />,
       }}
-      empty=""
     />
   );
 }

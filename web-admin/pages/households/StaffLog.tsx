@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { HouseholdLink } from '../../components/Links';
 import { PagedTable } from '../../components/PagedTable';
 import { type Columns, NameAndDetail } from '../../components/Table';
-import { usePages } from '../../hooks/usePages';
+import { useApiPages } from '../../hooks/useApiPages';
 import { useCityTime } from '../../hooks/useStaff';
 
 /** Of one household, or of all. */
@@ -19,7 +19,7 @@ export function StaffLog({ householdId }: { householdId?: string }): ReactElemen
   return (
     <PagedTable<LoggedAction>
       label={t('households.tabs.log')}
-      query={usePages(adminCalls.listStaffActions, { query: { householdId } })}
+      query={useApiPages(adminCalls.listStaffActions, { query: { householdId } })}
       columns={{
         [t('helpdesk.time')]: ({ at }) => cityTime(at),
         ...(householdId === undefined && householdColumn),

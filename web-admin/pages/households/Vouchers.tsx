@@ -8,7 +8,7 @@ import { NoteButton } from '../../components/NoteDialog';
 import { PagedTable } from '../../components/PagedTable';
 import { Pill } from '../../components/Pill';
 import { NameAndDetail } from '../../components/Table';
-import { usePages } from '../../hooks/usePages';
+import { useApiPages } from '../../hooks/useApiPages';
 import { useCityTime } from '../../hooks/useStaff';
 
 const statusTones = { issued: tones.good, used: tones.info, expired: tones.neutral, unknown: tones.neutral };
@@ -22,9 +22,7 @@ export function Vouchers({ householdId }: { householdId: string }): ReactElement
     return (
       <div className="row-actions">
         <NoteButton
-          label={t('households.reopen.label')}
-          title={t('households.reopen.title', { title })}
-          effect={t('households.reopen.effect', { time: cityTime(expiresAt) })}
+          {...t('households.reopen', { returnObjects: true, title, time: cityTime(expiresAt) })}
           subject={title}
           run={({ note }, idempotencyKey) =>
             callApi(adminCalls.reopenVoucher, { params: { id }, body: { note, usedAt }, idempotencyKey })
@@ -36,7 +34,7 @@ export function Vouchers({ householdId }: { householdId: string }): ReactElement
   return (
     <PagedTable
       label={t('households.tabs.vouchers')}
-      query={usePages(adminCalls.listHouseholdVouchers, { params: { id: householdId } })}
+      query={useApiPages(adminCalls.listHouseholdVouchers, { params: { id: householdId } })}
       columns={{
         [t('households.vouchers.reward')]: ({ title, partner }) => <NameAndDetail name={title} detail={partner} />,
         [t('scans.code')]: ({ codeEnd }) => `…${codeEnd}`,

@@ -4,10 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MdCardGiftcard, MdRecycling, MdScale, MdStorefront } from 'react-icons/md';
 
-import { Figure } from '../../components/Figure';
+import { StatCard } from '../../components/StatCard';
 import { BinLink } from '../../components/Links';
-import { Section } from '../../components/Section';
-import { type Columns, Table } from '../../components/Table';
+import { type Columns, TableSection } from '../../components/Table';
 import { useDayFormat } from '../../hooks/useDayFormat';
 import { formatNumber } from '../../locales/formats';
 
@@ -20,7 +19,7 @@ export function ReportTables({ report }: { report: Report }): ReactElement {
     [t('report.bags')]: ({ bags }) => formatNumber(bags),
     [t('report.kilograms')]: ({ weightGrams }) => kilograms(weightGrams),
   };
-  const figures = [
+  const stats = [
     { label: t('report.bags'), value: formatNumber(report.bags), tone: tones.good, Icon: MdRecycling },
     { label: t('report.kilograms'), value: kilograms(report.weightGrams), tone: tones.good, Icon: MdScale },
     { label: t('report.issued'), value: formatNumber(report.vouchersIssued), tone: tones.info, Icon: MdCardGiftcard },
@@ -29,9 +28,9 @@ export function ReportTables({ report }: { report: Report }): ReactElement {
 
   return (
     <div className="stack report">
-      <div className="figures">
-        {figures.map((figure) => (
-          <Figure key={figure.label} {...figure} />
+      <div className="stats">
+        {stats.map((stat) => (
+          <StatCard key={stat.label} {...stat} />
         ))}
       </div>
       <small>
@@ -40,57 +39,53 @@ export function ReportTables({ report }: { report: Report }): ReactElement {
           ? t('report.deleted', { ...deleted, kilograms: kilograms(deleted.weightGrams) })
           : t('report.noneDeleted')}
       </small>
-      <Section title={t('report.byMonth')} hint={t('report.monthsHint')}>
-        <Table
-          label={t('report.byMonth')}
-          rows={report.months.map((row) => ({ ...row, id: row.month }))}
-          pageSize={Infinity}
-          columns={{
-            [t('report.month')]: ({ month }) => monthName(`${month}-01`),
-            [t('dashboard.active')]: ({ activeHouseholds }) => formatNumber(activeHouseholds),
-            [t('report.newHouseholds')]: ({ newHouseholds }) => formatNumber(newHouseholds),
-            ...bagColumns,
-          }}
-          empty={t('report.noBags')}
-        />
-      </Section>
-      <Section title={t('report.byCategory')}>
-        <Table
-          label={t('report.byCategory')}
-          rows={report.byCategory.map((row) => ({ ...row, id: row.category }))}
-          columns={{ [t('helpdesk.category')]: ({ id }) => t(`common.categories.${id}`), ...bagColumns }}
-          empty={t('report.noBags')}
-        />
-      </Section>
-      <Section title={t('report.byPartner')}>
-        <Table
-          label={t('report.byPartner')}
-          rows={report.byPartner.map((row) => ({ ...row, id: row.partnerId }))}
-          pageSize={Infinity}
-          columns={{
-            [t('report.partner')]: ({ name }) => name,
-            [t('report.issued')]: ({ vouchersIssued }) => formatNumber(vouchersIssued),
-            [t('report.used')]: ({ vouchersUsed }) => formatNumber(vouchersUsed),
-          }}
-          empty={t('report.noVouchers')}
-        />
-      </Section>
-      <Section title={t('report.byBin')}>
-        <Table
-          label={t('report.byBin')}
-          rows={report.byBin.map((row) => ({ ...row, id: row.binId }))}
-          pageSize={Infinity}
-          columns={{
-            [t('bins.bin')]: (bin) => (
-              <>
-                <BinLink {...bin} /> <span className="hint">{bin.id}</span>
-              </>
-            ),
-            ...bagColumns,
-          }}
-          empty={t('report.noBags')}
-        />
-      </Section>
+      <TableSection
+        label={t('report.byMonth')}
+        hint={t('report.monthsHint')}
+        rows={report.months.map((row) => ({ ...row, id: row.month }))}
+        pageSize={Infinity}
+        columns={{
+          [t('report.month')]: ({ month }) => monthName(`${month}-01`),
+          [t('dashboard.active')]: ({ activeHouseholds }) => formatNumber(activeHouseholds),
+          [t('report.newHouseholds')]: ({ newHouseholds }) => formatNumber(newHouseholds),
+          ...bagColumns,
+        }}
+        empty={t('report.noBags')}
+      />
+      <TableSection
+        label={t('report.byCategory')}
+
+        rows={report.byCategory.map((row) => ({ ...row, id: row.category }))}
+        columns={{ [t('helpdesk.category')]: ({ id }) => t(`common.categories.${id}`), ...bagColumns }}
+        empty={t('report.noBags')}
+      />
+      <TableSection
+        label={t('report.byPartner')}
+
+        rows={report.byPartner.map((row) => ({ ...row, id: row.partnerId }))}
+        pageSize={Infinity}
+        columns={{
+          [t('report.partner')]: ({ name }) => name,
+          [t('report.issued')]: ({ vouchersIssued }) => formatNumber(vouchersIssued),
+          [t('report.used')]: ({ vouchersUsed }) => formatNumber(vouchersUsed),
+        }}
+        empty={t('report.noVouchers')}
+      />
+      <TableSection
+        label={t('report.byBin')}
+
+        rows={report.byBin.map((row) => ({ ...row, id: row.binId }))}
+        pageSize={Infinity}
+        columns={{
+          [t('bins.bin')]: (bin) => (
+            <>
+              <BinLink {...bin} /> <span className="hint">{bin.id}</span>
+            </>
+          ),
+          ...bagColumns,
+        }}
+        empty={t('report.noBags')}
+      />
     </div>
   );
 }

@@ -5,11 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Pill } from '../../components/Pill';
 
-export function ScanResultPill({
-  scan: { kind, result },
-}: {
-  scan: Pick<LoggedScan, 'kind' | 'result'>;
-}): ReactElement {
+export function ScanResultPill({ kind, result }: Pick<LoggedScan, 'kind' | 'result'>): ReactElement {
   const { t } = useTranslation();
   if (result !== 'ok') return <Pill tone={tones.danger}>{t(`scans.results.${result}`)}</Pill>;
   return <Pill tone={kind === 'disposal' ? tones.good : tones.info}>{t(`scans.passed.${kind}`)}</Pill>;

@@ -6,14 +6,14 @@ import { BinLink, HouseholdLink } from '../../components/Links';
 import { PagedTable } from '../../components/PagedTable';
 import { CategoryPill } from '../../components/Pill';
 import { type Columns, Table } from '../../components/Table';
-import { usePages } from '../../hooks/usePages';
+import { useApiPages } from '../../hooks/useApiPages';
 import { useCityTime } from '../../hooks/useStaff';
 import { BagStatePill, CodeStatusPill, ScanResultPill } from './Pills';
 
 export function ScanTable({ search }: { search: ScanSearch }): ReactElement {
   const { t } = useTranslation();
   const cityTime = useCityTime();
-  const log = usePages(adminCalls.searchScans, { body: search });
+  const log = useApiPages(adminCalls.searchScans, { body: search });
   const codes = search.digits ? log.data?.pages[0]?.codes : undefined;
   const binColumn: Columns<LoggedScan> = {
     [t('bins.bin')]: ({ binId, binName }) => <BinLink id={binId} name={binName} />,
@@ -51,7 +51,7 @@ export function ScanTable({ search }: { search: ScanSearch }): ReactElement {
           [t('scans.step')]: ({ kind }) => t(`scans.steps.${kind}`),
           [t('scans.result')]: (scan) => (
             <>
-              <ScanResultPill scan={scan} /> {scan.outcome && <BagStatePill state={scan.outcome} />}
+              <ScanResultPill {...scan} /> {scan.outcome && <BagStatePill state={scan.outcome} />}
             </>
           ),
           [t('helpdesk.category')]: ({ category, weightGrams: grams }) => (

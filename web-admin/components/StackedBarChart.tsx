@@ -15,7 +15,7 @@ interface Props {
   height: number;
 }
 
-export function DatedChart({ title, rows, series, height }: Props): ReactElement {
+export function StackedBarChart({ title, rows, series, height }: Props): ReactElement {
   const dayName = useDayFormat({ day: 'numeric', month: 'short' });
   return (
     <section className="card stack">

@@ -1,21 +1,17 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { describeError } from '../../locales/errorMessages';
 import { ErrorNotice } from '../ErrorNotice';
-import { FormField } from './FormField';
 
 interface Props {
   /** The group of translations that explains the server's errors. */
   area: string;
-  label: string;
-  hint: string;
   button: string;
-  input: ComponentProps<'input'>;
-  onType: (text: string) => void;
   mutation: { mutate(): void; isPending: boolean; error: Error | null };
+  children: ReactNode;
 }
 
-export function OneFieldForm({ area, label, hint, button, input, onType, mutation }: Props): ReactElement {
+export function CardForm({ area, button, mutation, children }: Props): ReactElement {
   return (
     <form
       className="card stack"
@@ -25,9 +21,7 @@ export function OneFieldForm({ area, label, hint, button, input, onType, mutatio
         mutation.mutate();
       }}
     >
-      <FormField label={label} hint={hint}>
-        {(control) => <input autoFocus {...control} {...input} onChange={({ target }) => onType(target.value)} />}
-      </FormField>
+      {children}
       <ErrorNotice message={describeError(mutation.error, area)} />
       <button className="primary" disabled={mutation.isPending}>
         {button}

@@ -10,9 +10,9 @@ interface Props {
   Icon: IconType;
 }
 
-export function Figure({ label, value, note, tone, Icon }: Props): ReactElement {
+export function StatCard({ label, value, note, tone, Icon }: Props): ReactElement {
   return (
-    <div className="card figure" role="group" aria-label={label}>
+    <div className="card stat" role="group" aria-label={label}>
       <Icon aria-hidden style={{ color: tone.ink, background: tone.tint }} />
       <p>
         {label} <strong>{value}</strong> {note && <small>{note}</small>}

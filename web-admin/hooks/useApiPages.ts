@@ -6,7 +6,7 @@ import { callApi } from '../api/http';
 export type Pages<Reply> = UseInfiniteQueryResult<InfiniteData<Reply>>;
 
 /** A list that comes in pages. The cursor travels in the call's body if it has one, and otherwise in its query. */
-export function usePages<C extends Call>(call: C, request: CallRequest<C>): Pages<CallReply<C>> {
+export function useApiPages<C extends Call>(call: C, request: CallRequest<C>): Pages<CallReply<C>> {
   const part = call.body ? 'body' : 'query';
   const given = (request as Partial<Record<typeof part, object>>)[part];
   return useInfiniteQuery({
