@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-import { defaultExclude, defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig, type TestUserConfig } from 'vitest/config';
 
 const postgresUrl = process.env.TEST_POSTGRES_URL;
 
@@ -17,10 +17,13 @@ function reaches(file: string, helper: string, seen = new Set<string>()): boolea
   return imports.some(([, path]) => reaches(join(dirname(file), `${path}.ts`), helper, seen));
 }
 
-const testsReaching = (helper: string, folders: string[]): string[] =>
+const testsIn = (folders: string[]): string[] =>
   folders
     .flatMap((folder) => readdirSync(folder, { recursive: true, encoding: 'utf8' }).map((file) => join(folder, file)))
-    .filter((file) => file.endsWith('.test.ts') && reaches(file, helper));
+    .filter((file) => file.endsWith('.test.ts'));
+
+const testsReaching = (helper: string, folders: string[]): string[] =>
+  testsIn(folders).filter((file) => reaches(file, helper));
 
 /** `npm run test:quick` leaves out the tests that start the built command, and those that take long by design. */
 const slowTests = (): string[] => [
@@ -32,27 +35,37 @@ const slowTests = (): string[] => [
 /** These need programs that `.ci/run` installs, such as nginx and socat. Only `npm run test:system` runs them. */
 const systemTests = '{server,bin-agent,e2e}/**/*.system.test.ts';
 
+const sqlite = {
+  name: 'sqlite',
+  include: ['{server,contract,bin-agent,web-admin,e2e}/**/*.test.ts'],
+  exclude: [...defaultExclude, systemTests],
+  env: { ...env, TEST_POSTGRES_URL: '' },
+};
+
+/** Quick tests share their imports, except those that replace a module, a clock or a global with `vi`. */
+function quickProjects(): TestUserConfig[] {
+  const mocking = testsIn(['server', 'bin-agent']).filter((file) => /\bvi\./.test(readFileSync(file, 'utf8')));
+  const exclude = [...sqlite.exclude, ...slowTests()];
+  return [
+    { ...sqlite, name: 'isolated', include: mocking, exclude },
+    { ...sqlite, name: 'shared', exclude: [...exclude, ...mocking], isolate: false },
+  ];
+}
+
+function fullProjects(): TestUserConfig[] {
+  if (!postgresUrl) {
+    console.warn('Skipped: the server tests on PostgreSQL. Set TEST_POSTGRES_URL to a throw-away cluster to run them.');
+    return [sqlite];
+  }
+  const include = testsReaching('server/testing/temporaryDatabase.ts', ['server']);
+  return [sqlite, { name: 'postgres', include, exclude: [systemTests], env }];
+}
+
 export default defineConfig(({ mode }) => {
   const timeouts = { testTimeout: 60_000, hookTimeout: 60_000 };
   if (mode === 'system') return { test: { include: [systemTests], env, ...timeouts } };
 
-  const isQuick = mode === 'quick';
-  if (!postgresUrl && !isQuick) {
-    console.warn('Skipped: the server tests on PostgreSQL. Set TEST_POSTGRES_URL to a throw-away cluster to run them.');
-  }
-  const sqlite = {
-    name: 'sqlite',
-    include: ['{server,contract,bin-agent,web-admin,e2e}/**/*.test.ts'],
-    exclude: [...defaultExclude, systemTests, ...(isQuick ? slowTests() : [])],
-    env: { ...env, TEST_POSTGRES_URL: '' },
-  };
-  const postgres = {
-    name: 'postgres',
-    include: testsReaching('server/testing/temporaryDatabase.ts', ['server']),
-    exclude: [systemTests],
-    env,
-  };
-  const projects = postgresUrl && !isQuick ? [sqlite, postgres] : [sqlite];
+  const projects = mode === 'quick' ? quickProjects() : fullProjects();
   return {
     test: { projects: projects.map((project) => ({ test: { ...timeouts, ...project } })) },
   };
