@@ -16,40 +16,29 @@ interface Succession {
   deleteHousehold?: boolean;
 }
 
-async function quitHousehold(
-  tx: Queries,
-  user: UserRow,
-  publish: Publish,
-  now: number,
-  succession: Succession,
-): Promise<void> {
-  const { heir, deleteHousehold } = succession;
-  const household = user.householdId === null ? undefined : await lockHousehold(tx, { id: user.householdId });
-  if (!household) return;
-  if (household.ownerId === user.id) {
-    if (heir === undefined) {
-      const members = await listMembers(tx, { householdId: household.id });
-      if (members.length === 1 || deleteHousehold) return dissolveHousehold(tx, household, publish, now);
-      throw new ApiError('owner_has_members', 'Hand the household over first, or delete it for everyone.');
-    }
-    await handOver(tx, household, heir, now);
-  }
-  await replaceSeenCodes(tx, household.id, publish);
-}
-
 /** Erases a user and all data that is theirs alone. `tx` must hold the user's lock. */
 export async function eraseAccount(
   tx: Queries,
   user: UserRow,
   publish: Publish,
   now: number,
-  succession: Succession,
+  { heir, deleteHousehold }: Succession,
 ): Promise<void> {
-  if (succession.heir !== undefined && (succession.deleteHousehold || succession.heir === user.id)) {
+  if (heir !== undefined && (deleteHousehold || heir === user.id)) {
     throw new ApiError('bad_request', 'heir: must be another member, of a household that is not deleted');
   }
   publish({ kind: 'signedOut', userId: user.id });
-  await quitHousehold(tx, user, publish, now, succession);
+  const household = user.householdId === null ? undefined : await lockHousehold(tx, { id: user.householdId });
+  const isOwner = household?.ownerId === user.id;
+  if (isOwner && heir === undefined) {
+    if (!deleteHousehold && (await listMembers(tx, { householdId: household.id })).length > 1) {
+      throw new ApiError('owner_has_members', 'Hand the household over first, or delete it for everyone.');
+    }
+    await dissolveHousehold(tx, household, publish, now);
+  } else if (household) {
+    if (isOwner && heir !== undefined) await handOver(tx, household, heir, now);
+    await replaceSeenCodes(tx, household.id, publish);
+  }
   await erasePasscodes(tx, 'emailHash', digest(user.email));
   await eraseQuizResults(tx, user.id);
   await eraseStaffNotes(tx, user);
