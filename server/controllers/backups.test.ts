@@ -1,4 +1,5 @@
 import {
+  chmodSync,
   existsSync,
   mkdirSync,
   readdirSync,
@@ -17,7 +18,7 @@ import { withCopy } from '../database/sqliteCopies';
 import { hourMs } from '../rules/time';
 import { postgresUrl } from '../testing/temporaryDatabase';
 import { TestCity } from '../testing/testCity';
-import { backUpIfDue } from './backups';
+import { backUpIfDue, listBackups } from './backups';
 
 const named = (...days: number[]) => days.map((day) => `city-2027-01-${String(day).padStart(2, '0')}.sqlite`);
 
@@ -36,6 +37,19 @@ async function start() {
     for (const day of days) await runAt(new Date(Date.UTC(2027, 0, day, 2, 10)).toISOString());
   };
   return { city, home, folder, context, runAt, runNights, files: () => readdirSync(folder).sort() };
+}
+
+/** Root may read any file, so it becomes `nobody` meanwhile, who may be unable to reach `folder` from above. */
+async function unprivilegedIn<Result>(folder: string, work: () => Promise<Result>) {
+  const [cwd, isRoot] = [process.cwd(), process.geteuid() === 0];
+  process.chdir(folder);
+  try {
+    if (isRoot) process.seteuid('nobody');
+    return await work();
+  } finally {
+    if (isRoot) process.seteuid(0);
+    process.chdir(cwd);
+  }
 }
 
 describe.skipIf(postgresUrl)('the nightly backup', () => {
@@ -102,6 +116,18 @@ describe.skipIf(postgresUrl)('the nightly backup', () => {
     await expect(runAt('2027-01-08T02:25Z', database)).rejects.toThrow(/has .* MB free, and needs/);
     expect(await listFailingChecks(context(database))).toEqual(['disk']);
     expect(files()).toEqual(named(1, 2, 3, 4, 5, 6, 7));
+  });
+
+  test('passes over a file that it may not read, and finds the others', async () => {
+    const { city, folder, runNights } = await start();
+    await runNights(2, 3);
+    chmodSync(folder, 0o755);
+    chmodSync(join(folder, ...named(2)), 0o644);
+    chmodSync(join(folder, ...named(3)), 0);
+
+    const backups = await unprivilegedIn(folder, () => listBackups('.', city.now, city.context.settings.cityTimeZone));
+
+    expect(backups.map(({ path }) => path)).toEqual(named(2));
   });
 
   test('does not take an empty file or a folder for a backup', async () => {
