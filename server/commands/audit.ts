@@ -13,8 +13,9 @@ export async function audit(): Promise<void> {
     toldAt = performance.now();
     tell(`Finished ${done} of ${of} checks`);
   };
-  const findings = await usingDatabase(openExistingDatabase(loadSettings().databaseUrl), (database) =>
-    auditLedger(database, progress),
+  const { databaseUrl, rateLimitFactor } = loadSettings();
+  const findings = await usingDatabase(openExistingDatabase(databaseUrl), (database) =>
+    auditLedger(database, rateLimitFactor, progress),
   );
   for (const { invariant, offenders } of findings) {
     console.log(offenders.length === 0 ? `holds   ${invariant}` : `BROKEN  ${invariant}. See ${offenders.join(', ')}`);

@@ -65,13 +65,40 @@ test.each([
   ['update active_weeks set bonus = 15 where bonus = 10', /streak and bonuses/],
   [`delete from active_weeks where bonus = 0`, /weeks agree/],
   [`update disposals set week = '2027-W01'`, /weeks agree/],
-  [`update point_entries set "refId" = '2027-W01' where reason = 'streak'`, /weeks agree/],
+  [`update point_entries set "refId" = '2027-W01' where reason = 'streak'`, /entries for its bonus/],
+  [`update point_entries set delta = 1 where reason = 'streak'`, /entries for its bonus/],
+  [`update disposals set week = '2026-W01' where category = 'glass'`, /weeks agree/],
+  [`insert into active_weeks select id, '2026-W01', 0 from households`, /weeks agree/],
+  [`update households set "activeMonths" = ''`, /active months/],
+  [`update households set "activeMonths" = '2026-12,'`, /active months/],
+  [`update households set "activeMonths" = "activeMonths" || '2027-05,'`, /active months/],
+  ['update bag_totals set "glassBags" = "paperBags", "paperBags" = "glassBags"', /totals equal/],
+  ['update bag_totals set "metalGrams" = 1', /totals equal/],
+  ['delete from bag_totals', /totals equal/],
   [`update household_badges set "badgeId" = 'ten-disposals'`, /badges agree/],
 ])('it finds: %s', async (statement, invariant) => {
   const { city, damage } = await cityWithHistory();
   await damage(statement);
   const findings = await auditLedger(city.context.database);
   expect(findings.find((finding) => invariant.test(finding.invariant))?.offenders.length).toBeGreaterThan(0);
+});
+
+test('it finds a mailbox with three households in 30 days, deleted ones included, unless the setting allows them', async () => {
+  const { city, damage } = await cityWithHistory();
+  for (const tag of [1, 2, 3]) {
+    city.now += 15 * dayMs;
+    const owner = await city.owner('Home', `ana+${tag}@example.org`);
+    await owner.issue();
+    if (tag < 3) await owner.call(calls.deleteAccount);
+  }
+  expect(await brokenInvariants(city.context.database)).toEqual([]);
+
+  await damage(`update mailbox_records set at = at - 1 where at = ${city.now}`);
+
+  expect(await brokenInvariants(city.context.database)).toEqual([
+    'A mailbox makes codes for at most 2 households in any 30 days',
+  ]);
+  expect(await runCommand(['audit'], { ...city.environment.env, RATE_LIMIT_FACTOR: '2' })).toMatchObject({ code: 0 });
 });
 
 test('it passes after a badge is added, and awards it with the next bag', async () => {

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import type { Queries } from '../database/database';
 import { periodOfMonth } from '../rules/months';
@@ -17,6 +17,21 @@ export async function recountActiveMonths(tx: Queries, months: Iterable<string>,
       .where('id', 'in', bagsIn(tx, periodOfMonth(month, timeZone)).select('householdId'))
       .execute();
   }
+}
+
+/** Selects the `id` of each household whose list does not match its bags. `months` must hold every month with a bag. */
+export function wrongActiveMonths(db: Queries, months: Iterable<string>, timeZone: string): RawBuilder<unknown> {
+  const activeInMonth = [...months].map((month) => {
+    const active = bagsIn(db, periodOfMonth(month, timeZone)).select('householdId').distinct();
+    return sql`select "householdId", ${sql.lit(`${month},`)} from ${active} active`;
+  });
+  return sql`
+    select id from (
+      select id, "activeMonths" from households
+      except select id, string_agg(item, '' order by item)
+      from (${sql.join([sql`select id, '' as item from households`, ...activeInMonth], sql` union all `)}) items
+      group by id
+    ) wrong`;
 }
 
 /** After a take-back: removes those of `months` in which the household has no bag left. */

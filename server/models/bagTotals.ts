@@ -5,7 +5,7 @@ import type { Queries } from '../database/database';
 import { prepared } from '../database/prepared';
 import type { BagTotalsRow } from '../database/tables';
 import { toCityDay, periodOfDay } from '../rules/periods';
-import { countedBags } from './disposals';
+import { bagsIn } from './disposals';
 
 // Reports read these totals, since a large city's month has near a million bags.
 
@@ -73,41 +73,36 @@ export async function daysWithBags(db: Queries, timeZone: string): Promise<strin
   }
 }
 
-/** Recomputes a day's totals from the bags themselves and from the totals of deleted households. */
-function recounted(db: Queries, day: string, timeZone: string): RawBuilder<BagTotalsRow> {
-  const { start, end } = periodOfDay(day, timeZone);
-  const live = countedBags(db)
-    .select(['binId', 'category', sql`1`.as('bags'), 'weightGrams as grams'])
-    .where('verifiedAt', '>=', start)
-    .where('verifiedAt', '<', end);
+/** What a day's totals are made from: the bags themselves, and the totals of deleted households. */
+function bagsOfDay(db: Queries, day: string, timeZone: string): RawBuilder<unknown> {
+  const live = bagsIn(db, periodOfDay(day, timeZone));
+  return sql`
+    select * from ${live.select(['binId', 'category', sql`1`.as('bags'), 'weightGrams as grams'])} live
+    union all
+    select "binId", category, bags, grams from deleted_bags where day = ${day}`;
+}
+
+export async function recountDay(tx: Queries, day: string, timeZone: string): Promise<void> {
   const sums = categories.flatMap((category) =>
     ['bags', 'grams'].map(
       (name) => sql`coalesce(sum(${sql.ref(name)}) filter (where category = ${sql.lit(category)}), 0)`,
     ),
   );
-  return sql`
-    select cast(${day} as text), "binId", ${sql.join(sums)} from (
-      select * from ${live} live
-      union all
-      select "binId", category, bags, grams from deleted_bags where day = ${day}
-    ) bags group by "binId"`;
-}
-
-const measureList = sql.join(measures.map((name) => sql.ref(name)));
-
-export async function recountDay(tx: Queries, day: string, timeZone: string): Promise<void> {
   await tx.deleteFrom('bag_totals').where('day', '=', day).execute();
-  await sql`insert into bag_totals (day, "binId", ${measureList}) ${recounted(tx, day, timeZone)}`.execute(tx);
+  await sql`
+    insert into bag_totals (day, "binId", ${sql.join(measures.map((name) => sql.ref(name)))})
+    select cast(${day} as text), "binId", ${sql.join(sums)} from (${bagsOfDay(tx, day, timeZone)}) bags
+    group by "binId"`.execute(tx);
 }
 
 /** Selects, as `id`, the day and bin of each total that does not match its bags. */
 export function wrongTotals(db: Queries, day: string, timeZone: string): RawBuilder<unknown> {
-  const negated = measures.map((name) => sql`-${sql.ref(name)} as ${sql.ref(name)}`);
-  const differences = measures.map((name) => sql`sum(${sql.ref(name)}) <> 0`);
+  const negatedTotals = categories.map((category) => {
+    const [bags, grams] = [sql.ref(`${category}Bags`), sql.ref(`${category}Grams`)];
+    return sql`select "binId", ${sql.lit(category)}, -${bags}, -${grams} from bag_totals where day = ${day}`;
+  });
   return sql`
-    select day || ' ' || "binId" as id from (
-      select day, "binId", ${sql.join(negated)} from bag_totals where day = ${day}
-      union all
-      ${recounted(db, day, timeZone)}
-    ) both_sides group by day, "binId" having ${sql.join(differences, sql` or `)}`;
+    select distinct ${`${day} `} || "binId" as id
+    from (${sql.join([bagsOfDay(db, day, timeZone), ...negatedTotals], sql` union all `)}) both_sides
+    group by "binId", category having sum(bags) <> 0 or sum(grams) <> 0`;
 }

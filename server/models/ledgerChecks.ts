@@ -3,6 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 
 import type { Queries } from '../database/database';
 import { parseBadgeRule } from '../rules/badges';
+import { lifetimes } from '../rules/lifetimes';
 import { checkGraceMs } from '../rules/scan';
 import { streakRules } from '../rules/streak';
 import { fillsWeek } from './activeWeeks';
@@ -36,13 +37,16 @@ const categoriesSeen = sql`(${sql.join(
   categories.map((category) => sql`cast("categoriesSeen" like ${sql.lit(`%${category}%`)} as integer)`),
   sql` + `,
 )})`;
+const hasListedWeek = sql`exists (
+  select 1 from active_weeks w where w."householdId" = disposals."householdId" and w.week = disposals.week)`;
 
 const householdTotals: Check = {
   rows: sql`
     select h.*, coalesce(balance, 0) as balance, coalesce(earned, 0) as earned, coalesce(credits, 0) as credits,
       coalesce(bonuses, 0) as bonuses, coalesce(bags, 0) as bags, coalesce(kinds, 0) as kinds,
       coalesce(awarded, 0) as awarded, coalesce("bagBonuses", 0) as "bagBonuses", coalesce(taken, 0) as taken,
-      coalesce("takenBonuses", 0) as "takenBonuses", coalesce("keptBonuses", 0) as "keptBonuses"
+      coalesce("takenBonuses", 0) as "takenBonuses", coalesce("keptBonuses", 0) as "keptBonuses",
+      coalesce("filledWeeks", 0) as "filledWeeks", coalesce("listedWeeks", 0) as "listedWeeks", "unlistedBags"
     from households h
     left join (
       select "householdId", sum(delta) as balance, sum(delta) filter (where reason <> 'redeem') as earned,
@@ -51,7 +55,8 @@ const householdTotals: Check = {
     ) e on e."householdId" = h.id
     left join (
       select "householdId", count(*) as bags, count(distinct category) as kinds, sum("pointsAwarded") as awarded,
-        sum("streakBonus") as "bagBonuses"
+        sum("streakBonus") as "bagBonuses", count(distinct week) filter (where ${fillsWeek}) as "filledWeeks",
+        count(*) filter (where not ${hasListedWeek} and ${fillsWeek}) as "unlistedBags"
       from disposals group by "householdId"
     ) d on d."householdId" = h.id
     left join (
@@ -59,13 +64,15 @@ const householdTotals: Check = {
       from take_backs t cross join disposals d where d."codeId" = t."codeId" group by "householdId"
     ) t on t."householdId" = h.id
     left join (
-      select "householdId", sum(bonus) as "keptBonuses" from active_weeks group by "householdId"
+      select "householdId", sum(bonus) as "keptBonuses", count(*) as "listedWeeks"
+      from active_weeks group by "householdId"
     ) w on w."householdId" = h.id`,
   brokenIf: {
     "Each household's balance and lifetime points equal its entries, and neither is negative": sql`
       points < 0 or points <> balance or "lifetimePoints" <> earned`,
     "Each household's count of bags, categories and credits agrees with its disposals": sql`
       "disposalCount" <> bags or ${categoriesSeen} <> kinds or credits <> bags`,
+    "Each household's weeks agree with its disposals": sql`"unlistedBags" > 0 or "filledWeeks" <> "listedWeeks"`,
     "Each household's bonus entries add up to the bonuses on its receipts": sql`bonuses <> "bagBonuses"`,
     "Each household's bonuses are those of its weeks, and those that were taken back": sql`
       bonuses <> "keptBonuses" + "takenBonuses"`,
@@ -94,15 +101,17 @@ const unfoundedBags = sql`
       and e.delta > 0 and e.reason = 'correction' and e."householdId" = d."householdId")
   end`;
 
-// A week's entries may exceed its bonus, by what was taken back.
-const wrongWeeks = sql`
-  select "householdId" as id from (
-    select "householdId", week, 1 as filled, 0 as listed, 0 as unpaid from disposals where ${fillsWeek}
-    union all
-    select "householdId", week, 0, 1, bonus from active_weeks
-    union all
-    select "householdId", "refId", 0, 0, -delta from point_entries where reason = 'streak'
-  ) weeks group by "householdId", week having max(filled) <> max(listed) or sum(unpaid) > 0`;
+// Most bonuses equal one entry, so only the others are summed. A week's entries may exceed its bonus, by what was taken
+// back.
+const unpaidWeeks = sql`
+  select "householdId" as id from active_weeks except select id from households
+  union all
+  select "householdId" from (
+    select "householdId", week, bonus from active_weeks where bonus > 0
+    except select "householdId", "refId", delta from point_entries where reason = 'streak'
+  ) w where bonus > (
+    select coalesce(sum(delta), 0) from point_entries
+    where "householdId" = w."householdId" and reason = 'streak' and "refId" = week)`;
 
 /** Numbers the ISO weeks in sequence: the Mondays up to 4 January of the year, then the week within it. */
 const weekNumber = sql`((cast(substr(week, 1, 4) as integer) - 1) * 1461 / 4 - 12) / 7 + cast(substr(week, 7) as integer)`;
@@ -120,13 +129,13 @@ function bonusesOfRun(column: string): RawBuilder<number> {
 // outlasts a take-back.
 const wrongStreaks = sql`
   with weeks as (
-    select "householdId", week, bonus, ${weekNumber} - row_number() over (order by "householdId", week) as run
-    from active_weeks
+    select "householdId", bonus, week <= "lastActiveWeek" as "isPast",
+      ${weekNumber} - row_number() over (order by id, week) as run
+    from households cross join active_weeks where "householdId" = id
   ), runs as (
-    select "householdId", count(*) as length, sum(bonus) as paid,
-      count(*) filter (where week <= "lastActiveWeek") as "pastLength",
-      coalesce(sum(bonus) filter (where week <= "lastActiveWeek"), 0) as "pastPaid"
-    from weeks cross join households h where h.id = "householdId" group by "householdId", run
+    select "householdId", count(*) as length, sum(bonus) as paid, count(*) filter (where "isPast") as "pastLength",
+      coalesce(sum(bonus) filter (where "isPast"), 0) as "pastPaid"
+    from weeks group by "householdId", run
   )
   select id from households h left join (
     select "householdId", max(length) as longest, max("pastLength") as "pastLongest",
@@ -159,10 +168,17 @@ const wrongQuizPayments = sql`
   select min(id) from paid where "householdId" is not null
   group by "householdId", "quizId" having count(*) > ${sql.lit(quizRules.paidPassesPerHousehold)}`;
 
-export const ledgerChecks = (badges: { id: string; rule: string }[]): Check[] => [
+// Each record holds a mailbox's latest code for one household. Codes from before release 0.3.0 have none.
+const householdsOverLimit = (maxHouseholds: number): Rows => sql`
+  select coalesce("householdId", id) as id from mailbox_records latest
+  where kind = 'codes' and ${sql.lit(maxHouseholds)} < (
+    select count(*) from mailbox_records where "mailboxHash" = latest."mailboxHash" and kind = 'codes'
+      and at > latest.at - ${sql.lit(lifetimes.mailboxRecord)} and at <= latest.at)`;
+
+export const ledgerChecks = (badges: { id: string; rule: string }[], maxHouseholds: number): Check[] => [
   householdTotals,
   noneOf('Disposals, and disposal entries or the corrections that count a bag, match one to one', unpaidBags),
-  noneOf("Each household's weeks agree with its disposals and bonus entries", wrongWeeks),
+  noneOf('Each week belongs to a household that has the entries for its bonus', unpaidWeeks),
   noneOf("Each household's streak and bonuses agree with its weeks", wrongStreaks),
   noneOf("Each household's badges agree with its disposals", unearnedBadges(badges)),
   noneOf('Each disposal has a code of its household and category that was used in time or counted', unfoundedBags),
@@ -204,6 +220,10 @@ export const ledgerChecks = (badges: { id: string; rule: string }[]): Check[] =>
     sql`select h.id from households h
       where not exists (select 1 from users u where u.id = h."ownerId" and u."householdId" = h.id)
         or (select count(*) from users u where u."householdId" = h.id) > ${sql.lit(limits.members)}`,
+  ),
+  noneOf(
+    `A mailbox makes codes for at most ${maxHouseholds} households in any ${limits.mailboxDays} days`,
+    householdsOverLimit(maxHouseholds),
   ),
   noneOf(
     'A pause holds an earlier owner only while its household is paused or deleted',

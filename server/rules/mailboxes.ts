@@ -11,12 +11,15 @@ export function toMailbox(email: string): string {
   return isGmail ? `${name.replaceAll('.', '')}@gmail.com` : `${name}@${domain}`;
 }
 
+export const householdsPerMailbox = (rateLimitFactor: number): number =>
+  Math.ceil(limits.householdsPerMailbox * rateLimitFactor);
+
 /**
  * Throws if the mailbox is at its limit of households. `lastCodeTimes` holds the time of its latest code for each other
  * household, newest first.
  */
 export function requireRoomForHousehold(lastCodeTimes: number[], rateLimitFactor: number, now: number): void {
-  const max = Math.ceil(limits.householdsPerMailbox * rateLimitFactor);
+  const max = householdsPerMailbox(rateLimitFactor);
   const blocking = lastCodeTimes[max - 1];
   if (blocking === undefined) return;
   throw new ApiError(
