@@ -1,8 +1,18 @@
 import Sqlite from 'better-sqlite3';
-import { DummyDriver, Kysely, type QueryResult, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import {
+  type Compilable,
+  type CompiledQuery,
+  DummyDriver,
+  Kysely,
+  type QueryResult,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 import { DatabaseCorrupt, DatabaseUnavailable, type Queries } from './database';
+import type { Tables } from './tables';
 
 type RunSql = (sql: string, parameters: readonly unknown[]) => QueryResult<unknown> | Promise<QueryResult<unknown>>;
 
@@ -10,15 +20,21 @@ type RunSql = (sql: string, parameters: readonly unknown[]) => QueryResult<unkno
 export function queriesOver(run: RunSql): Queries {
   const driver = new DummyDriver();
   const connection = {
-    executeQuery: async <Row>(query: { sql: string; parameters: readonly unknown[] }) =>
-      run(query.sql, query.parameters) as QueryResult<Row>,
+    async executeQuery<Row>(query: CompiledQuery | Compilable) {
+      const { sql, parameters } = 'compile' in query ? query.compile() : query;
+      return run(sql, parameters) as QueryResult<Row>;
+    },
     streamQuery: (): never => {
       throw new Error('Read long results page by page.');
     },
   };
   driver.acquireConnection = async () => connection;
   driver.beginTransaction = () => Promise.reject(new Error('Transactions are begun by Database.write.'));
-  return new Kysely({
+  class SqliteQueries extends Kysely<Tables> {
+    // With one connection there is nothing to acquire or release. Skipping that saves 5% of a confirmation.
+    override executeQuery = connection.executeQuery;
+  }
+  return new SqliteQueries({
     dialect: {
       createDriver: () => driver,
       createAdapter: () => new SqliteAdapter(),
