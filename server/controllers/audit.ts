@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import type { Database, Queries } from '../database/database';
 import { wrongActiveMonths } from '../models/activeMonths';
 import { listBadgeRules } from '../models/badges';
@@ -7,6 +9,9 @@ import { householdsPerMailbox } from '../rules/mailboxes';
 import { monthOfDay } from '../rules/months';
 
 export type Progress = (done: number, of: number) => void;
+
+/** A third runs only where that leaves the server a core. With more, the longest check would set the time anyway. */
+const checksAtOnce = availableParallelism() > 3 ? 3 : 2;
 
 async function checkBagTotals(db: Queries): Promise<Finding[]> {
   const timeZone = await zoneOfTotals(db);
@@ -23,10 +28,7 @@ async function checkBagTotals(db: Queries): Promise<Finding[]> {
   ];
 }
 
-/**
- * Each check reads one snapshot, so it is exact beside a running server. Two run at a time, which halves a large
- * city's wait and leaves the server its cores.
- */
+/** Each check reads one snapshot, so it is exact beside a running server. */
 export async function auditLedger(
   database: Database,
   rateLimitFactor = 1,
@@ -43,6 +45,6 @@ export async function auditLedger(
       progress((done += 1), steps.length);
     }
   }
-  await Promise.all([database.report(work), database.report(work)]);
+  await Promise.all(Array.from({ length: checksAtOnce }, () => database.report(work)));
   return findings.flat();
 }
