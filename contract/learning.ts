@@ -18,6 +18,7 @@ export const episodeSchema = z
     quizId: z.string(),
     watched: z.boolean().describe('By this user.'),
     passed: z.boolean().default(false).describe('Whether this user has passed its quiz.'),
+    quizPoints: z.int().default(0).describe('What a pass would earn this user now.'),
   })
   .meta({ id: 'Episode' });
 export type Episode = z.infer<typeof episodeSchema>;

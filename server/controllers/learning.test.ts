@@ -20,7 +20,7 @@ test("episodes and quizzes come in the asked language, without answers, and the 
   await owner.call(calls.markWatched, { params: { id } });
   await owner.call(calls.markWatched, { params: { id } });
 
-  const episode = { id, quizId: id, durationMin: 2, slides: [{ text: 'PET', imageUrl: '' }] };
+  const episode = { id, quizId: id, quizPoints: 5, durationMin: 2, slides: [{ text: 'PET', imageUrl: '' }] };
   expect((await owner.attempt(calls.listEpisodes)).body.items[0]).toEqual({
     ...episode,
     title: 'Glass',
@@ -72,15 +72,22 @@ test('passes sent at once pay once, and a new household does not pay that user a
   expect(await city.context.database.read.selectFrom('quiz_attempts').selectAll().execute()).toEqual([]);
 });
 
-test('rotating accounts earn a household 10 passes and no more', async () => {
-  const { city, owner, attempt } = await classroom();
-  const paid = [];
+test('rotating accounts earn a household 10 passes and no more, as the episode says beforehand', async () => {
+  const { city, owner, id, attempt } = await classroom();
+  const otherId = await addEpisode(city);
+  const offerTo = async (user, episodeId = id) =>
+    (await user.call(calls.listEpisodes)).items.find((episode) => episode.id === episodeId).quizPoints;
+  const [offered, paid] = [[], []];
   for (let count = 0; count < 11; count += 1) {
     const member = await city.memberWith(owner);
+    offered.push(await offerTo(member));
     paid.push((await attempt(member)).pointsAwarded);
+    expect(await offerTo(member)).toBe(0);
     await member.call(calls.deleteAccount);
   }
   expect(paid).toEqual([...Array(10).fill(5), 0]);
+  expect(offered).toEqual(paid);
+  expect([await offerTo(owner), await offerTo(owner, otherId), await offerTo(await city.signIn())]).toEqual([0, 5, 5]);
   expect((await auditLedger(city.context.database)).flatMap(({ offenders }) => offenders)).toEqual([]);
 });
 

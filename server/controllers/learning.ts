@@ -24,7 +24,8 @@ async function offeredQuiz(
 }
 
 export const listEpisodes: Controller<'listEpisodes'> = async ({ database }, { caller, language }) => {
-  const userId = caller.user.id;
+  const { id: userId, householdId } = caller.user;
+  const paid = await paidPasses(database.read, { userId, householdId });
   const scores = await listScores(database.read, { userId });
   const passed = new Set(scores.filter(({ score, total }) => isPass(score, total)).map(({ quizId }) => quizId));
   return wholeList(
@@ -39,6 +40,7 @@ export const listEpisodes: Controller<'listEpisodes'> = async ({ database }, { c
       quizId: row.quizId,
       watched: row.completedAt !== null,
       passed: passed.has(row.quizId),
+      quizPoints: pointsForPass({ quizId: row.quizId, userId, householdId }, paid),
     })),
   );
 };
@@ -72,10 +74,8 @@ export const attemptQuiz: RecordController<typeof calls.attemptQuiz> = {
     await consumeRateLimits(tx, quizAttemptLimits(userId, settings.rateLimitFactor), now);
     const id = newId();
     const score = scoreAnswers(questions, body.answers);
-    const paid = await paidPasses(tx, { quizId, userId, householdId });
-    const paidToUser = paid.filter((pass) => pass.userId === userId).length;
-    const paidToHousehold = paid.filter((pass) => pass.householdId === householdId).length;
-    const pointsAwarded = isPass(score, questions.length) ? pointsForPass(paidToUser, paidToHousehold) : 0;
+    const paid = await paidPasses(tx, { userId, householdId });
+    const pointsAwarded = isPass(score, questions.length) ? pointsForPass({ quizId, userId, householdId }, paid) : 0;
 
     await addAttempt(tx, { id, userId, householdId, quizId, score, total: questions.length, pointsAwarded, at: now });
     if (pointsAwarded > 0) {

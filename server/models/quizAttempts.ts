@@ -2,12 +2,11 @@ import type { Queries } from '../database/database';
 import { prepared } from '../database/prepared';
 import type { QuizAttemptRow } from '../database/tables';
 
-/** The passes of a quiz that have paid this user, in any household, or this household, through any user. */
-export const paidPasses = prepared((db, who: { quizId: string; userId: string; householdId: string }) =>
+/** The passes that have paid this user, in any household, or this household, through any user. */
+export const paidPasses = prepared((db, who: { userId: string; householdId: string | null }) =>
   db
     .selectFrom('quiz_attempts')
-    .select(['userId', 'householdId'])
-    .where('quizId', '=', who.quizId)
+    .select(['quizId', 'userId', 'householdId'])
     .where('pointsAwarded', '>', 0)
     .where((eb) => eb('userId', '=', who.userId).or('householdId', '=', who.householdId)),
 );

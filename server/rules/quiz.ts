@@ -18,7 +18,16 @@ export function scoreAnswers(questions: Question[], answers: number[]): number {
 
 export const isPass = (score: number, total: number): boolean => score * 100 >= total * quizRules.passPercent;
 
+interface Pass {
+  quizId: string;
+  userId: string | null;
+  householdId: string | null;
+}
+
 /** A quiz pays once per user and a limited number of times per household, so that rotating accounts earns nothing. */
-export function pointsForPass(paidToUser: number, paidToHousehold: number): number {
-  return paidToUser === 0 && paidToHousehold < quizRules.paidPassesPerHousehold ? quizRules.points : 0;
+export function pointsForPass({ quizId, userId, householdId }: Pass, paid: Pass[]): number {
+  const earlier = paid.filter((pass) => pass.quizId === quizId);
+  const isUserPaid = earlier.some((pass) => pass.userId === userId);
+  const paidToHousehold = earlier.filter((pass) => pass.householdId === householdId).length;
+  return !isUserPaid && paidToHousehold < quizRules.paidPassesPerHousehold ? quizRules.points : 0;
 }

@@ -1,4 +1,4 @@
-import { type Episode, palette, quizRules, tones } from '@recycling/contract';
+import { type Episode, palette, tones } from '@recycling/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
@@ -35,7 +35,7 @@ function Thumbnail({ slides, watched }: Episode): ReactElement {
 
 export function EpisodeRow({ episode, onPress }: { episode: Episode; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { title, durationMin, watched, passed } = episode;
+  const { title, durationMin, watched, passed, quizPoints } = episode;
   return (
     <Row
       isCard
@@ -44,11 +44,8 @@ export function EpisodeRow({ episode, onPress }: { episode: Episode; onPress: ()
       leading={<Thumbnail {...episode} />}
       trailing={
         <View style={styles.quiz}>
-          {passed ? (
-            <Pill label={t('learning.quizPassed')} tone={tones.good} icon="checkmark" />
-          ) : (
-            <Pill label={t('learning.quizPays', { points: quizRules.points })} tone={tones.info} />
-          )}
+          {passed && <Pill label={t('learning.quizPassed')} tone={tones.good} icon="checkmark" />}
+          {quizPoints > 0 && <Pill label={t('learning.quizPays', { points: quizPoints })} tone={tones.info} />}
         </View>
       }
       onPress={onPress}

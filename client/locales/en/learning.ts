@@ -1,6 +1,6 @@
 export const learning = {
   title: 'Learn',
-  intro: 'Find out what goes where. Pass a quiz for the first time and earn {{points}} points.',
+  intro: 'Find out what goes where. If a quiz shows points, pass it to earn them.',
   watched: 'Watched',
   quizPassed: 'Quiz passed',
   quizPays: 'Quiz: +{{points}} points',

@@ -1,6 +1,6 @@
 export const learning = {
   title: 'Učenje',
-  intro: 'Saznajte šta gdje ide. Kad prvi put položite kviz, osvajate {{points}} bodova.',
+  intro: 'Saznajte šta gdje ide. Ako uz kviz stoje bodovi, položite ga i osvojite ih.',
   watched: 'Pogledano',
   quizPassed: 'Kviz položen',
   quizPays: 'Kviz: +{{points}} bodova',

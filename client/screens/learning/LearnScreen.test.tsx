@@ -8,7 +8,7 @@ import { launchAtHome, tap } from '@/testing/launch';
 import { pageOf } from '@/testing/samples';
 
 const slides = [{ text: 'Rinse the jar', imageUrl: '/pictures/jar.png' }];
-const episode = { id: 'e1', title: 'Jars', durationMin: 2, slides, quizId: 'q1', watched: false };
+const episode = { id: 'e1', title: 'Jars', durationMin: 2, slides, quizId: 'q1', quizPoints: 5, watched: false };
 const question = { prompt: 'Where does a jar go?', options: ['Glass', 'Paper'] };
 const attempt = { id: 'a1', userId: 'u1', quizId: 'q1', at: '2027-01-04T10:00:00.000Z', correctIndexes: [0] };
 
@@ -87,6 +87,14 @@ test('a pass whose reply was lost shows its points when the quiz is opened again
   expect(score.mock.calls[0][0].headers['Idempotency-Replay']).toBe('only');
 });
 
+test('a quiz that has paid the household all that it can promises no points', async () => {
+  answer(calls.listEpisodes, () => pageOf([{ ...episode, quizPoints: 0 }]));
+  await launchAtHome();
+  await tap('Learn', 'tab');
+  await screen.findByText('Jars');
+  expect(screen.queryByText(/^Quiz|5 points/)).toBeNull();
+});
+
 test('a row says whether its quiz still pays, and a double tap on Done opens no episode', async () => {
   answer(calls.readQuiz, () => ({ id: 'q1', version: 'a', questions: [question] }));
   answer(calls.attemptQuiz, () => ({ ...attempt, score: 1, total: 1, passed: true, pointsAwarded: 5 }));
@@ -94,7 +102,7 @@ test('a row says whether its quiz still pays, and a double tap on Done opens no 
   expect(screen.getByText('Quiz: +5 points', { includeHiddenElements: true })).toBeTruthy();
   await tap('Take quiz');
   await tap('Glass', 'radio');
-  answer(calls.listEpisodes, () => pageOf([{ ...episode, passed: true }]));
+  answer(calls.listEpisodes, () => pageOf([{ ...episode, passed: true, quizPoints: 0 }]));
   await tap('See score');
   await tap('Done');
 

@@ -1,4 +1,4 @@
-import { palette, quizRules } from '@recycling/contract';
+import { palette } from '@recycling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +16,7 @@ export function LearnScreen({ navigation }: TabProps<'Learn'>): ReactElement {
     <ListScreen
       title={t('learning.title')}
       read={useEpisodes()}
-      header={<AppText color={palette.hint}>{t('learning.intro', { points: quizRules.points })}</AppText>}
+      header={<AppText color={palette.hint}>{t('learning.intro')}</AppText>}
       renderItem={(episode) => (
         // A quiz's Done button is in the same place, so a double tap on it would hit these rows.
         <TapGuard>
