@@ -7,3 +7,10 @@ if (!Object.hasOwn) {
     '<p lang="en">This browser is too old: please update it, or update your phone.</p>' +
     '</div>';
 }
+
+// The splash's link drops what follows the # in the address. A reload keeps it, and so an invitation's code.
+document.addEventListener('click', function (event) {
+  if (!event.target.closest('#retry')) return;
+  event.preventDefault();
+  location.reload();
+});

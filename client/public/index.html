@@ -85,7 +85,7 @@
         <div id="stalled">
           <span lang="sr-Latn">Učitavanje traje dugo. Provjerite vezu.</span><br />
           This is taking long. Check your connection.
-          <a href=""><span lang="sr-Latn">Pokušaj ponovo</span> · Try again</a>
+          <a id="retry" href=""><span lang="sr-Latn">Pokušaj ponovo</span> · Try again</a>
         </div>
       </div>
     </div>

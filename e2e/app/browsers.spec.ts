@@ -1,4 +1,4 @@
-import { calls } from '@recycling/contract';
+import { calls, invitationPath } from '@recycling/contract';
 
 import { guardedApis } from '../../scripts/guardedApis';
 import { expect, test } from './phone';
@@ -63,6 +63,20 @@ test('a first visit that loses its scripts offers "Try again"', async ({ phone }
   await page.unrouteAll();
   await page.getByRole('link', { name: 'Try again' }).click();
   await expect(phone.field('E-mail')).toBeVisible();
+});
+
+test('"Try again" keeps the code of an invitation, however often the main script is lost', async ({ city, phone }) => {
+  const { page } = phone;
+  const { joinCode } = await (await city.owner()).household();
+  const tryAgain = () =>
+    Promise.all([page.waitForEvent('load'), page.getByRole('link', { name: 'Try again' }).click()]);
+  await page.route('**/index-*.js', (route) => route.abort());
+  await page.goto(city.url + invitationPath(joinCode));
+  await tryAgain();
+  await page.unrouteAll();
+  await tryAgain();
+  await phone.signIn('marko@example.org');
+  await expect(phone.field('Household code')).toHaveValue(joinCode);
 });
 
 test('a phone that was signed out while its hub was down is wiped at first contact', async ({ city, phone }) => {
