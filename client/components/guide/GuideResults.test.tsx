@@ -23,6 +23,10 @@ test("a typo in the other language is a guess in the app's, which offers a code 
   expect(screen.queryByText('Make a code for glass')).toBeNull();
   await tap(/^Jar/);
   expect(screen.getByText('Make a code for glass')).toBeTruthy();
+  expect(screen.getByText(/hazard sign/)).toBeTruthy();
+
+  await act(async () => fireEvent.changeText(field, 'paraquat jar'));
+  for (const text of ['Not in the guide', /hazard sign/]) expect(screen.getByText(text)).toBeTruthy();
 });
 
 test('an answer is headed by the name that matched, and a choice by what tells its entries apart', async () => {
@@ -40,7 +44,7 @@ test('an answer is headed by the name that matched, and a choice by what tells i
 
   await act(async () => fireEvent.changeText(field, 'window glass'));
   await screen.findByText('Window glass');
-  expect(screen.queryByText('Mirror')).toBeNull();
+  expect(screen.queryByText(/Mirror|hazard sign/)).toBeNull();
 
   await act(async () => fireEvent.changeText(field, 'jam'));
   for (const text of ['Which one do you have?', 'Jar', 'Leftover food']) expect(screen.getByText(text)).toBeTruthy();

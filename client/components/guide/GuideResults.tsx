@@ -1,3 +1,4 @@
+import { tones } from '@recycling/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +8,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useGuideSearch } from '@/hooks/useGuideSearch';
 import type { GuideMatch } from '@/rules/guide/guideSearch';
 
+import { AppText } from '../AppText';
 import { EmptyState } from '../EmptyState';
 import { QueryBoundary } from '../QueryBoundary';
 import { Row } from '../Row';
@@ -42,6 +44,11 @@ function Matches({ matches, ...choosing }: Choosing & { matches: GuideMatch[] })
   ));
   return (
     <>
+      {matches.every(({ standing }) => standing === 'guess') && (
+        <AppText variant="label" color={tones.warning.ink}>
+          {t('guide.hazardSign')}
+        </AppText>
+      )}
       {matches.length === 0 && (
         <EmptyState icon="search-outline" title={t('guide.nothing')} hint={t('guide.nothingHint')} />
       )}

@@ -8,6 +8,7 @@ export const guide = {
   related: 'Ili je nešto od ovoga?',
   nothing: 'Toga nema u vodiču',
   nothingHint: 'Probajte drugu riječ ili materijal od kojeg je.',
+  hazardSign: 'Ambalaža sa znakom opasnosti ne ide u ove kontejnere, čak ni prazna.',
   found_one: '{{count}} rezultat',
   found_few: '{{count}} rezultata',
   found_other: '{{count}} rezultata',

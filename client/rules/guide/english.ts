@@ -73,7 +73,7 @@ export const english: Grammar = {
       tablet cough antibiotic painkiller prescription aspirin paracetamol ointment inhaler insulin ampoule vial
       chemotherapy needle syringe sharps lancet injection injector epipen hypodermic cannula catheter colostomy stoma
       dialysis iv intravenous urine blood clinical infectious biohazard biohazardous firework firecracker sparkler flare
-      pyrotechnics ammunition bullet gunpowder grenade shotgun gun weapon`,
+      pyrotechnics ammunition bullet gunpowder grenade shotgun gun weapon disinfectant domestos`,
     dirty: 'dirty greasy oily soiled stained filthy unwashed unrinsed contaminated',
     wet: 'wet damp soggy soaked',
     broken: 'broken smashed shattered cracked chipped',

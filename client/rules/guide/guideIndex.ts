@@ -36,7 +36,7 @@ export interface TypedWord {
 const longestQuery = 100;
 /** Between these the screen gets a turn, so that typing goes on while a slow phone builds the index. */
 const itemsPerTurn = 12;
-const amount = /^\d+[a-z]{0,2}$/;
+const amountOrLetter = /^(\d+[a-z]{0,2}|.)$/;
 const doubts = { unfinished: 1, swap: 2, typo: 3, twoTypos: 5 };
 
 function itemsOf(entries: GuideEntry[]): Item[] {
@@ -101,7 +101,7 @@ export async function indexGuide(entries: GuideEntry[]): Promise<(query: string)
     return word;
   }
   const asTyped = (text: string): TypedWord =>
-    look({ text, names: new Map(), roles: new Set(amount.test(text) ? ['filler'] : []) }, text, 0);
+    look({ text, names: new Map(), roles: new Set(amountOrLetter.test(text) ? ['filler'] : []) }, text, 0);
   const isKnown = ({ names, roles }: TypedWord): boolean => names.size + roles.size > 0;
   const pairFor = (text: string): string[] | undefined =>
     languages.map((language) => pairs.get(stemOf(text, language))).find(Boolean);

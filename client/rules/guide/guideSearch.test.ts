@@ -14,6 +14,7 @@ const first = (query, language, within = search) => {
 test.each([
   ['a pizza box', 'Clean pizza box'],
   ['pizza boxes', 'Clean pizza box'],
+  ['pizza box w', 'Clean pizza box'],
   ['pizzabox', 'Clean pizza box'],
   ['kutija za picu', 'Clean pizza box'],
   ['greasy pizza box', 'Greasy or wet paper'],
@@ -74,7 +75,7 @@ test.each([
   ['batery', 'Battery'],
   ['newsp', 'Newspaper'],
   ['gresy pizza box', 'Greasy or wet paper'],
-  ['zorblat jar', 'Jar'],
+  ['zorblat battery box', 'Battery'],
   ['vine', 'Wine bottle'],
 ])('%j is only a guess at %j', (query, item) => {
   expect(first(query, 'en')).toBe(`guess: ${item}`);
@@ -110,6 +111,10 @@ test.each([
   'dog powder tin',
   'cold pack',
   'vitamins',
+  'domestos bottle',
+  'toilet cleaner bottle',
+  'mineral oil bottle',
+  'boca od sredstva za dezinfekciju',
   'pestcide bottle',
   'plastic kerosene jug',
   'boce od zapaljivih tekućina',
@@ -118,6 +123,15 @@ test.each([
   expect(search(query, 'en')).not.toEqual([]);
   expect(leadsToBin(query, 'en')).toBe(false);
 });
+
+test.each(['raid', 'drano', 'castrol', 'paraquat', 'cillit bang', 'belinka'])(
+  'the guide does not know %j, so no packaging of it leads to a bin',
+  (product) => {
+    const forms = ['% can', 'bottle of %', 'empty plastic % bottle', 'limenka od %', 'plastična boca od %'];
+    const queries = forms.map((form) => form.replace('%', product));
+    expect(queries.filter((query) => leadsToBin(query, 'en') || leadsToBin(query, 'sr'))).toEqual([]);
+  },
+);
 
 test('the word for a chemical rules every bin out for any packaging that held it', () => {
   const keys = /^(paint|motor-oil|pesticide|gas-cartridge|household-chemicals|hazardous|fuel|tar|car-fluids)/;
@@ -142,11 +156,11 @@ test('every name in the guide leads to its own entry', () => {
   expect(lost).toEqual([]);
 });
 
-test("a city's own entry is found without a translation, and a condition with no entry makes a guess", async () => {
+test("a city's own entry is found without a translation, and a condition with no entry gets no bin", async () => {
   const own = { item: 'Kutija od pice', aliases: [], category: 'paper', note: '', language: 'sr', key: '' };
   const within = await createGuideSearch([own, { ...own, item: 'Tegla', category: 'glass' }]);
   expect(first('kutije od pice', 'en', within)).toBe('answer: Kutija od pice');
-  expect(first('masna kutija od pice', 'sr', within)).toBe('guess: Kutija od pice');
+  expect(first('masna kutija od pice', 'sr', within)).toBeUndefined();
 });
 
 test.each(['queries.csv', 'freshQueries.csv'])('nine in ten of %s are right, and none is wrong and sure', (file) => {

@@ -7,7 +7,7 @@ import type { Condition } from './roles';
 
 export interface GuideMatch {
   entry: GuideEntry;
-  /** An answer accounts for every typed word. A guess does not, and a related entry says more than was typed. */
+  /** An answer accounts for every word as typed. A guess does not, and a related entry says more than was typed. */
   standing: 'answer' | 'guess' | 'related';
   /** The alias that was typed, where the entry's title would not make one think of it. */
   alias?: string;
@@ -82,13 +82,14 @@ function relatedAmong(judged: Judged[], answers: Found[]): Found[] {
 
 function guessesAmong(judged: Judged[]): Found[] {
   const distanceOf = ({ loose, missing, doubt }: Judged): number => loose + Math.min(missing, 2) + doubt / 4;
-  const ranked = sortedBy(
-    judged.filter(({ missing, loose, others }) => missing === 0 || (loose === 0 && others.every(namesNothing))),
-    (reading) => {
-      const { matched, hasHead, exact, isForeign, name } = reading;
-      return [distanceOf(reading), -matched.length, Number(!hasHead), -exact, Number(isForeign), name.place];
-    },
+  const possible = judged.filter(({ missing, loose, others, entry }) =>
+    // A word that is not accounted for may name a hazard, as in "Raid can", so it rules every bin out.
+    loose > 0 ? missing === 0 && !entry.category : missing === 0 || others.every(namesNothing),
   );
+  const ranked = sortedBy(possible, (reading) => {
+    const { matched, hasHead, exact, isForeign, name } = reading;
+    return [distanceOf(reading), -matched.length, Number(!hasHead), -exact, Number(isForeign), name.place];
+  });
   const near = ranked.filter((reading) => ranked[0] && distanceOf(reading) < distanceOf(ranked[0]) + 1);
   return entriesOf(near).slice(0, mostGuesses);
 }

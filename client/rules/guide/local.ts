@@ -72,7 +72,7 @@ export const local: Grammar = {
       neonka vejp toner tinta lijek medicinski farmaceutski tableta vitamin suplement kašalj pilula antibiotik aspirin
       paracetamol brufen inhalator inzulin insulin ampula citostatik igla šprica špric injekcija lanceta braunila
       kateter stoma dijaliza infuzija urin krv bolnički zarazni infektivni pirotehnika petarda vatromet municija metak
-      barut bomba granata meci raketa baklja mina čahura oružje`,
+      barut bomba granata meci raketa baklja mina čahura oružje dezinfekcija dezinfekciono asepsol domestos`,
     dirty: 'prljav zaprljan uprljan isprljan umrljan mastan masna zamašćen umašćen zauljen neopran musav',
     wet: 'mokar vlažan pokisao pokisla nakvašen natopljen',
     broken: 'razbijen slomljen polomljen razlupan polupan napukao napukla pukao pukla puknut okrnjen',

@@ -105,8 +105,7 @@ export function looseWords(reading: Reading, whole: Reading[]): TypedWord[] {
     const isMaterialTyped = [...matched, ...others].some((typed) => plays(typed, bin));
     // A jar is glass whatever food it held, but a "box" for food may be made of anything.
     if (plays(word, 'food', 'drink')) return !namesThing || (bin === 'paper' && !isMaterialTyped);
-    if (rivalsFor(word).length > 0) return true;
-    return !agrees(word) && !(namesThing && isMaterialTyped && hasHead && word.names.size === 0);
+    return rivalsFor(word).length > 0 || !agrees(word);
   }
 
   return others.filter((word) => !namesNothing(word) && (category ? looseFor(category, word) : looseForNoBin(word)));
