@@ -61,7 +61,7 @@ export function RewardCard({ reward, household, onRedeem }: Props): ReactElement
         </View>
       </View>
       <View style={styles.terms}>
-        <Pill label={t('rewards.cost', { count: cost })} tone={tone} />
+        <Pill label={t('rewards.points', { count: cost })} tone={tone} />
         {stock > 0 && (
           <AppText variant="hint" style={styles.term}>
             {`${t('rewards.stock', { stock })} · ${t('rewards.validFor', { count: validDays })}`}

@@ -59,9 +59,10 @@ test('each row of the points history says what it was for, even one of a reason 
   expect(screen.queryByText('+5')).toBeNull();
 });
 
-test('an empty points history says how to earn', async () => {
+test('Progress does not say that the whole balance can be spent, and an empty history says how to earn', async () => {
   answer(calls.listPoints, () => pageOf([]));
   await openProgress();
+  expect(await screen.findByRole('button', { name: /^Points history/ })).toHaveTextContent(/21 points(?! to spend)/);
   await tap(/^Points history/);
   expect(await screen.findByText('No points earned yet')).toBeOnTheScreen();
 });

@@ -34,7 +34,7 @@ export function ProgressScreen({ navigation }: StackProps<'Progress'>): ReactNod
       <Row
         isCard
         title={t('progress.history')}
-        hint={t('rewards.toSpend', { count: points })}
+        hint={t('rewards.points', { count: points })}
         leading={<IconSquare icon="receipt" tone={tones.good} />}
         onPress={() => navigation.navigate('PointsHistory')}
       />
