@@ -62,7 +62,7 @@ export interface MapState {
   locate: () => void;
 }
 
-export function useMapState(bins: Bin[]): MapState {
+export function useMapState(bins: Bin[], category: Category | undefined): MapState {
   const { t } = useTranslation();
   const { center: centre = prijedor, mapTiles: tiles } = useApiQuery(cityQuery).data ?? {};
   const { position, ask } = usePosition();
@@ -93,7 +93,7 @@ export function useMapState(bins: Bin[]): MapState {
 
   async function locate(): Promise<void> {
     const found = await ask(true);
-    show(openingArea(bins, centre, found));
+    show(openingArea(filterBins(bins, category), centre, found));
     if (!found) showToast(t('map.noLocation'), 'warning');
   }
   const showInstead = (others: Bin[]): void => show(openingArea(others, centre, chosen[0]));

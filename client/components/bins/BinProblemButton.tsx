@@ -11,10 +11,10 @@ import { metresBetween } from '@/rules/nearestBin';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ConfirmDialog } from '../ConfirmDialog';
-import { Field } from '../Field';
 import { IconSquare } from '../IconSquare';
 import { Notice } from '../Notice';
 import { Row } from '../Row';
+import { SearchField } from '../SearchField';
 
 const maxChoices = 3;
 
@@ -38,14 +38,7 @@ function BinChoices({ onChoose }: { onChoose: (bin: Bin) => void }): ReactElemen
   const { found } = useBinSearch(useBins(true).data ?? [], undefined, query.trim(), position);
   return (
     <>
-      <Field
-        label={t('map.search')}
-        icon="search"
-        placeholder={t('map.searchExample')}
-        value={query}
-        onChangeText={setQuery}
-        isClearable
-      />
+      <SearchField label={t('map.search')} placeholder={t('map.searchExample')} value={query} onChangeText={setQuery} />
       {found.slice(0, maxChoices).map((bin) => (
         <BinRow
           key={bin.id}

@@ -105,6 +105,19 @@ test('"Find my location" repeats the hint when it is refused', async () => {
   await waitFor(() => expect(screen.getAllByText(/^Location is off/)).toHaveLength(2));
 });
 
+test('"Find my location" shows the nearest bins of the chosen category', async () => {
+  phone.position = { latitude: prijedor.lat, longitude: prijedor.lon };
+  await openMap([...town, ...['A', 'B', 'C'].map((name) => bin(name, 0.0001, 0))]);
+  fireEvent(await screen.findByTestId('bin-map'), 'mapReady');
+  const reach = () => mockMap.animateToRegion.mock.lastCall[0].longitudeDelta / 2;
+  await waitFor(() => expect(reach()).toBeLessThan(prijedor.lon - town[0].lon));
+
+  await tap('Paper', 'radio');
+  await tap('Find my location');
+
+  await waitFor(() => expect(reach()).toBeGreaterThan(prijedor.lon - town[0].lon));
+});
+
 test('choosing a category that the open bin does not take shows the nearest bins that do', async () => {
   await openMap(town);
   fireEvent.changeText(await screen.findByLabelText('Search address'), 'tukovi');

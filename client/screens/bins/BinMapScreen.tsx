@@ -6,7 +6,6 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { Field } from '@/components/Field';
 import { FreshnessNotice } from '@/components/FreshnessNotice';
 import { IconButton } from '@/components/IconButton';
 import { QueryBoundary } from '@/components/QueryBoundary';
@@ -19,6 +18,7 @@ import { Notice } from '@/components/Notice';
 import { PullToRefresh } from '@/components/PullToRefresh';
 import { Screen } from '@/components/Screen';
 import { ScreenFrame } from '@/components/ScreenFrame';
+import { SearchField } from '@/components/SearchField';
 import { cardSurface, pageColumn, space } from '@/constants/theme';
 import { canDrawMap } from '@/device/maps';
 import { type MapState, useBins, useBinSearch, useMapState, useMarkedBins } from '@/hooks/useBins';
@@ -75,11 +75,11 @@ interface FinderProps {
 
 function BinFinder({ bins, read, request }: FinderProps): ReactElement {
   const { t } = useTranslation();
-  const map = useMapState(bins);
+  const [category, setCategory] = useState<Category>();
+  const map = useMapState(bins, category);
   const [typed, setTyped] = useState('');
   const [wantsList, setWantsList] = useState(false);
   const query = useDeferredValue(typed.trim());
-  const [category, setCategory] = useState<Category>();
   const marked = useMarkedBins(bins, category);
   const { found, near } = useBinSearch(bins, category, query, map.position);
   const hasMap = canDrawMap();
@@ -125,14 +125,11 @@ function BinFinder({ bins, read, request }: FinderProps): ReactElement {
     <ScreenFrame title={t('map.title')} aside={hasMap && otherView}>
       {hasSearch && (
         <View style={[styles.search, styles.spaced]}>
-          <Field
+          <SearchField
             label={t('map.search')}
-            icon="search"
             placeholder={t('map.searchExample')}
             value={typed}
             onChangeText={setTyped}
-            enterKeyHint="search"
-            isClearable
           />
         </View>
       )}

@@ -8,10 +8,10 @@ import { Button } from '@/components/Button';
 import { Chips } from '@/components/Chips';
 import { CategoryTile } from '@/components/codes/CategoryTile';
 import { CodeRow } from '@/components/codes/CodeRow';
-import { Field } from '@/components/Field';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
 import { Section } from '@/components/Section';
 import { Spinner } from '@/components/Spinner';
 import { TapGuard } from '@/components/TapGuard';
@@ -78,16 +78,7 @@ export function NewCodeScreen({ navigation }: StackProps<'NewCode'>): ReactEleme
       {isOnline && isAtLimit && <ActiveLimitNotice />}
       {!isBlocked && failure && <RequestNotice failure={failure} onRetry={retry} />}
 
-      <Field
-        label={t('guide.label')}
-        icon="search"
-        placeholder={t('guide.example')}
-        value={query}
-        onChangeText={setQuery}
-        autoCapitalize="none"
-        enterKeyHint="search"
-        isClearable
-      />
+      <SearchField label={t('guide.label')} placeholder={t('guide.example')} value={query} onChangeText={setQuery} />
 
       {view === 'guide' && (
         <Suspense fallback={<Spinner />}>
