@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test';
+import { calls, invitationPath } from '@recycling/contract';
 
 import { demoCalls } from '../../server/demo/demoCalls';
 import { Caller } from '../../server/testing/caller';
@@ -7,7 +8,7 @@ import { ownerWith } from './offers';
 import { expect, type Phone, test } from './phone';
 import { expectTextsToFit, phoneSizes, resize, screenCheck, smallPhone } from './screenCheck';
 
-// These walks visit every screen, with the widest letters on the smallest phone. Add a new screen to one of them.
+// These walks visit every screen and dialog, with the widest letters on the smallest phone. Add a new one to them.
 test.use({ locale: 'sr-Cyrl-BA' });
 test.beforeEach(({ phone }) => resize(phone, smallPhone));
 
@@ -152,10 +153,56 @@ test('no other screen has a text that does not fit, or a Latin word but names an
 
   await phone.openTab('Подешавања');
   await check(page.getByRole('switch'));
+});
+
+test('the other dialogs fit too', async ({ city, phone }) => {
+  test.slow();
+  const { page } = phone;
+  const owner = await city.owner('Ковачевићи');
+  await (await city.memberWith(owner)).call(calls.renameUser, { body: { displayName: 'Милорад' } });
+  await owner.issue('glass');
+  const check = cyrillicCheck(phone, owner.user.displayName);
+  const dialog = page.getByRole('dialog');
+  async function checkAndDismiss(shown = dialog): Promise<void> {
+    await check(shown);
+    await dialog.getByRole('button').last().click();
+    await expect(dialog).toHaveCount(0);
+  }
+  await phone.launchSignedIn(owner);
+
+  await phone.openTab('Подешавања');
+  for (const name of [/^Промијените име/, 'Одјави се', 'Одјави друге телефоне']) {
+    await phone.tap(name);
+    await checkAndDismiss();
+  }
   await phone.tap('Обриши налог');
-  await check(page.getByRole('dialog'));
-  await phone.tap('Одустани', /^Домаћинство/);
+  await dialog.getByRole('radio').last().click();
+  await checkAndDismiss(dialog.getByRole('alert'));
+
+  await phone.tap(/^Домаћинство/);
   await check(phone.text('Чланови'));
+  for (const name of ['Промијени код', 'Уклони члана Милорад', 'Обриши домаћинство']) {
+    await phone.tap(name);
+    await checkAndDismiss();
+  }
+  await phone.tap(/^Предај домаћинство/);
+  await dialog.getByRole('radio').click();
+  await check(phone.button('Предај члану Милорад'));
+  await phone.tap('Предај члану Милорад', 'Напусти домаћинство');
+  await checkAndDismiss();
+
+  await page.goto(`${city.url}/privacy`);
+  await page.goto(city.url + invitationPath('K7MP2XQ9'));
+  await checkAndDismiss();
+  await expect(phone.text(/^Истиче за/)).toBeVisible();
+  await phone.loseSignal();
+  await check(page.getByRole('alert'));
+  await phone.tap('Код за стакло', 'Овај контејнер не ради');
+  await dialog.getByRole('button').filter({ hasText: 'made up' }).first().click();
+  await checkAndDismiss(phone.text(/Пријава је сачувана/));
+  await check(phone.button('Врећа је убачена'));
+  await phone.tap('Назад');
+  await checkAndDismiss();
 });
 
 for (const size of phoneSizes) {

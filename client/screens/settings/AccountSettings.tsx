@@ -60,8 +60,8 @@ export function AccountSettings({ account }: { account: Account }): ReactElement
       </Section>
       <YourData />
       <CityContact />
-      {asking === 'signOutOthers' && <SignOutOthersDialog hasHousehold={account.household !== null} onClose={close} />}
-      {asking === 'name' && <RenameDialog current={account.user.displayName} onClose={close} />}
+      {asking === 'signOutOthers' && <SignOutOthersDialog account={account} onClose={close} />}
+      {asking === 'name' && <RenameDialog account={account} onClose={close} />}
       {asking === 'delete' && <DeleteAccountDialog account={account} onClose={close} />}
       {asking === 'signOut' && (
         <ConfirmDialog

@@ -1,18 +1,13 @@
+import type { Account } from '@recycling/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/AppText';
 import { MutationDialog } from '@/components/MutationDialog';
-import { Notice } from '@/components/Notice';
 import { useApiMutation } from '@/hooks/useApiMutation';
 import { signOutOthers } from '@/services/profile';
 
-export function SignOutOthersDialog({
-  hasHousehold,
-  onClose,
-}: {
-  hasHousehold: boolean;
-  onClose: () => void;
-}): ReactElement {
+export function SignOutOthersDialog({ account, onClose }: { account: Account; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const signingOut = useApiMutation<void, void>(signOutOthers);
   return (
@@ -24,7 +19,7 @@ export function SignOutOthersDialog({
       onConfirm={() => signingOut.run(undefined, onClose)}
       onDismiss={onClose}
     >
-      {hasHousehold && <Notice tone="info" text={t('settings.signOutOthersCodes')} />}
+      {account.household && <AppText variant="label">{t('settings.signOutOthersCodes')}</AppText>}
     </MutationDialog>
   );
 }
