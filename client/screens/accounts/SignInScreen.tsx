@@ -3,7 +3,6 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { InstallHint } from '@/components/accounts/InstallHint';
 import { WelcomeFrame } from '@/components/accounts/WelcomeFrame';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -12,6 +11,7 @@ import { Intro } from '@/components/Intro';
 import { LanguageChips } from '@/components/LanguageChips';
 import { NeedsConnection } from '@/components/NeedsConnection';
 import { Notice } from '@/components/Notice';
+import { isIphoneBrowserTab } from '@/device/page';
 import { useContact } from '@/hooks/useContact';
 import { type FieldState, useField } from '@/hooks/useField';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -46,7 +46,8 @@ function AddressStep({ address }: { address: FieldState }): ReactElement {
   return (
     <>
       {wasRevoked && <Notice tone="warning" text={t('signIn.sessionEnded')} />}
-      <InstallHint />
+      {/* Safari wipes a site's storage after 7 days without a visit, and an installed app has storage of its own. */}
+      {isIphoneBrowserTab() && <Notice tone="info" icon="share-outline" text={t('signIn.installFirst')} />}
       <Intro title={t('signIn.title')} text={t('signIn.intro')} />
       <Field
         {...address.props}

@@ -96,33 +96,24 @@ export function HandOverDialog({ household, others, onClose }: Props & { others:
   );
 }
 
-export function LeaveDialog({ household, userId, onClose }: Props & { userId: string }): ReactElement {
-  const { t } = useTranslation();
-  const leaving = useApiMutation(leaveHousehold);
-  return (
-    <MutationDialog
-      isDestructive
-      title={t('household.leaveQuestion', { name: household.name })}
-      message={t('household.leaveWarning')}
-      confirmLabel={t('household.leave')}
-      write={leaving}
-      onConfirm={() => leaving.run({ id: household.id, userId })}
-      onDismiss={onClose}
-    />
-  );
-}
+const exits: Record<'leave' | 'delete', typeof leaveHousehold> = {
+  leave: leaveHousehold,
+  delete: ({ id }) => deleteHousehold(id),
+};
 
-export function DeleteDialog({ household, onClose }: Props): ReactElement {
+type ExitProps = Props & { exit: keyof typeof exits; userId: string };
+
+export function ExitDialog({ household: { id, name }, exit, userId, onClose }: ExitProps): ReactElement {
   const { t } = useTranslation();
-  const deletion = useApiMutation(deleteHousehold);
+  const exiting = useApiMutation(exits[exit]);
   return (
     <MutationDialog
       isDestructive
-      title={t('household.deleteQuestion', { name: household.name })}
-      message={t('household.deleteWarning')}
-      confirmLabel={t('household.delete')}
-      write={deletion}
-      onConfirm={() => deletion.run(household.id)}
+      title={t(`household.${exit}Question`, { name })}
+      message={t(`household.${exit}Warning`)}
+      confirmLabel={t(`household.${exit}`)}
+      write={exiting}
+      onConfirm={() => exiting.run({ id, userId })}
       onDismiss={onClose}
     />
   );

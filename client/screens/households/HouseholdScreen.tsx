@@ -20,14 +20,7 @@ import type { StackProps } from '@/navigation/routes';
 import { accountQuery } from '@/services/accounts';
 import { copyInvitation, shareJoinCode } from '@/services/sharing';
 
-import {
-  DeleteDialog,
-  HandOverDialog,
-  LeaveDialog,
-  type Member,
-  RegenerateDialog,
-  RemoveDialog,
-} from './HouseholdDialogs';
+import { ExitDialog, HandOverDialog, type Member, RegenerateDialog, RemoveDialog } from './HouseholdDialogs';
 
 export function HouseholdScreen({ navigation }: StackProps<'Household'>): ReactNode {
   const { t } = useTranslation();
@@ -108,8 +101,7 @@ export function HouseholdScreen({ navigation }: StackProps<'Household'>): ReactN
       </RowGroup>
       {asking === 'regenerate' && <RegenerateDialog {...dialog} />}
       {asking === 'handOver' && <HandOverDialog {...dialog} others={others} />}
-      {asking === 'leave' && <LeaveDialog {...dialog} userId={user.id} />}
-      {asking === 'delete' && <DeleteDialog {...dialog} />}
+      {(asking === 'leave' || asking === 'delete') && <ExitDialog {...dialog} exit={asking} userId={user.id} />}
       {typeof asking === 'object' && <RemoveDialog {...dialog} member={asking} />}
     </Screen>
   );
