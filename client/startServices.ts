@@ -1,3 +1,5 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+
 import { startCrashReports } from '@/device/crashReports';
 import { registerServiceWorker } from '@/device/page';
 import { watchReducedMotion } from '@/hooks/useReducedMotion';
@@ -13,6 +15,8 @@ export function startServices(): void {
   hasStarted = true;
   startCrashReports();
   startTranslations();
+  // Or each icon would ask for the font, and be drawn twice.
+  Ionicons.loadFont().catch(console.warn);
   persistQueries();
   startCacheCleanup();
   watchReducedMotion();

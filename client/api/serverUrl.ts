@@ -1,9 +1,12 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-const setting: unknown = Constants.expoConfig?.extra?.serverUrl;
-const developmentHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
-const chosen = typeof setting === 'string' && setting ? setting.replace(/\/$/, '') : `http://${developmentHost}:3001`;
+/** With no setting, a phone tries the computer that runs Expo. */
+function configuredUrl(): string {
+  const setting: unknown = Constants.expoConfig?.extra?.serverUrl;
+  const developmentHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
+  return typeof setting === 'string' && setting ? setting.replace(/\/$/, '') : `http://${developmentHost}:3001`;
+}
 
-/** The web build talks to the server that serves it. With no setting, a phone tries the computer that runs Expo. */
-export const serverUrl: string = Platform.OS === 'web' && !__DEV__ ? location.origin : chosen;
+/** The web build talks to the server that serves it. */
+export const serverUrl: string = Platform.OS === 'web' && !__DEV__ ? location.origin : configuredUrl();

@@ -62,7 +62,7 @@ export function useApiMutation<Input, Result>(
     input: variables,
     failure: error ? describeError(error) : undefined,
     reset() {
-      if (!isRunning.current) reset();
+      if (error && !isRunning.current) reset();
     },
   };
 }

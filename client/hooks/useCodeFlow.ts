@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 
 import { holdFullBrightness } from '@/device/brightness';
 import { vibrateFor } from '@/device/haptics';
@@ -55,7 +55,8 @@ export function useCodeFlow(codeId: string, chosenIds: string[] | undefined): Co
   const recent = codes.find(({ id }) => id === flow.shownId);
   const bags = flow.step === 'summary' ? visitCodes(flow, codes) : recent ? [recent] : [];
   const awaited = bags.find((code) => code.isWaiting || isScannable(code));
-  const mustPoll = isWatched && awaited !== undefined && !(isLive && hasSignal);
+  // Deferred, so that the QR is drawn before the first request.
+  const mustPoll = useDeferredValue(isWatched && awaited !== undefined && !(isLive && hasSignal), false);
   const single = useApiQuery({
     ...codeQuery(awaited?.id ?? flow.shownId),
     enabled: mustPoll || !recent,

@@ -7,7 +7,7 @@ import {
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { palette } from '@recycling/contract';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { Deferred } from '@/components/Deferred';
@@ -41,17 +41,10 @@ function BackgroundWork(): null {
 }
 
 /** Everything that a member of a household can open. */
-export function HouseholdNavigator(): ReactElement {
-  const [isReady, setIsReady] = useState(false);
+export const HouseholdNavigator = memo(function HouseholdNavigator(): ReactElement {
   const isStill = useReducedMotion() || Platform.OS === 'web';
   return (
-    <NavigationContainer
-      ref={navigation}
-      theme={theme}
-      linking={linking}
-      documentTitle={{ enabled: false }}
-      onReady={() => setIsReady(true)}
-    >
+    <NavigationContainer ref={navigation} theme={theme} linking={linking} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, cardStyle: styles.card, animation: isStill ? 'none' : 'default' }}
       >
@@ -89,14 +82,13 @@ export function HouseholdNavigator(): ReactElement {
           getComponent={() => require('@/screens/households/HouseholdScreen').HouseholdScreen}
         />
       </Stack.Navigator>
-      {isReady && (
-        <Deferred>
-          <BackgroundWork />
-        </Deferred>
-      )}
+      {/* This also makes a tapped notification wait until the navigator can open its code. */}
+      <Deferred>
+        <BackgroundWork />
+      </Deferred>
     </NavigationContainer>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flex: 1 },

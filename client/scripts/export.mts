@@ -20,6 +20,8 @@ if (process.argv[2] === 'web') {
     WEB_BASE_URL: '/app',
     EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
     EXPO_UNSTABLE_TREE_SHAKING: '1',
+    // Plain exports, in place of a getter for each, make the scripts a tenth smaller and let more modules run late.
+    EXPO_UNSTABLE_LIVE_BINDINGS: '0',
   });
   await finishWebBuild('build/web');
   rmSync('../dist/app', { recursive: true, force: true });

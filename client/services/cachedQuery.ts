@@ -12,7 +12,10 @@ type Cursor = string | undefined;
 export type Pages<Item> = InfiniteData<Page<Item>, Cursor>;
 export type PagedQuery<Item> = UseInfiniteQueryOptions<Page<Item>, Error, Pages<Item>, ScopedKey, Cursor>;
 
-/** A query whose last result is stored on the phone, and shown until a newer one arrives. */
+/**
+ * A query whose last result is stored on the phone, and shown until a newer one arrives. TanStack's persisters restore
+ * after the first frame, and either miss what the hub puts in the cache or rewrite all of it on each change.
+ */
 export function cachedQuery<Data>(key: ScopedKey, schema: z.ZodType<Data>, fetch: () => Promise<Data>): Query<Data> {
   return {
     queryKey: key,

@@ -75,16 +75,25 @@ function cacheCodes(told: StoredCode[]): void {
   queryClient.setQueryData<CodeList>(codesKey, { items: [...byId.values()].sort(oldestFirst), isComplete });
 }
 
-/** Shows a change at once. The refetch also cancels any older fetch, which would undo it. */
-function acceptReply(codes: StoredCode[]): void {
-  cacheCodes(codes);
+/** After a change to the cache, this also cancels any older fetch, which would undo it. */
+function refetchCodes(): void {
   queryClient.invalidateQueries({ queryKey: codesKey });
   queryClient.invalidateQueries({ queryKey: historyKey });
 }
 
-export function updateCode(id: string, change: Partial<StoredCode>): void {
+function acceptReply(codes: StoredCode[]): void {
+  cacheCodes(codes);
+  refetchCodes();
+}
+
+export function updateCachedCode(id: string, change: Partial<StoredCode>): void {
   const known = findCached(id);
-  acceptReply(known ? [{ ...known, ...change }] : []);
+  if (known) cacheCodes([{ ...known, ...change }]);
+}
+
+export function updateCode(id: string, change: Partial<StoredCode>): void {
+  updateCachedCode(id, change);
+  refetchCodes();
 }
 
 export function markAsSeen(ids: string[]): void {

@@ -7,13 +7,22 @@ import { serverNow } from '@/store/serverClock';
 import { useShownCode } from '@/store/shownCode';
 
 import { updateCachedHousehold } from './accounts';
-import { updateCode } from './codes';
+import { updateCachedCode, updateCode } from './codes';
 import { resync, onResume } from './connection';
 import { localPushNotifier, receiptNotification } from './pushNotifier';
 import { accountKey, queryClient, refreshHousehold } from './queryClient';
 
 // A hub event has no scan kind or time, so these stand in until the next fetch.
 const justChecked = (): { kind: 'check'; at: string } => ({ kind: 'check', at: new Date(serverNow()).toISOString() });
+
+const refreshDelayMs = 50;
+let refreshTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** Lets the points be drawn first, and makes one refetch for a bag's two events. */
+function refreshSoon(): void {
+  clearTimeout(refreshTimer);
+  refreshTimer = setTimeout(refreshHousehold, refreshDelayMs);
+}
 
 // Each event goes straight into the cache, so the screen changes before any refetch.
 const handlers: HubHandlers = {
@@ -23,13 +32,13 @@ const handlers: HubHandlers = {
   },
   codeUsed(receipt) {
     const { codeId, usedAt, binId } = receipt;
-    updateCode(codeId, { status: 'used', usedAt, binId, lastScan: null, receipt });
+    updateCachedCode(codeId, { status: 'used', usedAt, binId, lastScan: null, receipt });
     localPushNotifier.deliver(receiptNotification(receipt));
-    refreshHousehold();
+    refreshSoon();
   },
   pointsChanged({ points }) {
     updateCachedHousehold((household) => household && { ...household, points });
-    queryClient.invalidateQueries({ queryKey: ['household'] }, { cancelRefetch: false });
+    refreshSoon();
   },
   codeRejected({ codeId, ...refusal }) {
     updateCode(codeId, { lastScan: { ...refusal, ...justChecked() } });
@@ -54,6 +63,7 @@ export function subscribeToHub(token: string): () => void {
   const stopReconnecting = onResume(hub.reconnectNow);
   return () => {
     stopReconnecting();
+    clearTimeout(refreshTimer);
     hub.close();
     useConnection.setState({ isLive: false });
   };

@@ -4,6 +4,7 @@ import type * as z from 'zod';
 
 import { readStored, writeStored } from '@/device/storedJson';
 import { cacheStorage } from '@/device/cacheStorage';
+import { useConnection } from '@/store/connection';
 import { useSession } from '@/store/session';
 
 /** The first element is the query's scope. `household` queries are dropped when the user's household changes. */
@@ -25,7 +26,13 @@ export const queryClient = new QueryClient({
   mutationCache: new MutationCache({ onError: handleNoHousehold }),
   defaultOptions: {
     // `watchConnection` decides when to refetch, alike on a phone and the web.
-    queries: { networkMode: 'always', retry: false, staleTime: 10_000, refetchOnWindowFocus: false },
+    queries: {
+      networkMode: 'always',
+      retry: false,
+      staleTime: 10_000,
+      refetchOnWindowFocus: false,
+      refetchOnMount: () => useConnection.getState().isOnline,
+    },
     // A paused write would fire long after the user has walked away.
     mutations: { networkMode: 'always', gcTime: 0 },
   },

@@ -1,10 +1,10 @@
 import { matchLocale, locales } from '@recycling/contract';
-import { getLocales, type Locale as DeviceLocale } from 'expo-localization';
 import * as z from 'zod';
 import { create } from 'zustand';
 
 import { readStored, writeStored } from '@/device/storedJson';
 import { cacheStorage } from '@/device/cacheStorage';
+import { preferredLanguages } from '@/device/languages';
 
 const preferencesSchema = z.object({ language: z.enum(locales), wantsNotifications: z.boolean() });
 type Preferences = z.infer<typeof preferencesSchema>;
@@ -13,13 +13,9 @@ type Preferences = z.infer<typeof preferencesSchema>;
 const readChoices = (): Partial<Preferences> | undefined =>
   readStored(cacheStorage, 'preferences', preferencesSchema.partial());
 
-// A phone may leave its language's usual script out of the tag, as in `sr-BA`.
-const tagWithScript = ({ languageTag, languageCode, languageScriptCode }: DeviceLocale): string =>
-  languageScriptCode ? `${languageCode}-${languageScriptCode}` : languageTag;
-
 /** These belong to the phone, and outlast a sign-out. */
 export const usePreferences = create<Preferences>(() => ({
-  language: matchLocale(...getLocales().map(tagWithScript)),
+  language: matchLocale(...preferredLanguages()),
   wantsNotifications: true,
   ...readChoices(),
 }));

@@ -1,5 +1,5 @@
 import { limits, tones } from '@recycling/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
@@ -45,7 +45,7 @@ function NoPoints({ code }: { code: Code }): ReactElement {
 }
 
 /** What stands in place of the QR once a code is Waiting or has ended. */
-export function EndedCode({ code, isNews }: { code: Code; isNews: boolean }): ReactElement {
+export const EndedCode = memo(function EndedCode({ code, isNews }: { code: Code; isNews: boolean }): ReactElement {
   const { t } = useTranslation();
   const { receipt } = code;
   const isCountedByCity = receipt !== undefined && code.status !== 'used';
@@ -74,7 +74,7 @@ export function EndedCode({ code, isNews }: { code: Code; isNews: boolean }): Re
       )}
     </>
   );
-}
+});
 
 /** The end of a visit with several bags. Only what bins have confirmed is added up. */
 export function TripSummary({ codes, onOpen }: { codes: Code[]; onOpen: (codeId: string) => void }): ReactElement {
