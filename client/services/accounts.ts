@@ -11,7 +11,7 @@ import { setSession, useSession } from '@/store/session';
 import { cachedCall } from './cachedQuery';
 import { createOutbox } from './outbox';
 import { renameUser } from './profile';
-import { accountKey, queryClient } from './queryClient';
+import { accountKey, invalidateQueries, queryClient } from './queryClient';
 
 export const accountQuery = cachedCall(accountKey, calls.readAccount, {});
 
@@ -41,7 +41,7 @@ export function updateCachedHousehold(change: (household: Household | null) => H
     (account) => account && { ...account, household: change(account.household) },
   );
   // Also cancels any older fetch that is still in flight.
-  queryClient.invalidateQueries({ queryKey: accountKey });
+  invalidateQueries({ queryKey: accountKey });
 }
 
 /**
@@ -59,7 +59,7 @@ async function enterHousehold(
   invitation.clear();
   const entered = await enter();
   if (entered) return updateCachedHousehold(() => entered);
-  await queryClient.invalidateQueries({ queryKey: accountKey }, { throwOnError: true });
+  await invalidateQueries({ queryKey: accountKey }, { throwOnError: true });
   const found = queryClient.getQueryData<Account>(accountKey)?.household;
   if (found && !isAskedFor(found)) showToast(t('household.alreadyIn', { name: found.name }), 'warning');
 }

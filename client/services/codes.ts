@@ -30,7 +30,15 @@ import { serverNow } from '@/store/serverClock';
 
 import { cachedQuery, type PagedQuery, pagedQuery, type Query } from './cachedQuery';
 import { createOutbox } from './outbox';
-import { isOwnHousehold, queryClient, readCached, refreshHousehold, type ScopedKey, storageKey } from './queryClient';
+import {
+  invalidateQueries,
+  isOwnHousehold,
+  queryClient,
+  readCached,
+  refreshHousehold,
+  type ScopedKey,
+  storageKey,
+} from './queryClient';
 
 const codesKey: ScopedKey = ['household', 'codes'];
 const historyKey: ScopedKey = ['household', 'history'];
@@ -77,8 +85,8 @@ function cacheCodes(told: StoredCode[]): void {
 
 /** After a change to the cache, this also cancels any older fetch, which would undo it. */
 function refetchCodes(): void {
-  queryClient.invalidateQueries({ queryKey: codesKey });
-  queryClient.invalidateQueries({ queryKey: historyKey });
+  invalidateQueries({ queryKey: codesKey });
+  invalidateQueries({ queryKey: historyKey });
 }
 
 function acceptReply(codes: StoredCode[]): void {
@@ -204,7 +212,7 @@ export async function completeBags({ bags, fallback }: { bags: Bag[]; fallback: 
   try {
     issued = await issueCodes(missing, key);
   } catch (error) {
-    queryClient.invalidateQueries({ queryKey: codesKey });
+    invalidateQueries({ queryKey: codesKey });
     const isRefused = !isOutcomeUnknown(error) || hasErrorCode(error, 'rate_limited');
     if (isRefused && missingCategories(fallback).length === 0) return fallback;
     throw error;

@@ -9,7 +9,7 @@ import { usePreferences } from '@/store/preferences';
 import { signOutOutbox } from './accounts';
 import { binProblemOutbox } from './binProblems';
 import { watchedOutbox } from './learning';
-import { queryClient, refreshHousehold } from './queryClient';
+import { invalidateQueries, queryClient, refreshHousehold } from './queryClient';
 
 const probeEveryMs = 5000;
 
@@ -50,7 +50,7 @@ export function watchConnection(): () => void {
   const stopResyncing = onResume(resync);
   // Some of the server's responses are in the user's language.
   const stopWatchingLanguage = usePreferences.subscribe((now, before) => {
-    if (now.language !== before.language) queryClient.invalidateQueries();
+    if (now.language !== before.language) invalidateQueries();
   });
 
   return () => {

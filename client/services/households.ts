@@ -3,7 +3,7 @@ import { calls, type Household } from '@recycling/contract';
 import { send, sendUnlessDone } from '@/api/http';
 
 import { updateCachedHousehold } from './accounts';
-import { accountKey, queryClient } from './queryClient';
+import { accountKey, invalidateQueries } from './queryClient';
 
 interface Membership {
   id: string;
@@ -12,7 +12,7 @@ interface Membership {
 
 /** The change may have gone through although its reply was lost, and the account will show it. */
 function refetchAndRethrow(error: unknown): never {
-  queryClient.invalidateQueries({ queryKey: accountKey });
+  invalidateQueries({ queryKey: accountKey });
   throw error;
 }
 

@@ -14,7 +14,7 @@ import { cacheStorage } from '@/device/cacheStorage';
 
 import { cachedCall, type Query } from './cachedQuery';
 import { createOutbox } from './outbox';
-import { queryClient, refreshHousehold, type ScopedKey, storageKey } from './queryClient';
+import { invalidateQueries, refreshHousehold, type ScopedKey, storageKey } from './queryClient';
 
 export const episodesKey: ScopedKey = ['city', 'episodes'];
 const quizKey = (id: string): ScopedKey => ['city', 'quiz', id];
@@ -33,7 +33,7 @@ export const watchedOutbox = createOutbox(
   () => storageKey(['watchedMarks']),
   async (id) => {
     await send(calls.markWatched, { params: { id } });
-    queryClient.invalidateQueries({ queryKey: episodesKey });
+    invalidateQueries({ queryKey: episodesKey });
   },
 );
 
@@ -49,10 +49,10 @@ export async function attemptQuiz({ quiz, answers }: AnsweredQuiz, idempotencyKe
   try {
     const attempt = await send(calls.attemptQuiz, { params: { id }, body: { answers, version }, idempotencyKey });
     if (attempt.pointsAwarded > 0) refreshHousehold();
-    if (attempt.passed) queryClient.invalidateQueries({ queryKey: episodesKey });
+    if (attempt.passed) invalidateQueries({ queryKey: episodesKey });
     return { quiz, answers, attempt };
   } catch (error) {
-    if (hasErrorCode(error, 'quiz_changed')) await queryClient.invalidateQueries({ queryKey: quizKey(id) });
+    if (hasErrorCode(error, 'quiz_changed')) await invalidateQueries({ queryKey: quizKey(id) });
     throw error;
   }
 }

@@ -5,12 +5,12 @@ import { send, sendUnlessDone } from '@/api/http';
 import { showToast } from '@/device/toast';
 import { setSession, useSession } from '@/store/session';
 
-import { accountKey, queryClient, refreshHousehold } from './queryClient';
+import { accountKey, invalidateQueries, queryClient, refreshHousehold } from './queryClient';
 
 export async function renameUser(displayName: string): Promise<void> {
   const user = await send(calls.renameUser, { body: { displayName } });
   queryClient.setQueryData<Account>(accountKey, (account) => account && { ...account, user });
-  queryClient.invalidateQueries({ queryKey: accountKey });
+  invalidateQueries({ queryKey: accountKey });
 }
 
 /** What becomes of a household whose owner goes while others are in it. */

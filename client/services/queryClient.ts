@@ -1,5 +1,14 @@
 import { type Account, hasErrorCode } from '@recycling/contract';
-import { MutationCache, QueryCache, QueryClient, type QueryKey } from '@tanstack/react-query';
+import {
+  type InvalidateOptions,
+  matchQuery,
+  MutationCache,
+  type Query,
+  QueryCache,
+  QueryClient,
+  type QueryFilters,
+  type QueryKey,
+} from '@tanstack/react-query';
 import type * as z from 'zod';
 
 import { readStored, writeStored } from '@/device/storedJson';
@@ -18,7 +27,7 @@ function handleNoHousehold(error: unknown): void {
   if (!hasErrorCode(error, 'no_household')) return;
   queryClient.setQueryData<Account>(accountKey, (account) => account && { ...account, household: null });
   // The refetched account says why the user no longer has the household.
-  queryClient.invalidateQueries({ queryKey: accountKey });
+  invalidateQueries({ queryKey: accountKey });
 }
 
 export const queryClient = new QueryClient({
@@ -41,9 +50,18 @@ export const queryClient = new QueryClient({
 export const readCached = <Data>(key: QueryKey, schema: z.ZodType<Data>): Data | undefined =>
   readStored(cacheStorage, storageKey(key), schema);
 
+/** Refetches after a change. TanStack alone would let a query's first fetch finish, though it predates the change. */
+export async function invalidateQueries(filters?: QueryFilters, options?: InvalidateOptions): Promise<void> {
+  const isFirstFetch = (query: Query): boolean => query.state.data === undefined && matchQuery(filters ?? {}, query);
+  await Promise.all([
+    queryClient.cancelQueries({ predicate: isFirstFetch }),
+    queryClient.invalidateQueries(filters, options),
+  ]);
+}
+
 /** Fetches the account and everything of the household again. */
 export async function refreshHousehold(): Promise<void> {
-  await queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'city' });
+  await invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'city' });
 }
 
 /** Guards against a late response from a household that the user has left. */

@@ -4,7 +4,7 @@ import { send } from '@/api/http';
 import { changedTerms } from '@/rules/changedTerms';
 
 import { type Pages, pagedQuery } from './cachedQuery';
-import { isOwnHousehold, queryClient, refreshHousehold } from './queryClient';
+import { invalidateQueries, isOwnHousehold, queryClient, refreshHousehold } from './queryClient';
 
 export const rewardsQuery = pagedQuery(['city', 'rewards'], calls.listRewards.reply, (cursor) =>
   send(calls.listRewards, { query: { cursor } }),
@@ -52,7 +52,7 @@ export async function redeemReward({ id, cost, version }: Reward, idempotencyKey
   } finally {
     // The stock and balance on screen may also be out of date after an error or a lost response.
     refreshHousehold();
-    const offers = queryClient.invalidateQueries({ queryKey: rewardsQuery.queryKey });
+    const offers = invalidateQueries({ queryKey: rewardsQuery.queryKey });
     if (mustShowTerms) await offers;
   }
 }

@@ -152,6 +152,27 @@ test("another member's voucher shows after a start with no signal, and expires o
   await expect(phone.text(/^Expired on/)).toBeVisible();
 });
 
+test('a voucher that is bought while the first list is on its way still shows', async ({ city, phone }) => {
+  await offerBun(city);
+  const ana = await ownerWith(city, 20);
+  const marko = await city.memberWith(ana);
+  let isBought = false;
+  const held = [];
+  await phone.page.route(/\/vouchers(\?|$)/, async (route) => {
+    if (isBought) return route.continue();
+    held.push({ route, response: await route.fetch() });
+  });
+  await phone.openAs(ana);
+  await expect.poll(() => held.length).toBeGreaterThan(0);
+
+  isBought = true;
+  const { code } = await marko.call(calls.redeemReward, { params: { id: 'bun' } });
+  await expect(phone.button(/^Household balance 0 points/)).toBeVisible();
+  for (const { route, response } of held) await route.fulfill({ response });
+
+  await expect.poll(() => phone.page.evaluate(() => JSON.stringify(localStorage))).toContain(code);
+});
+
 test('a voucher on the screen takes its new code when a member is removed', async ({ city, phone }) => {
   await offerBun(city);
   const ana = await ownerWith(city, 20);
