@@ -20,7 +20,7 @@ jest.mock('expo-sharing', () => require('./fakePhone').sharing);
 jest.mock('expo-clipboard', () => require('./fakePhone').clipboard);
 jest.mock('expo-haptics', () => require('./fakePhone').haptics);
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-GB' }] }));
-jest.mock('expo-font', () => ({ isLoaded: () => true }));
+jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => undefined }));
 jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn(() => false) }));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('axios', () => require('./fakeServer').axios);
