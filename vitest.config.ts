@@ -29,6 +29,7 @@ const testsReaching = (helper: string, folders: string[]): string[] =>
 const slowTests = (): string[] => [
   ...testsReaching('server/testing/commandLine.ts', ['server', 'bin-agent']),
   'server/{resilience,demo}/**',
+  'server/controllers/season.test.ts',
   'e2e/**',
 ];
 
