@@ -7,7 +7,7 @@ export const guide = {
   choice: 'Which one do you have?',
   related: 'Or is it one of these?',
   nothing: 'Not in the guide',
-  nothingHint: 'Try another word, or what it is made of.',
+  nothingHint: 'Try it without the brand, or say what it is made of.',
   hazardSign: 'Packaging with a hazard sign goes in none of these bins, even when empty.',
   found_one: '{{count}} result',
   found_other: '{{count}} results',

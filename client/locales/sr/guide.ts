@@ -7,7 +7,7 @@ export const guide = {
   choice: 'Šta od ovoga imate?',
   related: 'Ili je nešto od ovoga?',
   nothing: 'Toga nema u vodiču',
-  nothingHint: 'Probajte drugu riječ ili materijal od kojeg je.',
+  nothingHint: 'Probajte bez naziva marke ili upišite od čega je.',
   hazardSign: 'Ambalaža sa znakom opasnosti ne ide u ove kontejnere, čak ni prazna.',
   found_one: '{{count}} rezultat',
   found_few: '{{count}} rezultata',
