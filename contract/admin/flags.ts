@@ -17,8 +17,11 @@ export const flagRules = {
   mostOfAKind: 100,
 } as const;
 
-const binSchema = z.object({ id: z.string(), name: z.string() });
-export const householdSummarySchema = binSchema.extend({ createdAt: timeSchema, pausedAt: timeSchema.nullable() });
+const idAndNameSchema = z.object({ id: z.string(), name: z.string() });
+export const householdSummarySchema = idAndNameSchema.extend({
+  createdAt: timeSchema,
+  pausedAt: timeSchema.nullable(),
+});
 export type HouseholdSummary = z.infer<typeof householdSummarySchema>;
 
 const flag = z.object({ id: z.string(), at: timeSchema.describe('When it last happened.') });
@@ -27,7 +30,7 @@ export const flagSchema = z.discriminatedUnion('kind', [
   flag.extend({
     kind: z.literal('light_bags'),
     household: householdSummarySchema,
-    bin: binSchema.describe('Where the latest one went in.'),
+    bin: idAndNameSchema.describe('Where the latest one went in.'),
     bags: z.int(),
     heaviestGrams: z.int(),
     usualGrams: z.int().describe("The average of that bin's other bags."),
@@ -35,19 +38,19 @@ export const flagSchema = z.discriminatedUnion('kind', [
   flag.extend({ kind: z.literal('weekly_limit'), household: householdSummarySchema, bags: z.int(), limit: z.int() }),
   flag.extend({
     kind: z.literal('new_households'),
-    bin: binSchema,
+    bin: idAndNameSchema,
     since: timeSchema,
     count: z.int(),
     households: z.array(householdSummarySchema).describe('The first 20 of those that brought their first bag.'),
   }),
   flag.extend({
     kind: z.literal('deleted_households'),
-    bin: binSchema,
+    bin: idAndNameSchema,
     bags: z.int().describe('Bags of households that have been deleted since. Of `at`, only the day is known.'),
   }),
   flag.extend({
     kind: z.literal('replaced_key'),
-    bin: binSchema.describe('It uses its new key, yet an old one was tried.'),
+    bin: idAndNameSchema.describe('It uses its new key, yet an old one was tried.'),
   }),
 ]);
 export type Flag = z.infer<typeof flagSchema>;

@@ -60,7 +60,6 @@ function Paused({ households }: { households: Dashboard['paused'] }): ReactEleme
   return (
     <TableSection
       label={t('dashboard.paused')}
-
       rows={households}
       pageSize={10}
       columns={{

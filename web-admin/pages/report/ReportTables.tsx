@@ -54,14 +54,12 @@ export function ReportTables({ report }: { report: Report }): ReactElement {
       />
       <TableSection
         label={t('report.byCategory')}
-
         rows={report.byCategory.map((row) => ({ ...row, id: row.category }))}
         columns={{ [t('helpdesk.category')]: ({ id }) => t(`common.categories.${id}`), ...bagColumns }}
         empty={t('report.noBags')}
       />
       <TableSection
         label={t('report.byPartner')}
-
         rows={report.byPartner.map((row) => ({ ...row, id: row.partnerId }))}
         pageSize={Infinity}
         columns={{
@@ -73,7 +71,6 @@ export function ReportTables({ report }: { report: Report }): ReactElement {
       />
       <TableSection
         label={t('report.byBin')}
-
         rows={report.byBin.map((row) => ({ ...row, id: row.binId }))}
         pageSize={Infinity}
         columns={{
