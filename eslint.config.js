@@ -16,7 +16,6 @@ const workspaces = {
   'bin-agent': {},
   server: {
     commands: sql,
-    demo: sql,
     service: sql,
     routes: [...pastControllers, 'rules'],
     hub: pastControllers,
@@ -53,6 +52,7 @@ const folders = (names) => `^(@/|(\\.\\./)+)(${names.join('|')})(/|$)`;
 function restrict(files, barred = [], { otherWorkspaces = Object.keys(workspaces), barredWithTypes = [] } = {}) {
   const message = 'Imports run one way: see docs/architecture.md.';
   const patterns = [
+    { regex: '^(@|\\.+)/(.*/)?(dev|e2e|bench|testing)/', message: 'What ships imports no tooling.' },
     { regex: folders(otherWorkspaces), message: 'Workspaces share only @recycling/contract.' },
     { regex: folders(barred.filter((name) => !barredWithTypes.includes(name))), message, allowTypeImports: true },
     { regex: folders(barredWithTypes), message },
@@ -76,7 +76,7 @@ const layerRules = Object.entries(workspaces).flatMap(([workspace, layers]) => [
 ]);
 
 export default defineConfig([
-  globalIgnores(['dist', '.wireit', 'test-results', 'client/{build,android,ios,.expo}']),
+  globalIgnores(['dist', '.wireit', 'test-results', 'dev/build', 'client/{build,android,ios,.expo}']),
   expo,
   {
     files: ['**/*.{ts,tsx}'],
@@ -98,7 +98,7 @@ export default defineConfig([
   { files: tests, rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' } },
   {
     // Outside React, Playwright's `use` is no hook, and `process.env` is an ordinary object.
-    files: ['{server,bin-agent,e2e,bench,scripts}/**'],
+    files: ['{server,bin-agent,dev,e2e,bench,scripts}/**'],
     rules: {
       'react-hooks/rules-of-hooks': 'off',
       'expo/no-dynamic-env-var': 'off',
@@ -107,8 +107,8 @@ export default defineConfig([
   },
 
   ...layerRules,
-  // The one command starts the agent too, and the demo's stand-in bin runs on it.
-  restrict('server/{commands/main,demo/standInBins}.ts', sql, { otherWorkspaces: ['contract', 'client', 'web-admin'] }),
+  // The one command starts the agent too.
+  restrict('server/commands/main.ts', sql, { otherWorkspaces: ['contract', 'client', 'web-admin'] }),
   {
     files: ['**/*.{ts,tsx}'],
     ignores: tests,

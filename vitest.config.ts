@@ -28,9 +28,9 @@ const testsReaching = (helper: string, folders: string[]): string[] =>
 /** `npm run test:quick` leaves out the tests that start the built command, and those that take long by design. */
 const slowTests = (): string[] => [
   ...testsReaching('server/testing/commandLine.ts', ['server', 'bin-agent']),
-  'server/{resilience,demo}/**',
+  'server/resilience/**',
   'server/controllers/season.test.ts',
-  'e2e/**',
+  '{dev,e2e}/**',
 ];
 
 /** These need programs that `.ci/run` installs, such as nginx and socat. Only `npm run test:system` runs them. */
@@ -38,7 +38,7 @@ const systemTests = '{server,bin-agent,e2e}/**/*.system.test.ts';
 
 const sqlite = {
   name: 'sqlite',
-  include: ['{server,contract,bin-agent,web-admin,e2e}/**/*.test.ts'],
+  include: ['{server,contract,bin-agent,web-admin,dev,e2e}/**/*.test.ts'],
   exclude: [...defaultExclude, systemTests],
   env: { ...env, TEST_POSTGRES_URL: '' },
 };

@@ -13,7 +13,7 @@ export interface AgentOptions {
   onlineOnly: boolean;
 }
 
-/** All that a bin does on the network, for real firmware and for the demo. */
+/** All that a bin does on the network. */
 export class Agent {
   /** Checks are answered in order, and a confirmation never overtakes the check that came before it. */
   private checked: Promise<void> = Promise.resolve();

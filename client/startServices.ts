@@ -1,5 +1,4 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-
+import { loadIconFont } from '@/components/Icon';
 import { startCrashReports } from '@/device/crashReports';
 import { registerServiceWorker } from '@/device/page';
 import { watchReducedMotion } from '@/hooks/useReducedMotion';
@@ -16,7 +15,7 @@ export function startServices(): void {
   startCrashReports();
   startTranslations();
   // Or each icon would ask for the font, and be drawn twice.
-  Ionicons.loadFont().catch(console.warn);
+  loadIconFont().catch(console.warn);
   persistQueries();
   startCacheCleanup();
   watchReducedMotion();

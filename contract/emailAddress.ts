@@ -1,4 +1,4 @@
-import punycode from 'punycode/punycode.js';
+import punycode from 'punycode.js';
 import * as z from 'zod';
 
 /** A domain in its own letters. Browsers and mail programs may give `pošta.ba` as `xn--pota-h6a.ba`. */

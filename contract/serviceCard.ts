@@ -23,7 +23,7 @@ const style = `
   @media print { .service-card figure { padding-block: 18mm } }
 `;
 
-/** The installer's card of service codes as HTML, for the admin and the demo. */
+/** The installer's card of service codes as HTML. */
 export function renderServiceCard(tokens: Record<Category, string>, texts: CardTexts): string {
   const codes = categories.map(
     (category) => `<figure>

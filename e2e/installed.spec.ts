@@ -1,6 +1,6 @@
 import { execFile, execFileSync, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -9,14 +9,13 @@ import { promisify } from 'node:util';
 import { type Page, test } from '@playwright/test';
 
 import { packagePath } from '../server/config/paths';
-import { openMailbox } from '../server/demo/mailbox';
+import { openMailbox } from '../dev/mailbox';
 import { workbook } from '../server/imports/testing/files';
 import { startServerProcess } from '../server/testing/commandLine';
 import { startNginx } from '../server/testing/nginx';
 import { type Resident, Town } from '../server/testing/people';
 import { RunningAgent } from '../server/testing/runningAgent';
 import { expect, Phone } from './app/phone';
-import { DemoCity } from './testing/demoCity';
 
 const folder = join(tmpdir(), `recycling-installed-${randomUUID()}`);
 const command = join(folder, 'node_modules/.bin/recycling-rewards');
@@ -57,22 +56,17 @@ async function expectMainJob(
   await expect(page.getByRole('button', { name: 'Send passcode' })).toBeVisible();
 }
 
-test('the install holds no Expo and no React', () => {
-  expect(
-    ['express', 'expo', 'react', 'react-native'].filter((name) => existsSync(join(folder, 'node_modules', name))),
-  ).toEqual(['express']);
+test('the install holds no Expo, no React and no mail server', () => {
+  const packages = ['express', 'expo', 'react', 'react-native', 'smtp-server'];
+  expect(packages.filter((name) => existsSync(join(folder, 'node_modules', name)))).toEqual(['express']);
 });
 
-test('the installed demo runs the main job', async ({ page }) => {
-  const city = await DemoCity.start(command);
-  try {
-    const bin = await city.bin();
-    await expectMainJob(page, city, await city.owner(), (token) => bin.confirm(token));
-    await page.goto(`${city.url}/demo`);
-    await expect(page.locator('#bin')).toHaveValue('b1');
-  } finally {
-    await city.remove();
-  }
+test('the install holds nothing of the demo', () => {
+  expect(existsSync(shipped('../dev'))).toBe(false);
+  const built = readdirSync(shipped('../dist'), { recursive: true }).filter((file) => /\.(m?js|html)$/.test(file));
+  expect(built).toContain('cli/main.js');
+  const traces = /\/demo\b|\(made up\)|stand-in|operator@example/i;
+  expect(built.filter((file) => traces.test(readFileSync(shipped(`../dist/${file}`), 'utf8')))).toEqual([]);
 });
 
 test('the shipped unit passes systemd-analyze without a warning', () => {

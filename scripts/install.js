@@ -1,4 +1,4 @@
-// Lets `npm start` and `npm test` work in a fresh clone. It runs before any package exists, so it uses none.
+// Lets `npm run dev` and `npm test` work in a fresh clone. It runs before any package exists, so it uses none.
 import { execSync } from 'node:child_process';
 import { statSync } from 'node:fs';
 

@@ -1,8 +1,15 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+import glyphs from '@/assets/icons/glyphs.json';
+import type { iconNames } from '@/constants/iconNames';
+
+export type IconName = (typeof iconNames)[number];
+
+const IconSet = createIconSet(glyphs, 'icons', require('@/assets/icons/font.ttf'));
+
+export const loadIconFont = (): Promise<void> => IconSet.loadFont();
 
 interface Props {
   name: IconName;
@@ -14,7 +21,7 @@ interface Props {
 export const Icon = memo(function Icon({ name, color, size = 22 }: Props): ReactElement {
   return (
     <View aria-hidden style={[styles.box, { width: size, height: size }]}>
-      <Ionicons name={name} color={color} size={size} />
+      <IconSet name={name} color={color} size={size} />
     </View>
   );
 });

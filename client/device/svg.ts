@@ -1,1 +1,1 @@
-export { Path, Rect, Svg } from 'react-native-svg';
+export { Path, Svg } from 'react-native-svg';

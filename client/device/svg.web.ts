@@ -1,4 +1,3 @@
-// A browser draws these itself, which saves 13 kB of the first visit.
+// A browser draws these itself, so Sign in does not wait for the library's 13 kB.
 export const Path = 'path';
-export const Rect = 'rect';
 export const Svg = 'svg';

@@ -1,13 +1,11 @@
 // `web` writes the web build to dist/app; `native` writes the iOS and Android bundles to client/build/native.
-import { execFileSync } from 'node:child_process';
+import { execSync } from 'node:child_process';
 import { cpSync, rmSync } from 'node:fs';
-import { createRequire } from 'node:module';
 
 import { finishWebBuild } from './finishWebBuild.mjs';
 
 function runExport(folder: string, options: string[], env = {}): void {
-  const expo = createRequire(import.meta.url).resolve('expo/bin/cli');
-  execFileSync(process.execPath, [expo, 'export', '--output-dir', folder, ...options], {
+  execSync(`expo export --output-dir ${folder} ${options.join(' ')}`, {
     stdio: 'inherit',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
   });

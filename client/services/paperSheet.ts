@@ -1,9 +1,10 @@
 import { categoryTones, type DisposalCode, palette } from '@recycling/contract';
 import { t } from 'i18next';
+import { toString as renderQr } from 'qrcode';
 
 import { categoryDrawings } from '@/constants/categoryDrawings';
+import { qrFormat } from '@/constants/qr';
 import { formatMoment, splitIntoGroups } from '@/locales/formats';
-import { drawQr } from '@/rules/qrDrawing';
 
 // Five codes fit one page of A4 or Letter. Nothing rests on a background colour, which printers leave out.
 const style = `
@@ -20,13 +21,7 @@ const style = `
   .picture { width: 24mm }
 `;
 
-function qrOf(token: string): string {
-  const { path, moduleSide, edge, side } = drawQr(token, 100);
-  return `<svg viewBox="${edge} ${edge} ${side} ${side}" shape-rendering="crispEdges">
-    <path d="${path}" stroke="black" stroke-width="${moduleSide}"/></svg>`;
-}
-
-function slipOf({ category, token, expiresAt }: DisposalCode): string {
+async function slipOf({ category, token, expiresAt }: DisposalCode): Promise<string> {
   const { body, accent, lines } = categoryDrawings[category];
   const { ink } = categoryTones[category];
   return `<section class="slip">
@@ -37,16 +32,16 @@ function slipOf({ category, token, expiresAt }: DisposalCode): string {
       </svg>
       <h2>${t(`categories.${category}.name`)}</h2>
     </div>
-    ${qrOf(token)}
+    ${await renderQr(token, { ...qrFormat, type: 'svg' })}
     <p class="digits">${splitIntoGroups(token.replace(/\D/g, '')).join(' ')}</p>
     <p><b>${t('codes.validUntil', { moment: formatMoment(expiresAt) })}</b></p>
   </section>`;
 }
 
 /** The codes as HTML, one slip for each bag. It has no names, since paper gets lost, and so no user text to escape. */
-export const renderPaperSheet = (codes: DisposalCode[]): string => `<style>${style}</style>
+export const renderPaperSheet = async (codes: DisposalCode[]): Promise<string> => `<style>${style}</style>
   <div class="sheet">
     <h1>${t('paper.heading')}</h1>
     <p>${t('paper.steps')}</p>
-    <div class="slips">${codes.map(slipOf).join('')}</div>
+    <div class="slips">${(await Promise.all(codes.map(slipOf))).join('')}</div>
   </div>`;

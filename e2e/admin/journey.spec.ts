@@ -5,7 +5,7 @@ import { expect, test as base } from '@playwright/test';
 import { calls, groupVoucherCode } from '@recycling/contract';
 import iconv from 'iconv-lite';
 
-import { openMailbox } from '../../server/demo/mailbox';
+import { openMailbox } from '../../dev/mailbox';
 import { runCommand, startServerProcess } from '../../server/testing/commandLine';
 import { StandInBin, Town } from '../../server/testing/people';
 import { deskSize, inOwnBrowser, Office } from './office';

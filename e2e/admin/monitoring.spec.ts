@@ -1,6 +1,6 @@
 import { calls } from '@recycling/contract';
 
-import { openMailbox } from '../../server/demo/mailbox';
+import { openMailbox } from '../../dev/mailbox';
 import { startServerProcess } from '../../server/testing/commandLine';
 import { check, expect, test } from './office';
 

@@ -1,7 +1,7 @@
 import type { Locator } from '@playwright/test';
 import { calls, invitationPath } from '@recycling/contract';
 
-import { demoCalls } from '../../server/demo/demoCalls';
+import { demoCalls } from '../../dev/demoCalls';
 import { Caller } from '../../server/testing/caller';
 import { markersOf } from './binMap';
 import { ownerWith } from './offers';

@@ -17,6 +17,16 @@ for (const width of [320, 390, 800]) {
     const box = await phone.qr.boundingBox();
     expect(box.width).toBe(box.height);
     expect(box.width).toBeLessThanOrEqual(Math.min(width - 16, 400));
+    // A token takes 25 modules of whole pixels, with 4 white ones on each side.
+    const moduleSide = box.width / 33;
+    expect(moduleSide % 1).toBe(0);
+    const inked = async () =>
+      (
+        await sharp(await phone.qr.screenshot())
+          .trim()
+          .toBuffer({ resolveWithObject: true })
+      ).info;
+    await expect.poll(async () => Math.round((await inked()).width / moduleSide)).toBe(25);
     await phone.tap('Digits for a keypad');
     await expect(phone.text(token.match(/.{4}/g).join(' '))).toBeVisible();
 

@@ -1,26 +1,36 @@
+import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { demoCalls } from '../../server/demo/demoCalls';
+import { demoCalls } from '../../dev/demoCalls';
+import { packagePath } from '../../server/config/paths';
 import { Caller } from '../../server/testing/caller';
 import { type ServerProcess, startServerProcess } from '../../server/testing/commandLine';
 import { StandInBin, Town } from '../../server/testing/people';
 
-/** The built `demo` command on a throw-away database: the real server, with a mailbox and a movable clock. */
+function startDemoProcess(checkout: string, folder: string, env: NodeJS.ProcessEnv = {}): Promise<ServerProcess> {
+  const [main, args] = [join(checkout, 'dev/main.ts'), ['--no-households', '--data', folder]];
+  // The benchmark compares with 0.2.0, whose demo is a command of its server.
+  if (!existsSync(main)) return startServerProcess(['demo', ...args], env, join(checkout, 'dist/cli/main.js'));
+  return startServerProcess(args, { ...env, NODE_OPTIONS: '--import tsx' }, main);
+}
+
+/** What `npm run dev` starts, on a throw-away database: the real server, with a mailbox and a movable clock. */
 export class DemoCity extends Town {
   private readonly controls = new Caller(() => `${this.url}/demo`);
 
   private constructor(
+    private readonly checkout: string,
     private readonly folder: string,
     private server: ServerProcess,
   ) {
     super();
   }
 
-  static async start(command?: string): Promise<DemoCity> {
+  static async start(checkout = packagePath('')): Promise<DemoCity> {
     const folder = await mkdtemp(join(tmpdir(), 'recycling-e2e-'));
-    return new DemoCity(folder, await startServerProcess(['demo', '--no-households', '--data', folder], {}, command));
+    return new DemoCity(checkout, folder, await startDemoProcess(checkout, folder));
   }
 
   get url(): string {
@@ -54,10 +64,7 @@ export class DemoCity extends Town {
 
   /** After `stop`: the same database at the same address. */
   async startAgain(settings: NodeJS.ProcessEnv = {}): Promise<void> {
-    this.server = await startServerProcess(['demo', '--no-households', '--data', this.folder], {
-      ...settings,
-      PORT: new URL(this.url).port,
-    });
+    this.server = await startDemoProcess(this.checkout, this.folder, { ...settings, PORT: new URL(this.url).port });
   }
 
   async remove(): Promise<void> {

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { calls } from '@recycling/contract';
 import { expect, onTestFinished, test } from 'vitest';
 
-import { openMailbox } from '../demo/mailbox';
+import { openMailbox } from '../../dev/mailbox';
 import { Caller } from '../testing/caller';
 import { runCommand, startServerProcess } from '../testing/commandLine';
 import { postgresUrl, temporaryDatabase } from '../testing/temporaryDatabase';

@@ -12,17 +12,8 @@ const program = new Command('recycling-rewards')
   .version(version);
 
 program
-  .command('demo')
-  .description('run a sample city, with a stand-in bin, a mailbox and a movable clock')
-  .option('--data <folder>', 'where the demo keeps its own database', 'data/demo')
-  .option('--no-households', 'start without the twelve weeks of made-up households')
-  .action(async (options: { data: string; households: boolean }) =>
-    (await import('./demo')).demo(options.data, options.households),
-  );
-
-program
   .command('serve')
-  .description('run the real service')
+  .description('run the service')
   .action(async () => (await import('./serve')).serve());
 
 program

@@ -1,6 +1,6 @@
 import { dirname, resolve } from 'node:path';
 
-import { type CityContact, emailSchema, limits, type MapTiles, type Position, prijedor } from '@recycling/contract';
+import { type CityContact, emailSchema, type MapTiles, type Position, prijedor } from '@recycling/contract';
 import * as z from 'zod';
 
 /** How many nightly copies stay in `backupDir`. */
@@ -20,8 +20,6 @@ export interface Settings {
   mapTiles: MapTiles | null;
   rateLimitFactor: number;
   contact: CityContact;
-  /** The one resident whose passcode is fixed, for the app stores' review. */
-  reviewer: { email: string; passcode: string } | undefined;
   weeklyCodeLimit: number;
 }
 
@@ -80,14 +78,6 @@ const environmentSchema = z.object({
   OPERATOR_NAME: z.string().optional(),
   SUPPORT_EMAIL: emailSchema.optional(),
   SUPPORT_PHONE: z.string().optional(),
-  REVIEWER_EMAIL: emailSchema.optional(),
-  REVIEWER_PASSCODE: z
-    .string()
-    .regex(
-      new RegExp(`^\\d{${limits.longPasscodeDigits},100}$`),
-      `must be ${limits.longPasscodeDigits} to 100 random digits`,
-    )
-    .optional(),
   RATE_LIMIT_FACTOR: z.coerce.number('must be a number').positive().default(1),
 });
 
@@ -117,10 +107,6 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     mapTiles: data.MAP_TILES_URL ? { url: data.MAP_TILES_URL, attribution: data.MAP_ATTRIBUTION } : null,
     rateLimitFactor: data.RATE_LIMIT_FACTOR,
     contact: { name: data.OPERATOR_NAME ?? null, email: data.SUPPORT_EMAIL ?? null, phone: data.SUPPORT_PHONE ?? null },
-    reviewer:
-      data.REVIEWER_EMAIL && data.REVIEWER_PASSCODE
-        ? { email: data.REVIEWER_EMAIL, passcode: data.REVIEWER_PASSCODE }
-        : undefined,
     weeklyCodeLimit: data.WEEKLY_CODE_LIMIT,
   };
 }

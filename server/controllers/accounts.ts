@@ -14,11 +14,9 @@ import { householdView, userView } from './shared/views';
 const findOwnHousehold = async (db: Queries, { householdId }: UserRow): Promise<HouseholdRow | undefined> =>
   householdId === null ? undefined : findHousehold(db, { id: householdId });
 
-export const signIn: Controller<'signIn'> = (context, request) => {
-  const { email } = request.body;
-  const { reviewer } = context.settings;
-  const fixedPasscode = email === reviewer?.email ? reviewer.passcode : undefined;
-  return withPasscode(context, { ...request, fixedPasscode }, async (tx, replaced, publish) => {
+export const signIn: Controller<'signIn'> = (context, request) =>
+  withPasscode(context, request, async (tx, replaced, publish) => {
+    const { email } = request.body;
     const now = context.clock();
     const displayName = email.slice(0, email.indexOf('@'));
     const user = await findOrAddUser(tx, { id: newId(), email, displayName, householdId: null, createdAt: now });
@@ -30,7 +28,6 @@ export const signIn: Controller<'signIn'> = (context, request) => {
     await addSignIn(tx, { tokenHash: digest(token), userId: user.id, lastUsedAt: now });
     return { token, user: userView(user, await findOwnHousehold(tx, user)) };
   });
-};
 
 export const signOut: Controller<'signOut'> = ({ database }, { caller: { user, tokenHash } }) =>
   database.write(async (tx, publish) => {

@@ -10,6 +10,7 @@ import { addSignIn } from '../models/signIns';
 import { findOrAddUser } from '../models/users';
 import { digest, newId } from '../lib/secrets';
 import { dayMs } from '../rules/time';
+import { createApp } from '../routes/app';
 import { startService } from '../service/service';
 import { Caller } from '../testing/caller';
 import { runCommand } from '../testing/commandLine';
@@ -175,7 +176,7 @@ describe.skipIf(postgresUrl)("in SQLite's files", () => {
     await runCommand(['backup', join(folder, 'backup')], city.environment.env);
     expect([gone(marksIn(join(folder, 'backup'))), gone(marksIn(url))]).toEqual([[], ['gone1x']]);
 
-    await (await startService(city.context)).stop();
+    await (await startService(city.context, createApp(city.context))).stop();
 
     expect([...marksIn(url, `${url}-wal`)]).toEqual(['kept1x']);
   });

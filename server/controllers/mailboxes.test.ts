@@ -87,18 +87,15 @@ describe('the limit of two households', () => {
     for (const tag of [2, 3]) expect(await outcome(await city.owner('Home', `ana+${tag}@example.org`))).toBe('ok');
   });
 
-  test.each([
-    ['RATE_LIMIT_FACTOR multiplies it', { RATE_LIMIT_FACTOR: '2' }, 4],
-    ["the stores' reviewer is exempt", { REVIEWER_EMAIL: 'ana@example.org', REVIEWER_PASSCODE: '123456789012' }, 6],
-  ])('%s', async (_, env, allowed) => {
-    const ana = await (await TestCity.start(env)).signIn('ana@example.org');
+  test('RATE_LIMIT_FACTOR multiplies it', async () => {
+    const ana = await (await TestCity.start({ RATE_LIMIT_FACTOR: '2' })).signIn('ana@example.org');
     const outcomes = [];
     for (let household = 0; household < 6; household += 1) {
       await createHousehold(ana);
       outcomes.push(await outcome(ana));
       await deleteHousehold(ana);
     }
-    expect(outcomes.filter((result) => result === 'ok')).toHaveLength(allowed);
+    expect(outcomes.filter((result) => result === 'ok')).toHaveLength(4);
   });
 
   test('outlasts the accounts by 30 days, as a salted hash and nothing else', async () => {

@@ -251,17 +251,9 @@ test('wrong passcodes for ever new addresses stop at the limit of their network,
   expect(await verify(city.visitor, await city.mailPasscode(email))).toBe(200);
 });
 
-test("the reviewer's passcode signs in that one resident, never staff, and only when both settings are given", async () => {
+test('the reviewer settings that a server may still have from 0.2.0 sign nobody in', async () => {
   const passcode = '314159265358';
-  const halfSet = await TestCity.start({ REVIEWER_PASSCODE: passcode });
-  expect(await verify(halfSet.visitor, passcode)).toBe(401);
-
-  const city = await TestCity.start({ REVIEWER_EMAIL: 'Ana@example.com', REVIEWER_PASSCODE: passcode });
-  await signInOperator(city, email);
-  await city.environment.mailbox.close();
-  expect((await ask(city.visitor)).status).toBe(202);
-  expect(await statuses(2, () => verify(city.visitor, passcode))).toEqual([200, 200]);
-  expect((await city.visitor.attempt(calls.signIn, { body: { email: 'b@example.com', passcode } })).status).toBe(401);
-  expect((await city.visitor.attempt(adminCalls.signInStaff, { body: { email, passcode } })).status).toBe(401);
-  await expect(TestCity.start({ REVIEWER_PASSCODE: '123456' })).rejects.toThrow('must be 12 to 100 random digits');
+  const city = await TestCity.start({ REVIEWER_EMAIL: email, REVIEWER_PASSCODE: passcode });
+  const mailed = await city.mailPasscode(email);
+  expect([await verify(city.visitor, passcode), await verify(city.visitor, mailed)]).toEqual([401, 200]);
 });

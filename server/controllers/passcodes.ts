@@ -1,6 +1,5 @@
-import { limits, type Locale } from '@recycling/contract';
+import { limits } from '@recycling/contract';
 
-import type { Context } from '../lib/context';
 import { passcodeMail } from '../mail/passcodeMail';
 import { findRoles } from '../models/admin/staff';
 import { addPasscode, erasePasscodes } from '../models/passcodes';
@@ -9,15 +8,12 @@ import { passcodeMailLimits, wrongPasscodeLimits } from '../rules/rateLimits';
 import { lifetimes } from '../rules/lifetimes';
 import { digest, newId, randomDigits } from '../lib/secrets';
 import { countHits, checkRateLimits, rateLimitKey, refundRateLimits } from './shared/rateLimits';
-import type { Callers } from './shared/callers';
 import type { Controller } from './shared/controller';
 
-async function mailPasscode(
-  { database, clock, settings, mailer }: Context,
-  email: string,
-  { network, release }: Callers['anyone'],
-  locale: Locale,
-): Promise<void> {
+export const requestPasscode: Controller<'requestPasscode'> = async (
+  { database, clock, settings, mailer },
+  { body: { email }, caller: { network, release }, language },
+) => {
   const now = clock();
   const factor = settings.rateLimitFactor;
   const isGuessed = await checkRateLimits(database.read, wrongPasscodeLimits(email, network, factor), now);
@@ -51,7 +47,7 @@ async function mailPasscode(
   });
 
   release();
-  const delivery = await mailer.send(email, passcodeMail(passcode, locale));
+  const delivery = await mailer.send(email, passcodeMail(passcode, language));
   if (delivery === 'refused') throw new ApiError('bad_address', 'The mail server refuses this address. Check it.');
   if (delivery === 'unreachable') {
     await database.write(async (tx) => {
@@ -61,10 +57,4 @@ async function mailPasscode(
     });
     throw new ApiError('mail_unavailable', 'The passcode could not be mailed. Try again.');
   }
-}
-
-export const requestPasscode: Controller<'requestPasscode'> = (context, { body: { email }, caller, language }) =>
-  mailPasscode(context, email, caller, language).catch((error: unknown) => {
-    // The app stores' reviewer has a fixed passcode, and may have no mailbox.
-    if (!(error instanceof ApiError && email === context.settings.reviewer?.email)) throw error;
-  });
+};

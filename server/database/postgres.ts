@@ -1,9 +1,11 @@
+import type { Socket } from 'node:net';
+
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pRetry from 'p-retry';
 import pg from 'pg';
 
 import { CorruptionMonitor, type Database, type Queries, type HubMessage } from './database';
-import { postgresPool } from './postgresPool';
+import { connectionOptions, postgresPool } from './postgresPool';
 import { receiveHubMessages, sendHubMessages } from './postgresPubSub';
 
 const deadlockDetected = '40P01';
@@ -11,8 +13,10 @@ const schemaLock = 7_201_447;
 
 export function openPostgres(url: string): Database {
   const damage = new CorruptionMonitor();
+  const sockets = new Set<Socket>();
+  const connection = connectionOptions(url, sockets);
   const connect = (options: pg.PoolConfig): Queries =>
-    new Kysely({ dialect: new PostgresDialect({ pool: postgresPool(url, options, damage) }) });
+    new Kysely({ dialect: new PostgresDialect({ pool: postgresPool({ ...connection, ...options }, damage) }) });
   // The timeouts turn a silent database into a 503, and free the locks of a server that has frozen.
   const quick = connect({ max: 16, query_timeout: 10_000, idle_in_transaction_session_timeout: 30_000 });
   const slow = connect({ max: 4 });
@@ -45,10 +49,12 @@ export function openPostgres(url: string): Database {
     emptyLog: async () => undefined,
     rewriteTables: async () => undefined,
     isCorrupt: () => damage.isCorrupt,
-    listen: (listener) => receiveHubMessages(url, listener, closing.signal),
+    listen: (listener) => receiveHubMessages(connection, listener, closing.signal),
     async close() {
       closing.abort();
       await Promise.all([quick.destroy(), slow.destroy()]);
+      // pg waits for the database to acknowledge a disconnect, which on a dead network would keep the process alive.
+      for (const socket of sockets) socket.destroy();
     },
   };
 }

@@ -1,3 +1,5 @@
+import { Socket } from 'node:net';
+
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 
@@ -18,22 +20,22 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-export function connectionOptions(url: string): pg.ClientConfig {
-  return { connectionString: url, types, connectionTimeoutMillis: 5000, keepAlive: true };
-}
-
-/** pg waits for the database to acknowledge the disconnect, which on a dead network would keep the process alive. */
-export function closeSocketOnEnd({ connection: { stream } }: pg.Client): void {
-  stream.once('finish', () => stream.destroy());
+/** Each connection's socket is in `sockets` while it is open. */
+export function connectionOptions(url: string, sockets: Set<Socket>): pg.ClientConfig {
+  function stream(): Socket {
+    const socket = new Socket();
+    sockets.add(socket);
+    return socket.once('close', () => sockets.delete(socket));
+  }
+  return { connectionString: url, types, connectionTimeoutMillis: 5000, keepAlive: true, stream };
 }
 
 /** A pool that keeps the plans of prepared queries, and tells an outage from a fault in a query. */
-export function postgresPool(url: string, options: pg.PoolConfig, damage: CorruptionMonitor): PostgresPool {
-  const pool = new pg.Pool({ ...connectionOptions(url), ...options });
+export function postgresPool(options: pg.PoolConfig, damage: CorruptionMonitor): PostgresPool {
+  const pool = new pg.Pool(options);
   // A dropped connection also fails the query that uses it. Without a listener, these events would crash the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
-  pool.on('connect', closeSocketOnEnd);
 
   return {
     async connect() {

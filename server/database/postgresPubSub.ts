@@ -4,7 +4,6 @@ import { sql } from 'kysely';
 import pg from 'pg';
 
 import type { Queries, HubMessage, HubMessageListener } from './database';
-import { connectionOptions, closeSocketOnEnd } from './postgresPool';
 
 const channel = 'recycling_rewards';
 const probeEveryMs = 10_000;
@@ -18,8 +17,8 @@ export async function sendHubMessages(tx: Queries, messages: HubMessage[]): Prom
 }
 
 /** Resolves when the connection is lost or `stop` fires. */
-async function listenOnce(url: string, listener: HubMessageListener, stop: AbortSignal): Promise<void> {
-  const client = new pg.Client({ ...connectionOptions(url), query_timeout: probeEveryMs });
+async function listenOnce(connection: pg.ClientConfig, listener: HubMessageListener, stop: AbortSignal): Promise<void> {
+  const client = new pg.Client({ ...connection, query_timeout: probeEveryMs });
   const lost = new AbortController();
   const giveUp = (): void => lost.abort();
   stop.addEventListener('abort', giveUp);
@@ -27,7 +26,6 @@ async function listenOnce(url: string, listener: HubMessageListener, stop: Abort
   client.on('notification', ({ payload }) => listener.onMessage(JSON.parse(payload ?? '') as HubMessage));
   try {
     await client.connect();
-    closeSocketOnEnd(client);
     await client.query(`listen ${channel}`);
     listener.onConnected(true);
     // A dead connection raises no event, so ping it.
@@ -44,7 +42,11 @@ async function listenOnce(url: string, listener: HubMessageListener, stop: Abort
 }
 
 /** Listens until `stop`, through restarts of the database. Resolves once the first attempt has an outcome. */
-export function receiveHubMessages(url: string, listener: HubMessageListener, stop: AbortSignal): Promise<void> {
+export function receiveHubMessages(
+  connection: pg.ClientConfig,
+  listener: HubMessageListener,
+  stop: AbortSignal,
+): Promise<void> {
   return new Promise((attempted) => {
     const watched: HubMessageListener = {
       onMessage: (message) => listener.onMessage(message),
@@ -55,7 +57,7 @@ export function receiveHubMessages(url: string, listener: HubMessageListener, st
     };
     void (async () => {
       while (!stop.aborted) {
-        await listenOnce(url, watched, stop);
+        await listenOnce(connection, watched, stop);
         await sleep(reconnectAfterMs, undefined, { ref: false });
       }
     })();

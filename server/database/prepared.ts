@@ -1,10 +1,13 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import { type Compilable, type CompiledQuery, sql } from 'kysely';
 
 import type { Queries } from './database';
 
 class Placeholder<Args> {
   constructor(readonly name: keyof Args) {}
 }
+
+/** Each dialect writes a parameter its own way, which tells them apart. */
+const oneParameter = sql.val(0);
 
 const namesBySql = new Map<string, string>();
 
@@ -21,10 +24,10 @@ export function statementName(sql: string): string | undefined {
 export function prepared<Args extends object, Row>(
   build: (db: Queries, args: Args) => Compilable<Row>,
 ): (db: Queries, args: Args) => Promise<Row[]> {
-  const compiledByDialect = new Map<unknown, CompiledQuery<Row>>();
+  const compiledByDialect = new Map<string, CompiledQuery<Row>>();
 
   return async (db, args) => {
-    const dialect = db.getExecutor().adapter.constructor;
+    const dialect = oneParameter.compile(db).sql;
     let query = compiledByDialect.get(dialect);
     if (!query) {
       const placeholders = Object.keys(args).map((name) => [name, new Placeholder<Args>(name as keyof Args)]);

@@ -1,8 +1,8 @@
 import Sqlite from 'better-sqlite3';
 import {
-  type Compilable,
   type CompiledQuery,
-  DummyDriver,
+  type DatabaseConnection,
+  type Driver,
   Kysely,
   type QueryResult,
   SqliteAdapter,
@@ -16,25 +16,27 @@ import type { Tables } from './tables';
 
 type RunSql = (sql: string, parameters: readonly unknown[]) => QueryResult<unknown> | Promise<QueryResult<unknown>>;
 
+const doNothing = async (): Promise<void> => undefined;
+const refuseTransaction = (): Promise<void> => Promise.reject(new Error('Transactions are begun by Database.write.'));
+
 /** Kysely over one function. Its own SQLite driver prepares each statement anew and queues callers behind a lock. */
 export function queriesOver(run: RunSql): Queries {
-  const driver = new DummyDriver();
-  const connection = {
-    async executeQuery<Row>(query: CompiledQuery | Compilable) {
-      const { sql, parameters } = 'compile' in query ? query.compile() : query;
-      return run(sql, parameters) as QueryResult<Row>;
-    },
-    streamQuery: (): never => {
+  const connection: DatabaseConnection = {
+    executeQuery: async <Row>({ sql, parameters }: CompiledQuery) => run(sql, parameters) as QueryResult<Row>,
+    streamQuery() {
       throw new Error('Read long results page by page.');
     },
   };
-  driver.acquireConnection = async () => connection;
-  driver.beginTransaction = () => Promise.reject(new Error('Transactions are begun by Database.write.'));
-  class SqliteQueries extends Kysely<Tables> {
-    // With one connection there is nothing to acquire or release. Skipping that saves 5% of a confirmation.
-    override executeQuery = connection.executeQuery;
-  }
-  return new SqliteQueries({
+  const driver: Driver = {
+    init: doNothing,
+    acquireConnection: async () => connection,
+    beginTransaction: refuseTransaction,
+    commitTransaction: refuseTransaction,
+    rollbackTransaction: refuseTransaction,
+    releaseConnection: doNothing,
+    destroy: doNothing,
+  };
+  return new Kysely<Tables>({
     dialect: {
       createDriver: () => driver,
       createAdapter: () => new SqliteAdapter(),

@@ -4,7 +4,7 @@ import type { Settings } from '../config/settings';
 import type { Database } from '../database/database';
 import type { Mailer } from '../mail/mailer';
 
-/** Milliseconds since 1970. The server takes every time from one clock, so that the demo and tests can move it. */
+/** Milliseconds since 1970. The server takes every time from one clock, so that tests can move it. */
 export type Clock = () => number;
 
 export interface Context {

@@ -9,7 +9,7 @@ export const securityHeaders = ({ mapTiles }: Settings): RequestHandler =>
   helmet({
     contentSecurityPolicy: {
       directives: {
-        // A phone on the local network reaches the demo over plain HTTP.
+        // TLS is the proxy's job. Without one, an upgraded request would reach nothing.
         upgradeInsecureRequests: null,
         imgSrc: ["'self'", 'data:', 'blob:', 'https:', ...(mapTiles ? [new URL(mapTiles.url).origin] : [])],
       },

@@ -41,10 +41,6 @@ export const findJoinCode = preparedOne((db, { joinCode }: { joinCode: string })
   db.selectFrom('households').select('id').where('joinCode', '=', joinCode),
 );
 
-export function allHouseholdIds(db: Queries): Promise<{ id: string }[]> {
-  return db.selectFrom('households').select('id').execute();
-}
-
 export async function addHousehold(tx: Queries, household: HouseholdRow): Promise<void> {
   await tx.insertInto('households').values(household).execute();
   await insertRows(tx, 'household_words', wordRowsOf(household));

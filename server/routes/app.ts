@@ -1,7 +1,7 @@
 import { calls, hubPath } from '@recycling/contract';
 import { adminCalls } from '@recycling/contract/admin';
 import compression from 'compression';
-import express, { type Express, type Router } from 'express';
+import express, { type Express } from 'express';
 
 import { packagePath } from '../config/paths';
 import type { Context } from '../lib/context';
@@ -22,8 +22,7 @@ function noSuchCall(): never {
   throw new ApiError('not_found', 'No such call. /openapi.json lists them all.');
 }
 
-/** `demo` is mounted at /demo, and is not open to other origins. */
-export function createApp(context: Context, demo?: Router): Express {
+export function createApp(context: Context): Express {
   const app = express();
   const queue = new FairQueue(context.settings.rateLimitFactor);
   const guards = { authorize: createAuthorizer(context), queue };
@@ -32,7 +31,6 @@ export function createApp(context: Context, demo?: Router): Express {
   app.disable('x-powered-by');
 
   app.use(oneReplyAtATime, dateHeader(context.clock), exceptForBins(securityHeaders(context.settings)));
-  if (demo) app.use('/demo', demo);
   app.use(exceptForBins(crossOrigin));
   // Only reads have replies that are worth compressing.
   app.use(

@@ -54,10 +54,6 @@ export function wrongPasscodeLimits(email: string, network: string, factor: numb
   ];
 }
 
-export const reviewerLimits: RateLimit[] = [
-  { what: 'sign-ins an hour for the reviewer', subject: [], max: 60, windowMs: hourMs },
-];
-
 export function wrongJoinCodeLimits(userId: string, factor: number): RateLimit[] {
   return [{ what: 'wrong household codes an hour', subject: [userId], max: scaled(10, factor), windowMs: hourMs }];
 }

@@ -1,6 +1,5 @@
+import type { RequestListener } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
-
-import type { Router } from 'express';
 
 import type { Context } from '../lib/context';
 import { alignBagTotals } from '../controllers/bagTotals';
@@ -8,7 +7,6 @@ import { isQuietHour, pruneOldRows, pruningTime, refreshCityStats, wipeErased } 
 import { backUpIfDue } from '../controllers/backups';
 import { drain, listen, createHttpServer } from './httpServer';
 import { attachHub } from '../hub/hub';
-import { createApp } from '../routes/app';
 import { hourMs, minuteMs } from '../rules/time';
 
 export interface Service {
@@ -42,10 +40,10 @@ async function runQuarterHourlyMaintenance(context: Context, stop: AbortSignal):
   }
 }
 
-/** The HTTP calls, the hub and the maintenance jobs. */
-export async function startService(context: Context, demo?: Router): Promise<Service> {
+/** Serves `app` and the hub, and runs the maintenance jobs. */
+export async function startService(context: Context, app: RequestListener): Promise<Service> {
   await alignBagTotals(context);
-  const server = createHttpServer(createApp(context, demo));
+  const server = createHttpServer(app);
   const closeHub = await attachHub(server, context);
   // On a full disk the server still starts, and serves reads.
   await refreshCityStats(context).catch((error: unknown) => context.log.error(error, 'City statistics are stale'));

@@ -38,7 +38,7 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Starts `serve` or `demo`, on a free port unless `env` names one, and waits until it listens. */
+/** Starts a server, on a free port unless `env` names one, and waits until it listens. */
 export function startServerProcess(args: string[], env: NodeJS.ProcessEnv, file = commandFile): Promise<ServerProcess> {
   const child = spawn(process.execPath, [file, ...args], { env: { PORT: '0', ...noSettingsFile, ...env } });
   const closed = once(child, 'close');

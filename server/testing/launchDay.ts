@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { calls } from '@recycling/contract';
 import type { SMTPServerOptions } from 'smtp-server';
 
-import type { Mailbox } from '../demo/mailbox';
+import type { Mailbox } from '../../dev/mailbox';
 import type { Caller } from './caller';
 
 export const smtpRefusal = (responseCode: number): Error => Object.assign(new Error('Not now'), { responseCode });

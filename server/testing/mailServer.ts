@@ -1,7 +1,7 @@
 import type { SMTPServerOptions } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
-import { type Mailbox, openMailbox } from '../demo/mailbox';
+import { type Mailbox, openMailbox } from '../../dev/mailbox';
 import { TestCity } from './testCity';
 
 /** A city whose mail server has these habits. */

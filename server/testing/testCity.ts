@@ -7,10 +7,11 @@ import { readSettings } from '../config/settings';
 import type { Context } from '../lib/context';
 import { replaceBinKey } from '../controllers/binKeys';
 import type { Database } from '../database/database';
-import { type Mailbox, openMailbox } from '../demo/mailbox';
+import { type Mailbox, openMailbox } from '../../dev/mailbox';
 import { smtpMailer } from '../mail/mailer';
 import { addBins } from '../models/bins';
 import { joinCategories } from '../rules/categoryList';
+import { createApp } from '../routes/app';
 import { startService } from '../service/service';
 import { StandInBin, Town } from './people';
 import { type TemporaryDatabase, temporaryDatabase } from './temporaryDatabase';
@@ -92,7 +93,7 @@ export class TestCity extends TownWithDatabase {
   static async start(env: NodeJS.ProcessEnv = {}, past?: { fill: Fill; now: number }): Promise<TestCity> {
     const city = new TestCity(await prepareEnvironment(env, past?.fill));
     city.now = past?.now ?? city.now;
-    const service = await startService(city.context);
+    const service = await startService(city.context, createApp(city.context));
     city.address = service.url;
     onTestFinished(() => service.stop());
     return city;

@@ -1,8 +1,9 @@
+import { create } from 'qrcode';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
 
-import { Path, Rect, Svg } from '@/device/svg';
-import { drawQr } from '@/rules/qrDrawing';
+import { qrFormat } from '@/constants/qr';
 
 interface Props {
   text: string;
@@ -14,13 +15,14 @@ interface Props {
 
 /** Black on white, as large as whole pixels allow. */
 export const QrSymbol = memo(function QrSymbol({ text, room, label }: Props): ReactElement {
-  const { path, moduleSide, edge, side } = drawQr(text, room);
+  const { errorCorrectionLevel, margin } = qrFormat;
+  // Every mask gives the same size, and naming one skips the search for the best.
+  const modules = create(text, { errorCorrectionLevel, maskPattern: 0 }).modules.size;
+  const withMargin = modules + 2 * margin;
+  const side = Math.floor(room / withMargin) * withMargin;
   return (
     <View {...(label !== undefined && { accessible: true, role: 'img', 'aria-label': label })}>
-      <Svg width={side} height={side} viewBox={[edge, edge, side, side].join(' ')}>
-        <Rect x={edge} y={edge} width={side} height={side} fill="#FFFFFF" />
-        <Path d={path} stroke="#000000" strokeWidth={moduleSide} />
-      </Svg>
+      <QRCode value={text} ecl={errorCorrectionLevel} size={side} quietZone={(margin * side) / modules} />
     </View>
   );
 });

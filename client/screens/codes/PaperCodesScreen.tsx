@@ -54,7 +54,7 @@ export function PaperCodesScreen({ navigation }: StackProps<'PaperCodes'>): Reac
   const chosen = listed.filter(({ id }) => chosenIds.includes(id));
 
   const output = useApiMutation(async (way: 'print' | 'send') => {
-    await printer[way]?.(renderPaperSheet(chosen), t('paper.title'));
+    await printer[way]?.(await renderPaperSheet(chosen), t('paper.title'));
     setPrintedIds([...printedIds, ...chosenIds]);
     for (const { id } of chosen) setMark(id, 'printed');
   });

@@ -26,7 +26,6 @@ export async function consumeHouseholdLimit(
   email: string,
   householdId: string,
 ): Promise<void> {
-  if (email === settings.reviewer?.email) return;
   const mailboxHash = await hashMailbox(tx, email);
   await lockMailbox(tx, mailboxHash);
   const now = clock();

@@ -9,7 +9,7 @@ import { KeyedSemaphore } from '../../lib/keyedSemaphore';
 import { addPasscode, erasePasscodes, livePasscodes } from '../../models/passcodes';
 import { takeHitBack } from '../../models/rateWindows';
 import { notDone, ApiError } from '../../lib/apiError';
-import { longGuessPauseMs, reviewerLimits, wrongPasscodeLimits } from '../../rules/rateLimits';
+import { longGuessPauseMs, wrongPasscodeLimits } from '../../rules/rateLimits';
 import { toNetworkBlocks } from '../../rules/network';
 import { digest, newId } from '../../lib/secrets';
 import { checkRateLimits, refundRateLimits, consumeRateLimits } from './rateLimits';
@@ -20,8 +20,6 @@ interface Attempt {
   body: { email: string; passcode: string };
   idempotencyKey?: string;
   replayOnly?: boolean;
-  /** A passcode that is valid without having been mailed. */
-  fixedPasscode?: string;
 }
 
 /** Creates a session. `replaced` is the hash of the token from an earlier attempt whose response was lost. */
@@ -93,20 +91,15 @@ export async function withPasscode<Admission extends { token: string }>(
   const { email, passcode } = attempt.body;
   const isLong = passcode.length >= limits.longPasscodeDigits;
   const rateLimits = isLong ? [] : wrongPasscodeLimits(email, attempt.caller.network, settings.rateLimitFactor);
-  const isFixed = attempt.fixedPasscode !== undefined && digest(passcode) === digest(attempt.fixedPasscode);
 
   if (isLong) {
-    const isRight = async (): Promise<boolean> => isFixed || !!(await findPasscode(database.read, attempt, clock()));
+    const isRight = async (): Promise<boolean> => !!(await findPasscode(database.read, attempt, clock()));
     if (!(await checkThrottled(attempt, isRight))) throw wrongPasscode();
   }
   const refusal = await checkRateLimits(database.read, rateLimits, clock());
   if (refusal) throw refusal;
 
   const admission = await database.write(async (tx, publish) => {
-    if (isFixed) {
-      await consumeRateLimits(tx, reviewerLimits, clock());
-      return admit(tx, undefined, publish);
-    }
     // Counted before it is checked, so that concurrent guesses cannot exceed the limit.
     await consumeRateLimits(tx, rateLimits, clock());
     const admitted = await spend(tx, publish, attempt, clock(), admit);

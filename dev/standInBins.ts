@@ -3,17 +3,17 @@ import { join } from 'node:path';
 
 import { calls, categoryNamedBy } from '@recycling/contract';
 
-import { Agent } from '../../bin-agent/agent';
-import { readInputLine } from '../../bin-agent/inputLine';
-import { QueueFolder } from '../../bin-agent/queueFolder';
-import { ApiClient } from '../../bin-agent/apiClient';
-import { createTransport, type Transport } from '../../bin-agent/transport';
-import type { Context } from '../lib/context';
-import { replaceBinKey } from '../controllers/binKeys';
-import { binsInService, findBinByKey } from '../models/bins';
-import { hourMs } from '../rules/time';
-import { digest } from '../lib/secrets';
-import { listFullCategories } from '../rules/binStatus';
+import { Agent } from '../bin-agent/agent';
+import { readInputLine } from '../bin-agent/inputLine';
+import { QueueFolder } from '../bin-agent/queueFolder';
+import { ApiClient } from '../bin-agent/apiClient';
+import { createTransport, type Transport } from '../bin-agent/transport';
+import type { Context } from '../server/lib/context';
+import { replaceBinKey } from '../server/controllers/binKeys';
+import { binsInService, findBinByKey } from '../server/models/bins';
+import { hourMs } from '../server/rules/time';
+import { digest } from '../server/lib/secrets';
+import { listFullCategories } from '../server/rules/binStatus';
 import type { HeldBag, ScanInput, ScanOutcome } from './demoCalls';
 
 interface StandIn {

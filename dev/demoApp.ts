@@ -1,22 +1,24 @@
-import express, { type Request, type Router } from 'express';
+import express, { type Express, type Request } from 'express';
 
-import type { Context } from '../lib/context';
-import { replaceBinKey } from '../controllers/binKeys';
-import { makeServiceCodes } from '../controllers/serviceCodes';
-import { householdChanged } from '../controllers/shared/membership';
-import { refreshCityStats } from '../controllers/maintenance';
-import { binView } from '../controllers/shared/views';
-import { createAuthorizer } from '../middleware/access';
-import { FairQueue } from '../middleware/fairQueue';
-import { binsInService } from '../models/bins';
-import { allHouseholdIds } from '../models/households';
-import { ApiError } from '../lib/apiError';
-import { mountCalls } from '../routes/mount';
-import { webBuild } from '../routes/webBuild';
-import { hourMs } from '../rules/time';
+import { packagePath } from '../server/config/paths';
+import type { Context } from '../server/lib/context';
+import { replaceBinKey } from '../server/controllers/binKeys';
+import { makeServiceCodes } from '../server/controllers/serviceCodes';
+import { householdChanged } from '../server/controllers/shared/membership';
+import { refreshCityStats } from '../server/controllers/maintenance';
+import { binView } from '../server/controllers/shared/views';
+import { createAuthorizer } from '../server/middleware/access';
+import { errorHandler } from '../server/middleware/errors';
+import { FairQueue } from '../server/middleware/fairQueue';
+import { securityHeaders } from '../server/middleware/headers';
+import { binsInService } from '../server/models/bins';
+import { ApiError } from '../server/lib/apiError';
+import { mountCalls } from '../server/routes/mount';
+import { hourMs } from '../server/rules/time';
 import { demoCalls } from './demoCalls';
 import type { Mailbox } from './mailbox';
 import type { MovableClock } from './movableClock';
+import { allHouseholdIds } from './queries';
 import type { StandInBins } from './standInBins';
 
 /** Not from the network, nor through a proxy, nor from another site's page that runs in this computer's browser. */
@@ -30,7 +32,8 @@ function isFromThisComputer({ socket, headers }: Request): boolean {
   );
 }
 
-export function demoRouter(context: Context, mailbox: Mailbox, clock: MovableClock, standIns: StandInBins): Router {
+/** Serves /demo: the page, and the calls that it makes. */
+export function createDemoApp(context: Context, mailbox: Mailbox, clock: MovableClock, standIns: StandInBins): Express {
   const router = express.Router();
   router.use((request, _response, next) => {
     if (!isFromThisComputer(request)) throw new ApiError('forbidden', '/demo answers only the computer that runs it.');
@@ -61,6 +64,6 @@ export function demoRouter(context: Context, mailbox: Mailbox, clock: MovableClo
     makeServiceCodes,
     borrowBinKey: async ({ database }, { params }) => ({ key: await replaceBinKey(database, params.id) }),
   });
-  router.use(webBuild('demo', []));
-  return router;
+  router.use(express.static(packagePath('dev/build')));
+  return express().use('/demo', securityHeaders(context.settings), router, errorHandler(context.log));
 }

@@ -6,16 +6,16 @@ import { join } from 'node:path';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { readSettings } from '../config/settings';
-import { readDashboard } from '../controllers/admin/dashboard';
-import { readReport } from '../controllers/admin/report';
-import { openExistingDatabase } from '../database/open';
-import { latestCityStats } from '../models/cityStats';
-import { pageOfOffers, takeFromStock } from '../models/rewards';
-import { dayMs } from '../rules/time';
-import { Caller } from '../testing/caller';
-import { temporaryDatabase } from '../testing/temporaryDatabase';
-import { brokenInvariants } from '../testing/corrections';
+import { readSettings } from '../server/config/settings';
+import { readDashboard } from '../server/controllers/admin/dashboard';
+import { readReport } from '../server/controllers/admin/report';
+import { openExistingDatabase } from '../server/database/open';
+import { latestCityStats } from '../server/models/cityStats';
+import { pageOfOffers, takeFromStock } from '../server/models/rewards';
+import { dayMs } from '../server/rules/time';
+import { Caller } from '../server/testing/caller';
+import { temporaryDatabase } from '../server/testing/temporaryDatabase';
+import { brokenInvariants } from '../server/testing/corrections';
 import { startDemo } from './demo';
 import { demoCalls } from './demoCalls';
 

@@ -1,6 +1,6 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 
-import type { Clock } from '../lib/context';
+import type { Clock } from '../server/lib/context';
 
 export interface MovableClock {
   now: Clock;

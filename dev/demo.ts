@@ -2,12 +2,13 @@ import { join } from 'node:path';
 
 import pino from 'pino';
 
-import { openServedDatabase } from '../service/cityDatabase';
-import type { Settings } from '../config/settings';
-import type { Context } from '../lib/context';
-import { smtpMailer } from '../mail/mailer';
-import { type Service, startService } from '../service/service';
-import { demoRouter } from './demoRouter';
+import { openServedDatabase } from '../server/service/cityDatabase';
+import type { Settings } from '../server/config/settings';
+import type { Context } from '../server/lib/context';
+import { smtpMailer } from '../server/mail/mailer';
+import { createApp } from '../server/routes/app';
+import { type Service, startService } from '../server/service/service';
+import { createDemoApp } from './demoApp';
 import { openMailbox } from './mailbox';
 import { movableClock } from './movableClock';
 import { addSampleCity } from './sampleCity';
@@ -40,7 +41,11 @@ export async function startDemo(
     await addSampleCity(context);
     if (households) await addSampleHouseholds(context);
     const standIns = new StandInBins(context, folder);
-    const service = await startService(context, demoRouter(context, mailbox, clock, standIns));
+    const [app, demoApp] = [createApp(context), createDemoApp(context, mailbox, clock, standIns)];
+    // They share an origin, so that the demo's page can read the QR code in the app's frame.
+    const service = await startService(context, (request, response) =>
+      (request.url?.startsWith('/demo') ? demoApp : app)(request, response),
+    );
     await standIns.open(service.url);
     return { url: service.url, stop: () => standIns.close().then(service.stop).then(release).then() };
   } catch (error) {

@@ -1,12 +1,12 @@
 import { type BinStatus, categories, type Category } from '@recycling/contract';
 
-import type { Context } from '../lib/context';
-import { replaceBinKeys } from '../controllers/binKeys';
-import { importers } from '../imports/importers';
-import { saveOperator } from '../models/admin/staff';
-import { keylessBinIds } from '../models/binKeys';
-import { addBins, binsInService } from '../models/bins';
-import { joinCategories } from '../rules/categoryList';
+import type { Context } from '../server/lib/context';
+import { replaceBinKeys } from '../server/controllers/binKeys';
+import { importers } from '../server/imports/importers';
+import { saveOperator } from '../server/models/admin/staff';
+import { keylessBinIds } from '../server/models/binKeys';
+import { addBins, binsInService } from '../server/models/bins';
+import { joinCategories } from '../server/rules/categoryList';
 
 const everything = [...categories];
 

@@ -1,2 +1,0 @@
-// See metro.config.js.
-export { InteractionManager } from 'react-native';
